@@ -1,0 +1,105 @@
+import { readdirSync } from 'node:fs';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+interface Zone {
+  target: string | string[];
+  from: string | string[];
+  except?: string[];
+}
+
+const entriesOf = (folder: string, but: string[] = []): string[] =>
+  readdirSync(new URL(folder, import.meta.url))
+    .filter((name) => !but.includes(name))
+    .map((name) => `${folder}/${name}`);
+
+/** Features meet only at `index.ts`, and supporting folders never import a feature. */
+function layersOf(source: string, composers: string[]): Zone[] {
+  const features = entriesOf(`${source}/features`, ['index.ts']);
+  return [
+    { target: entriesOf(source, ['features', ...composers]), from: `${source}/features` },
+    ...features.map((feature) => ({
+      target: features.filter((other) => other !== feature),
+      from: feature,
+      except: ['./index.ts'],
+    })),
+  ];
+}
+
+const zones: Zone[] = [
+  { target: 'packages/core', from: ['packages/gateways', 'apps'] },
+  { target: 'packages/gateways', from: 'apps' },
+  { target: 'apps/server', from: 'apps/mobile' },
+  { target: 'apps/mobile', from: ['apps/server', 'packages/gateways'] },
+  { target: entriesOf('apps/server/src', ['cli']), from: 'apps/server/dev' },
+  ...layersOf('apps/server/src', ['cli', 'server.ts']),
+  ...layersOf('apps/mobile/src', ['app']),
+];
+
+const deviceModules = [
+  'expo-clipboard',
+  'expo-crypto',
+  'expo-document-picker',
+  'expo-file-system',
+  'expo-keep-awake',
+  'expo-localization',
+  'expo-location',
+  'expo-secure-store',
+  'expo-sharing',
+  'expo-sqlite',
+  'expo-task-manager',
+  'react-native-haptic-feedback',
+];
+
+export default defineConfig(
+  {
+    ignores: ['**/dist', '**/.cache', '**/.expo', '**/expo-env.d.ts', 'apps/mobile/{android,ios}'],
+  },
+  tseslint.configs.strictTypeChecked,
+  {
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({ project: 'apps/mobile/tsconfig.json' }),
+      ],
+    },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+    },
+  },
+  {
+    files: ['packages/core/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*'] }] },
+  },
+  { files: ['apps/mobile/src/**'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/src/**'],
+    ignores: ['apps/mobile/src/platform/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: deviceModules }] },
+  },
+  {
+    files: ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-unsafe-argument': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/no-unsafe-call': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+      '@typescript-eslint/no-unsafe-return': 'off',
+      'import-x/no-restricted-paths': 'off',
+    },
+  },
+  { files: ['**/*.{js,cjs,mjs}', 'e2e/detox/**'], extends: [tseslint.configs.disableTypeChecked] },
+);
