@@ -1,0 +1,93 @@
+import * as z from 'zod';
+import { ApiError, isErrorCode } from '../api-error.ts';
+
+export const API_PREFIX = '/api/v1';
+
+/** Who may call: `user` is signed in, `staff` is also linked to an academy, `admin` runs it. */
+export type Access = 'anyone' | 'user' | 'staff' | 'admin';
+
+/** One HTTP call, as the server serves it, the clients call it and OpenAPI describes it. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Below the prefix, with `:name` for each of `params`. */
+  path: string;
+  access: Access;
+  summary: string;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** The request is a file's bytes instead of JSON. */
+  upload?: { maxBytes: number };
+  response?: z.ZodType;
+  /** The answer is of this media type instead of JSON. With neither, it is 204. */
+  produces?: string;
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+type Part = 'params' | 'query' | 'body';
+type Upload<E> = E extends { upload: object } ? { file: Uint8Array<ArrayBuffer> } : unknown;
+
+/** What a client passes. */
+export type CallInput<E extends Endpoint> = Upload<E> & {
+  [P in Part & keyof E]: z.input<E[P]>;
+};
+
+/** What a handler receives, validated and normalised. */
+export type ParsedInput<E extends Endpoint> = Upload<E> & {
+  [P in Part & keyof E]: z.output<E[P]>;
+};
+
+/** The input as an argument list, empty for an endpoint that takes nothing. */
+export type CallArguments<E extends Endpoint> = keyof CallInput<E> extends never
+  ? []
+  : [input: CallInput<E>];
+
+export type Answer<E extends Endpoint> = E extends { response: z.ZodType }
+  ? z.output<E['response']>
+  : undefined;
+
+export interface AnyInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | boolean | undefined>;
+  body?: unknown;
+  file?: Uint8Array<ArrayBuffer>;
+}
+
+export interface HttpRequest {
+  path: string;
+  /** In the form that ky takes. */
+  options: {
+    method: Endpoint['method'];
+    searchParams: AnyInput['query'];
+    json: unknown;
+    body: AnyInput['file'];
+    headers: Record<string, string>;
+  };
+}
+
+export function requestFor(
+  { method, path }: Endpoint,
+  { params, query, body, file }: AnyInput = {},
+  accessToken?: string,
+): HttpRequest {
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params?.[name] ?? ''),
+  );
+  const headers = {
+    ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+    ...(file && { 'content-type': 'application/octet-stream' }),
+  };
+  return {
+    path: API_PREFIX + filled,
+    options: { method, searchParams: query, json: body, body: file, headers },
+  };
+}
+
+export const ErrorBody = z.object({ code: z.string(), message: z.string() });
+
+/** The refusal in an error answer's body; null if it is not one of ours, such as a proxy's page. */
+export function refusalIn(body: unknown): ApiError | null {
+  const { data } = ErrorBody.safeParse(body);
+  return data && isErrorCode(data.code) ? new ApiError(data.code, data.message) : null;
+}

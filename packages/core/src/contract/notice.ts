@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import { NOTICE_TYPES } from '../boarding/rules.ts';
+import { Id, Instant } from './fields.ts';
+
+export const MessageType = z.enum([
+  ...NOTICE_TYPES,
+  'correction',
+  'staff_alert',
+  'approach',
+  'absence',
+  'absence_undone',
+]);
+export type MessageType = z.infer<typeof MessageType>;
+
+export const NoticeStatus = z.enum([
+  'queued',
+  'sent_kakao',
+  'sent_sms',
+  'failed',
+  'muted',
+  'withdrawn',
+]);
+export type NoticeStatus = z.infer<typeof NoticeStatus>;
+
+/** One message to one recipient. */
+export const Notice = z.object({
+  id: Id,
+  academyId: Id,
+  routeId: Id.nullable(),
+  tripId: Id.nullable(),
+  eventId: Id.nullable(),
+  localId: Id.nullable(),
+  studentId: Id.nullable(),
+  studentName: z.string(),
+  recipient: z.string(),
+  type: MessageType,
+  status: NoticeStatus,
+  failReason: z.string().nullable(),
+  /** When the thing it tells of happened. */
+  occurredAt: Instant,
+  createdBy: Id.nullable(),
+  createdAt: Instant,
+  updatedAt: Instant,
+});
+export type Notice = z.infer<typeof Notice>;

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { endpoint } from './endpoint.ts';
+
+export const Site = z.object({
+  /** The map's tile template, or null to draw paths without tiles. */
+  tileUrl: z.string().nullable(),
+  tileAttribution: z.string(),
+  /** Where messages go instead of to phones. Set only when no real message is sent. */
+  messageViewerUrl: z.string().nullable(),
+});
+export type Site = z.infer<typeof Site>;
+
+export const getSite = endpoint({
+  method: 'GET',
+  path: '/site',
+  access: 'anyone',
+  summary: 'What the app needs to know about this server',
+  response: Site,
+});

@@ -1,0 +1,3 @@
+import type { ErrorCatalogue } from './catalogue.ts';
+
+export const guardianErrors = {} satisfies ErrorCatalogue;

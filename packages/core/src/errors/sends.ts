@@ -1,0 +1,46 @@
+import type { ErrorCatalogue } from './catalogue.ts';
+
+export const sendErrors = {
+  already_aboard: { status: 409, en: 'Already aboard.', ko: '이미 탑승 중입니다.' },
+  not_aboard: {
+    status: 409,
+    en: 'Not aboard. Send boarding first.',
+    ko: '탑승 중이 아닙니다. 승차 알림을 먼저 보내 주세요.',
+  },
+  already_walked: { status: 409, en: 'Already left on foot.', ko: '이미 도보로 하원했습니다.' },
+  aboard_a_van: {
+    status: 409,
+    en: 'Still aboard a van. Send alighting first.',
+    ko: '아직 차량에 탑승 중입니다. 하차 알림을 먼저 보내 주세요.',
+  },
+  trip_not_ended: {
+    status: 409,
+    en: 'A walking departure can be sent once this trip has ended.',
+    ko: '도보 하원은 이번 운행이 끝난 뒤에 보낼 수 있습니다.',
+  },
+  stale_tap: {
+    status: 409,
+    en: 'Something newer was already recorded, so this was not sent.',
+    ko: '더 최근 기록이 있어 보내지 않았습니다.',
+  },
+  local_id_reused: {
+    status: 409,
+    en: 'This localId already belongs to a different send.',
+    ko: '다른 알림에 쓰인 요청 번호입니다. 다시 눌러 주세요.',
+  },
+  not_latest_event: {
+    status: 409,
+    en: 'Withdraw this child’s later record first.',
+    ko: '이 학생의 이후 기록부터 정정해 주세요.',
+  },
+  too_old_to_withdraw: {
+    status: 409,
+    en: 'This record is too old to withdraw. Call the guardian instead.',
+    ko: '시간이 많이 지나 정정할 수 없습니다. 보호자에게 전화해 주세요.',
+  },
+  children_unaccounted: {
+    status: 409,
+    en: 'The children aboard have changed. Account for each of them.',
+    ko: '탑승 중인 학생이 바뀌었습니다. 모든 학생을 다시 확인해 주세요.',
+  },
+} satisfies ErrorCatalogue;

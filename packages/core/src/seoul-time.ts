@@ -1,0 +1,31 @@
+/** A calendar day in Seoul, as `YYYY-MM-DD`. Days of this form sort as text. */
+export type Day = string;
+/** A moment in any form that `new Date` reads. */
+export type Moment = Date | string | number;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// Korea has kept UTC+9 all year since 1988, so no time zone database is needed.
+const SEOUL_OFFSET = 9 * HOUR;
+
+export const millisOf = (moment: Moment): number => new Date(moment).getTime();
+
+const wallClock = (moment: Moment): string =>
+  new Date(millisOf(moment) + SEOUL_OFFSET).toISOString();
+
+export const seoulDay = (moment: Moment): Day => wallClock(moment).slice(0, 10);
+
+/** The time of day in Seoul, as `HH:MM`. */
+export const seoulTime = (moment: Moment): string => wallClock(moment).slice(11, 16);
+
+/** The moment at which Seoul's clocks show `time` on `day`. */
+export const seoulMoment = (day: Day, time = '00:00'): Date => new Date(`${day}T${time}:00+09:00`);
+
+export const addDays = (day: Day, days: number): Day =>
+  seoulDay(millisOf(seoulMoment(day)) + days * DAY);
+
+/** 1 for Monday to 7 for Sunday. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
