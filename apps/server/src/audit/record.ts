@@ -1,0 +1,19 @@
+import type { AuditAction } from '@pickup/core/contract/audit';
+import type { Db } from '../db/database.ts';
+
+export interface AuditEntry {
+  action: AuditAction;
+  /** A member of staff or a guardian. */
+  actor: { id: string | null; name: string };
+  subjectId?: string;
+  /** Never a coordinate, and never a child's name: the log outlives both. */
+  detail?: string;
+  at: Date;
+}
+
+export async function recordAudit(db: Db, { actor, at, ...entry }: AuditEntry): Promise<void> {
+  await db
+    .insertInto('auditEntry')
+    .values({ ...entry, actorId: actor.id, actorName: actor.name, createdAt: at })
+    .execute();
+}

@@ -1,0 +1,60 @@
+import type { Kysely } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { kyselyOver, openPool, type Lease } from './pool.ts';
+import type { Tables } from './tables/index.ts';
+
+export type Db = Kysely<Tables>;
+export type Work<Result> = (db: Db) => Promise<Result>;
+
+export interface Database {
+  /** Runs `work` in one transaction that can see and write this academy's rows alone. */
+  withAcademy: <Result>(academyId: string, work: Work<Result>) => Promise<Result>;
+  /** Sees every row. For what precedes knowing the academy: sign-in, sweeps, the operator. */
+  acrossAcademies: Db;
+  close: () => Promise<void>;
+}
+
+export const ACADEMY_ROLE = 'pickup_academy';
+
+export function openDatabase(url: string, log: Logger): Database {
+  const owner = openPool(url, log);
+  const confined = openPool(url, log, ACADEMY_ROLE);
+  return {
+    withAcademy: (academyId, work) => transact(confined, academyId, work),
+    acrossAcademies: kyselyOver(() => owner.connect()),
+    close: async () => void (await Promise.all([owner.end(), confined.end()])),
+  };
+}
+
+// Kysely's own transactions wait for each answer before sending the next query; this one pipelines.
+async function transact<Result>(
+  pool: pg.Pool,
+  academyId: string,
+  work: Work<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let open = true;
+  const lease: Lease = {
+    // A straggler must not run in the transaction of the connection's next academy.
+    query: (query) =>
+      open ? client.query(query) : Promise.reject(new Error('The transaction has ended')),
+    release: () => undefined,
+  };
+  try {
+    const [, result] = await Promise.all([
+      client.query(`begin; set local app.academy_id = ${pg.escapeLiteral(academyId)}`),
+      work(kyselyOver(() => Promise.resolve(lease))),
+    ]).finally(() => (open = false));
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT') throw new Error('The transaction was aborted by an earlier error');
+    client.release();
+    return result;
+  } catch (error) {
+    await client.query('rollback').then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+}

@@ -1,0 +1,36 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import pg from 'pg';
+import academies from './migrations/001-academies.ts';
+import accounts from './migrations/002-accounts.ts';
+import roster from './migrations/003-roster.ts';
+import trips from './migrations/004-trips.ts';
+import messages from './migrations/005-messages.ts';
+import audit from './migrations/006-audit.ts';
+import alerts from './migrations/007-alerts.ts';
+import guardianLinks from './migrations/008-guardian-links.ts';
+
+const script = (text: string): Migration => ({
+  up: async (db) => void (await sql.raw(text).execute(db)),
+});
+
+/** A released migration never changes: add the next one instead. */
+const MIGRATIONS = {
+  '001-academies': script(academies),
+  '002-accounts': script(accounts),
+  '003-roster': script(roster),
+  '004-trips': script(trips),
+  '005-messages': script(messages),
+  '006-audit': script(audit),
+  '007-alerts': script(alerts),
+  '008-guardian-links': script(guardianLinks),
+};
+
+/** Safe when servers start together: the migrator works in one transaction, under a lock. */
+export async function migrate(connectionString: string): Promise<void> {
+  const pool = new pg.Pool({ connectionString });
+  await using db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('The database could not be brought up to date', { cause: error });
+}

@@ -1,0 +1,67 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables/index.ts';
+
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, (day) => day);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
+
+export function openPool(connectionString: string, log: Logger, role = 'none'): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    options: `-c role=${role} -c timezone=UTC -c datestyle=ISO -c jit=off`,
+    // Queries issued together travel together: round trips are most of a request's cost.
+    pipeline: true,
+    connectionTimeoutMillis: 7000,
+    // A fresh connection must prepare every statement again.
+    idleTimeoutMillis: 600_000,
+  });
+  // A dropped connection fails the query on it; unheard, its event would also end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
+  return pool;
+}
+
+// Bounded, since each connection keeps a plan for every name it has seen.
+const MAX_PREPARED_STATEMENTS = 500;
+const MAX_PREPARED_PARAMETERS = 64;
+const statementNames = new Map<string, string>();
+
+function statementName(text: string, parameters: number): string | undefined {
+  const worthPreparing = parameters > 0 && parameters <= MAX_PREPARED_PARAMETERS;
+  if (
+    worthPreparing &&
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENTS
+  ) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+const plugins = [new CamelCasePlugin()];
+
+export interface Lease {
+  query(query: pg.QueryConfig): Promise<pg.QueryResult>;
+  release(discard?: boolean): void;
+}
+
+/** Kysely over leased connections, with each statement prepared once per connection. */
+export function kyselyOver(lease: () => Promise<Lease>): Kysely<Tables> {
+  const connect = async (): Promise<PostgresPoolClient> => {
+    const client = await lease();
+    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+      client.query({ text, values, name: statementName(text, values.length) });
+    return {
+      // Kysely's type also has a form for cursors, which it uses only when given a cursor class.
+      query: query as unknown as PostgresPoolClient['query'],
+      release: (discard?: boolean) => client.release(discard),
+    };
+  };
+  const pool = { connect, end: () => Promise.resolve(), options: {} };
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins });
+}

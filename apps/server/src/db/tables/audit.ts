@@ -1,0 +1,15 @@
+import type { AuditAction } from '@pickup/core/contract/audit';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { AcademyOwned, Instant } from './columns.ts';
+
+export interface AuditTables {
+  auditEntry: AcademyOwned & {
+    id: GeneratedAlways<number>;
+    action: AuditAction;
+    actorId: string | null;
+    actorName: string;
+    subjectId: string | null;
+    detail: Generated<string>;
+    createdAt: Instant;
+  };
+}

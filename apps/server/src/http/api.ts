@@ -1,0 +1,118 @@
+import {
+  API_PREFIX,
+  ErrorBody,
+  type Access,
+  type Answer,
+  type Endpoint,
+  type ParsedInput,
+} from '@pickup/core/contract/endpoint';
+import { seoulDay, type Day } from '@pickup/core/seoul-time';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { admit, type Caller, type Staff } from '../access/caller.ts';
+import { limitPerMinute } from '../access/rate-limit.ts';
+import type { Work } from '../db/database.ts';
+import type { Services } from '../services.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** A `link` or `operator` endpoint checks its own secret. */
+    access?: Access | 'link' | 'operator';
+  }
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+export interface StaffContext {
+  caller: Staff;
+  /** One transaction in the caller's academy. */
+  inAcademy: <Result>(work: Work<Result>) => Promise<Result>;
+}
+
+interface ContextFor {
+  anyone: unknown;
+  user: { caller: Caller };
+  staff: StaffContext;
+  admin: StaffContext;
+}
+
+export type Context<E extends Endpoint> = ParsedInput<E> &
+  ContextFor[E['access']] & { now: Date; today: Day; request: FastifyRequest; reply: FastifyReply };
+
+type Result<E extends Endpoint> = E extends { response: object } ? Answer<E> : unknown;
+type Handler<E extends Endpoint> = (context: Context<E>) => Result<E> | Promise<Result<E>>;
+
+export interface Api {
+  /** Serves an endpoint of the contract: admits its caller, validates its input, shapes its answer. */
+  serve: <E extends Endpoint>(endpoint: E, handler: Handler<E>) => void;
+  /** For pages and probes outside the contract. Each must still declare `config.access`. */
+  app: FastifyInstance;
+}
+
+const REQUESTS_PER_USER = 1200;
+// Many phones share one carrier address.
+const REQUESTS_PER_ADDRESS = 6000;
+
+export function createApi(app: FastifyInstance, services: Services): Api {
+  const { settings, database, changes } = services;
+  const limitUser = limitPerMinute(REQUESTS_PER_USER * settings.RATE_LIMIT_FACTOR);
+  const limitAddress = limitPerMinute(REQUESTS_PER_ADDRESS * settings.RATE_LIMIT_FACTOR);
+  app.decorateRequest('caller', null);
+
+  function serve<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
+    const { method, access } = endpoint;
+    app.route({
+      method,
+      url: API_PREFIX + endpoint.path,
+      config: { access },
+      schema: schemaOf(endpoint),
+      bodyLimit: endpoint.upload?.maxBytes,
+      // Before the body is read, so that a stranger costs little and learns nothing.
+      async onRequest(request) {
+        if (access === 'anyone') return limitAddress(request.ip);
+        request.caller = await admit(services, request.headers.authorization, access);
+        await limitUser(request.caller.id);
+      },
+      async handler(request, reply) {
+        const { caller, params, query, body } = request;
+        const academyId = caller?.academyId;
+        const now = services.now();
+        reply.header('cache-control', 'no-store');
+        const answer = await handler({
+          ...{ params, query, body, caller, now, request, reply },
+          today: seoulDay(now),
+          file: Buffer.isBuffer(body) ? body : NO_BYTES,
+          inAcademy: academyId && ((work: Work<unknown>) => database.withAcademy(academyId, work)),
+        } as Context<E>);
+
+        // Whatever an administrator changes may show on any board, or change who may see it.
+        if (academyId && access === 'admin' && method !== 'GET') changes.announce({ academyId });
+
+        if (endpoint.response) return answer;
+        if (reply.sent) return reply;
+        return endpoint.produces
+          ? reply.type(endpoint.produces).send(answer)
+          : reply.code(204).send();
+      },
+    });
+  }
+
+  return { serve, app };
+}
+
+const NO_BYTES = Buffer.alloc(0);
+
+function schemaOf(endpoint: Endpoint): FastifySchema {
+  const { summary, access, params, query, body, upload, response, produces } = endpoint;
+  return {
+    summary,
+    description: `Who may call: ${access}.`,
+    security: access === 'anyone' ? [] : [{ bearer: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(upload && { consumes: ['application/octet-stream'] }),
+    ...(produces && { produces: [produces] }),
+    response: { ...(response && { 200: response }), '4xx': ErrorBody },
+  };
+}

@@ -1,0 +1,28 @@
+import { ApiError } from '@pickup/core/api-error';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+function refusalFor(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  // A malformed id names nothing.
+  if (error.validationContext === 'params' || error.statusCode === 404)
+    return new ApiError('not_found');
+  if (error.statusCode === 413) return new ApiError('too_large');
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError('bad_input', error.message.slice(0, 500).toWellFormed());
+  }
+  return new ApiError('internal');
+}
+
+/** Every failure leaves as `{code, message}`, and a fault's details stay in the log. */
+export function answerError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message } = refusalFor(error);
+  const about = { endpoint: request.routeOptions.url, userId: request.caller?.id };
+  if (code === 'internal') request.log.error({ ...about, err: error }, 'request failed');
+  else if ([401, 403, 429].includes(status))
+    request.log.info({ ...about, code }, 'request refused');
+  void reply.code(status).type('application/json').send({ code, message });
+}

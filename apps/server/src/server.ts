@@ -1,0 +1,62 @@
+import type { MessageDispatcher } from '@pickup/core/dispatcher';
+import type { Logger } from 'pino';
+import { Registry } from 'prom-client';
+import type { Keyring } from './crypto/keyring.ts';
+import { openDatabase } from './db/database.ts';
+import { startJobs } from './db/jobs.ts';
+import { migrate } from './db/migrate.ts';
+import { FEATURES } from './features/index.ts';
+import { createApi } from './http/api.ts';
+import { createApp } from './http/app.ts';
+import { requireDeclaredAccess, type DeclaredAccess } from './http/declared-access.ts';
+import type { Feature } from './http/feature.ts';
+import { serveOpenApi } from './http/openapi.ts';
+import { openChanges } from './live/changes.ts';
+import type { Services } from './services.ts';
+import type { Settings } from './settings.ts';
+
+export interface ServerParts {
+  settings: Settings;
+  databaseUrl: string;
+  keyring: Keyring;
+  dispatcher: MessageDispatcher;
+  log: Logger;
+  now?: () => Date;
+  messageViewerUrl?: string;
+  moreFeatures?: Feature[];
+}
+
+export interface Server {
+  url: string;
+  services: Services;
+  declaredAccess: DeclaredAccess;
+  close: () => Promise<void>;
+}
+
+/** Wires the whole product together and listens. Its parts stop in the reverse of this order. */
+export async function startServer(parts: ServerParts): Promise<Server> {
+  const { settings, databaseUrl, keyring, dispatcher, log, moreFeatures = [] } = parts;
+  await using started = new AsyncDisposableStack();
+
+  await migrate(databaseUrl);
+  const database = started.adopt(openDatabase(databaseUrl, log), (it) => it.close());
+  const changes = started.adopt(await openChanges(databaseUrl, log), (it) => it.close());
+  const jobs = started.adopt(await startJobs(databaseUrl, database, log), (it) => it.stop());
+  const app = started.adopt(await createApp(settings, log), (it) => it.close());
+
+  const services: Services = {
+    ...{ settings, log, database, jobs, changes, keyring, dispatcher },
+    publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
+    now: parts.now ?? (() => new Date()),
+    metrics: new Registry(),
+    messageViewerUrl: parts.messageViewerUrl ?? null,
+  };
+  const declaredAccess = requireDeclaredAccess(app);
+  await serveOpenApi(app);
+  const api = createApi(app, services);
+  for (const feature of [...FEATURES, ...moreFeatures]) await feature(api, services);
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  const running = started.move();
+  return { url, services, declaredAccess, close: () => running.disposeAsync() };
+}

@@ -1,0 +1,26 @@
+import type { MessageDispatcher } from '@pickup/core/dispatcher';
+import type { PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
+import type { Keyring } from './crypto/keyring.ts';
+import type { Database } from './db/database.ts';
+import type { Changes } from './live/changes.ts';
+import type { Settings } from './settings.ts';
+
+/** What a running server is made of. `server.ts` builds it and hands it to every feature. */
+export interface Services {
+  settings: Settings;
+  /** `PUBLIC_URL`, or else the address that the server listens on. */
+  publicUrl: () => string;
+  /** The only clock: tests move it. */
+  now: () => Date;
+  log: Logger;
+  metrics: Registry;
+  database: Database;
+  jobs: PgBoss;
+  changes: Changes;
+  keyring: Keyring;
+  dispatcher: MessageDispatcher;
+  /** Where messages go instead of to phones, when the dispatcher is not a real one. */
+  messageViewerUrl: string | null;
+}
