@@ -1,0 +1,3 @@
+export const SMALL_PHONE = { width: 320, height: 568 };
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
