@@ -7,9 +7,24 @@ import type { Tables } from './tables/index.ts';
 export type Db = Kysely<Tables>;
 export type Work<Result> = (db: Db) => Promise<Result>;
 
+/** With `snapshot`, every query sees the same moment: for reads that must agree with each other. */
+export type Isolation = keyof typeof BEGIN;
+
+const BEGIN = {
+  latest: 'begin isolation level read committed',
+  snapshot: 'begin isolation level repeatable read',
+};
+
 export interface Database {
-  /** Runs `work` in one transaction that can see and write this academy's rows alone. */
-  withAcademy: <Result>(academyId: string, work: Work<Result>) => Promise<Result>;
+  /**
+   * Runs `work` in one transaction that can see and write this academy's rows alone.
+   * Queries issued together share a round trip, and run in the order they were issued.
+   */
+  withAcademy: <Result>(
+    academyId: string,
+    work: Work<Result>,
+    isolation?: Isolation,
+  ) => Promise<Result>;
   /** Sees every row. For what precedes knowing the academy: sign-in, sweeps, the operator. */
   acrossAcademies: Db;
   close: () => Promise<void>;
@@ -21,7 +36,7 @@ export function openDatabase(url: string, log: Logger): Database {
   const owner = openPool(url, log);
   const confined = openPool(url, log, ACADEMY_ROLE);
   return {
-    withAcademy: (academyId, work) => transact(confined, academyId, work),
+    withAcademy: (academyId, work, isolation) => transact(confined, academyId, work, isolation),
     acrossAcademies: kyselyOver(() => owner.connect()),
     close: async () => void (await Promise.all([owner.end(), confined.end()])),
   };
@@ -32,6 +47,7 @@ async function transact<Result>(
   pool: pg.Pool,
   academyId: string,
   work: Work<Result>,
+  isolation: Isolation = 'latest',
 ): Promise<Result> {
   const client = await pool.connect();
   let open = true;
@@ -43,7 +59,9 @@ async function transact<Result>(
   };
   try {
     const [, result] = await Promise.all([
-      client.query(`begin; set local app.academy_id = ${pg.escapeLiteral(academyId)}`),
+      client.query(
+        `${BEGIN[isolation]}; set local app.academy_id = ${pg.escapeLiteral(academyId)}`,
+      ),
       work(kyselyOver(() => Promise.resolve(lease))),
     ]).finally(() => (open = false));
     const { command } = await client.query('commit');

@@ -10,7 +10,7 @@ import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { admit, type Caller, type Staff } from '../access/caller.ts';
 import { limitPerMinute } from '../access/rate-limit.ts';
-import type { Work } from '../db/database.ts';
+import type { Isolation, Work } from '../db/database.ts';
 import type { Services } from '../services.ts';
 
 declare module 'fastify' {
@@ -26,7 +26,7 @@ declare module 'fastify' {
 export interface StaffContext {
   caller: Staff;
   /** One transaction in the caller's academy. */
-  inAcademy: <Result>(work: Work<Result>) => Promise<Result>;
+  inAcademy: <Result>(work: Work<Result>, isolation?: Isolation) => Promise<Result>;
 }
 
 interface ContextFor {
@@ -82,7 +82,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
           ...{ params, query, body, caller, now, request, reply },
           today: seoulDay(now),
           file: Buffer.isBuffer(body) ? body : NO_BYTES,
-          inAcademy: academyId && ((work: Work<unknown>) => database.withAcademy(academyId, work)),
+          inAcademy: academyId && database.withAcademy.bind(null, academyId),
         } as Context<E>);
 
         // Whatever an administrator changes may show on any board, or change who may see it.

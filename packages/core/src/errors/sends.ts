@@ -23,6 +23,11 @@ export const sendErrors = {
     en: 'Something newer was already recorded, so this was not sent.',
     ko: '더 최근 기록이 있어 보내지 않았습니다.',
   },
+  tap_too_old: {
+    status: 400,
+    en: 'This was tapped over four hours ago and can no longer be sent. Call the guardian instead.',
+    ko: '누른 지 4시간이 지나 보낼 수 없습니다. 보호자에게 전화해 주세요.',
+  },
   local_id_reused: {
     status: 409,
     en: 'This localId already belongs to a different send.',

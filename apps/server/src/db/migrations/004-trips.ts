@@ -81,7 +81,7 @@ create table event (
   foreign key (academy_id, trip_id) references trip (academy_id, id)
 );
 create index on event (student_id, day);
-create index on event (trip_id);
+create index on event (trip_id, student_id);
 call keep_within_academy('event', 'select, insert');
 
 create table withdrawal (

@@ -1,3 +1,42 @@
+import { found } from '@pickup/core/api-error';
+import { getTrip, listTrips, uploadPoints } from '@pickup/core/contract/trips';
+import { recordAudit } from '../../audit/record.ts';
 import type { Feature } from '../../http/feature.ts';
+import { extendPath, readPath } from './path.ts';
+import { selectEvents, selectTrips } from './select-trips.ts';
 
-export const trips: Feature = () => undefined;
+export { readPath, selectEvents, selectTrips };
+
+export const trips: Feature = (api, services) => {
+  api.serve(listTrips, ({ query, today, inAcademy }) =>
+    inAcademy((db) =>
+      selectTrips(db)
+        .where('day', '=', query.date ?? today)
+        .orderBy('startedAt', 'desc')
+        .execute(),
+    ),
+  );
+
+  api.serve(getTrip, ({ params: { id }, caller, now, inAcademy }) =>
+    inAcademy(async (db) => {
+      const [trip, events, points] = await Promise.all([
+        selectTrips(db).where('id', '=', id).executeTakeFirst(),
+        selectEvents(db).where('tripId', '=', id).execute(),
+        readPath(db, services, id),
+      ]);
+      if (points.length > 0) {
+        await recordAudit(db, { action: 'location_viewed', actor: caller, subjectId: id, at: now });
+      }
+      return { ...found(trip), events, points };
+    }),
+  );
+
+  api.serve(uploadPoints, async ({ params, body, caller, inAcademy }) => {
+    const { stored, state, routeId } = await inAcademy((db) =>
+      extendPath(db, services, caller, { tripId: params.id, ...body }),
+    );
+    if (stored > 0)
+      services.changes.announce({ academyId: caller.academyId, routeId, positionOnly: true });
+    return { stored, dropped: body.points.length - stored, state };
+  });
+};

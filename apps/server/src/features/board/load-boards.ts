@@ -1,0 +1,34 @@
+import type { Board } from '@pickup/core/contract/board';
+import type { Route } from '@pickup/core/contract/roster-entities';
+import { seoulMoment, type Day } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { selectTrips } from '../trips/index.ts';
+import { loadRiders } from './riders.ts';
+
+export async function loadBoards(db: Db, routes: readonly Route[], day: Day): Promise<Board[]> {
+  const routeIds = routes.map(({ id }) => id);
+  const [riders, trips, closure] = await Promise.all([
+    loadRiders(db, routeIds, day),
+    selectTrips(db)
+      .where(
+        sql<boolean>`id in (
+        select (select id from trip where route_id = route.id order by ended_at desc nulls first limit 1)
+        from unnest(${routeIds}::uuid[]) as route (id))`,
+      )
+      .where((trip) =>
+        trip('endedAt', 'is', null).or('endedAt', '>=', seoulMoment(day).toISOString()),
+      )
+      .execute(),
+    db.selectFrom('closureDay').select('day').where('day', '=', day).executeTakeFirst(),
+  ]);
+  const ridersOf = Map.groupBy(riders, ({ routeId }) => routeId);
+  const tripOf = new Map(trips.map((trip) => [trip.routeId, trip]));
+  return routes.map((route) => ({
+    route,
+    day,
+    closed: closure !== undefined,
+    trip: tripOf.get(route.id) ?? null,
+    students: ridersOf.get(route.id) ?? [],
+  }));
+}
