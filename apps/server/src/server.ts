@@ -11,7 +11,9 @@ import { createApp } from './http/app.ts';
 import { requireDeclaredAccess, type DeclaredAccess } from './http/declared-access.ts';
 import type { Feature } from './http/feature.ts';
 import { serveOpenApi } from './http/openapi.ts';
+import { serveWebApp } from './http/web-app.ts';
 import { openChanges } from './live/changes.ts';
+import { packageFile } from './package-file.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 
@@ -53,6 +55,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   };
   const declaredAccess = requireDeclaredAccess(app);
   await serveOpenApi(app);
+  await serveWebApp(app, packageFile('apps/mobile/dist'));
   const api = createApi(app, services);
   for (const feature of [...FEATURES, ...moreFeatures]) await feature(api, services);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });

@@ -1,22 +1,79 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
 import * as z from 'zod';
+import { OperatorError } from './operator-error.ts';
+
+// PostgreSQL refuses to run as root, and the account it runs as cannot enter root's home.
+const defaultDataDir = (): string =>
+  join(process.getuid?.() === 0 ? '/var/lib' : join(homedir(), '.local/share'), 'pickup-notifier');
+
+const wholeNumber = (min: number, max: number): z.ZodCoercedNumber => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+};
+
+const Path = z.string().transform((path) => resolve(path));
+
+const Origin = z
+  .url({ protocol: /^https?$/, abort: true, error: 'must be like https://van.example.com' })
+  .transform((url) => new URL(url))
+  .refine((url) => url.href === `${url.origin}/`, 'must have nothing after the host and port')
+  .transform((url) => url.origin);
+
+const TileTemplate = z
+  .string()
+  .regex(
+    /^$|^https?:\/\/(\{s\}\.)?[\w.-]+(:\d+)?(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})\//,
+    'must be empty, or an http(s) address with {z}, {x} and {y}',
+  );
+
+const Proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const Proxies = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .refine(
+    (addresses) => addresses.every((it) => Proxy.safeParse(it).success && !it.endsWith('/0')),
+    'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+  );
 
 const Settings = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  DATA_DIR: z.string().optional(),
-  DATABASE_URL: z.string().optional(),
+  PORT: wholeNumber(0, 65_535).default(8080),
+  PUBLIC_URL: Origin.optional(),
+  TLS_CERT_FILE: Path.optional(),
+  TLS_KEY_FILE: Path.optional(),
+  TRUSTED_PROXIES: Proxies.optional(),
+  DATA_DIR: Path.default(defaultDataDir),
+  SECRETS_FILE: Path.optional(),
+  DATABASE_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: 'must be like postgresql://user:password@host/name',
+    })
+    .optional(),
   DISPATCHER: z.string().optional(),
-  TILE_URL: z.string().default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
+  TILE_URL: TileTemplate.default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@host' })
+    .optional(),
   MAIL_FROM: z.string().optional(),
-  RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
-  PATH_RETENTION_DAYS: z.coerce.number().int().min(1).max(365).default(90),
-  DELETED_STUDENT_RETENTION_DAYS: z.coerce.number().int().min(1).max(1825).default(180),
+  METRICS_TOKEN: z.string().min(24, 'must have 24 characters or more').optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive('must be above 0').default(1),
+  PATH_RETENTION_DAYS: wholeNumber(1, 365).default(90),
+  DELETED_STUDENT_RETENTION_DAYS: wholeNumber(1, 1825).default(180),
 });
 export type Settings = z.infer<typeof Settings>;
 
+/** Checks every setting and names each fault, but never its value, which may hold a password. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  return Settings.parse(environment);
+  // Compose and systemd pass an unset name as an empty one. Only TILE_URL gives that a meaning.
+  const given = Object.entries(environment).filter(([name, value]) => value || name === 'TILE_URL');
+  const { data, error } = Settings.safeParse(Object.fromEntries(given));
+  if (data) return data;
+  throw faultySettings(error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`));
 }
+
+export const faultySettings = (faults: string[]): OperatorError =>
+  new OperatorError(['These settings need to change:', ...new Set(faults)].join('\n  '));

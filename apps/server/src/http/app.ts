@@ -1,22 +1,30 @@
+import { readFile } from 'node:fs/promises';
 import { ApiError } from '@pickup/core/api-error';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings.ts';
 import { answerError } from './errors.ts';
+import { securityHeaders } from './security-headers.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
+const MAX_UPLOAD_MILLIS = 120_000;
 
 /** An HTTP server with what every request shares, and no endpoint yet. */
 export async function createApp(
-  _settings: Settings,
+  settings: Settings,
   log: FastifyBaseLogger,
 ): Promise<FastifyInstance> {
+  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;
   const app = Fastify({
+    https: cert && key ? { cert: await readFile(cert), key: await readFile(key) } : null,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    requestTimeout: MAX_UPLOAD_MILLIS,
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: answerError,
   });
+  app.addHook('onRequest', securityHeaders(settings));
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);

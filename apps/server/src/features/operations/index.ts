@@ -1,3 +1,6 @@
 import type { Feature } from '../../http/feature.ts';
+import { serveHealth } from './health.ts';
 
-export const operations: Feature = () => undefined;
+export const operations: Feature = ({ app }, services) => {
+  serveHealth(app, services);
+};

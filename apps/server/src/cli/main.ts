@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { Command } from 'commander';
+import project from '../../../../package.json' with { type: 'json' };
+import { OperatorError } from '../operator-error.ts';
+import { serveCommand } from './commands/serve.ts';
+
+const program = new Command(project.name)
+  .description(project.description)
+  .version(project.version)
+  .addCommand(serveCommand);
+
+// The environment wins over the file.
+if (existsSync('.env')) process.loadEnvFile();
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // What the system refused, such as a port in use or a missing file, is the operator's to fix too.
+  const isFixable =
+    error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  if (!isFixable) throw error;
+  program.error(error.message);
+}

@@ -1,0 +1,35 @@
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
+import type { Settings } from '../settings.ts';
+
+/** The tile server as a Content-Security-Policy source, or none. */
+export function tileSources({ TILE_URL }: Pick<Settings, 'TILE_URL'>): string[] {
+  return TILE_URL ? [TILE_URL.split('/', 3).join('/').replace('{s}', '*')] : [];
+}
+
+/**
+ * Helmet is built once here; its Fastify plugin builds it again for every request. A page that
+ * needs a stricter header sets its own with `reply.header`.
+ */
+export function securityHeaders(settings: Settings): onRequestHookHandler {
+  const overTls = Boolean(settings.TLS_CERT_FILE ?? settings.PUBLIC_URL?.startsWith('https:'));
+  const setHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        imgSrc: ["'self'", 'data:', 'blob:', ...tileSources(settings)],
+        // React Native for Web writes its style sheet at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+    // Tile servers refuse requests that do not say which site they are for.
+    referrerPolicy: { policy: 'strict-origin' },
+    strictTransportSecurity: overTls && { includeSubDomains: false },
+  });
+  return (request, reply, done) => setHeaders(request.raw, reply.raw, () => done());
+}
