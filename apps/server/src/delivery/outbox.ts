@@ -1,5 +1,6 @@
 import type { MessageType, Notice } from '@pickup/core/contract/notice';
 import { seoulDay } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../db/database.ts';
 import type { MessageVariables } from '../db/tables/messages.ts';
@@ -47,4 +48,16 @@ export async function queueMessages(
   }));
   if (rows.length > 0) await db.insertInto('message').values(rows).execute();
   return rows.map((row) => ({ ...row, studentName: row.variables.student }));
+}
+
+/** The notices that these events gave rise to, corrections aside. */
+export function noticesOfEvents(db: Db, eventIds: readonly string[]): Promise<Notice[]> {
+  return db
+    .selectFrom('message')
+    .selectAll()
+    .select(sql<string>`variables ->> 'student'`.as('studentName'))
+    .where(sql<boolean>`event_id = any(${eventIds})`)
+    .where('type', '<>', 'correction')
+    .orderBy('id')
+    .execute();
 }

@@ -1,0 +1,90 @@
+import { ApiError, found } from '@pickup/core/api-error';
+import { MAX_TAP_AGE } from '@pickup/core/boarding/rules';
+import { millisOf, seoulDay } from '@pickup/core/seoul-time';
+import type { Selectable } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { Staff } from '../../access/caller.ts';
+import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables/index.ts';
+import { withdrawNotices } from '../../delivery/withdraw.ts';
+import type { Services } from '../../services.ts';
+import { recordEvents } from './events.ts';
+import { lockRoute, lockStudents } from './locks.ts';
+import { activeTripId, endTripIfEmpty, reopenTrip, seatChildren } from './trip-life.ts';
+
+type Event = Selectable<Tables['event']>;
+
+/** Takes back a child's latest event on a route, which it returns. Doing it again changes nothing. */
+export async function withdraw(
+  db: Db,
+  services: Services,
+  caller: Staff,
+  eventId: string,
+): Promise<Event> {
+  const now = services.now();
+  const event = found(
+    await db.selectFrom('event').selectAll().where('id', '=', eventId).executeTakeFirst(),
+  );
+  const { routeId, studentId, tripId } = event;
+  const [, , withdrawn, [latest, previous], runningTripId, student] = await Promise.all([
+    lockRoute(db, caller, routeId, now),
+    lockStudents(db, [studentId]),
+    db.selectFrom('withdrawal').select('eventId').where('eventId', '=', eventId).executeTakeFirst(),
+    db
+      .selectFrom('standingEvent')
+      .selectAll()
+      .where('studentId', '=', studentId)
+      .where('routeId', '=', routeId)
+      .orderBy('seq', 'desc')
+      .limit(2)
+      .execute(),
+    activeTripId(db, routeId),
+    db
+      .selectFrom('student')
+      .select('deletedAt')
+      .where('id', '=', studentId)
+      .executeTakeFirstOrThrow(),
+  ]);
+  if (withdrawn) return event;
+  if (student.deletedAt) throw new ApiError('not_found');
+  if (latest?.id !== eventId) throw new ApiError('not_latest_event');
+  const recent =
+    event.day === seoulDay(now) || millisOf(now) - millisOf(event.occurredAt) < MAX_TAP_AGE;
+  if (!recent && tripId !== runningTripId) throw new ApiError('too_old_to_withdraw');
+
+  await db
+    .insertInto('withdrawal')
+    .values({ eventId, createdBy: caller.id, createdByName: caller.name, createdAt: now })
+    .execute();
+  await withdrawNotices(db, services, eventId, caller.id);
+  if (!tripId) return event;
+
+  await db
+    .deleteFrom('tripStudent')
+    .where('tripId', '=', tripId)
+    .where('studentId', '=', studentId)
+    .execute();
+  if (event.type === 'boarding') {
+    await seatChildren(db, tripId, [studentId]);
+    await endTripIfEmpty(db, tripId, now);
+  } else {
+    await putBackAboard(db, caller, found(previous), runningTripId ?? tripId);
+  }
+  return event;
+}
+
+async function putBackAboard(
+  db: Db,
+  caller: Staff,
+  boarding: Event,
+  tripId: string,
+): Promise<void> {
+  if (boarding.tripId === tripId) {
+    await reopenTrip(db, tripId);
+  } else {
+    // The van has begun another trip with the child still in it, so the boarding carries over.
+    const child = { eventId: newId(), id: boarding.studentId, stopName: boarding.stopName };
+    await recordEvents(db, caller, { ...boarding, tripId }, [child]);
+  }
+  await seatChildren(db, tripId, [boarding.studentId]);
+}
