@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { NoticeType } from '@pickup/core/boarding/rules';
+import { getBoard } from '@pickup/core/contract/board';
 import { createSend } from '@pickup/core/contract/sends';
 import { initialsOf } from '@pickup/core/search';
 import type { Insertable } from 'kysely';
@@ -96,7 +97,7 @@ export async function addAcademy(server: TestServer, name = '한빛영어') {
       .insertInto('assignment')
       .values({ academyId, routeId: route.id, userId: chaperone.id })
       .execute();
-    const students = [];
+    const students: Awaited<ReturnType<typeof addStudent>>[] = [];
     for (const plan of plans) {
       students.push(await addStudent(typeof plan === 'string' ? { name: plan } : plan, [route.id]));
     }
@@ -114,7 +115,13 @@ export async function addAcademy(server: TestServer, name = '한빛영어') {
           ...more,
         },
       });
-    return { route, chaperone, students, tap };
+    const board = () => chaperone.call(getBoard, { params: route });
+    /** In the order of `plans`. */
+    const statuses = async () => {
+      const seen = (await board()).students;
+      return students.map((student) => seen.find(({ id }) => id === student.id)?.status);
+    };
+    return { route, chaperone, students, tap, board, statuses };
   }
 
   const admin = await addStaff({ name: '한원장', role: 'admin' });

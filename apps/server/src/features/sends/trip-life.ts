@@ -1,4 +1,3 @@
-import { CLOCK_TOLERANCE } from '@pickup/core/points';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
@@ -58,12 +57,12 @@ export async function endTripIfEmpty(db: Db, tripId: string, at: Date): Promise<
       where id = ${tripId} and ended_at is null
         and not exists (select from trip_student where trip_id = trip.id and status = 'aboard')
     ), dropped as (
-      delete from location_point using ending
-      where trip_id = ${tripId} and recorded_at > ended_at + ${CLOCK_TOLERANCE} * interval '1 ms'
-      returning 1
+      delete from location_point using ending where trip_id = ${tripId} and recorded_at > ended_at
     )
     update trip
-    set ended_at = ending.ended_at, point_count = point_count - (select count(*) from dropped)
+    set ended_at = ending.ended_at, (point_count, last_point_at) = (
+      select count(*), max(recorded_at) from location_point
+      where trip_id = trip.id and recorded_at <= ending.ended_at)
     from ending where id = ${tripId}`.execute(db);
 }
 
