@@ -42,6 +42,15 @@ export function openDatabase(url: string, log: Logger): Database {
   };
 }
 
+const awaitingCommit = new WeakMap<Db, (() => void)[]>();
+
+/** Runs `callback` once the transaction of `withAcademy` has committed, or at once outside one. */
+export function afterCommit(db: Db, callback: () => void): void {
+  const waiting = awaitingCommit.get(db);
+  if (waiting) waiting.push(callback);
+  else callback();
+}
+
 // Kysely's own transactions wait for each answer before sending the next query; this one pipelines.
 async function transact<Result>(
   pool: pg.Pool,
@@ -57,16 +66,20 @@ async function transact<Result>(
       open ? client.query(query) : Promise.reject(new Error('The transaction has ended')),
     release: () => undefined,
   };
+  const db = kyselyOver(() => Promise.resolve(lease));
+  const callbacks: (() => void)[] = [];
+  awaitingCommit.set(db, callbacks);
   try {
     const [, result] = await Promise.all([
       client.query(
         `${BEGIN[isolation]}; set local app.academy_id = ${pg.escapeLiteral(academyId)}`,
       ),
-      work(kyselyOver(() => Promise.resolve(lease))),
+      work(db),
     ]).finally(() => (open = false));
     const { command } = await client.query('commit');
     if (command !== 'COMMIT') throw new Error('The transaction was aborted by an earlier error');
     client.release();
+    callbacks.forEach(queueMicrotask);
     return result;
   } catch (error) {
     await client.query('rollback').then(
