@@ -1,3 +1,19 @@
 import type { ErrorCatalogue } from './catalogue.ts';
 
-export const rosterErrors = {} satisfies ErrorCatalogue;
+export const rosterErrors = {
+  student_aboard: {
+    status: 409,
+    en: 'This student is aboard a van. Send alighting first.',
+    ko: '차량에 탑승 중인 학생입니다. 하차 알림을 먼저 보내 주세요.',
+  },
+  route_on_trip: {
+    status: 409,
+    en: 'This route is on a trip. Try again once every child is off.',
+    ko: '운행 중인 노선입니다. 모든 학생이 하차한 뒤 다시 시도해 주세요.',
+  },
+  day_passed: {
+    status: 400,
+    en: 'That day has passed. Choose today or a later day.',
+    ko: '이미 지난 날짜입니다. 오늘이나 그 이후 날짜를 골라 주세요.',
+  },
+} satisfies ErrorCatalogue;

@@ -44,6 +44,7 @@ create table assignment (
   foreign key (academy_id, user_id) references app_user (academy_id, id) on delete cascade
 );
 create index on assignment (user_id);
+create index on assignment (academy_id, day);
 call keep_within_academy('assignment');
 
 create table student (
@@ -67,7 +68,8 @@ create table guardian (
   phone text not null,
   muted_types text[] not null default '{}',
   link_consent_at timestamptz,
-  -- A removed guardian is remembered, so that an import does not bring them back.
+  -- A withdrawal and a removal are remembered, so that an import undoes neither.
+  link_consent_withdrawn boolean not null default false,
   removed_at timestamptz,
   unique (academy_id, id),
   foreign key (academy_id, student_id) references student (academy_id, id)

@@ -47,6 +47,7 @@ export interface RosterTables {
     phone: string;
     mutedTypes: Generated<NoticeType[]>;
     linkConsentAt: Instant | null;
+    linkConsentWithdrawn: Generated<boolean>;
     removedAt: Instant | null;
   };
   ride: AcademyOwned & {

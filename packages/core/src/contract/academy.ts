@@ -1,0 +1,100 @@
+import * as z from 'zod';
+import { DaySpan } from './day-span.ts';
+import { endpoint } from './endpoint.ts';
+import { ById, Day, Id, Instant, line, Name } from './fields.ts';
+
+export const Vehicle = z.object({
+  id: Id,
+  name: z.string(),
+  plate: z.string(),
+  driverName: z.string(),
+});
+export type Vehicle = z.infer<typeof Vehicle>;
+
+export const VehicleInput = z.object({
+  name: Name,
+  plate: line(20).default(''),
+  driverName: line(50).default(''),
+});
+
+export const Academy = z.object({
+  id: Id,
+  name: z.string(),
+  phone: z.string(),
+  createdAt: Instant,
+  /** From today on. */
+  closureDays: z.array(Day),
+  vehicles: z.array(Vehicle),
+});
+export type Academy = z.infer<typeof Academy>;
+
+// A landline, a mobile or a 1588 number; empty for none.
+const DIALLABLE = /^(?:\+?(?:[ ().-]{0,3}\d){8,13})?$/;
+
+export const AcademyDetails = z.object({
+  name: Name,
+  phone: line(30).refine((typed) => DIALLABLE.test(typed), {
+    error: 'must be a phone number, such as 02-000-1234',
+    params: { rule: 'phone' },
+  }),
+});
+
+export const getAcademy = endpoint({
+  method: 'GET',
+  path: '/academy',
+  access: 'staff',
+  summary: 'The caller’s academy, with its coming closure days and its vehicles',
+  response: Academy,
+});
+
+export const updateAcademy = endpoint({
+  method: 'PATCH',
+  path: '/academy',
+  access: 'admin',
+  summary: 'Change the academy’s name or phone',
+  body: AcademyDetails.partial(),
+  response: Academy,
+});
+
+export const addClosure = endpoint({
+  method: 'POST',
+  path: '/academy/closure-days',
+  access: 'admin',
+  summary: 'Close the academy on a span of days, when no child is expected',
+  body: DaySpan,
+});
+
+export const removeClosure = endpoint({
+  method: 'DELETE',
+  path: '/academy/closure-days',
+  access: 'admin',
+  summary: 'Open the academy again on a span of days',
+  query: DaySpan,
+});
+
+export const createVehicle = endpoint({
+  method: 'POST',
+  path: '/vehicles',
+  access: 'admin',
+  summary: 'Add a vehicle',
+  body: VehicleInput,
+  response: Vehicle,
+});
+
+export const updateVehicle = endpoint({
+  method: 'PUT',
+  path: '/vehicles/:id',
+  access: 'admin',
+  summary: 'Replace a vehicle’s name, plate and driver',
+  params: ById,
+  body: VehicleInput,
+  response: Vehicle,
+});
+
+export const deleteVehicle = endpoint({
+  method: 'DELETE',
+  path: '/vehicles/:id',
+  access: 'admin',
+  summary: 'Delete a vehicle; its routes and safety records stay',
+  params: ById,
+});

@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import { endpoint } from './endpoint.ts';
+import { ById, Day, Id, Name, TimeOfDay } from './fields.ts';
+import { Direction, Route } from './roster-entities.ts';
+
+const MAX_STOPS = 1000;
+
+const RouteFields = z.object({
+  name: Name,
+  chaperoneIds: z.array(Id).max(100),
+  active: z.boolean(),
+  direction: Direction.nullable(),
+  departureTime: TimeOfDay.nullable(),
+  vehicleId: Id.nullable(),
+  /** In driving order. A stop that a child uses stays, even if it is left out here. */
+  stops: z.array(Name).max(MAX_STOPS),
+});
+
+export const NewRoute = RouteFields.partial().required({ name: true });
+export type NewRoute = z.infer<typeof NewRoute>;
+
+export const RouteChange = RouteFields.extend({
+  /** Children move with their stop. */
+  renamedStops: z.array(z.object({ from: Name, to: Name })).max(MAX_STOPS),
+}).partial();
+export type RouteChange = z.infer<typeof RouteChange>;
+
+export const Substitute = z.object({ routeId: Id, userId: Id, userName: z.string(), day: Day });
+export type Substitute = z.infer<typeof Substitute>;
+
+export const listRoutes = endpoint({
+  method: 'GET',
+  path: '/routes',
+  access: 'staff',
+  summary: 'The caller’s routes, in the order of the day',
+  response: z.array(Route),
+});
+
+export const createRoute = endpoint({
+  method: 'POST',
+  path: '/routes',
+  access: 'admin',
+  summary: 'Add a route; only its name is required',
+  body: NewRoute,
+  response: Route,
+});
+
+export const updateRoute = endpoint({
+  method: 'PATCH',
+  path: '/routes/:id',
+  access: 'admin',
+  summary: 'Change the given fields of a route',
+  params: ById,
+  body: RouteChange,
+  response: Route,
+});
+
+export const deleteRoute = endpoint({
+  method: 'DELETE',
+  path: '/routes/:id',
+  access: 'admin',
+  summary: 'Delete a route that is not on a trip; its students and past trips stay',
+  params: ById,
+});
+
+export const listSubstitutes = endpoint({
+  method: 'GET',
+  path: '/substitutes',
+  access: 'admin',
+  summary: 'Substitute chaperones from today on',
+  response: z.array(Substitute),
+});
+
+export const addSubstitute = endpoint({
+  method: 'POST',
+  path: '/routes/:id/substitutes',
+  access: 'admin',
+  summary: 'Give a member of staff a route for one day',
+  params: ById,
+  body: z.object({ userId: Id, day: Day }),
+});
+
+export const removeSubstitute = endpoint({
+  method: 'DELETE',
+  path: '/routes/:id/substitutes/:userId/:day',
+  access: 'admin',
+  summary: 'Take a substitute’s day back',
+  params: z.object({ id: Id, userId: Id, day: Day }),
+});

@@ -1,0 +1,137 @@
+import * as z from 'zod';
+import { NOTICE_TYPES } from '../boarding/rules.ts';
+import { EVERY_DAY, inWeekOrder, shareADay } from '../roster/weekdays.ts';
+import { endpoint } from './endpoint.ts';
+import { ById, Id, line, Name, TypedMobile, Weekday } from './fields.ts';
+import { Student } from './roster-entities.ts';
+
+export const MAX_GUARDIANS = 8;
+export const MAX_RIDES = 50;
+export const MAX_CONSENTS_AT_ONCE = 5000;
+
+export const Grade = line(30);
+/** Empty where the academy does not keep stops. */
+export const StopName = line(50);
+
+const GuardianInput = z.object({
+  name: Name,
+  phone: TypedMobile,
+  /** Where either is left out, a known guardian keeps what they had. */
+  mutedTypes: z.array(z.enum(NOTICE_TYPES)).max(NOTICE_TYPES.length).optional(),
+  linkConsent: z.boolean().optional(),
+});
+
+const RideInput = z.object({
+  routeId: Id,
+  stopName: StopName.default(''),
+  weekdays: z
+    .array(Weekday)
+    .min(1)
+    .max(7)
+    .overwrite(inWeekOrder)
+    .default(() => [...EVERY_DAY]),
+});
+
+/** Faults `field` of each item that clashes with an earlier one. */
+const noClash =
+  <Item>(field: keyof Item, rule: string, message: string, clash: (a: Item, b: Item) => boolean) =>
+  (items: Item[], context: z.RefinementCtx): void => {
+    // An overlong list is refused already, and comparing all its pairs would be slow.
+    for (const [index, item] of items.slice(0, MAX_RIDES).entries()) {
+      if (items.slice(0, index).some((earlier) => clash(earlier, item))) {
+        context.addIssue({ code: 'custom', path: [index, field], message, params: { rule } });
+      }
+    }
+  };
+
+export const StudentInput = z.object({
+  name: Name,
+  grade: Grade.default(''),
+  /** A guardian is known by their phone: another number is another guardian. */
+  guardians: z
+    .array(GuardianInput)
+    .min(1)
+    .max(MAX_GUARDIANS)
+    .superRefine(
+      noClash('phone', 'repeated', 'repeats another guardian’s', (a, b) => a.phone === b.phone),
+    ),
+  rides: z
+    .array(RideInput)
+    .max(MAX_RIDES)
+    .superRefine(
+      noClash(
+        'routeId',
+        'overlapping',
+        'is ridden twice, which needs another stop and other weekdays',
+        (a, b) =>
+          a.routeId === b.routeId &&
+          (a.stopName === b.stopName || shareADay(a.weekdays, b.weekdays)),
+      ),
+    )
+    .default([]),
+});
+export type StudentInput = z.output<typeof StudentInput>;
+
+export const listStudents = endpoint({
+  method: 'GET',
+  path: '/students',
+  access: 'staff',
+  summary: 'The academy’s students by name; for a chaperone, those of their routes',
+  response: z.array(Student),
+});
+
+export const listDeletedStudents = endpoint({
+  method: 'GET',
+  path: '/students/deleted',
+  access: 'admin',
+  summary: 'Deleted students who are not yet anonymised',
+  response: z.array(Student),
+});
+
+export const getStudent = endpoint({
+  method: 'GET',
+  path: '/students/:id',
+  access: 'staff',
+  summary: 'One student',
+  params: ById,
+  response: Student,
+});
+
+export const createStudent = endpoint({
+  method: 'POST',
+  path: '/students',
+  access: 'admin',
+  summary: 'Add a student with their guardians and rides',
+  body: StudentInput,
+  response: Student,
+});
+
+export const updateStudent = endpoint({
+  method: 'PUT',
+  path: '/students/:id',
+  access: 'admin',
+  summary: 'Replace a student’s details, guardians and rides',
+  params: ById,
+  body: StudentInput,
+  response: Student,
+});
+
+export const deleteStudent = endpoint({
+  method: 'DELETE',
+  path: '/students/:id',
+  access: 'admin',
+  summary: 'Delete a student who is not aboard; their past notices stay',
+  params: ById,
+});
+
+export const setLinkConsent = endpoint({
+  method: 'PUT',
+  path: '/guardians/link-consent',
+  access: 'admin',
+  summary: 'Record or withdraw guardians’ consent to the link that shows the van',
+  body: z.object({
+    guardianIds: z.array(Id).min(1).max(MAX_CONSENTS_AT_ONCE),
+    granted: z.boolean(),
+  }),
+  response: z.object({ changed: z.int() }),
+});
