@@ -1,6 +1,7 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
+import { DatabaseUrl } from './db/database-url.ts';
 import { OperatorError } from './operator-error.ts';
 
 // PostgreSQL refuses to run as root, and the account it runs as cannot enter root's home.
@@ -45,12 +46,7 @@ const Settings = z.object({
   TRUSTED_PROXIES: Proxies.optional(),
   DATA_DIR: Path.default(defaultDataDir),
   SECRETS_FILE: Path.optional(),
-  DATABASE_URL: z
-    .url({
-      protocol: /^postgres(ql)?$/,
-      error: 'must be like postgresql://user:password@host/name',
-    })
-    .optional(),
+  DATABASE_URL: DatabaseUrl.optional(),
   DISPATCHER: z.string().optional(),
   TILE_URL: TileTemplate.default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
@@ -77,3 +73,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
 
 export const faultySettings = (faults: string[]): OperatorError =>
   new OperatorError(['These settings need to change:', ...new Set(faults)].join('\n  '));
+
+export const secretsFileOf = ({ SECRETS_FILE, DATA_DIR }: Settings): string =>
+  SECRETS_FILE ?? join(DATA_DIR, 'secrets.json');

@@ -1,20 +1,25 @@
-import { existsSync } from 'node:fs';
-import { chmod, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
-import { createKeyring, type Keyring } from '../crypto/keyring.ts';
-import { newSecrets, Secrets } from '../crypto/secrets.ts';
+import type { Keyring } from '../crypto/keyring.ts';
+import { openSiteKeyring } from '../crypto/site-keyring.ts';
+import { checkDatabase } from '../db/check-database.ts';
 import { openDatabase, type Database } from '../db/database.ts';
 import { migrate } from '../db/migrate.ts';
 import { startPrivatePostgres } from '../db/private-postgres.ts';
 import { createLog } from '../log.ts';
-import { readSettings, type Settings } from '../settings.ts';
+import { readSettings, secretsFileOf, type Settings } from '../settings.ts';
+
+/** One installation's PostgreSQL, running and answering. Hold it with `await using`. */
+export interface SitePostgres extends AsyncDisposable {
+  databaseUrl: string;
+  postgresMajor: number;
+}
 
 /** One installation's data, open. Hold it with `await using`. */
-export interface Site extends AsyncDisposable {
+export interface Site extends SitePostgres {
   settings: Settings;
   log: Logger;
-  databaseUrl: string;
   database: Database;
   keyring: Keyring;
 }
@@ -23,21 +28,26 @@ export interface Site extends AsyncDisposable {
 export async function openSite(settings = readSettings(process.env)): Promise<Site> {
   await using opened = new AsyncDisposableStack();
   const log = createLog(settings.LOG_LEVEL);
-  await makeDataDir(settings.DATA_DIR);
-  const databaseUrl =
-    settings.DATABASE_URL ??
-    opened
-      .adopt(await startPrivatePostgres(join(settings.DATA_DIR, 'postgres')), (it) => it.stop())
-      .urlOf('postgres');
-  await migrate(databaseUrl);
-  const database = opened.adopt(openDatabase(databaseUrl, log), (it) => it.close());
-  const file = join(settings.DATA_DIR, 'secrets.json');
-  if (!existsSync(file)) await writeFile(file, JSON.stringify(newSecrets()), { mode: 0o600 });
-  const keyring = createKeyring(Secrets.parse(JSON.parse(await readFile(file, 'utf8'))));
+  const postgres = opened.use(await reachPostgres(settings, log));
+  await migrate(postgres.databaseUrl);
+  const database = opened.adopt(openDatabase(postgres.databaseUrl, log), (it) => it.close());
+  const keyring = opened.use(
+    await openSiteKeyring(secretsFileOf(settings), database.acrossAcademies, log),
+  );
+  return { ...postgres, settings, log, database, keyring, ...handOver(opened) };
+}
 
-  const open = opened.move();
-  const close = (): Promise<void> => open.disposeAsync();
-  return { settings, log, databaseUrl, database, keyring, [Symbol.asyncDispose]: close };
+/** The database that `DATABASE_URL` names, or else the private one, with its contents untouched. */
+export async function reachPostgres(settings: Settings, log?: Logger): Promise<SitePostgres> {
+  await using opened = new AsyncDisposableStack();
+  await makeDataDir(settings.DATA_DIR);
+  let databaseUrl = settings.DATABASE_URL;
+  if (!databaseUrl) {
+    const postgres = await startPrivatePostgres(join(settings.DATA_DIR, 'postgres'), {}, log);
+    opened.defer(postgres.stop);
+    databaseUrl = postgres.urlOf('postgres');
+  }
+  return { databaseUrl, postgresMajor: await checkDatabase(databaseUrl), ...handOver(opened) };
 }
 
 /** The trial's own site, on loopback. It shares no database, key or mail server with the real one. */
@@ -52,7 +62,13 @@ export async function openTrialSite(overrides: Record<string, string> = {}): Pro
   return openSite({ ...settings, DATA_DIR: join(settings.DATA_DIR, 'trial') });
 }
 
+function handOver(opened: AsyncDisposableStack): AsyncDisposable {
+  const open = opened.move();
+  return { [Symbol.asyncDispose]: () => open.disposeAsync() };
+}
+
+/** PostgreSQL's account must be able to pass through it. What lies inside is private. */
 async function makeDataDir(folder: string): Promise<void> {
-  await mkdir(folder, { recursive: true });
-  await chmod(folder, 0o711);
+  await mkdir(folder, { recursive: true, mode: 0o711 });
+  if (process.getuid?.() === 0) await chmod(folder, (await stat(folder)).mode | 0o011);
 }

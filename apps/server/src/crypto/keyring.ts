@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
-import type { Secrets } from './secrets.ts';
+import { idOfKey, newestKeyIds, type Secrets } from './secrets.ts';
 
 export interface Sealed {
   keyId: string;
@@ -18,33 +18,29 @@ export interface Keyring {
 
 const TAG_BYTES = 16;
 
-export function createKeyring(secrets: Secrets): Keyring {
-  const locationKey = (id: string): Buffer => {
-    const key = secrets.locationKeys[id];
-    if (!key) throw new Error(`The secrets file has no location key ${id}`);
-    return Buffer.from(key, 'base64');
+/** Seals and signs with the keys in use, and opens with any. */
+export function createKeyring(secrets: Secrets, inUse = newestKeyIds(secrets)): Keyring {
+  const all = [...secrets.signing, ...secrets.location];
+  const keys = new Map(all.map((key) => [idOfKey(key), Buffer.from(key, 'base64')]));
+  const keyOf = (id: string): Buffer => {
+    const key = keys.get(id);
+    if (!key) throw new Error(`The secrets file lacks the key ${id}`);
+    return key;
   };
   return {
     seal(plain, boundTo) {
-      const keyId = secrets.currentLocationKey;
+      const keyId = inUse.location;
       const iv = randomBytes(12);
-      const aes = createCipheriv('aes-256-gcm', locationKey(keyId), iv).setAAD(
-        Buffer.from(boundTo),
-      );
-      return {
-        keyId,
-        iv,
-        cipher: Buffer.concat([aes.update(plain), aes.final(), aes.getAuthTag()]),
-      };
+      const aes = createCipheriv('aes-256-gcm', keyOf(keyId), iv).setAAD(Buffer.from(boundTo));
+      const cipher = Buffer.concat([aes.update(plain), aes.final(), aes.getAuthTag()]);
+      return { keyId, iv, cipher };
     },
     open({ keyId, iv, cipher }, boundTo) {
-      const aes = createDecipheriv('aes-256-gcm', locationKey(keyId), iv, {
-        authTagLength: TAG_BYTES,
-      })
+      const aes = createDecipheriv('aes-256-gcm', keyOf(keyId), iv, { authTagLength: TAG_BYTES })
         .setAAD(Buffer.from(boundTo))
         .setAuthTag(cipher.subarray(-TAG_BYTES));
       return Buffer.concat([aes.update(cipher.subarray(0, -TAG_BYTES)), aes.final()]);
     },
-    keyFor: (purpose) => createHmac('sha256', secrets.signingKey).update(purpose).digest(),
+    keyFor: (purpose) => createHmac('sha256', keyOf(inUse.signing)).update(purpose).digest(),
   };
 }

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import pg from 'pg';
+import { OperatorError, reasonOf } from '../operator-error.ts';
 import academies from './migrations/001-academies.ts';
 import accounts from './migrations/002-accounts.ts';
 import roster from './migrations/003-roster.ts';
@@ -31,6 +32,10 @@ export async function migrate(connectionString: string): Promise<void> {
   const pool = new pg.Pool({ connectionString });
   await using db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw new Error('The database could not be brought up to date', { cause: error });
+  const { error, results } = await new Migrator({ db, provider }).migrateToLatest();
+  if (!error) return;
+  const advice = results
+    ? 'Its user must own it and be allowed to create roles.'
+    : 'Its user must own it, and no later release may have opened it.';
+  throw new OperatorError(`The database could not be migrated: ${reasonOf(error)}. ${advice}`);
 }

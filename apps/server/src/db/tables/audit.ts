@@ -1,5 +1,6 @@
 import type { AuditAction } from '@pickup/core/contract/audit';
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { KeyIds } from '../../crypto/secrets.ts';
 import type { AcademyOwned, Instant } from './columns.ts';
 
 export interface AuditTables {
@@ -12,4 +13,5 @@ export interface AuditTables {
     detail: Generated<string>;
     createdAt: Instant;
   };
+  keysInUse: KeyIds;
 }

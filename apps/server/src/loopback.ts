@@ -1,0 +1,3 @@
+/** Whether what is sent to this host stays on the machine. */
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
