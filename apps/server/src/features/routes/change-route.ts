@@ -8,8 +8,8 @@ import { renameStops, setStops } from './stops.ts';
 
 /** Waits for any send on the route, so that what it tells stays true until the commit. */
 async function holdRoute(db: Db, id: string): Promise<{ stops: string[]; onTrip: boolean }> {
-  const [, route, trip] = await Promise.all([
-    lockRoster(db),
+  await lockRoster(db);
+  const [route, trip] = await Promise.all([
     db
       .selectFrom('route')
       .select('stops')

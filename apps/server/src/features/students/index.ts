@@ -14,6 +14,7 @@ import { loadDeletedStudents, loadStudents } from './load-students.ts';
 import { addStudent, removeStudent, saveStudent } from './save-student.ts';
 
 export type { Author } from './link-consent.ts';
+export { loadWholeStudents } from './load-students.ts';
 export { loadStudents, recordLinkConsent, removeStudent };
 
 export const students: Feature = (api) => {

@@ -1,0 +1,80 @@
+import type * as z from 'zod';
+import { NOTICE_TYPES, type NoticeType } from '../boarding/rules.ts';
+import { parseMobile } from '../phone.ts';
+import { Fault } from './problems.ts';
+import { parseWeekdays } from './weekdays.ts';
+
+/** Spacing and case do not make another child, route or stop. */
+export const keyOf = (text: string): string => text.replace(/[\s\u200b]/g, '').toLowerCase();
+
+const NOTHING = /^(?:[\p{Pd}.x×]*|없음|해당없음|n\/a|none|null)$/u;
+
+export const saysNothing = (cell: string): boolean => NOTHING.test(keyOf(cell));
+
+export function readText(rule: z.ZodString, cell: string): string {
+  const { data } = rule.safeParse(cell.replace(/ ?\n ?/g, ' '));
+  // U+FFFD stands where an earlier save lost a letter.
+  if (data === undefined || data.includes('\ufffd')) throw new Fault('bad_text', cell);
+  return data;
+}
+
+const MOBILES =
+  /(?<!\d)(?:(?:\+|00)?82[ .-]*)?(?:\(0\) ?|0)?1[016-9][ ).-]*\d{3,4}[ .-]*\d{4}(?!\d)/g;
+// 8.21012E+11, and the 821012000000 that it turns into, which is some stranger's number.
+const ROUNDED = /\de\+?\d|^82\d{4}0{6}$/i;
+
+const plainDigits = (cell: string): string =>
+  cell
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Pd}\u2212]/gu, '-')
+    .replace(/^(\d{9,})\.0+$/, '$1');
+
+export const holdsMobile = (cell: string): boolean => plainDigits(cell).search(MOBILES) >= 0;
+
+/** The mobile numbers in a cell, whatever words are around them. Any other digit is a fault. */
+export function readPhones(cell: string): string[] {
+  if (saysNothing(cell)) return [];
+  const text = plainDigits(cell);
+  if (ROUNDED.test(text)) throw new Fault('phone_rounded', cell);
+
+  const typed = text.match(MOBILES) ?? [];
+  const phones = typed.flatMap((number) => parseMobile(number) ?? []);
+  const strayDigits = /\d/.test(text.replace(MOBILES, ''));
+  if (phones.length > 0 && phones.length === typed.length && !strayDigits) return phones;
+  const short = /^0?10\d{1,7}$/.test(text.replace(/\D/g, ''));
+  throw new Fault(short ? 'phone_too_short' : 'bad_phone', cell);
+}
+
+export function readWeekdays(cell: string): number[] | null {
+  if (saysNothing(cell)) return null;
+  const weekdays = parseWeekdays(cell);
+  if (!weekdays) throw new Fault('bad_weekdays', cell);
+  return weekdays;
+}
+
+export function readConsent(cell: string): boolean | null {
+  const word = keyOf(cell);
+  if (word === '') return null;
+  if (/^(?:동의함?|완료|[예네oㅇ○◯⭕v✓✔y1]|yes|true)$/.test(word)) return true;
+  if (/^(?:[미비]동의|동의안함|거부|아니[오요]|no?|false|0)$/.test(word)) return false;
+  if (saysNothing(cell)) return false;
+  throw new Fault('bad_consent', cell);
+}
+
+export const NOTICE_NAMES: Record<NoticeType, { ko: string; en: string }> = {
+  boarding: { ko: '승차', en: 'Boarding' },
+  alighting: { ko: '하차', en: 'Alighting' },
+  arrival: { ko: '학원 도착', en: 'Arrival' },
+  walking_departure: { ko: '도보 하원', en: 'Walking departure' },
+};
+
+export function readMutedTypes(cell: string): NoticeType[] | null {
+  if (saysNothing(cell)) return null;
+  const words = new Set(keyOf(cell).split(/[,/·;]/));
+  const types = NOTICE_TYPES.filter((type) =>
+    Object.values(NOTICE_NAMES[type]).some((name) => words.has(keyOf(name))),
+  );
+  if (types.length < words.size) throw new Fault('bad_muted_types', cell);
+  return types;
+}

@@ -1,0 +1,70 @@
+import type { Ride } from '../contract/roster-entities.ts';
+import { keyOf } from './cells.ts';
+import { Fault } from './problems.ts';
+import { EVERY_DAY } from './weekdays.ts';
+
+/** A ride as a file states it. An empty stop or null weekdays leave those as they are. */
+export interface StatedRide {
+  routeId: string;
+  stopName: string;
+  weekdays: number[] | null;
+}
+
+/** One child's stop on one route, by weekday. */
+type Week = Map<number, string>;
+
+function mergeWeek(before: Week, rides: readonly StatedRide[]): Week {
+  const knownStops = [...before.values()];
+  const stated = rides.map(({ stopName, weekdays }) => ({
+    stop: knownStops.find((stop) => keyOf(stop) === keyOf(stopName)) ?? stopName,
+    weekdays,
+  }));
+
+  const given: Week = new Map();
+  for (const { stop, weekdays } of stated) {
+    for (const day of weekdays ?? []) {
+      const other = given.get(day) ?? '';
+      if (stop && other && stop !== other) throw new Fault('two_stops', stop);
+      given.set(day, stop || other);
+    }
+  }
+
+  // Stated weekdays replace those of their stop, or of the whole route where they name no stop.
+  const restated = (known: string): boolean =>
+    stated.some(({ stop, weekdays }) => weekdays && (stop === known || !stop));
+  const week = new Map([...before].filter(([, stop]) => !restated(stop)));
+  for (const [day, stop] of given) week.set(day, stop || (before.get(day) ?? knownStops[0] ?? ''));
+
+  // A stop with no weekdays takes over the days of the stops that the file does not mention.
+  const mentioned = new Set(stated.flatMap(({ stop }) => stop || []));
+  for (const { stop } of stated.filter(({ weekdays }) => !weekdays)) {
+    if (week.size > 0 && (!stop || [...week.values()].includes(stop))) continue;
+    const open = [...week].flatMap(([day, known]) => (mentioned.has(known) ? [] : day));
+    if (week.size > 0 && open.length === 0) throw new Fault('two_stops', stop);
+    for (const day of week.size > 0 ? open : EVERY_DAY) week.set(day, stop);
+  }
+  return week;
+}
+
+/** A child's rides with a file's laid over them. Routes that the file leaves out stay as they are. */
+export function mergeRides(known: readonly Ride[], stated: readonly StatedRide[]): Ride[] {
+  const routeIds = new Set([...known, ...stated].map(({ routeId }) => routeId));
+  return [...routeIds].flatMap((routeId) => {
+    const onRoute = (ride: StatedRide): boolean => ride.routeId === routeId;
+    const before = known
+      .filter(onRoute)
+      .flatMap(({ stopName, weekdays }) => weekdays.map((day) => [day, stopName] as const));
+    const week = mergeWeek(new Map(before), stated.filter(onRoute));
+    return [...new Set(week.values())].map((stopName) => ({
+      routeId,
+      stopName,
+      weekdays: EVERY_DAY.filter((day) => week.get(day) === stopName),
+    }));
+  });
+}
+
+const rideKey = ({ routeId, stopName, weekdays }: Ride): string =>
+  [routeId, weekdays.join(''), stopName].join(' ');
+
+export const sameRides = (some: readonly Ride[], others: readonly Ride[]): boolean =>
+  some.map(rideKey).sort().join('\n') === others.map(rideKey).sort().join('\n');

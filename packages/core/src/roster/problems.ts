@@ -1,0 +1,96 @@
+/** What an import tells of a row that it could not take whole: the cause, then what to do. */
+export const PROBLEMS = {
+  no_name_column: {
+    en: 'No column was recognised as the student’s name. Say which it is.',
+    ko: '학생 이름 열을 찾지 못했습니다. 어느 열인지 골라 주세요.',
+  },
+  no_phone_column: {
+    en: 'No column was recognised as a guardian’s phone. Say which it is.',
+    ko: '보호자 연락처 열을 찾지 못했습니다. 어느 열인지 골라 주세요.',
+  },
+  whose_phone: {
+    en: 'This column may hold the children’s own phones. If they are the guardians’, say so.',
+    ko: '학생 본인의 번호일 수 있는 열입니다. 보호자 번호가 맞으면 ‘보호자 연락처’로 골라 주세요.',
+  },
+  other_sheet: {
+    en: 'This sheet looks like a roster too. Choose it and import it as well.',
+    ko: '이 시트에도 명단이 있습니다. 시트를 골라 따로 가져와 주세요.',
+  },
+  no_name: { en: 'The student’s name is missing.', ko: '학생 이름이 없습니다.' },
+  no_phone: { en: 'A guardian’s phone is missing.', ko: '보호자 연락처가 없습니다.' },
+  phone_rounded: {
+    en: 'Excel rounded this phone number away. Format the cell as Text and type it again.',
+    ko: '엑셀이 전화번호를 반올림해 버렸습니다. 셀 서식을 텍스트로 바꾸고 다시 입력해 주세요.',
+  },
+  phone_too_short: {
+    en: 'A digit is missing from this phone number.',
+    ko: '전화번호의 자릿수가 모자랍니다.',
+  },
+  bad_phone: {
+    en: 'This phone is not a Korean mobile number, such as 010-0000-1234.',
+    ko: '휴대전화 번호가 아닙니다. 010-0000-1234처럼 적어 주세요.',
+  },
+  bad_text: {
+    en: 'This text is too long, or has a character that cannot be shown.',
+    ko: '너무 길거나 표시할 수 없는 글자가 있습니다.',
+  },
+  bad_weekdays: {
+    en: 'These weekdays were not understood. Write them as Mon, Wed, Fri or Mon-Fri.',
+    ko: '요일을 알 수 없습니다. 월수금이나 월~금처럼 적어 주세요.',
+  },
+  bad_consent: {
+    en: 'This consent was not understood. Write Yes, or leave the cell empty.',
+    ko: '동의 여부를 알 수 없습니다. ‘동의’라고 적거나 비워 두세요.',
+  },
+  bad_muted_types: {
+    en: 'Name the notices to leave out: Boarding, Alighting, Arrival or Walking departure.',
+    ko: '받지 않을 알림은 승차, 하차, 학원 도착, 도보 하원 중에서 적어 주세요.',
+  },
+  too_many: {
+    en: 'This would give one student too many guardians or rides.',
+    ko: '한 학생의 보호자나 노선이 너무 많습니다.',
+  },
+  ambiguous_route: {
+    en: 'Several routes have this name. Give each its own name on the Routes tab.',
+    ko: '이름이 같은 노선이 여럿입니다. 노선 화면에서 이름을 다르게 바꿔 주세요.',
+  },
+  two_stops: {
+    en: 'This student already has another stop on that route on those weekdays.',
+    ko: '같은 노선, 같은 요일에 승하차 장소가 두 곳입니다.',
+  },
+  same_name: {
+    en: 'A student of this name is on that route with another phone. Say whether this is the same child.',
+    ko: '같은 노선에 이름이 같고 연락처가 다른 학생이 있습니다. 같은 학생인지 알려 주세요.',
+  },
+  student_deleted: {
+    en: 'This student was deleted, so an import does not bring them back. Add them by hand.',
+    ko: '삭제한 학생이어서 되살리지 않습니다. 다시 다닌다면 직접 추가해 주세요.',
+  },
+  guardian_removed: {
+    en: 'This guardian was removed, so an import does not bring them back.',
+    ko: '삭제한 보호자여서 되살리지 않습니다.',
+  },
+  consent_kept: {
+    en: 'An import neither withdraws link consent nor restores one withdrawn. Change it by hand.',
+    ko: '가져오기로는 링크 동의를 철회하거나 철회한 동의를 되살리지 않습니다. 직접 바꿔 주세요.',
+  },
+  no_route: {
+    en: 'This stop has no route, so it is left out.',
+    ko: '노선이 없어 승하차 장소는 저장하지 않습니다.',
+  },
+};
+
+export type ProblemCode = keyof typeof PROBLEMS;
+export const PROBLEM_CODES = Object.keys(PROBLEMS) as ProblemCode[];
+
+/** Why one row, or part of it, is not imported. */
+export class Fault extends Error {
+  readonly code: ProblemCode;
+  readonly value: string;
+
+  constructor(code: ProblemCode, value = '') {
+    super(value ? `“${value}”: ${PROBLEMS[code].en}` : PROBLEMS[code].en);
+    this.code = code;
+    this.value = value;
+  }
+}
