@@ -43,7 +43,10 @@ const PATTERNS = Object.entries({
 );
 
 const lettersOf = (header: string): string =>
-  header.normalize('NFKC').toLowerCase().replace(/\P{L}/gu, '');
+  header
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\P{L}|필수|선택|required|optional/gu, '');
 
 /** A phone is a guardian's only where its header says so: a child must not get their own notice. */
 export function fieldOf(header: string): ColumnField {

@@ -15,10 +15,15 @@ type Week = Map<number, string>;
 
 function mergeWeek(before: Week, rides: readonly StatedRide[]): Week {
   const knownStops = [...before.values()];
+  const spellings = [...knownStops, ...rides.map(({ stopName }) => stopName)];
   const stated = rides.map(({ stopName, weekdays }) => ({
-    stop: knownStops.find((stop) => keyOf(stop) === keyOf(stopName)) ?? stopName,
+    stop: spellings.find((stop) => keyOf(stop) === keyOf(stopName)) ?? stopName,
     weekdays,
   }));
+
+  const undated = stated.find(({ stop, weekdays }) => stop && !weekdays)?.stop ?? '';
+  const rival = stated.find(({ stop }) => undated && stop && stop !== undated);
+  if (rival) throw new Fault('two_stops', rival.stop);
 
   const given: Week = new Map();
   for (const { stop, weekdays } of stated) {
@@ -35,15 +40,10 @@ function mergeWeek(before: Week, rides: readonly StatedRide[]): Week {
   const week = new Map([...before].filter(([, stop]) => !restated(stop)));
   for (const [day, stop] of given) week.set(day, stop || (before.get(day) ?? knownStops[0] ?? ''));
 
-  // A stop with no weekdays takes over the days of the stops that the file does not mention.
-  const mentioned = new Set(stated.flatMap(({ stop }) => stop || []));
-  for (const { stop } of stated.filter(({ weekdays }) => !weekdays)) {
-    if (week.size > 0 && (!stop || [...week.values()].includes(stop))) continue;
-    const open = [...week].flatMap(([day, known]) => (mentioned.has(known) ? [] : day));
-    if (week.size > 0 && open.length === 0) throw new Fault('two_stops', stop);
-    for (const day of week.size > 0 ? open : EVERY_DAY) week.set(day, stop);
-  }
-  return week;
+  // A new stop with no weekdays takes over the days that the child rides.
+  const days = week.size > 0 ? [...week.keys()] : EVERY_DAY;
+  const settled = week.size > 0 && (!undated || [...week.values()].includes(undated));
+  return settled ? week : new Map(days.map((day) => [day, undated]));
 }
 
 /** A child's rides with a file's laid over them. Routes that the file leaves out stay as they are. */

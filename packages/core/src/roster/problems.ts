@@ -55,8 +55,8 @@ export const PROBLEMS = {
     ko: '이름이 같은 노선이 여럿입니다. 노선 화면에서 이름을 다르게 바꿔 주세요.',
   },
   two_stops: {
-    en: 'This student already has another stop on that route on those weekdays.',
-    ko: '같은 노선, 같은 요일에 승하차 장소가 두 곳입니다.',
+    en: 'This student has two stops on one route. Give each stop its own weekdays.',
+    ko: '한 노선에 승하차 장소가 두 곳입니다. 장소마다 다른 요일을 적어 주세요.',
   },
   same_name: {
     en: 'A student of this name is on that route with another phone. Say whether this is the same child.',
