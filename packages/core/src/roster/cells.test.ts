@@ -129,3 +129,7 @@ test.each([
 test.each(ColumnField.options)('the names of %s are its headers', (field) => {
   expect(Object.values(COLUMN_NAMES[field]).map(fieldOf)).toEqual([field, field]);
 });
+
+test.each(['1000001001.0', '1,000,001,001'])('%s is a phone that became a number', (cell) => {
+  expect(readPhones(cell)).toEqual(['+821000001001']);
+});

@@ -28,7 +28,9 @@ const plainDigits = (cell: string): string =>
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/[\p{Pd}\u2212]/gu, '-')
-    .replace(/^(\d{9,})\.0+$/, '$1');
+    // Stored as a number: 1012345678.0 or 1,012,345,678.
+    .replace(/^(\d{9,})\.0+$/, '$1')
+    .replace(/^1[,. ](\d{3})[,. ](\d{3})[,. ](\d{3})$/, '1$1$2$3');
 
 export const holdsMobile = (cell: string): boolean => plainDigits(cell).search(MOBILES) >= 0;
 
