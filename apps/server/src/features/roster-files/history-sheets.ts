@@ -1,40 +1,15 @@
 import { ApiError } from '@pickup/core/api-error';
-import type { EventType } from '@pickup/core/boarding/rules';
 import type { DaySpan } from '@pickup/core/contract/day-span';
-import type { MessageType, NoticeStatus } from '@pickup/core/contract/notice';
 import { FILE_LIMITS } from '@pickup/core/contract/spreadsheet';
 import { formatMobile } from '@pickup/core/phone';
-import { NOTICE_NAMES } from '@pickup/core/roster/cells';
-import { addDays, seoulDay, seoulTime, type Day } from '@pickup/core/seoul-time';
+import { addDays, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Cell, Sheet } from '../../spreadsheet/index.ts';
+import { clock, STATUSES, TYPES } from '../../spreadsheet/words.ts';
 import { selectEvents, selectTrips } from '../trips/index.ts';
 
 type Request = DaySpan & { language: 'ko' | 'en' };
-type Words = Record<Request['language'], string>;
-
-const TYPES: Record<MessageType | EventType, Words> = {
-  ...NOTICE_NAMES,
-  accounted_for: { ko: '소재 확인', en: 'Accounted for' },
-  correction: { ko: '정정', en: 'Correction' },
-  staff_alert: { ko: '직원 경보', en: 'Staff alert' },
-  approach: { ko: '도착 예정', en: 'Van approaching' },
-  absence: { ko: '결석 확인', en: 'Absence' },
-  absence_undone: { ko: '결석 취소', en: 'Absence undone' },
-};
-
-const STATUSES: Record<NoticeStatus, Words> = {
-  queued: { ko: '보내는 중', en: 'Queued' },
-  sent_kakao: { ko: '카카오톡 전달', en: 'Sent by KakaoTalk' },
-  sent_sms: { ko: '문자 전달', en: 'Sent by SMS' },
-  failed: { ko: '실패', en: 'Failed' },
-  muted: { ko: '받지 않음', en: 'Muted' },
-  withdrawn: { ko: '정정으로 취소', en: 'Withdrawn' },
-};
-
-const clock = (instant: string | null): Cell =>
-  instant && `${seoulDay(instant)} ${seoulTime(instant)}`;
 
 /** Loads a day at a time, so that other requests run in between and too long a span stops early. */
 async function sheetOf<Item>(
