@@ -4,6 +4,12 @@ import { disassemble, getChoseong } from 'es-hangul';
 const IGNORED = /[\s\u318d\u119e\u11a2]/g;
 const ONLY_CONSONANTS = /^[ㄱ-ㅎ][ㄱ-ㅎa-z0-9]*$/;
 
+/** On a 천지인 keyboard, further presses turn each letter into those after it: 박 starts as 비. */
+const LETTER_PATHS = [
+  ...['ㄱㅋㄲ', 'ㄴㄹ', 'ㄷㅌㄸ', 'ㅂㅍㅃ', 'ㅅㅎㅆ', 'ㅈㅊㅉ', 'ㅇㅁ'],
+  ...['ㅣㅏㅐ', 'ㅣㅏㅑㅒ', 'ㅓㅔ', 'ㅕㅖ', 'ㅡㅜㅠ', 'ㅠㅝㅞ'],
+];
+
 const fold = (text: string): string => text.normalize('NFC').replace(IGNORED, '');
 
 /** 김민준A → ㄱㅁㅈA */
@@ -13,29 +19,48 @@ export const initialsOf = (name: string): string =>
 interface Spelling {
   name: string;
   initials: string;
-  /** The keys struck for the name from each syllable on: the whole name comes first. */
-  keystrokes: string[];
+  /** The keys struck for the whole name, and for each of its syllables. */
+  keystrokes: string;
+  syllables: string[];
 }
 
 function spell(text: string): Spelling {
   const name = fold(text).toLowerCase();
   const syllables = Array.from(name, (syllable) => disassemble(syllable));
-  const keystrokes = syllables.map((_, start) => syllables.slice(start).join(''));
-  return { name, initials: initialsOf(name), keystrokes };
+  return { name, initials: initialsOf(name), keystrokes: syllables.join(''), syllables };
+}
+
+/** Whether the keys begin the syllables from `start` on, each typed whole or as its initial. */
+function spellsFrom(keys: string, syllables: string[], start: number): boolean {
+  const syllable = syllables[start];
+  if (syllable === undefined) return false;
+  return (
+    syllable.startsWith(keys) ||
+    [syllable, syllable.charAt(0)].some(
+      (part) => keys.startsWith(part) && spellsFrom(keys.slice(part.length), syllables, start + 1),
+    )
+  );
+}
+
+/** The keys as they stand, and as they may stand once their last letter is finished. */
+function readingsOf(keys: string): string[] {
+  const last = keys.slice(-1);
+  const finished = LETTER_PATHS.flatMap((path) => Array.from(path.split(last)[1] ?? ''));
+  return [keys, ...finished.map((letter) => keys.slice(0, -1) + disassemble(letter))];
 }
 
 /**
  * Indexes people once, and returns a search that keeps their order.
  *
- * A keyboard composes 박서준 through 밗, so keystrokes are matched as well as syllables:
- * always from the start of the name, and from a later syllable only when nobody else matches,
- * since 서 would otherwise find 김민석 beside 이서연.
+ * A keyboard composes 박서준 through 밗, so keystrokes are always matched from the start of the
+ * name. Looser readings apply only when nobody else matches, since 서 would otherwise find 김민석
+ * beside 이서연.
  */
 export function nameSearch<Person extends { name: string }>(
   people: readonly Person[],
 ): (typed: string) => Person[] {
   const index = people.map((person) => ({ person, ...spell(person.name) }));
-  const find = (matches: (spelling: Spelling) => boolean | undefined): Person[] =>
+  const find = (matches: (spelling: Spelling) => boolean): Person[] =>
     index.filter(matches).map(({ person }) => person);
 
   return (typed) => {
@@ -44,9 +69,13 @@ export function nameSearch<Person extends { name: string }>(
     if (ONLY_CONSONANTS.test(keys)) return find(({ initials }) => initials.includes(keys));
 
     const found = find(
-      ({ name, keystrokes }) => name.includes(query) || keystrokes[0]?.startsWith(keys),
+      ({ name, keystrokes }) => name.includes(query) || keystrokes.startsWith(keys),
     );
     if (found.length > 0) return found;
-    return find(({ keystrokes }) => keystrokes.some((rest) => rest.startsWith(keys)));
+
+    const readings = readingsOf(keys);
+    return find(({ syllables }) =>
+      syllables.some((_, start) => readings.some((each) => spellsFrom(each, syllables, start))),
+    );
   };
 }

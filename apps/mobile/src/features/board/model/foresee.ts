@@ -1,0 +1,39 @@
+import { planDay } from '@pickup/core/boarding/day-plan';
+import { applyTap, type Tap } from '@pickup/core/boarding/rules';
+import type { Board, BoardStudent } from '@pickup/core/contract/board';
+import type { Day } from '@pickup/core/seoul-time';
+import { isUnderWay, studentIdsOf, type PendingSend, type SendRow } from '../sends/pending-send';
+
+export const tapOf = (send: PendingSend): Tap => ({ ...send, studentIds: studentIdsOf(send) });
+
+const afterSends = (students: BoardStudent[], sends: readonly SendRow[]): BoardStudent[] =>
+  sends.map(tapOf).reduce(applyTap, students);
+
+export const isAboard = ({ status }: BoardStudent): boolean => status === 'aboard';
+
+/** The children as they will stand once the sends under way have committed. */
+export const foresee = (students: BoardStudent[], sends: readonly SendRow[]): BoardStudent[] =>
+  afterSends(students, sends.filter(isUnderWay));
+
+/** Who is in the van. A boarding counts even if it was not sent; an unsent alighting does not. */
+export function headCount(students: BoardStudent[], sends: readonly SendRow[]): BoardStudent[] {
+  const counted = sends.filter(
+    (send) => isUnderWay(send) || (send.type === 'boarding' && send.phase !== 'partlySent'),
+  );
+  return afterSends(students, counted).filter(isAboard);
+}
+
+/** A board kept from an earlier day as today begins: all wait again, but for those still aboard. */
+export function boardOnDay(board: Board, day: Day): Board {
+  if (board.day >= day) return board;
+  const students = board.students.map((student): BoardStudent => {
+    const exceptions = student.exceptions.filter(({ toDay }) => toDay >= day);
+    return {
+      ...student,
+      ...planDay({ ...student, exceptions }, { routeId: board.route.id, day, closed: false }),
+      ...(!isAboard(student) && { status: 'waiting', statusEvent: null }),
+    };
+  });
+  const trip = board.trip?.state === 'active' ? board.trip : null;
+  return { ...board, day, closed: false, trip, students };
+}
