@@ -1,10 +1,22 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
-import { ById } from './fields.ts';
+import { ById, Day } from './fields.ts';
 
 /** The van is coming to fetch the child, or to bring them back. */
 export const Leg = z.enum(['pick_up', 'drop_off']);
 export type Leg = z.infer<typeof Leg>;
+
+export const ApproachWish = z.object({ leg: Leg, wanted: z.boolean() });
+export type ApproachWish = z.infer<typeof ApproachWish>;
+
+/** A guardian can speak for so many days, today included. */
+export const ABSENCE_DAYS = 14;
+
+export const AbsenceChange = z.object({
+  days: z.array(Day).min(1).max(ABSENCE_DAYS),
+  absent: z.boolean(),
+});
+export type AbsenceChange = z.infer<typeof AbsenceChange>;
 
 export const LinkSettings = z.object({
   /** Guardians may ask for the "about 5 minutes away" message, which the academy pays for. */

@@ -1,15 +1,25 @@
-import type { ArrivalEstimate } from '@pickup/core/contract/arrival-estimate';
-import type { Board } from '@pickup/core/contract/board';
-import type { Db } from '../../db/database.ts';
+import { SECOND } from '@pickup/core/seoul-time';
 import type { Feature } from '../../http/feature.ts';
-import type { Services } from '../../services.ts';
+import { serveAdminEndpoints } from './admin-endpoints.ts';
+import { serveLinkEndpoints } from './link-endpoints.ts';
+import { servePage } from './page.ts';
+import { tellApproaches } from './tell-approaches.ts';
 
-export function estimateArrivals(
-  _db: Db,
-  _services: Services,
-  _board: Board,
-): Promise<Map<string, ArrivalEstimate>> {
-  return Promise.resolve(new Map<string, ArrivalEstimate>());
-}
+export { estimateArrivals } from './forecast.ts';
 
-export const guardianLink: Feature = () => undefined;
+export const guardianLink: Feature = (api, services) => {
+  servePage(api.app);
+  serveLinkEndpoints(api.app, services);
+  serveAdminEndpoints(api);
+
+  let telling: Promise<unknown> | undefined;
+  const timer = setInterval(() => {
+    telling ??= tellApproaches(services)
+      .catch((err: unknown) => services.log.error({ err }, 'no approach was told'))
+      .finally(() => (telling = undefined));
+  }, 5 * SECOND);
+  api.app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await telling;
+  });
+};

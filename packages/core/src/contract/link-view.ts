@@ -1,0 +1,44 @@
+import type { EventType } from '../boarding/rules.ts';
+import type { Position } from '../geo.ts';
+import type { Day } from '../seoul-time.ts';
+import type { ArrivalEstimate } from './arrival-estimate.ts';
+import type { ApproachWish } from './guardian-link.ts';
+
+/** The ride that a link was sent for. A place is null where the route's direction is not known. */
+export interface LinkedRide {
+  boardedAt: string;
+  from: string | null;
+  to: string | null;
+  /** `at` is null when a forgotten trip was closed: nobody knows when the child really left. */
+  end: { type: EventType; at: string | null } | null;
+}
+
+export interface Sighting extends Position {
+  recordedAt: string;
+  /** This child's own stop, once it has been learned. */
+  stop: Position | null;
+  estimate: ArrivalEstimate;
+}
+
+/** Why the van is not shown. */
+export type Unseen = 'ride_over' | 'too_long' | 'not_recorded' | 'no_fix_yet';
+
+export interface RideDay {
+  day: Day;
+  /** `absent` is a guardian's word, which a guardian can undo; `excused` is the academy's. */
+  state: 'riding' | 'absent' | 'excused';
+}
+
+/** Everything that a guardian's link ever reveals. */
+export interface LinkView {
+  now: string;
+  trial: boolean;
+  academy: { name: string; phone: string };
+  student: string;
+  ride: LinkedRide;
+  van: Sighting | Unseen;
+  tiles: { url: string; attribution: string } | null;
+  /** Empty where the academy does not offer the message. */
+  approach: ApproachWish[];
+  days: RideDay[];
+}
