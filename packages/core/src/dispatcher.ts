@@ -15,6 +15,14 @@ export interface OutgoingMessage {
   fallback_sms: true;
 }
 
+/** What has already happened under a message's reference. */
+export interface Handover {
+  /** The latest one that the dispatcher gave. */
+  receipt?: string;
+  /** `send` was called before, and its answer was lost. */
+  repeat?: boolean;
+}
+
 export interface Attempt {
   reference: string;
   recipient: string;
@@ -25,12 +33,19 @@ export interface Attempt {
 export interface Outcome {
   /** `accepted` means that the gateway has the message and will report later. */
   result: 'kakao' | 'sms' | 'failed' | 'accepted';
+  /** Why it failed or, with `sms`, why KakaoTalk did. People read a `FailReason` in words. */
   reason?: string;
   receipt?: string;
 }
 
+/** `failed` means that the message certainly reached nobody. When in doubt, throw. */
 export interface MessageDispatcher {
-  send(message: OutgoingMessage): Promise<Outcome>;
+  /**
+   * For a gateway that issues its own send-once key. This messages nobody, and answers `accepted`
+   * with the key as receipt, or `failed`. The receipt is stored before `send` is called.
+   */
+  prepare?(message: OutgoingMessage): Promise<Outcome>;
+  send(message: OutgoingMessage, handover?: Handover): Promise<Outcome>;
   /** null only when sending it again cannot reach the guardian twice. */
   lookup?(attempt: Attempt): Promise<Outcome | null>;
 }

@@ -36,6 +36,8 @@ export const Notice = z.object({
   type: MessageType,
   status: NoticeStatus,
   failReason: z.string().nullable(),
+  /** Its event was taken back. If it had been delivered by then, the status still says so. */
+  withdrawn: z.boolean(),
   /** When the thing it tells of happened. */
   occurredAt: Instant,
   createdBy: Id.nullable(),

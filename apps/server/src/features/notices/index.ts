@@ -1,3 +1,44 @@
+import {
+  getGatewayState,
+  getNoticeCounts,
+  getNoticeLog,
+  listNotices,
+  resendNotice,
+} from '@pickup/core/contract/notices';
+import { dailyCap } from '../../delivery/daily-cap.ts';
+import { createDeliveryQueue } from '../../delivery/queue.ts';
+import { startDelivery } from '../../delivery/worker.ts';
 import type { Feature } from '../../http/feature.ts';
+import { countMessages } from './counts.ts';
+import { currentTrouble } from './current-trouble.ts';
+import { readLog } from './log.ts';
+import { resend } from './resend.ts';
+import { todaysNotices } from './todays-notices.ts';
 
-export const notices: Feature = () => undefined;
+export const notices: Feature = async (api, services) => {
+  await createDeliveryQueue(services.jobs);
+  // Not before the server listens, since a guardian's link needs its address.
+  let delivery: ReturnType<typeof startDelivery> | undefined;
+  api.app.addHook('onListen', async () => void (await (delivery = startDelivery(services))));
+  api.app.addHook('onClose', async () => (await delivery)?.());
+
+  api.serve(listNotices, ({ query, caller, now, inAcademy }) =>
+    inAcademy((db) => todaysNotices(db, caller, now, query)),
+  );
+
+  api.serve(getNoticeLog, ({ query, today, inAcademy }) =>
+    inAcademy((db) => readLog(db, query, today)),
+  );
+
+  api.serve(resendNotice, ({ params, now, inAcademy }) =>
+    inAcademy((db) => resend(db, params.id, now)),
+  );
+
+  api.serve(getNoticeCounts, ({ today, inAcademy }) =>
+    inAcademy((db) => countMessages(db, today, dailyCap(services.settings))),
+  );
+
+  api.serve(getGatewayState, async ({ now, inAcademy }) => ({
+    trouble: await inAcademy((db) => currentTrouble(db, now)),
+  }));
+};

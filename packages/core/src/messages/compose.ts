@@ -1,0 +1,85 @@
+import type { NoticeType } from '../boarding/rules.ts';
+import type { AlertKind } from '../contract/alerts.ts';
+import type { MessageType } from '../contract/notice.ts';
+import type { OutgoingMessage } from '../dispatcher.ts';
+import { seoulTime, type Moment } from '../seoul-time.ts';
+import { fillTemplate, TEMPLATES, type TemplateCode } from './templates.ts';
+
+/** What a message's text is made from, as it stood when the message was queued. */
+export interface MessageVariables {
+  academy: string;
+  /** For a staff alert: the children's names joined by commas, or empty. */
+  student: string;
+  /** For an approach, and for a boarding or alighting at the child's own stop. */
+  stop?: string;
+  /** For a correction: the notice that it takes back. */
+  corrects?: { type: NoticeType; time: string };
+  /** For a staff alert. */
+  kind?: AlertKind;
+  route?: string;
+  /** For an approach. */
+  minutes?: string;
+  /** For an absence or its undoing: when, such as `3월 8일(월)`, and on whose word. */
+  days?: string;
+  guardian?: string;
+}
+
+export interface MessageFacts {
+  type: MessageType;
+  occurredAt: Moment;
+  variables: MessageVariables;
+}
+
+export type Wording = Pick<OutgoingMessage, 'template_code' | 'text' | 'variables'>;
+
+const NOTICE_NAMES: Record<NoticeType, string> = {
+  boarding: '승차',
+  alighting: '하차',
+  arrival: '학원 도착',
+  walking_departure: '도보 하원',
+};
+
+const ALERT_TEMPLATES: Record<AlertKind, TemplateCode> = {
+  left_at_academy: 'alert_left',
+  standing_still: 'alert_still',
+  no_tap: 'alert_no_tap',
+  two_vans: 'alert_two_vans',
+  empty_check_missing: 'alert_empty_check',
+};
+
+/** A message in Korean. Only a boarding carries the guardian's `link`. */
+export function composeMessage(facts: MessageFacts, link?: string): Wording {
+  const { academy, student } = facts.variables;
+  const [code, details] = templateFor(facts, link);
+  const time = seoulTime(facts.occurredAt);
+  const variables = { academy, student, type: facts.type, time, ...details };
+  return { template_code: code, text: fillTemplate(TEMPLATES[code], variables), variables };
+}
+
+function templateFor(
+  { type, variables }: MessageFacts,
+  link: string | undefined,
+): [TemplateCode, Record<string, string>?] {
+  const { stop = '', corrects, kind = 'no_tap', route = '' } = variables;
+  const { minutes = '5', days = '', guardian = '' } = variables;
+  switch (type) {
+    case 'boarding': {
+      const place = stop ? `${stop}에서` : '차량에';
+      return link ? ['boarding_link', { place, link }] : [type, { place }];
+    }
+    case 'alighting':
+      return [type, { place: `${stop || '차량'}에서` }];
+    case 'arrival':
+    case 'walking_departure':
+      return [type];
+    case 'correction':
+      return [type, corrects && { notice: NOTICE_NAMES[corrects.type], time: corrects.time }];
+    case 'staff_alert':
+      return [ALERT_TEMPLATES[kind], { route }];
+    case 'approach':
+      return [type, { minutes, stop }];
+    case 'absence':
+    case 'absence_undone':
+      return [type, { days, guardian: guardian || '보호자' }];
+  }
+}
