@@ -104,5 +104,13 @@ export default defineConfig(
       'import-x/no-restricted-paths': 'off',
     },
   },
-  { files: ['**/*.{js,cjs,mjs}', 'e2e/detox/**'], extends: [tseslint.configs.disableTypeChecked] },
+  {
+    // JavaScript declares its types in JSDoc, and Detox is not installed here.
+    files: ['**/*.{js,cjs,mjs}', 'e2e/detox/**'],
+    extends: [tseslint.configs.disableTypeChecked],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
 );

@@ -3,7 +3,9 @@ import type { Db } from '../db/database.ts';
 
 export interface AuditEntry {
   action: AuditAction;
-  /** A member of staff or a guardian. */
+  /** Needed only outside `withAcademy`. */
+  academyId?: string;
+  /** A guardian goes by id alone, with an empty name, so that the name can still be erased. */
   actor: { id: string | null; name: string };
   subjectId?: string;
   /** Never a coordinate, and never a child's name: the log outlives both. */

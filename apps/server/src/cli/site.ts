@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { chmod, mkdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
@@ -8,6 +9,7 @@ import { openDatabase, type Database } from '../db/database.ts';
 import { migrate } from '../db/migrate.ts';
 import { startPrivatePostgres } from '../db/private-postgres.ts';
 import { createLog } from '../log.ts';
+import { OperatorError } from '../operator-error.ts';
 import { readSettings, secretsFileOf, type Settings } from '../settings.ts';
 
 /** One installation's PostgreSQL, running and answering. Hold it with `await using`. */
@@ -24,6 +26,8 @@ export interface Site extends SitePostgres {
   keyring: Keyring;
 }
 
+const privateFolderOf = ({ DATA_DIR }: Settings): string => join(DATA_DIR, 'postgres');
+
 /** Opens the database, up to date, and its secrets. It works while a server uses the same site. */
 export async function openSite(settings = readSettings(process.env)): Promise<Site> {
   await using opened = new AsyncDisposableStack();
@@ -37,13 +41,24 @@ export async function openSite(settings = readSettings(process.env)): Promise<Si
   return { ...postgres, settings, log, database, keyring, ...handOver(opened) };
 }
 
+export const hasDatabase = (settings: Settings): boolean =>
+  Boolean(settings.DATABASE_URL) || existsSync(privateFolderOf(settings));
+
+/** For commands that would seem to succeed on the empty site that a wrong DATA_DIR makes. */
+export function openExistingSite(settings = readSettings(process.env)): Promise<Site> {
+  if (hasDatabase(settings)) return openSite(settings);
+  throw new OperatorError(
+    `${settings.DATA_DIR} holds no database. Set DATA_DIR or DATABASE_URL as the server has it.`,
+  );
+}
+
 /** The database that `DATABASE_URL` names, or else the private one, with its contents untouched. */
 export async function reachPostgres(settings: Settings, log?: Logger): Promise<SitePostgres> {
   await using opened = new AsyncDisposableStack();
   await makeDataDir(settings.DATA_DIR);
   let databaseUrl = settings.DATABASE_URL;
   if (!databaseUrl) {
-    const postgres = await startPrivatePostgres(join(settings.DATA_DIR, 'postgres'), {}, log);
+    const postgres = await startPrivatePostgres(privateFolderOf(settings), {}, log);
     opened.defer(postgres.stop);
     databaseUrl = postgres.urlOf('postgres');
   }

@@ -12,7 +12,9 @@ import alerts from './migrations/007-alerts.ts';
 import guardianLinks from './migrations/008-guardian-links.ts';
 
 const script = (text: string): Migration => ({
-  up: async (db) => void (await sql.raw(text).execute(db)),
+  async up(db) {
+    await sql.raw(text).execute(db);
+  },
 });
 
 /** A released migration never changes: add the next one instead. */

@@ -15,22 +15,26 @@ const POSTGRES_TO_INSTALL = 18;
 
 // Debian, Red Hat and Homebrew keep these programs off PATH.
 const USUAL_PLACES = [
-  '/usr/lib/postgresql/*/bin/postgres',
-  '/usr/pgsql-*/bin/postgres',
-  '/{opt/homebrew,usr/local}/opt/postgresql@*/bin/postgres',
+  '/usr/lib/postgresql/*/bin',
+  '/usr/pgsql-*/bin',
+  '/{opt/homebrew,usr/local}/opt/postgresql@*/bin',
 ];
 
 interface Wanted {
+  /** A machine can have the clients without the server. */
+  program?: string;
   /** A data folder opens only with the major version that made it. */
   major?: number;
   isUsable?: (folder: string) => boolean;
 }
 
-function findInstalled({ major, isUsable = () => true }: Wanted): string | undefined {
-  return [...onPath('postgres'), ...globSync(USUAL_PLACES).sort().reverse()]
-    .map((program) => dirname(realpathSync(program)))
+function findInstalled(wanted: Wanted): string | undefined {
+  const { program = 'postgres', major, isUsable = () => true } = wanted;
+  const offPath = globSync(USUAL_PLACES.map((folder) => join(folder, program)));
+  return [...onPath(program), ...offPath.sort().reverse()]
+    .map((file) => dirname(realpathSync(file)))
     .find((folder) => {
-      const version = majorVersionOf(join(folder, 'postgres'));
+      const version = majorVersionOf(join(folder, program));
       return (major ? version === major : version >= OLDEST_POSTGRES) && isUsable(folder);
     });
 }

@@ -53,17 +53,20 @@ export async function startPrivatePostgres(
   let own: Postmaster | undefined;
 
   async function connect(): Promise<Watch> {
-    for (let launches = 0; ; await setTimeout(20 * (launches + 1))) {
+    let launches = 0;
+    for (;;) {
       try {
         return await watch(urlOf('postgres'));
       } catch (error) {
         const answered = error instanceof pg.DatabaseError;
         if (answered && error.code !== STARTING_OR_STOPPING) throw error;
-        if (answered || own?.isRunning()) continue;
-        if (launches++ === MAX_LAUNCHES) {
-          throw new OperatorError(`PostgreSQL did not start:\n${own?.lastWords() ?? ''}`);
+        if (!answered && !own?.isRunning()) {
+          if (launches++ === MAX_LAUNCHES) {
+            throw new OperatorError(`PostgreSQL did not start:\n${own?.lastWords() ?? ''}`);
+          }
+          own = launch(cluster, parameters);
         }
-        own = launch(cluster, parameters);
+        await setTimeout(20 * (launches || 1));
       }
     }
   }

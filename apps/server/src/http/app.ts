@@ -1,10 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { ApiError } from '@pickup/core/api-error';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings.ts';
+import { drainOnClose } from './drain.ts';
 import { answerError } from './errors.ts';
 import { securityHeaders } from './security-headers.ts';
+import { readCertificate } from './tls.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const MAX_UPLOAD_MILLIS = 120_000;
@@ -14,9 +15,8 @@ export async function createApp(
   settings: Settings,
   log: FastifyBaseLogger,
 ): Promise<FastifyInstance> {
-  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;
-  const app = Fastify({
-    https: cert && key ? { cert: await readFile(cert), key: await readFile(key) } : null,
+  const app: FastifyInstance = Fastify({
+    https: await readCertificate(settings),
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     requestTimeout: MAX_UPLOAD_MILLIS,
     loggerInstance: log,
@@ -25,6 +25,7 @@ export async function createApp(
     frameworkErrors: answerError,
   });
   app.addHook('onRequest', securityHeaders(settings));
+  drainOnClose(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);

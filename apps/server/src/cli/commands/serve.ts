@@ -1,20 +1,19 @@
 import { Command } from 'commander';
+import { loadDispatcher } from '../../delivery/load-dispatcher.ts';
+import { requireEncryptedTraffic } from '../../http/tls.ts';
+import { readSettings } from '../../settings.ts';
+import { openSite } from '../site.ts';
 import { untilStopped } from '../until-stopped.ts';
 
 export const serveCommand = new Command('serve')
   .description('run the API, the web app and the workers')
   .action(async () => {
-    const [{ readSettings }, { loadDispatcher }, { openSite }, { startServer }] = await Promise.all(
-      [
-        import('../../settings.ts'),
-        import('../../delivery/load-dispatcher.ts'),
-        import('../site.ts'),
-        import('../../server.ts'),
-      ],
-    );
     const settings = readSettings(process.env);
+    requireEncryptedTraffic(settings);
     const dispatcher = await loadDispatcher(process.env);
 
+    // Most of the code, which other commands need not load.
+    const { startServer } = await import('../../server.ts');
     await using site = await openSite(settings);
     const stopped = untilStopped();
     const server = await startServer({ ...site, dispatcher });

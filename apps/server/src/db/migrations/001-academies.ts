@@ -1,5 +1,5 @@
-export default `
--- Academy queries run as this role, which row-level security binds whoever owns the tables.
+/** Academy queries run as this role, which row-level security binds whoever owns the tables. */
+export const CREATE_ACADEMY_ROLE = `
 do $$ begin
   if not exists (select from pg_roles where rolname = 'pickup_academy') then
     create role pickup_academy nologin;
@@ -12,7 +12,9 @@ exception when unique_violation then null;
   when insufficient_privilege then
     if not pg_has_role('pickup_academy', 'member') then raise; end if;
 end $$;
+`;
 
+export default `${CREATE_ACADEMY_ROLE}
 create function current_academy() returns uuid language sql stable
   return nullif(current_setting('app.academy_id', true), '')::uuid;
 

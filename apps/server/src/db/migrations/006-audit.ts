@@ -27,4 +27,6 @@ create unique index on keys_in_use ((true));
 
 -- Retention finds what is due without reading what it has already dealt with.
 create index on student (deleted_at) where deleted_at is not null and anonymised_at is null;
+create index on guardian (removed_at) where removed_at is not null and phone <> '';
+create index on location_point (recorded_at);
 `;

@@ -1,0 +1,66 @@
+import { sql, type RawBuilder } from 'kysely';
+import { recordAudit, type AuditEntry } from '../../audit/record.ts';
+import type { Db } from '../../db/database.ts';
+
+/** How Korean records write a withheld name. */
+export const NO_NAME = '○○○';
+
+// No academy's query may rewrite an event, so all of this runs across academies and names its own.
+
+/** Keeps what happened and when, and takes away all that says to whom. The students are deleted. */
+export function anonymiseStudents(
+  acrossAcademies: Db,
+  academyId: string,
+  studentIds: string[],
+  by: Pick<AuditEntry, 'actor' | 'at'>,
+): Promise<void> {
+  return acrossAcademies.transaction().execute(async (db) => {
+    const students = await db
+      .updateTable('student')
+      .set({ name: NO_NAME, nameInitials: '', grade: '', anonymisedAt: by.at })
+      .where('academyId', '=', academyId)
+      .where(sql<boolean>`id = any(${studentIds})`)
+      .where('deletedAt', 'is not', null)
+      .where('anonymisedAt', 'is', null)
+      .returning('id')
+      .execute();
+    const theirs = sql<boolean>`student_id = any(${students.map(({ id }) => id)})`;
+    // An alert to staff names whoever was aboard.
+    const aboutTheirVans = sql`type = 'staff_alert'
+      and trip_id in (select trip_id from event where ${theirs})`;
+
+    await db.updateTable('event').set({ stopName: '', reason: null }).where(theirs).execute();
+    await sql`
+      update message
+      set variables = jsonb_build_object('academy', variables -> 'academy', 'student', ${NO_NAME}::text)
+      where academy_id = ${academyId} and (${theirs} or ${aboutTheirVans})`.execute(db);
+    await anonymiseGuardians(db, academyId, theirs, by.at);
+    for (const { id } of students) {
+      await recordAudit(db, { action: 'erased', academyId, subjectId: id, ...by });
+    }
+  });
+}
+
+/** Call it in a transaction. */
+export async function anonymiseGuardians(
+  db: Db,
+  academyId: string,
+  which: RawBuilder<boolean>,
+  now: Date,
+): Promise<void> {
+  const chosen = sql`academy_id = ${academyId} and ${which}`;
+  await sql`
+    update day_exception set created_by_name = ${NO_NAME}
+    where source = 'guardian'
+      and (student_id, created_by_name) in (select student_id, name from guardian where ${chosen})`.execute(db);
+  await sql`
+    with erased as (
+      update guardian
+      set name = ${NO_NAME}, phone = '', link_consent_at = null, removed_at = coalesce(removed_at, ${now})
+      where ${chosen} returning id, student_id
+    )
+    update message
+    set recipient = case when guardian_id in (select id from erased) then '' else recipient end,
+      variables = variables - 'guardian'
+    where academy_id = ${academyId} and student_id in (select student_id from erased)`.execute(db);
+}

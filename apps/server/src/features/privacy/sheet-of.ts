@@ -1,0 +1,15 @@
+import { seoulDay, seoulTime } from '@pickup/core/seoul-time';
+import type { Cell, Sheet } from '../../spreadsheet/index.ts';
+
+/** A sheet with a column for each of `columns`, headed by its key. */
+export function sheetOf<Row>(
+  name: string,
+  rows: readonly Row[],
+  columns: Record<string, (row: Row) => Cell>,
+): Sheet {
+  const cells = rows.map((row) => Object.values(columns).map((cellOf) => cellOf(row)));
+  return { name, rows: [Object.keys(columns), ...cells] };
+}
+
+export const when = (instant: string | null): Cell =>
+  instant && `${seoulDay(instant)} ${seoulTime(instant)}`;

@@ -1,0 +1,43 @@
+import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
+import { isLoopback } from '../loopback.ts';
+import { reasonOf } from '../operator-error.ts';
+import { faultySettings, type Settings } from '../settings.ts';
+
+/** Refuses settings under which a password or a child's name could cross a network in the clear. */
+export function requireEncryptedTraffic(settings: Settings): void {
+  const { HOST, PUBLIC_URL, TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXIES } = settings;
+  const isExposed = !isLoopback(HOST);
+  const isPublic = isExposed || (PUBLIC_URL && !isLoopback(new URL(PUBLIC_URL).hostname));
+  const faults: string[] = [];
+  if (Boolean(TLS_CERT_FILE) !== Boolean(TLS_KEY_FILE)) {
+    faults.push('TLS_CERT_FILE and TLS_KEY_FILE: set both, or neither');
+  }
+  if (isExposed && !TLS_CERT_FILE && !TRUSTED_PROXIES) {
+    faults.push(
+      'HOST: listening beyond loopback needs TLS. Set TLS_CERT_FILE and TLS_KEY_FILE, ' +
+        'or name the proxy that ends TLS in TRUSTED_PROXIES',
+    );
+  }
+  if (isPublic && !PUBLIC_URL?.startsWith('https:')) {
+    faults.push('PUBLIC_URL: must be the https address at which phones reach this server');
+  }
+  if (faults.length > 0) throw faultySettings(faults);
+}
+
+/** The server's own certificate with its key, or null if it has none. */
+export async function readCertificate({
+  TLS_CERT_FILE,
+  TLS_KEY_FILE,
+}: Settings): Promise<{ cert: Buffer; key: Buffer } | null> {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return null;
+  try {
+    const pair = { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
+    createSecureContext(pair);
+    return pair;
+  } catch (error) {
+    throw faultySettings([
+      `TLS_CERT_FILE and TLS_KEY_FILE: must be a PEM certificate and its key (${reasonOf(error)})`,
+    ]);
+  }
+}
