@@ -20,8 +20,13 @@ async function createDatabase(name: string, template: string) {
   return url.href;
 }
 
+const newName = () => `t${randomUUID().replaceAll('-', '')}`;
+
 /** An empty, migrated database of the caller's own. */
-export const freshDatabase = () => createDatabase(`t${randomUUID().replaceAll('-', '')}`, TEMPLATE);
+export const freshDatabase = () => createDatabase(newName(), TEMPLATE);
+
+/** A database that no server has ever opened. */
+export const blankDatabase = () => createDatabase(newName(), 'template0');
 
 /** The global set-up of every test runner: one throwaway PostgreSQL. Returns its teardown. */
 export default async function startTestPostgres() {

@@ -1,4 +1,3 @@
-import { seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import type { Cell, Sheet } from '../../spreadsheet/index.ts';
 
 /** A sheet with a column for each of `columns`, headed by its key. */
@@ -10,6 +9,3 @@ export function sheetOf<Row>(
   const cells = rows.map((row) => Object.values(columns).map((cellOf) => cellOf(row)));
   return { name, rows: [Object.keys(columns), ...cells] };
 }
-
-export const when = (instant: string | null): Cell =>
-  instant && `${seoulDay(instant)} ${seoulTime(instant)}`;

@@ -1,7 +1,8 @@
 import { formatMobile } from '@pickup/core/phone';
 import type { Db } from '../../db/database.ts';
 import type { Sheet } from '../../spreadsheet/index.ts';
-import { sheetOf, when } from './sheet-of.ts';
+import { clock } from '../../spreadsheet/words.ts';
+import { sheetOf } from './sheet-of.ts';
 
 export async function accountSheet(db: Db, userId: string): Promise<Sheet> {
   const users = await db.selectFrom('appUser').selectAll().where('id', '=', userId).execute();
@@ -11,7 +12,7 @@ export async function accountSheet(db: Db, userId: string): Promise<Sheet> {
     이메일: (user) => user.email,
     역할: (user) => (user.role === 'admin' ? '관리자' : '동승자'),
     '위치정보 동의': (user) => (user.locationConsent ? '동의' : '미동의'),
-    가입: (user) => when(user.createdAt),
+    가입: (user) => clock(user.createdAt),
   });
 }
 
@@ -34,15 +35,15 @@ export async function tripSheets(db: Db, userId: string): Promise<Sheet[]> {
   return [
     sheetOf('위치정보 수집', trips, {
       노선: (trip) => trip.name,
-      '운행 시작': (trip) => when(trip.startedAt),
-      '운행 종료': (trip) => when(trip.endedAt),
+      '운행 시작': (trip) => clock(trip.startedAt),
+      '운행 종료': (trip) => clock(trip.endedAt),
       '수집 횟수': (trip) => trip.pointCount,
     }),
     sheetOf('위치정보 열람', viewings, {
-      열람: (viewing) => when(viewing.createdAt),
+      열람: (viewing) => clock(viewing.createdAt),
       열람자: (viewing) => (viewing.action === 'link_viewed' ? '보호자' : viewing.actorName),
       노선: (viewing) => viewing.name,
-      '운행 시작': (viewing) => when(viewing.startedAt),
+      '운행 시작': (viewing) => clock(viewing.startedAt),
     }),
   ];
 }

@@ -1,0 +1,73 @@
+import { found } from '@pickup/core/api-error';
+import { formatMobile } from '@pickup/core/phone';
+import { formatWeekdays } from '@pickup/core/roster/weekdays';
+import type { Db } from '../../db/database.ts';
+import type { Sheet } from '../../spreadsheet/index.ts';
+import { clock, STATUSES, TYPES } from '../../spreadsheet/words.ts';
+import { selectEvents } from '../trips/index.ts';
+import { sheetOf } from './sheet-of.ts';
+
+const EXCEPTIONS = { absence: '결석', no_show: '미탑승', other_ride: '탑승 변경', note: '메모' };
+
+/** All that is kept about one child, in Korean, since it goes to their guardian. */
+export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
+  const student = found(
+    await db.selectFrom('student').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
+  const [guardians, rides, exceptions, events, messages] = await Promise.all([
+    db.selectFrom('guardian').selectAll().where('studentId', '=', id).orderBy('position').execute(),
+    db
+      .selectFrom('ride')
+      .innerJoin('route', 'route.id', 'ride.routeId')
+      .select(['name', 'stopName', 'weekdays'])
+      .where('studentId', '=', id)
+      .execute(),
+    db.selectFrom('dayException').selectAll().where('studentId', '=', id).orderBy('toDay').execute(),
+    selectEvents(db).where('studentId', '=', id).execute(),
+    db
+      .selectFrom('message')
+      .select(['occurredAt', 'type', 'recipient', 'status'])
+      .where('studentId', '=', id)
+      .where('guardianId', 'is not', null)
+      .orderBy('occurredAt')
+      .execute(),
+  ]);
+  return [
+    sheetOf('학생', [student], {
+      이름: ({ name }) => name,
+      학년: ({ grade }) => grade,
+      삭제: ({ deletedAt }) => clock(deletedAt),
+    }),
+    sheetOf('보호자', guardians, {
+      이름: ({ name }) => name,
+      전화번호: ({ phone }) => formatMobile(phone),
+      '받지 않을 알림': ({ mutedTypes }) => mutedTypes.map((type) => TYPES[type].ko).join(', '),
+      '위치 링크 동의': ({ linkConsentAt }) => clock(linkConsentAt),
+      삭제: ({ removedAt }) => clock(removedAt),
+    }),
+    sheetOf('노선', rides, {
+      노선: ({ name }) => name,
+      '승하차 장소': ({ stopName }) => stopName,
+      요일: ({ weekdays }) => formatWeekdays(weekdays, 'ko'),
+    }),
+    sheetOf('결석과 메모', exceptions, {
+      구분: ({ kind }) => EXCEPTIONS[kind],
+      기간: ({ fromDay, toDay }) => `${fromDay} ~ ${toDay}`,
+      '승하차 장소': ({ stopName }) => stopName,
+      메모: ({ note }) => note,
+    }),
+    sheetOf('승하차', events, {
+      시각: ({ occurredAt }) => clock(occurredAt),
+      구분: ({ type }) => TYPES[type].ko,
+      '승하차 장소': ({ stopName }) => stopName,
+      사유: ({ reason }) => reason,
+      정정: ({ withdrawnAt }) => clock(withdrawnAt),
+    }),
+    sheetOf('알림', messages, {
+      시각: ({ occurredAt }) => clock(occurredAt),
+      구분: ({ type }) => TYPES[type].ko,
+      '받는 번호': ({ recipient }) => formatMobile(recipient),
+      결과: ({ status }) => STATUSES[status].ko,
+    }),
+  ];
+}
