@@ -17,8 +17,10 @@ test('a trip and its refusals are logged with no name, phone, token or coordinat
   await van.shownPath();
   const headers = { authorization: `Bearer ${await van.chaperone.token()}` };
   await fetch(`${server.url}/api/v1/trips?name=Minjun`, { headers });
+  await fetch(`${server.url}/api/v1/students/${van.tripId}`, { headers });
 
-  expect(written).toMatch(`"userId":"${van.chaperone.id}","code":"admin_only"`);
+  expect(written).toMatch(`"userId":"${van.chaperone.id}","code":"not_found"`);
+  expect(written).toMatch('"code":"admin_only"');
   expect(written).not.toMatch(PERSONAL);
 });
 

@@ -21,8 +21,9 @@ export function answerError(
 ): void {
   const { status, code, message } = refusalFor(error);
   const about = { endpoint: request.routeOptions.url, userId: request.caller?.id };
+  // What is out of someone's reach answers 404.
+  const isRefusal = [401, 403, 429].includes(status) || (status === 404 && request.caller);
   if (code === 'internal') request.log.error({ ...about, err: error }, 'request failed');
-  else if ([401, 403, 429].includes(status))
-    request.log.info({ ...about, code }, 'request refused');
+  else if (isRefusal) request.log.info({ ...about, code }, 'request refused');
   void reply.code(status).type('application/json').send({ code, message });
 }

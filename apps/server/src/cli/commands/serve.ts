@@ -1,5 +1,4 @@
 import { Command } from 'commander';
-import { loadDispatcher } from '../../delivery/load-dispatcher.ts';
 import { requireEncryptedTraffic } from '../../http/tls.ts';
 import { readSettings } from '../../settings.ts';
 import { openSite } from '../site.ts';
@@ -8,12 +7,13 @@ import { untilStopped } from '../until-stopped.ts';
 export const serveCommand = new Command('serve')
   .description('run the API, the web app and the workers')
   .action(async () => {
+    // Most of the code, which other commands need not load.
+    const { loadDispatcher } = await import('../../delivery/load-dispatcher.ts');
+    const { startServer } = await import('../../server.ts');
     const settings = readSettings(process.env);
     requireEncryptedTraffic(settings);
     const dispatcher = await loadDispatcher(process.env);
 
-    // Most of the code, which other commands need not load.
-    const { startServer } = await import('../../server.ts');
     await using site = await openSite(settings);
     const stopped = untilStopped();
     const server = await startServer({ ...site, dispatcher });
