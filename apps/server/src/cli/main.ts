@@ -2,12 +2,20 @@ import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import project from '../../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error.ts';
+import { backupCommand } from './commands/backup.ts';
+import { doctorCommand } from './commands/doctor.ts';
+import { keysCommand } from './commands/keys.ts';
+import { restoreCommand } from './commands/restore.ts';
 import { serveCommand } from './commands/serve.ts';
 
 const program = new Command(project.name)
   .description(project.description)
   .version(project.version)
-  .addCommand(serveCommand);
+  .addCommand(serveCommand)
+  .addCommand(doctorCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(keysCommand);
 
 // The environment wins over the file.
 if (existsSync('.env')) process.loadEnvFile();

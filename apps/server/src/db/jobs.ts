@@ -10,6 +10,7 @@ export async function startJobs(url: string, database: Database, log: Logger): P
     useListenNotify: true,
     superviseIntervalSeconds: 5,
     monitorIntervalSeconds: 5,
+    maintenanceIntervalSeconds: 60,
   });
   jobs.on('error', (err) => log.error({ err }, 'the job queue failed'));
   await jobs.start();
