@@ -9,6 +9,7 @@ import {
   lastFixOf,
   SAME_PLACE,
   secondsInto,
+  seenAt,
   spotAt,
   trackOf,
   type Spot,
@@ -47,6 +48,8 @@ export interface LearnedRoute {
 export interface PlacedTap extends Spot {
   stop: string;
   t: number;
+  /** False in a gap of the recording: the tap's time is known, and its place is not. */
+  seen: boolean;
 }
 
 /** Where and when each stop was first tapped. */
@@ -54,13 +57,14 @@ export function placeTaps(track: Track, taps: Journey['taps']): PlacedTap[] {
   const first = new Map<string, PlacedTap>();
   for (const { stop, at } of taps) {
     const t = secondsInto(track, at);
-    if (!first.has(stop)) first.set(stop, { ...spotAt(track, t), stop, t });
+    if (!first.has(stop)) first.set(stop, { ...spotAt(track, t), stop, t, seen: seenAt(track, t) });
   }
   return [...first.values()];
 }
 
 /** A tap far from its stop was made late or by mistake, and says nothing of when the van was there. */
-export const madeAt = (tap: Spot, place: Spot): boolean => distance(tap, place) <= 2 * SAME_PLACE;
+export const madeAt = (tap: PlacedTap, place: Spot): boolean =>
+  !tap.seen || distance(tap, place) <= 2 * SAME_PLACE;
 
 /** Metres a second, on the open road. */
 function cruisingSpeed(track: Track): number {
@@ -99,8 +103,10 @@ export function learnRoute(journeys: readonly Journey[]): LearnedRoute {
 
   const stops: LearnedRoute['stops'] = new Map();
   for (const [stop, taps] of Map.groupBy(allTaps, (tap) => tap.stop)) {
-    const middle = { x: median(taps.map(({ x }) => x)), y: median(taps.map(({ y }) => y)) };
-    const typical = taps.reduce((a, b) => (distance(a, middle) < distance(b, middle) ? a : b));
+    const seen = taps.filter((tap) => tap.seen);
+    if (seen.length === 0) continue;
+    const middle = { x: median(seen.map(({ x }) => x)), y: median(seen.map(({ y }) => y)) };
+    const typical = seen.reduce((a, b) => (distance(a, middle) < distance(b, middle) ? a : b));
     const halts: number[] = [];
     for (const { trip, speed } of driven) {
       const tap = taps.find((it) => it.trip === trip && madeAt(it, typical));

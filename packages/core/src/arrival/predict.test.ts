@@ -6,7 +6,7 @@ import {
   type SimulatedTrip,
   type Waypoint,
 } from '../../test/simulated-trip.ts';
-import { metresBetween, offsetBy } from '../geo.ts';
+import { metresBetween } from '../geo.ts';
 import { DAY, millisOf, MINUTE, SECOND } from '../seoul-time.ts';
 import { learnRoute } from './learn.ts';
 import { predictArrivals } from './predict.ts';
@@ -159,7 +159,7 @@ test('any fixes and taps give each stop ahead an answer, and never a time in the
   const way = fc.array(waypoint, { maxLength: 8 });
   const ahead = new Set(['a', 'b', 'c']);
   await fc.assert(
-    fc.asyncProperty(fc.array(way), way, (past, driven) => {
+    fc.property(fc.array(way), way, (past, driven) => {
       const today = simulateTrip(driven, START);
       const now = today.fixes.at(-1)?.recordedAt ?? START;
       const estimates = predictArrivals(learnRoute(history(past)), today, ahead, now);

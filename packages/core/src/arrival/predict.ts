@@ -33,7 +33,8 @@ interface Today {
   t: number;
   departure: number | null;
   taps: PlacedTap[];
-  ahead: ReadonlySet<string>;
+  /** The stops with no tap so far, and whether the van has to call at each. */
+  calls: Map<string, boolean>;
 }
 
 /** A past trip, from the moment at which it was where the van is now. */
@@ -59,9 +60,6 @@ function matchToday(today: Today, trip: PastTrip, earliest: number): Match | nul
 }
 
 function findPrecedents(route: LearnedRoute, today: Today): Precedent[] {
-  const untapped = [...route.stops.keys()].filter((stop) =>
-    today.taps.every((tap) => tap.stop !== stop),
-  );
   return route.trips.flatMap((trip, index) => {
     const shared = today.taps.flatMap(({ stop, t }) => {
       const visit = trip.visits.get(stop);
@@ -74,7 +72,7 @@ function findPrecedents(route: LearnedRoute, today: Today): Precedent[] {
     const [since = { today: Infinity, then: Infinity }] = shared;
     const tookToday = Math.max(0, today.t - Math.max(since.today, today.departure ?? Infinity));
     const tookThen = Math.max(0, match.t - Math.max(since.then, trip.departure));
-    const detours = untapped.filter((stop) => trip.visits.has(stop) !== today.ahead.has(stop));
+    const detours = [...today.calls].filter(([stop, calls]) => trip.visits.has(stop) !== calls);
     const weight =
       (OTHER_WAY ** detours.length * 0.5 ** ((route.trips.length - index) / HALVED_BY.tripsSince)) /
       (1 + Math.abs(laterInDay(today.track, trip.track)) / HALVED_BY.timeOfDay) /
@@ -88,8 +86,8 @@ function findPrecedents(route: LearnedRoute, today: Today): Precedent[] {
 function timeToGo(route: LearnedRoute, today: Today, from: Precedent, arrival: number): number {
   let seconds = arrival - from.t;
   for (const [stop, { t, tapped, halt }] of from.trip.visits) {
-    if (t <= from.t || t >= arrival) continue;
-    if (!today.ahead.has(stop)) seconds -= tapped ? Math.min(halt, seconds) : 0;
+    if (t <= from.t || t >= arrival || !today.calls.has(stop)) continue;
+    if (!today.calls.get(stop)) seconds -= tapped ? Math.min(halt, seconds) : 0;
     else if (!tapped) seconds += (route.stops.get(stop)?.usualHalt ?? 0) - halt;
   }
   return seconds * from.pace;
@@ -110,7 +108,9 @@ export function predictArrivals(
     const stop = route.stops.get(tap.stop);
     return stop && madeAt(tap, stop.place);
   });
-  const today = { track, taps, ahead, t: lastFixOf(track).t, departure: departureOf(track) };
+  const calls = new Map(Array.from(route.stops.keys(), (stop) => [stop, ahead.has(stop)]));
+  for (const { stop } of taps) calls.delete(stop);
+  const today = { track, taps, calls, t: lastFixOf(track).t, departure: departureOf(track) };
   const fixedAt = track.startedAt + today.t * SECOND;
   const fresh = track.length > 0 && millisOf(now) - fixedAt <= LONGEST_SILENCE;
   const precedents = fresh ? findPrecedents(route, today) : [];

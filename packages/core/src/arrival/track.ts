@@ -82,6 +82,12 @@ export function spotAt(track: Track, t: number): Spot {
   return a.t === b.t ? a : partWay(a, b, (t - a.t) / (b.t - a.t));
 }
 
+/** Whether some fix is near enough in time to say where the van was. */
+export function seenAt(track: Track, t: number): boolean {
+  const index = indexAt(track, t);
+  return [index, index + 1].some((near) => Math.abs(fixOf(track, near).t - t) <= 45);
+}
+
 /** The direction, in radians, in which the van came to where it was; null if it had not moved. */
 export function headingAt(track: Track, t: number): number | null {
   const here = spotAt(track, t);

@@ -51,9 +51,9 @@ async function learnedVan(direction: Direction | null) {
   return { academy, van, allow, approachesAt, oldLink: linkAmong(server, notices, van.guardian) };
 }
 
-test.for(['from_academy', null] as const)(
-  'after three trips the link and Today give the same, right time (direction %s)',
-  async (direction) => {
+test.for([{ direction: 'from_academy' }, { direction: null }] as const)(
+  'after three trips the link and Today give the same, right time (direction $direction)',
+  async ({ direction }) => {
     const { academy, van } = await learnedVan(direction);
     const trip = await van.depart();
     await trip.driveTo(120);

@@ -5,7 +5,7 @@ import type { Board, BoardStudent } from '@pickup/core/contract/board';
 import { offsetBy, withoutSpikes, type Fix, type Position } from '@pickup/core/geo';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
-import { learnForTrip, readJourney, type RouteWay } from './journeys.ts';
+import { learnFromPaths, readJourney, type RouteWay } from './journeys.ts';
 
 export interface NextStop {
   estimate: ArrivalEstimate;
@@ -25,7 +25,7 @@ export async function forecast(
   { route, tripId, students }: { route: RouteWay; tripId: string; students: BoardStudent[] },
 ): Promise<Forecast> {
   const [learned, journey] = await Promise.all([
-    learnForTrip(db, services, route, tripId),
+    learnFromPaths(db, services, route),
     readJourney(db, services, route, tripId),
   ]);
   const plans = students.map((child) => ({ child, stops: stopsAhead(child, route.direction) }));

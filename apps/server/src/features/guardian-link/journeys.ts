@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   learnRoute,
   TRIPS_TO_LEARN_FROM,
@@ -38,34 +39,37 @@ export async function readJourney(
   return { fixes, taps };
 }
 
-// By the id of the trip under way. Nothing learned is kept anywhere else, or for longer.
-const learned = new LRUCache<string, LearnedRoute>({
+// By the trips learned from, so that a lesson is out of reach once one of their paths is destroyed.
+const lessons = new LRUCache<string, LearnedRoute>({
   max: 3000,
-  ttl: 30 * MINUTE,
+  ttl: 5 * MINUTE,
+  updateAgeOnGet: true,
   ttlAutopurge: true,
 });
 
-/** What a route's latest recorded trips teach, read from their encrypted paths. */
-export async function learnForTrip(
+/** What a route's latest recorded trips teach. It comes from their encrypted paths, and is never stored. */
+export async function learnFromPaths(
   db: Db,
   services: Services,
   route: RouteWay,
-  tripId: string,
 ): Promise<LearnedRoute> {
-  const known = learned.get(tripId);
-  if (known) return known;
   const latestFirst = await db
     .selectFrom('trip')
     .select('id')
     .where('routeId', '=', route.id)
     .where('endedAt', 'is not', null)
+    .where('pointCount', '>', 0)
     .where(sql<boolean>`(select true from location_point where trip_id = trip.id limit 1)`)
     .orderBy('endedAt', 'desc')
     .limit(TRIPS_TO_LEARN_FROM)
     .execute();
-  const fresh = learnRoute(
-    await Promise.all(latestFirst.reverse().map(({ id }) => readJourney(db, services, route, id))),
-  );
-  learned.set(tripId, fresh);
-  return fresh;
+  const tripIds = latestFirst.map(({ id }) => id).reverse();
+  const key = hash('sha256', [route.direction, ...tripIds].join());
+  const known = lessons.get(key);
+  if (known) return known;
+
+  const journeys = await Promise.all(tripIds.map((id) => readJourney(db, services, route, id)));
+  const lesson = learnRoute(journeys);
+  lessons.set(key, lesson);
+  return lesson;
 }

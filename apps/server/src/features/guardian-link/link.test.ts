@@ -58,7 +58,7 @@ describe('the link', () => {
     await expect(linkClient(linkFor(stranger, link.notice.id)).view()).rejects.toMatchObject(DEAD);
     await expect(linkClient(`${link.page}#`).view()).rejects.toMatchObject(DEAD);
     await fc.assert(
-      fc.asyncProperty(fc.nat(43), fc.string({ unit: 'binary', maxLength: 2 }), (at, typed) => {
+      fc.property(fc.nat(43), fc.string({ unit: 'binary', maxLength: 2 }), (at, typed) => {
         const altered = link.token.slice(0, at) + typed + link.token.slice(at + 1);
         expect(messageIdIn(server.services, altered) !== null).toBe(altered === link.token);
       }),
