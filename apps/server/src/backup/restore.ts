@@ -10,17 +10,9 @@ import { secretsFileOf, type Settings } from '../settings.ts';
 import { unpackBackup } from './archive.ts';
 import { runPostgresTool, type Postgres } from './postgres-tool.ts';
 
-/**
- * The backup cannot know what happened after it: which waiting messages went, who was signed out,
- * which links were revoked. So nothing in it is sent, and nothing in it lets anyone in.
- */
-const startAfresh = (signingKeyId: string): string => `
-  set search_path = public;
-  update message set status = 'failed', fail_reason = 'unconfirmed', updated_at = now()
-    where status = 'queued';
-  delete from session;
-  delete from approach_request;
-  update keys_in_use set signing = '${signingKeyId}';
+const afterLoading = (signingKeyId: string): string => `
+  update public.keys_in_use set signing = '${signingKeyId}';
+  insert into public.unfinished_restore default values;
   analyze`;
 
 /** Fills an empty database from a backup, wholly or not at all. */
@@ -46,7 +38,7 @@ export async function restoreBackup(
     // Roles belong to the whole PostgreSQL server, so no dump has them.
     ...['--command', CREATE_ACADEMY_ROLE],
     ...['--file', parts.dump],
-    ...['--command', startAfresh(newestKeyIds(secrets).signing)],
+    ...['--command', afterLoading(newestKeyIds(secrets).signing)],
   ];
   await runPostgresTool('psql', steps, postgres, scratch.path);
 }

@@ -101,12 +101,13 @@ test('"serve" does not start without a dispatcher, and makes nothing', async () 
   expect(output).not.toMatch(/^ +at /m);
 });
 
-test('"doctor" names a fault and goes on to the rest', async () => {
+test('"doctor" names each fault and goes on to the rest', async () => {
   await using place = await emptyDataDir({ DATABASE_URL: await freshDatabase() });
   const DISPATCHER = await ownDispatcher(place.path);
   const { code, output } = await runCommand(['doctor'], { ...place.env, DISPATCHER, HOST: '0.0.0.0' });
   expect(code).toBe(1);
   expect(output).toMatch('HOST: listening beyond loopback needs TLS');
-  expect(output.match(/^FAULT +\w+/gm)).toEqual(['FAULT   tls']);
+  expect(output).toMatch('PostgreSQL has fsync off');
+  expect(output.match(/(?<=^FAULT +)\w+/gm)).toEqual(['tls', 'database']);
   expect(output).toMatch(/^ok +keys/m);
 });

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { chmod, mkdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
+import { finishRestore } from '../backup/finish-restore.ts';
 import type { Keyring } from '../crypto/keyring.ts';
 import { openSiteKeyring } from '../crypto/site-keyring.ts';
 import { checkDatabase } from '../db/check-database.ts';
@@ -35,6 +36,7 @@ export async function openSite(settings = readSettings(process.env)): Promise<Si
   const postgres = opened.use(await reachPostgres(settings, log));
   await migrate(postgres.databaseUrl);
   const database = opened.adopt(openDatabase(postgres.databaseUrl, log), (it) => it.close());
+  await finishRestore(database.acrossAcademies, new Date());
   const keyring = opened.use(
     await openSiteKeyring(secretsFileOf(settings), database.acrossAcademies, log),
   );

@@ -25,6 +25,9 @@ create trigger append_only before update or delete or truncate on audit_entry
 create table keys_in_use (signing text not null, location text not null);
 create unique index on keys_in_use ((true));
 
+-- Has a row from a backup's loading until its sign-ins and waiting messages are ended.
+create table unfinished_restore (loaded_at timestamptz not null default now());
+
 -- Retention finds what is due without reading what it has already dealt with.
 create index on student (deleted_at) where deleted_at is not null and anonymised_at is null;
 create index on guardian (removed_at) where removed_at is not null and phone <> '';

@@ -14,4 +14,5 @@ export interface AuditTables {
     createdAt: Instant;
   };
   keysInUse: KeyIds;
+  unfinishedRestore: { loadedAt: Instant };
 }

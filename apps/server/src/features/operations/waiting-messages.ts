@@ -10,6 +10,7 @@ export async function waitingMessages(
   const { count, since } = await db
     .selectFrom('message')
     .select([sql<number>`count(*)`.as('count'), sql<string | null>`min(updated_at)`.as('since')])
+    .where('dueAt', 'is not', null)
     .where('status', '=', sql.lit('queued'))
     .executeTakeFirstOrThrow();
   return { count, longestWait: since ? now.getTime() - millisOf(since) : 0 };
