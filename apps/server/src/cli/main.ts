@@ -4,14 +4,18 @@ import project from '../../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error.ts';
 import { backupCommand } from './commands/backup.ts';
 import { doctorCommand } from './commands/doctor.ts';
+import { gatewayCommand } from './commands/gateway.ts';
 import { keysCommand } from './commands/keys.ts';
 import { restoreCommand } from './commands/restore.ts';
 import { serveCommand } from './commands/serve.ts';
+import { templatesCommand } from './commands/templates.ts';
 
 const program = new Command(project.name)
   .description(project.description)
   .version(project.version)
   .addCommand(serveCommand)
+  .addCommand(templatesCommand)
+  .addCommand(gatewayCommand)
   .addCommand(doctorCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
