@@ -1,0 +1,61 @@
+import type { Answer, CallArguments, CallInput, Endpoint } from '@pickup/core/contract/endpoint';
+import {
+  focusManager,
+  QueryClient,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { onFrontChange } from '@/platform/app-state';
+import { onForget } from '@/session';
+import { call } from './client';
+
+// A phone often reports that it is offline when it is not, so every request is tried.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+focusManager.setEventListener(onFrontChange);
+onForget(() => queryClient.clear());
+
+type InputOf<E extends Endpoint> = keyof CallInput<E> extends never ? undefined : CallInput<E>;
+
+/** Without `input`, it matches all of the endpoint's answers. */
+export const keyOf = <E extends Endpoint>({ path }: E, input?: InputOf<E>): unknown[] =>
+  input ? [path, input] : [path];
+
+const callWith = <E extends Endpoint>(endpoint: E, input?: InputOf<E>): Promise<Answer<E>> =>
+  call(endpoint, ...([input] as CallArguments<E>));
+
+export function useAnswer<E extends Endpoint>(
+  endpoint: E,
+  input?: InputOf<E>,
+  options?: Partial<UseQueryOptions<Answer<E>>>,
+): UseQueryResult<Answer<E>> {
+  return useQuery({
+    queryKey: keyOf(endpoint, input),
+    queryFn: () => callWith(endpoint, input),
+    ...options,
+  });
+}
+
+/** Changes something on the server, and resolves once the screens in use show the change. */
+export async function change<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+): Promise<Answer<E>> {
+  const answer = await callWith(endpoint, input);
+  await queryClient.invalidateQueries();
+  return answer;
+}
+
+/** `change`, with its pending and failed states for a button to show. */
+export function useCall<E extends Endpoint>(
+  endpoint: E,
+): UseMutationResult<Answer<E>, Error, InputOf<E>> {
+  return useMutation({ mutationFn: (input: InputOf<E>) => change(endpoint, input) });
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { commonText, useText } from '@/text';
+import { ErrorBanner } from './banner';
+import { Button } from './button';
+import { ConfirmSheet } from './confirm-sheet';
+import { Sheet, type SheetProps } from './sheet';
+import type { Submission } from './use-form';
+
+interface FormSheetProps extends Omit<SheetProps, 'footer'> {
+  form: Submission;
+  submitLabel?: string;
+}
+
+/** A sheet with Save at its foot, which asks before it lets typed text go. */
+export function FormSheet({
+  title,
+  form,
+  submitLabel,
+  onClose,
+  children,
+}: FormSheetProps): ReactNode {
+  const t = useText(commonText);
+  const [asking, setAsking] = useState(false);
+  const footer = (
+    <>
+      <ErrorBanner error={form.error} />
+      <Button kind="primary" label={submitLabel ?? t.save} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Sheet title={title} footer={footer} onClose={form.dirty ? () => setAsking(true) : onClose}>
+      {children}
+      {asking && (
+        <ConfirmSheet
+          danger
+          title={t.discardQuestion}
+          confirmLabel={t.discard}
+          onConfirm={onClose}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

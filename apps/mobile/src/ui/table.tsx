@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useGutter } from './screen';
+import { Text } from './text';
+import { TARGET, useColors, useIsWide } from './theme';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** Its share of the width; 1 by default. */
+  flex?: number;
+  cell: (item: Item) => ReactNode;
+}
+
+interface TableRowProps<Item> {
+  columns: readonly TableColumn<Item>[];
+  /** Opens a row. The keyboard reaches it at the first cell, which must hold no button. */
+  onOpen?: (item: Item) => void;
+}
+
+interface TableProps<Item> extends TableRowProps<Item> {
+  items: readonly Item[];
+  /** What a phone shows instead of the columns. */
+  narrow: (item: Item) => ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+function TableRow<Item>({
+  item,
+  columns,
+  onOpen,
+}: TableRowProps<Item> & { item: Item }): ReactNode {
+  const colors = useColors();
+  const open = onOpen && (() => onOpen(item));
+  const cells = columns.map(({ cell, flex = 1 }, index) => {
+    const value = cell(item);
+    const content =
+      typeof value === 'object' ? (
+        value
+      ) : (
+        <Text variant={index === 0 ? 'strong' : 'small'}>{value}</Text>
+      );
+    return open && index === 0 ? (
+      <Pressable key={index} role="button" onPress={open} style={[styles.cell, { flex }]}>
+        {content}
+      </Pressable>
+    ) : (
+      <View key={index} style={[styles.cell, { flex }]}>
+        {content}
+      </View>
+    );
+  });
+  const style = [styles.row, { borderColor: colors.line }];
+  if (!open) return <View style={style}>{cells}</View>;
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={open}
+      style={({ pressed }) => [style, pressed && { backgroundColor: colors.sunken }]}
+    >
+      {cells}
+    </Pressable>
+  );
+}
+
+/** A list of any length, for a `Screen` that does not scroll: columns on a wide window. */
+export function Table<Item extends { id: string | number }>(props: TableProps<Item>): ReactNode {
+  const { items, columns, narrow, onOpen, header, footer, empty, onEndReached } = props;
+  const colors = useColors();
+  const wide = useIsWide();
+  const gutter = useGutter();
+  const titles = wide && items.length > 0 && (
+    <View style={[styles.row, { backgroundColor: colors.sunken, borderColor: colors.line }]}>
+      {columns.map(({ title, flex = 1 }, index) => (
+        <Text key={index} variant="label" color="inkSoft" style={{ flex, paddingVertical: 4 }}>
+          {title}
+        </Text>
+      ))}
+    </View>
+  );
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => (wide ? <TableRow {...{ item, columns, onOpen }} /> : narrow(item))}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {titles}
+        </View>
+      }
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: 32 }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 16, paddingTop: 8 },
+  row: {
+    flexDirection: 'row',
+    gap: 16,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderBottomWidth: 1,
+  },
+  cell: { minHeight: TARGET, justifyContent: 'center', alignItems: 'flex-start' },
+});

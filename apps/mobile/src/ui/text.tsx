@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { TYPE, useColors, type Color } from './theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPE;
+  color?: Color;
+}
+
+export function Text({ variant = 'body', color = 'ink', style, ...props }: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={2}
+      style={[TYPE[variant], { color: colors[color], fontVariant: ['tabular-nums'] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useRef, useState } from 'react';
+import {
+  useForm as useHookForm,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { issueText } from '@/text';
+
+export interface Submission {
+  submit: () => void;
+  busy: boolean;
+  dirty: boolean;
+  /** Why the last submission failed, or null. */
+  error: unknown;
+}
+
+export type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> &
+  Submission;
+
+// The contract's own English messages would outrank an error map.
+function inUsersLanguage<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+): Resolver<Input, unknown, Output> {
+  return standardSchemaResolver<Input, unknown, Output>({
+    '~standard': {
+      version: 1,
+      vendor: 'zod',
+      validate(values) {
+        const { data, error } = schema.safeParse(values, { reportInput: true });
+        if (!error) return { value: data };
+        return { issues: error.issues.map((issue) => ({ ...issue, message: issueText(issue) })) };
+      },
+    },
+  });
+}
+
+/** A form that is checked by the same schema as the server's. */
+export function useForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<Input>,
+  onSubmit: (values: Output) => unknown,
+): Form<Input, Output> {
+  const form = useHookForm({ defaultValues, resolver: inUsersLanguage(schema) });
+  const [error, setError] = useState<unknown>(null);
+  // Enter fires twice while a Korean syllable is being composed.
+  const submitting = useRef(false);
+
+  function submit(): void {
+    if (submitting.current) return;
+    submitting.current = true;
+    setError(null);
+    void form
+      .handleSubmit((values) => onSubmit(values))()
+      .catch(setError)
+      .finally(() => (submitting.current = false));
+  }
+
+  return {
+    ...form,
+    submit,
+    error,
+    busy: form.formState.isSubmitting,
+    dirty: form.formState.isDirty,
+  };
+}
