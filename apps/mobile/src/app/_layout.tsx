@@ -1,0 +1,1 @@
+export { RootLayout as default, Crashed as ErrorBoundary } from '@/features/frame';

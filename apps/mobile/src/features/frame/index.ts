@@ -1,0 +1,3 @@
+export { AdminLayout } from './admin-layout';
+export { Crashed, FirstScreen, RootLayout } from './root-layout';
+export { StaffLayout } from './staff-layout';

@@ -1,0 +1,26 @@
+import type { IconName } from '@/ui/icon';
+import type { frameText } from './text';
+
+export interface Place {
+  name: keyof typeof frameText.ko.places;
+  href: string;
+  icon: IconName;
+}
+
+/** A phone's bottom tabs. */
+export const MAIN_PLACES: Place[] = [
+  { name: 'today', href: '/admin/today', icon: 'pin' },
+  { name: 'students', href: '/admin/students', icon: 'people' },
+  { name: 'routes', href: '/admin/routes', icon: 'route' },
+  { name: 'staff', href: '/admin/staff', icon: 'person' },
+  { name: 'trips', href: '/admin/trips', icon: 'van' },
+];
+
+export const OTHER_PLACES: Place[] = [
+  { name: 'home', href: '/home', icon: 'check' },
+  { name: 'notices', href: '/admin/notices', icon: 'message' },
+  { name: 'safety', href: '/admin/safety', icon: 'shield' },
+  { name: 'academy', href: '/admin/academy', icon: 'school' },
+  { name: 'accessLog', href: '/admin/access-log', icon: 'lock' },
+  { name: 'settings', href: '/settings', icon: 'settings' },
+];

@@ -1,0 +1,86 @@
+import { getMe } from '@pickup/core/contract/accounts';
+import type { User } from '@pickup/core/contract/user';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, Stack, type ErrorBoundaryProps, type Href } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { queryClient, useAnswer } from '@/api/queries';
+import { keepUser, loadSession, UserContext, useSession } from '@/session';
+import { restoreLanguage } from '@/text';
+import { Failed, Loading } from '@/ui/states';
+import { useColors } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { TrialStrip } from './trial-strip';
+
+function firstScreenOf(user?: User): Href {
+  if (!user) return '/login';
+  if (!user.academyId) return '/pending';
+  return user.role === 'admin' ? '/admin/today' : '/home';
+}
+
+export function FirstScreen(): ReactNode {
+  return <Redirect href={firstScreenOf(useSession().session?.user)} />;
+}
+
+function Screens({ user }: { user?: User }): ReactNode {
+  // A screen that is on its way out still needs the user who has just signed out.
+  const [latestUser, setLatestUser] = useState(user ?? null);
+  if (user && user !== latestUser) setLatestUser(user);
+
+  const { data: me } = useAnswer(getMe, undefined, { enabled: Boolean(user) });
+  useEffect(() => void (me && keepUser(me)), [me]);
+
+  return (
+    <UserContext value={latestUser}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" />
+        <Stack.Protected guard={!user}>
+          <Stack.Screen name="login" />
+          <Stack.Screen name="signup" />
+          <Stack.Screen name="reset-password" />
+        </Stack.Protected>
+        <Stack.Protected guard={Boolean(user)}>
+          <Stack.Screen name="settings" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.academyId === null}>
+          <Stack.Screen name="pending" />
+        </Stack.Protected>
+        <Stack.Protected guard={Boolean(user?.academyId)}>
+          <Stack.Screen name="(staff)" />
+        </Stack.Protected>
+      </Stack>
+    </UserContext>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const colors = useColors();
+  const { session } = useSession();
+  const [fault, setFault] = useState<Error>();
+  useEffect(() => void restoreLanguage().then(loadSession).catch(setFault), []);
+  if (fault) throw fault;
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="auto" />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.ground }}>
+        <SafeAreaView style={{ flex: 1 }}>
+          <TrialStrip />
+          {session === undefined ? <Loading /> : <Screens user={session?.user} />}
+          <ToastHost />
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </QueryClientProvider>
+  );
+}
+
+export function Crashed({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const colors = useColors();
+  return (
+    <SafeAreaView style={{ flex: 1, justifyContent: 'center', backgroundColor: colors.ground }}>
+      <Failed error={error} onRetry={retry} />
+    </SafeAreaView>
+  );
+}

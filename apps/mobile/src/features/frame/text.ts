@@ -1,0 +1,40 @@
+import { defineText } from '@/text';
+
+export const frameText = defineText({
+  ko: {
+    trial: '체험판: 실제 메시지는 보내지 않습니다.',
+    seeMessages: '보호자 화면',
+    menu: '메뉴',
+    places: {
+      today: '오늘',
+      students: '학생',
+      routes: '노선',
+      staff: '직원',
+      trips: '운행',
+      home: '승하차 체크',
+      notices: '알림 내역',
+      safety: '안전운행기록',
+      academy: '학원 설정',
+      accessLog: '접근 기록',
+      settings: '설정',
+    },
+  },
+  en: {
+    trial: 'Trial: no real message is sent.',
+    seeMessages: 'Guardians’ page',
+    menu: 'Menu',
+    places: {
+      today: 'Today',
+      students: 'Students',
+      routes: 'Routes',
+      staff: 'Staff',
+      trips: 'Trips',
+      home: 'Route boards',
+      notices: 'Notices',
+      safety: 'Safety record',
+      academy: 'Academy',
+      accessLog: 'Access log',
+      settings: 'Settings',
+    },
+  },
+});
