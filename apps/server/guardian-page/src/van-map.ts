@@ -33,13 +33,14 @@ export function vanMap(redraw: () => void): (view: LinkView, now: number) => Tem
     }
 
     const age = now - millisOf(van.recordedAt);
-    const bare = library === 'failed' || !tiles || drawn?.tilesFailed;
+    const failed = library === 'failed' || drawn?.tilesFailed;
+    const remark = tiles ? '자동으로 갱신됩니다' : '배경 지도 없이 보여 드립니다';
     return html`
       <figure class=${age > LONGEST_SILENCE ? 'stale' : ''} aria-label="차량 위치">
         ${library === 'failed' ? nothing : canvas}
         <figcaption class="small soft">
           <span class="strong">${ageText(age)} 전 위치</span>
-          <span>${bare ? '지도를 불러오지 못했습니다' : '자동으로 갱신됩니다'}</span>
+          <span>${failed ? '지도를 불러오지 못했습니다' : remark}</span>
         </figcaption>
       </figure>
     `;

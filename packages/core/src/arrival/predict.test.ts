@@ -6,7 +6,7 @@ import {
   type SimulatedTrip,
   type Waypoint,
 } from '../../test/simulated-trip.ts';
-import { metresBetween } from '../geo.ts';
+import { metresBetween, offsetBy } from '../geo.ts';
 import { DAY, millisOf, MINUTE, SECOND } from '../seoul-time.ts';
 import { learnRoute } from './learn.ts';
 import { predictArrivals } from './predict.ts';
@@ -124,7 +124,16 @@ test('a trip that begins at a later stop is not taken for a quick one', () => {
 test('a van that is filling up is expected to leave at its usual time', () => {
   const waitingFor = (seconds: number) => LINE.with(0, at('academy', 0, 0, seconds));
   const boardedLate = simulateTrip(waitingFor(300), START + 5 * MINUTE);
-  expect(ask(daily(waitingFor(600)), boardedLate, 60, 'a').error).toBeLessThan(30);
+  // A standing receiver wanders, sometimes down the road.
+  const fixes = boardedLate.fixes.map((fix, index) => ({
+    ...fix,
+    ...offsetBy(fix, 0, 15 * (index % 3)),
+  }));
+  for (let seconds = 0; seconds < 300; seconds += 30) {
+    expect(ask(daily(waitingFor(600)), { ...boardedLate, fixes }, seconds, 'a').error).toBeLessThan(
+      30,
+    );
+  }
 });
 
 test('trips that forgot a tap, or made it late, still teach when the van came by', () => {

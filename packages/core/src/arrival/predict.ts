@@ -11,7 +11,16 @@ import {
 } from './learn.ts';
 import { matchMoment, type Match } from './match.ts';
 import { meanBetween } from './statistics.ts';
-import { clamp, departureOf, lastFixOf, trackOf, type Track } from './track.ts';
+import {
+  clamp,
+  departureOf,
+  distance,
+  fixOf,
+  lastFixOf,
+  SAME_PLACE,
+  trackOf,
+  type Track,
+} from './track.ts';
 
 export const FEWEST_TRIPS = 3;
 
@@ -53,7 +62,8 @@ function laterInDay(track: Track, other: Track): number {
 
 function matchToday(today: Today, trip: PastTrip, earliest: number): Match | null {
   const match = matchMoment(today.track, today.t, trip.track, earliest);
-  if (!match || today.departure !== null || match.t > trip.departure) return match;
+  const sameStart = distance(fixOf(today.track, 0), fixOf(trip.track, 0)) <= SAME_PLACE;
+  if (!match || !sameStart || today.departure !== null) return match;
   // A van that is still filling up leaves by the clock, however early its first child boarded.
   const sameTimeOfDay = today.t + laterInDay(today.track, trip.track) / SECOND;
   return { ...match, t: clamp(sameTimeOfDay, 0, trip.departure) };

@@ -33,6 +33,11 @@ async function onTheWay() {
 }
 type Scene = Awaited<ReturnType<typeof onTheWay>>;
 
+function closeForgotten({ van, trip }: Pick<Scene, 'van' | 'trip'>) {
+  const children = van.students.map(({ id }) => ({ studentId: id, reason: '하차를 누르지 않음' }));
+  return van.chaperone.call(closeTrip, { params: { id: trip.tripId }, body: { children } });
+}
+
 const textsTo = ({ phone }: { phone: string }) =>
   server.sent.filter(({ recipient }) => recipient === phone).map(({ text }) => text);
 
@@ -182,13 +187,18 @@ describe('the van', () => {
     server.clock.advance(2 * MINUTE);
     expect((await link.view()).van).toBe('too_long');
 
-    const children = van.students.map(({ id }) => ({
-      studentId: id,
-      reason: '하차를 누르지 않음',
-    }));
-    await van.chaperone.call(closeTrip, { params: { id: trip.tripId }, body: { children } });
+    await closeForgotten({ van, trip });
     expect((await link.view()).ride).toMatchObject({ to: null, end: { at: null } });
   });
+});
+
+test('a ride on a trip left open for days ends when that trip is closed', async () => {
+  const { van, trip } = await onTheWay();
+  await van.tap('alighting', [van.child]);
+  server.clock.advance(3 * DAY);
+  const link = linkAmong(server, await van.tap('boarding', [van.child]), van.guardian);
+  await closeForgotten({ van, trip });
+  expect((await link.view()).van).toBe('ride_over');
 });
 
 describe('an absence', () => {

@@ -29,7 +29,7 @@ export interface RideRecord {
 export async function loadRide(db: Db, { eventId }: Link): Promise<RideRecord> {
   const since = sql`standing_event
     where student_id = boarding.student_id and route_id = boarding.route_id
-      and day >= boarding.day - 1 and seq >= boarding.seq`;
+      and seq >= boarding.seq and day >= (select day - 1 from trip where id = boarding.trip_id)`;
   const { rows } = await sql<RideRecord>`
     select boarding.route_id, direction, trip.id as trip_id, recorded, boarding.stop_name,
       boarding.occurred_at as boarded_at, ending.type as end_type, ending.occurred_at as ended_at
