@@ -29,7 +29,7 @@ function inUsersLanguage<Input extends FieldValues, Output>(
     '~standard': {
       version: 1,
       vendor: 'zod',
-      validate(values) {
+      validate(values: unknown) {
         const { data, error } = schema.safeParse(values, { reportInput: true });
         if (!error) return { value: data };
         return { issues: error.issues.map((issue) => ({ ...issue, message: issueText(issue) })) };
