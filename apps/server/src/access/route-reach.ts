@@ -1,7 +1,7 @@
 import { found } from '@pickup/core/api-error';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import type { Day } from '@pickup/core/seoul-time';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Staff } from './caller.ts';
@@ -10,7 +10,7 @@ import type { Staff } from './caller.ts';
  * Whether the row `route` is the caller's: any route for an administrator, otherwise one assigned
  * to them. A substitute's day lasts until the trip they started has ended.
  */
-export function withinReach(caller: Pick<Staff, 'id' | 'role'>, today: Day): RawBuilder<boolean> {
+export function withinReach(caller: { [Field in 'id' | 'role']: Staff[Field] | Expression<Staff[Field]> }, today: Day): RawBuilder<boolean> {
   return sql`(route.deleted_at is null and (${caller.role} = 'admin' or exists (
     select from assignment
     where route_id = route.id and user_id = ${caller.id}

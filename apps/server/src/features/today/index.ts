@@ -1,3 +1,76 @@
+import { found } from '@pickup/core/api-error';
+import {
+  getStudentDay,
+  getToday,
+  listVans,
+  type StudentDay,
+  type Today,
+} from '@pickup/core/contract/today';
+import type { Day } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
+import type { Staff } from '../../access/caller.ts';
+import { selectRoutes } from '../../access/route-reach.ts';
+import type { Db } from '../../db/database.ts';
+import { noticesOfEvents } from '../../delivery/outbox.ts';
 import type { Feature } from '../../http/feature.ts';
+import { loadBoards } from '../board/index.ts';
+import { selectEvents } from '../trips/index.ts';
+import { seatsOf } from './seats.ts';
+import { locateVans } from './vans.ts';
 
-export const today: Feature = () => undefined;
+async function loadToday(db: Db, caller: Staff, day: Day): Promise<Today> {
+  const [routes, students, closure] = await Promise.all([
+    selectRoutes(db, caller, day).execute(),
+    db
+      .selectFrom('student')
+      .select(['id', 'name', 'grade'])
+      .where('deletedAt', 'is', null)
+      .orderBy('name')
+      .orderBy('id')
+      .execute(),
+    db.selectFrom('closureDay').select('day').where('day', '=', day).executeTakeFirst(),
+  ]);
+  const runs = (await loadBoards(db, routes, day))
+    .filter(({ route, trip }) => route.active || trip)
+    .map((board) => ({ route: board.route, trip: board.trip, seats: seatsOf(board) }));
+  return { day, closed: closure !== undefined, runs, students };
+}
+
+async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay> {
+  // A child still aboard since an earlier day has that boarding in their day too.
+  const firstDay = sql<Day>`least(${day}::date, (
+    select min(boarded_at at time zone 'Asia/Seoul')::date from trip_student
+    where student_id = ${id} and status = 'aboard'))`;
+  const [, events, exceptions] = await Promise.all([
+    db
+      .selectFrom('student')
+      .select('id')
+      .where('id', '=', id)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst()
+      .then(found),
+    selectEvents(db).where('studentId', '=', id).where('day', '>=', firstDay).execute(),
+    db
+      .selectFrom('dayException')
+      .selectAll()
+      .where('studentId', '=', id)
+      .where('fromDay', '<=', day)
+      .where('toDay', '>=', day)
+      .orderBy('createdAt')
+      .execute(),
+  ]);
+  const eventIds = events.map((event) => event.id);
+  return { events, exceptions, notices: await noticesOfEvents(db, eventIds) };
+}
+
+export const today: Feature = (api, services) => {
+  api.serve(getToday, ({ caller, today: day, inAcademy }) =>
+    inAcademy((db) => loadToday(db, caller, day), 'snapshot'),
+  );
+  api.serve(listVans, ({ caller, inAcademy }) =>
+    inAcademy((db) => locateVans(db, services, caller)),
+  );
+  api.serve(getStudentDay, ({ params, today: day, inAcademy }) =>
+    inAcademy((db) => loadStudentDay(db, params.id, day)),
+  );
+};

@@ -1,0 +1,21 @@
+import { planDay } from '@pickup/core/boarding/day-plan';
+import type { Board, BoardStudent } from '@pickup/core/contract/board';
+import type { Seat } from '@pickup/core/contract/today';
+
+/** null for a child of the route whose day this is not. */
+function standingOf(child: BoardStudent, { route, day, closed }: Board): Seat['standing'] | null {
+  if (child.status !== 'waiting' || child.expectedToday) return child.status;
+
+  const exceptions = child.exceptions.filter(({ kind }) => kind === 'other_ride');
+  const wouldRide = planDay({ ...child, exceptions }, { routeId: route.id, day, closed });
+  const has = (wanted: string): boolean => child.exceptions.some(({ kind }) => kind === wanted);
+  // An absence recorded after a no-show explains it, so that it no longer needs a person.
+  if (has('absence')) return wouldRide.expectedToday ? 'absent' : null;
+  return has('no_show') ? 'no_show' : null;
+}
+
+export const seatsOf = (board: Board): Seat[] =>
+  board.students.flatMap((child) => {
+    const standing = standingOf(child, board);
+    return standing ? { studentId: child.id, stopName: child.stopName, standing } : [];
+  });

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { STATUSES } from '../boarding/rules.ts';
+import { ArrivalEstimate } from './arrival-estimate.ts';
+import { endpoint } from './endpoint.ts';
+import { ById, Day, Id } from './fields.ts';
+import { Notice } from './notice.ts';
+import { DayException, Route } from './roster-entities.ts';
+import { Point, Trip, TripEvent } from './trips.ts';
+
+/** How a child stands on one of today's runs. */
+export const Seat = z.object({
+  studentId: Id,
+  stopName: z.string(),
+  standing: z.enum([...STATUSES, 'absent', 'no_show']),
+});
+export type Seat = z.infer<typeof Seat>;
+
+export const TodayRun = z.object({
+  route: Route,
+  /** The active trip, or else the last one that ended today. */
+  trip: Trip.nullable(),
+  /** Those who ride today, or would have. */
+  seats: z.array(Seat),
+});
+export type TodayRun = z.infer<typeof TodayRun>;
+
+export const Today = z.object({
+  day: Day,
+  closed: z.boolean(),
+  runs: z.array(TodayRun),
+  /** Every student, riding today or not. */
+  students: z.array(z.object({ id: Id, name: z.string(), grade: z.string() })),
+});
+export type Today = z.infer<typeof Today>;
+
+export const getToday = endpoint({
+  method: 'GET',
+  path: '/today',
+  access: 'admin',
+  summary: 'Every run of the day, with who is aboard and who is still expected',
+  response: Today,
+});
+
+export const Van = z.object({
+  routeId: Id,
+  routeName: z.string(),
+  tripId: Id,
+  /** The latest fix that is not a spike. */
+  position: Point.nullable(),
+  estimates: z.array(z.object({ studentId: Id, estimate: ArrivalEstimate })),
+});
+export type Van = z.infer<typeof Van>;
+
+export const listVans = endpoint({
+  method: 'GET',
+  path: '/today/vans',
+  access: 'admin',
+  summary: 'Where each van on a trip is, and when it should reach each child’s stop',
+  response: z.array(Van),
+});
+
+export const StudentDay = z.object({
+  events: z.array(TripEvent),
+  notices: z.array(Notice),
+  exceptions: z.array(DayException),
+});
+export type StudentDay = z.infer<typeof StudentDay>;
+
+export const getStudentDay = endpoint({
+  method: 'GET',
+  path: '/today/students/:id',
+  access: 'admin',
+  summary: 'What has happened to a child today, and what their guardians were told',
+  params: ById,
+  response: StudentDay,
+});

@@ -1,0 +1,38 @@
+import type { AlertKind } from '../contract/alerts.ts';
+import { millisOf, MINUTE, type Moment } from '../seoul-time.ts';
+import { causesForAlarm, type Cause, type WatchedTrip } from './causes.ts';
+
+export interface OpenAlert {
+  kind: AlertKind;
+  studentIds: readonly string[];
+  raisedAt: Moment;
+  escalatedAt: Moment | null;
+}
+
+export interface TripWithAlerts extends WatchedTrip {
+  openAlerts: readonly OpenAlert[];
+}
+
+/** `revise` changes which children an open alert names, and messages nobody. */
+export type Step =
+  | ({ action: 'raise' | 'revise' | 'escalate' } & Cause)
+  | { action: 'clear'; kind: AlertKind };
+
+/** What brings a trip's open alerts into line with its causes. A trip has at most one of a kind. */
+export function nextSteps(trip: TripWithAlerts, clock: Moment): Step[] {
+  // A server whose clock lags must not clear what another has just raised.
+  const now = Math.max(...[clock, ...trip.openAlerts.map(({ raisedAt }) => raisedAt)].map(millisOf));
+  const causes = causesForAlarm(trip, now);
+  const cleared = trip.openAlerts
+    .filter((alert) => !causes.some(({ kind }) => kind === alert.kind))
+    .map(({ kind }): Step => ({ action: 'clear', kind }));
+
+  const advanced = causes.flatMap((cause): Step | [] => {
+    const alert = trip.openAlerts.find(({ kind }) => kind === cause.kind);
+    if (!alert) return { action: 'raise', ...cause };
+    const overdue = millisOf(now) - millisOf(alert.raisedAt) >= trip.times.escalation * MINUTE;
+    if (overdue && alert.escalatedAt === null) return { action: 'escalate', ...cause };
+    return alert.studentIds.join() === cause.studentIds.join() ? [] : { action: 'revise', ...cause };
+  });
+  return [...cleared, ...advanced];
+}
