@@ -1,0 +1,26 @@
+import { sweep } from '../src/features/alerts/sweep.ts';
+import type { TestClock } from './clock.ts';
+import { MONDAY_AFTERNOON, startTestServer } from './server.ts';
+
+/** A clock that moves only when it is moved, so that a threshold can be met to the second. */
+export function stoppedClock(): TestClock {
+  let time = Date.parse(MONDAY_AFTERNOON);
+  return {
+    now: () => new Date(time),
+    advance: (millis) => void (time += millis),
+    set: (moment) => void (time = new Date(moment).getTime()),
+  };
+}
+
+/** A server whose watchdog sweeps only when it is told to. */
+export async function startWatchedServer() {
+  const server = await startTestServer({ clock: stoppedClock() });
+  await server.db.deleteFrom('watchdogTurn').execute();
+  const sweepAfter = (millis: number) => {
+    server.clock.advance(millis);
+    return sweep(server.services);
+  };
+  return { ...server, sweepAfter };
+}
+
+export type WatchedServer = Awaited<ReturnType<typeof startWatchedServer>>;

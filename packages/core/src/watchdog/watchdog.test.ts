@@ -1,0 +1,187 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { DEFAULT_ALERT_TIMES } from '../contract/alerts.ts';
+import { offsetBy } from '../geo.ts';
+import { HOUR, MINUTE, seoulMoment } from '../seoul-time.ts';
+import { causesForAlarm } from './causes.ts';
+import { nextSteps, type OpenAlert, type TripWithAlerts } from './steps.ts';
+
+const START = seoulMoment('2027-03-08', '15:00').getTime();
+const at = (minutes: number) => START + minutes * MINUTE;
+
+const tripWith = (fields: Partial<TripWithAlerts>): TripWithAlerts => ({
+  times: DEFAULT_ALERT_TIMES,
+  departureTime: null,
+  startedAt: START,
+  endedAt: null,
+  lastTapAt: START,
+  arrivals: [],
+  aboard: [{ id: 'a', boardedAt: START, boardedElsewhereAt: null }],
+  path: [],
+  awaitsEmptyCheck: false,
+  openAlerts: [],
+  ...fields,
+});
+
+/** A fix every 30 s, each so many metres north and east of one spot. */
+const pathOf = (offsets: number[][]) =>
+  offsets.map(([north = 0, east = 0], index) => ({
+    ...offsetBy({ lat: 37.5, lng: 127 }, north, east),
+    recordedAt: at(index / 2),
+  }));
+const parked = (minutes: number) => Array.from({ length: minutes * 2 + 1 }, () => [0, 0]);
+
+const kindsAt = (now: number, fields: Partial<TripWithAlerts>) =>
+  causesForAlarm(tripWith(fields), now).map(({ kind }) => kind);
+
+/** What the server does with the steps. */
+function afterSweep(trip: TripWithAlerts, now: number): TripWithAlerts {
+  const open = new Map(trip.openAlerts.map((alert) => [alert.kind, alert]));
+  for (const step of nextSteps(trip, now)) {
+    const alert: Omit<OpenAlert, 'kind' | 'studentIds'> = open.get(step.kind) ?? { raisedAt: now, escalatedAt: null };
+    const escalatedAt = step.action === 'escalate' ? now : alert.escalatedAt;
+    if (step.action === 'clear') open.delete(step.kind);
+    else open.set(step.kind, { ...alert, ...step, escalatedAt });
+  }
+  return { ...trip, openAlerts: [...open.values()] };
+}
+
+/** Sweeps every 15 s while the path comes in. */
+function watch(path: ReturnType<typeof pathOf>, minutes: number) {
+  const log: { action: string; kind: string; minute: number }[] = [];
+  let trip = tripWith({});
+  for (let minute = 0; minute <= minutes; minute += 0.25) {
+    trip = { ...trip, path: path.filter(({ recordedAt }) => recordedAt <= at(minute)) };
+    log.push(...nextSteps(trip, at(minute)).map(({ action, kind }) => ({ action, kind, minute })));
+    trip = afterSweep(trip, at(minute));
+  }
+  return log;
+}
+
+const jitter = (fixes: number) =>
+  fc.array(fc.array(fc.integer({ min: -30, max: 30 }), { minLength: 2, maxLength: 2 }), {
+    minLength: fixes,
+    maxLength: fixes,
+  });
+
+test('a parked van raises one alert at ten minutes, whatever its jitter and a stray fix', async () => {
+  await fc.assert(
+    fc.property(jitter(39), fc.integer({ min: 1, max: 38 }), (offsets, stray) => {
+      const log = watch(pathOf(offsets.with(stray, [900, 0])), 19);
+      expect(log).toEqual([
+        { action: 'raise', kind: 'standing_still', minute: 10 },
+        { action: 'escalate', kind: 'standing_still', minute: 13 },
+      ]);
+    }),
+  );
+});
+
+test('a van that moves, even at a walk, is not standing still', async () => {
+  await fc.assert(
+    fc.property(fc.integer({ min: 30, max: 500 }), jitter(39), (metresPerFix, offsets) => {
+      const moving = offsets.map(([north, east], index) => [north! + index * metresPerFix, east!]);
+      expect(watch(pathOf(moving), 19)).toEqual([]);
+    }),
+  );
+});
+
+test('driving off clears a standstill within a minute', () => {
+  const drivingOff = Array.from({ length: 8 }, (_, index) => [200 * (index + 1), 0]);
+  expect(watch(pathOf([...parked(11), ...drivingOff]), 15)).toMatchObject([
+    { action: 'raise', minute: 10 },
+    { action: 'clear', minute: 12 },
+  ]);
+});
+
+test('a phone that dies proves no standstill, and ends none', () => {
+  expect(kindsAt(at(19), { path: pathOf(parked(8)) })).toEqual([]);
+  expect(kindsAt(at(90), { path: pathOf(parked(11)) })).toEqual(['standing_still', 'no_tap']);
+});
+
+test('fixes that say how poor they are, as underground, are not movement', () => {
+  const path = pathOf(parked(11).map((_, index) => [(index % 5) * 150, 0]));
+  expect(kindsAt(at(11), { path })).toEqual([]);
+  const poor = path.map((fix) => ({ ...fix, accuracy: 600 }));
+  expect(kindsAt(at(11), { path: poor })).toEqual(['standing_still']);
+});
+
+test('a standstill counts from the last tap, and from the departure time', () => {
+  const path = pathOf(parked(16));
+  for (const later of [{ lastTapAt: at(5) }, { departureTime: '15:05' }]) {
+    expect(kindsAt(at(14.9), { path, ...later })).toEqual([]);
+    expect(kindsAt(at(15), { path, ...later })).toEqual(['standing_still']);
+  }
+});
+
+test.each([
+  ['a run that leaves late, after midnight', '00:05', '23:50', 20],
+  ['a run that boards before midnight', '23:55', '00:10', 35],
+])('%s has the nearest departure', (_, boarding, departureTime, minutes) => {
+  const startedAt = seoulMoment('2027-03-08', boarding).getTime();
+  const trip = { startedAt, lastTapAt: startedAt, departureTime };
+  expect(kindsAt(startedAt + minutes * MINUTE - 1, trip)).toEqual([]);
+  expect(kindsAt(startedAt + minutes * MINUTE, trip)).toEqual(['no_tap']);
+});
+
+test('a child who boards after the others arrived was not left behind', () => {
+  const aboard = [
+    { id: 'left', boardedAt: at(0), boardedElsewhereAt: null },
+    { id: 'next run', boardedAt: at(6), boardedElsewhereAt: null },
+  ];
+  expect(causesForAlarm(tripWith({ aboard, arrivals: [at(5)] }), at(12))).toEqual([
+    { kind: 'left_at_academy', since: at(5), studentIds: ['left'] },
+  ]);
+});
+
+test('a missing empty-van check is an alert for as long as it can still be made', () => {
+  const trip = { aboard: [], endedAt: START, awaitsEmptyCheck: true };
+  expect(kindsAt(START + 12 * HOUR, trip)).toEqual(['empty_check_missing']);
+  expect(kindsAt(START + 12 * HOUR + 1, trip)).toEqual([]);
+});
+
+const moment = fc.integer({ min: 0, max: 40 }).map(at);
+const anyTrip = fc
+  .record({
+    lastTapAt: moment,
+    arrivals: fc.array(moment, { maxLength: 3 }),
+    departureTime: fc.constantFrom(null, '14:30', '15:20'),
+    path: fc.integer({ min: 0, max: 40 }).map((minutes) => pathOf(parked(minutes))),
+    aboard: fc.uniqueArray(
+      fc.record({
+        id: fc.constantFrom('a', 'b', 'c'),
+        boardedAt: moment,
+        boardedElsewhereAt: fc.option(moment),
+      }),
+      { selector: ({ id }) => id },
+    ),
+  })
+  .map(tripWith);
+
+test('a second sweep at the same moment has nothing to do, whatever came before', async () => {
+  await fc.assert(
+    fc.property(anyTrip, anyTrip, moment, fc.nat(10), (before, after, then, minutes) => {
+      const { openAlerts } = afterSweep(before, then);
+      const now = then + minutes * MINUTE;
+      expect(nextSteps(afterSweep({ ...after, openAlerts }, now), now)).toEqual([]);
+    }),
+  );
+});
+
+test('no alert about a child clears by the clock alone, forwards or backwards', async () => {
+  await fc.assert(
+    fc.property(anyTrip, moment, fc.integer({ min: -5, max: 3000 }), (trip, then, minutes) => {
+      const steps = nextSteps(afterSweep(trip, then), then + minutes * MINUTE);
+      expect(steps.map(({ action }) => action)).not.toContain('clear');
+    }),
+  );
+});
+
+test('every child aboard a silent van is named to the administrators in the end', async () => {
+  await fc.assert(
+    fc.property(anyTrip, (trip) => {
+      const { openAlerts } = afterSweep(afterSweep(trip, at(60)), at(63));
+      const named = openAlerts.flatMap((alert) => (alert.escalatedAt ? alert.studentIds : []));
+      expect(new Set(named)).toEqual(new Set(trip.aboard.map(({ id }) => id)));
+    }),
+  );
+});
