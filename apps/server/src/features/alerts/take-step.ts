@@ -1,4 +1,3 @@
-import { alertWording } from '@pickup/core/watchdog/alert-message';
 import type { Cause } from '@pickup/core/watchdog/causes';
 import type { Step } from '@pickup/core/watchdog/steps';
 import { sql } from 'kysely';
@@ -94,6 +93,9 @@ async function tell(
     ])
     .where('id', '=', trip.routeId)
     .executeTakeFirstOrThrow();
+  // One name stands for all, so that the message stays short.
+  const [first = '', ...others] = children;
+  const student = others.length > 0 ? `${first} 외 ${others.length}명` : first;
 
   await queueMessages(
     db,
@@ -105,7 +107,7 @@ async function tell(
       tripId: trip.id,
       recipient: phone,
       occurredAt: now,
-      variables: { ...names, ...alertWording(cause, children) },
+      variables: { ...names, student, kind: cause.kind },
     })),
   );
 }

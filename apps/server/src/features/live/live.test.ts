@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { get, type IncomingMessage } from 'node:http';
 import { requestFor } from '@pickup/core/contract/endpoint';
 import { streamChanges, type RouteChange } from '@pickup/core/contract/live';
 import { uploadPoints } from '@pickup/core/contract/trips';
@@ -18,20 +20,19 @@ afterAll(() => Promise.all([server.close(), other.close()]));
 
 async function request(user: TestUser, { url } = other) {
   const { path, options } = requestFor(streamChanges, {}, await user.token());
-  const leaving = new AbortController();
-  onTestFinished(() => leaving.abort());
-  const response = await fetch(url + path, { headers: options.headers, signal: leaving.signal });
-  return { response, leave: () => leaving.abort() };
+  const sent = get(url + path, { headers: options.headers, agent: false });
+  const [response] = (await once(sent, 'response')) as [IncomingMessage];
+  onTestFinished(() => void response.destroy());
+  return response;
 }
 
 async function listen(user: TestUser, on = other) {
-  const { response, leave } = await request(user, on);
-  expect(response.headers.get('content-type')).toBe('text/event-stream');
+  const response = await request(user, on);
+  expect(response.headers['content-type']).toBe('text/event-stream');
   let text = '';
-  const ended = response
-    .body!.pipeThrough(new TextDecoderStream())
-    .pipeTo(new WritableStream({ write: (chunk) => void (text += chunk) }))
-    .catch(() => undefined);
+  response.setEncoding('utf8').on('data', (chunk: string) => (text += chunk));
+  const ended = new Promise<void>((resolve) => response.once('close', resolve));
+  const leave = () => response.destroy();
   const heard = (): RouteChange[] =>
     Array.from(text.matchAll(/^data: (.*)\n\n/gm), ([, data]) => JSON.parse(data!));
   return { heard, ended, leave };
@@ -93,7 +94,10 @@ test('a substitute’s stream ends with their day', async () => {
   const [{ route }, substitute] = [await academy.addVan(), await academy.addStaff()];
   const change = { academyId: academy.id, routeId: route.id };
   const day = seoulDay(clock.now());
-  await db.insertInto('assignment').values({ ...change, userId: substitute.id, day }).execute();
+  await db
+    .insertInto('assignment')
+    .values({ ...change, userId: substitute.id, day })
+    .execute();
   const stream = await listen(substitute);
   services.changes.announce(change);
   await expect.poll(stream.heard).toHaveLength(1);
@@ -112,7 +116,9 @@ test('what changes while a server cannot listen is made up for when it can', asy
     select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and application_name = 'pickup-changes'`.execute(db);
   other.services.changes.announce({ academyId: academy.id, routeId: route.id });
-  await expect.poll(() => new Set(stream.heard().map(({ scope }) => scope))).toEqual(new Set(['academy', 'route']));
+  await expect
+    .poll(() => new Set(stream.heard().map(({ scope }) => scope)))
+    .toEqual(new Set(['academy', 'route']));
 });
 
 test('a burst larger than one notification arrives whole', async () => {
@@ -120,7 +126,8 @@ test('a burst larger than one notification arrives whole', async () => {
   const routeIds = Array.from({ length: 3000 }, () => randomUUID());
   const heard: unknown[] = [];
   onTestFinished(other.services.changes.subscribe(academyId, ({ routeId }) => heard.push(routeId)));
-  for (const routeId of routeIds) services.changes.announce({ academyId, routeId, positionOnly: true });
+  for (const routeId of routeIds)
+    services.changes.announce({ academyId, routeId, positionOnly: true });
   await expect.poll(() => heard.length).toBe(routeIds.length);
   expect(heard).toEqual(routeIds);
 });
@@ -128,7 +135,7 @@ test('a burst larger than one notification arrives whole', async () => {
 test('one user’s streams are limited, and a closed one frees its place', async () => {
   const { admin } = await addAcademy(server);
   const streams = await Promise.all(Array.from({ length: STREAMS_PER_USER }, () => listen(admin)));
-  const status = async () => (await request(admin)).response.status;
+  const status = async () => (await request(admin)).statusCode;
   expect(await status()).toBe(429);
   streams[0]!.leave();
   await expect.poll(status).toBe(200);
