@@ -1,9 +1,9 @@
+import { hash } from 'node:crypto';
 import type { NoticeType } from '@pickup/core/boarding/rules';
 import type { AlertKind } from '@pickup/core/contract/alerts';
 import { offsetBy, type Position } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
-import * as fc from 'fast-check';
 import type { Trace } from '../../src/replay/traces.ts';
 
 /** A trip with its times in milliseconds since departure. */
@@ -78,15 +78,16 @@ function midway({ stops }: Drive) {
 /** The van halts midway, while its fixes scatter with a standard deviation of 30 m each way. */
 function withStandstill(drive: Drive, minutes: number): Drive {
   const [from, length] = [midway(drive), minutes * MINUTE];
-  const uniform = fc.noBias(fc.integer({ min: 1, max: 1e6 })).map((it) => it / 1e6);
-  const draws = fc.sample(fc.tuple(uniform, uniform), { seed: drive.seed, numRuns: minutes * 2 });
+  const draw = (key: string) =>
+    (hash('sha1', `${drive.seed} ${key}`, 'buffer').readUInt32BE() + 1) / 2 ** 32;
   return {
     ...drive,
     stops: drive.stops.map((at) => (at > from ? at + length : at)),
     positionAt(time) {
-      const draw = draws[Math.floor((time - from) / POINT_INTERVAL)];
-      if (!draw) return drive.positionAt(time < from ? time : time - length);
-      const [metres, angle] = [30 * Math.sqrt(-2 * Math.log(draw[0])), 2 * Math.PI * draw[1]];
+      if (time < from) return drive.positionAt(time);
+      if (time >= from + length) return drive.positionAt(time - length);
+      const metres = 30 * Math.sqrt(-2 * Math.log(draw(`metres ${time}`)));
+      const angle = 2 * Math.PI * draw(`angle ${time}`);
       return offsetBy(drive.positionAt(from), metres * Math.cos(angle), metres * Math.sin(angle));
     },
   };

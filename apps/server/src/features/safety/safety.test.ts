@@ -31,7 +31,10 @@ test('belts are confirmed during a trip and the empty van after it, each once', 
   const academy = await addAcademy(server);
   const van = await academy.addVan(['김민준']);
   const trip = await depart(van);
-  expect((await van.board()).trip).toMatchObject({ beltsConfirmedAt: null, emptyConfirmedAt: null });
+  expect((await van.board()).trip).toMatchObject({
+    beltsConfirmedAt: null,
+    emptyConfirmedAt: null,
+  });
   await refusal(van.chaperone.call(confirmEmptyVan, trip)).toMatchObject({ code: 'van_not_empty' });
 
   const beltsConfirmedAt = clock.now().toISOString();
@@ -57,7 +60,9 @@ test('a check cannot be made up afterwards, or by someone off the route', async 
   await van.tap('alighting', van.students);
   await refusal(van.chaperone.call(confirmBelts, trip)).toMatchObject({ code: 'belts_after_trip' });
   clock.advance(13 * HOUR);
-  await refusal(van.chaperone.call(confirmEmptyVan, trip)).toMatchObject({ code: 'too_late_to_confirm' });
+  await refusal(van.chaperone.call(confirmEmptyVan, trip)).toMatchObject({
+    code: 'too_late_to_confirm',
+  });
 });
 
 test('a trip that reopens loses its empty-van check', async () => {
@@ -74,7 +79,13 @@ test('the quarter’s record shows trips, idle days, and only what was confirmed
   const academyId = academy.id;
   const { id: vehicleId } = await db
     .insertInto('vehicle')
-    .values({ academyId, name: '1호차', plate: '12가3456', driverName: '=1+1', createdAt: clock.now() })
+    .values({
+      academyId,
+      name: '1호차',
+      plate: '12가3456',
+      driverName: '=1+1',
+      createdAt: clock.now(),
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   await db.insertInto('closureDay').values({ academyId, day: '2027-03-10' }).execute();
@@ -99,7 +110,7 @@ test('the quarter’s record shows trips, idle days, and only what was confirmed
     return fetch(`${server.url}${path}?${search}`, { headers: options.headers });
   }
   const [sheet] = await readWorkbook(await (await download(exportSafetyRecord)).bytes());
-  const lines = sheet!.rows.map((cells) => cells.filter(Boolean).join('|'));
+  const lines = sheet!.lines.map((line) => line.trim().replaceAll('\t', '|'));
   expect(lines).toContain('차량번호|12가3456');
   expect(lines.filter((line) => line.startsWith('2027-'))).toEqual([
     '2027-03-08|월|운행|<b>등원|15:00|15:20|=1+1|정미경|2|15:00 정미경|15:20 한원장',
@@ -112,7 +123,10 @@ test('the quarter’s record shows trips, idle days, and only what was confirmed
   expect(page).not.toContain('<b>');
 
   const listed = (quarter: string) => academy.admin.call(listSafetyRecords, { query: { quarter } });
-  expect(await listed('2027-Q1')).toMatchObject([{ vehicle: { id: vehicleId } }, { vehicle: null }]);
+  expect(await listed('2027-Q1')).toMatchObject([
+    { vehicle: { id: vehicleId } },
+    { vehicle: null },
+  ]);
   expect(await listed('2026-Q4')).toEqual([]);
   const unassigned = await academy.admin.call(getSafetyRecord, { query: { quarter: '2027-Q1' } });
   expect(unassigned.lines).toMatchObject([{ day: '2027-03-08', trip: { endedAt: null } }]);
