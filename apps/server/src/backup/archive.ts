@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { mkdtempDisposable, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { create, extract } from 'tar';
 import { createSecrets, readSecrets } from '../crypto/secrets-file.ts';
 import { OperatorError, reasonOf } from '../operator-error.ts';
@@ -17,6 +17,7 @@ export async function writeBackup(
   secretsFile: string,
 ): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
+  if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   await using scratch = await mkdtempDisposable(`${file}.draft-`);
   const inScratch = (name: string): string => join(scratch.path, name);
 
@@ -36,7 +37,8 @@ export async function unpackBackup(
   file: string,
   folder: string,
 ): Promise<{ dump: string; secrets: string }> {
-  const refusal = (why: string): Error => new OperatorError(`${file} is not a whole backup: ${why}`);
+  const refusal = (why: string): Error =>
+    new OperatorError(`${file} is not a whole backup: ${why}`);
   const options = { file, cwd: folder, strict: true, preserveOwner: false };
   await extract(options, [DUMP, SECRETS]).catch((error: unknown) => {
     throw refusal(reasonOf(error));

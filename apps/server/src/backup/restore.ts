@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdtempDisposable } from 'node:fs/promises';
+import { mkdtempDisposable, open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createSecrets, readSecrets, replaceSecrets } from '../crypto/secrets-file.ts';
 import { newestKeyIds, withNewKey, type Secrets } from '../crypto/secrets.ts';
@@ -33,6 +33,7 @@ export async function restoreBackup(
   const secrets = withNewKey(await readSecrets(parts.secrets), 'signing');
   await installSecrets(secretsFileOf(settings), secrets);
 
+  await suitOlderPostgres(parts.dump);
   const steps = [
     ...['--no-psqlrc', '--single-transaction', '--set', 'ON_ERROR_STOP=1'],
     // Roles belong to the whole PostgreSQL server, so no dump has them.
@@ -41,6 +42,13 @@ export async function restoreBackup(
     ...['--command', afterLoading(newestKeyIds(secrets).signing)],
   ];
   await runPostgresTool('psql', steps, postgres, scratch.path);
+}
+
+/** From 17 on, a dump begins by resetting a time limit that 15 and 16 refuse as unknown. */
+async function suitOlderPostgres(dump: string): Promise<void> {
+  await using file = await open(dump, 'r+');
+  const line = (await file.read()).buffer.indexOf('\nSET transaction_timeout') + 1;
+  if (line > 0) await file.write('--', line);
 }
 
 /** A file that is already there keeps its keys, which may be all that opens some other database. */
