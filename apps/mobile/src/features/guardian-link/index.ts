@@ -1,0 +1,1 @@
+export { ApproachSwitch } from './approach-switch';
