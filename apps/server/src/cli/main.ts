@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import project from '../../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error.ts';
+import { academyCommand } from './commands/academy.ts';
 import { backupCommand } from './commands/backup.ts';
 import { doctorCommand } from './commands/doctor.ts';
 import { gatewayCommand } from './commands/gateway.ts';
@@ -14,6 +15,7 @@ const program = new Command(project.name)
   .description(project.description)
   .version(project.version)
   .addCommand(serveCommand)
+  .addCommand(academyCommand)
   .addCommand(templatesCommand)
   .addCommand(gatewayCommand)
   .addCommand(doctorCommand)

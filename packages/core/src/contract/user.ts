@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Id, Instant } from './fields.ts';
+import { Id, Instant, line } from './fields.ts';
 
 export const Role = z.enum(['chaperone', 'admin']);
 export type Role = z.infer<typeof Role>;
@@ -18,3 +18,16 @@ export const User = z.object({
   createdAt: Instant,
 });
 export type User = z.infer<typeof User>;
+
+export const LINK_CODE_LENGTH = 6;
+
+/** A code as a person types it: in either case, with spaces or hyphens anywhere. */
+export const typedCode = (length: number): z.ZodString =>
+  line(40)
+    .min(1)
+    .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
+    .refine((code) => code.length === length, {
+      error: `must have ${length} characters`,
+      params: { rule: 'code' },
+    })
+    .meta({ examples: ['K7MX4PAC'.slice(0, length)] });

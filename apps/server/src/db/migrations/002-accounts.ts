@@ -23,7 +23,22 @@ create table credential (
 create table session (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references app_user on delete cascade,
+  -- The newest refresh token that has been used. It and its successor are accepted.
+  used_generation integer not null default 0,
+  refreshed_at timestamptz,
   created_at timestamptz not null default now()
 );
 create index on session (user_id);
+
+create table reset_code (
+  digest text primary key,
+  user_id uuid not null references app_user on delete cascade,
+  expires_at timestamptz not null
+);
+
+create table throttle (
+  digest text primary key,
+  attempts integer not null,
+  expires_at timestamptz not null
+);
 `;

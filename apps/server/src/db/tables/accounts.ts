@@ -1,6 +1,6 @@
 import type { Role } from '@pickup/core/contract/user';
 import type { Generated } from 'kysely';
-import type { DefaultInstant } from './columns.ts';
+import type { DefaultInstant, Instant } from './columns.ts';
 
 export interface AccountTables {
   appUser: {
@@ -16,5 +16,13 @@ export interface AccountTables {
     createdAt: DefaultInstant;
   };
   credential: { authUid: string; passwordHash: string };
-  session: { id: Generated<string>; userId: string; createdAt: DefaultInstant };
+  session: {
+    id: Generated<string>;
+    userId: string;
+    usedGeneration: Generated<number>;
+    refreshedAt: Instant | null;
+    createdAt: DefaultInstant;
+  };
+  resetCode: { digest: string; userId: string; expiresAt: Instant };
+  throttle: { digest: string; attempts: number; expiresAt: Instant };
 }

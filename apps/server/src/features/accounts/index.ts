@@ -1,3 +1,22 @@
 import type { Feature } from '../../http/feature.ts';
+import type { Services } from '../../services.ts';
+import { ownAccount } from './own-account.ts';
+import { passwordReset } from './password-reset.ts';
+import { hasRunOut } from './sessions.ts';
+import { signIn } from './sign-in.ts';
 
-export const accounts: Feature = () => undefined;
+export const accounts: Feature = async (api, services) => {
+  for (const part of [signIn, passwordReset, ownAccount]) await part(api, services);
+};
+
+/** Deletes the sessions, reset codes and counts of attempts that no longer have any effect. */
+export async function sweepSignIns({
+  database,
+  now,
+}: Pick<Services, 'database' | 'now'>): Promise<void> {
+  const db = database.acrossAcademies;
+  await db.deleteFrom('session').where(hasRunOut(now())).execute();
+  for (const table of ['resetCode', 'throttle'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
+  }
+}

@@ -1,0 +1,85 @@
+import { found } from '@pickup/core/api-error';
+import {
+  changePassword,
+  deleteAccount,
+  getMe,
+  setLocationConsent,
+  updateProfile,
+} from '@pickup/core/contract/accounts';
+import type { User } from '@pickup/core/contract/user';
+import { recordAudit } from '../../audit/record.ts';
+import type { Db } from '../../db/database.ts';
+import type { Feature } from '../../http/feature.ts';
+import { changeMembership } from '../staff/index.ts';
+import { confirmPassword, hashNewPassword, replacePassword } from './passwords.ts';
+import { announceAccountChange } from './sessions.ts';
+
+const updateUser = (db: Db, id: string, fields: Partial<User>): Promise<User> =>
+  db
+    .updateTable('appUser')
+    .set(fields)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst()
+    .then(found);
+
+const deleteUser = (db: Db, id: string): Promise<unknown> =>
+  db.deleteFrom('appUser').where('id', '=', id).execute();
+
+export const ownAccount: Feature = (api, services) => {
+  const { database, log } = services;
+  const everyone = database.acrossAcademies;
+
+  api.serve(getMe, ({ caller }) =>
+    everyone
+      .selectFrom('appUser')
+      .selectAll()
+      .where('id', '=', caller.id)
+      .executeTakeFirst()
+      .then(found),
+  );
+
+  api.serve(updateProfile, async ({ caller, body }) => {
+    const user = await updateUser(everyone, caller.id, body);
+    announceAccountChange(services, user);
+    return user;
+  });
+
+  api.serve(setLocationConsent, async ({ caller, body: { granted }, now }) => {
+    const save = (db: Db): Promise<User> => updateUser(db, caller.id, { locationConsent: granted });
+    if (!caller.academyId || caller.locationConsent === granted) return save(everyone);
+
+    const user = await database.withAcademy(caller.academyId, async (db) => {
+      const detail = granted ? 'granted' : 'withdrawn';
+      const entry = { actor: caller, subjectId: caller.id, detail, at: now };
+      await recordAudit(db, { action: 'consent_changed', ...entry });
+      return save(db);
+    });
+    announceAccountChange(services, user);
+    return user;
+  });
+
+  api.serve(changePassword, async ({ caller, body }) => {
+    await confirmPassword(services, caller, body.currentPassword);
+    const passwordHash = await hashNewPassword(body.password);
+    await everyone
+      .transaction()
+      .execute((db) => replacePassword(db, caller.id, passwordHash, caller.sessionId));
+    log.info({ userId: caller.id }, 'password changed');
+    announceAccountChange(services, caller);
+  });
+
+  api.serve(deleteAccount, async ({ caller, body, now }) => {
+    await confirmPassword(services, caller, body.currentPassword);
+    if (caller.academyId) {
+      await changeMembership(database, caller.academyId, async (db) => {
+        await recordAudit(db, { action: 'erased', actor: caller, subjectId: caller.id, at: now });
+        await deleteUser(db, caller.id);
+      });
+    } else {
+      await deleteUser(everyone, caller.id);
+    }
+    log.info({ userId: caller.id }, 'account deleted');
+    announceAccountChange(services, caller);
+  });
+};

@@ -1,0 +1,111 @@
+import { ApiError } from '@pickup/core/api-error';
+import type { SignedIn } from '@pickup/core/contract/accounts';
+import type { User } from '@pickup/core/contract/user';
+import { addDays, HOUR, seoulDay, seoulMoment } from '@pickup/core/seoul-time';
+import { jwtVerify, SignJWT } from 'jose';
+import { sql, type RawBuilder } from 'kysely';
+import { signAccessToken } from '../../access/access-token.ts';
+import { keyedDigest } from '../../access/digest.ts';
+import type { Db } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+
+const IDLE_DAYS = 30;
+const ABSOLUTE_DAYS = 180;
+const PURPOSE = 'refresh-token';
+
+/** Sessions run out only at four in the morning, when no van is on the road. */
+export function hasRunOut(now: Date): RawBuilder<boolean> {
+  const day = seoulDay(now.getTime() - 4 * HOUR);
+  const daysAgo = (days: number): Date => seoulMoment(addDays(day, -days), '04:00');
+  return sql`(created_at < ${daysAgo(ABSOLUTE_DAYS)}
+    or coalesce(refreshed_at, created_at) < ${daysAgo(IDLE_DAYS)})`;
+}
+
+/** Proves that a device has signed in to this account before. It opens nothing. */
+export const deviceTokenOf = ({ keyring }: Services, { authUid }: User): string =>
+  keyedDigest(keyring, 'device-token', authUid);
+
+interface RefreshClaims {
+  sub: string;
+  generation: number;
+}
+
+async function tokensFor(services: Services, user: User, claims: RefreshClaims): Promise<SignedIn> {
+  return {
+    user,
+    deviceToken: deviceTokenOf(services, user),
+    accessToken: await signAccessToken(services, claims.sub),
+    refreshToken: await new SignJWT({ ...claims })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setAudience(PURPOSE)
+      .sign(services.keyring.keyFor(PURPOSE)),
+  };
+}
+
+export async function startSession(db: Db, services: Services, user: User): Promise<SignedIn> {
+  const { id } = await db
+    .insertInto('session')
+    .values({ userId: user.id, createdAt: services.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  services.log.info({ userId: user.id }, 'signed in');
+  return tokensFor(services, user, { sub: id, generation: 1 });
+}
+
+/**
+ * Trades a refresh token for its successor. Until that has been used the trade can be repeated,
+ * so a lost reply signs nobody out. An older token can only be a copy, and ends the session.
+ */
+export async function renewSession(services: Services, refreshToken: string): Promise<SignedIn> {
+  const db = services.database.acrossAcademies;
+  const now = services.now();
+  const { payload } = await jwtVerify<RefreshClaims>(
+    refreshToken,
+    services.keyring.keyFor(PURPOSE),
+    {
+      algorithms: ['HS256'],
+      audience: PURPOSE,
+    },
+  ).catch(() => {
+    throw new ApiError('unauthenticated');
+  });
+  const { sub, generation } = payload;
+
+  const user = await db
+    .selectFrom('session')
+    .innerJoin('appUser', 'appUser.id', 'session.userId')
+    .selectAll('appUser')
+    .where('session.id', '=', sub)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+  const { numUpdatedRows } = await db
+    .updateTable('session')
+    .set({ usedGeneration: generation, refreshedAt: now })
+    .where('id', '=', sub)
+    .where('usedGeneration', '<=', generation)
+    .where(({ not }) => not(hasRunOut(now)))
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) return tokensFor(services, user, { sub, generation: generation + 1 });
+
+  await endSession(services, user, sub);
+  throw new ApiError('unauthenticated');
+}
+
+type Member = Pick<User, 'id' | 'academyId'>;
+
+export async function endSession(
+  services: Services,
+  user: Member,
+  sessionId: string,
+): Promise<void> {
+  await services.database.acrossAcademies
+    .deleteFrom('session')
+    .where('id', '=', sessionId)
+    .execute();
+  services.log.info({ userId: user.id }, 'signed out');
+  announceAccountChange(services, user);
+}
+
+/** Has the academy's screens reload, and its live streams check their right to stay open. */
+export function announceAccountChange({ changes }: Services, { academyId }: Member): void {
+  if (academyId) changes.announce({ academyId });
+}
