@@ -7,13 +7,17 @@ import { backupCommand } from './commands/backup.ts';
 import { doctorCommand } from './commands/doctor.ts';
 import { gatewayCommand } from './commands/gateway.ts';
 import { keysCommand } from './commands/keys.ts';
+import { replayCommand } from './commands/replay.ts';
 import { restoreCommand } from './commands/restore.ts';
 import { serveCommand } from './commands/serve.ts';
 import { templatesCommand } from './commands/templates.ts';
+import { trialCommand } from './commands/trial.ts';
 
 const program = new Command(project.name)
   .description(project.description)
   .version(project.version)
+  .addCommand(trialCommand)
+  .addCommand(replayCommand)
   .addCommand(serveCommand)
   .addCommand(academyCommand)
   .addCommand(templatesCommand)

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
+import { OperatorError } from '../operator-error.ts';
 
 const Millis = z.iso.datetime({ offset: true }).transform((instant) => Date.parse(instant));
 const Position = { lat: z.coerce.number(), lng: z.coerce.number() };
@@ -31,7 +32,7 @@ async function readTable<Row>(file: string, row: z.ZodType<Row>): Promise<Row[]>
   const options = { columns: true, bom: true, trim: true, skip_empty_lines: true } as const;
   return parse<unknown>(await readFile(file), options).map((cells, index) => {
     const { data, error } = row.safeParse(cells);
-    if (error) throw new Error(`${file}, row ${index + 2}:\n${z.prettifyError(error)}`);
+    if (error) throw new OperatorError(`${file}, row ${index + 2}:\n${z.prettifyError(error)}`);
     return data;
   });
 }

@@ -1,0 +1,39 @@
+import type { BoardStudent } from '@pickup/core/contract/board';
+import type { Position } from '@pickup/core/geo';
+import { POINT_INTERVAL } from '@pickup/core/points';
+import { SECOND } from '@pickup/core/seoul-time';
+import type { TimedFix, Timetable } from '../../src/replay/journey.ts';
+import { ACADEMY, type InventedVan } from './hanbit.ts';
+
+const legTime = (): number => Math.round((85 + 20 * Math.random()) * SECOND);
+
+/** One loop of an invented van, a little quicker or slower each time. */
+export function inventTimetable(
+  van: InventedVan,
+  riders: readonly BoardStudent[],
+  departsAt: number,
+): Timetable {
+  const fixes: TimedFix[] = [];
+  let from: TimedFix = { ...ACADEMY, at: departsAt };
+
+  function driveTo({ lat, lng }: Position): number {
+    const arrivesAt = from.at + legTime();
+    for (
+      let at = departsAt + fixes.length * POINT_INTERVAL;
+      at <= arrivesAt;
+      at += POINT_INTERVAL
+    ) {
+      const share = (at - from.at) / (arrivesAt - from.at);
+      const between = (start: number, end: number): number => start + (end - start) * share;
+      fixes.push({ at, lat: between(from.lat, lat), lng: between(from.lng, lng) });
+    }
+    from = { lat, lng, at: arrivesAt };
+    return arrivesAt;
+  }
+
+  const visits = van.stops.map((stop) => ({
+    at: driveTo(stop),
+    studentIds: riders.filter(({ stopName }) => stopName === stop.name).map(({ id }) => id),
+  }));
+  return { departsAt, visits, returnsAt: driveTo(ACADEMY), fixes };
+}
