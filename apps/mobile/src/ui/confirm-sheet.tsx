@@ -12,6 +12,8 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   danger?: boolean;
   /** The sheet closes once this has succeeded, and shows the error if it fails. */
   onConfirm: () => unknown;
+  /** What follows once it has succeeded and closed, such as opening another sheet. */
+  onDone?: () => void;
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
@@ -19,7 +21,10 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   const t = useText(commonText);
   const confirm = useMutation({
     mutationFn: () => Promise.resolve(onConfirm()),
-    onSuccess: () => onClose(),
+    onSuccess() {
+      onClose();
+      props.onDone?.();
+    },
   });
   const buttons = (
     <>
