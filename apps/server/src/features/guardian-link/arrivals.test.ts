@@ -10,7 +10,7 @@ import { addAcademy } from '../../../test/academy.ts';
 import { addGuardianVan, WAY_HOME } from '../../../test/guardian-van.ts';
 import { linkAmong } from '../../../test/link-client.ts';
 import { startTestServer } from '../../../test/server.ts';
-import { estimateArrivals } from './forecast.ts';
+import { estimateArrivals } from './estimate-arrivals.ts';
 import { tellApproaches } from './tell-approaches.ts';
 
 const server = await startTestServer();
@@ -64,14 +64,20 @@ test.for([{ direction: 'from_academy' }, { direction: null }] as const)(
     expect(Math.abs(at - trip.start - 735 * SECOND)).toBeLessThan(20 * SECOND);
     expect(metresBetween(stop!, placeOf(WAY_HOME[2]!))).toBeLessThan(80);
 
-    const board = await academy.admin.call(getBoard, { params: van.route });
-    const today = await services.database.withAcademy(academy.id, (db) =>
-      estimateArrivals(db, services, board),
-    );
-    expect(today.get(van.child.id)).toEqual(estimate);
+    const onToday = async () => {
+      const board = await academy.admin.call(getBoard, { params: van.route });
+      const estimates = await services.database.withAcademy(academy.id, (db) =>
+        estimateArrivals(db, services, board),
+      );
+      return estimates.get(van.child.id);
+    };
+    expect(await onToday()).toEqual(estimate);
 
     clock.advance(2 * MINUTE);
     expect((await link.view()).van).toMatchObject({ estimate: { state: 'stale' } });
+    expect(await onToday()).toEqual({ state: 'stale' });
+    await van.tap('alighting', [van.child]);
+    expect(await onToday()).toBeUndefined();
   },
 );
 

@@ -1,7 +1,7 @@
 import { predictArrivals } from '@pickup/core/arrival/predict';
 import { stopsAhead } from '@pickup/core/arrival/stops';
 import type { ArrivalEstimate } from '@pickup/core/contract/arrival-estimate';
-import type { Board, BoardStudent } from '@pickup/core/contract/board';
+import type { BoardStudent } from '@pickup/core/contract/board';
 import { offsetBy, withoutSpikes, type Fix, type Position } from '@pickup/core/geo';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
@@ -48,15 +48,4 @@ export async function forecast(
     if (best) nextStops.set(child.id, best);
   }
   return { lastFix: withoutSpikes(journey.fixes).at(-1), nextStops };
-}
-
-/** When the van should reach each child's next stop, by student. */
-export async function estimateArrivals(
-  db: Db,
-  services: Services,
-  { route, trip, students }: Board,
-): Promise<Map<string, ArrivalEstimate>> {
-  if (trip?.state !== 'active') return new Map();
-  const { nextStops } = await forecast(db, services, { route, tripId: trip.id, students });
-  return new Map(Array.from(nextStops, ([studentId, { estimate }]) => [studentId, estimate]));
 }

@@ -5,7 +5,7 @@ import { serveLinkEndpoints } from './link-endpoints.ts';
 import { servePage } from './page.ts';
 import { tellApproaches } from './tell-approaches.ts';
 
-export { estimateArrivals } from './forecast.ts';
+export { estimateArrivals } from './estimate-arrivals.ts';
 
 export const guardianLink: Feature = (api, services) => {
   servePage(api.app);
