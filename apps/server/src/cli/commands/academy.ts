@@ -9,15 +9,15 @@ academyCommand
   .argument('<NAME>', 'the name that guardians see in every message')
   .requiredOption('--admin <CODE>', 'the link code that the app shows after signing up')
   .action(async (typedName: string, { admin }: { admin: string }) => {
-    const [{ ApiError }, { updateAcademy }, { linkStaff }, { createAcademy }, { openSite }] =
+    const [{ ApiError }, { Name }, { linkStaff }, { createAcademy }, { openSite }] =
       await Promise.all([
         import('@pickup/core/api-error'),
-        import('@pickup/core/contract/academy'),
+        import('@pickup/core/contract/fields'),
         import('@pickup/core/contract/staff'),
         import('../../features/staff/index.ts'),
         import('../site.ts'),
       ]);
-    const name = updateAcademy.body.shape.name.safeParse(typedName);
+    const name = Name.safeParse(typedName);
     if (!name.success) throw new OperatorError(`NAME: ${name.error.issues[0]?.message ?? ''}`);
     const code = linkStaff.body.safeParse({ linkCode: admin });
     if (!code.success) throw new OperatorError(`CODE: ${code.error.issues[0]?.message ?? ''}`);

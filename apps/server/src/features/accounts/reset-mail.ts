@@ -1,7 +1,6 @@
 import { RESET_CODE_MINUTES } from '@pickup/core/contract/accounts';
+import { isLoopback } from '../../loopback.ts';
 import type { Services } from '../../services.ts';
-
-const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
 const textFor = (code: string): string => `비밀번호 재설정 코드 / Password reset code
 
@@ -22,7 +21,7 @@ export async function mailResetCode(
   const { createTransport } = await import('nodemailer');
   const server = new URL(smtpUrl);
   // Otherwise the code would travel in the clear whenever STARTTLS was not offered.
-  if (!LOOPBACK.includes(server.hostname)) server.searchParams.set('requireTLS', 'true');
+  if (!isLoopback(server.hostname)) server.searchParams.set('requireTLS', 'true');
   await createTransport(server.href).sendMail({
     from: settings.MAIL_FROM ?? `no-reply@${new URL(publicUrl()).hostname}`,
     to,
