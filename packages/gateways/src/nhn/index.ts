@@ -41,9 +41,10 @@ export function createDispatcher(
     if (asTalk.requestId !== undefined) return accepted({ talkId: asTalk.requestId });
 
     // NHN falls back only for a request that it took. An earlier call may have sent this text.
-    const { reason } = asTalk;
-    const textId = repeat ? undefined : (await text.send(message)).requestId;
-    return textId ? accepted({ textId, reason }) : { result: 'failed', reason };
+    const asText = repeat ? asTalk : await text.send(message);
+    return asText.requestId === undefined
+      ? { result: 'failed', reason: asText.reason }
+      : accepted({ textId: asText.requestId, reason: asTalk.reason });
   }
 
   async function outcomeOf(report: TalkReport): Promise<Outcome> {

@@ -26,14 +26,17 @@ export const talkReason = reasonsOf('NHN', {
   unreachable: ['3018', '3019', '3020'],
   bad_number: ['-5000', '-4019', '3008'],
   template_rejected: ['-3003', '-3005', '-3010', '-3049', '-1028', '3015', '3016'],
-  channel_rejected: ['-2017', '1003'],
+  channel_rejected: ['-1006', '-1027', '-2017', '-2502', '1003'],
   sender_unregistered: ['-1003'],
   bad_credentials: ['-1000', '-1001'],
 });
 
 export const textReason = reasonsOf('NHN SMS', {
-  unreachable: ['2000', '2003'],
-  bad_credentials: ['-1000', '-1001'],
+  unreachable: ['1019', '2000', '2001', '2002', '2003', '2004', '2005', '2007', '3005', '3006'],
+  bad_number: ['-2019', '1002', '3001', '3003', '3004'],
+  sender_unregistered: ['-2312', '-2313', '3017', '3018', '3019'],
+  quota_spent: ['-2052'],
+  bad_credentials: ['-1000', '-1001', '-1002', '-1004', '-1008'],
 });
 
 /** The span, on Seoul's clocks, in which an attempt or its repeats reached NHN. */

@@ -1,0 +1,57 @@
+import assert from 'node:assert';
+import { fillTemplate, TEMPLATES, variablesIn } from '@pickup/core/messages/templates';
+import type { TemplateCode } from '@pickup/core/messages/templates';
+import * as z from 'zod';
+import type { Delivery, World } from './simulator.ts';
+
+export const NationalMobile = z.string().regex(/^01\d{8,9}$/);
+export const REGISTERED_SENDER = '0200001234';
+
+// Decoded here from every two-byte code, so as not to trust the adapters' own idea of EUC-KR.
+const HIGH_BYTES = Array.from({ length: 94 }, (_, index) => 0xa1 + index);
+const EUC_KR = new Set(
+  new TextDecoder('euc-kr')
+    .decode(Uint8Array.from(HIGH_BYTES.flatMap((a) => HIGH_BYTES.flatMap((b) => [a, b]))))
+    .replace(/[\ufffd\p{Co}]/gu, ''),
+);
+
+export function assertFitsText(text: string, type: 'SMS' | 'LMS'): void {
+  const wide = text.match(/\P{ASCII}/gu) ?? [];
+  for (const character of wide) assert(EUC_KR.has(character), `${character} is outside EUC-KR`);
+  assert(text.length + wide.length <= (type === 'SMS' ? 90 : 2000), `too long for an ${type}`);
+}
+
+/** The text that Kakao would show, from the template as `templates` has it registered. */
+export function renderTalk(code: TemplateCode, values: Record<string, string>): string {
+  assert.deepStrictEqual(new Set(Object.keys(values)), new Set(variablesIn(TEMPLATES[code])));
+  const text = fillTemplate(TEMPLATES[code], values);
+  assert(text.length <= 1000, 'too long for AlimTalk');
+  return text;
+}
+
+/** What the gateway knows of a message that it has sent, and from when it will say so. */
+export interface Fate {
+  channel: Delivery['channel'] | null;
+  sentAt: number;
+  listedAt: number;
+  reportedAt: number;
+}
+
+/** Numbers whose last four digits begin with 8 are not on KakaoTalk; with 9, nothing reaches them. */
+export function ringPhone(
+  { conditions, ledger }: World,
+  number: string,
+  texts: { kakao?: string; sms?: string },
+): Fate {
+  const digit = conditions.reportCode ? '9' : number.at(-4);
+  const channel = texts.kakao && digit !== '8' ? 'kakao' : 'sms';
+  const text = digit === '9' ? undefined : texts[channel];
+  if (text) ledger.push({ recipient: `+82${number.slice(1)}`, text, channel });
+  const sentAt = conditions.now();
+  return {
+    channel: text ? channel : null,
+    sentAt,
+    listedAt: sentAt + conditions.listingLag(),
+    reportedAt: sentAt + conditions.reportDelay(),
+  };
+}

@@ -1,0 +1,134 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+/** A message that reached a phone. */
+export interface Delivery {
+  recipient: string;
+  text: string;
+  channel: 'kakao' | 'sms';
+}
+
+export const FAULTS = [
+  'lose_request',
+  'lose_reply',
+  'stall_before',
+  'stall_after',
+  'error_before',
+  'error_after',
+  'throttle',
+  'act_late',
+] as const;
+export type Fault = (typeof FAULTS)[number];
+
+export interface Call {
+  /** Only a `send` can reach a phone. */
+  kind: 'prepare' | 'send' | 'lookup';
+  /** Which of the simulator's addresses was called, counting from 0. */
+  door: number;
+  body: string;
+}
+
+/** How the gateway behaves. A test changes these as it goes. Times are in milliseconds. */
+export interface Conditions {
+  now: () => number;
+  answerDelay: number;
+  listingLag: () => number;
+  reportDelay: () => number;
+  /** How long after hanging up an `act_late` request is carried out. */
+  lateBy: number;
+  fault: (call: Call) => Fault | undefined | Promise<Fault | undefined>;
+  account: 'good' | 'unpaid' | 'unapproved' | 'revoked';
+  /** Replaces the code of every delivery report; nothing then reaches a phone. */
+  reportCode?: string;
+}
+
+export interface World {
+  conditions: Conditions;
+  ledger: Delivery[];
+  /** What the vendor's documents do not allow. A correct adapter leaves this empty. */
+  complaints: string[];
+}
+
+export interface Simulator extends World, AsyncDisposable {
+  /** Listens on one more loopback address, and gives the settings that point an adapter at it. */
+  openDoor: () => Promise<Record<string, string>>;
+}
+
+export interface VendorRequest {
+  method: string;
+  url: URL;
+  headers: IncomingMessage['headers'];
+  json: unknown;
+}
+export type Reply = [status: number, body: object];
+
+/** One vendor's protocol. `answer` throws for a request that breaks it. */
+export interface Vendor {
+  settings: (url: string) => Record<string, string>;
+  kindOf: (method: string, path: string) => Call['kind'];
+  answer: (request: VendorRequest) => Reply;
+}
+
+export function simulate(createVendor: (world: World) => Vendor): Simulator {
+  const conditions: Conditions = {
+    now: Date.now,
+    answerDelay: 0,
+    listingLag: () => 0,
+    reportDelay: () => 0,
+    lateBy: 100,
+    fault: () => undefined,
+    account: 'good',
+  };
+  const world: World = { conditions, ledger: [], complaints: [] };
+  const vendor = createVendor(world);
+  const servers: Server[] = [];
+
+  async function serve(door: number, request: IncomingMessage, out: ServerResponse): Promise<void> {
+    const { method = 'GET', headers } = request;
+    const url = new URL(request.url ?? '/', 'http://127.0.0.1');
+    const body = await text(request);
+    const act = (): Reply => {
+      try {
+        return vendor.answer({ method, url, headers, json: body ? JSON.parse(body) : undefined });
+      } catch (error) {
+        world.complaints.push(`${method} ${url.pathname}: ${String(error)}`);
+        return [400, { errorCode: 'ValidationError' }];
+      }
+    };
+    const reply = async ([status, answer]: Reply): Promise<void> => {
+      if (conditions.answerDelay) await sleep(conditions.answerDelay);
+      out.writeHead(status, { 'content-type': 'application/json', 'retry-after': '0' });
+      out.end(JSON.stringify(answer));
+    };
+
+    const fault = await conditions.fault({ kind: vendor.kindOf(method, url.pathname), door, body });
+    if (!fault) return reply(act());
+    if (fault === 'lose_reply' || fault.endsWith('_after')) act();
+    if (fault === 'act_late') setTimeout(act, conditions.lateBy);
+
+    if (fault === 'throttle') return reply([429, { errorCode: 'TooManyRequests' }]);
+    if (fault.startsWith('error')) return reply([503, { errorCode: 'InternalError' }]);
+    if (!fault.startsWith('stall')) out.destroy();
+  }
+
+  return {
+    ...world,
+    async openDoor() {
+      const door = servers.length;
+      const server = createServer((request, out) => {
+        serve(door, request, out).catch(() => out.destroy());
+      });
+      servers.push(server);
+      await once(server.listen(0, '127.0.0.1'), 'listening');
+      return vendor.settings(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+    },
+    async [Symbol.asyncDispose]() {
+      const closed = servers.map((server) => server[Symbol.asyncDispose]());
+      for (const server of servers) server.closeAllConnections();
+      await Promise.all(closed);
+    },
+  };
+}
