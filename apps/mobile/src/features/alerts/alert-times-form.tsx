@@ -1,0 +1,65 @@
+import { AlertTimes, getAlertTimes, setAlertTimes } from '@pickup/core/contract/alerts';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { change, useAnswer } from '@/api/queries';
+import { commonText, useText } from '@/text';
+import { ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Inline, Section } from '@/ui/layout';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { toast } from '@/ui/toast';
+import { useForm } from '@/ui/use-form';
+import { alertText } from './text';
+
+function Fields({ times }: { times: AlertTimes }): ReactNode {
+  const t = useText(alertText);
+  const { saved } = useText(commonText);
+  const form = useForm(AlertTimes, times, async (body) => {
+    await change(setAlertTimes, { body });
+    toast(saved);
+  });
+  return (
+    <>
+      <Inline gap={12} style={{ alignItems: 'flex-start' }}>
+        {AlertTimes.keyof().options.map((name) => (
+          <Controller
+            key={name}
+            name={name}
+            control={form.control}
+            render={({ field, fieldState }) => (
+              <TextField
+                label={t.time[name]}
+                inputMode="numeric"
+                value={field.value === 0 ? '' : String(field.value)}
+                onChangeText={(typed) => field.onChange(Number(typed.replace(/\D/g, '')))}
+                onSubmitEditing={form.submit}
+                maxLength={3}
+                error={fieldState.error?.message}
+                style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}
+              />
+            )}
+          />
+        ))}
+      </Inline>
+      <ErrorBanner error={form.error} />
+      <Inline>
+        <Button label={t.saveTimes} busy={form.busy} onPress={form.submit} />
+      </Inline>
+    </>
+  );
+}
+
+/** A whole section, with its title. */
+export function AlertTimesForm(): ReactNode {
+  const t = useText(alertText);
+  return (
+    <Section title={t.times}>
+      <Text variant="small" color="inkSoft">
+        {t.timesAbout}
+      </Text>
+      <Loaded query={useAnswer(getAlertTimes)}>{(times) => <Fields times={times} />}</Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { AlertBanner, RouteAlerts } from './alert-banner';
+export { AlertTimesForm } from './alert-times-form';
