@@ -1,0 +1,118 @@
+import { getTrip, type TripDetail } from '@pickup/core/contract/trips';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnswer } from '@/api/queries';
+import { commonText, useText } from '@/text';
+import { momentText } from '@/text/moment';
+import { Inline, Section } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
+import { Timeline } from '@/ui/timeline';
+import { eventStop } from './event-stop';
+import { tripText } from './text';
+import { TripPath } from './trip-path';
+import { TripStateChip } from './trip-state';
+import { minutesBetween, storyOf, type TripStory } from './trip-story';
+
+function Summary({ trip }: { trip: TripDetail }): ReactNode {
+  const t = useText(tripText);
+  const common = useText(commonText);
+  const { day, startedAt, endedAt } = trip;
+  const confirmed = (at: string | null): string => (at ? momentText(at, day) : t.unconfirmed);
+  const facts = [
+    [t.chaperone, trip.chaperoneName],
+    [t.belts, confirmed(trip.beltsConfirmedAt)],
+    [t.emptyVan, confirmed(trip.emptyConfirmedAt)],
+  ];
+  const extent = [
+    common.day(day),
+    endedAt && t.minutes(minutesBetween(startedAt, endedAt)),
+    t.studentCount(trip.studentCount),
+    trip.recorded && t.points(trip.points.length),
+  ];
+  return (
+    <Inline gap={16} style={styles.summary} testID="trip-summary">
+      <View style={styles.shrinks}>
+        <Inline gap={12}>
+          <Text variant="title" style={styles.shrinks}>
+            {momentText(startedAt, day)} – {endedAt && momentText(endedAt, day)}
+          </Text>
+          <View>
+            <TripStateChip state={trip.state} />
+          </View>
+        </Inline>
+        <Text color="inkSoft">{extent.filter(Boolean).join(' · ')}</Text>
+      </View>
+      <Inline style={[styles.facts, styles.shrinks]}>
+        {facts.map(([name, value]) => (
+          <View key={name}>
+            <Text variant="small" color="inkSoft">
+              {name}
+            </Text>
+            <Text variant="strong">{value}</Text>
+          </View>
+        ))}
+      </Inline>
+    </Inline>
+  );
+}
+
+function TripTimeline({ trip: { day }, story }: { trip: TripDetail; story: TripStory }): ReactNode {
+  const t = useText(tripText);
+  const taps = story.halts.map(({ first, names }) => ({
+    at: first.occurredAt,
+    ...eventStop(first, day, <Text>{names.join(', ')}</Text>),
+  }));
+  const gaps = story.gaps.map(({ from: at, minutes }) => ({
+    ...{ at, key: at, time: momentText(at, day) },
+    title: t.gap(minutes),
+    look: 'faint' as const,
+  }));
+  return (
+    <Section title={t.timeline}>
+      <Timeline stops={[...taps, ...gaps].sort((a, b) => Date.parse(a.at) - Date.parse(b.at))} />
+    </Section>
+  );
+}
+
+function Detail({ trip }: { trip: TripDetail }): ReactNode {
+  const wide = useIsWide();
+  const story = storyOf(trip);
+  return (
+    <>
+      <Summary trip={trip} />
+      <View style={[styles.panes, wide && styles.beside]}>
+        <View style={wide && styles.map}>
+          <TripPath trip={trip} story={story} />
+        </View>
+        <View style={wide && styles.timeline}>
+          <TripTimeline trip={trip} story={story} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function TripScreen(): ReactNode {
+  const t = useText(tripText);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useAnswer(getTrip, { params: { id } });
+  return (
+    <Screen title={query.data?.routeName ?? t.title} back="/admin/trips" width="full">
+      <Loaded query={query}>{(trip) => <Detail trip={trip} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
+  facts: { columnGap: 24 },
+  panes: { gap: 24 },
+  beside: { flexDirection: 'row', gap: 32 },
+  map: { flex: 2 },
+  timeline: { flex: 1 },
+});

@@ -1,0 +1,14 @@
+import type { Position } from '@pickup/core/geo';
+
+export interface Pin extends Position {
+  /** Shown beside it. A pin without one is a plain ring. */
+  label?: string;
+  detail?: string;
+  look: 'stop' | 'start' | 'van' | 'stale' | 'alarm';
+}
+
+export interface Drawing {
+  /** Unbroken stretches of a path. Nothing is drawn between two of them. */
+  stretches: Position[][];
+  pins: Pin[];
+}

@@ -1,0 +1,1 @@
+export { default as HostedMap } from './leaflet-map';
