@@ -3,11 +3,14 @@ import iconv from 'iconv-lite';
 
 const SMS_BYTES = 90;
 
-const LOOKALIKES: Record<string, string> = { đ: 'd', Đ: 'D', '₩': '￦' };
+const LOOKALIKES: Record<string, string> = { đ: 'd', Đ: 'D', '₩': '￦', '®': '(R)', '€': 'EUR' };
+/** Only newer editions of EUC-KR have these. */
+const LATER_ADDITIONS = '®€㉾';
 
 /** Texts travel in EUC-KR. The codec accepts more than that, so the bytes themselves are checked. */
 function travels(character: string): boolean {
   if (character < '\x80') return true;
+  if (LATER_ADDITIONS.includes(character)) return false;
   const bytes = iconv.encode(character, 'euc-kr');
   return bytes.length === 2 && bytes.every((byte) => byte >= 0xa1 && byte <= 0xfe);
 }

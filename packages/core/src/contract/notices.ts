@@ -39,6 +39,10 @@ export const NoticeFilter = z.object({
 });
 export type NoticeFilter = z.infer<typeof NoticeFilter>;
 
+/** Whether a filter is narrow enough to need no date. */
+export const spansEveryDay = ({ studentId, status }: NoticeFilter): boolean =>
+  studentId !== undefined || status === 'failed';
+
 export const NoticePage = z.object({ notices: z.array(LoggedNotice), next: Id.nullable() });
 export type NoticePage = z.infer<typeof NoticePage>;
 

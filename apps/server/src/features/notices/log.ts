@@ -1,5 +1,6 @@
 import {
   NOTICE_PAGE_SIZE,
+  spansEveryDay,
   type NoticeFilter,
   type NoticePage,
 } from '@pickup/core/contract/notices';

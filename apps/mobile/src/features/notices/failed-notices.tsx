@@ -1,0 +1,33 @@
+import { getNoticeLog } from '@pickup/core/contract/notices';
+import type { Day } from '@pickup/core/seoul-time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnswer } from '@/api/queries';
+import { useText } from '@/text';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/layout';
+import { NoticeRow } from './notice-row';
+import { noticeText } from './text';
+
+const SHOWN = 3;
+
+/** For administrators: the day's latest failures, or nothing when there is none. */
+export function FailedNotices({ day }: { day: Day }): ReactNode {
+  const t = useText(noticeText);
+  const { data } = useAnswer(getNoticeLog, { query: { date: day, status: 'failed' } });
+  if (!data?.notices.length) return null;
+  const seeAll = (): void => router.navigate('/admin/notices?status=failed');
+  return (
+    <Section
+      title={t.failedCount(`${data.notices.length}${data.next ? '+' : ''}`)}
+      action={data.notices.length > SHOWN && <Button label={t.seeAll} onPress={seeAll} />}
+    >
+      <View>
+        {data.notices.slice(0, SHOWN).map((notice) => (
+          <NoticeRow key={notice.id} notice={notice} />
+        ))}
+      </View>
+    </Section>
+  );
+}

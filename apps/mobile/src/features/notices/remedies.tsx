@@ -1,0 +1,70 @@
+import type { Notice } from '@pickup/core/contract/notice';
+import { resendNotice } from '@pickup/core/contract/notices';
+import { resendRefusal } from '@pickup/core/messages/resend';
+import { useState, type ReactNode } from 'react';
+import { useCall } from '@/api/queries';
+import { CallSheet } from '@/features/calls';
+import { useUser } from '@/session';
+import { errorText, useText } from '@/text';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import { toast } from '@/ui/toast';
+import { noticeText } from './text';
+
+export type NamedNotice = Notice & { guardianName: string };
+
+/** What a person can do about a failed notice: phone, and for an administrator, send it again. */
+export function Remedies({ notice }: { notice: NamedNotice }): ReactNode {
+  const t = useText(noticeText);
+  const isAdmin = useUser().role === 'admin';
+  const resend = useCall(resendNotice);
+  // Kept whole, since a list may hand this row to another notice while the sheet is open.
+  const [calling, setCalling] = useState<NamedNotice>();
+  const [shownAt] = useState(Date.now);
+  const { id, status, studentName, recipient } = notice;
+  if (!calling && (status !== 'failed' || !recipient)) return null;
+
+  return (
+    <Inline style={{ maxWidth: '100%', paddingVertical: 4 }}>
+      {isAdmin && !resendRefusal(notice, shownAt) && (
+        <Button
+          label={t.resend}
+          aria-label={t.resendFor(studentName)}
+          busy={resend.isPending}
+          onPress={() =>
+            resend
+              .mutateAsync({ params: { id } })
+              .then(() => t.resent, errorText)
+              .then(toast)
+          }
+        />
+      )}
+      <Button
+        icon="phone"
+        label={t.call}
+        aria-label={t.callFor(studentName)}
+        onPress={() => setCalling(notice)}
+      />
+      {calling && <CallRecipient notice={calling} onClose={() => setCalling(undefined)} />}
+    </Inline>
+  );
+}
+
+function CallRecipient({
+  notice,
+  onClose,
+}: {
+  notice: NamedNotice;
+  onClose: () => void;
+}): ReactNode {
+  const t = useText(noticeText);
+  const toStaff = notice.type === 'staff_alert';
+  const callee = { name: toStaff ? t.staff : notice.guardianName, phone: notice.recipient };
+  return (
+    <CallSheet
+      title={toStaff ? t.call : undefined}
+      student={{ name: notice.studentName, guardians: [callee] }}
+      onClose={onClose}
+    />
+  );
+}
