@@ -7,6 +7,8 @@ import { RADIUS, TARGET, useColors } from './theme';
 
 export interface FieldProps {
   label: string;
+  /** The label is then only spoken. */
+  hideLabel?: boolean;
   hint?: string;
   error?: string;
   style?: StyleProp<ViewStyle>;
@@ -15,6 +17,7 @@ export interface FieldProps {
 /** A control with its label above it and its error beneath. */
 export function Field({
   label,
+  hideLabel,
   hint,
   error,
   style,
@@ -23,7 +26,7 @@ export function Field({
   const note = error ?? hint;
   return (
     <Column gap={4} style={style}>
-      <Text variant="label">{label}</Text>
+      {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {note !== undefined && (
         <Text

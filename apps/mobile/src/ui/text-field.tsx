@@ -7,11 +7,18 @@ import type { Form } from './use-form';
 
 export type TextFieldProps = FieldProps & Omit<ComponentProps<typeof TextInput>, 'style'>;
 
-export function TextField({ label, hint, error, style, ...input }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  style,
+  ...input
+}: TextFieldProps): ReactNode {
   const colors = useColors();
   const box = useFieldBox(error);
   return (
-    <Field {...{ label, hint, error, style }}>
+    <Field {...{ label, hideLabel, hint, error, style }}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.inkSoft}

@@ -47,6 +47,19 @@ export const getAcademy = endpoint({
   response: Academy,
 });
 
+export const getSetup = endpoint({
+  method: 'GET',
+  path: '/academy/setup',
+  access: 'admin',
+  summary: 'Which steps of setting the academy up are done',
+  response: z.object({
+    roster: z.boolean(),
+    academy: z.boolean(),
+    staff: z.boolean(),
+    routes: z.boolean(),
+  }),
+});
+
 export const updateAcademy = endpoint({
   method: 'PATCH',
   path: '/academy',

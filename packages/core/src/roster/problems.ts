@@ -83,6 +83,16 @@ export const PROBLEMS = {
 export type ProblemCode = keyof typeof PROBLEMS;
 export const PROBLEM_CODES = Object.keys(PROBLEMS) as ProblemCode[];
 
+const ABOUT_SHEET: ProblemCode[] = [
+  'no_name_column',
+  'no_phone_column',
+  'whose_phone',
+  'other_sheet',
+];
+
+export const isAboutSheet = ({ code }: { code: ProblemCode }): boolean =>
+  ABOUT_SHEET.includes(code);
+
 /** Why one row, or part of it, is not imported. */
 export class Fault extends Error {
   readonly code: ProblemCode;

@@ -4,12 +4,14 @@ import {
   createVehicle,
   deleteVehicle,
   getAcademy,
+  getSetup,
   removeClosure,
   updateAcademy,
   updateVehicle,
   type Academy,
   type Vehicle,
 } from '@pickup/core/contract/academy';
+import type { Answer } from '@pickup/core/contract/endpoint';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql, type Updateable } from 'kysely';
 import type { Db } from '../../db/database.ts';
@@ -44,6 +46,20 @@ async function changeVehicle(
 
 export const academy: Feature = (api) => {
   api.serve(getAcademy, ({ today, inAcademy }) => inAcademy((db) => loadAcademy(db, today)));
+
+  api.serve(getSetup, async ({ inAcademy }) => {
+    const { rows } = await inAcademy((db) =>
+      sql<Answer<typeof getSetup>>`
+        select exists (select from student) as roster,
+          (select phone <> '' from academy) and exists (select from vehicle) as academy,
+          (select count(*) > 1 from app_user) as staff,
+          (select max(day) is not null from trip) or (
+            select every(exists (select from assignment where route_id = route.id)) is true
+            from route where deleted_at is null and active
+          ) as routes`.execute(db),
+    );
+    return found(rows[0]);
+  });
 
   api.serve(updateAcademy, ({ body, today, inAcademy }) =>
     inAcademy(async (db) => {

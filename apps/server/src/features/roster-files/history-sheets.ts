@@ -1,6 +1,7 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { DaySpan } from '@pickup/core/contract/day-span';
 import { FILE_LIMITS } from '@pickup/core/contract/spreadsheet';
+import { explainFailure } from '@pickup/core/messages/fail-reasons';
 import { formatMobile } from '@pickup/core/phone';
 import { addDays, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
@@ -94,7 +95,11 @@ export async function noticeSheets(db: Db, request: Request): Promise<Sheet[]> {
       ['구분', 'Type', (notice) => TYPES[notice.type][request.language]],
       ['받는 번호', 'Recipient', (notice) => formatMobile(notice.recipient)],
       ['결과', 'Status', (notice) => STATUSES[notice.status][request.language]],
-      ['실패 사유', 'Reason', (notice) => notice.failReason],
+      [
+        '실패 사유',
+        'Reason',
+        ({ failReason }) => failReason && explainFailure(failReason, request.language),
+      ],
     ],
   );
   return [notices];

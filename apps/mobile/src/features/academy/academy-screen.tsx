@@ -1,0 +1,33 @@
+import { getAcademy } from '@pickup/core/contract/academy';
+import type { ReactNode } from 'react';
+import { useAnswer } from '@/api/queries';
+import { ApproachSwitch } from '@/features/guardian-link';
+import { useText } from '@/text';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Closures } from './closures';
+import { Details } from './details';
+import { Exports } from './exports';
+import { NextSetupStep } from './setup-guide';
+import { academyText } from './text';
+import { Vehicles } from './vehicles';
+
+export function AcademyScreen(): ReactNode {
+  const t = useText(academyText);
+  return (
+    <Screen title={t.title}>
+      <Loaded query={useAnswer(getAcademy)}>
+        {(academy) => (
+          <>
+            <NextSetupStep />
+            <Details academy={academy} />
+            <Vehicles vehicles={academy.vehicles} />
+            <Closures days={academy.closureDays} />
+            <ApproachSwitch />
+            <Exports />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

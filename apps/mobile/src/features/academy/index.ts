@@ -1,0 +1,2 @@
+export { AcademyScreen } from './academy-screen';
+export { NextSetupStep, SetupGuide } from './setup-guide';

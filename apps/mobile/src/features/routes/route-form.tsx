@@ -1,0 +1,91 @@
+import type { Vehicle } from '@pickup/core/contract/academy';
+import { Direction, type Ride, type Route } from '@pickup/core/contract/roster-entities';
+import { createRoute, updateRoute } from '@pickup/core/contract/routes';
+import type { User } from '@pickup/core/contract/user';
+import type { ReactNode } from 'react';
+import { change } from '@/api/queries';
+import { commonText, useText } from '@/text';
+import { Checkbox } from '@/ui/checkbox';
+import { Choice, MultiChoice } from '@/ui/choice';
+import { FieldRow } from '@/ui/field-row';
+import { FormSheet } from '@/ui/form-sheet';
+import { FormField } from '@/ui/text-field';
+import { toast } from '@/ui/toast';
+import { useField } from '@/ui/use-field';
+import { useForm } from '@/ui/use-form';
+import { RouteDraft } from './route-draft';
+import { StopFields } from './stop-fields';
+import { routesText } from './text';
+
+interface RouteFormProps {
+  route?: Route;
+  rides: readonly Ride[];
+  staff: readonly User[];
+  vehicles: readonly Vehicle[];
+  onClose: () => void;
+}
+
+const NEW_ROUTE = { name: '', chaperoneIds: [], active: true, direction: null, vehicleId: null };
+
+export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormProps): ReactNode {
+  const t = useText(routesText);
+  const common = useText(commonText);
+  const draft = {
+    ...(route ?? NEW_ROUTE),
+    departureTime: route?.departureTime ?? '',
+    stops: route?.stops.map((name) => ({ name, savedAs: name })) ?? [],
+  };
+  const form = useForm(RouteDraft, draft, async ({ stops, ...fields }) => {
+    const body = { ...fields, stops: stops.map(({ name }) => name) };
+    const renamedStops = stops.flatMap(({ savedAs: from, name: to }) =>
+      from && from !== to ? { from, to } : [],
+    );
+    await (route
+      ? change(updateRoute, { params: { id: route.id }, body: { ...body, renamedStops } })
+      : change(createRoute, { body }));
+    onClose();
+    toast(common.saved);
+  });
+  const direction = useField(form, 'direction');
+  const vehicle = useField(form, 'vehicleId');
+  const chaperones = useField(form, 'chaperoneIds');
+  const active = useField(form, 'active');
+  const unset = { value: null, label: t.unset };
+
+  return (
+    <FormSheet title={route ? t.editTitle : t.add} {...{ form, onClose }}>
+      <FieldRow>
+        <FormField form={form} name="name" label={t.name} autoFocus={!route} />
+        <FormField
+          form={form}
+          name="departureTime"
+          label={t.time}
+          hint={t.timeHint}
+          inputMode="numeric"
+        />
+      </FieldRow>
+      <Choice
+        label={t.direction}
+        options={[
+          ...Direction.options.map((value) => ({ value, label: common.direction[value] })),
+          unset,
+        ]}
+        {...direction}
+      />
+      {vehicles.length > 0 && (
+        <Choice
+          label={t.vehicle}
+          options={[...vehicles.map(({ id, name }) => ({ value: id, label: name })), unset]}
+          {...vehicle}
+        />
+      )}
+      <MultiChoice
+        label={t.chaperones}
+        options={staff.map(({ id, name }) => ({ value: id, label: name }))}
+        {...chaperones}
+      />
+      <StopFields {...{ form, rides }} />
+      {route && <Checkbox label={t.active} checked={active.value} onChange={active.onChange} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { NOTICE_TYPES, type NoticeType } from '@pickup/core/boarding/rules';
+import { MAX_GUARDIANS } from '@pickup/core/contract/students';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { commonText, useText } from '@/text';
+import { Button } from '@/ui/button';
+import { Checkbox } from '@/ui/checkbox';
+import { MultiChoice } from '@/ui/choice';
+import { FieldRow } from '@/ui/field-row';
+import { FormField } from '@/ui/text-field';
+import { useField } from '@/ui/use-field';
+import { FormPart, type FieldsProps } from './form-part';
+import { studentsText } from './text';
+
+export const NEW_GUARDIAN = { name: '', phone: '', mutedTypes: [], linkConsent: false };
+
+const allBut = (types: NoticeType[] = []): NoticeType[] =>
+  NOTICE_TYPES.filter((type) => !types.includes(type));
+
+function Guardian({ form, index }: FieldsProps & { index: number }): ReactNode {
+  const t = useText(studentsText);
+  const { event } = useText(commonText);
+  const muted = useField(form, `guardians.${index}.mutedTypes`);
+  const consent = useField(form, `guardians.${index}.linkConsent`);
+  return (
+    <>
+      <FieldRow>
+        <FormField form={form} name={`guardians.${index}.name`} label={t.guardianName} />
+        <FormField
+          form={form}
+          name={`guardians.${index}.phone`}
+          label={t.guardianPhone}
+          inputMode="tel"
+        />
+      </FieldRow>
+      <MultiChoice
+        label={t.receives}
+        options={NOTICE_TYPES.map((value) => ({ value, label: event[value] }))}
+        value={allBut(muted.value)}
+        onChange={(received) => muted.onChange(allBut(received))}
+      />
+      <Checkbox
+        label={t.linkConsent}
+        checked={consent.value ?? false}
+        onChange={consent.onChange}
+      />
+    </>
+  );
+}
+
+export function GuardianFields({ form }: FieldsProps): ReactNode {
+  const t = useText(studentsText);
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'guardians' });
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <FormPart
+          key={id}
+          title={t.guardianNumber(index + 1)}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        >
+          <Guardian {...{ form, index }} />
+        </FormPart>
+      ))}
+      {fields.length < MAX_GUARDIANS && (
+        <Button icon="plus" label={t.addGuardian} onPress={() => append(NEW_GUARDIAN)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { DayException, Student } from '@pickup/core/contract/roster-entities';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  EXCEPTION_ICONS,
+  ExceptionList,
+  ExceptionSheet,
+  exceptionsText,
+} from '@/features/exceptions';
+import { useText } from '@/text';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { StudentActions } from './student-actions';
+import { StudentForm } from './student-form';
+import { studentsText } from './text';
+import { useStudentWords } from './use-student-words';
+
+const KINDS = ['absence', 'other_ride', 'note'] as const;
+
+interface StudentSheetProps {
+  student: Student;
+  exceptions: readonly DayException[];
+  onClose: () => void;
+}
+
+export function StudentSheet({ student, exceptions, onClose }: StudentSheetProps): ReactNode {
+  const t = useText(studentsText);
+  const kindNames = useText(exceptionsText).kind;
+  const words = useStudentWords();
+  const [opened, setOpened] = useState<'form' | (typeof KINDS)[number]>();
+  const closeOpened = (): void => setOpened(undefined);
+
+  return (
+    <Sheet
+      title={`${student.name} ${student.grade}`.trim()}
+      onClose={onClose}
+      footer={
+        <Button kind="primary" icon="edit" label={t.editTitle} onPress={() => setOpened('form')} />
+      }
+    >
+      <Inline role="group" aria-label={t.exceptions}>
+        {KINDS.map((kind) => (
+          <Button
+            key={kind}
+            icon={EXCEPTION_ICONS[kind]}
+            label={kindNames[kind]}
+            style={{ flexGrow: 1 }}
+            onPress={() => setOpened(kind)}
+          />
+        ))}
+      </Inline>
+      <View>
+        <ExceptionList exceptions={exceptions} />
+        {student.guardians.map((guardian) => (
+          <Row
+            key={guardian.id}
+            icon="person"
+            title={words.contact(guardian)}
+            detail={words.wishes(guardian)}
+          />
+        ))}
+        <Row icon="van" title={student.rides.map(words.ride).join('\n') || t.noRoute} />
+      </View>
+      <StudentActions student={student} />
+      {opened === 'form' && <StudentForm student={student} onClose={closeOpened} />}
+      {opened && opened !== 'form' && (
+        <ExceptionSheet kind={opened} student={student} onClose={closeOpened} />
+      )}
+    </Sheet>
+  );
+}
