@@ -18,7 +18,7 @@ const untapped = (way: Waypoint[], name: string) =>
   way.map((point) => (point.stop === name ? { ...point, stop: undefined } : point));
 const without = (way: Waypoint[], name: string) => way.filter(({ stop }) => stop !== name);
 
-const LINE = [at('academy', 0), at('a', 1500), at('b', 3000), at('c', 4500)];
+const LINE: Waypoint[] = [at('academy', 0), at('a', 1500), at('b', 3000), at('c', 4500)];
 
 /** One trip a day until yesterday, at slightly different speeds. */
 const history = (ways: Waypoint[][]) =>
