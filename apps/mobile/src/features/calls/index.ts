@@ -1,0 +1,1 @@
+export { CallSheet } from './call-sheet';
