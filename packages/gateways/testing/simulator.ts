@@ -29,6 +29,8 @@ export interface Call {
   /** Which of the simulator's addresses was called, counting from 0. */
   door: number;
   body: string;
+  /** When the gateway was first called about this message, in real time. */
+  begunAt: number;
 }
 
 /** How the gateway behaves. A test changes these as it goes. Times are in milliseconds. */
@@ -69,6 +71,8 @@ export type Reply = [status: number, body: object];
 export interface Vendor {
   settings: (url: string) => Record<string, string>;
   kindOf: (method: string, path: string) => Call['kind'];
+  /** For a call that continues an earlier one: when that one came. */
+  begunAt?: (path: string) => number | undefined;
   answer: (request: VendorRequest) => Reply;
 }
 
@@ -104,7 +108,9 @@ export function simulate(createVendor: (world: World) => Vendor): Simulator {
       out.end(JSON.stringify(answer));
     };
 
-    const fault = await conditions.fault({ kind: vendor.kindOf(method, url.pathname), door, body });
+    const kind = vendor.kindOf(method, url.pathname);
+    const begunAt = vendor.begunAt?.(url.pathname) ?? Date.now();
+    const fault = await conditions.fault({ kind, door, body, begunAt });
     if (!fault) return reply(act());
     if (fault === 'lose_reply' || fault.endsWith('_after')) act();
     if (fault === 'act_late') setTimeout(act, conditions.lateBy);

@@ -8,6 +8,7 @@ import { renderTalk, ringPhone, type Fate } from './phones.ts';
 import { simulate, type Reply, type Simulator, type Vendor, type World } from './simulator.ts';
 
 const PF_ID = 'KA01PF0000000000';
+const GROUP_ID = /G4V\w+/;
 const TEMPLATE_PREFIX = 'KA01TP-';
 /** Fewer than an adapter may ask for, so that it has to follow `nextKey`. */
 const LONGEST_PAGE = 20;
@@ -46,7 +47,7 @@ function solapi(world: World): Vendor {
   const { conditions } = world;
   const [apiKey, secret] = [newId('NCS'), newId('')];
   const signatures = new Set<string>();
-  const groups = new Map<string, { entries: Entry[]; sent: boolean }>();
+  const groups = new Map<string, { entries: Entry[]; sent: boolean; openedAt: number }>();
   const entries = new Map<string, Entry>();
 
   function authenticate(header = ''): string | undefined {
@@ -133,15 +134,17 @@ function solapi(world: World): Vendor {
     kindOf: (method, path) =>
       method === 'GET' ? 'lookup' : path.endsWith('/send') ? 'send' : 'prepare',
 
+    begunAt: (path) => groups.get(GROUP_ID.exec(path)?.[0] ?? '')?.openedAt,
+
     answer({ method, url, headers, json }) {
       const denial = authenticate(headers.authorization);
       if (denial) return refuse(403, denial);
 
-      const [groupId = newId('G4V')] = /G4V\w+/.exec(url.pathname) ?? [];
+      const [groupId = newId('G4V')] = GROUP_ID.exec(url.pathname) ?? [];
       const action = `${method} ${url.pathname.replace(groupId, ':id')}`;
       if (action === 'GET /messages/v4/list') return [200, list(url.searchParams)];
       if (action === 'POST /messages/v4/groups') {
-        groups.set(groupId, { entries: [], sent: false });
+        groups.set(groupId, { entries: [], sent: false, openedAt: Date.now() });
         return [200, { groupId, status: 'PENDING' }];
       }
 

@@ -1,0 +1,1 @@
+export { AcademyLogScreen as default } from '@/features/notices';

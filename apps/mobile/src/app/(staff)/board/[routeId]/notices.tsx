@@ -1,0 +1,1 @@
+export { RouteLogScreen as default } from '@/features/notices';
