@@ -47,9 +47,9 @@ const FILES = {
 for (const [name, rows] of Object.entries(FILES))
   await writeFile(join(folder.path, name), rows.join('\n'));
 
-const replay = () =>
-  runCommand(['replay', '.', '--url', server.url, '--password', director.password], folder.env);
-const replayed = await replay();
+const replay = (url: string) =>
+  runCommand(['replay', '.', '--url', url, '--password', director.password], folder.env);
+const replayed = await replay(server.url);
 
 test('a recorded trip replays with its own stops, times and path', async () => {
   const [listed] = await director.call(listTrips, {
@@ -95,6 +95,9 @@ test('a dump of the database holds no coordinate and no password', async () => {
 });
 
 test('a server that sends real messages is refused', async () => {
-  server.services.messageViewerUrl = null;
-  expect(await replay()).toMatchObject({ code: 1, output: expect.stringContaining('No trial') });
+  const real = await startTestServer();
+  expect(await replay(real.url).finally(real.close)).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('No trial'),
+  });
 });
