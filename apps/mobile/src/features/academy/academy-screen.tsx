@@ -1,6 +1,7 @@
 import { getAcademy } from '@pickup/core/contract/academy';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
+import { AlertTimesForm } from '@/features/alerts';
 import { ApproachSwitch } from '@/features/guardian-link';
 import { useText } from '@/text';
 import { Screen } from '@/ui/screen';
@@ -23,6 +24,7 @@ export function AcademyScreen(): ReactNode {
             <Details academy={academy} />
             <Vehicles vehicles={academy.vehicles} />
             <Closures days={academy.closureDays} />
+            <AlertTimesForm />
             <ApproachSwitch />
             <Exports />
           </>
