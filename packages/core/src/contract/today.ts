@@ -4,7 +4,7 @@ import { ArrivalEstimate } from './arrival-estimate.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id } from './fields.ts';
 import { Notice } from './notice.ts';
-import { DayException, Route } from './roster-entities.ts';
+import { DayException, Guardian, Route } from './roster-entities.ts';
 import { Point, Trip, TripEvent } from './trips.ts';
 
 /** How a child stands on one of today's runs. */
@@ -46,7 +46,10 @@ export const Van = z.object({
   routeName: z.string(),
   tripId: Id,
   /** The latest fix that is not a spike. */
-  position: Point.nullable(),
+  position: Point.extend({
+    /** By the server's clock, since a PC's may be wrong. */
+    ageMs: z.number(),
+  }).nullable(),
   estimates: z.array(z.object({ studentId: Id, estimate: ArrivalEstimate })),
 });
 export type Van = z.infer<typeof Van>;
@@ -60,6 +63,7 @@ export const listVans = endpoint({
 });
 
 export const StudentDay = z.object({
+  guardians: z.array(Guardian.pick({ name: true, phone: true })),
   events: z.array(TripEvent),
   notices: z.array(Notice),
   exceptions: z.array(DayException),

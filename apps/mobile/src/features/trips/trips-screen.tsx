@@ -14,6 +14,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Table, type TableColumn } from '@/ui/table';
+import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
 import { ExportSheet } from './export-sheet';
 import { tripText } from './text';

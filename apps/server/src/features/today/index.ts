@@ -41,7 +41,7 @@ async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay>
   const firstDay = sql<Day>`least(${day}::date, (
     select min(boarded_at at time zone 'Asia/Seoul')::date from trip_student
     where student_id = ${id} and status = 'aboard'))`;
-  const [, events, exceptions] = await Promise.all([
+  const [, guardians, events, exceptions] = await Promise.all([
     db
       .selectFrom('student')
       .select('id')
@@ -49,6 +49,7 @@ async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay>
       .where('deletedAt', 'is', null)
       .executeTakeFirst()
       .then(found),
+    db.selectFrom('guardian').select(['name', 'phone']).where('studentId', '=', id).where('removedAt', 'is', null).orderBy('position').execute(),
     selectEvents(db).where('studentId', '=', id).where('day', '>=', firstDay).execute(),
     db
       .selectFrom('dayException')
@@ -60,7 +61,7 @@ async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay>
       .execute(),
   ]);
   const eventIds = events.map((event) => event.id);
-  return { events, exceptions, notices: await noticesOfEvents(db, eventIds) };
+  return { guardians, events, exceptions, notices: await noticesOfEvents(db, eventIds) };
 }
 
 export const today: Feature = (api, services) => {

@@ -1,7 +1,6 @@
 import type { Van } from '@pickup/core/contract/today';
-import type { Point } from '@pickup/core/contract/trips';
 import { withoutSpikes } from '@pickup/core/geo';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { selectRoutes } from '../../access/route-reach.ts';
@@ -13,7 +12,7 @@ import { loadBoards } from '../board/index.ts';
 import { estimateArrivals } from '../guardian-link/index.ts';
 
 /** The two fixes before the latest are enough to tell whether it is a spike. */
-async function positionOf(db: Db, { keyring }: Services, tripId: string): Promise<Point | null> {
+async function positionOf(db: Db, { keyring, now }: Services, tripId: string): Promise<Van['position']> {
   const rows = await db
     .selectFrom('locationPoint')
     .selectAll()
@@ -22,7 +21,8 @@ async function positionOf(db: Db, { keyring }: Services, tripId: string): Promis
     .limit(3)
     .execute();
   const fixes = rows.map((row) => ({ recordedAt: row.recordedAt, ...openPosition(keyring, row) }));
-  return withoutSpikes(fixes.reverse()).at(-1) ?? null;
+  const latest = withoutSpikes(fixes.reverse()).at(-1);
+  return latest ? { ...latest, ageMs: millisOf(now()) - millisOf(latest.recordedAt) } : null;
 }
 
 export async function locateVans(db: Db, services: Services, viewer: Staff): Promise<Van[]> {

@@ -1,6 +1,6 @@
 import { found } from '@pickup/core/api-error';
 import { getTrip, listTrips, uploadPoints } from '@pickup/core/contract/trips';
-import { recordAudit } from '../../audit/record.ts';
+import { recordLocationViews } from '../../audit/location-views.ts';
 import type { Feature } from '../../http/feature.ts';
 import { extendPath, readPath } from './path.ts';
 import { selectEvents, selectTrips } from './select-trips.ts';
@@ -24,9 +24,7 @@ export const trips: Feature = (api, services) => {
         selectEvents(db).where('tripId', '=', id).execute(),
         readPath(db, services, id),
       ]);
-      if (points.length > 0) {
-        await recordAudit(db, { action: 'location_viewed', actor: caller, subjectId: id, at: now });
-      }
+      if (points.length > 0) await recordLocationViews(db, caller, [id], now);
       return { ...found(trip), events, points };
     }),
   );
