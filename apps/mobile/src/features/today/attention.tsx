@@ -19,7 +19,11 @@ function CallChaperone({ chaperoneName: name, chaperonePhone: phone }: Alert): R
     <>
       <Button kind="primary" icon="phone" label={title} onPress={() => setCalling(true)} />
       {calling && (
-        <CallSheet title={title} student={{ name, guardians: [{ name, phone }] }} onClose={() => setCalling(false)} />
+        <CallSheet
+          title={title}
+          student={{ name, guardians: [{ name, phone }] }}
+          onClose={() => setCalling(false)}
+        />
       )}
     </>
   );
@@ -55,11 +59,15 @@ export function Attention({ today, onFind }: AttentionProps): ReactNode {
       ))}
       {noShows.map(({ key, name, place }) => (
         <Banner key={key} tone="danger" icon="person" title={t.noShow(name)} message={place}>
-          <Button label={t.seeChild} aria-label={`${t.seeChild}: ${name}`} onPress={() => onFind(name)} />
+          <Button
+            label={t.seeChild}
+            aria-label={`${t.seeChild}: ${name}`}
+            onPress={() => onFind(name)}
+          />
         </Banner>
       ))}
       <GatewayBanner />
-      <FailedNotices />
+      <FailedNotices day={today.day} />
       {allWell && <Banner tone="done" icon="shield" title={t.noAlerts} />}
     </Column>
   );

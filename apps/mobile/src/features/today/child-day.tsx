@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { CallSheet } from '@/features/calls';
 import { ExceptionList } from '@/features/exceptions';
-import { noticeStatusText } from '@/features/notices';
+import { NoticeStatus } from '@/features/notices';
 import { eventStop } from '@/features/trips';
 import { useText } from '@/text';
 import { IconButton } from '@/ui/button';
@@ -40,7 +40,15 @@ function placeOf(type: EventType, stopName: string, route?: Route): ReactNode {
   return <Text>{[route?.name, stop].filter(Boolean).join(' · ')}</Text>;
 }
 
-function DayLine({ today, rides, day }: { today: Today; rides: Ride[]; day: StudentDay }): ReactNode {
+function DayLine({
+  today,
+  rides,
+  day,
+}: {
+  today: Today;
+  rides: Ride[];
+  day: StudentDay;
+}): ReactNode {
   const t = useText(todayText);
   const vans = useVans();
 
@@ -53,10 +61,12 @@ function DayLine({ today, rides, day }: { today: Today; rides: Ride[]; day: Stud
       <>
         {placeOf(event.type, event.stopName, run?.route)}
         {notices.map((notice) => (
-          <Text key={notice.id} variant="small" color={notice.status === 'failed' ? 'danger' : 'inkSoft'}>
-            {day.guardians.find(({ phone }) => phone === notice.recipient)?.name || t.guardian}:{' '}
-            {noticeStatusText(notice)}
-          </Text>
+          <Inline key={notice.id}>
+            <Text variant="small" color="inkSoft">
+              {day.guardians.find(({ phone }) => phone === notice.recipient)?.name || t.guardian}
+            </Text>
+            <NoticeStatus notice={notice} />
+          </Inline>
         ))}
       </>,
     );
@@ -95,7 +105,13 @@ function DayLine({ today, rides, day }: { today: Today; rides: Ride[]; day: Stud
   );
 }
 
-export function ChildDay({ today, child }: { today: Today; child: Today['students'][number] }): ReactNode {
+export function ChildDay({
+  today,
+  child,
+}: {
+  today: Today;
+  child: Today['students'][number];
+}): ReactNode {
   const t = useText(todayText);
   const { line } = useColors();
   const query = useAnswer(getStudentDay, { params: { id: child.id } });

@@ -23,7 +23,8 @@ export const todayText = defineText({
     noFix: '위치 없음',
     fix: (age: string) => `위치 ${age}`,
     justNow: '방금',
-    ago: (count: number, unit: 's' | 'min' | 'h') => `${count}${{ s: '초', min: '분', h: '시간' }[unit]} 전`,
+    ago: (count: number, unit: 's' | 'min' | 'h') =>
+      `${count}${{ s: '초', min: '분', h: '시간' }[unit]} 전`,
     standing: { absent: '결석', no_show: '미탑승' },
     arrived: '이동 완료',
     emptyCheckDue: '빈 차 확인 전',
@@ -36,13 +37,6 @@ export const todayText = defineText({
       off_course: '평소 경로와 달라 예상 시간을 알 수 없습니다',
     },
     guardian: '보호자',
-    welcome: '세 단계면 운행을 시작할 수 있습니다',
-    steps: {
-      import: { title: '학생 명단 가져오기', detail: '쓰시던 엑셀 파일을 올리면 노선도 함께 만들어집니다.' },
-      staff: { title: '동승 선생님 연결하기', detail: '선생님이 가입한 뒤 알려 주는 6자리 코드를 입력합니다.' },
-      routes: { title: '노선에 선생님 배정하기', detail: '출발 시간과 차량도 여기에서 정합니다.' },
-    },
-    stepDone: '완료',
   },
   en: {
     title: 'Today',
@@ -79,12 +73,5 @@ export const todayText = defineText({
       off_course: 'No estimate: the van is off its usual way',
     },
     guardian: 'Guardian',
-    welcome: 'Three steps to your first run',
-    steps: {
-      import: { title: 'Import your students', detail: 'Upload the spreadsheet you already keep. Its routes are made too.' },
-      staff: { title: 'Link a chaperone', detail: 'They sign up, then read you their 6-character code.' },
-      routes: { title: 'Give each route its chaperone', detail: 'Departure times and vehicles are set there too.' },
-    },
-    stepDone: 'Done',
   },
 });

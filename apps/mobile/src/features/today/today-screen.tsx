@@ -4,6 +4,7 @@ import { seoulTime } from '@pickup/core/seoul-time';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
+import { SetupGuide } from '@/features/academy';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Screen, useGutter } from '@/ui/screen';
@@ -13,7 +14,6 @@ import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { Attention } from './attention';
 import { ChildDay, ridesOf } from './child-day';
-import { FirstSteps, isSetUp } from './first-steps';
 import { Runs } from './runs';
 import { todayText } from './text';
 import { VanMap } from './van-map';
@@ -49,12 +49,16 @@ function Overview({ today, warning }: { today: Today; warning: ReactNode }): Rea
           contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
         >
           {warning}
-          {shown?.map((child) => <ChildDay key={child.id} today={today} child={child} />)}
-          {matches?.length === 0 && <Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />}
+          {shown?.map((child) => (
+            <ChildDay key={child.id} today={today} child={child} />
+          ))}
+          {matches?.length === 0 && (
+            <Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />
+          )}
           {matches && matches.length > MOST_DAYS_SHOWN && (
             <Text color="inkSoft">{t.moreMatches(matches.length - MOST_DAYS_SHOWN)}</Text>
           )}
-          {!isSetUp(today) && <FirstSteps today={today} />}
+          <SetupGuide />
           {today.students.length > 0 && <Attention today={today} onFind={setTyped} />}
           {!wide && map}
           {today.students.length > 0 && !matches && <Runs today={today} />}

@@ -34,9 +34,6 @@ export const tripText = defineText({
     export: '내보내기',
     exportTitle: '운행 기록 내보내기',
     exportAbout: '운행과 승하차 기록을 엑셀 파일로 받습니다. 위치는 들어가지 않습니다.',
-    fromDay: '시작일',
-    toDay: '종료일',
-    download: '엑셀 파일 받기',
     fileName: '운행기록',
   },
   en: {
@@ -72,9 +69,6 @@ export const tripText = defineText({
     export: 'Export',
     exportTitle: 'Export trips',
     exportAbout: 'A spreadsheet of trips and taps. It holds no positions.',
-    fromDay: 'From',
-    toDay: 'To',
-    download: 'Download xlsx',
     fileName: 'trips',
   },
 });

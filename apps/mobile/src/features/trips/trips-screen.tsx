@@ -1,4 +1,5 @@
 import { Day } from '@pickup/core/contract/fields';
+import { exportTrips } from '@pickup/core/contract/roster-files';
 import { listTrips, type Trip } from '@pickup/core/contract/trips';
 import { addDays, MINUTE, seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -9,6 +10,7 @@ import { useText } from '@/text';
 import { momentText } from '@/text/moment';
 import { Button, IconButton } from '@/ui/button';
 import { DayField } from '@/ui/day-field';
+import { ExportSheet } from '@/ui/export-sheet';
 import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -16,7 +18,6 @@ import { Empty, Loaded } from '@/ui/states';
 import { Table, type TableColumn } from '@/ui/table';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
-import { ExportSheet } from './export-sheet';
 import { tripText } from './text';
 import { TripStateChip } from './trip-state';
 
@@ -96,7 +97,17 @@ export function TripsScreen(): ReactNode {
           </Loaded>
         }
       />
-      {exporting && <ExportSheet day={date} onClose={() => setExporting(false)} />}
+      {exporting && (
+        <ExportSheet
+          title={t.exportTitle}
+          endpoint={exportTrips}
+          fileName={t.fileName}
+          day={date}
+          onClose={() => setExporting(false)}
+        >
+          <Text color="inkSoft">{t.exportAbout}</Text>
+        </ExportSheet>
+      )}
     </Screen>
   );
 }
