@@ -1,0 +1,82 @@
+import type { MessageDispatcher } from '@pickup/core/dispatcher';
+import { createFakeDispatcher } from '../apps/server/dev/fake-dispatcher.ts';
+import { DESKTOP, expect, expectAccessible, PHONE, test } from './support/test.ts';
+
+const phones = createFakeDispatcher();
+let paid = true;
+const dispatcher: MessageDispatcher = {
+  send: (message) =>
+    paid ? phones.send(message) : Promise.resolve({ result: 'failed', reason: 'balance_empty' }),
+};
+test.use({ serverOptions: { dispatcher }, locale: 'ko-KR' });
+
+test('a chaperone sees what failed, and the director finds it and sends it again', async ({
+  page,
+  academy,
+  signIn,
+  openDevice,
+}) => {
+  const van = await academy.addVan([
+    { name: '김민준', guardians: [{ name: '어머니' }] },
+    { name: '이서연', guardians: [{ name: '아버지', phone: '+821000008123' }] },
+    { name: '박서준', guardians: [{ name: '할머니', phone: '+821000009123' }] },
+  ]);
+  const phone = await openDevice({ viewport: PHONE, locale: 'ko-KR' });
+  await signIn(phone, van.chaperone, `/board/${van.route.id}/notices`);
+  await expect(phone.getByText('오늘 보낸 알림이 없습니다')).toBeVisible();
+
+  await van.tap('boarding', van.students);
+  await expect(phone.getByTestId('notice')).toHaveText([
+    /박서준.*할머니.*실패.*전달되지 않았습니다/,
+    /이서연.*문자 전달/,
+    /김민준.*카카오톡 전달/,
+  ]);
+  await expect(phone.getByText('다시 보내기')).toHaveCount(0);
+  await expectAccessible(phone);
+  await phone.getByRole('button', { name: /박서준.*전화/ }).click();
+  await expect(phone.getByTestId('dial-0')).toContainText('할머니 010-0000-9123');
+
+  const crowd = await academy.addVan(
+    Array.from({ length: 55 }, (_, index) => `학생${index}`),
+    { name: '2호차' },
+  );
+  await crowd.tap('walking_departure', crowd.students);
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, academy.admin, '/admin/notices');
+  await page.getByText('학생54').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('김민준')).toBeVisible({ timeout: 300 });
+  }).toPass();
+  await page.getByRole('button', { name: /^노선.*전체/ }).click();
+  await page.getByRole('button', { name: '1호차' }).click();
+
+  paid = false;
+  await van.tap('alighting', [van.students[0]]);
+  await expect(page.getByTestId('gateway-banner')).toContainText('잔액이 부족합니다');
+  await expectAccessible(page);
+  paid = true;
+  await page.getByRole('button', { name: '김민준 알림 다시 보내기' }).click();
+  await expect(page.getByTestId('gateway-banner')).toBeHidden();
+
+  await page.getByRole('button', { name: /^학생.*전체/ }).click();
+  await page.getByLabel('이름 또는 초성').fill('ㄱㅁㅈ');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /김민준/ })
+    .click();
+  await expect(page.getByTestId(/^notice-/)).toHaveText(['카카오톡 전달', '카카오톡 전달']);
+  await page.getByText('하차', { exact: true }).click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /김민준 학생이 15:0\d 차량에서 하차했습니다/,
+  );
+  await page.getByRole('button', { name: '닫기' }).click();
+
+  await page.getByRole('button', { name: '발송량' }).click();
+  await expect(page.getByRole('dialog')).toContainText('카카오톡 57건 · 문자 1건');
+  await page.getByRole('button', { name: '닫기' }).click();
+  await page.getByRole('button', { name: '내보내기' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: '엑셀 파일 받기' }).click();
+  expect(await (await download).failure()).toBeNull();
+});
