@@ -1,0 +1,32 @@
+export interface Fix {
+  /** On the device's clock. */
+  timestamp: number;
+  lat: number;
+  lng: number;
+  accuracy: number | null;
+}
+
+/** `askable`: the system would show its prompt. `denied`: only its settings can change this. */
+export type Permission = 'granted' | 'askable' | 'denied';
+
+export interface LocationAccess {
+  foreground: Permission;
+  background: Permission;
+  /** False when the person chose an approximate location. */
+  precise: boolean;
+  /** The device's own location switch. */
+  switchedOn: boolean;
+}
+
+export interface DeviceLocation {
+  access: () => Promise<LocationAccess>;
+  askForeground: () => Promise<void>;
+  askBackground: () => Promise<void>;
+  /** null in a browser, which lets no page open its settings. */
+  openSettings: ((page: 'app' | 'location') => Promise<void>) | null;
+  /** Call once, while the entry file loads: the system may wake the app with no screen. */
+  onFixes: (receive: (fixes: Fix[]) => Promise<void>) => void;
+  /** Both can be repeated. Android shows the notification for as long as updates run. */
+  start: (notification: { title: string; body: string }) => Promise<void>;
+  stop: () => Promise<void>;
+}

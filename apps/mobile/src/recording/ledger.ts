@@ -1,0 +1,130 @@
+import { Point } from '@pickup/core/contract/trips';
+import { acceptPoints, POINT_INTERVAL } from '@pickup/core/points';
+import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import * as z from 'zod';
+import type { Fix } from '@/platform/location-types';
+import { MAX_RECORDING, Recording, step, wantsFixes, type TripEvent } from './trip-machine';
+
+export const MAX_QUEUED_POINTS = 480;
+/** A silence this long means that something keeps the phone from reporting. */
+export const LONG_SILENCE = 2 * MINUTE;
+
+/** How far from its due time a fix may come without being dropped or shifting the schedule. */
+const EARLY = 5 * SECOND;
+const LATE = 10 * SECOND;
+
+/** All that recording must remember if the app is killed. */
+export const Ledger = z.object({
+  consent: z.boolean(),
+  paused: z.boolean(),
+  recordings: z.array(Recording),
+  queue: z.array(
+    z.object({
+      // The server judges positions, so one bad point cannot make the whole ledger unreadable.
+      point: Point.extend({ lat: z.number(), lng: z.number() }),
+      /** The `localId` of each recording that has yet to upload it. */
+      owedTo: z.array(z.string()),
+    }),
+  ),
+  nextPointAt: z.number(),
+  lastPointAt: z.number().nullable(),
+  hadSilence: z.boolean(),
+});
+export type Ledger = z.infer<typeof Ledger>;
+
+const FRESH_SCHEDULE = { nextPointAt: 0, lastPointAt: null, hadSilence: false };
+
+export const EMPTY_LEDGER: Ledger = {
+  consent: false,
+  paused: false,
+  recordings: [],
+  queue: [],
+  ...FRESH_SCHEDULE,
+};
+
+export const isRecording = ({ consent, paused, recordings }: Ledger): boolean =>
+  consent && !paused && recordings.some(wantsFixes);
+
+export function setConsent(ledger: Ledger, consent: boolean): Ledger {
+  if (consent === ledger.consent) return ledger;
+  return { ...ledger, ...FRESH_SCHEDULE, consent, paused: false, queue: [] };
+}
+
+export const setPaused = (ledger: Ledger, paused: boolean): Ledger => ({
+  ...ledger,
+  ...FRESH_SCHEDULE,
+  paused,
+});
+
+export function addTap(ledger: Ledger, tap: Omit<Recording, 'tripId' | 'phase'>): Ledger {
+  if (ledger.recordings.some(({ localId }) => localId === tap.localId)) return ledger;
+  return {
+    ...ledger,
+    ...(isRecording(ledger) ? null : FRESH_SCHEDULE),
+    recordings: [...ledger.recordings, { ...tap, tripId: null, phase: 'tapped' }],
+  };
+}
+
+export const pointsOwedTo = ({ queue }: Ledger, { localId }: Recording): Point[] =>
+  queue.filter(({ owedTo }) => owedTo.includes(localId)).map(({ point }) => point);
+
+/** Forgets recordings that have nothing left to do, and points that nobody is owed. */
+function tidy(ledger: Ledger): Ledger {
+  const recordings = ledger.recordings.filter((recording) =>
+    recording.phase === 'expired'
+      ? recording.tripId !== null && pointsOwedTo(ledger, recording).length > 0
+      : recording.phase !== 'dropped',
+  );
+  const kept = new Set(recordings.map(({ localId }) => localId));
+  const queue = ledger.queue.filter(({ owedTo }) => owedTo.some((localId) => kept.has(localId)));
+  return { ...ledger, recordings, queue };
+}
+
+export function signal(
+  ledger: Ledger,
+  concerns: (recording: Recording) => boolean,
+  event: TripEvent,
+): Ledger {
+  const recordings = ledger.recordings.map((each) => (concerns(each) ? step(each, event) : each));
+  const unchanged = recordings.every((each, index) => each === ledger.recordings[index]);
+  return unchanged ? ledger : tidy({ ...ledger, recordings });
+}
+
+export const expire = (ledger: Ledger, now: number): Ledger =>
+  signal(ledger, ({ tappedAt }) => now - tappedAt >= MAX_RECORDING, { type: 'EXPIRE' });
+
+function toPoint({ timestamp, ...position }: Fix): Point | null {
+  return Point.safeParse({ ...position, recordedAt: new Date(timestamp).toJSON() }).data ?? null;
+}
+
+/** Thins fixes to one per interval, since an iPhone reports about every second. */
+export function addFix(ledger: Ledger, fix: Fix, now: number): Ledger {
+  const { timestamp } = fix;
+  if (!isRecording(ledger) || timestamp < ledger.nextPointAt - EARLY) return ledger;
+
+  const point = toPoint(fix);
+  const upload = { sentAt: now, points: [point] };
+  const owedTo = ledger.recordings
+    .filter(wantsFixes)
+    .filter(({ tappedAt }) => acceptPoints(upload, { startedAt: tappedAt, endedAt: null }, now)[0])
+    .map(({ localId }) => localId);
+  if (!point || owedTo.length === 0) return ledger;
+
+  const due = ledger.nextPointAt === 0 ? timestamp : Math.max(ledger.nextPointAt, timestamp - LATE);
+  return {
+    ...ledger,
+    queue: [...ledger.queue, { point, owedTo }].slice(-MAX_QUEUED_POINTS),
+    nextPointAt: due + POINT_INTERVAL,
+    lastPointAt: timestamp,
+    hadSilence: ledger.hadSilence || timestamp - (ledger.lastPointAt ?? timestamp) > LONG_SILENCE,
+  };
+}
+
+export function markUploaded(ledger: Ledger, { localId }: Recording, points: Point[]): Ledger {
+  const uploaded = new Set(points);
+  const queue = ledger.queue.map(({ point, owedTo }) => ({
+    point,
+    owedTo: uploaded.has(point) ? owedTo.filter((each) => each !== localId) : owedTo,
+  }));
+  return tidy({ ...ledger, queue });
+}

@@ -1,0 +1,139 @@
+import { POINT_INTERVAL } from '@pickup/core/points';
+import type { Fix } from '@/platform/location-types';
+import { durable, type Shelf } from './durable';
+import {
+  addFix,
+  addTap,
+  EMPTY_LEDGER,
+  expire,
+  isRecording,
+  setConsent,
+  setPaused,
+  signal,
+  type Ledger,
+} from './ledger';
+import { oneAtATime } from './one-at-a-time';
+import { checkRoute, uploadOwed, type TripServer } from './server-sync';
+import type { SeenTrip, TripEvent } from './trip-machine';
+
+export interface RecorderPorts {
+  shelf: Shelf<Ledger>;
+  server: TripServer;
+  updates: { start: () => Promise<void>; stop: () => Promise<void> };
+}
+
+/** No member throws, and none that a send calls can make it wait. */
+export interface Recorder {
+  /** Starts location updates at once, because a phone refuses to once the app has left the front. */
+  boardingTapped: (tap: { localId: string; routeId: string }) => void;
+  boardingSent: (localId: string) => void;
+  /** The boarding was cancelled, refused or dismissed, so the fixes held for it go. */
+  boardingDropped: (localId: string) => void;
+  /** A hint that the server is asked to confirm, since a board may come from the cache. */
+  tripSeen: (routeId: string, trip: SeenTrip | null) => void;
+  setConsent: (granted: boolean) => void;
+  setPaused: (paused: boolean) => void;
+  /** Resolves once the fixes are stored and one upload has been tried. */
+  record: (fixes: Fix[]) => Promise<void>;
+  /** Starts afresh what a kill, a reboot or a system setting may have stopped. */
+  reconcile: () => Promise<void>;
+  forget: () => Promise<void>;
+  ledger: () => Ledger;
+  subscribe: (listener: () => void) => () => void;
+}
+
+export function createRecorder({ shelf, server, updates }: RecorderPorts): Recorder {
+  const ledger = durable(EMPTY_LEDGER, shelf);
+  const routesInDoubt = new Set<string>();
+  let updatesAre: 'on' | 'off' | 'unknown' = 'unknown';
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  const switchUpdates = oneAtATime(async () => {
+    const wanted = isRecording(ledger.get()) ? 'on' : 'off';
+    // A ledger that cannot be read yet may hold a trip.
+    if (wanted === updatesAre || (wanted === 'off' && !ledger.isLoaded())) return;
+    updatesAre = 'unknown';
+    await (wanted === 'on' ? updates.start() : updates.stop());
+    updatesAre = wanted;
+  });
+
+  /** Brings the store and the phone's location updates into line with the ledger. */
+  async function settle(): Promise<void> {
+    const now = Date.now();
+    ledger.update((each) => expire(each, now));
+    await Promise.all([switchUpdates(), ledger.flush().then(switchUpdates)]);
+  }
+
+  const sync = oneAtATime(async () => {
+    clearTimeout(retry);
+    for (const { routeId, tripId } of ledger.get().recordings) {
+      if (tripId === null) routesInDoubt.add(routeId);
+    }
+    const routeIds = [...routesInDoubt];
+    routesInDoubt.clear();
+    await Promise.all(
+      routeIds.map((id) => checkRoute(ledger, server, id).catch(() => routesInDoubt.add(id))),
+    );
+    await settle();
+    await Promise.allSettled(
+      ledger.get().recordings.map((each) => uploadOwed(ledger, server, each)),
+    );
+    await settle();
+    // After a trip no fix comes to prompt the upload of its tail.
+    if (ledger.get().queue.length > 0) retry = setTimeout(() => void sync(), POINT_INTERVAL);
+  });
+
+  function change(how: (ledger: Ledger) => Ledger): void {
+    ledger.update(how);
+    void settle();
+  }
+
+  const tell = (localId: string, event: TripEvent): void =>
+    change((each) => signal(each, (recording) => recording.localId === localId, event));
+
+  return {
+    boardingTapped({ localId, routeId }) {
+      const tappedAt = Date.now();
+      change((each) => addTap(each, { localId, routeId, tappedAt }));
+    },
+    boardingSent(localId) {
+      tell(localId, { type: 'SENT' });
+      void sync();
+    },
+    boardingDropped: (localId) => tell(localId, { type: 'DROP' }),
+    tripSeen(routeId, trip) {
+      const before = ledger.get();
+      const after = signal(before, (each) => each.routeId === routeId, { type: 'SEEN', trip });
+      if (after === before) return;
+      routesInDoubt.add(routeId);
+      void sync();
+    },
+    setConsent: (granted) => change((each) => setConsent(each, granted)),
+    setPaused: (paused) => change((each) => setPaused(each, paused)),
+
+    async record(fixes) {
+      const now = Date.now();
+      const inOrder = [...fixes].sort((a, b) => a.timestamp - b.timestamp);
+      const before = ledger.get();
+      ledger.update((each) =>
+        inOrder.reduce((sofar, fix) => addFix(sofar, fix, now), expire(each, now)),
+      );
+      await settle();
+      if (ledger.get() !== before) await sync();
+    },
+    async reconcile() {
+      updatesAre = 'unknown';
+      await settle();
+      for (const { routeId } of ledger.get().recordings) routesInDoubt.add(routeId);
+      await sync();
+    },
+    forget() {
+      clearTimeout(retry);
+      routesInDoubt.clear();
+      ledger.update(() => EMPTY_LEDGER);
+      return settle();
+    },
+    ledger: ledger.get,
+    subscribe: ledger.subscribe,
+  };
+}
