@@ -1,8 +1,10 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { Access } from '@pickup/core/contract/endpoint';
 import type { Role } from '@pickup/core/contract/user';
+import { sql } from 'kysely';
+import { batched } from '../db/batched.ts';
 import type { Services } from '../services.ts';
-import { sessionIdIn } from './access-token.ts';
+import { accessTokenReader } from './access-token.ts';
 
 export interface Caller {
   id: string;
@@ -17,33 +19,29 @@ export interface Staff extends Caller {
   academyId: string;
 }
 
-export function findCaller({ database }: Services, sessionId: string): Promise<Caller | undefined> {
-  return database.acrossAcademies
-    .selectFrom('session')
-    .innerJoin('appUser', 'appUser.id', 'session.userId')
-    .select([
-      'appUser.id',
-      'session.id as sessionId',
-      'name',
-      'role',
-      'academyId',
-      'locationConsent',
-    ])
-    .where('session.id', '=', sessionId)
-    .executeTakeFirst();
-}
-
-/** The person behind an Authorization header, provided that they have the access needed. */
-export async function admit(
-  services: Services,
+type Admit = (
   authorization: string | undefined,
   needed: Exclude<Access, 'anyone'>,
-): Promise<Caller> {
-  const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
-  const sessionId = token && (await sessionIdIn(services, token));
-  const caller = sessionId && (await findCaller(services, sessionId));
-  if (!caller) throw new ApiError('unauthenticated');
-  if (needed !== 'user' && !caller.academyId) throw new ApiError('no_academy');
-  if (needed === 'admin' && caller.role !== 'admin') throw new ApiError('admin_only');
-  return caller;
+) => Promise<Caller>;
+
+/** Gives the person behind an Authorization header, provided that they have the access needed. */
+export function doorkeeper(services: Services): Admit {
+  const sessionIdIn = accessTokenReader(services);
+  const findCaller = batched(async (sessionIds: readonly string[]) => {
+    const { rows } = await sql<Caller>`
+      select app_user.id, session.id as session_id, name, role, academy_id, location_consent
+      from session join app_user on app_user.id = user_id
+      where session.id = any(${sessionIds})`.execute(services.database.acrossAcademies);
+    return sessionIds.map((id) => rows.find(({ sessionId }) => sessionId === id));
+  });
+
+  return async (authorization, needed) => {
+    const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
+    const sessionId = token && (await sessionIdIn(token));
+    const caller = sessionId && (await findCaller(sessionId));
+    if (!caller) throw new ApiError('unauthenticated');
+    if (needed !== 'user' && !caller.academyId) throw new ApiError('no_academy');
+    if (needed === 'admin' && caller.role !== 'admin') throw new ApiError('admin_only');
+    return caller;
+  };
 }

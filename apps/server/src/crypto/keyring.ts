@@ -27,6 +27,7 @@ export function createKeyring(secrets: Secrets, inUse = newestKeyIds(secrets)): 
     if (!key) throw new Error(`The secrets file lacks the key ${id}`);
     return key;
   };
+  const derived: Record<string, Buffer> = {};
   return {
     seal(plain, boundTo) {
       const keyId = inUse.location;
@@ -41,6 +42,7 @@ export function createKeyring(secrets: Secrets, inUse = newestKeyIds(secrets)): 
         .setAuthTag(cipher.subarray(-TAG_BYTES));
       return Buffer.concat([aes.update(cipher.subarray(0, -TAG_BYTES)), aes.final()]);
     },
-    keyFor: (purpose) => createHmac('sha256', keyOf(inUse.signing)).update(purpose).digest(),
+    keyFor: (purpose) =>
+      (derived[purpose] ??= createHmac('sha256', keyOf(inUse.signing)).update(purpose).digest()),
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@pickup/core/contract/endpoint';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
-import { admit, type Caller, type Staff } from '../access/caller.ts';
+import { doorkeeper, type Caller, type Staff } from '../access/caller.ts';
 import { limitPerMinute } from '../access/rate-limit.ts';
 import type { Isolation, Work } from '../db/database.ts';
 import type { Services } from '../services.ts';
@@ -57,6 +57,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
   const { settings, database, changes } = services;
   const limitUser = limitPerMinute(REQUESTS_PER_USER * settings.RATE_LIMIT_FACTOR);
   const limitAddress = limitPerMinute(REQUESTS_PER_ADDRESS * settings.RATE_LIMIT_FACTOR);
+  const admit = doorkeeper(services);
   app.decorateRequest('caller', null);
 
   function serve<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
@@ -70,7 +71,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
       // Before the body is read, so that a stranger costs little and learns nothing.
       async onRequest(request) {
         if (access === 'anyone') return limitAddress(request.ip);
-        request.caller = await admit(services, request.headers.authorization, access);
+        request.caller = await admit(request.headers.authorization, access);
         await limitUser(request.caller.id);
       },
       async handler(request, reply) {

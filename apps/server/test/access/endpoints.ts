@@ -86,6 +86,7 @@ export function endpointsAimedAt(it: Things) {
       'DELETE /academy/closure-days': null,
       'GET /academy/link-settings': null,
       'PUT /academy/link-settings': null,
+      'GET /academy/setup': null,
       'GET /access-log': null,
       'GET /exceptions': null,
       'PUT /guardians/link-consent': { body: { guardianIds: [it.guardian], granted: false } },

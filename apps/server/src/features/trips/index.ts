@@ -2,7 +2,7 @@ import { found } from '@pickup/core/api-error';
 import { getTrip, listTrips, uploadPoints } from '@pickup/core/contract/trips';
 import { recordLocationViews } from '../../audit/location-views.ts';
 import type { Feature } from '../../http/feature.ts';
-import { extendPath, readPath } from './path.ts';
+import { pathExtender, readPath } from './path.ts';
 import { selectEvents, selectTrips } from './select-trips.ts';
 
 export { readPath, selectEvents, selectTrips };
@@ -29,12 +29,11 @@ export const trips: Feature = (api, services) => {
     }),
   );
 
-  api.serve(uploadPoints, async ({ params, body, caller, inAcademy }) => {
-    const { stored, state, routeId } = await inAcademy((db) =>
-      extendPath(db, services, caller, { tripId: params.id, ...body }),
-    );
-    if (stored > 0)
-      services.changes.announce({ academyId: caller.academyId, routeId, positionOnly: true });
+  const extendPath = pathExtender(services);
+  api.serve(uploadPoints, async ({ params, body, caller }) => {
+    const { stored, state, routeId } = await extendPath(caller, params.id, body);
+    const { academyId } = caller;
+    if (stored > 0) services.changes.announce({ academyId, routeId, positionOnly: true });
     return { stored, dropped: body.points.length - stored, state };
   });
 };

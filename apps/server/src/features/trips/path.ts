@@ -1,10 +1,10 @@
 import { found } from '@pickup/core/api-error';
 import type { Point, TripState } from '@pickup/core/contract/trips';
-import { acceptPoints, type Upload } from '@pickup/core/points';
+import { plausiblePoints, type Upload } from '@pickup/core/points';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
-import { recordAudit } from '../../audit/record.ts';
 import { openPosition, sealPosition } from '../../crypto/position-cipher.ts';
+import { batched } from '../../db/batched.ts';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 
@@ -18,53 +18,30 @@ export async function readPath(db: Db, { keyring }: Services, tripId: string): P
   return rows.map((row) => ({ recordedAt: row.recordedAt, ...openPosition(keyring, row) }));
 }
 
-export async function extendPath(
-  db: Db,
-  services: Services,
-  caller: Staff,
-  { tripId, ...upload }: Upload & { tripId: string },
-): Promise<{ stored: number; state: TripState; routeId: string }> {
-  const now = services.now();
-  const { rows } = await sql<{
-    routeId: string;
-    state: TripState;
-    startedAt: string;
-    endedAt: string | null;
-    pointCount: number;
-  }>`
-    select route_id, state, started_at, ended_at, point_count from trip
-    where id = ${tripId} and chaperone_id = ${caller.id}`.execute(db);
-  const trip = found(rows[0]);
-  const points = caller.locationConsent ? acceptPoints(upload, trip, now) : [];
-  if (points.length === 0) return { ...trip, stored: 0 };
+interface Extension {
+  routeId: string;
+  state: TripState;
+  stored: number;
+}
 
-  const owner = { academyId: caller.academyId, tripId };
-  const sealed = points.map((point) => sealPosition(services.keyring, owner, point));
-  const added = await sql<{ stored: number }>`
-    with added as (
-      insert into location_point (trip_id, phone_time, recorded_at, key_id, iv, cipher)
-      select ${tripId}, * from unnest(
-        ${points.map(({ phoneTime }) => phoneTime)}::timestamptz[],
-        ${points.map(({ recordedAt }) => recordedAt)}::timestamptz[],
-        ${sealed.map(({ keyId }) => keyId)}::text[],
-        ${sealed.map(({ iv }) => iv)}::bytea[],
-        ${sealed.map(({ cipher }) => cipher)}::bytea[])
-      on conflict do nothing
-      returning recorded_at
-    )
-    update trip
-    set recorded = true, point_count = point_count + stored, last_point_at = greatest(last_point_at, latest)
-    from (select count(*) as stored, max(recorded_at) as latest from added) batch
-    where id = ${tripId}
-    returning stored`.execute(db);
+type ExtendPath = (caller: Staff, tripId: string, upload: Upload) => Promise<Extension>;
 
-  if (trip.pointCount === 0) {
-    await recordAudit(db, {
-      action: 'location_collected',
-      actor: caller,
-      subjectId: tripId,
-      at: now,
+/** Uploads are most of a server's requests, so those that arrive together share a commit. */
+export function pathExtender({ database, keyring, now }: Services): ExtendPath {
+  const store = batched(async (uploads: readonly object[]) => {
+    const { rows } = await sql<Extension & { place: number }>`
+      select * from store_uploads(${JSON.stringify(uploads)}, ${now()})`.execute(
+      database.acrossAcademies,
+    );
+    return uploads.map((_, index) => rows.find(({ place }) => place === index + 1));
+  });
+
+  return async ({ id, name, academyId, locationConsent }, tripId, upload) => {
+    const points = (locationConsent ? plausiblePoints(upload, now()) : []).map((point) => {
+      const { keyId, iv, cipher } = sealPosition(keyring, { academyId, tripId }, point);
+      const { phoneTime, time } = point;
+      return { phoneTime, time, keyId, iv: iv.toString('hex'), cipher: cipher.toString('hex') };
     });
-  }
-  return { ...trip, ...found(added.rows[0]) };
+    return found(await store({ academy: academyId, trip: tripId, sender: id, name, points }));
+  };
 }
