@@ -1,1 +1,4 @@
+// First, and outside the router's lazily loaded files: the system may start the app only to hand
+// over a location, and unregisters a task that is not defined by then.
+import './src/recording/start';
 import 'expo-router/entry';

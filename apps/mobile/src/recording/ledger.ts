@@ -1,6 +1,6 @@
 import { Point } from '@pickup/core/contract/trips';
 import { acceptPoints, POINT_INTERVAL } from '@pickup/core/points';
-import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import * as z from 'zod';
 import type { Fix } from '@/platform/location-types';
 import { MAX_RECORDING, Recording, step, wantsFixes, type TripEvent } from './trip-machine';

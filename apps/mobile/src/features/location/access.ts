@@ -1,0 +1,34 @@
+import { SECOND } from '@pickup/core/seoul-time';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryClient } from '@/api/queries';
+import { deviceLocation } from '@/platform/location';
+import type { LocationAccess } from '@/platform/location-types';
+import { recorder } from '@/recording';
+
+const canRecord = ({ foreground, switchedOn }: LocationAccess): boolean =>
+  foreground === 'granted' && switchedOn;
+
+const accessQuery = queryOptions({
+  queryKey: ['location-access'],
+  async queryFn({ queryKey }): Promise<LocationAccess> {
+    const before = queryClient.getQueryData<LocationAccess>(queryKey);
+    const access = await deviceLocation.access();
+    // Updates that were asked for while location was off do not start by themselves.
+    if (before && !canRecord(before) && canRecord(access)) void recorder.reconcile();
+    return access;
+  },
+  // Android's quick settings switch location without the app leaving the front.
+  refetchInterval: 10 * SECOND,
+});
+
+export const useLocationAccess = (): LocationAccess | undefined => useQuery(accessQuery).data;
+
+/** Shows the system's prompt if it has one to show, and tells whether the permission is granted. */
+export async function ask(permission: 'foreground' | 'background'): Promise<boolean> {
+  if ((await queryClient.fetchQuery(accessQuery))[permission] === 'askable') {
+    await (permission === 'foreground'
+      ? deviceLocation.askForeground()
+      : deviceLocation.askBackground());
+  }
+  return (await queryClient.fetchQuery(accessQuery))[permission] === 'granted';
+}

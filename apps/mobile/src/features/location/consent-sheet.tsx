@@ -1,0 +1,63 @@
+import { setLocationConsent } from '@pickup/core/contract/accounts';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { call } from '@/api/client';
+import { keepUser } from '@/session';
+import { useText } from '@/text';
+import { ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { locationText } from './text';
+
+export function useConsentChange(): UseMutationResult<void, Error, boolean> {
+  return useMutation({
+    mutationFn: async (granted) => keepUser(await call(setLocationConsent, { body: { granted } })),
+  });
+}
+
+interface ConsentSheetProps {
+  onAnswered: (granted: boolean) => void;
+  onClose: () => void;
+}
+
+/** The consent that the law asks for, which the phone's own permission is not. */
+export function ConsentSheet({ onAnswered, onClose }: ConsentSheetProps): ReactNode {
+  const t = useText(locationText).consent;
+  const consent = useConsentChange();
+  return (
+    <Sheet
+      title={t.question}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorBanner error={consent.error} />
+          <Button
+            large
+            kind="primary"
+            label={t.agree}
+            busy={consent.isPending}
+            onPress={() => consent.mutate(true, { onSuccess: () => onAnswered(true) })}
+          />
+          <Button
+            label={t.decline}
+            disabled={consent.isPending}
+            // A refusal holds even if the server cannot be told, and the question then comes again.
+            onPress={() => consent.mutate(false, { onSettled: () => onAnswered(false) })}
+          />
+        </>
+      }
+    >
+      <Column gap={0}>
+        <Row icon="pin" {...t.what} />
+        <Row icon="people" {...t.who} />
+        <Row icon="lock" {...t.howLong} />
+      </Column>
+      <Text variant="small" color="inkSoft">
+        {t.choice}
+      </Text>
+    </Sheet>
+  );
+}

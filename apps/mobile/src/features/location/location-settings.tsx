@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { recorder } from '@/recording';
+import { useUser } from '@/session';
+import { useText } from '@/text';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Column, Inline, Section } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useLocationAccess } from './access';
+import { ConsentSheet, useConsentChange } from './consent-sheet';
+import { ObstacleBanner, obstaclesIn } from './obstacles';
+import { locationText } from './text';
+import { useLedger } from './use-ledger';
+
+function StatusRow({ title, on, label }: { title: string; on: boolean; label: string }): ReactNode {
+  const chip = <Chip label={label} tone={on ? 'done' : 'neutral'} icon={on ? 'check' : 'minus'} />;
+  return <Row title={title} end={<Column>{chip}</Column>} />;
+}
+
+export function LocationSettings(): ReactNode {
+  const { settings: t, obstacles, resume } = useText(locationText);
+  const consented = useUser().locationConsent === true;
+  const { paused } = useLedger();
+  const access = useLocationAccess();
+  const consent = useConsentChange();
+  const [sheet, setSheet] = useState<'consent' | 'withdraw'>();
+  const close = (): void => setSheet(undefined);
+
+  const permissionRow = (title: string, on: boolean): ReactNode => (
+    <StatusRow title={title} on={on} label={on ? t.allowed : t.notAllowed} />
+  );
+  const whileConsented = paused ? t.paused : t.agreed;
+
+  return (
+    <Section title={t.title}>
+      <Column gap={0}>
+        <StatusRow
+          title={t.recording}
+          on={consented && !paused}
+          label={consented ? whileConsented : t.notAgreed}
+        />
+        {access && permissionRow(t.foreground, access.foreground === 'granted')}
+        {access && permissionRow(t.background, access.background === 'granted')}
+      </Column>
+
+      {consented ? (
+        <>
+          {obstaclesIn(access).map((each) => (
+            <ObstacleBanner key={each} obstacle={each} access={access} />
+          ))}
+          {Platform.OS === 'android' && (
+            <Text variant="small" color="inkSoft">
+              {obstacles.battery.remedy}
+            </Text>
+          )}
+          <Inline>
+            <Button label={paused ? resume : t.pause} onPress={() => recorder.setPaused(!paused)} />
+            <Button label={t.withdraw} onPress={() => setSheet('withdraw')} />
+          </Inline>
+        </>
+      ) : (
+        <Inline>
+          <Button label={t.review} onPress={() => setSheet('consent')} />
+        </Inline>
+      )}
+
+      {sheet === 'consent' && <ConsentSheet onAnswered={close} onClose={close} />}
+      {sheet === 'withdraw' && (
+        <ConfirmSheet
+          title={t.withdrawQuestion}
+          message={t.withdrawEffect}
+          confirmLabel={t.withdraw}
+          onConfirm={() => consent.mutateAsync(false)}
+          onClose={close}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,154 @@
+import { defineText } from '@/text';
+
+export const locationText = defineText({
+  ko: {
+    consent: {
+      question: '운행 중 위치를 기록할까요?',
+      what: {
+        title: '운행 중에만, 30초마다',
+        detail:
+          '운행 경로를 남기기 위해 이 기기의 위치를 수집합니다. 화면이 꺼져 있거나 앱을 쓰지 않을 때도 수집하며, 길어도 4시간 뒤에는 멈춥니다.',
+      },
+      who: {
+        title: '학원 관리자와 보호자가 봅니다',
+        detail: '보호자는 자녀가 타고 있는 동안 최대 90분까지 현재 위치만 봅니다.',
+      },
+      howLong: {
+        title: '암호화하여 보관합니다',
+        detail: '보관 기간(기본 90일)이 지나면 파기합니다.',
+      },
+      choice:
+        '동의하지 않아도 알림은 보낼 수 있습니다. 설정에서 언제든 일시 중지하거나 철회할 수 있습니다.',
+      agree: '동의합니다',
+      decline: '동의하지 않습니다',
+    },
+    blocked: {
+      title: '위치 권한이 필요합니다',
+      notSent: '승차 알림을 보내지 않았습니다.',
+      onPhone: '휴대폰 설정에서 위치 권한을 허용한 뒤 다시 보내 주세요.',
+      inBrowser: '주소창 옆의 사이트 설정에서 위치를 허용한 뒤 다시 보내 주세요.',
+    },
+    obstacles: {
+      foreground: {
+        title: '위치 권한이 없어 기록하지 못합니다',
+        remedy: '위치 권한을 허용해 주세요.',
+      },
+      switchedOff: {
+        title: '휴대폰의 위치가 꺼져 있습니다',
+        remedy: '위치를 켜면 다시 기록합니다.',
+      },
+      approximate: { title: '대략적인 위치만 기록됩니다', remedy: '‘정확한 위치’를 켜 주세요.' },
+      background: {
+        title: '앱을 닫으면 기록이 멈춥니다',
+        remedy: '위치 권한을 ‘항상 허용’으로 바꿔 주세요.',
+      },
+      battery: {
+        title: '위치 기록이 끊긴 적이 있습니다',
+        remedy:
+          '절전 기능이 기록을 멈출 수 있습니다. 휴대폰 설정에서 이 앱의 배터리 사용을 ‘제한 없음’으로 바꿔 주세요.',
+      },
+    },
+    settings: {
+      title: '위치',
+      recording: '운행 경로 기록',
+      foreground: '위치 권한',
+      background: '백그라운드 위치',
+      agreed: '동의함',
+      notAgreed: '동의 안 함',
+      paused: '일시 중지됨',
+      allowed: '허용됨',
+      notAllowed: '허용 안 됨',
+      pause: '일시 중지',
+      review: '내용 보고 동의하기',
+      withdraw: '동의 철회',
+      withdrawQuestion: '위치 기록 동의를 철회할까요?',
+      withdrawEffect: '지금부터 위치를 기록하지 않습니다. 알림은 계속 보낼 수 있습니다.',
+    },
+    allow: '허용하기',
+    openSettings: '설정 열기',
+    paused: '위치 기록을 일시 중지했습니다',
+    resume: '다시 기록',
+    stoppedAfterFourHours: '4시간이 지나 위치 기록을 멈췄습니다',
+    notRecorded: '위치 기록 안 함',
+    noFixYet: '위치 찾는 중',
+    fixSecondsAgo: (seconds: number) => `위치 ${seconds}초 전`,
+    fixMinutesAgo: (minutes: number) => `위치 ${minutes}분 전`,
+  },
+  en: {
+    consent: {
+      question: 'Record your location during trips?',
+      what: {
+        title: 'Only during a trip, every 30 seconds',
+        detail:
+          'This device’s location is collected to record the van’s path, even when the screen is off or the app is not in use. It stops after four hours at most.',
+      },
+      who: {
+        title: 'Administrators and guardians see it',
+        detail:
+          'A guardian sees only the latest position, while their child is aboard, for 90 minutes at most.',
+      },
+      howLong: {
+        title: 'It is stored encrypted',
+        detail: 'It is destroyed after the retention period, 90 days by default.',
+      },
+      choice:
+        'You can send notices without agreeing. You can pause or withdraw in Settings at any time.',
+      agree: 'I agree',
+      decline: 'I do not agree',
+    },
+    blocked: {
+      title: 'Location permission needed',
+      notSent: 'The boarding notice was not sent.',
+      onPhone: 'Allow location in the phone’s settings, then send it again.',
+      inBrowser: 'Allow location in the site settings beside the address bar, then send it again.',
+    },
+    obstacles: {
+      foreground: {
+        title: 'No recording without location permission',
+        remedy: 'Allow this app to use your location.',
+      },
+      switchedOff: {
+        title: 'The phone’s location is off',
+        remedy: 'Switch it on to go on recording.',
+      },
+      approximate: {
+        title: 'Only an approximate path is recorded',
+        remedy: 'Turn on Precise location.',
+      },
+      background: {
+        title: 'Recording pauses when the app is closed',
+        remedy: 'Allow location all the time.',
+      },
+      battery: {
+        title: 'The recording has had gaps',
+        remedy:
+          'Battery saving can stop a recording. In the phone’s settings, set this app’s battery use to Unrestricted.',
+      },
+    },
+    settings: {
+      title: 'Location',
+      recording: 'Trip recording',
+      foreground: 'Location permission',
+      background: 'Background location',
+      agreed: 'Agreed',
+      notAgreed: 'Not agreed',
+      paused: 'Paused',
+      allowed: 'Allowed',
+      notAllowed: 'Not allowed',
+      pause: 'Pause',
+      review: 'Read and agree',
+      withdraw: 'Withdraw consent',
+      withdrawQuestion: 'Withdraw your consent?',
+      withdrawEffect: 'Your location is no longer recorded. You can still send notices.',
+    },
+    allow: 'Allow',
+    openSettings: 'Open settings',
+    paused: 'Recording is paused',
+    resume: 'Resume',
+    stoppedAfterFourHours: 'Recording stopped after four hours',
+    notRecorded: 'Not recorded',
+    noFixYet: 'Waiting for a position',
+    fixSecondsAgo: (seconds) => `Position ${seconds} s ago`,
+    fixMinutesAgo: (minutes) => `Position ${minutes} min ago`,
+  },
+});

@@ -1,0 +1,34 @@
+import { getBoard } from '@pickup/core/contract/board';
+import { uploadPoints } from '@pickup/core/contract/trips';
+import { call } from '@/api/client';
+import { academyStore } from '@/platform/encrypted-store';
+import { deviceLocation } from '@/platform/location';
+import { defineText, textNow } from '@/text';
+import { Ledger } from './ledger';
+import { createRecorder } from './recorder';
+
+export { LONG_SILENCE, type Ledger } from './ledger';
+export { MAX_RECORDING } from './trip-machine';
+
+const notificationText = defineText({
+  ko: { title: '운행 경로 기록 중', body: '모든 학생이 내리면 기록이 끝납니다.' },
+  en: { title: 'Recording the trip', body: 'It stops when every child has alighted.' },
+});
+
+export const recorder = createRecorder({
+  shelf: {
+    read: async () => Ledger.safeParse(await academyStore.get('recording')).data ?? null,
+    write: (ledger) => academyStore.set('recording', ledger),
+  },
+  server: {
+    latestTrip: async (id) => (await call(getBoard, { params: { id } })).trip,
+    async upload(id, points) {
+      const body = { sentAt: new Date().toISOString(), points };
+      return (await call(uploadPoints, { params: { id }, body })).state;
+    },
+  },
+  updates: {
+    start: () => deviceLocation.start(textNow(notificationText)),
+    stop: deviceLocation.stop,
+  },
+});
