@@ -3,7 +3,7 @@ import type { Call } from '../../src/http/client.ts';
 import { drive, type Pace } from '../../src/replay/drive.ts';
 import { planJourney } from '../../src/replay/journey.ts';
 import { VANS, type InventedVan } from './hanbit.ts';
-import { inventTimetable } from './timetable.ts';
+import { inventTimetable, USUAL_LEG } from './timetable.ts';
 
 /** The invented van whose stops a route still has. */
 export const vanOf = ({ route }: Board): InventedVan | undefined =>
@@ -14,6 +14,8 @@ export async function driveRun(phone: Call, pace: Pace, routeId: string): Promis
   const board = await phone(getBoard, { params: { id: routeId } });
   const van = vanOf(board);
   const riders = board.students.filter(({ expectedToday }) => expectedToday);
-  const journey = van && planJourney(board.route, inventTimetable(van, riders, pace.now()));
+  // A pick-up run begins at its first stop, so that there is no wait for the first notice.
+  const departsAt = pace.now() - (board.route.direction === 'to_academy' ? USUAL_LEG : 0);
+  const journey = van && planJourney(board.route, inventTimetable(van, riders, departsAt));
   if (journey) await drive(phone, pace, journey);
 }

@@ -5,7 +5,9 @@ import { SECOND } from '@pickup/core/seoul-time';
 import type { TimedFix, Timetable } from '../../src/replay/journey.ts';
 import { ACADEMY, type InventedVan } from './hanbit.ts';
 
-const legTime = (): number => Math.round((85 + 20 * Math.random()) * SECOND);
+/** From one stop to the next, or a little less. */
+export const USUAL_LEG = 105 * SECOND;
+const legTime = (): number => Math.round(USUAL_LEG * (1 - Math.random() / 5));
 
 /** One loop of an invented van, a little quicker or slower each time. */
 export function inventTimetable(
