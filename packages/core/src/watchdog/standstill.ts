@@ -1,6 +1,6 @@
 import { metresBetween, type Fix } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
-import { millisOf } from '../seoul-time.ts';
+import { millisOf, SECOND } from '../seoul-time.ts';
 
 export interface MeasuredFix extends Fix {
   /** In metres. */
@@ -9,6 +9,8 @@ export interface MeasuredFix extends Fix {
 
 /** Metres. A parked phone's fixes wander by 30 m, and now and then by three times that. */
 const WANDER = 100;
+/** A slowing van is within that distance of its spot for about this long before it stops. */
+const ROLLING_IN = 20 * SECOND;
 const FIXES_TO_FIND_THE_SPOT = 9;
 
 const middle = (values: number[]): number =>
@@ -16,7 +18,7 @@ const middle = (values: number[]): number =>
 
 /**
  * The span for which a path shows the van where it last was, or null if it was last seen moving.
- * It takes two fixes in a row to show movement, since one alone may be a stray.
+ * It takes three fixes in a row to show movement, since one or two may be strays.
  */
 export function lastStandstill(
   path: readonly MeasuredFix[],
@@ -27,10 +29,15 @@ export function lastStandstill(
     lng: middle(latest.map(({ lng }) => lng)),
   };
   const away = path.map((fix) => metresBetween(fix, spot) > Math.max(WANDER, fix.accuracy ?? 0));
-  const lastMoving = away.findLastIndex((isAway, index) => isAway && away[index - 1]);
+  const lastMoving = away.findLastIndex(
+    (isAway, index) => isAway && away[index - 1] && away[index - 2],
+  );
   const still = path.filter((_, index) => index > lastMoving && !away[index]);
   const [first, last] = [still.at(0), still.at(-1)];
   if (!first || !last) return null;
   // A fix speaks only until the next is due: silence is no proof of standing still.
-  return { from: millisOf(first.recordedAt), until: millisOf(last.recordedAt) + POINT_INTERVAL };
+  return {
+    from: millisOf(first.recordedAt) + ROLLING_IN,
+    until: millisOf(last.recordedAt) + POINT_INTERVAL,
+  };
 }

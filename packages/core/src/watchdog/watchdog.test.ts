@@ -38,7 +38,10 @@ const kindsAt = (now: number, fields: Partial<TripWithAlerts>) =>
 function afterSweep(trip: TripWithAlerts, now: number): TripWithAlerts {
   const open = new Map(trip.openAlerts.map((alert) => [alert.kind, alert]));
   for (const step of nextSteps(trip, now)) {
-    const alert: Omit<OpenAlert, 'kind' | 'studentIds'> = open.get(step.kind) ?? { raisedAt: now, escalatedAt: null };
+    const alert: Omit<OpenAlert, 'kind' | 'studentIds'> = open.get(step.kind) ?? {
+      raisedAt: now,
+      escalatedAt: null,
+    };
     const escalatedAt = step.action === 'escalate' ? now : alert.escalatedAt;
     if (step.action === 'clear') open.delete(step.kind);
     else open.set(step.kind, { ...alert, ...step, escalatedAt });
@@ -64,13 +67,13 @@ const jitter = (fixes: number) =>
     maxLength: fixes,
   });
 
-test('a parked van raises one alert at ten minutes, whatever its jitter and a stray fix', async () => {
+test('a parked van raises one alert at ten minutes, whatever its jitter and two stray fixes', async () => {
   await fc.assert(
-    fc.property(jitter(39), fc.integer({ min: 1, max: 38 }), (offsets, stray) => {
-      const log = watch(pathOf(offsets.with(stray, [900, 0])), 19);
+    fc.property(jitter(39), fc.integer({ min: 1, max: 18 }), (offsets, stray) => {
+      const log = watch(pathOf(offsets.toSpliced(stray, 2, [900, 0], [0, 110])), 19);
       expect(log).toEqual([
-        { action: 'raise', kind: 'standing_still', minute: 10 },
-        { action: 'escalate', kind: 'standing_still', minute: 13 },
+        { action: 'raise', kind: 'standing_still', minute: 10.5 },
+        { action: 'escalate', kind: 'standing_still', minute: 13.5 },
       ]);
     }),
   );
@@ -85,11 +88,11 @@ test('a van that moves, even at a walk, is not standing still', async () => {
   );
 });
 
-test('driving off clears a standstill within a minute', () => {
+test('driving off clears a standstill by the third fix', () => {
   const drivingOff = Array.from({ length: 8 }, (_, index) => [200 * (index + 1), 0]);
   expect(watch(pathOf([...parked(11), ...drivingOff]), 15)).toMatchObject([
-    { action: 'raise', minute: 10 },
-    { action: 'clear', minute: 12 },
+    { action: 'raise', minute: 10.5 },
+    { action: 'clear', minute: 12.5 },
   ]);
 });
 

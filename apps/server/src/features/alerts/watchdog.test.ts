@@ -43,7 +43,7 @@ test('each kind reaches the right people once and on time, with two servers and 
     { minute: 0, kind: 'two_vans', van: second },
     { minute: 3, kind: 'left_at_academy', van: left },
     { minute: 5, kind: 'empty_check_missing', van: unchecked },
-    { minute: 10, kind: 'standing_still', van: parked },
+    { minute: 10.5, kind: 'standing_still', van: parked },
     ...[left, parked, own, second].map((van) => ({ minute: 20, kind: 'no_tap' as const, van })),
   ];
   const delivered = () =>
@@ -76,19 +76,19 @@ test('each kind reaches the right people once and on time, with two servers and 
     );
   }
 
-  for (const minute of [0, 2.5, 3, 4.5, 5, 6, 8, 9.5]) await expectAt(minute);
-  const points = Array.from({ length: 20 }, (_, index) => ({
+  for (const minute of [0, 2.5, 3, 4.5, 5, 6, 8, 10]) await expectAt(minute);
+  const points = Array.from({ length: 21 }, (_, index) => ({
     ...{ lat: 37.5, lng: 127 },
     recordedAt: instant(index * 30 * SECOND),
   }));
   const sentAt = clock.now().toISOString();
   await parked.chaperone.call(uploadPoints, { params: parked.trip, body: { sentAt, points } });
-  await expectAt(10);
+  await expectAt(10.5);
 
   await stop();
-  clock.set(instant(13 * MINUTE + 10 * SECOND));
+  clock.set(instant(13.5 * MINUTE + 10 * SECOND));
   started.push(await another(), await another());
-  for (const minute of [13, 19.5]) await expectAt(minute);
+  for (const minute of [13.5, 19.5]) await expectAt(minute);
 
   // Sweeps that overlap, as when one server is slow, must agree too.
   for (const minute of [20, 23]) {

@@ -11,9 +11,14 @@ import { recordAudit } from '../../audit/record.ts';
 import type { Context } from '../../http/api.ts';
 import type { Feature } from '../../http/feature.ts';
 import { downloadWorkbook } from '../../spreadsheet/index.ts';
-import { beltsCheck, emptyVanCheck, recordCheck, type Check } from './checks.ts';
+import { beltsCheck, emptyVanCheck, recordCheck } from './checks.ts';
 import { loadRecord, vehiclesOnRecord } from './load-record.ts';
 import { recordPage, recordSheet } from './record-form.ts';
+
+const CHECKS = [
+  [confirmBelts, beltsCheck],
+  [confirmEmptyVan, emptyVanCheck],
+] as const;
 
 function exportRecord(context: Context<typeof exportSafetyRecord>): Promise<SafetyRecord> {
   const { query, caller, now, today, inAcademy } = context;
@@ -25,16 +30,14 @@ function exportRecord(context: Context<typeof exportSafetyRecord>): Promise<Safe
 }
 
 export const safety: Feature = (api, { changes }) => {
-  const confirm =
-    (check: Check) =>
-    async ({ params, caller, now, inAcademy }: Context<typeof confirmBelts>): Promise<void> => {
+  for (const [endpoint, check] of CHECKS) {
+    api.serve(endpoint, async ({ params, caller, now, inAcademy }) => {
       const routeId = await inAcademy((db) =>
         recordCheck(db, caller, { check, tripId: params.id, now }),
       );
       changes.announce({ academyId: caller.academyId, routeId });
-    };
-  api.serve(confirmBelts, confirm(beltsCheck));
-  api.serve(confirmEmptyVan, confirm(emptyVanCheck));
+    });
+  }
 
   api.serve(listSafetyRecords, async ({ query, inAcademy }) => {
     const vehicles = await inAcademy((db) => vehiclesOnRecord(db, query.quarter));
