@@ -5,6 +5,8 @@ import { declareLanguage, deviceLanguage } from '@/platform/locale';
 export type Language = 'ko' | 'en';
 export type Texts<Words> = Record<Language, Words>;
 
+export const LANGUAGE_NAMES: Texts<string> = { ko: '한국어', en: 'English' };
+
 const useChoice = create<{ language: Language }>(() => ({
   language: deviceLanguage().startsWith('ko') ? 'ko' : 'en',
 }));

@@ -1,11 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { Field, useFieldBox, type FieldProps } from './field';
-import { TYPE, useColors } from './theme';
+import { TARGET, TYPE, useColors } from './theme';
 import type { Form } from './use-form';
 
-export type TextFieldProps = FieldProps & Omit<ComponentProps<typeof TextInput>, 'style'>;
+export interface TextFieldProps
+  extends FieldProps, Omit<ComponentProps<typeof TextInput>, 'style'> {
+  /** An icon button inside the field. */
+  end?: ReactNode;
+}
 
 export function TextField({
   label,
@@ -13,22 +17,27 @@ export function TextField({
   hint,
   error,
   style,
+  end,
   ...input
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const box = useFieldBox(error);
   return (
     <Field {...{ label, hideLabel, hint, error, style }}>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.inkSoft}
-        style={[
-          box,
-          { fontSize: TYPE.body.fontSize, color: colors.ink },
-          input.multiline && { minHeight: 120, paddingVertical: 12 },
-        ]}
-        {...input}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.inkSoft}
+          style={[
+            box,
+            { fontSize: TYPE.body.fontSize, color: colors.ink },
+            input.multiline && { minHeight: 120, paddingVertical: 12 },
+            Boolean(end) && { paddingRight: TARGET },
+          ]}
+          {...input}
+        />
+        <View style={{ position: 'absolute', right: 0 }}>{end}</View>
+      </View>
     </Field>
   );
 }

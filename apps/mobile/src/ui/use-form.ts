@@ -1,14 +1,16 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { ApiError, type ErrorCode } from '@pickup/core/api-error';
 import { useRef, useState } from 'react';
 import {
   useForm as useHookForm,
   type DefaultValues,
+  type FieldPath,
   type FieldValues,
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { issueText } from '@/text';
+import { errorText, issueText } from '@/text';
 
 export interface Submission {
   submit: () => void;
@@ -43,11 +45,19 @@ export function useForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
   onSubmit: (values: Output) => unknown,
+  /** The server's refusals that belong beside one field. */
+  fieldAtFault: Partial<Record<ErrorCode, FieldPath<Input>>> = {},
 ): Form<Input, Output> {
   const form = useHookForm({ defaultValues, resolver: inUsersLanguage(schema) });
   const [error, setError] = useState<unknown>(null);
   // Enter fires twice while a Korean syllable is being composed.
   const submitting = useRef(false);
+
+  function show(failure: unknown): void {
+    const field = failure instanceof ApiError && fieldAtFault[failure.code];
+    if (field) form.setError(field, { message: errorText(failure) }, { shouldFocus: true });
+    else setError(failure);
+  }
 
   function submit(): void {
     if (submitting.current) return;
@@ -55,7 +65,7 @@ export function useForm<Input extends FieldValues, Output>(
     setError(null);
     void form
       .handleSubmit((values) => onSubmit(values))()
-      .catch(setError)
+      .catch(show)
       .finally(() => (submitting.current = false));
   }
 

@@ -1,0 +1,24 @@
+import { logIn, logOut, type SignedIn } from '@pickup/core/contract/accounts';
+import * as z from 'zod';
+import { call } from '@/api/client';
+import { deviceStore } from '@/platform/encrypted-store';
+import { keepSession } from '@/session';
+
+/** The device token outlives the session: it says nothing about the user, and opens nothing. */
+export async function enter(session: SignedIn): Promise<void> {
+  await Promise.allSettled([
+    deviceStore.set('device-token', session.deviceToken),
+    keepSession(session),
+  ]);
+}
+
+export async function signIn(credentials: { email: string; password: string }): Promise<void> {
+  const deviceToken = z.string().safeParse(await deviceStore.get('device-token')).data;
+  await enter(await call(logIn, { body: { ...credentials, deviceToken } }));
+}
+
+/** With no signal the server's session stays until it idles out, but its tokens are gone. */
+export async function signOut(): Promise<void> {
+  await Promise.allSettled([call(logOut)]);
+  await keepSession(null);
+}
