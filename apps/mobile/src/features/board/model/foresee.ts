@@ -6,10 +6,18 @@ import { isUnderWay, studentIdsOf, type PendingSend, type SendRow } from '../sen
 
 export const tapOf = (send: PendingSend): Tap => ({ ...send, studentIds: studentIdsOf(send) });
 
-const afterSends = (students: BoardStudent[], sends: readonly SendRow[]): BoardStudent[] =>
-  sends.map(tapOf).reduce(applyTap, students);
+const afterSends = <Child extends BoardStudent>(
+  students: Child[],
+  sends: readonly SendRow[],
+): Child[] => sends.map(tapOf).reduce(applyTap, students);
 
 export const isAboard = ({ status }: BoardStudent): boolean => status === 'aboard';
+
+/** A tap made just now is never stale, however slow the phone's clock is. */
+export const withoutHistory = <Child extends BoardStudent>(child: Child): Child => ({
+  ...child,
+  lastEventAt: null,
+});
 
 /** The children as they will stand once the sends under way have committed. */
 export const foresee = (students: BoardStudent[], sends: readonly SendRow[]): BoardStudent[] =>

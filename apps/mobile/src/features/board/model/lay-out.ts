@@ -1,15 +1,10 @@
 import type { BoardStudent } from '@pickup/core/contract/board';
 
-export interface Stop {
-  name: string;
-  students: BoardStudent[];
-}
-
-export interface Layout {
+export interface Layout<Child> {
   /** Today's children, by stop in driving order. */
-  stops: Stop[];
+  stops: { name: string; students: Child[] }[];
   /** Children of the route who ride on other weekdays. */
-  others: BoardStudent[];
+  others: Child[];
 }
 
 // An absent child keeps their place, and so does a boarded child of another day: no card moves.
@@ -21,13 +16,13 @@ function belongsToDay(student: BoardStudent, weekday: number, routeId: string): 
   );
 }
 
-export function layOut(
-  students: readonly BoardStudent[],
+export function layOut<Child extends BoardStudent>(
+  students: readonly Child[],
   route: { id: string; stops: string[] },
   weekday: number,
-): Layout {
-  const byStop = new Map(route.stops.map((name): [string, BoardStudent[]] => [name, []]));
-  const others: BoardStudent[] = [];
+): Layout<Child> {
+  const byStop = new Map(route.stops.map((name): [string, Child[]] => [name, []]));
+  const others: Child[] = [];
   for (const student of students) {
     if (!belongsToDay(student, weekday, route.id)) others.push(student);
     else if (byStop.has(student.stopName)) byStop.get(student.stopName)?.push(student);

@@ -8,7 +8,6 @@ export const LOOK_UP_EVERY = 5 * SECOND;
 
 /** What the server made of a send that it has. */
 export interface Receipt {
-  tripId: string | null;
   skipped: PendingSend['skipped'];
 }
 

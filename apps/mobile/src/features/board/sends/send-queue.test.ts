@@ -7,7 +7,7 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 const pass = (ms: number) => vi.advanceTimersByTimeAsync(ms);
-const TAKEN: Receipt = { tripId: 'trip', skipped: [] };
+const TAKEN: Receipt = { skipped: [] };
 const failure = (problem: Problem) => new Error(problem);
 
 async function launch(disk = { sends: [] as PendingSend[] }) {
@@ -128,7 +128,7 @@ test('a time-out stays unknown through a failed Retry, and clears once the serve
 test('children left out of a batch stay named until dismissed', async () => {
   const { queue, ports, tap, shown } = await launch();
   const skipped = [{ studentId: 'a', reason: 'not_aboard' as const }];
-  ports.post.mockResolvedValue({ tripId: 'trip', skipped });
+  ports.post.mockResolvedValue({ skipped });
   tap('a');
   await pass(60_000);
   expect(queue.rows()).toMatchObject([{ phase: 'partlySent', skipped }]);

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors, type Color } from '@/ui/theme';
+
+export type Place = 'passed' | 'current' | 'ahead';
+
+const RING_FILLS: Record<Place, Color> = { passed: 'ink', current: 'accent', ahead: 'ground' };
+
+interface RouteLineProps {
+  /** Draws a stop's ring. */
+  place?: Place;
+  above: boolean;
+  below: boolean;
+}
+
+/** One row's stretch of the line that runs down the board. */
+export function RouteLine({ place, above, below }: RouteLineProps): ReactNode {
+  const colors = useColors();
+  const ring = place && { borderColor: colors.ink, backgroundColor: colors[RING_FILLS[place]] };
+  const span = { top: above ? 0 : '50%', bottom: below ? 0 : '50%' } as const;
+  return (
+    <View style={styles.lane}>
+      <View style={[styles.line, span, { backgroundColor: colors.ink }]} />
+      {ring && <View style={[styles.ring, ring]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { width: 20, marginRight: 6, alignItems: 'center', justifyContent: 'center' },
+  line: { position: 'absolute', width: 4 },
+  ring: { width: 20, height: 20, borderRadius: 10, borderWidth: 4 },
+});

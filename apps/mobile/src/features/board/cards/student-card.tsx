@@ -1,0 +1,143 @@
+import type { Status } from '@pickup/core/boarding/rules';
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { commonText, useText } from '@/text';
+import { IconButton } from '@/ui/button';
+import { CheckMark } from '@/ui/checkbox';
+import { Chip, type ChipProps } from '@/ui/chip';
+import { Text } from '@/ui/text';
+import { RADIUS, useColors } from '@/ui/theme';
+import type { Card } from '../model/cards';
+import { boardText } from '../text';
+import { CardRemarks } from './card-remarks';
+import { RouteLine } from './route-line';
+
+export interface CardActions {
+  tick: (card: Card) => void;
+  alight: (card: Card) => void;
+  call: (card: Card) => void;
+  more: (card: Card) => void;
+  board: (cards: Card[]) => void;
+}
+
+const STATUS_LOOKS: Record<Status, Omit<ChipProps, 'label'>> = {
+  waiting: { icon: 'clock' },
+  aboard: { icon: 'van', tone: 'aboard' },
+  alighted: { icon: 'check', tone: 'done' },
+  walked: { icon: 'walk', tone: 'done' },
+};
+
+interface StudentCardProps {
+  card: Card;
+  ticked: boolean;
+  onLine: boolean;
+  actions: CardActions;
+}
+
+export const StudentCard = memo(function StudentCard(props: StudentCardProps): ReactNode {
+  const { card, ticked, onLine, actions } = props;
+  const { label, status } = card;
+  const t = useText(boardText);
+  const common = useText(commonText);
+  const colors = useColors();
+  const aboard = status === 'aboard';
+  const chip: ChipProps = card.sending
+    ? { icon: 'message', tone: 'caution', label: t.sending }
+    : { ...STATUS_LOOKS[status], label: common.status[status] };
+  return (
+    <View
+      testID={`card-${label}`}
+      style={[styles.card, ticked && { backgroundColor: colors.accentSoft }]}
+    >
+      <RouteLine above={onLine} below={onLine} />
+      <View style={[styles.body, { borderColor: colors.line }]}>
+        <View style={styles.controls}>
+          <Pressable
+            role="checkbox"
+            aria-label={`${label}, ${chip.label}`}
+            aria-checked={ticked}
+            disabled={aboard}
+            testID={`tick-${label}`}
+            onPress={() => actions.tick(card)}
+            style={({ pressed }) => [styles.child, pressed && styles.pressed]}
+          >
+            <View style={aboard && styles.hidden}>
+              <CheckMark checked={ticked} />
+            </View>
+            <View style={styles.words}>
+              <View style={styles.nameLine}>
+                <Text variant="name" color={card.expectedToday || aboard ? 'ink' : 'inkSoft'}>
+                  {card.name}
+                </Text>
+                <Text variant="small" color="inkSoft">
+                  {card.stopName}
+                </Text>
+              </View>
+              <Chip {...chip} testID={`status-${label}`} />
+            </View>
+          </Pressable>
+          <View style={styles.buttons}>
+            <IconButton
+              icon="more"
+              label={t.moreFor(label)}
+              testID={`more-${label}`}
+              onPress={() => actions.more(card)}
+            />
+            <IconButton
+              icon="phone"
+              kind={card.failedNotices.length > 0 ? 'danger' : 'plain'}
+              label={t.callGuardian(label)}
+              testID={`call-${label}`}
+              onPress={() => actions.call(card)}
+            />
+            <Pressable
+              role="button"
+              aria-label={t.alightChild(label)}
+              testID={`alight-${label}`}
+              onPress={() => actions.alight(card)}
+              style={({ pressed }) => [
+                styles.alight,
+                { backgroundColor: aboard ? colors.aboard : colors.sunken },
+                pressed && styles.pressed,
+              ]}
+            >
+              <Text variant={aboard ? 'strong' : 'body'} color={aboard ? 'ground' : 'inkSoft'}>
+                {t.alight}
+              </Text>
+            </Pressable>
+          </View>
+        </View>
+        <CardRemarks card={card} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', marginHorizontal: -12, paddingHorizontal: 12 },
+  body: { flex: 1, borderTopWidth: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  child: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 136,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 2 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
+  alight: {
+    minWidth: 60,
+    minHeight: 56,
+    marginLeft: 4,
+    paddingHorizontal: 4,
+    borderRadius: RADIUS,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  hidden: { opacity: 0 },
+  pressed: { opacity: 0.5 },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useText } from '@/text';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import type { Card } from '../model/cards';
+import { isAboard } from '../model/foresee';
+import { sheetText } from './text';
+
+interface HeadCountSheetProps {
+  heads: Card[];
+  onCounted: () => void;
+  onClose: () => void;
+}
+
+/** One tap is about to say that everyone is off, so a person counts them first. */
+export function HeadCountSheet({ heads, onCounted, onClose }: HeadCountSheetProps): ReactNode {
+  const t = useText(sheetText);
+  const unsent = heads.filter((card) => !isAboard(card)).map(({ label }) => label);
+  return (
+    <Sheet
+      title={t.headCount}
+      onClose={onClose}
+      footer={<Button large kind="primary" label={t.allOff(heads.length)} onPress={onCounted} />}
+    >
+      <Text variant="display" color="aboard">
+        {t.heads(heads.length)}
+      </Text>
+      <Inline gap={4}>
+        {heads.map(({ id, label }, index) => (
+          <Text key={id} variant="name" style={{ minWidth: '48%' }}>
+            <Text color="inkSoft">{index + 1}</Text> {label}
+          </Text>
+        ))}
+      </Inline>
+      <Text color="inkSoft">{t.countDiffers}</Text>
+      {unsent.length > 0 && <Banner tone="danger" title={t.boardingUnsent(unsent.join(', '))} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { defineText } from '@/text';
+
+export const sheetText = defineText({
+  ko: {
+    correct: (record: string) => `${record} 정정`,
+    correctHint: '잘못 누른 기록을 되돌립니다.',
+    correctQuestion: (name: string, record: string) => `${name} · ${record} 기록을 정정할까요?`,
+    correctEffect: '이전 상태로 돌아갑니다. 알림이 나갔다면 보호자에게 정정 알림이 갑니다.',
+    correctConfirm: '정정하기',
+
+    headCount: '내리는 학생을 세어 주세요',
+    heads: (count: number) => `${count}명`,
+    allOff: (count: number) => `${count}명 모두 내렸습니다`,
+    countDiffers: '수가 다르면 보내지 말고 차 안부터 살펴 주세요.',
+    boardingUnsent: (names: string) => `승차 알림부터 다시 보내 주세요: ${names}`,
+
+    tripMenu: '운행 메뉴',
+    belts: '안전띠 확인',
+    emptyVan: '빈 차 확인',
+    unconfirmed: '확인 전',
+    closeTrip: '운행 마감',
+    closeTripHint: '하차를 누르지 못해 운행이 끝나지 않았을 때',
+    forgotten: '끝나지 않은 운행이 있습니다',
+    stillAboard: (since: string, count: number) =>
+      `${since}에 시작한 운행에 ${count}명이 탑승 중으로 남아 있습니다.`,
+    closeAdvice: '먼저 차 안을 확인해 주세요. 마감해도 보호자에게는 알림이 가지 않습니다.',
+    reasons: ['내렸는데 하차를 누르지 못함', '보호자에게 확인함', '타지 않았음'],
+    otherReason: '직접 입력',
+    reasonFor: (name: string) => `${name} 사유`,
+    chooseReason: '이 학생이 어떻게 되었는지 알려 주세요.',
+    tripClosed: '운행을 마감했습니다',
+    nobodyAboard: '탑승 중인 학생이 없습니다',
+  },
+  en: {
+    correct: (record) => `Correct: ${record}`,
+    correctHint: 'Withdraws a mistaken tap.',
+    correctQuestion: (name, record) => `Withdraw “${record}” for ${name}?`,
+    correctEffect: 'The status goes back. If the notice has left, guardians get a correction.',
+    correctConfirm: 'Withdraw',
+
+    headCount: 'Count the children as they get off',
+    heads: (count) => `${count} aboard`,
+    allOff: (count) => `I counted ${count} off the van`,
+    countDiffers: 'If your count differs, look through the van before sending anything.',
+    boardingUnsent: (names) => `Retry the boarding first: ${names}`,
+
+    tripMenu: 'Trip menu',
+    belts: 'Belt check',
+    emptyVan: 'Empty-van check',
+    unconfirmed: 'Not confirmed',
+    closeTrip: 'Close the trip',
+    closeTripHint: 'For a trip left open by a missed alighting',
+    forgotten: 'A trip is still open',
+    stillAboard: (since, count) => `The trip that began ${since} still shows ${count} aboard.`,
+    closeAdvice: 'Look inside the van first. Closing the trip messages no guardian.',
+    reasons: ['Got off; the tap was missed', 'Checked with a guardian', 'Never boarded'],
+    otherReason: 'Something else',
+    reasonFor: (name) => `Reason for ${name}`,
+    chooseReason: 'Say what became of this child.',
+    tripClosed: 'The trip is closed',
+    nobodyAboard: 'Nobody is aboard',
+  },
+});

@@ -1,0 +1,66 @@
+import { MINUTE } from '@pickup/core/seoul-time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RouteAlerts } from '@/features/alerts';
+import { needsAttention, StaleBanner, useRuns, useSends } from '@/features/board';
+import { useUser } from '@/session';
+import { commonText, useText } from '@/text';
+import { Banner } from '@/ui/banner';
+import { Button, IconButton } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { Empty, Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { useNow } from '@/ui/use-now';
+import { orderRuns } from './order-runs';
+import { RunRow } from './run-row';
+import { homeText } from './text';
+
+export function HomeScreen(): ReactNode {
+  const t = useText(homeText);
+  const common = useText(commonText);
+  const user = useUser();
+  const answer = useRuns();
+  const now = useNow(MINUTE);
+  const unsent = useSends().filter(needsAttention);
+  return (
+    <Screen
+      title={t.title}
+      back={user.role === 'admin' ? '/admin/today' : undefined}
+      onRefresh={answer.refetch}
+      actions={
+        <IconButton
+          icon="settings"
+          label={common.settings}
+          onPress={() => router.push('/settings')}
+        />
+      }
+    >
+      <RouteAlerts />
+      <Loaded query={answer}>
+        {({ day, closed, runs }) => (
+          <>
+            <Text color="inkSoft">{`${common.day(day)} · ${user.name}`}</Text>
+            {closed && <Banner icon="calendar" title={t.closed} />}
+            {runs.length === 0 && (
+              <Empty icon="route" title={t.noRoute} message={t.noRouteAdvice}>
+                <Button icon="refresh" label={common.refresh} onPress={answer.refetch} />
+              </Empty>
+            )}
+            <View>
+              {orderRuns(runs, now).map((run, index) => (
+                <RunRow
+                  key={run.route.id}
+                  run={run}
+                  next={index === 0 && ['onTrip', 'unchecked', 'ahead'].includes(run.stage)}
+                  unsent={unsent.filter(({ routeId }) => routeId === run.route.id).length}
+                />
+              ))}
+            </View>
+            <StaleBanner since={answer.staleSince} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
