@@ -36,6 +36,8 @@ create index on message (event_id);
 create index on message (due_at) where due_at is not null;
 create index on message (academy_id, id) where status = 'failed';
 create index on message (academy_id, updated_at) where trouble is not null;
+-- Each sweep steps over the dead entries of the due_at index, so they must not pile up with history.
+alter table message set (autovacuum_vacuum_scale_factor = 0.01, vacuum_index_cleanup = on);
 call keep_within_academy('message', 'select, insert, update');
 
 -- Only the delivery worker writes here, many messages at a time, so no send waits for these rows.
