@@ -165,6 +165,14 @@ describe('the van', () => {
     });
   });
 
+  test('shows at once on a ride that began the trip', async () => {
+    const van = await addGuardianVan(server, await addAcademy(server));
+    const trip = await van.depart();
+    await trip.driveTo(1);
+    const link = linkAmong(server, trip.notices, van.guardian);
+    expect((await link.view()).van).toHaveProperty('lat');
+  });
+
   test('stays hidden from an old link when the child boards again', async () => {
     const { van, trip, link } = await onTheWay();
     await van.tap('alighting', [van.child]);

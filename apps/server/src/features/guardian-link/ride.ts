@@ -19,6 +19,7 @@ export interface RideRecord {
   direction: Direction | null;
   tripId: string;
   recorded: boolean;
+  beganTheTrip: boolean;
   stopName: string;
   boardedAt: string;
   endType: EventType | null;
@@ -32,6 +33,7 @@ export async function loadRide(db: Db, { eventId }: Link): Promise<RideRecord> {
       and seq >= boarding.seq and day >= (select day - 1 from trip where id = boarding.trip_id)`;
   const { rows } = await sql<RideRecord>`
     select boarding.route_id, direction, trip.id as trip_id, recorded, boarding.stop_name,
+      boarding.occurred_at <= trip.started_at as began_the_trip,
       boarding.occurred_at as boarded_at, ending.type as end_type, ending.occurred_at as ended_at
     from event boarding
     join route on route.id = boarding.route_id
@@ -73,7 +75,8 @@ export async function sightVan(
   const route = { id: routeId, direction };
   const { lastFix, nextStops } = await forecast(db, services, { route, tripId, students });
   // An earlier fix could show where another child got on.
-  if (!lastFix || millisOf(lastFix.recordedAt) < millisOf(ride.boardedAt)) return 'no_fix_yet';
+  const earliest = ride.beganTheTrip ? 0 : millisOf(ride.boardedAt);
+  if (!lastFix || millisOf(lastFix.recordedAt) < earliest) return 'no_fix_yet';
   const { estimate, place } = found(nextStops.get(studentId));
   const recordedAt = new Date(lastFix.recordedAt).toISOString();
   return { lat: lastFix.lat, lng: lastFix.lng, recordedAt, stop: place, estimate };
