@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   boarding,
   deliver,
@@ -18,11 +18,10 @@ test('look-ups made together share their requests, page by page', async () => {
   const sent = await Promise.all(
     messages.map(async (it) => ({ ...it, ...(await dispatcher.send(it)), sentAt: new Date() })),
   );
-  let requests = 0;
-  conditions.fault = () => void requests++;
+  conditions.fault = vi.fn();
   const outcomes = await Promise.all(sent.map((attempt) => dispatcher.lookup!(attempt)));
   expect(outcomes).toEqual(messages.map(() => ({ result: 'kakao' })));
-  expect(requests).toBe(3);
+  expect(conditions.fault).toHaveBeenCalledTimes(3);
 });
 
 test('preparing messages nobody, and starts over after a fault', async () => {

@@ -19,7 +19,10 @@ export const notices: Feature = async (api, services) => {
   await createDeliveryQueue(services.jobs);
   // Not before the server listens, since a guardian's link needs its address.
   let delivery: ReturnType<typeof startDelivery> | undefined;
-  api.app.addHook('onListen', async () => void (await (delivery = startDelivery(services))));
+  api.app.addHook('onListen', async () => {
+    delivery = startDelivery(services);
+    await delivery;
+  });
   api.app.addHook('onClose', async () => (await delivery)?.());
 
   api.serve(listNotices, ({ query, caller, now, inAcademy }) =>

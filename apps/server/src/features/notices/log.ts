@@ -13,7 +13,7 @@ import { selectNotices } from '../../delivery/outbox.ts';
 /** Every page reads one day, one student or the failures, so that history never slows it. */
 export async function readLog(db: Db, filter: NoticeFilter, today: Day): Promise<NoticePage> {
   const { date, routeId, studentId, type, status, before } = filter;
-  const day = date ?? (studentId || status === 'failed' ? undefined : today);
+  const day = date ?? (spansEveryDay(filter) ? undefined : today);
 
   let query = selectNotices(db)
     .select([
