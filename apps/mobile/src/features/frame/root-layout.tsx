@@ -32,22 +32,23 @@ function Screens({ user }: { user?: User }): ReactNode {
   const { data: me } = useAnswer(getMe, undefined, { enabled: Boolean(user) });
   useEffect(() => void (me && keepUser(me)), [me]);
 
+  const first = firstScreenOf(user);
   return (
     <UserContext value={latestUser}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" />
-        <Stack.Protected guard={!user}>
+        <Stack.Protected guard={!user} redirectTo={first}>
           <Stack.Screen name="login" />
           <Stack.Screen name="signup" />
           <Stack.Screen name="reset-password" />
         </Stack.Protected>
-        <Stack.Protected guard={Boolean(user)}>
+        <Stack.Protected guard={Boolean(user)} redirectTo={first}>
           <Stack.Screen name="settings" />
         </Stack.Protected>
-        <Stack.Protected guard={user?.academyId === null}>
+        <Stack.Protected guard={user?.academyId === null} redirectTo={first}>
           <Stack.Screen name="pending" />
         </Stack.Protected>
-        <Stack.Protected guard={Boolean(user?.academyId)}>
+        <Stack.Protected guard={Boolean(user?.academyId)} redirectTo={first}>
           <Stack.Screen name="(staff)" />
         </Stack.Protected>
       </Stack>
