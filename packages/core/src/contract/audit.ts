@@ -21,7 +21,7 @@ export const AccessLogEntry = z.object({
   /** Empty when the server acted by itself, or the person has been erased. */
   actorName: z.string(),
   /** The trip, student or member of staff concerned, by today's name. */
-  subject: z.object({ id: Id, kind: z.enum(['trip', 'person']), name: z.string() }).nullable(),
+  subject: z.object({ id: Id, name: z.string() }).nullable(),
   detail: z.string(),
   createdAt: Instant,
 });
@@ -34,7 +34,10 @@ export const getAccessLog = endpoint({
   summary: 'Who collected or viewed locations, exported, erased or changed roles, newest first',
   query: z.object({
     action: AuditAction.optional(),
-    before: z.string().regex(/^\d{1,15}$/).optional(),
+    before: z
+      .string()
+      .regex(/^\d{1,15}$/)
+      .optional(),
   }),
   response: z.object({
     entries: z.array(AccessLogEntry),

@@ -74,12 +74,11 @@ export function AccessLogScreen(): ReactNode {
           { title: t.when, cell: timeOf },
           { title: t.who, cell: (entry) => actorOf(entry, t) },
           { title: t.kind, cell: (entry) => t.action[entry.action] },
-          { title: t.subject, flex: 1.3, cell: ({ subject }) => subject?.name },
-          { title: t.detail, flex: 1.5, cell: (entry) => detailOf(entry, t) },
+          { title: t.detail, flex: 2.2, cell: (entry) => detailOf(entry, t) },
         ]}
         narrow={(entry) => (
           <Row title={t.action[entry.action]} detail={dotted(timeOf(entry), actorOf(entry, t))}>
-            <Text variant="small">{dotted(entry.subject?.name, detailOf(entry, t))}</Text>
+            <Text variant="small">{detailOf(entry, t)}</Text>
           </Row>
         )}
       />

@@ -11,9 +11,9 @@ export function actorOf({ action, actorName }: AccessLogEntry, t: Words): string
 }
 
 /** An entry's detail is a code, and then a count of guardians, a quarter or two days. */
-export function detailOf({ action, detail }: AccessLogEntry, t: Words): string {
+export function detailOf({ action, subject, detail }: AccessLogEntry, t: Words): string {
   const [code = '', ...values] = detail.split(' ');
   const names: Partial<Record<string, string>> = t.details;
   const shown = action === 'consent_changed' ? values.map(t.people) : values;
-  return dotted(names[code] ?? code, shown.join(' ~ '));
+  return dotted(subject?.name, names[code] ?? code, shown.join(' ~ '));
 }

@@ -10,11 +10,11 @@ const actorName = sql<string>`
   coalesce(nullif(actor_name, ''), (select name from guardian where id = actor_id), '')`;
 
 const subject = sql<AccessLogEntry['subject']>`(
-  select json_build_object('id', subject_id, 'kind', kind, 'name', name) from (
-    select 'trip' as kind, route.name || ' · ' || trip.day as name
+  select json_build_object('id', subject_id, 'name', name) from (
+    select route.name || ' · ' || trip.day as name
     from trip join route on route.id = trip.route_id where trip.id = subject_id
-    union all select 'person', name from student where id = subject_id
-    union all select 'person', name from app_user where id = subject_id
+    union all select name from student where id = subject_id
+    union all select name from app_user where id = subject_id
   ) named limit 1)`;
 
 export async function accessLogPage(
@@ -23,7 +23,14 @@ export async function accessLogPage(
 ): Promise<Answer<typeof getAccessLog>> {
   let query = db
     .selectFrom('auditEntry')
-    .select(['id', 'action', 'detail', 'createdAt', actorName.as('actorName'), subject.as('subject')])
+    .select([
+      'id',
+      'action',
+      'detail',
+      'createdAt',
+      actorName.as('actorName'),
+      subject.as('subject'),
+    ])
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
   if (action) query = query.where('action', '=', action);
