@@ -72,7 +72,7 @@ export function LocationSettings(): ReactNode {
         <ConfirmSheet
           title={t.withdrawQuestion}
           message={t.withdrawEffect}
-          confirmLabel={t.withdraw}
+          confirmLabel={t.confirmWithdrawal}
           onConfirm={() => consent.mutateAsync(false)}
           onClose={close}
         />

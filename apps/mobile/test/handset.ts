@@ -1,0 +1,27 @@
+import type { LocationTaskOptions } from 'expo-location';
+
+const factorySettings = () => ({
+  inFront: true,
+  foreground: 'granted' as 'granted' | 'undetermined' | 'denied',
+  /** What the person answers when the system asks for location. */
+  answer: 'granted' as 'granted' | 'denied',
+  prompts: 0,
+  background: true,
+  precise: true,
+  locationOn: true,
+  /** The registered location updates, and when they next report. */
+  updates: null as { options: LocationTaskOptions; dueAt: number } | null,
+  keychainThrows: false,
+  opened: [] as string[],
+});
+
+/** The state of the phone's hardware and system, which outlives the app's process. */
+export const handset = {
+  ...factorySettings(),
+  keychain: new Map<string, string>(),
+  files: new Map<string, string>(),
+  appStateListeners: new Set<(state: string) => void>(),
+  task: null as ((event: { data: object | null }) => Promise<void>) | null,
+};
+
+export const resetHandset = () => void Object.assign(handset, factorySettings());

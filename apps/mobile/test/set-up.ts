@@ -1,0 +1,34 @@
+import '@shopify/flash-list/jestSetup';
+import { AppState, Linking, PermissionsAndroid } from 'react-native';
+import * as mockDevice from './device-modules';
+import { handset as mockHandset } from './handset';
+import { phoneFetch as mockFetch } from './network';
+
+jest.mock('expo-location', () => ({ ...jest.requireActual('expo-location'), ...mockDevice.location }));
+jest.mock('expo-task-manager', () => ({
+  defineTask: (_name: string, task: typeof mockHandset.task) => (mockHandset.task = task),
+}));
+jest.mock('expo-secure-store', () => mockDevice.secureStore);
+jest.mock('expo-sqlite/kv-store', () => mockDevice.keyValueStore);
+jest.mock('expo-crypto', () => mockDevice.crypto);
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('expo/fetch', () => ({ fetch: mockFetch }));
+// The map runs in a web view, which the browser tests cover.
+jest.mock('@/map/hosted-map', () => ({ HostedMap: () => null }));
+// Tests mount the screens themselves, or leave them unmounted as the system may.
+jest.mock('expo-router/entry', () => ({}));
+
+globalThis.fetch = mockFetch;
+
+Object.defineProperty(AppState, 'currentState', {
+  get: () => (mockHandset.inFront ? 'active' : 'background'),
+});
+Object.assign(AppState, {
+  addEventListener(type: string, listener: (state: string) => void) {
+    if (type === 'change') mockHandset.appStateListeners.add(listener);
+    return { remove: () => mockHandset.appStateListeners.delete(listener) };
+  },
+});
+Object.assign(Linking, { openURL: (url: string) => Promise.resolve(mockHandset.opened.push(url)) });
+jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
