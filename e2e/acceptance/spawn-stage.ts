@@ -4,8 +4,8 @@ import { createInterface } from 'node:readline';
 import { remoteStage } from './stage-client.ts';
 
 /** For Jest, whose two projects both lie two folders below the root. */
-export async function spawnStage() {
-  const child = spawn(process.execPath, ['../../e2e/acceptance/serve-stage.ts'], {
+export async function spawnStage(serverPort = 0) {
+  const child = spawn(process.execPath, ['../../e2e/acceptance/serve-stage.ts', String(serverPort)], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

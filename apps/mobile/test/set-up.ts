@@ -13,6 +13,7 @@ jest.mock('expo-sqlite/kv-store', () => mockDevice.keyValueStore);
 jest.mock('expo-crypto', () => mockDevice.crypto);
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo/fetch', () => ({ fetch: mockFetch }));
 // The map runs in a web view, which the browser tests cover.
 jest.mock('@/map/hosted-map', () => ({ HostedMap: () => null }));

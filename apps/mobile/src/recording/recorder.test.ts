@@ -1,0 +1,238 @@
+import { ApiError } from '@pickup/core/api-error';
+import type { Point } from '@pickup/core/contract/trips';
+import { HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import * as fc from 'fast-check';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import type { Ledger } from './ledger';
+import { createRecorder } from './recorder';
+import type { SeenTrip } from './trip-machine';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const settled = () => vi.advanceTimersByTimeAsync(0);
+const fixNow = (changes = {}) => ({ timestamp: Date.now(), lat: 37.5, lng: 127, accuracy: 8, ...changes });
+
+/** A phone whose chaperone has consented, and its server. */
+function setUp() {
+  const world = {
+    stored: null as Ledger | null,
+    updatesOn: false,
+    trips: new Map<string, SeenTrip>(),
+    failure: null as Error | null,
+    uploaded: [] as (Point & { tripId: string })[],
+  };
+  const answer = <Value>(give: () => Value) =>
+    world.failure ? Promise.reject(world.failure) : Promise.resolve().then(give);
+  const launch = () =>
+    createRecorder({
+      shelf: {
+        read: () => Promise.resolve(structuredClone(world.stored)),
+        write: (ledger) => Promise.resolve(void (world.stored = ledger)),
+      },
+      updates: {
+        start: () => Promise.resolve(void (world.updatesOn = true)),
+        stop: () => Promise.resolve(void (world.updatesOn = false)),
+      },
+      server: {
+        latestTrip: (routeId) => answer(() => world.trips.get(routeId) ?? null),
+        upload: (tripId, points) =>
+          answer(() => {
+            const trip = [...world.trips.values()].find(({ id }) => id === tripId);
+            if (!trip) throw new ApiError('not_found');
+            world.uploaded.push(...points.map((point) => ({ ...point, tripId })));
+            return trip.state;
+          }),
+      },
+    });
+  const recorder = launch();
+  recorder.setConsent(true);
+
+  function addTrip(routeId = 'a', startedBy = `tap-${routeId}`) {
+    const trip: SeenTrip = { id: `trip-${routeId}`, startedBy, state: 'active' };
+    world.trips.set(routeId, trip);
+    return trip;
+  }
+  async function tap(routeId = 'a', localId = `tap-${routeId}`) {
+    recorder.boardingTapped({ localId, routeId });
+    await settled();
+  }
+  async function startTrip(routeId = 'a') {
+    await tap(routeId);
+    const trip = addTrip(routeId);
+    recorder.boardingSent(trip.startedBy);
+    await settled();
+    return trip;
+  }
+  async function drive(count: number, apart = 30 * SECOND) {
+    for (let fix = 0; fix < count; fix++) {
+      await recorder.record([fixNow()]);
+      vi.setSystemTime(Date.now() + apart);
+    }
+  }
+  return { world, recorder, launch, addTrip, tap, startTrip, drive };
+}
+
+describe('thinning', () => {
+  test.each([
+    { fixes: 300, apart: SECOND, points: 11 },
+    { fixes: 10, apart: 29.9 * SECOND, points: 10 },
+    { fixes: 10, apart: 30 * SECOND, points: 10 },
+  ])('$fixes fixes $apart ms apart in one spot make $points points', async ({ fixes, apart, points }) => {
+    const { world, startTrip, drive } = setUp();
+    await startTrip();
+    await drive(fixes, apart);
+    expect(world.uploaded).toHaveLength(points);
+  });
+
+  test('keeps at most a point per interval, and drops no fix that was overdue', async () => {
+    const pauses = fc.array(fc.nat(70 * SECOND), { minLength: 1, maxLength: 60, size: 'max' });
+    await fc.assert(
+      fc.asyncProperty(pauses, async (millis) => {
+        const { world, recorder, startTrip } = setUp();
+        await startTrip();
+        const fixes = millis.map((pause) => (vi.setSystemTime(Date.now() + pause), fixNow()));
+        await recorder.record([...fixes].reverse());
+
+        const kept = world.uploaded.map(({ recordedAt }) => millisOf(recordedAt));
+        kept.forEach((time, index) => expect(time - kept[0]!).toBeGreaterThanOrEqual((index * 30 - 5) * SECOND));
+        for (const { timestamp } of fixes) {
+          expect(timestamp - kept.findLast((time) => time <= timestamp)!).toBeLessThan(30 * SECOND);
+        }
+      }),
+    );
+  });
+
+  test('an unusable fix takes no good one’s place', async () => {
+    const { world, recorder, startTrip } = setUp();
+    await startTrip();
+    const times = [NaN, Date.now() - HOUR, Date.now() + HOUR].map((timestamp) => ({ timestamp }));
+    await recorder.record([...times, { lat: 999 }, { lng: NaN }, { lat: 0, lng: 0 }].map(fixNow));
+    await recorder.record([]);
+    await recorder.record([fixNow(), fixNow()]);
+    expect(world.uploaded).toMatchObject([{ lat: 37.5, recordedAt: new Date().toISOString() }]);
+  });
+});
+
+describe('starting', () => {
+  test('updates start at the tap, and Cancel stops them and drops their fixes', async () => {
+    const { world, recorder, tap, drive } = setUp();
+    await tap();
+    expect(world.updatesOn).toBe(true);
+    await drive(1);
+    recorder.boardingDropped('tap-a');
+    await settled();
+    expect(world).toMatchObject({ updatesOn: false, uploaded: [], stored: { queue: [] } });
+  });
+
+  test('a boarding that joins another phone’s trip records nothing', async () => {
+    const { world, recorder, addTrip, tap, drive } = setUp();
+    addTrip('a', 'another phone’s tap');
+    await tap();
+    await drive(1);
+    recorder.boardingSent('tap-a');
+    await settled();
+    expect(world).toMatchObject({ updatesOn: false, uploaded: [], stored: { queue: [] } });
+  });
+
+  test('a trip is found though the reply to its boarding was lost', async () => {
+    const { world, addTrip, tap, drive } = setUp();
+    await tap();
+    await drive(1);
+    addTrip();
+    await drive(1);
+    expect(world.uploaded).toHaveLength(2);
+  });
+
+  test('nothing is collected without consent, and withdrawing it empties the queue', async () => {
+    const { world, recorder, startTrip, drive } = setUp();
+    await startTrip();
+    world.failure = new Error('offline');
+    await drive(2);
+    recorder.setConsent(false);
+    await drive(2);
+    expect(world).toMatchObject({ updatesOn: false, stored: { queue: [] } });
+  });
+});
+
+describe('the queue', () => {
+  test('an unknown trip’s points go, and block no others', async () => {
+    const { world, startTrip, drive } = setUp();
+    await startTrip('gone');
+    await startTrip();
+    world.trips.delete('gone');
+    await drive(3);
+    expect(world.uploaded.map(({ tripId }) => tripId)).toEqual(['trip-a', 'trip-a', 'trip-a']);
+    expect(world.stored?.queue).toEqual([]);
+  });
+
+  test.each([401, 429, 500, 503])('a %i discards nothing', async (status) => {
+    const { world, startTrip, drive } = setUp();
+    await startTrip();
+    world.failure = Object.assign(new ApiError('not_found'), { status });
+    await drive(3);
+    world.failure = null;
+    await vi.advanceTimersByTimeAsync(30 * SECOND);
+    expect(world.uploaded).toHaveLength(3);
+  });
+
+  test('drops its oldest point beyond 480', async () => {
+    const { world, tap, startTrip, drive } = setUp();
+    await startTrip();
+    const start = Date.now();
+    world.failure = new Error('offline');
+    await drive(479);
+    await tap('b');
+    await drive(2);
+    expect(world.stored?.queue).toHaveLength(480);
+    expect(millisOf(world.stored!.queue[0]!.point.recordedAt)).toBe(start + 30 * SECOND);
+  });
+});
+
+describe('stopping', () => {
+  test('an upload’s reply ends the recording, and a reopened trip resumes it', async () => {
+    const { world, recorder, startTrip, drive } = setUp();
+    const trip = await startTrip();
+    trip.state = 'ended';
+    await drive(1);
+    expect(world.updatesOn).toBe(false);
+    trip.state = 'active';
+    recorder.tripSeen('a', trip);
+    await settled();
+    expect(world.updatesOn).toBe(true);
+  });
+
+  test('a stale board stops nothing', async () => {
+    const { world, recorder, startTrip } = setUp();
+    await startTrip();
+    recorder.tripSeen('a', null);
+    await settled();
+    expect(world.updatesOn).toBe(true);
+  });
+
+  test('a forgotten trip stops after four hours, even offline', async () => {
+    const { world, startTrip, drive } = setUp();
+    await startTrip();
+    world.failure = new Error('offline');
+    await drive(24, 10 * MINUTE);
+    expect(world).toMatchObject({ updatesOn: true, stored: { hadSilence: true } });
+    await drive(1);
+    expect(world.updatesOn).toBe(false);
+    world.failure = null;
+    await vi.advanceTimersByTimeAsync(30 * SECOND);
+    expect(world.uploaded).toHaveLength(24);
+    expect(world.stored?.recordings).toEqual([]);
+  });
+
+  test.each(['active', 'ended'] as const)('after a reboot, an %s trip gets its tail', async (state) => {
+    const { world, launch, startTrip, drive } = setUp();
+    const trip = await startTrip();
+    world.failure = new Error('offline');
+    await drive(2);
+    Object.assign(world, { failure: null, updatesOn: state === 'ended' });
+    trip.state = state;
+    await launch().reconcile();
+    expect(world.uploaded).toHaveLength(2);
+    expect(world.updatesOn).toBe(state === 'active');
+  });
+});
