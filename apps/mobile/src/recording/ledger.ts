@@ -1,5 +1,5 @@
 import { Point } from '@pickup/core/contract/trips';
-import { acceptPoints, POINT_INTERVAL } from '@pickup/core/points';
+import { plausiblePoints, POINT_INTERVAL } from '@pickup/core/points';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import * as z from 'zod';
 import type { Fix } from '@/platform/location-types';
@@ -103,12 +103,12 @@ export function addFix(ledger: Ledger, fix: Fix, now: number): Ledger {
   if (!isRecording(ledger) || timestamp < ledger.nextPointAt - EARLY) return ledger;
 
   const point = toPoint(fix);
-  const upload = { sentAt: now, points: [point] };
+  if (!point || plausiblePoints({ sentAt: now, points: [point] }, now).length === 0) return ledger;
+  // A phone may begin with a fix that it cached long before the tap.
   const owedTo = ledger.recordings
-    .filter(wantsFixes)
-    .filter(({ tappedAt }) => acceptPoints(upload, { startedAt: tappedAt, endedAt: null }, now)[0])
+    .filter((recording) => wantsFixes(recording) && timestamp >= recording.tappedAt - EARLY)
     .map(({ localId }) => localId);
-  if (!point || owedTo.length === 0) return ledger;
+  if (owedTo.length === 0) return ledger;
 
   const due = ledger.nextPointAt === 0 ? timestamp : Math.max(ledger.nextPointAt, timestamp - LATE);
   return {
