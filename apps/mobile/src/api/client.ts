@@ -8,6 +8,7 @@ import {
   type CallArguments,
   type Endpoint,
 } from '@pickup/core/contract/endpoint';
+import { createSend } from '@pickup/core/contract/sends';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import ky, { isHTTPError, isTimeoutError } from 'ky';
 import { SERVER_URL } from '@/platform/server-address';
@@ -23,6 +24,8 @@ async function request(endpoint: Endpoint, input?: AnyInput, token?: string): Pr
   const answer = ky(SERVER_URL + path, {
     ...options,
     retry: 0,
+    // A tap's request has to outlive a tab that is closing.
+    keepalive: endpoint === createSend,
     totalTimeout: endpoint.upload || endpoint.produces ? 2 * MINUTE : 8 * SECOND,
     timeout: false,
     hooks: { afterResponse: [() => void (kind = 'timeout')] },

@@ -1,7 +1,7 @@
 import type { Board } from '@pickup/core/contract/board';
 import { router, useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useRouteNotices } from '@/features/notices';
 import { KeepAwake } from '@/platform/keep-awake';
 import { recorder } from '@/recording';
@@ -10,6 +10,7 @@ import { Banner } from '@/ui/banner';
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Failed, Loading } from '@/ui/states';
+import { useColors } from '@/ui/theme';
 import { CardList } from './cards/card-list';
 import type { CardActions } from './cards/student-card';
 import { Countdowns } from './dock/countdowns';
@@ -27,13 +28,17 @@ import { boardText } from './text';
 import { TripHeader } from './trip-header';
 import { useTaps } from './use-taps';
 
-interface OpenBoardProps extends Pick<DayAnswer<Board>, 'staleSince'> {
+interface OpenBoardProps extends Pick<DayAnswer<Board>, 'staleSince' | 'carriedOver'> {
   board: Board;
   sends: readonly SendRow[];
 }
 
-function OpenBoard({ board, sends, staleSince }: OpenBoardProps): ReactNode {
+function OpenBoard({ board, sends, staleSince, carriedOver }: OpenBoardProps): ReactNode {
   const t = useText(boardText);
+  const { tripMenu } = useText(sheetText);
+  const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
+  const cramped = height / fontScale < 640;
   const { route, trip, students } = board;
   const notices = useRouteNotices(route.id).data;
   const cards = useMemo(() => cardsOf(students, sends, notices), [students, sends, notices]);
@@ -43,10 +48,11 @@ function OpenBoard({ board, sends, staleSince }: OpenBoardProps): ReactNode {
   const onTrip = trip?.state === 'active';
   useEffect(() => recorder.tripSeen(route.id, trip), [route.id, trip]);
 
-  // Until a sheet has been opened or closed, a trip left over from an earlier day is asked about.
-  const [chosen, setSheet] = useState<OpenSheet | null>();
-  const forgotten = onTrip && trip.day < board.day && staleSince === null;
-  const sheet = chosen === undefined && forgotten ? ({ kind: 'closeTrip' } as const) : chosen;
+  // Undefined until a sheet has been opened, so that yesterday's trip is asked about only once.
+  const [sheet, setSheet] = useState<OpenSheet | null>();
+  const forgotten = onTrip && trip.day < board.day && !carriedOver;
+  if (forgotten && sheet === undefined) setSheet({ kind: 'closeTrip' });
+  if (!onTrip && sheet?.kind === 'closeTrip') setSheet(null);
 
   const actions: CardActions = {
     tick: taps.tick,
@@ -55,6 +61,7 @@ function OpenBoard({ board, sends, staleSince }: OpenBoardProps): ReactNode {
     call: ({ id }) => setSheet({ kind: 'call', studentId: id }),
     more: ({ id }) => setSheet({ kind: 'menu', studentId: id }),
   };
+  const tripHeader = <TripHeader board={board} heads={heads.length} />;
   const headerButtons = (
     <View style={{ flexDirection: 'row' }}>
       <IconButton
@@ -63,19 +70,21 @@ function OpenBoard({ board, sends, staleSince }: OpenBoardProps): ReactNode {
         testID="notice-log"
         onPress={() => router.push(`/board/${route.id}/notices`)}
       />
-      <IconButton
-        icon="more"
-        label={useText(sheetText).tripMenu}
-        onPress={() => setSheet({ kind: 'tripMenu' })}
-      />
+      <IconButton icon="more" label={tripMenu} onPress={() => setSheet({ kind: 'tripMenu' })} />
     </View>
   );
 
   return (
     <Screen title={route.name} back="/home" scroll={false} actions={headerButtons}>
-      <TripHeader board={board} heads={heads.length} />
-      <View style={{ flex: 1 }}>
-        <CardList board={board} cards={cards} ticked={taps.ticked} actions={actions} />
+      {!cramped && <View style={{ paddingHorizontal: 12 }}>{tripHeader}</View>}
+      <View style={{ flex: 1, marginBottom: 8, borderBottomWidth: 1, borderColor: colors.line }}>
+        <CardList
+          board={board}
+          cards={cards}
+          ticked={taps.ticked}
+          actions={actions}
+          header={cramped ? tripHeader : null}
+        />
       </View>
       <Tray board={board} sends={sends} staleSince={staleSince} />
       <NextAction
@@ -103,12 +112,12 @@ const commitOnLeaving = (): (() => void) => sendQueue().commitNow;
 export function BoardScreen(): ReactNode {
   const t = useText(boardText);
   const { routeId } = useLocalSearchParams<{ routeId: string }>();
-  const { data: board, error, refetch, staleSince } = useBoard(routeId);
+  const { data: board, error, refetch, ...age } = useBoard(routeId);
   const allSends = useSends();
   const sends = useMemo(() => allSends.filter((it) => it.routeId === routeId), [allSends, routeId]);
   useFocusEffect(commitOnLeaving);
 
-  if (board) return <OpenBoard key={routeId + board.day} {...{ board, sends, staleSince }} />;
+  if (board) return <OpenBoard key={routeId + board.day} board={board} sends={sends} {...age} />;
   return (
     <Screen title={t.title} back="/home">
       {error ? <Failed error={error} onRetry={refetch} /> : <Loading />}

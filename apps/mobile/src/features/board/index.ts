@@ -1,6 +1,5 @@
 export { BoardScreen } from './board-screen';
 export { StaleBanner } from './offline/stale-banner';
 export { useRuns } from './offline/use-board';
-export { CloseTripSheet } from './sheets/close-trip-sheet';
 export { needsAttention } from './sends/pending-send';
 export { useSends } from './sends/use-sends';

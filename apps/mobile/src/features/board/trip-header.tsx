@@ -40,7 +40,7 @@ export function TripHeader({ board, heads }: { board: Board; heads: number }): R
   return (
     <View testID="trip-header" style={[styles.header, { backgroundColor: colors[fill] }]}>
       <View style={styles.words}>
-        <Inline gap={0} style={styles.state}>
+        <Inline>
           <Icon name={icon} color={ink} />
           <Text variant="name" color={ink} testID="trip-state">
             {t.tripState[state]}
@@ -74,12 +74,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    marginHorizontal: 12,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADIUS,
   },
   words: { flex: 1 },
-  state: { columnGap: 8 },
   count: { alignItems: 'center' },
 });

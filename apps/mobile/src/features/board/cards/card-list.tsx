@@ -2,7 +2,7 @@ import type { Board } from '@pickup/core/contract/board';
 import { nameSearch } from '@pickup/core/search';
 import { weekdayOf } from '@pickup/core/seoul-time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '@/text';
 import { SearchField } from '@/ui/search-field';
@@ -31,10 +31,12 @@ interface CardListProps {
   cards: Card[];
   ticked: readonly Card[];
   actions: CardActions;
+  /** Scrolls away with the cards. */
+  header: ReactElement | null;
 }
 
 /** Holds the search text, so that a keystroke redraws nothing but the list. */
-export function CardList({ board, cards, ticked, actions }: CardListProps): ReactNode {
+export function CardList({ board, cards, ticked, actions, header }: CardListProps): ReactNode {
   const t = useText(boardText);
   const [typed, setTyped] = useState('');
   const list = useRef<FlashListRef<Item>>(null);
@@ -84,6 +86,8 @@ export function CardList({ board, cards, ticked, actions }: CardListProps): Reac
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />}
       />
     </>
@@ -91,6 +95,7 @@ export function CardList({ board, cards, ticked, actions }: CardListProps): Reac
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: 8 },
   search: { marginHorizontal: 12, marginTop: 8 },
   // The last card can be scrolled clear of the countdowns.
   content: { paddingHorizontal: 12, paddingBottom: 200 },

@@ -31,7 +31,7 @@ export function CardRemarks({ card }: { card: Card }): ReactNode {
   }
   if (remarks.length === 0) return null;
   return (
-    <Inline gap={4} style={{ paddingLeft: 38, paddingBottom: 10 }}>
+    <Inline gap={4} style={{ paddingLeft: 36, paddingBottom: 10 }}>
       {remarks.map((remark, index) => (
         <Chip key={index} {...remark} />
       ))}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors, type Color } from '@/ui/theme';
 
 export type Place = 'passed' | 'current' | 'ahead';
@@ -16,6 +16,8 @@ interface RouteLineProps {
 /** One row's stretch of the line that runs down the board. */
 export function RouteLine({ place, above, below }: RouteLineProps): ReactNode {
   const colors = useColors();
+  // The narrowest phones need its room for the buttons.
+  if (useWindowDimensions().width < 350) return null;
   const ring = place && { borderColor: colors.ink, backgroundColor: colors[RING_FILLS[place]] };
   const span = { top: above ? 0 : '50%', bottom: below ? 0 : '50%' } as const;
   return (

@@ -1,6 +1,6 @@
 import type { Status } from '@pickup/core/boarding/rules';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonText, useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { CheckMark } from '@/ui/checkbox';
@@ -40,6 +40,8 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
   const t = useText(boardText);
   const common = useText(commonText);
   const colors = useColors();
+  // With large text the buttons wrap to a line of their own.
+  const flexBasis = 136 * useWindowDimensions().fontScale;
   const aboard = status === 'aboard';
   const chip: ChipProps = card.sending
     ? { icon: 'message', tone: 'caution', label: t.sending }
@@ -59,7 +61,7 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
             disabled={aboard}
             testID={`tick-${label}`}
             onPress={() => actions.tick(card)}
-            style={({ pressed }) => [styles.child, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.child, { flexBasis }, pressed && styles.pressed]}
           >
             <View style={aboard && styles.hidden}>
               <CheckMark checked={ticked} />
@@ -120,10 +122,9 @@ const styles = StyleSheet.create({
   child: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 136,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: 8,
     paddingVertical: 10,
   },
   words: { flex: 1, gap: 2 },

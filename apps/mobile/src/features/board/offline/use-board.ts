@@ -29,6 +29,8 @@ export interface DayAnswer<Data> {
   refetch: () => unknown;
   /** When `data` was fetched, if the server has failed to answer since. */
   staleSince: number | null;
+  /** `data` was worked out from an earlier day's answer. */
+  carriedOver: boolean;
 }
 
 export const boardSource = (id: string): Source<Board> => ({
@@ -92,6 +94,7 @@ function useDayAnswer<Data extends { day: Day }>(source: Source<Data>): DayAnswe
       [source, usable, carriedOver, today],
     ),
     staleSince: errorUpdatedAt > dataUpdatedAt ? dataUpdatedAt : null,
+    carriedOver,
     error,
     refetch,
   };

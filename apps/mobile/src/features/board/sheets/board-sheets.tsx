@@ -9,6 +9,7 @@ import { ExceptionSheet } from '@/features/exceptions';
 import { failureText } from '@/features/notices';
 import { Banner } from '@/ui/banner';
 import type { Card } from '../model/cards';
+import { isAboard } from '../model/foresee';
 import type { Taps } from '../use-taps';
 import { CardMenu } from './card-menu';
 import { CloseTripSheet } from './close-trip-sheet';
@@ -55,8 +56,17 @@ export function BoardSheets({
           onClose={onClose}
         />
       );
-    case 'closeTrip':
-      return <CloseTripSheet routeId={board.route.id} onClose={onClose} />;
+    case 'closeTrip': {
+      if (board.trip?.state !== 'active') return null;
+      const aboard = cards.filter(isAboard);
+      return (
+        <CloseTripSheet
+          key={aboard.map(({ id }) => id).join()}
+          trip={board.trip}
+          {...{ aboard, onClose }}
+        />
+      );
+    }
     case 'headCount': {
       const counted = cards.filter((card) => heads.some(({ id }) => id === card.id));
       return (

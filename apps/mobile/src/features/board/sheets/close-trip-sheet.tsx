@@ -1,4 +1,3 @@
-import type { Board } from '@pickup/core/contract/board';
 import { closeTrip } from '@pickup/core/contract/sends';
 import type { Trip } from '@pickup/core/contract/trips';
 import { seoulTime } from '@pickup/core/seoul-time';
@@ -8,18 +7,14 @@ import { change } from '@/api/queries';
 import { CallSheet } from '@/features/calls';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { FormSheet } from '@/ui/form-sheet';
-import { Column } from '@/ui/layout';
-import { Sheet } from '@/ui/sheet';
-import { Empty, Loaded } from '@/ui/states';
+import { Section } from '@/ui/layout';
 import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useForm } from '@/ui/use-form';
-import { cardsOf, type Card } from '../model/cards';
-import { isAboard } from '../model/foresee';
-import { useBoard } from '../offline/use-board';
+import type { Card } from '../model/cards';
 import { boardText } from '../text';
 import { sheetText } from './text';
 
@@ -36,9 +31,18 @@ function ReasonField({ card, value, error, onChange }: ReasonFieldProps): ReactN
   const [typing, setTyping] = useState(false);
   const [calling, setCalling] = useState(false);
   return (
-    <Column gap={8}>
+    <Section
+      title={card.label}
+      action={
+        <IconButton
+          icon="phone"
+          label={callGuardian(card.label)}
+          onPress={() => setCalling(true)}
+        />
+      }
+    >
       <Choice
-        label={card.label}
+        label={t.reasonFor(card.label)}
         options={[...t.reasons, t.otherReason].map((label) => ({ label, value: label }))}
         value={typing ? t.otherReason : value}
         error={error && !typing ? t.chooseReason : undefined}
@@ -48,34 +52,23 @@ function ReasonField({ card, value, error, onChange }: ReasonFieldProps): ReactN
         }}
       />
       {typing && (
-        <TextField
-          autoFocus
-          label={t.reasonFor(card.label)}
-          {...{ value, error }}
-          onChangeText={onChange}
-        />
+        <TextField autoFocus label={t.otherReason} {...{ value, error }} onChangeText={onChange} />
       )}
-      <Button
-        kind="plain"
-        icon="phone"
-        label={callGuardian(card.label)}
-        style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
-        onPress={() => setCalling(true)}
-      />
       {calling && (
         <CallSheet student={{ ...card, name: card.label }} onClose={() => setCalling(false)} />
       )}
-    </Column>
+    </Section>
   );
 }
 
-interface AccountingProps {
+interface CloseTripSheetProps {
   trip: Trip;
   aboard: Card[];
   onClose: () => void;
 }
 
-function Accounting({ trip, aboard, onClose }: AccountingProps): ReactNode {
+/** Ends a forgotten trip, once a person has said what became of each child still aboard. */
+export function CloseTripSheet({ trip, aboard, onClose }: CloseTripSheetProps): ReactNode {
   const t = useText(sheetText);
   const common = useText(commonText);
   const children = aboard.map(({ id }) => ({ studentId: id, reason: '' }));
@@ -99,29 +92,5 @@ function Accounting({ trip, aboard, onClose }: AccountingProps): ReactNode {
         />
       ))}
     </FormSheet>
-  );
-}
-
-const aboardOf = (board?: Board): Card[] => cardsOf(board?.students ?? [], []).filter(isAboard);
-
-/** Ends a route's forgotten trip, once a person has said what became of each child still aboard. */
-export function CloseTripSheet({
-  routeId,
-  onClose,
-}: {
-  routeId: string;
-  onClose: () => void;
-}): ReactNode {
-  const t = useText(sheetText);
-  const board = useBoard(routeId);
-  const trip = board.data?.trip;
-  const aboard = aboardOf(board.data);
-  if (trip?.state === 'active') {
-    return <Accounting key={aboard.map(({ id }) => id).join()} {...{ trip, aboard, onClose }} />;
-  }
-  return (
-    <Sheet title={t.closeTrip} onClose={onClose}>
-      <Loaded query={board}>{() => <Empty icon="check" title={t.nobodyAboard} />}</Loaded>
-    </Sheet>
   );
 }

@@ -19,12 +19,18 @@ interface HeadCountSheetProps {
 export function HeadCountSheet({ heads, onCounted, onClose }: HeadCountSheetProps): ReactNode {
   const t = useText(sheetText);
   const unsent = heads.filter((card) => !isAboard(card)).map(({ label }) => label);
+  // The way out takes the place of the button that opened this, so a double tap confirms nothing.
+  const footer = (
+    <>
+      <Button large kind="primary" label={t.allOff(heads.length)} onPress={onCounted} />
+      <Text variant="small" color="inkSoft" style={{ textAlign: 'center', paddingVertical: 16 }}>
+        {t.countDiffers}
+      </Text>
+      <Button large label={t.notYet} onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet
-      title={t.headCount}
-      onClose={onClose}
-      footer={<Button large kind="primary" label={t.allOff(heads.length)} onPress={onCounted} />}
-    >
+    <Sheet title={t.headCount} onClose={onClose} footer={footer}>
       <Text variant="display" color="aboard">
         {t.heads(heads.length)}
       </Text>
@@ -35,7 +41,6 @@ export function HeadCountSheet({ heads, onCounted, onClose }: HeadCountSheetProp
           </Text>
         ))}
       </Inline>
-      <Text color="inkSoft">{t.countDiffers}</Text>
       {unsent.length > 0 && <Banner tone="danger" title={t.boardingUnsent(unsent.join(', '))} />}
     </Sheet>
   );

@@ -11,6 +11,7 @@ export const sheetText = defineText({
     headCount: '내리는 학생을 세어 주세요',
     heads: (count: number) => `${count}명`,
     allOff: (count: number) => `${count}명 모두 내렸습니다`,
+    notYet: '아직 아닙니다',
     countDiffers: '수가 다르면 보내지 말고 차 안부터 살펴 주세요.',
     boardingUnsent: (names: string) => `승차 알림부터 다시 보내 주세요: ${names}`,
 
@@ -24,7 +25,7 @@ export const sheetText = defineText({
     stillAboard: (since: string, count: number) =>
       `${since}에 시작한 운행에 ${count}명이 탑승 중으로 남아 있습니다.`,
     closeAdvice: '먼저 차 안을 확인해 주세요. 마감해도 보호자에게는 알림이 가지 않습니다.',
-    reasons: ['내렸는데 하차를 누르지 못함', '보호자에게 확인함', '타지 않았음'],
+    reasons: ['하차를 누르지 못함', '보호자에게 확인함', '타지 않았음'],
     otherReason: '직접 입력',
     reasonFor: (name: string) => `${name} 사유`,
     chooseReason: '이 학생이 어떻게 되었는지 알려 주세요.',
@@ -41,6 +42,7 @@ export const sheetText = defineText({
     headCount: 'Count the children as they get off',
     heads: (count) => `${count} aboard`,
     allOff: (count) => `I counted ${count} off the van`,
+    notYet: 'Not yet',
     countDiffers: 'If your count differs, look through the van before sending anything.',
     boardingUnsent: (names) => `Retry the boarding first: ${names}`,
 
