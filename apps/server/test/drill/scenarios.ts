@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { NoticeType } from '@pickup/core/boarding/rules';
 import type { AlertKind } from '@pickup/core/contract/alerts';
-import { offsetBy, type Position } from '@pickup/core/geo';
+import { metresBetween, offsetBy, type Position } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { Trace } from '../../src/replay/traces.ts';
@@ -75,9 +75,17 @@ function midway({ stops }: Drive) {
   return (stops[next - 1]! + stops[next]!) / 2;
 }
 
-/** The van halts midway, while its fixes scatter with a standard deviation of 30 m each way. */
+/** A halt put where the van was already waiting in traffic would be longer than it says. */
+function atFullSpeed({ stops, positionAt }: Drive) {
+  const covered = (time: number) =>
+    metresBetween(positionAt(time - POINT_INTERVAL), positionAt(time + POINT_INTERVAL));
+  const times = Array.from({ length: stops.at(-1)! / (5 * SECOND) }, (_, n) => n * 5 * SECOND);
+  return times.reduce((fastest, time) => (covered(time) > covered(fastest) ? time : fastest));
+}
+
+/** The van halts, while its fixes scatter with a standard deviation of 30 m each way. */
 function withStandstill(drive: Drive, minutes: number): Drive {
-  const [from, length] = [midway(drive), minutes * MINUTE];
+  const [from, length] = [atFullSpeed(drive), minutes * MINUTE];
   const draw = (key: string) =>
     (hash('sha1', `${drive.seed} ${key}`, 'buffer').readUInt32BE() + 1) / 2 ** 32;
   return {
@@ -113,7 +121,7 @@ export const SCENARIOS: Record<string, (drive: Drive) => Script> = {
 
   'an 11-minute standstill': (drive) => ({
     ...goingHome(withStandstill(drive, 11)),
-    expected: { kind: 'standing_still', at: midway(drive) + 10 * MINUTE },
+    expected: { kind: 'standing_still', at: atFullSpeed(drive) + 10 * MINUTE },
   }),
 
   'an 8-minute standstill': (drive) => goingHome(withStandstill(drive, 8)),

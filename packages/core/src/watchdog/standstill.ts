@@ -10,7 +10,7 @@ export interface MeasuredFix extends Fix {
 /** Metres. A parked phone's fixes wander by 30 m, and now and then by three times that. */
 const WANDER = 100;
 /** A slowing van is within that distance of its spot for about this long before it stops. */
-const ROLLING_IN = 20 * SECOND;
+const ROLLING_IN = 15 * SECOND;
 const FIXES_TO_FIND_THE_SPOT = 9;
 
 const middle = (values: number[]): number =>

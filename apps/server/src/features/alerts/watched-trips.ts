@@ -14,6 +14,7 @@ export interface TripUnderWatch extends TripWithAlerts {
 }
 
 type Row = Omit<TripUnderWatch, 'times' | 'path'> & { times: AlertTimes | null };
+type PathOpener = Pick<Services, 'keyring' | 'log'>;
 type SealedPoint = Selectable<Tables['locationPoint']>;
 
 /** Read beyond a standstill's own length, to bridge fixes that went missing at its start. */
@@ -22,7 +23,7 @@ const SPARE_MINUTES = 5;
 /** The trips named, or else every trip that has an alert or could be due one. */
 export async function loadWatchedTrips(
   db: Db,
-  services: Services,
+  services: PathOpener,
   now: Date,
   tripIds?: readonly string[],
 ): Promise<TripUnderWatch[]> {
@@ -87,9 +88,12 @@ async function latestPoints(db: Db, trips: readonly TripUnderWatch[]): Promise<S
 }
 
 /** A path that will not open must not blind the watchdog to that van's taps, or to other vans. */
-function openPath({ keyring, log }: Services, points: SealedPoint[]): TripUnderWatch['path'] {
+function openPath({ keyring, log }: PathOpener, points: SealedPoint[]): TripUnderWatch['path'] {
   try {
-    return points.map((point) => ({ recordedAt: point.recordedAt, ...openPosition(keyring, point) }));
+    return points.map((point) => ({
+      recordedAt: point.recordedAt,
+      ...openPosition(keyring, point),
+    }));
   } catch (err) {
     log.error({ err, tripId: points[0]?.tripId }, 'the watchdog could not decrypt a path');
     return [];
