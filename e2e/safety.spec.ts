@@ -7,7 +7,9 @@ import { POINT_INTERVAL } from '@pickup/core/points';
 import { MINUTE } from '@pickup/core/seoul-time';
 import { DESKTOP, expect, expectAccessible, test } from './support/test.ts';
 
-test.use({ viewport: DESKTOP });
+// The browser's requests for these are answered by the test, and never leave it.
+const TILES = 'http://localhost/tiles';
+test.use({ viewport: DESKTOP, serverOptions: { env: { TILE_URL: `${TILES}/{z}/{x}/{y}.svg` } } });
 
 const ROUTE = '<b>1호차 등원';
 
@@ -43,6 +45,12 @@ test('the director follows a van, hears of a child left in it, and files its rec
   const { call } = van.chaperone;
   const run = page.getByTestId(`today-${ROUTE}`);
   const map = page.getByTestId('map');
+  await page.route(`${TILES}/**`, (route) =>
+    route.fulfill({
+      contentType: 'image/svg+xml',
+      body: '<svg xmlns="http://www.w3.org/2000/svg"/>',
+    }),
+  );
   await signIn(page, academy.admin);
   await expect(run).toContainText('대기 3');
 
@@ -66,6 +74,7 @@ test('the director follows a van, hears of a child left in it, and files its rec
       body: { sentAt: server.clock.now().toISOString(), points },
     });
     await expect(map).toContainText(ROUTE);
+    await expect(map.locator('.leaflet-tile-loaded').first()).toBeAttached();
   });
 
   await test.step('a child left aboard is an alert, and ㄱㅁㅈ finds him', async () => {

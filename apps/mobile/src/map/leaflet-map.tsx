@@ -44,6 +44,24 @@ const lineOf = (stretch: L.LatLngLiteral[]): L.Polyline =>
     interactive: false,
   });
 
+/** Vans that wait together at the academy would hide each other's labels. */
+function stackLabels(map: L.Map): void {
+  const placed: DOMRect[] = [];
+  for (const label of map.getContainer().querySelectorAll<HTMLElement>('.pin span')) {
+    label.style.marginBottom = '';
+    const box = label.getBoundingClientRect();
+    const { y } = box;
+    const meets = (other: DOMRect): boolean =>
+      box.left < other.right &&
+      other.left < box.right &&
+      box.top < other.bottom &&
+      other.top < box.bottom;
+    while (placed.some(meets)) box.y -= 4;
+    label.style.marginBottom = `${y - box.y}px`;
+    placed.push(box);
+  }
+}
+
 /** Runs in the page in a browser, and in a web view on a phone. */
 export default function LeafletMap(props: LeafletMapProps): ReactNode {
   const { drawing, tileUrl, tileAttribution, colors, dark, labels } = props;
@@ -67,6 +85,7 @@ export default function LeafletMap(props: LeafletMapProps): ReactNode {
     created.attributionControl.setPrefix(false);
     L.control.scale({ imperial: false }).addTo(created);
     if (tileUrl) L.tileLayer(tileUrl, { attribution: tileAttribution }).addTo(created);
+    created.on('moveend', () => stackLabels(created));
     const resizing = new ResizeObserver(() => {
       created.invalidateSize();
       follow();
@@ -82,7 +101,7 @@ export default function LeafletMap(props: LeafletMapProps): ReactNode {
   useEffect(() => {
     const layers = L.layerGroup([...drawing.stretches.map(lineOf), ...drawing.pins.map(markerOf)]);
     follow();
-    map.current?.addLayer(layers);
+    if (map.current) stackLabels(map.current.addLayer(layers));
     return () => void layers.remove();
   }, [drawing, tileUrl, tileAttribution]);
 

@@ -1,5 +1,5 @@
 import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
@@ -14,29 +14,31 @@ interface AlertBannerProps {
   alert: Alert;
   /** It is shown on its own route's board. */
   onBoard?: boolean;
-  /** More buttons. */
+  /** Buttons beside the one that opens its board. */
   children?: ReactNode;
 }
 
 export function AlertBanner({ alert, onBoard, children }: AlertBannerProps): ReactNode {
   const t = useText(alertText);
-  const today = seoulDay(useNow(60_000));
+  const today = seoulDay(useNow(MINUTE));
   const { kind, routeId, routeName, students, since, escalatedAt } = alert;
-  const facts = [
-    students.map(({ name }) => name).join(', '),
-    !onBoard && routeName,
-    t.since(momentText(since, today)),
-  ];
+  const names = students.map(({ name }) => name);
+  const who = names.length > 3 ? t.andOthers(names[0] ?? '', names.length - 1) : names.join(', ');
+  const facts = [!onBoard && routeName, t.since(momentText(since, today))];
   const advice = [t.advice[kind], onBoard && escalatedAt && t.escalated];
   return (
     <Banner
       tone="danger"
       testID={`alert-${kind}`}
-      title={t.title[kind]}
+      title={t.title[kind](who)}
       message={`${facts.filter(Boolean).join(' · ')}\n${advice.filter(Boolean).join(' ')}`}
     >
-      {children}
-      {!onBoard && <Button label={t.openBoard} onPress={() => router.push(`/board/${routeId}`)} />}
+      {!onBoard && (
+        <Inline style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
+          {children}
+          <Button label={t.openBoard} onPress={() => router.push(`/board/${routeId}`)} />
+        </Inline>
+      )}
     </Banner>
   );
 }

@@ -4,12 +4,13 @@ import { defineText } from '@/text';
 export const alertText = defineText({
   ko: {
     title: {
-      left_at_academy: '학원에 도착했는데 내리지 않은 학생이 있습니다',
-      standing_still: '학생이 탄 차량이 멈춰 있습니다',
-      no_tap: '학생이 탄 차량에 승하차 기록이 없습니다',
-      two_vans: '두 차량에 탑승 중인 학생이 있습니다',
-      empty_check_missing: '빈 차 확인을 하지 않았습니다',
+      left_at_academy: (names: string) => `학원에 도착했는데 ${names} 학생이 아직 탑승 중입니다`,
+      standing_still: (names: string) => `${names} 학생이 탄 차량이 멈춰 있습니다`,
+      no_tap: (names: string) => `${names} 학생이 탄 차량에 승하차 기록이 없습니다`,
+      two_vans: (names: string) => `${names} 학생이 두 차량에 탑승 중입니다`,
+      empty_check_missing: (): string => '빈 차 확인을 하지 않았습니다',
     },
+    andOthers: (first: string, count: number) => `${first} 외 ${count}명`,
     advice: {
       left_at_academy: '지금 차 안을 확인해 주세요.',
       standing_still: '지금 차 안을 확인해 주세요.',
@@ -33,12 +34,13 @@ export const alertText = defineText({
   },
   en: {
     title: {
-      left_at_academy: 'Still aboard after the others arrived',
-      standing_still: 'The van is standing still with a child aboard',
-      no_tap: 'No tap on a van with a child aboard',
-      two_vans: 'A child is aboard two vans',
-      empty_check_missing: 'The empty-van check is missing',
+      left_at_academy: (names) => `${names}: still aboard after the others arrived`,
+      standing_still: (names) => `The van is standing still with ${names} aboard`,
+      no_tap: (names) => `No tap on the van with ${names} aboard`,
+      two_vans: (names) => `${names}: aboard two vans`,
+      empty_check_missing: () => 'The empty-van check is missing',
     },
+    andOthers: (first, count) => `${first} and ${count} others`,
     advice: {
       left_at_academy: 'Look inside the van now.',
       standing_still: 'Look inside the van now.',

@@ -38,7 +38,10 @@ export function RecordTable({ lines, header, empty }: RecordTableProps): ReactNo
     { title: t.driver, flex: 0.8, cell: ({ trip }) => trip?.driverName },
     { title: words.chaperone, flex: 0.8, cell: ({ trip }) => trip?.chaperoneName },
     { title: words.belts, cell: ({ trip }) => trip && <CheckChip made={trip.belts} /> },
-    { title: words.emptyVan, cell: ({ trip }) => trip && <CheckChip made={trip.emptyVan} /> },
+    {
+      title: words.emptyVan,
+      cell: ({ trip }) => trip?.endedAt && <CheckChip made={trip.emptyVan} />,
+    },
   ];
 
   function narrow(line: Line): ReactElement {
@@ -52,7 +55,7 @@ export function RecordTable({ lines, header, empty }: RecordTableProps): ReactNo
         {trip && (
           <Inline gap={4} style={{ marginTop: 4 }}>
             <CheckChip name={words.belts} made={trip.belts} />
-            <CheckChip name={words.emptyVan} made={trip.emptyVan} />
+            {trip.endedAt !== null && <CheckChip name={words.emptyVan} made={trip.emptyVan} />}
           </Inline>
         )}
       </Row>

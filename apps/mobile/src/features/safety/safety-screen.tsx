@@ -27,15 +27,21 @@ import { RecordTable } from './record-table';
 import { safetyText } from './text';
 
 const QUARTERS_OFFERED = 12;
-const FIELD = { flexGrow: 1, flexShrink: 1, flexBasis: 160, maxWidth: 320 };
+const FIELD = { flexGrow: 1, flexShrink: 1, flexBasis: 200, maxWidth: 400 };
 
 function Outputs({ record: { quarter, vehicle, lines } }: { record: SafetyRecord }): ReactNode {
   const t = useText(safetyText);
   const input = { query: { quarter, vehicleId: vehicle?.id } };
-  const name = `${t.title} ${quarter} ${vehicle?.name ?? t.noVehicle}`.replace(/[^\p{L}\p{N}]+/gu, '-');
-  const save = useMutation({ mutationFn: () => download(`${name}.xlsx`, exportSafetyRecord, input) });
+  const name = `${t.title} ${quarter} ${vehicle?.name ?? t.noVehicle}`.replace(
+    /[^\p{L}\p{N}]+/gu,
+    '-',
+  );
+  const save = useMutation({
+    mutationFn: () => download(`${name}.xlsx`, exportSafetyRecord, input),
+  });
   const print = useMutation({
-    mutationFn: async () => printPage(new TextDecoder().decode(await fetchBytes(printSafetyRecord, input))),
+    mutationFn: async () =>
+      printPage(new TextDecoder().decode(await fetchBytes(printSafetyRecord, input))),
   });
   const trips = lines.flatMap(({ trip }) => trip ?? []);
   const made = (check: 'belts' | 'emptyVan'): number => trips.filter((trip) => trip[check]).length;
@@ -45,8 +51,19 @@ function Outputs({ record: { quarter, vehicle, lines } }: { record: SafetyRecord
         <Text style={{ flexGrow: 1, flexShrink: 1, flexBasis: 300 }}>
           {t.totals(trips.length, made('belts'), made('emptyVan'), lines.length - trips.length)}
         </Text>
-        <Button kind="primary" icon="download" label={t.download} busy={save.isPending} onPress={() => save.mutate()} />
-        <Button icon="print" label={t.print} busy={print.isPending} onPress={() => print.mutate()} />
+        <Button
+          kind="primary"
+          icon="download"
+          label={t.download}
+          busy={save.isPending}
+          onPress={() => save.mutate()}
+        />
+        <Button
+          icon="print"
+          label={t.print}
+          busy={print.isPending}
+          onPress={() => print.mutate()}
+        />
       </Inline>
       <ErrorBanner error={save.error ?? print.error} />
     </>
@@ -77,12 +94,26 @@ export function SafetyScreen(): ReactNode {
   const header = (
     <Column>
       <Inline gap={12}>
-        <Select label={t.quarter} options={quarters} value={quarter} onChange={setQuarter} style={FIELD} />
+        <Select
+          label={t.quarter}
+          options={quarters}
+          value={quarter}
+          onChange={setQuarter}
+          style={FIELD}
+        />
         {vehicle && (
-          <Select label={t.vehicle} options={vehicles} value={vehicle.value} onChange={setChosenId} style={FIELD} />
+          <Select
+            label={t.vehicle}
+            options={vehicles}
+            value={vehicle.value}
+            onChange={setChosenId}
+            style={FIELD}
+          />
         )}
       </Inline>
-      {vehicles.some(({ value }) => value === null) && <Banner title={t.unassigned} message={t.unassignedAdvice} />}
+      {vehicles.some(({ value }) => value === null) && (
+        <Banner title={t.unassigned} message={t.unassignedAdvice} />
+      )}
       {record.data && record.data.lines.length > 0 && <Outputs record={record.data} />}
     </Column>
   );
@@ -90,7 +121,9 @@ export function SafetyScreen(): ReactNode {
     <Loaded<unknown> query={vehicle ? record : listing}>
       {() => (
         <Empty icon="shield" title={t.none} message={t.noneAdvice}>
-          {!vehicle && <Button label={t.addVehicle} onPress={() => router.navigate('/admin/academy')} />}
+          {!vehicle && (
+            <Button label={t.addVehicle} onPress={() => router.navigate('/admin/academy')} />
+          )}
         </Empty>
       )}
     </Loaded>

@@ -50,7 +50,7 @@ export function Attention({ today, onFind }: AttentionProps): ReactNode {
   const allWell = alerts.isSuccess && alerts.data.length + noShows.length === 0;
 
   return (
-    <Column gap={8} role="group" aria-label={t.needsPerson}>
+    <Column gap={12} role="group" aria-label={t.needsPerson}>
       {!alerts.data && <ErrorBanner error={alerts.error} />}
       {alerts.data?.map((alert) => (
         <AlertBanner key={alert.id} alert={alert}>

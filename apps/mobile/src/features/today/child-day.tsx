@@ -77,18 +77,22 @@ function DayLine({
     const estimate = vans
       .find(({ routeId }) => routeId === route.id)
       ?.estimates.find((it) => it.studentId === studentId)?.estimate;
-    const aboard = standing === 'aboard';
+    const leaving = route.direction === 'to_academy' ? 'arrival' : 'alighting';
+    const type = standing === 'aboard' ? leaving : 'boarding';
+    const note = estimate
+      ? estimate.state !== 'expected' && t.noEstimate[estimate.state]
+      : type === 'boarding' && route.departureTime && t.departs(route.departureTime);
     return {
       key: route.id,
       time: estimate?.state === 'expected' ? seoulTime(estimate.at) : '',
-      title: aboard ? t.toAlight : t.toBoard,
+      title: t.ahead[type],
       look: estimate ? 'current' : 'faint',
       children: (
         <>
-          {placeOf(aboard ? 'alighting' : 'boarding', stopName, route)}
-          {estimate && estimate.state !== 'expected' && (
+          {placeOf(type, stopName, route)}
+          {Boolean(note) && (
             <Text variant="small" color="inkSoft">
-              {t.noEstimate[estimate.state]}
+              {note}
             </Text>
           )}
         </>

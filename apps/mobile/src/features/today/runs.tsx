@@ -9,12 +9,17 @@ import { RunRow } from './run-row';
 import { todayText } from './text';
 import { useVans } from './use-vans';
 
+/** Vans on the road come first, or by evening the day's finished runs would hide them. */
+const rankOf = ({ trip }: TodayRun): number => (trip ? (trip.state === 'active' ? 0 : 2) : 1);
+
 export function Runs({ today }: { today: Today }): ReactNode {
   const t = useText(todayText);
   const common = useText(commonText);
   const vans = useVans();
   const names = new Map(today.students.map(({ id, name }) => [id, name]));
-  const runs = today.runs.filter(({ trip, seats }: TodayRun) => trip ?? seats.length > 0);
+  const runs = today.runs
+    .filter(({ trip, seats }) => trip ?? seats.length > 0)
+    .sort((a, b) => rankOf(a) - rankOf(b));
 
   const count = (...wanted: Seat['standing'][]): number =>
     runs.flatMap(({ seats }) => seats).filter(({ standing }) => wanted.includes(standing)).length;

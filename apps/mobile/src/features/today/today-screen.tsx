@@ -30,17 +30,20 @@ function Overview({ today, warning }: { today: Today; warning: ReactNode }): Rea
   const matches = typed.trim() === '' ? undefined : search(typed);
   const shown = matches?.slice(0, MOST_DAYS_SHOWN);
   const theirRoutes = shown?.flatMap(({ id }) => ridesOf(today, id)).map(({ route }) => route.id);
+  const hasStudents = today.students.length > 0;
   const map = <VanMap onlyRouteIds={theirRoutes} />;
 
   return (
     <View style={styles.panes}>
       <View style={styles.pane}>
-        <SearchField
-          label={t.search}
-          value={typed}
-          onChange={setTyped}
-          style={{ marginHorizontal: gutter, marginVertical: 8 }}
-        />
+        {hasStudents && (
+          <SearchField
+            label={t.search}
+            value={typed}
+            onChange={setTyped}
+            style={{ marginHorizontal: gutter, marginVertical: 8 }}
+          />
+        )}
         <ScrollView
           // A search starts from the top, wherever the day's list had been scrolled to.
           key={matches ? 'matches' : 'day'}
@@ -59,9 +62,9 @@ function Overview({ today, warning }: { today: Today; warning: ReactNode }): Rea
             <Text color="inkSoft">{t.moreMatches(matches.length - MOST_DAYS_SHOWN)}</Text>
           )}
           <SetupGuide />
-          {today.students.length > 0 && <Attention today={today} onFind={setTyped} />}
+          {hasStudents && <Attention today={today} onFind={setTyped} />}
           {!wide && map}
-          {today.students.length > 0 && !matches && <Runs today={today} />}
+          {hasStudents && !matches && <Runs today={today} />}
         </ScrollView>
       </View>
       {wide && <View style={[styles.pane, styles.map]}>{map}</View>}

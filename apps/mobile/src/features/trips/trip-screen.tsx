@@ -14,7 +14,7 @@ import { Timeline } from '@/ui/timeline';
 import { eventStop } from './event-stop';
 import { tripText } from './text';
 import { TripPath } from './trip-path';
-import { TripStateChip } from './trip-state';
+import { spanText, TripStateChip } from './trip-state';
 import { minutesBetween, storyOf, type TripStory } from './trip-story';
 
 function Summary({ trip }: { trip: TripDetail }): ReactNode {
@@ -38,7 +38,7 @@ function Summary({ trip }: { trip: TripDetail }): ReactNode {
       <View style={styles.shrinks}>
         <Inline gap={12}>
           <Text variant="title" style={styles.shrinks}>
-            {momentText(startedAt, day)} – {endedAt && momentText(endedAt, day)}
+            {spanText(trip)}
           </Text>
           <View>
             <TripStateChip state={trip.state} />
@@ -46,7 +46,7 @@ function Summary({ trip }: { trip: TripDetail }): ReactNode {
         </Inline>
         <Text color="inkSoft">{extent.filter(Boolean).join(' · ')}</Text>
       </View>
-      <Inline style={[styles.facts, styles.shrinks]}>
+      <Inline gap={24} style={styles.shrinks}>
         {facts.map(([name, value]) => (
           <View key={name}>
             <Text variant="small" color="inkSoft">
@@ -110,7 +110,6 @@ export function TripScreen(): ReactNode {
 const styles = StyleSheet.create({
   summary: { justifyContent: 'space-between' },
   shrinks: { flexShrink: 1 },
-  facts: { columnGap: 24 },
   panes: { gap: 24 },
   beside: { flexDirection: 'row', gap: 32 },
   map: { flex: 2 },

@@ -1,13 +1,12 @@
 import { Day } from '@pickup/core/contract/fields';
 import { exportTrips } from '@pickup/core/contract/roster-files';
 import { listTrips, type Trip } from '@pickup/core/contract/trips';
-import { addDays, MINUTE, seoulDay, seoulTime } from '@pickup/core/seoul-time';
+import { addDays, MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { useText } from '@/text';
-import { momentText } from '@/text/moment';
 import { Button, IconButton } from '@/ui/button';
 import { DayField } from '@/ui/day-field';
 import { ExportSheet } from '@/ui/export-sheet';
@@ -17,21 +16,20 @@ import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Table, type TableColumn } from '@/ui/table';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
 import { tripText } from './text';
-import { TripStateChip } from './trip-state';
+import { spanText, TripStateChip } from './trip-state';
 
 const open = ({ id }: Trip): void => router.push(`/admin/trips/${id}`);
 const show = (date: string): void => router.setParams({ date });
-
-export const spanText = (trip: Pick<Trip, 'day' | 'startedAt' | 'endedAt'>): string =>
-  `${seoulTime(trip.startedAt)} – ${trip.endedAt ? momentText(trip.endedAt, trip.day) : ''}`;
 
 export function TripsScreen(): ReactNode {
   const t = useText(tripText);
   const today = seoulDay(useNow(MINUTE));
   const date = Day.catch(today).parse(useLocalSearchParams().date);
   const query = useAnswer(listTrips, { query: { date } });
+  const ExportButton = useIsWide() ? Button : IconButton;
   const [exporting, setExporting] = useState(false);
 
   const pathText = (trip: Trip): string =>
@@ -60,7 +58,7 @@ export function TripsScreen(): ReactNode {
         disabled={date >= today}
         onPress={() => show(addDays(date, 1))}
       />
-      {date !== today && <Button kind="plain" label={t.today} onPress={() => show(today)} />}
+      {date !== today && <Button label={t.today} onPress={() => show(today)} />}
     </Inline>
   );
 
@@ -69,7 +67,7 @@ export function TripsScreen(): ReactNode {
       title={t.title}
       width="full"
       scroll={false}
-      actions={<Button icon="download" label={t.export} onPress={() => setExporting(true)} />}
+      actions={<ExportButton icon="download" label={t.export} onPress={() => setExporting(true)} />}
     >
       <Table
         items={query.data ?? []}
