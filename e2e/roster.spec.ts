@@ -13,7 +13,8 @@ test('on a phone, a director adds a route and a student, and later erases them',
   signIn,
 }) => {
   const { button, field, open, save, select, tick } = rosterPage(page);
-  await signIn(page, academy.admin, '/admin/routes');
+  await signIn(page, academy.admin);
+  await open('노선');
   await button('노선 추가').click();
   await field('노선 이름').fill('1호차');
   await field('출발 시각').fill('930');
@@ -70,7 +71,8 @@ test('on a PC, a director corrects an import, records consent, and exports', asy
 }) => {
   const { button, chooseFile, open, pick, select, tick } = rosterPage(page);
   await page.setViewportSize(DESKTOP);
-  await signIn(page, academy.admin, '/admin/import');
+  await signIn(page, academy.admin);
+  await button('바로 가기').click();
 
   await chooseFile(fixture('bad-rows.csv'));
   await expect(page.getByText('엑셀이 전화번호를 반올림해 버렸습니다')).toBeVisible();

@@ -8,10 +8,11 @@ import { DESKTOP, expect, test } from './support/test.ts';
 const [TO, FROM] = ['1호차 2시 등원', '1호차 4시 하원'];
 const [YOUNGER, OLDER] = ['김민준 (초3)', '김민준 (초5)'];
 
-/** 150 children on three vans with two runs each way. The test rides with the first four. */
+/** 150 children on three vans with two runs each way. The test rides with the four named. */
 function excelFile() {
   const others = Array.from({ length: 146 }, (_, child) => {
-    const [van, hour] = [1 + (((child % 5) + 1) % 3), child % 5 < 2 ? 2 : 4];
+    const run = 1 + (child % 5);
+    const [van, hour] = [1 + (run % 3), run < 3 ? 2 : 4];
     return `원생${child},초2,${van}호차 ${hour}시 등원,${van}호차 ${hour + 2}시 하원,정류장${child % 7},월~금,010-0000-${9100 + child}`;
   });
   const rows = [

@@ -11,17 +11,17 @@ export function rosterPage(page: Page) {
     tick: (name: string | RegExp) =>
       page.getByRole('checkbox', { name, exact: true }).last().click(),
     pick: (name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click(),
-    async select(label: string, option: string) {
+    select: async (label: string, option: string) => {
       await button(new RegExp(`^${label}: `)).click();
       await sheets.last().getByRole('button', { name: option, exact: true }).click();
     },
-    async chooseFile(file: Parameters<FileChooser['setFiles']>[0]) {
+    chooseFile: async (file: Parameters<FileChooser['setFiles']>[0]) => {
       const chooser = page.waitForEvent('filechooser');
       await button('파일 고르기').click();
       await (await chooser).setFiles(file);
     },
     /** Submits a sheet's form, and waits until it has closed. */
-    async save(label = '저장') {
+    save: async (label = '저장') => {
       const submit = sheets.getByRole('button', { name: label, exact: true });
       await submit.click();
       await expect(submit).toBeHidden();

@@ -71,13 +71,14 @@ export function MultiChoice<Value>({
   options,
   value,
   onChange,
+  gap,
   ...field
-}: ChoiceProps<Value, Value[]>): ReactNode {
+}: ChoiceProps<Value, Value[]> & { gap?: number }): ReactNode {
   const toggled = (one: Value): Value[] =>
     value.includes(one) ? value.filter((it) => it !== one) : [...value, one];
   return (
     <Field {...field}>
-      <Inline role="group" aria-label={field.label}>
+      <Inline gap={gap} role="group" aria-label={field.label}>
         {options.map((it) => (
           <Toggle
             key={String(it.value)}

@@ -4,7 +4,7 @@ import { NOTICE_NAMES } from '@pickup/core/roster/cells';
 import { seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import type { Cell } from './write-workbook.ts';
 
-type Words = Record<'ko' | 'en', string>;
+export type Words = Record<'ko' | 'en', string>;
 
 export const TYPES: Record<MessageType | EventType, Words> = {
   ...NOTICE_NAMES,

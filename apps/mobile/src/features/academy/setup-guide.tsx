@@ -56,7 +56,8 @@ export function SetupGuide(): ReactNode {
 export function NextSetupStep(): ReactNode {
   const t = useText(academyText);
   const here = usePathname();
-  const [next] = useStepsLeft();
+  const left = useStepsLeft();
+  const next = left.find(({ path }) => path === here) ?? left[0];
   if (!next) return null;
   const { title, advice } = t.steps[next.name];
   return (

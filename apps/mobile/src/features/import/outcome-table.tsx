@@ -7,6 +7,7 @@ import { Chip } from '@/ui/chip';
 import { Row } from '@/ui/row';
 import { Table } from '@/ui/table';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { importText } from './text';
 
 const LOOKS = {
@@ -41,6 +42,7 @@ export function OutcomeTable({
 }): ReactNode {
   const t = useText(importText);
   const language = useLanguage();
+  const wide = useIsWide();
   const words = useStudentWords(result.newRoutes);
 
   const factsOf = ({ grade, guardians, rides }: Particulars): string[] =>
@@ -58,7 +60,9 @@ export function OutcomeTable({
     const replaced = before.filter((fact) => !after.includes(fact));
     return (
       <>
-        <Text variant="small">{after.filter((fact) => !before.includes(fact)).join('\n')}</Text>
+        <Text variant="small">
+          {after.filter((fact) => !before.includes(fact)).join(wide ? '  /  ' : '\n')}
+        </Text>
         {replaced.length > 0 && (
           <Text variant="small" color="inkSoft">{`${t.was}: ${replaced.join(', ')}`}</Text>
         )}

@@ -61,14 +61,14 @@ export function PreviewScreen({ file, onStartOver, onImported }: PreviewScreenPr
   const footer = (
     <>
       <ErrorBanner error={saving.error} />
-      <Inline>
+      <Inline style={{ justifyContent: 'flex-end' }}>
         <Button label={t.startOver} disabled={saving.isPending} onPress={onStartOver} />
         <Button
           kind="primary"
           label={changes === 0 && !preview.isFetching ? t.nothing : t.confirm(changes)}
           disabled={changes === 0}
           busy={preview.isFetching || saving.isPending}
-          style={{ flexGrow: 1 }}
+          style={{ flexGrow: 1, maxWidth: 320 }}
           onPress={saving.mutate}
         />
       </Inline>

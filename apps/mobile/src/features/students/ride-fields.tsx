@@ -55,6 +55,7 @@ function Ride({
       )}
       <MultiChoice
         label={t.weekdays}
+        gap={2}
         options={EVERY_DAY.map((value) => ({ value, label: weekday(value) }))}
         {...weekdays}
         value={weekdays.value ?? []}

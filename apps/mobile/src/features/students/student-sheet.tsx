@@ -17,7 +17,7 @@ import { StudentForm } from './student-form';
 import { studentsText } from './text';
 import { useStudentWords } from './use-student-words';
 
-const KINDS = ['absence', 'other_ride', 'note'] as const;
+const KINDS = ['absence', 'note', 'other_ride'] as const;
 
 interface StudentSheetProps {
   student: Student;

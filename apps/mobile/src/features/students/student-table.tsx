@@ -2,7 +2,7 @@ import type { DayException, Student } from '@pickup/core/contract/roster-entitie
 import { seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { SetupGuide } from '@/features/academy';
+import { NextSetupStep, SetupGuide } from '@/features/academy';
 import { EXCEPTION_ICONS, useExceptionText } from '@/features/exceptions';
 import { useText } from '@/text';
 import { Button } from '@/ui/button';
@@ -83,10 +83,10 @@ export function StudentTable({ students, exceptions, onOpen }: StudentTableProps
   ];
 
   const header = (
-    <Column gap={0}>
-      <SetupGuide />
+    <Column>
+      {students.length > 0 ? <NextSetupStep /> : <SetupGuide />}
       {students.length > 0 && (
-        <>
+        <Column gap={0}>
           <SearchField label={t.search} value={typed} onChange={setTyped} />
           <Inline>
             <Text variant="label" color="inkSoft" role="status" style={{ flexGrow: 1 }}>
@@ -99,7 +99,7 @@ export function StudentTable({ students, exceptions, onOpen }: StudentTableProps
               onPress={() => router.push('/admin/students/consent')}
             />
           </Inline>
-        </>
+        </Column>
       )}
     </Column>
   );

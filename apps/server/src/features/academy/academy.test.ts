@@ -3,6 +3,7 @@ import {
   createVehicle,
   deleteVehicle,
   getAcademy,
+  getSetup,
   removeClosure,
   updateAcademy,
   updateVehicle,
@@ -49,4 +50,26 @@ test('a deleted vehicle leaves its routes without one', async () => {
   await admin.call(deleteVehicle, { params: { id } });
   expect(await admin.call(getAcademy)).toMatchObject({ vehicles: [] });
   expect(await admin.call(listRoutes)).toMatchObject([{ vehicleId: null }]);
+});
+
+test('setting up ends when every route has a chaperone, or a van has run', async () => {
+  const { admin, addVan } = await addAcademy(server);
+  expect(await admin.call(getSetup)).toEqual({
+    roster: false,
+    academy: false,
+    staff: false,
+    routes: false,
+  });
+  const { students, tap } = await addVan(['김민준']);
+  expect(await admin.call(getSetup)).toEqual({
+    roster: true,
+    academy: false,
+    staff: true,
+    routes: true,
+  });
+
+  await admin.call(createRoute, { body: { name: '2호차' } });
+  expect(await admin.call(getSetup)).toMatchObject({ routes: false });
+  await tap('boarding', students);
+  expect(await admin.call(getSetup)).toMatchObject({ routes: true });
 });

@@ -7,7 +7,7 @@ import { addDays, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Cell, Sheet } from '../../spreadsheet/index.ts';
-import { clock, STATUSES, TYPES } from '../../spreadsheet/words.ts';
+import { clock, STATUSES, TYPES, type Words } from '../../spreadsheet/words.ts';
 import { selectEvents, selectTrips } from '../trips/index.ts';
 
 type Request = DaySpan & { language: 'ko' | 'en' };
