@@ -1,12 +1,12 @@
 import { X509Certificate } from 'node:crypto';
 import { statfs } from 'node:fs/promises';
 import { DAY, MINUTE, SECOND } from '@pickup/core/seoul-time';
-import { createTransport } from 'nodemailer';
 import { openPosition } from '../crypto/position-cipher.ts';
 import { askDatabase } from '../db/check-database.ts';
 import { loadDispatcher } from '../delivery/load-dispatcher.ts';
 import { waitingMessages } from '../features/operations/index.ts';
 import { readCertificate, requireEncryptedTraffic } from '../http/tls.ts';
+import { openMailTransport } from '../mail-transport.ts';
 import { reasonOf } from '../operator-error.ts';
 import { secretsFileOf, type Settings } from '../settings.ts';
 import { hasDatabase, openSite, type Site } from './site.ts';
@@ -67,7 +67,7 @@ async function gateway({ DISPATCHER = '' }: Settings): Promise<Result> {
 
 async function mail({ SMTP_URL }: Settings): Promise<Result> {
   if (!SMTP_URL) return warning('SMTP_URL is not set, so nobody can reset a password');
-  await createTransport(SMTP_URL).verify();
+  await (await openMailTransport(SMTP_URL)).verify();
   return ok('the mail server accepts this server');
 }
 
