@@ -7,6 +7,7 @@ import { useText } from '@/text';
 import { momentText } from '@/text/moment';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
 import { useNow } from '@/ui/use-now';
 import { alertText } from './text';
 
