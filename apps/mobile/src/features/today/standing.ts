@@ -1,13 +1,11 @@
 import type { Seat } from '@pickup/core/contract/today';
 import { commonText, textNow } from '@/text';
 import type { ChipProps } from '@/ui/chip';
+import { STATUS_LOOKS } from '@/ui/status-looks';
 import { todayText } from './text';
 
 const LOOKS: Record<Seat['standing'], Omit<ChipProps, 'label'>> = {
-  waiting: { tone: 'neutral', icon: 'clock' },
-  aboard: { tone: 'aboard', icon: 'van' },
-  alighted: { tone: 'done', icon: 'check' },
-  walked: { tone: 'done', icon: 'walk' },
+  ...STATUS_LOOKS,
   absent: { tone: 'neutral', icon: 'calendar' },
   no_show: { tone: 'danger', icon: 'alert' },
 };
