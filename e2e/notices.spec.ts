@@ -19,7 +19,7 @@ test('a chaperone sees what failed, and the director finds it and sends it again
   const van = await academy.addVan([
     { name: '김민준', guardians: [{ name: '어머니' }] },
     { name: '이서연', guardians: [{ name: '아버지', phone: '+821000008123' }] },
-    { name: '박서준', guardians: [{ name: '할머니', phone: '+821000009123' }] },
+    { name: '최서준', guardians: [{ name: '할머니', phone: '+821000009123' }] },
   ]);
   const phone = await openDevice({ viewport: PHONE, locale: 'ko-KR' });
   await signIn(phone, van.chaperone, `/board/${van.route.id}/notices`);
@@ -27,13 +27,13 @@ test('a chaperone sees what failed, and the director finds it and sends it again
 
   await van.tap('boarding', van.students);
   await expect(phone.getByTestId('notice')).toHaveText([
-    /박서준.*할머니.*실패.*전달되지 않았습니다/,
+    /최서준.*할머니.*실패.*전달되지 않았습니다/,
     /이서연.*문자 전달/,
     /김민준.*카카오톡 전달/,
   ]);
   await expect(phone.getByText('다시 보내기')).toHaveCount(0);
   await expectAccessible(phone);
-  await phone.getByRole('button', { name: /박서준.*전화/ }).click();
+  await phone.getByRole('button', { name: /최서준.*전화/ }).click();
   await expect(phone.getByTestId('dial-0')).toContainText('할머니 010-0000-9123');
 
   const crowd = await academy.addVan(

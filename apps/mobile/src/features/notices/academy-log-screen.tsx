@@ -10,13 +10,14 @@ import { keyOf } from '@/api/queries';
 import { useText } from '@/text';
 import { momentText } from '@/text/moment';
 import { ErrorBanner } from '@/ui/banner';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { ExportSheet } from '@/ui/export-sheet';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Empty, Loaded, Loading } from '@/ui/states';
 import { Table, type TableColumn } from '@/ui/table';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { CountsSheet } from './counts-sheet';
 import { GatewayBanner } from './gateway-banner';
 import { LogFilters, queryFor, type Filters } from './log-filters';
@@ -41,6 +42,7 @@ export function AcademyLogScreen(): ReactNode {
   const [filters, setFilters] = useFilters();
   const [sheet, setSheet] = useState<'counts' | 'export' | LoggedNotice>();
   const close = (): void => setSheet(undefined);
+  const Action = useIsWide() ? Button : IconButton;
   const query = queryFor(filters);
   const log = useInfiniteQuery({
     queryKey: [...keyOf(getNoticeLog, { query }), 'pages'],
@@ -57,10 +59,10 @@ export function AcademyLogScreen(): ReactNode {
     },
     { title: t.student, cell: (it) => <Text variant="strong">{it.studentName}</Text> },
     { title: t.kind, cell: (it) => t.type[it.type] },
-    { title: t.route, flex: 1.2, cell: (it) => it.routeName },
+    { title: t.route, cell: (it) => it.routeName },
     { title: t.recipient, flex: 2, cell: recipientOf },
     { title: t.result, flex: 2.4, cell: (it) => <NoticeStatus notice={it} /> },
-    { title: '', flex: 2.7, cell: (it) => <Remedies notice={it} /> },
+    { title: '', flex: 3, cell: (it) => <Remedies notice={it} /> },
   ];
 
   return (
@@ -70,8 +72,8 @@ export function AcademyLogScreen(): ReactNode {
       scroll={false}
       actions={
         <>
-          <Button label={t.counts} onPress={() => setSheet('counts')} />
-          <Button label={t.export} onPress={() => setSheet('export')} />
+          <Action icon="calendar" label={t.counts} onPress={() => setSheet('counts')} />
+          <Action icon="download" label={t.export} onPress={() => setSheet('export')} />
         </>
       }
     >

@@ -31,7 +31,7 @@ export function NoticeRow({ notice, dayInView, onPress }: NoticeRowProps): React
       detail={`${moment} · ${recipientOf(notice)}`}
       color={notice.status === 'failed' ? 'danger' : 'ink'}
       onPress={onPress}
-      end={<Remedies notice={notice} />}
+      end={<Remedies notice={notice} style={{ marginTop: -12, marginBottom: 12 }} />}
     >
       <NoticeStatus notice={notice} />
     </Row>

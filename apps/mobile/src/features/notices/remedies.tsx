@@ -2,6 +2,7 @@ import type { Notice } from '@pickup/core/contract/notice';
 import { resendNotice } from '@pickup/core/contract/notices';
 import { resendRefusal } from '@pickup/core/messages/resend';
 import { useState, type ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useCall } from '@/api/queries';
 import { CallSheet } from '@/features/calls';
 import { useUser } from '@/session';
@@ -14,7 +15,7 @@ import { noticeText } from './text';
 export type NamedNotice = Notice & { guardianName: string };
 
 /** What a person can do about a failed notice: phone, and for an administrator, send it again. */
-export function Remedies({ notice }: { notice: NamedNotice }): ReactNode {
+export function Remedies({ notice, style }: { notice: NamedNotice; style?: ViewStyle }): ReactNode {
   const t = useText(noticeText);
   const isAdmin = useUser().role === 'admin';
   const resend = useCall(resendNotice);
@@ -25,7 +26,7 @@ export function Remedies({ notice }: { notice: NamedNotice }): ReactNode {
   if (!calling && (status !== 'failed' || !recipient)) return null;
 
   return (
-    <Inline style={{ maxWidth: '100%', paddingVertical: 4 }}>
+    <Inline style={[{ maxWidth: '100%', paddingVertical: 4 }, style]}>
       {isAdmin && !resendRefusal(notice, shownAt) && (
         <Button
           label={t.resend}

@@ -2,7 +2,7 @@ import { commonText, defineText } from '@/text';
 
 export const noticeText = defineText({
   ko: {
-    title: '알림',
+    title: '알림 내역',
     routeTitle: '오늘 보낸 알림',
     type: {
       ...commonText.ko.event,
