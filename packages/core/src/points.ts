@@ -3,7 +3,7 @@ import { millisOf, SECOND, type Moment } from './seoul-time.ts';
 
 export const POINT_INTERVAL = 30 * SECOND;
 /** A difference between two clocks this small may be only the request's time on the way. */
-export const CLOCK_TOLERANCE = 15 * SECOND;
+const CLOCK_TOLERANCE = 15 * SECOND;
 
 export interface Upload {
   sentAt: Moment;

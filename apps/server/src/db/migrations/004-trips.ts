@@ -82,6 +82,7 @@ create table event (
 );
 create index on event (student_id, day);
 create index on event (trip_id, student_id);
+create index on event (route_id, day);
 call keep_within_academy('event', 'select, insert');
 
 create table withdrawal (

@@ -31,7 +31,7 @@ create table message (
   foreign key (academy_id, guardian_id) references guardian (academy_id, id)
 );
 create index on message (academy_id, day, route_id);
-create index on message (student_id, day);
+create index on message (student_id, id);
 create index on message (event_id);
 create index on message (due_at) where due_at is not null;
 create index on message (academy_id, id) where status = 'failed';

@@ -9,12 +9,13 @@ import {
 import { requireRoute, selectRoutes } from '../../access/route-reach.ts';
 import type { Context } from '../../http/api.ts';
 import type { Feature } from '../../http/feature.ts';
-import { loadBoards } from './load-boards.ts';
+import { loadBoards, type BoardOf } from './load-boards.ts';
+import { loadRiders, type Rider } from './riders.ts';
+import { loadSeats, type Seat } from './seats.ts';
 
-export { loadRiders, type Rider } from './riders.ts';
-export { loadBoards };
+export { loadBoards, loadRiders, loadSeats, type BoardOf, type Rider, type Seat };
 
-function runOf({ route, trip, students }: Board): Run {
+function runOf({ route, trip, students }: BoardOf<Seat>): Run {
   const expected = students.filter(({ expectedToday }) => expectedToday);
   return {
     route,
@@ -28,7 +29,7 @@ function runOf({ route, trip, students }: Board): Run {
 function openBoard({ params, caller, today, inAcademy }: Context<typeof getBoard>): Promise<Board> {
   return inAcademy(async (db) => {
     const route = await requireRoute(db, caller, today, params.id);
-    const [opened] = await loadBoards(db, [route], today);
+    const [opened] = await loadBoards(db, [route], today, loadRiders);
     return found(opened);
   }, 'snapshot');
 }
@@ -39,7 +40,8 @@ export const board: Feature = (api) => {
 
   api.serve(listRuns, async ({ caller, today, inAcademy }) => {
     const boards = await inAcademy(
-      async (db) => loadBoards(db, await selectRoutes(db, caller, today).execute(), today),
+      async (db) =>
+        loadBoards(db, await selectRoutes(db, caller, today).execute(), today, loadSeats),
       'snapshot',
     );
     return { day: today, closed: boards.some(({ closed }) => closed), runs: boards.map(runOf) };

@@ -4,12 +4,19 @@ import { seoulMoment, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { selectTrips } from '../trips/index.ts';
-import { loadRiders } from './riders.ts';
+import type { Seat } from './seats.ts';
 
-export async function loadBoards(db: Db, routes: readonly Route[], day: Day): Promise<Board[]> {
+export type BoardOf<Child> = Omit<Board, 'students'> & { students: Child[] };
+
+export async function loadBoards<Child extends Seat>(
+  db: Db,
+  routes: readonly Route[],
+  day: Day,
+  loadChildren: (db: Db, routeIds: string[], day: Day) => Promise<Child[]>,
+): Promise<BoardOf<Child>[]> {
   const routeIds = routes.map(({ id }) => id);
   const [riders, trips, closure] = await Promise.all([
-    loadRiders(db, routeIds, day),
+    loadChildren(db, routeIds, day),
     selectTrips(db)
       .where(
         sql<boolean>`id in (

@@ -1,10 +1,10 @@
 import { predictArrivals } from '@pickup/core/arrival/predict';
 import { stopsAhead } from '@pickup/core/arrival/stops';
 import type { ArrivalEstimate } from '@pickup/core/contract/arrival-estimate';
-import type { BoardStudent } from '@pickup/core/contract/board';
 import { offsetBy, withoutSpikes, type Fix, type Position } from '@pickup/core/geo';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
+import type { Seat } from '../board/index.ts';
 import { learnFromPaths, readJourney, type RouteWay } from './journeys.ts';
 
 export interface NextStop {
@@ -22,7 +22,7 @@ export interface Forecast {
 export async function forecast(
   db: Db,
   services: Services,
-  { route, tripId, students }: { route: RouteWay; tripId: string; students: BoardStudent[] },
+  { route, tripId, students }: { route: RouteWay; tripId: string; students: Seat[] },
 ): Promise<Forecast> {
   const [learned, journey] = await Promise.all([
     learnFromPaths(db, services, route),

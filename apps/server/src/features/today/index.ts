@@ -13,7 +13,7 @@ import { selectRoutes } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import { noticesOfEvents } from '../../delivery/outbox.ts';
 import type { Feature } from '../../http/feature.ts';
-import { loadBoards } from '../board/index.ts';
+import { loadBoards, loadSeats } from '../board/index.ts';
 import { selectEvents } from '../trips/index.ts';
 import { seatsOf } from './seats.ts';
 import { locateVans } from './vans.ts';
@@ -30,7 +30,7 @@ async function loadToday(db: Db, caller: Staff, day: Day): Promise<Today> {
       .execute(),
     db.selectFrom('closureDay').select('day').where('day', '=', day).executeTakeFirst(),
   ]);
-  const runs = (await loadBoards(db, routes, day))
+  const runs = (await loadBoards(db, routes, day, loadSeats))
     .filter(({ route, trip }) => route.active || trip)
     .map((board) => ({ route: board.route, trip: board.trip, seats: seatsOf(board) }));
   return { day, closed: closure !== undefined, runs, students };
@@ -49,7 +49,13 @@ async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay>
       .where('deletedAt', 'is', null)
       .executeTakeFirst()
       .then(found),
-    db.selectFrom('guardian').select(['name', 'phone']).where('studentId', '=', id).where('removedAt', 'is', null).orderBy('position').execute(),
+    db
+      .selectFrom('guardian')
+      .select(['name', 'phone'])
+      .where('studentId', '=', id)
+      .where('removedAt', 'is', null)
+      .orderBy('position')
+      .execute(),
     selectEvents(db).where('studentId', '=', id).where('day', '>=', firstDay).execute(),
     db
       .selectFrom('dayException')

@@ -1,9 +1,9 @@
 import { planDay } from '@pickup/core/boarding/day-plan';
-import type { Board, BoardStudent } from '@pickup/core/contract/board';
 import type { Seat } from '@pickup/core/contract/today';
+import type { BoardOf, Seat as Child } from '../board/index.ts';
 
 /** null for a child of the route whose day this is not. */
-function standingOf(child: BoardStudent, { route, day, closed }: Board): Seat['standing'] | null {
+function standingOf(child: Child, { route, day, closed }: BoardOf<Child>): Seat['standing'] | null {
   if (child.status !== 'waiting' || child.expectedToday) return child.status;
 
   const exceptions = child.exceptions.filter(({ kind }) => kind === 'other_ride');
@@ -14,7 +14,7 @@ function standingOf(child: BoardStudent, { route, day, closed }: Board): Seat['s
   return has('no_show') ? 'no_show' : null;
 }
 
-export const seatsOf = (board: Board): Seat[] =>
+export const seatsOf = (board: BoardOf<Child>): Seat[] =>
   board.students.flatMap((child) => {
     const standing = standingOf(child, board);
     return standing ? { studentId: child.id, stopName: child.stopName, standing } : [];

@@ -8,11 +8,15 @@ import { recordLocationViews } from '../../audit/location-views.ts';
 import { openPosition } from '../../crypto/position-cipher.ts';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
-import { loadBoards } from '../board/index.ts';
+import { loadBoards, loadSeats } from '../board/index.ts';
 import { estimateArrivals } from '../guardian-link/index.ts';
 
 /** The two fixes before the latest are enough to tell whether it is a spike. */
-async function positionOf(db: Db, { keyring, now }: Services, tripId: string): Promise<Van['position']> {
+async function positionOf(
+  db: Db,
+  { keyring, now }: Services,
+  tripId: string,
+): Promise<Van['position']> {
   const rows = await db
     .selectFrom('locationPoint')
     .selectAll()
@@ -31,7 +35,7 @@ export async function locateVans(db: Db, services: Services, viewer: Staff): Pro
   const routes = await selectRoutes(db, viewer, today)
     .where(sql<boolean>`exists (select from trip where route_id = route.id and ended_at is null)`)
     .execute();
-  const boards = await loadBoards(db, routes, today);
+  const boards = await loadBoards(db, routes, today, loadSeats);
 
   const vans = await Promise.all(
     boards
@@ -41,7 +45,10 @@ export async function locateVans(db: Db, services: Services, viewer: Staff): Pro
           positionOf(db, services, tripId),
           estimateArrivals(db, services, board),
         ]);
-        const estimates = Array.from(arrivals, ([studentId, estimate]) => ({ studentId, estimate }));
+        const estimates = Array.from(arrivals, ([studentId, estimate]) => ({
+          studentId,
+          estimate,
+        }));
         return { tripId, routeId, routeName, position, estimates };
       }),
   );
