@@ -11,7 +11,7 @@ const AS_NODE_20 = `data:text/javascript,
   Object.defineProperty(process.versions, 'node', { value: '20.0.0' }); process.execArgv = []`;
 
 const folder = await mkdtempDisposable(join(tmpdir(), 'pickup-launcher-'));
-afterAll(folder.remove);
+afterAll(() => folder.remove());
 
 async function launchOnOldNode(source: string, ...args: string[]) {
   const script = join(folder.path, 'script.mts');

@@ -17,7 +17,9 @@ const PHONE_TOOLCHAIN = '**/node_modules/{@expo,expo*,@react-native,react*,metro
 
 // As from a terminal: `npm run` would hand down the checkout's own prefix.
 const env = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !/^npm_(?!config_(registry|userconfig))/.test(name)),
+  Object.entries(process.env).filter(
+    ([name]) => !/^npm_(?!config_(registry|userconfig))/.test(name),
+  ),
 );
 
 function npm(cwd: string, ...args: string[]): void {
@@ -38,7 +40,11 @@ async function proveServing(folder: string, command: string): Promise<void> {
   });
   const exited = once(server, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
-    server.stdout.on('data', (text) => String(text).match(/http:\/\/[\d.]+:\d+/)?.forEach(resolve));
+    server.stdout.on('data', (text) =>
+      String(text)
+        .match(/http:\/\/[\d.]+:\d+/)
+        ?.forEach(resolve),
+    );
     server.on('exit', () => reject(new Error(`${command} stopped before it listened`)));
   });
 

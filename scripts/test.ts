@@ -49,7 +49,9 @@ await schedule(checks, cores, async ({ name, line }) => {
   total.passed += passed;
   total.failed += failed;
   if (!finished.ok) console.log(finished.output);
-  console.log(`${finished.ok ? '✓' : '✗'} ${name}: ${passed} of ${passed + failed} in ${seconds} s`);
+  console.log(
+    `${finished.ok ? '✓' : '✗'} ${name}: ${passed} of ${passed + failed} in ${seconds} s`,
+  );
 });
 
 console.log(`${total.passed} passed, ${total.failed} failed`);

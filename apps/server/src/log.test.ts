@@ -33,7 +33,9 @@ test('an error is logged without what it quotes', async () => {
   const errors = [
     ...rejected.map((result) => (result as PromiseRejectedResult).reason),
     new Error('김민준 010-0000-1234 at 37.512345,127.054321'),
-    new Error('Mail failed', { cause: new Error('550 kim@example.com via smtp://me:hunter2@mail') }),
+    new Error('Mail failed', {
+      cause: new Error('550 kim@example.com via smtp://me:hunter2@mail'),
+    }),
   ];
   for (const err of errors) log.error({ err }, 'it failed');
 

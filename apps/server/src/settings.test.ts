@@ -4,7 +4,11 @@ import { readSettings } from './settings.ts';
 
 test('every faulty setting is named, and no value is repeated', () => {
   const read = () =>
-    readSettings({ PORT: 'eighty', DATABASE_URL: 'mysql://me:hunter2@db/x', METRICS_TOKEN: 'hunter2' });
+    readSettings({
+      PORT: 'eighty',
+      DATABASE_URL: 'mysql://me:hunter2@db/x',
+      METRICS_TOKEN: 'hunter2',
+    });
   expect(read).toThrow(/PORT: .*\n.*DATABASE_URL: .*\n.*METRICS_TOKEN: /);
   expect(read).not.toThrow(/hunter2/);
 });

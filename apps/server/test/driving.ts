@@ -13,7 +13,10 @@ export async function startDriving(academy: TestAcademy, clock: TestClock, child
   async function advance() {
     const recordedAt = clock.now().toISOString();
     const lat = 37.512345 + latitudes.length / 1e5;
-    const body = { sentAt: recordedAt, points: [{ recordedAt, lat, lng: 127.054321, accuracy: 8 }] };
+    const body = {
+      sentAt: recordedAt,
+      points: [{ recordedAt, lat, lng: 127.054321, accuracy: 8 }],
+    };
     const { stored } = await van.chaperone.call(uploadPoints, { params, body });
     if (stored) latitudes.push(lat);
   }

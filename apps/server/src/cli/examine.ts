@@ -26,7 +26,10 @@ const fault = (error: unknown): Result => ({ verdict: 'FAULT', text: reasonOf(er
 export async function* examine(settings: Settings): AsyncGenerator<Finding> {
   yield* findings(settings, { tls, gateway, mail, disk });
   if (!hasDatabase(settings)) {
-    yield { subject: 'database', ...warning(`none yet in ${settings.DATA_DIR}; "serve" makes one`) };
+    yield {
+      subject: 'database',
+      ...warning(`none yet in ${settings.DATA_DIR}; "serve" makes one`),
+    };
     return;
   }
   try {
@@ -50,7 +53,9 @@ async function tls(settings: Settings): Promise<Result> {
   requireEncryptedTraffic(settings);
   const own = await readCertificate(settings);
   if (own) {
-    const days = Math.floor((new X509Certificate(own.cert).validToDate.getTime() - Date.now()) / DAY);
+    const days = Math.floor(
+      (new X509Certificate(own.cert).validToDate.getTime() - Date.now()) / DAY,
+    );
     if (days < 0) return fault('the certificate has expired');
     return (days < 14 ? warning : ok)(`the certificate expires in ${days} days`);
   }

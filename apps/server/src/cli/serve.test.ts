@@ -27,7 +27,9 @@ async function addVans(settings: Settings) {
   const { databaseUrl, keyring } = site;
   const server = await startTestServer({ databaseUrl, keyring, clock: testClock() });
   const academy = await addAcademy(server);
-  const vans = await Promise.all(['김민준', '이서연', '박서준'].map((name) => academy.addVan([name])));
+  const vans = await Promise.all(
+    ['김민준', '이서연', '박서준'].map((name) => academy.addVan([name])),
+  );
   await server.close();
   return vans;
 }
@@ -89,7 +91,11 @@ test('killing the server or PostgreSQL under load loses nothing that was acknowl
   expect(first.output() + second.output()).not.toMatch(/\p{Script=Hangul}|\+8210|eyJ/u);
 
   const { acrossAcademies: db } = stack.use(await openSite(place.settings)).database;
-  const stored = await db.selectFrom('message').select('id').where('id', 'in', acknowledged).execute();
+  const stored = await db
+    .selectFrom('message')
+    .select('id')
+    .where('id', 'in', acknowledged)
+    .execute();
   expect(stored).toHaveLength(acknowledged.length);
 }, 180_000);
 
@@ -104,7 +110,11 @@ test('"serve" does not start without a dispatcher, and makes nothing', async () 
 test('"doctor" names each fault and goes on to the rest', async () => {
   await using place = await emptyDataDir({ DATABASE_URL: await freshDatabase() });
   const DISPATCHER = await ownDispatcher(place.path);
-  const { code, output } = await runCommand(['doctor'], { ...place.env, DISPATCHER, HOST: '0.0.0.0' });
+  const { code, output } = await runCommand(['doctor'], {
+    ...place.env,
+    DISPATCHER,
+    HOST: '0.0.0.0',
+  });
   expect(code).toBe(1);
   expect(output).toMatch('HOST: listening beyond loopback needs TLS');
   expect(output).toMatch('PostgreSQL has fsync off');

@@ -59,7 +59,9 @@ test.concurrent('"keys rotate" moves every point to a new key while a van upload
   const van = await startDriving(site.academy, clock);
   const before = await keysInUse(db);
 
-  expect(await van.during(runCommand(['keys', 'rotate'], site.place.env))).toMatchObject({ code: 0 });
+  expect(await van.during(runCommand(['keys', 'rotate'], site.place.env))).toMatchObject({
+    code: 0,
+  });
   await van.advance();
 
   const after = await keysInUse(db);
@@ -70,20 +72,23 @@ test.concurrent('"keys rotate" moves every point to a new key while a van upload
   expect(await van.shownPath()).toEqual(van.latitudes);
 });
 
-test.concurrent('a server with its own copy of the file follows a key that was added first', async () => {
-  await using site = await runningSite();
-  await using elsewhere = await emptyDataDir();
-  const { db, services } = site.server;
-  const sealingKey = () => services.keyring.seal(Buffer.alloc(1), '').keyId;
+test.concurrent(
+  'a server with its own copy of the file follows a key that was added first',
+  async () => {
+    await using site = await runningSite();
+    await using elsewhere = await emptyDataDir();
+    const { db, services } = site.server;
+    const sealingKey = () => services.keyring.seal(Buffer.alloc(1), '').keyId;
 
-  await copyFile(site.place.secretsFile, elsewhere.secretsFile);
-  const added = await addKey(elsewhere.secretsFile, db, 'location');
-  await copyFile(elsewhere.secretsFile, site.place.secretsFile);
-  expect(sealingKey()).not.toBe(added);
+    await copyFile(site.place.secretsFile, elsewhere.secretsFile);
+    const added = await addKey(elsewhere.secretsFile, db, 'location');
+    await copyFile(elsewhere.secretsFile, site.place.secretsFile);
+    expect(sealingKey()).not.toBe(added);
 
-  await switchKey(elsewhere.secretsFile, db, 'location');
-  await expect.poll(sealingKey).toBe(added);
-});
+    await switchKey(elsewhere.secretsFile, db, 'location');
+    await expect.poll(sealingKey).toBe(added);
+  },
+);
 
 test.concurrent('a new signing key ends sign-ins and links on a running server', async () => {
   await using site = await runningSite();
@@ -93,5 +98,7 @@ test.concurrent('a new signing key ends sign-ins and links on a running server',
   await switchKey(site.place.secretsFile, site.server.db, 'signing');
 
   await expect.poll(linkKey).not.toEqual(before);
-  await expect(site.academy.admin.call(listTrips, { query: {} })).rejects.toMatchObject({ status: 401 });
+  await expect(site.academy.admin.call(listTrips, { query: {} })).rejects.toMatchObject({
+    status: 401,
+  });
 });

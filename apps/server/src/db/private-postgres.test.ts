@@ -11,16 +11,17 @@ test('two commands share one PostgreSQL, under any path, for as long as either n
   await chmod(place.path, 0o711);
   const name = `학원 자료, ${'long'.repeat(30)}`;
   const folder = join(place.path, name);
-  const [first, second] = await Promise.all([startPrivatePostgres(folder), startPrivatePostgres(folder)]);
+  const [first, second] = await Promise.all([
+    startPrivatePostgres(folder),
+    startPrivatePostgres(folder),
+  ]);
   const ask = (query: string) => askDatabase(second.urlOf('postgres'), query);
 
   expect(await readdir(place.path)).toEqual([name]);
   expect(await ask('show listen_addresses')).toBe('');
-  expect(await ask("select array(select unnest(array['나래', '김민준', '강산']) order by 1)")).toEqual([
-    '강산',
-    '김민준',
-    '나래',
-  ]);
+  expect(
+    await ask("select array(select unnest(array['나래', '김민준', '강산']) order by 1)"),
+  ).toEqual(['강산', '김민준', '나래']);
 
   const joiner = await startPrivatePostgres(folder);
   await Promise.all([first.stop(), second.stop()]);

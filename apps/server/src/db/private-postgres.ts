@@ -114,7 +114,10 @@ interface Postmaster {
   stop: () => Promise<unknown>;
 }
 
-function launch({ folder, socketFolder, programs, account }: Cluster, more: Parameters): Postmaster {
+function launch(
+  { folder, socketFolder, programs, account }: Cluster,
+  more: Parameters,
+): Postmaster {
   const parameters = { ...PARAMETERS, unix_socket_directories: socketFolder, ...more };
   const flags = Object.entries(parameters).map(([name, value]) => `--${name}=${value}`);
   const command = [join(programs, 'postgres'), '-D', folder, ...flags];

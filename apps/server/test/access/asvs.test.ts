@@ -42,7 +42,11 @@ const PROFILE = { name: '정미경', phone: '010-0000-1234' };
 async function signUp(more = {}) {
   const body = { ...PROFILE, email: `${randomUUID()}@example.com`, password: PASSWORD, ...more };
   const signedIn = await server.call(accounts.signUp, { body });
-  return { ...signedIn, email: body.email, call: apiClient(server.url, () => signedIn.accessToken) };
+  return {
+    ...signedIn,
+    email: body.email,
+    call: apiClient(server.url, () => signedIn.accessToken),
+  };
 }
 
 const logIn = (email: string, password = PASSWORD, deviceToken?: string) =>
@@ -50,7 +54,8 @@ const logIn = (email: string, password = PASSWORD, deviceToken?: string) =>
 const refresh = ({ refreshToken }: { refreshToken: string }) =>
   server.call(accounts.refreshSession, { body: { refreshToken } });
 const enter = (accessToken: string) => apiClient(server.url, () => accessToken)(accounts.getMe);
-const refused = (code: string, call: Promise<unknown>) => expect(call).rejects.toMatchObject({ code });
+const refused = (code: string, call: Promise<unknown>) =>
+  expect(call).rejects.toMatchObject({ code });
 
 test('6.2.1, 6.2.4, 6.2.9, 6.2.12: a password may be long, but neither short nor common', async () => {
   await refused('bad_input', signUp({ password: 'van2027' }));
@@ -82,14 +87,16 @@ test('6.2.3, 7.4.3: a new password needs the old one, and signs other devices ou
 
 test('6.3.1: guesses are throttled, and do not lock the owner’s phone out', async () => {
   const { email, deviceToken } = await signUp();
-  for (let guess = 0; guess < 10; guess++) await refused('wrong_credentials', logIn(email, 'guess'));
+  for (let guess = 0; guess < 10; guess++)
+    await refused('wrong_credentials', logIn(email, 'guess'));
   await refused('rate_limited', logIn(email));
   await logIn(email, PASSWORD, deviceToken);
 });
 
 test('6.4.3, 6.5.1, 6.5.3, 6.5.5, 6.6.3: a mailed code works once, for ten minutes and ten guesses', async () => {
   const { email, accessToken } = await signUp();
-  const ask = (address: string) => server.call(accounts.requestPasswordReset, { body: { email: address } });
+  const ask = (address: string) =>
+    server.call(accounts.requestPasswordReset, { body: { email: address } });
   const mailed = () => vi.waitUntil(() => mailedCodes.pop(), { timeout: 20_000 });
   const reset = (code: string) =>
     server.call(accounts.resetPassword, { body: { email, code, password: OTHER_PASSWORD } });
@@ -116,7 +123,9 @@ test('9.1.1, 9.1.2, 9.2.1, 9.2.2, 9.2.3: a token is checked in every part', asyn
     new SignJWT({ ...claims, aud }).setProtectedHeader({ alg }).sign(key);
   await enter(await sign({}));
 
-  const altered = await Promise.all([{ key: Buffer.alloc(32) }, { alg: 'HS512' }, { aud: 'other' }].map(sign));
+  const altered = await Promise.all(
+    [{ key: Buffer.alloc(32) }, { alg: 'HS512' }, { aud: 'other' }].map(sign),
+  );
   for (const token of [...altered, new UnsecuredJWT(claims).encode(), refreshToken]) {
     await refused('unauthenticated', enter(token));
   }

@@ -12,5 +12,7 @@ export const backupCommand = new Command('backup')
     const { writeBackup } = await import('../../backup/archive.ts');
     await using site = await openExistingSite();
     await writeBackup(file, site, secretsFileOf(site.settings));
-    console.log(`Saved ${file}. It holds the keys too, so encrypt it before it leaves this machine.`);
+    console.log(
+      `Saved ${file}. It holds the keys too, so encrypt it before it leaves this machine.`,
+    );
   });

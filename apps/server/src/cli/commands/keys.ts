@@ -15,7 +15,10 @@ export const keysCommand = new Command('keys').description('change the keys in t
 keysCommand
   .command('rotate')
   .description('encrypt every stored path under a new key, while the servers keep running')
-  .option('--signing', "replace the signing key instead, which ends all sign-ins and guardians' links")
+  .option(
+    '--signing',
+    "replace the signing key instead, which ends all sign-ins and guardians' links",
+  )
   .action(async (options: Options) => {
     await using site = await openExistingSite();
     const [file, db] = [secretsFileOf(site.settings), site.database.acrossAcademies];

@@ -12,7 +12,12 @@ export const restoreCommand = new Command('restore')
     await restoreBackup(file, postgres, settings);
 
     await using site = await openSite(settings);
-    const academies = await site.database.acrossAcademies.selectFrom('academy').select('id').execute();
+    const academies = await site.database.acrossAcademies
+      .selectFrom('academy')
+      .select('id')
+      .execute();
     console.log(`Restored ${file}. Academies: ${academies.length}.`);
-    console.log("Everyone must sign in again, guardians' links have ended, and no old message will go.");
+    console.log(
+      "Everyone must sign in again, guardians' links have ended, and no old message will go.",
+    );
   });

@@ -52,7 +52,9 @@ export async function anonymiseGuardians(
   await sql`
     update day_exception set created_by_name = ${NO_NAME}
     where source = 'guardian'
-      and (student_id, created_by_name) in (select student_id, name from guardian where ${chosen})`.execute(db);
+      and (student_id, created_by_name) in (select student_id, name from guardian where ${chosen})`.execute(
+    db,
+  );
   await sql`
     with erased as (
       update guardian

@@ -49,7 +49,10 @@ test('erasure leaves no trace of a child or guardian in any table, and keeps the
   const { academy, van, params, tripId } = await afterARide();
   const viewing = { action: 'link_viewed' as const, subjectId: tripId, createdAt: clock.now() };
   const actor = { actorId: van.students[0]!.guardians[0]!.id, actorName: '' };
-  await db.insertInto('auditEntry').values({ academyId: academy.id, ...viewing, ...actor }).execute();
+  await db
+    .insertInto('auditEntry')
+    .values({ academyId: academy.id, ...viewing, ...actor })
+    .execute();
   const log = async () => (await academy.admin.call(getAccessLog, { query: {} })).entries;
   expect(await log()).toMatchObject([{ actorName: '남궁철수' }]);
 
@@ -83,7 +86,11 @@ test('a deleted student, and a removed guardian, are anonymised after 180 days',
   const { academy, van, params } = await afterARide();
   await academy.admin.call(deleteStudent, { params });
   const removed = van.students[1]!.guardians[0]!;
-  await db.updateTable('guardian').set({ removedAt: clock.now() }).where('id', '=', removed.id).execute();
+  await db
+    .updateTable('guardian')
+    .set({ removedAt: clock.now() })
+    .where('id', '=', removed.id)
+    .execute();
 
   await sweepAfter(179);
   expect(await rowsOf(academy)).toMatch(TELLING);
@@ -104,7 +111,11 @@ test('a path is destroyed after 90 days by a server that starts, and its trip st
   expect(await old.shownPath()).toHaveLength(1);
 
   clock.advance(2 * DAY);
-  const next = await startTestServer({ databaseUrl: server.databaseUrl, clock, keyring: services.keyring });
+  const next = await startTestServer({
+    databaseUrl: server.databaseUrl,
+    clock,
+    keyring: services.keyring,
+  });
   await expect.poll(old.shownPath).toEqual([]);
   await next.close();
   expect(await recent.shownPath()).toHaveLength(1);
@@ -138,17 +149,30 @@ test('staff can learn who has seen their position', async () => {
 
 test("the access log pages through its own academy's entries, newest first", async () => {
   const { admin, id: academyId } = await addAcademy(server);
-  const entry = { academyId, action: 'exported' as const, actorName: '한원장', createdAt: clock.now() };
+  const entry = {
+    academyId,
+    action: 'exported' as const,
+    actorName: '한원장',
+    createdAt: clock.now(),
+  };
   const details = Array.from({ length: 130 }, (_, index) => String(index));
-  await db.insertInto('auditEntry').values(details.map((detail) => ({ ...entry, detail }))).execute();
+  await db
+    .insertInto('auditEntry')
+    .values(details.map((detail) => ({ ...entry, detail })))
+    .execute();
 
   const first = await admin.call(getAccessLog, { query: {} });
   const second = await admin.call(getAccessLog, { query: { before: first.next! } });
-  expect([...first.entries, ...second.entries].map(({ detail }) => detail)).toEqual(details.reverse());
+  expect([...first.entries, ...second.entries].map(({ detail }) => detail)).toEqual(
+    details.reverse(),
+  );
   expect(second.next).toBeNull();
 });
 
-test.each(["update audit_entry set actor_name = ''", 'delete from audit_entry', 'truncate audit_entry'])(
-  'not even the server can %s',
-  (statement) => expect(sql.raw(statement).execute(db)).rejects.toThrow('append-only'),
+test.each([
+  "update audit_entry set actor_name = ''",
+  'delete from audit_entry',
+  'truncate audit_entry',
+])('not even the server can %s', (statement) =>
+  expect(sql.raw(statement).execute(db)).rejects.toThrow('append-only'),
 );

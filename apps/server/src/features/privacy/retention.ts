@@ -18,7 +18,11 @@ export async function scheduleRetention(services: Services): Promise<void> {
   );
 }
 
-export async function enforceRetention({ database, settings, now: clock }: Services): Promise<void> {
+export async function enforceRetention({
+  database,
+  settings,
+  now: clock,
+}: Services): Promise<void> {
   const db = database.acrossAcademies;
   const now = clock();
   const daysAgo = (days: number): Date => new Date(now.getTime() - days * DAY);

@@ -22,7 +22,12 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       .select(['name', 'stopName', 'weekdays'])
       .where('studentId', '=', id)
       .execute(),
-    db.selectFrom('dayException').selectAll().where('studentId', '=', id).orderBy('toDay').execute(),
+    db
+      .selectFrom('dayException')
+      .selectAll()
+      .where('studentId', '=', id)
+      .orderBy('toDay')
+      .execute(),
     selectEvents(db).where('studentId', '=', id).execute(),
     db
       .selectFrom('message')
