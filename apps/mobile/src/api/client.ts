@@ -12,7 +12,7 @@ import { createSend } from '@pickup/core/contract/sends';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import ky, { isHTTPError, isTimeoutError } from 'ky';
 import { SERVER_URL } from '@/platform/server-address';
-import { keepSession, keepUser, loadSession } from '@/session';
+import { changeSession, keepUser, loadSession } from '@/session';
 import { ConnectionError } from './connection-error';
 
 export const isRefusal = (error: unknown, status: number): boolean =>
@@ -43,16 +43,15 @@ async function request(endpoint: Endpoint, input?: AnyInput, token?: string): Pr
 let renewal: Promise<void> | undefined;
 
 async function renew({ refreshToken }: SignedIn): Promise<void> {
-  const isCurrent = async (): Promise<boolean> =>
-    (await loadSession())?.refreshToken === refreshToken;
-  if (!(await isCurrent())) return;
+  const isCurrent = (session: SignedIn | null): boolean => session?.refreshToken === refreshToken;
+  if (!isCurrent(await loadSession())) return;
   const renewed = await request(refreshSession, { body: { refreshToken } }).catch(
     (error: unknown) => {
       if (isRefusal(error, 401)) return null;
       throw error;
     },
   );
-  if (await isCurrent()) await keepSession(renewed as SignedIn | null);
+  await changeSession((session) => (isCurrent(session) ? (renewed as SignedIn | null) : session));
 }
 
 /** Makes an attempt with the access token, and another if that had expired. Callers share one refresh. */

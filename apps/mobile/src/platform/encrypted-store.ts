@@ -1,3 +1,4 @@
+import { oneAtATime } from './one-at-a-time';
 import { vault } from './vault';
 
 /** JSON values by name. A call rejects while the device's secure store cannot be read. */
@@ -9,11 +10,8 @@ export interface EncryptedStore {
   clear: () => Promise<void>;
 }
 
-let last: Promise<unknown> = Promise.resolve();
-
 /** Sealing takes time, so a later write could otherwise land before an earlier one. */
-const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> =>
-  (last = last.then(work, work));
+const inTurn = oneAtATime();
 
 function storeUnder(prefix: string): EncryptedStore {
   const own = async (): Promise<string[]> =>

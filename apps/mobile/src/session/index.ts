@@ -3,16 +3,21 @@ import type { User } from '@pickup/core/contract/user';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { academyStore, deviceStore } from '@/platform/encrypted-store';
+import { oneAtATime } from '@/platform/one-at-a-time';
+import { otherTabs } from '@/platform/other-tabs';
 
 /** `session` is undefined until the device's store has been read, and null when signed out. */
 export const useSession = create<{ session?: SignedIn | null }>(() => ({}));
 
 export const currentUser = (): User | null => useSession.getState().session?.user ?? null;
 
+const storedSession = async (): Promise<SignedIn | null> =>
+  SignedIn.safeParse(await deviceStore.get('session')).data ?? null;
+
 /** Rejects while the secure store cannot be read, which says nothing about being signed in. */
 export async function loadSession(): Promise<SignedIn | null> {
   if (useSession.getState().session === undefined) {
-    const kept = SignedIn.safeParse(await deviceStore.get('session')).data ?? null;
+    const kept = await storedSession();
     useSession.setState(({ session = kept }) => ({ session }));
   }
   return useSession.getState().session ?? null;
@@ -23,23 +28,46 @@ const forgetters = new Set<() => unknown>([academyStore.clear]);
 /** Adds work to do when the user signs out or leaves the academy. */
 export const onForget = (forget: () => unknown): void => void forgetters.add(forget);
 
-export async function keepSession(session: SignedIn | null): Promise<void> {
+function publish(session: SignedIn | null): void {
   const [before, after] = [currentUser(), session?.user];
   const moved = before?.id !== after?.id || before?.academyId !== after?.academyId;
-  const forgetting = moved ? [...forgetters].map((forget) => forget()) : [];
+  if (moved) void Promise.allSettled([...forgetters].map((forget) => forget()));
   useSession.setState({ session });
-  // If the store fails now, the session in memory still serves, and the next refresh is kept.
-  await Promise.allSettled([
-    ...forgetting,
-    session ? deviceStore.set('session', session) : deviceStore.remove('session'),
-  ]);
 }
 
+const inTurn = oneAtATime();
+
+/**
+ * Stores the session before any screen sees it, so that a reload finds what was on screen. Changes
+ * take turns: a refresh that lands during a logout must not bring the session back.
+ */
+export function changeSession(next: (current: SignedIn | null) => SignedIn | null): Promise<void> {
+  return inTurn(async () => {
+    const current = useSession.getState().session ?? null;
+    const session = next(current);
+    if (JSON.stringify(session) === JSON.stringify(current)) return;
+    // If the store fails now, the session in memory still serves, and the next refresh is kept.
+    await Promise.allSettled([
+      session ? deviceStore.set('session', session) : deviceStore.remove('session'),
+    ]);
+    publish(session);
+    otherTabs.tell();
+  });
+}
+
+otherTabs.onTold(() => void Promise.allSettled([inTurn(() => storedSession().then(publish))]));
+
+export const keepSession = (session: SignedIn | null): Promise<void> =>
+  changeSession(() => session);
+
 /** Takes the server's latest word on the signed-in user. */
-export async function keepUser(user: User): Promise<void> {
-  const { session } = useSession.getState();
-  if (session?.user.id !== user.id || JSON.stringify(session.user) === JSON.stringify(user)) return;
-  await keepSession({ ...session, user });
+export const keepUser = (user: User): Promise<void> =>
+  changeSession((current) => (current?.user.id === user.id ? { ...current, user } : current));
+
+export function firstScreenOf(user?: User): string {
+  if (!user) return '/login';
+  if (!user.academyId) return '/pending';
+  return user.role === 'admin' ? '/admin/today' : '/home';
 }
 
 export const UserContext = createContext<User | null>(null);

@@ -9,6 +9,7 @@ import type { Submission } from './use-form';
 interface FormSheetProps extends Omit<SheetProps, 'footer'> {
   form: Submission;
   submitLabel?: string;
+  danger?: boolean;
 }
 
 /** A sheet with Save at its foot, which asks before it lets typed text go. */
@@ -16,6 +17,7 @@ export function FormSheet({
   title,
   form,
   submitLabel,
+  danger,
   onClose,
   children,
 }: FormSheetProps): ReactNode {
@@ -24,7 +26,12 @@ export function FormSheet({
   const footer = (
     <>
       <ErrorBanner error={form.error} />
-      <Button kind="primary" label={submitLabel ?? t.save} busy={form.busy} onPress={form.submit} />
+      <Button
+        kind={danger ? 'danger' : 'primary'}
+        label={submitLabel ?? t.save}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </>
   );
   return (

@@ -7,6 +7,8 @@ export const Site = z.object({
   tileAttribution: z.string(),
   /** Where messages go instead of to phones. Set only when no real message is sent. */
   messageViewerUrl: z.string().nullable(),
+  /** For the privacy notice. */
+  retentionDays: z.object({ paths: z.int(), deletedStudents: z.int() }),
 });
 export type Site = z.infer<typeof Site>;
 

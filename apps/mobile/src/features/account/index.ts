@@ -1,4 +1,6 @@
 export { LoginScreen } from './login-screen';
 export { PendingScreen } from './pending-screen';
+export { PrivacyScreen } from './privacy-screen';
 export { ResetPasswordScreen } from './reset-password-screen';
+export { SettingsScreen } from './settings-screen';
 export { SignUpScreen } from './sign-up-screen';

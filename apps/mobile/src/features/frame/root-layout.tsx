@@ -1,24 +1,18 @@
 import { getMe } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Redirect, Stack, type ErrorBoundaryProps, type Href } from 'expo-router';
+import { Redirect, Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { queryClient, useAnswer } from '@/api/queries';
-import { keepUser, loadSession, UserContext, useSession } from '@/session';
+import { firstScreenOf, keepUser, loadSession, UserContext, useSession } from '@/session';
 import { restoreLanguage } from '@/text';
 import { Failed, Loading } from '@/ui/states';
 import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { TrialStrip } from './trial-strip';
-
-function firstScreenOf(user?: User): Href {
-  if (!user) return '/login';
-  if (!user.academyId) return '/pending';
-  return user.role === 'admin' ? '/admin/today' : '/home';
-}
 
 export function FirstScreen(): ReactNode {
   return <Redirect href={firstScreenOf(useSession().session?.user)} />;

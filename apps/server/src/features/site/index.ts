@@ -6,5 +6,9 @@ export const site: Feature = (api, { settings, messageViewerUrl }) => {
     tileUrl: settings.TILE_URL || null,
     tileAttribution: settings.TILE_ATTRIBUTION,
     messageViewerUrl,
+    retentionDays: {
+      paths: settings.PATH_RETENTION_DAYS,
+      deletedStudents: settings.DELETED_STUDENT_RETENTION_DAYS,
+    },
   }));
 };
