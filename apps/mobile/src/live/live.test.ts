@@ -45,8 +45,15 @@ function connectedScreen(latency = 10) {
     ...{ server, write, goSilent },
     shown: () => screen.getCurrentResult().data,
     change: () => (server.value++, write(EVENT)),
-    drop: () => (stream?.error(), goSilent()),
-    close: () => (stop(), unmount(), client.clear()),
+    drop() {
+      stream?.error();
+      goSilent();
+    },
+    close() {
+      stop();
+      unmount();
+      client.clear();
+    },
   };
 }
 

@@ -41,7 +41,7 @@ export async function openChanges(databaseUrl: string, log: Logger): Promise<Cha
   const deliver = (change: Change): void => void academies.emit(change.academyId, change);
   const channel = await openChannel(databaseUrl, log, {
     onPayload: (payload) => payload.split('\n').map(decode).forEach(deliver),
-    onReconnect: () => academies.eventNames().forEach((id) => deliver({ academyId: String(id) })),
+    onReconnect: () => academies.eventNames().forEach((academyId) => deliver({ academyId })),
   });
 
   const waiting = new Set<string>();

@@ -15,7 +15,9 @@ test('each kind reaches the right people once and on time, with two servers and 
   const another = () => startTestServer({ clock, databaseUrl, keyring: services.keyring });
   const started = [first, await another()];
   const running = () => started.slice(-2);
-  const stop = async () => void (await Promise.all(running().map((server) => server.close())));
+  async function stop() {
+    await Promise.all(running().map((server) => server.close()));
+  }
   onTestFinished(stop);
 
   const start = clock.now().getTime();
