@@ -94,6 +94,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await openRun(phone, FROM);
     await van.board('이서연');
     await van.alight('이서연');
+    await expect(van.trip).toContainText('운행 종료');
     await expectTold('2 이서연 학생이 차량에 승차', '2 이서연 학생이 푸른초에서 하차');
   });
 
@@ -139,6 +140,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await van.expectStatus(OLDER, 'aboard');
     await expectTold('3 정정');
     await van.alight(YOUNGER, OLDER);
+    await expect(van.trip).toContainText('운행 종료');
     await expectTold('1 김민준 학생이 푸른초에서 하차', '3 김민준 학생이 중앙공원에서 하차');
   });
 

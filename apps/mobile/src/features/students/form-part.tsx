@@ -29,7 +29,14 @@ export function FormPart({ title, onRemove, children }: FormPartProps): ReactNod
       aria-label={title}
       style={{ borderTopWidth: 1, borderColor: colors.line }}
     >
-      <Inline style={{ justifyContent: 'space-between', minHeight: TARGET, marginBottom: -12 }}>
+      <Inline
+        style={{
+          justifyContent: 'space-between',
+          alignContent: 'center',
+          minHeight: TARGET,
+          marginBottom: -12,
+        }}
+      >
         <Text variant="strong">{title}</Text>
         {onRemove && <IconButton icon="trash" label={`${t.delete}: ${title}`} onPress={onRemove} />}
       </Inline>
