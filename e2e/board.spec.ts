@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { DAY, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { TestServer } from '../apps/server/test/server.ts';
 import { boardPage, boardPath } from './support/board-page.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
@@ -66,6 +66,7 @@ test('a run to the academy, from the first stop to the empty van', async ({
     await board.checkbox('최하은').check();
     await board.button('승차 알림 보내기 (2명)').click();
     await board.passCountdown();
+    await board.search.fill('민준');
     await board.expectStatus('김민준 (초5)', 'aboard');
   });
 
@@ -83,6 +84,13 @@ test('a run to the academy, from the first stop to the empty van', async ({
     ...['김민준 boarding', '이서연 boarding', '최하은 boarding'],
     ...['김민준 arrival', '이서연 arrival', '최하은 arrival'],
   ]);
+
+  await test.step('leaving the board sends a walking departure at once', async () => {
+    await page.clock.pauseAt(server.clock.now().getTime() + MINUTE);
+    await board.choose('김민준 (초3)', '도보 하원');
+    await board.button('뒤로').click();
+    await expect.poll(() => recorded(server)).toContain('김민준 walking_departure');
+  });
 });
 
 test('a run home with quick taps, a bad signal and a forgotten child', async ({
@@ -174,5 +182,14 @@ test('a run home with quick taps, a bad signal and a forgotten child', async ({
       '최하은 accounted_for',
       '한시우 accounted_for',
     ]);
+  });
+
+  await test.step('three days with no signal end the cached board', async () => {
+    await page.route('**/api/**', (route) => route.abort());
+    await page.reload();
+    await board.expectStatus('강도윤', 'waiting');
+    await clock.advance(3 * DAY + MINUTE);
+    await expect(page.getByText('불러오지 못했습니다')).toBeVisible();
+    await expect(board.cards).toHaveCount(0);
   });
 });

@@ -68,10 +68,19 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
             </View>
             <View style={styles.words}>
               <View style={styles.nameLine}>
-                <Text variant="name" color={card.expectedToday || aboard ? 'ink' : 'inkSoft'}>
+                <Text
+                  variant="name"
+                  style={styles.name}
+                  color={card.expectedToday || aboard ? 'ink' : 'inkSoft'}
+                >
                   {card.name}
                 </Text>
-                <Text variant="small" color="inkSoft">
+                <Text
+                  variant="small"
+                  color="inkSoft"
+                  numberOfLines={onLine ? 1 : undefined}
+                  style={styles.stop}
+                >
                   {card.stopName}
                 </Text>
               </View>
@@ -127,8 +136,10 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingVertical: 10,
   },
+  name: { flexShrink: 1 },
   words: { flex: 1, gap: 2 },
-  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  stop: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'baseline', columnGap: 6 },
   buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
   alight: {
     minWidth: 60,

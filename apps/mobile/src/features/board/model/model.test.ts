@@ -1,7 +1,9 @@
 import type { Board, BoardStudent } from '@pickup/core/contract/board';
+import type { Notice } from '@pickup/core/contract/notice';
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import { describe, expect, test } from 'vitest';
 import type { SendRow } from '../sends/pending-send';
+import { cardsOf } from './cards';
 import { boardOnDay, foresee, headCount } from './foresee';
 import { fullName, layOut, namesakeMarks } from './lay-out';
 
@@ -99,4 +101,19 @@ test('namesakes are told apart by grade, else stop, else a guardian’s number',
   expect(students.map((each) => fullName(each, namesakeMarks(students))).join()).toBe(
     '김민준 (초3),김민준 (초5),이서연 (학교),이서연 (공원),박서준 (1111),박서준 (2222),최하은',
   );
+});
+
+test('a failed notice stays on the card until a later one reaches that guardian', () => {
+  const notice = (recipient: string, occurredAt: string, status: string, more = {}) =>
+    ({ studentId: 'a', type: 'boarding', recipient, occurredAt, status, ...more }) as Notice;
+  const notices = [
+    notice('mother', '15:00', 'failed'),
+    notice('father', '15:00', 'failed'),
+    notice('mother', '15:20', 'sent_sms'),
+    notice('father', '15:20', 'queued'),
+    notice('aunt', '15:00', 'failed', { withdrawn: true }),
+    notice('uncle', '15:00', 'failed', { type: 'approach' }),
+  ];
+  const cards = cardsOf([child('a'), child('b')], [], notices);
+  expect(cards.map(({ failedNotices }) => failedNotices)).toEqual([[notices[1]], []]);
 });
