@@ -7,6 +7,7 @@ import {
   resendNotice,
   type NoticeFilter,
 } from '@pickup/core/contract/notices';
+import { updateStudent } from '@pickup/core/contract/students';
 import { DAY, HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { expect, test } from 'vitest';
 import type { TestUser } from '../../../test/academy.ts';
@@ -19,6 +20,11 @@ const { clock, db } = server;
 const idsOf = (notices: Notice[]) => notices.map(({ id }) => id);
 const resend = (admin: TestUser, { id }: Notice) => admin.call(resendNotice, { params: { id } });
 const troubleOf = async (admin: TestUser) => (await admin.call(getGatewayState)).trouble?.reason;
+const keepOnlyGuardian = (admin: TestUser, { studentId }: Notice, phone: string) =>
+  admin.call(updateStudent, {
+    params: { id: studentId! },
+    body: { name: '김민준', guardians: [{ name: '어머니', phone }], rides: [] },
+  });
 async function allBecome(notices: Notice[], status: string) {
   for (const notice of notices) await becomes(notice, { status });
 }
@@ -87,11 +93,7 @@ test('a resend goes once, to the corrected number, and still states the tap’s 
   const { admin, notice } = await board(['김민준'], 2 * HOUR);
   await becomes(notice, { status: 'failed' });
   const phone = '+821000007777';
-  await db
-    .updateTable('guardian')
-    .set({ phone })
-    .where('studentId', '=', notice.studentId)
-    .execute();
+  await keepOnlyGuardian(admin, notice, phone);
 
   const clicks = await Promise.allSettled([resend(admin, notice), resend(admin, notice)]);
   expect(clicks.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
@@ -102,15 +104,15 @@ test('a resend goes once, to the corrected number, and still states the tap’s 
 test('a resend is refused when it could repeat or mislead, or is another academy’s', async () => {
   delete dispatcher.lookup;
   send.mockRejectedValue(new Error('The answer was lost'));
-  const [unsure, late] = [await board(), await board(['김민준'], 2 * HOUR)];
+  const unsure = await board();
+  const late = await board([{ name: '김민준', guardians: [{}, {}] }], 2 * HOUR);
   await allBecome([unsure.notice, late.notice], 'failed');
   const refusal = (admin: TestUser, notice: Notice) =>
     resend(admin, notice).catch((error: unknown) => (error as { code: string }).code);
 
   expect(await refusal(unsure.admin, unsure.notice)).toBe('notice_unconfirmed');
   expect(await refusal(unsure.admin, late.notice)).toBe('not_found');
-  const guardian = db.updateTable('guardian').where('studentId', '=', late.notice.studentId);
-  await guardian.set({ removedAt: clock.now() }).execute();
+  await keepOnlyGuardian(late.admin, late.notice, late.notices[1]!.recipient);
   expect(await refusal(late.admin, late.notice)).toBe('recipient_removed');
   clock.advance(DAY);
   expect(await refusal(late.admin, late.notice)).toBe('notice_outdated');
