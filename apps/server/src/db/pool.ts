@@ -1,5 +1,11 @@
 import { Socket } from 'node:net';
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, RawNode, ValueNode } from 'kysely';
+import type {
+  OperationNode,
+  PluginTransformQueryArgs,
+  PostgresPoolClient,
+  RootOperationNode,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables/index.ts';
@@ -56,7 +62,17 @@ function statementName(text: string, parameters: number): string | undefined {
   return statementNames.get(text);
 }
 
-const plugins = [new CamelCasePlugin()];
+const isPlainSql = (node: OperationNode): boolean =>
+  ValueNode.is(node) || (RawNode.is(node) && node.parameters.every(isPlainSql));
+
+/** SQL that is written out has no name to convert, and is spared the deep copy. */
+class ColumnNames extends CamelCasePlugin {
+  override transformQuery(query: PluginTransformQueryArgs): RootOperationNode {
+    return isPlainSql(query.node) ? query.node : super.transformQuery(query);
+  }
+}
+
+const plugins = [new ColumnNames()];
 
 export interface Lease {
   query(query: pg.QueryConfig): Promise<pg.QueryResult>;

@@ -10,7 +10,7 @@ import { queueMessages, type MessageDraft } from '../../delivery/outbox.ts';
 import type { Services } from '../../services.ts';
 import { loadRiders } from '../board/index.ts';
 import { recordEvents } from './events.ts';
-import { lockRoute, lockStudents } from './locks.ts';
+import { lockRoute } from './locks.ts';
 import { answerRepeat, findSend, keepSend } from './send-record.ts';
 import { activeTripId, endTripIfEmpty, seatChildren, startTrip } from './trip-life.ts';
 
@@ -26,9 +26,8 @@ export async function commitSend(
   const occurredAt = new Date(now.getTime() - Math.min(send.ageMs, MAX_TAP_AGE));
   const day = seoulDay(occurredAt);
 
-  const [route, , first, runningTripId, riders] = await Promise.all([
-    lockRoute(db, caller, routeId, now),
-    lockStudents(db, studentIds),
+  const [route, first, runningTripId, riders] = await Promise.all([
+    lockRoute(db, caller, routeId, now, studentIds),
     findSend(db, localId),
     activeTripId(db, routeId),
     loadRiders(db, [routeId], day, studentIds),

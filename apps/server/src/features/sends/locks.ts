@@ -12,21 +12,25 @@ export interface LockedRoute {
   academyName: string;
 }
 
-/** Everything that changes a route's statuses takes this lock first, and reads only afterwards. */
+/**
+ * Everything that changes a route's statuses takes this lock first, and reads only afterwards. The
+ * children are locked too, since their standing spans routes; by id, so that two vans cannot deadlock.
+ */
 export async function lockRoute(
   db: Db,
   caller: Staff,
   id: string,
   now: Date,
+  studentIds: readonly string[] = [],
 ): Promise<LockedRoute> {
   const { rows } = await sql<LockedRoute>`
-    select id, direction, (select name from academy) as academy_name from route
-    where id = ${id} and ${withinReach(caller, seoulDay(now))}
-    for no key update`.execute(db);
+    with locked as materialized (
+      select id, direction from route
+      where id = ${id} and ${withinReach(caller, seoulDay(now))} for no key update
+    )
+    select *, (select name from academy) as academy_name,
+      (select count(*) from (
+        select from student where id = any(${studentIds}) order by id for no key update) children)
+    from locked`.execute(db);
   return found(rows[0]);
-}
-
-/** A child's standing spans routes. Locking in the order of ids keeps two vans from deadlocking. */
-export async function lockStudents(db: Db, ids: readonly string[]): Promise<void> {
-  await sql`select from student where id = any(${ids}) order by id for no key update`.execute(db);
 }

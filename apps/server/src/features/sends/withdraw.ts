@@ -9,7 +9,7 @@ import type { Tables } from '../../db/tables/index.ts';
 import { withdrawNotices } from '../../delivery/withdraw.ts';
 import type { Services } from '../../services.ts';
 import { recordEvents } from './events.ts';
-import { lockRoute, lockStudents } from './locks.ts';
+import { lockRoute } from './locks.ts';
 import { activeTripId, endTripIfEmpty, reopenTrip, seatChildren } from './trip-life.ts';
 
 type Event = Selectable<Tables['event']>;
@@ -26,9 +26,8 @@ export async function withdraw(
     await db.selectFrom('event').selectAll().where('id', '=', eventId).executeTakeFirst(),
   );
   const { routeId, studentId, tripId } = event;
-  const [, , withdrawn, [latest, previous], runningTripId, student] = await Promise.all([
-    lockRoute(db, caller, routeId, now),
-    lockStudents(db, [studentId]),
+  const [, withdrawn, [latest, previous], runningTripId, student] = await Promise.all([
+    lockRoute(db, caller, routeId, now, [studentId]),
     db.selectFrom('withdrawal').select('eventId').where('eventId', '=', eventId).executeTakeFirst(),
     db
       .selectFrom('standingEvent')
