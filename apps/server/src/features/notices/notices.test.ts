@@ -63,6 +63,18 @@ test('`since` gives what changed, a change that committed late included', async 
   expect(await changedSince('9999-12-31T00:00:00Z')).toEqual([]);
 });
 
+test('`since` misses no change across midnight', async () => {
+  clock.set('2027-03-08T23:59:30+09:00');
+  send.mockResolvedValueOnce({ result: 'failed' });
+  const { van, notice } = await board();
+  await becomes(notice, { status: 'failed' });
+  clock.advance(2 * MINUTE);
+  await becomes(notice, { status: 'sent_kakao' });
+
+  const list = (since: string) => van.chaperone.call(listNotices, { query: { since } });
+  expect(await list('2027-03-09T00:01:00+09:00')).toMatchObject([{ status: 'sent_kakao' }]);
+});
+
 test('the academy’s log filters, and pages without a gap', async () => {
   const { academy, admin, van, notice: late } = await board(['김민준'], 2 * HOUR);
   await becomes(late, { status: 'failed' });
