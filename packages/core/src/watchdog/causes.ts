@@ -45,7 +45,9 @@ const lasted = (minutes: number, since: number, until: number): boolean =>
 function departureOf({ departureTime, startedAt }: WatchedTrip): number {
   if (!departureTime) return millisOf(startedAt);
   const sameDay = millisOf(seoulMoment(seoulDay(startedAt), departureTime));
-  return sameDay + Math.round((millisOf(startedAt) - sameDay) / DAY) * DAY;
+  const nearest = sameDay + Math.round((millisOf(startedAt) - sameDay) / DAY) * DAY;
+  // An evening ride on the morning's route must not go unwatched all night.
+  return nearest - millisOf(startedAt) > HOUR ? sameDay : nearest;
 }
 
 const quietSince = (trip: WatchedTrip): number =>

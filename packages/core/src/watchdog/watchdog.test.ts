@@ -119,7 +119,8 @@ test('a standstill counts from the last tap, and from the departure time', () =>
 test.each([
   ['a run that leaves late, after midnight', '00:05', '23:50', 20],
   ['a run that boards before midnight', '23:55', '00:10', 35],
-])('%s has the nearest departure', (_, boarding, departureTime, minutes) => {
+  ['an evening ride on the morning’s route', '20:30', '08:00', 20],
+])('%s is watched from the right departure', (_, boarding, departureTime, minutes) => {
   const startedAt = seoulMoment('2027-03-08', boarding).getTime();
   const trip = { startedAt, lastTapAt: startedAt, departureTime };
   expect(kindsAt(startedAt + minutes * MINUTE - 1, trip)).toEqual([]);
