@@ -49,7 +49,9 @@ export async function seatChildren(
 
 /** The last alighting may arrive late, so points recorded after it are dropped here too. */
 export async function endTripIfEmpty(db: Db, tripId: string, at: Date): Promise<void> {
-  await sql`
+  // A statement of its own, so that the next sees the points of any upload that it had to wait for.
+  const lock = sql`select from trip where id = ${tripId} for no key update`;
+  const end = sql`
     with ending as (
       select greatest(${at}, started_at, (select max(left_at) from trip_student where trip_id = trip.id))
         as ended_at
@@ -63,7 +65,8 @@ export async function endTripIfEmpty(db: Db, tripId: string, at: Date): Promise<
     set ended_at = ending.ended_at, (point_count, last_point_at) = (
       select count(*), max(recorded_at) from location_point
       where trip_id = trip.id and recorded_at <= ending.ended_at)
-    from ending where id = ${tripId}`.execute(db);
+    from ending where id = ${tripId}`;
+  await Promise.all([lock.execute(db), end.execute(db)]);
 }
 
 /** The van was not empty after all, so that confirmation goes too. */

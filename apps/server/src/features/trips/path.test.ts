@@ -1,5 +1,6 @@
 import { getTrip, uploadPoints, type Point } from '@pickup/core/contract/trips';
 import { MINUTE } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
 import { startTestServer } from '../../../test/server.ts';
@@ -39,6 +40,27 @@ test('points A B C, then B A D, are four in time order', async () => {
     pointCount: 4,
     lastPointAt: d.recordedAt,
   });
+});
+
+test('an upload that crosses the last alighting is counted, and cut at the trip’s end', async () => {
+  const trip = await tripBegunTenMinutesAgo();
+  const waitingForLocks = async () => {
+    const { rows } = await sql`
+      select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`.execute(server.db);
+    return rows.length;
+  };
+  const [during, after] = [point(3), point(1)];
+  const crossing = await server.db.transaction().execute(async (db) => {
+    await db.selectFrom('trip').select('id').where('id', '=', trip.id).forNoKeyUpdate().execute();
+    const upload = trip.upload([during, after]);
+    await expect.poll(waitingForLocks).toBe(1);
+    const alighting = trip.van.tap('alighting', trip.van.students, { ageMs: 2 * MINUTE });
+    await expect.poll(waitingForLocks).toBe(2);
+    return [upload, alighting];
+  });
+  await Promise.all(crossing);
+  expect(await trip.read()).toMatchObject({ points: [during], pointCount: 1 });
 });
 
 test('a bad point is dropped without the good ones', async () => {
