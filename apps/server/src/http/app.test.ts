@@ -23,6 +23,23 @@ test.each(['/healthz', '/api/v1/trips', '/api/v1/nothing', '/login'])(
   },
 );
 
+test('an empty body or filter counts as one that was left out', async () => {
+  const { admin, addStudent } = await addAcademy(server);
+  const { id } = await addStudent({ name: '김민준' }, []);
+  const headers = {
+    authorization: `Bearer ${await admin.token()}`,
+    'content-type': 'application/json',
+  };
+  const statusOf = async (method: string, path: string) =>
+    (await fetch(`${server.url}/api/v1${path}`, { method, headers })).status;
+
+  expect(await statusOf('DELETE', `/students/${id}`)).toBe(204);
+  expect(await statusOf('POST', '/students')).toBe(400);
+  expect(await statusOf('GET', '/notices?routeId=&since=')).toBe(200);
+  expect(await statusOf('GET', '/trips?date=')).toBe(200);
+  expect(await statusOf('POST', '/auth/logout')).toBe(204);
+});
+
 test('metrics go only to the holder of their token, and name no id', async () => {
   const van = await startDriving(await addAcademy(server), server.clock);
   const scrape = (token: string) =>

@@ -32,6 +32,13 @@ export async function createApp(
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
+  // Many clients declare JSON on every call, those that have no body too.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
+  );
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, bytes, done) =>
     done(null, bytes),
   );

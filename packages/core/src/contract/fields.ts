@@ -9,6 +9,11 @@ export const Day = z.iso.date().regex(/^20/, 'must be a date between 2000 and 20
 export const TimeOfDay = z.iso.time({ precision: -1 });
 export const Weekday = z.int().min(1).max(7);
 
+/** A list's filter. Given empty, as in `?date=`, it counts as left out. */
+export const filter = <Value extends z.ZodType>(
+  value: Value,
+): z.ZodOptional<z.ZodUnion<[Value, z.ZodLiteral<''>]>> => value.or(z.literal('')).optional();
+
 // PostgreSQL cannot store NUL or half a surrogate pair, and no message should carry a control.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/u;
 

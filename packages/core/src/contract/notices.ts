@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { TROUBLES } from '../messages/fail-reasons.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, Instant } from './fields.ts';
+import { ById, Day, filter, Id, Instant } from './fields.ts';
 import { MessageType, Notice, NoticeStatus } from './notice.ts';
 
 export const listNotices = endpoint({
@@ -10,9 +10,9 @@ export const listNotices = endpoint({
   access: 'staff',
   summary: 'Today’s notices to guardians on the caller’s routes, the oldest first',
   query: z.object({
-    routeId: Id.optional(),
-    since: Instant.optional().describe(
-      'Gives those changed since then, and since a little before, so that none is missed',
+    routeId: filter(Id),
+    since: filter(Instant).describe(
+      'Gives those changed since a little before then, recent days’ too, so that none is missed',
     ),
   }),
   response: z.array(Notice),

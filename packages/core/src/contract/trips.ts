@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { EVENT_TYPES } from '../boarding/rules.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, Instant } from './fields.ts';
+import { ById, Day, filter, Id, Instant } from './fields.ts';
 
 export const TripState = z.enum(['active', 'ended']);
 export type TripState = z.infer<typeof TripState>;
@@ -66,7 +66,7 @@ export const listTrips = endpoint({
   path: '/trips',
   access: 'admin',
   summary: 'The trips that started on a Seoul day, today by default',
-  query: z.object({ date: Day.optional() }),
+  query: z.object({ date: filter(Day) }),
   response: z.array(Trip),
 });
 

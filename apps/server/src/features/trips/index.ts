@@ -11,7 +11,7 @@ export const trips: Feature = (api, services) => {
   api.serve(listTrips, ({ query, today, inAcademy }) =>
     inAcademy((db) =>
       selectTrips(db)
-        .where('day', '=', query.date ?? today)
+        .where('day', '=', query.date || today)
         .orderBy('startedAt', 'desc')
         .execute(),
     ),
