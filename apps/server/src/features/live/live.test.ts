@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import { requestFor } from '@pickup/core/contract/endpoint';
 import { streamChanges, type RouteChange } from '@pickup/core/contract/live';
+import { closeTrip, withdrawEvent } from '@pickup/core/contract/sends';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { DAY, seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
@@ -62,6 +63,27 @@ test('a tap and a fix reach, through another server, those who may see the route
   await expect.poll(next!.heard).toContainEqual({ routeId: neighbour.route.id, scope: 'route' });
   await expect.poll(stranger!.heard).toContainEqual({ routeId: foreign.route.id, scope: 'route' });
   expect(JSON.stringify([next!.heard(), stranger!.heard()])).not.toContain(van.route.id);
+});
+
+test('what happens to a child on one van reaches their other boards', async () => {
+  const academy = await addAcademy(server);
+  const [van, homeward] = [await academy.addVan(), await academy.addVan()];
+  const child = await academy.addStudent({ name: '김민준' }, [van.route.id, homeward.route.id]);
+  const { heard } = await listen(homeward.chaperone);
+  const hasHeard = (times: number) =>
+    expect.poll(heard).toEqual(Array(times).fill({ routeId: homeward.route.id, scope: 'route' }));
+
+  const [mistake] = await van.tap('boarding', [child]);
+  await hasHeard(1);
+  await van.chaperone.call(withdrawEvent, { params: { id: mistake!.eventId! } });
+  await hasHeard(2);
+  const [boarding] = await van.tap('boarding', [child]);
+  await hasHeard(3);
+  await van.chaperone.call(closeTrip, {
+    params: { id: boarding!.tripId! },
+    body: { children: [{ studentId: child.id, reason: '귀가 확인' }] },
+  });
+  await hasHeard(4);
 });
 
 test('a route assigned later joins the stream', async () => {

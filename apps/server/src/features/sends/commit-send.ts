@@ -9,6 +9,7 @@ import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../../delivery/outbox.ts';
 import type { Services } from '../../services.ts';
 import { loadRiders } from '../board/index.ts';
+import { announceBoards } from './announce-boards.ts';
 import { recordEvents } from './events.ts';
 import { lockRoute } from './locks.ts';
 import { answerRepeat, findSend, keepSend } from './send-record.ts';
@@ -78,5 +79,6 @@ export async function commitSend(
     ]),
     queueMessages(db, services, drafts),
   ]);
+  announceBoards(db, services, route);
   return { notices, skipped };
 }

@@ -8,14 +8,11 @@ import { findSend, resultOf } from './send-record.ts';
 import { withdraw } from './withdraw.ts';
 
 export const sends: Feature = (api, services) => {
-  const { announce } = services.changes;
-
   api.serve(createSend, async ({ body, caller, inAcademy }) => {
     const { notices, skipped } = await inAcademy((db) => commitSend(db, services, caller, body));
     // Thrown after the commit, so that the refusal is remembered like any other answer.
     if (skipped[0] && skipped.length === body.studentIds.length)
       throw new ApiError(skipped[0].reason);
-    announce({ academyId: caller.academyId, routeId: body.routeId });
     return notices;
   });
 
@@ -27,18 +24,11 @@ export const sends: Feature = (api, services) => {
     }),
   );
 
-  api.serve(withdrawEvent, async ({ params, caller, inAcademy }) => {
-    const { academyId, routeId } = await inAcademy((db) =>
-      withdraw(db, services, caller, params.id),
-    );
-    announce({ academyId, routeId });
-  });
+  api.serve(withdrawEvent, ({ params, caller, inAcademy }) =>
+    inAcademy((db) => withdraw(db, services, caller, params.id)),
+  );
 
-  api.serve(closeTrip, async ({ params, body, caller, now, inAcademy }) => {
-    const trip = await inAcademy((db) =>
-      closeForgottenTrip(db, caller, { tripId: params.id, ...body, now }),
-    );
-    announce({ academyId: trip.academyId, routeId: trip.routeId });
-    return trip;
-  });
+  api.serve(closeTrip, ({ params, body, caller, inAcademy }) =>
+    inAcademy((db) => closeForgottenTrip(db, services, caller, { tripId: params.id, ...body })),
+  );
 };

@@ -9,7 +9,10 @@ import type { Db } from '../../db/database.ts';
 export interface LockedRoute {
   id: string;
   direction: Direction | null;
+  academyId: string;
   academyName: string;
+  /** The routes whose boards may show the locked children. */
+  childRouteIds: string[];
 }
 
 /**
@@ -25,12 +28,18 @@ export async function lockRoute(
 ): Promise<LockedRoute> {
   const { rows } = await sql<LockedRoute>`
     with locked as materialized (
-      select id, direction from route
+      select id, academy_id, direction from route
       where id = ${id} and ${withinReach(caller, seoulDay(now))} for no key update
     )
     select *, (select name from academy) as academy_name,
-      (select count(*) from (
-        select from student where id = any(${studentIds}) order by id for no key update) children)
+      array(
+        select unnest(array(
+          select route_id from ride where student_id = child.id
+          union all
+          select route_id from day_exception
+          where student_id = child.id and to_day = ${seoulDay(now)} and kind = 'other_ride'))
+        from (select id from student where id = any(${studentIds}) order by id for no key update) child
+      ) as child_route_ids
     from locked`.execute(db);
   return found(rows[0]);
 }

@@ -1,4 +1,5 @@
 import type { Notice } from '@pickup/core/contract/notice';
+import { listNotices } from '@pickup/core/contract/notices';
 import { withdrawEvent } from '@pickup/core/contract/sends';
 import { getTrip } from '@pickup/core/contract/trips';
 import { DAY } from '@pickup/core/seoul-time';
@@ -60,6 +61,22 @@ test('a child found still aboard during the next trip joins that trip', async ()
   expect(await van.statuses()).toEqual(['aboard', 'alighted']);
   expect((await tripOf(mistake)).state).toBe('ended');
   expect((await tripOf(next)).state).toBe('active');
+});
+
+test('a boarding that was carried into the next trip is withdrawn whole', async () => {
+  const van = await academy.addVan(['김민준', '이서연']);
+  const [minjun, seoyeon] = van.students;
+  const [boarding] = await van.tap('boarding', [minjun]);
+  const alighting = await van.tap('alighting', [minjun]);
+  await van.tap('boarding', [seoyeon]);
+  await withdraw(alighting);
+  const { statusEvent } = (await van.board()).students[0]!;
+  await van.chaperone.call(withdrawEvent, { params: statusEvent! });
+
+  expect(await van.statuses()).toEqual(['waiting', 'aboard']);
+  expect(await van.chaperone.call(listNotices, { query: {} })).toContainEqual(
+    expect.objectContaining({ id: boarding!.id, withdrawn: true }),
+  );
 });
 
 test('only a child’s latest record can be withdrawn, and only while it is recent', async () => {
