@@ -40,7 +40,7 @@ export const todayText = defineText({
   },
   en: {
     title: 'Today',
-    search: 'Find a child by name or initials',
+    search: 'Find a child',
     noMatch: 'No student matches',
     noMatchAdvice: 'Try part of the name, or its initials (ㄱㅁㅈ).',
     moreMatches: (count) => `${count} more. Type more of the name.`,
