@@ -72,7 +72,7 @@ export function AcademyLogScreen(): ReactNode {
       scroll={false}
       actions={
         <>
-          <Action icon="calendar" label={t.counts} onPress={() => setSheet('counts')} />
+          <Action icon="document" label={t.counts} onPress={() => setSheet('counts')} />
           <Action icon="download" label={t.export} onPress={() => setSheet('export')} />
         </>
       }
