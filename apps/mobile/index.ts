@@ -1,4 +1,5 @@
-// First, and outside the router's lazily loaded files: the system may start the app only to hand
+import './src/api/configure-zod';
+// Before the router and its lazily loaded files: the system may start the app only to hand
 // over a location, and unregisters a task that is not defined by then.
 import './src/recording/start';
 import 'expo-router/entry';

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 export interface NamedFile {
@@ -15,8 +15,18 @@ export async function pickFile(): Promise<NamedFile | null> {
   return { name: asset.name, bytes: await copy.bytes().finally(() => copy.delete()) };
 }
 
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
 export async function saveFile({ name, bytes }: NamedFile, mimeType: string): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const folder = sharedFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
   await file.write(bytes);
   await shareAsync(file.uri, { mimeType });
+}
+
+/** Not done as each is shared, because the other app may read it later. */
+export function discardSharedFiles(): void {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
 }

@@ -12,3 +12,6 @@ export const saveFile: typeof Twin.saveFile = ({ name, bytes }, type) => {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
   return Promise.resolve();
 };
+
+/** A browser's downloads belong to its user. */
+export const discardSharedFiles: typeof Twin.discardSharedFiles = () => undefined;

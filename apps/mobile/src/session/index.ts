@@ -3,6 +3,7 @@ import type { User } from '@pickup/core/contract/user';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { academyStore, deviceStore } from '@/platform/encrypted-store';
+import { discardSharedFiles } from '@/platform/files';
 import { oneAtATime } from '@/platform/one-at-a-time';
 import { otherTabs } from '@/platform/other-tabs';
 
@@ -23,7 +24,7 @@ export async function loadSession(): Promise<SignedIn | null> {
   return useSession.getState().session ?? null;
 }
 
-const forgetters = new Set<() => unknown>([academyStore.clear]);
+const forgetters = new Set<() => unknown>([academyStore.clear, discardSharedFiles]);
 
 /** Adds work to do when the user signs out or leaves the academy. */
 export const onForget = (forget: () => unknown): void => void forgetters.add(forget);
@@ -31,7 +32,8 @@ export const onForget = (forget: () => unknown): void => void forgetters.add(for
 function publish(session: SignedIn | null): void {
   const [before, after] = [currentUser(), session?.user];
   const moved = before?.id !== after?.id || before?.academyId !== after?.academyId;
-  if (moved) void Promise.allSettled([...forgetters].map((forget) => forget()));
+  // One that fails must stop neither the others nor the logout.
+  if (moved) void Promise.allSettled([...forgetters].map(async (forget) => await forget()));
   useSession.setState({ session });
 }
 

@@ -1,39 +1,27 @@
 // The sign-in requirements of OWASP ASVS 5.0.0 that docs/security.md lists, by their numbers.
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import * as accounts from '@pickup/core/contract/accounts';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { linkStaff, signOutStaff, unlinkStaff } from '@pickup/core/contract/staff';
 import { DAY, MINUTE } from '@pickup/core/seoul-time';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test, vi } from 'vitest';
 import { apiClient } from '../../src/http/client.ts';
 import { createLog } from '../../src/log.ts';
 import { addAcademy } from '../academy.ts';
+import { startMailbox } from '../mailbox.ts';
 import { startTestServer } from '../server.ts';
 
-const mailedCodes: string[] = [];
-const smtp = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  onData: (stream, _, done) =>
-    simpleParser(stream, (error, { text }) => {
-      mailedCodes.push(/^\w{4}-\w{4}$/m.exec(text!)![0]);
-      done(error);
-    }),
-}).listen(0, '127.0.0.1');
-await once(smtp, 'listening');
+const mailbox = await startMailbox();
+const mailedCodes = mailbox.codes;
 
 let logged = '';
 const server = await startTestServer({
-  env: { SMTP_URL: `smtp://127.0.0.1:${(smtp.address() as AddressInfo).port}` },
+  env: { SMTP_URL: mailbox.url },
   log: createLog('info', { write: (line) => (logged += line) }),
 });
 const usersAtFirst = await server.db.selectFrom('appUser').select('id').execute();
-afterAll(() => server.close().then(() => smtp.close()));
+afterAll(() => server.close().then(mailbox.close));
 
 const PASSWORD = 'yellow van 2027';
 const OTHER_PASSWORD = '노란 버스 2호차';

@@ -1,7 +1,7 @@
 import { getMe } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Redirect, Stack, type ErrorBoundaryProps } from 'expo-router';
+import { Redirect, Stack, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
@@ -15,7 +15,8 @@ import { ToastHost } from '@/ui/toast';
 import { TrialStrip } from './trial-strip';
 
 export function FirstScreen(): ReactNode {
-  return <Redirect href={firstScreenOf(useSession().session?.user)} />;
+  // A guard shows this screen before the router has moved to it, and a redirect made then is lost.
+  return <Redirect key={usePathname()} href={firstScreenOf(useSession().session?.user)} />;
 }
 
 function Screens({ user }: { user?: User }): ReactNode {
@@ -26,23 +27,22 @@ function Screens({ user }: { user?: User }): ReactNode {
   const { data: me } = useAnswer(getMe, undefined, { enabled: Boolean(user) });
   useEffect(() => void (me && keepUser(me)), [me]);
 
-  const first = firstScreenOf(user);
+  const entrance = user ? (user.academyId ? '(staff)' : 'pending') : 'login';
   return (
     <UserContext value={latestUser}>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="index" />
-        <Stack.Protected guard={!user} redirectTo={first}>
+        <Stack.Protected guard={!user} redirectTo={entrance}>
           <Stack.Screen name="login" />
           <Stack.Screen name="signup" />
           <Stack.Screen name="reset-password" />
         </Stack.Protected>
-        <Stack.Protected guard={Boolean(user)} redirectTo={first}>
+        <Stack.Protected guard={Boolean(user)} redirectTo={entrance}>
           <Stack.Screen name="settings" />
         </Stack.Protected>
-        <Stack.Protected guard={user?.academyId === null} redirectTo={first}>
+        <Stack.Protected guard={user?.academyId === null} redirectTo={entrance}>
           <Stack.Screen name="pending" />
         </Stack.Protected>
-        <Stack.Protected guard={Boolean(user?.academyId)} redirectTo={first}>
+        <Stack.Protected guard={Boolean(user?.academyId)} redirectTo={entrance}>
           <Stack.Screen name="(staff)" />
         </Stack.Protected>
       </Stack>

@@ -1,5 +1,5 @@
+import type { Db } from '../../db/database.ts';
 import type { Feature } from '../../http/feature.ts';
-import type { Services } from '../../services.ts';
 import { ownAccount } from './own-account.ts';
 import { passwordReset } from './password-reset.ts';
 import { hasRunOut } from './sessions.ts';
@@ -10,13 +10,9 @@ export const accounts: Feature = async (api, services) => {
 };
 
 /** Deletes the sessions, reset codes and counts of attempts that no longer have any effect. */
-export async function sweepSignIns({
-  database,
-  now,
-}: Pick<Services, 'database' | 'now'>): Promise<void> {
-  const db = database.acrossAcademies;
-  await db.deleteFrom('session').where(hasRunOut(now())).execute();
+export async function sweepSignIns(db: Db, now: Date): Promise<void> {
+  await db.deleteFrom('session').where(hasRunOut(now)).execute();
   for (const table of ['resetCode', 'throttle'] as const) {
-    await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
+    await db.deleteFrom(table).where('expiresAt', '<=', now.toISOString()).execute();
   }
 }

@@ -1,5 +1,5 @@
 import { RESET_CODE_MINUTES } from '@pickup/core/contract/accounts';
-import { isLoopback } from '../../loopback.ts';
+import { openMailTransport } from '../../mail-transport.ts';
 import type { Services } from '../../services.ts';
 
 const textFor = (code: string): string => `비밀번호 재설정 코드 / Password reset code
@@ -18,11 +18,8 @@ export async function mailResetCode(
   smtpUrl: string,
   { to, code }: { to: string; code: string },
 ): Promise<void> {
-  const { createTransport } = await import('nodemailer');
-  const server = new URL(smtpUrl);
-  // Otherwise the code would travel in the clear whenever STARTTLS was not offered.
-  if (!isLoopback(server.hostname)) server.searchParams.set('requireTLS', 'true');
-  await createTransport(server.href).sendMail({
+  const transport = await openMailTransport(smtpUrl);
+  await transport.sendMail({
     from: settings.MAIL_FROM ?? `no-reply@${new URL(publicUrl()).hostname}`,
     to,
     subject: '[승하차 알림] 비밀번호 재설정 코드 / Password reset code',

@@ -2,6 +2,7 @@ import { DAY } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
+import { sweepSignIns } from '../accounts/index.ts';
 import { anonymiseGuardians, anonymiseStudents } from './anonymise.ts';
 
 const QUEUE = 'retention';
@@ -26,6 +27,7 @@ export async function enforceRetention({
   const db = database.acrossAcademies;
   const now = clock();
   const daysAgo = (days: number): Date => new Date(now.getTime() - days * DAY);
+  await sweepSignIns(db, now);
   await destroyPaths(db, daysAgo(settings.PATH_RETENTION_DAYS));
 
   const goneSince = daysAgo(settings.DELETED_STUDENT_RETENTION_DAYS);
