@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { mock } from 'node:test';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { listTrips } from '@pickup/core/contract/trips';
-import { addDays, seoulDay, seoulMoment, weekdayOf } from '@pickup/core/seoul-time';
+import { addDays, SECOND, seoulDay, seoulMoment, weekdayOf } from '@pickup/core/seoul-time';
 import { chromium, type Page } from '@playwright/test';
 import { actAs } from '../apps/server/dev/trial/act-as.ts';
 import { driveRun } from '../apps/server/dev/trial/drive-run.ts';
@@ -19,10 +19,10 @@ import { DESKTOP, PHONE } from './support/screens.ts';
 
 await buildPages();
 
-// The pictures show last Friday's afternoon, whenever they are taken.
+// The pictures show last Wednesday's afternoon, whenever they are taken.
 const today = seoulDay(Date.now());
-const friday = addDays(today, -weekdayOf(today) - 2);
-const at = (time: string) => seoulMoment(friday, time).getTime();
+const wednesday = addDays(today, -weekdayOf(today) - 4);
+const at = (time: string) => seoulMoment(wednesday, time).getTime();
 mock.timers.enable({ apis: ['Date'], now: at('14:32') });
 
 await using folder = await mkdtempDisposable(join(tmpdir(), 'pickup-pictures-'));
@@ -39,7 +39,7 @@ async function open(viewport: typeof PHONE, url: string) {
     permissions: ['geolocation'],
     geolocation: { latitude: 37.4945, longitude: 127.0634, accuracy: 8 },
   });
-  await page.clock.install({ time: Date.now() });
+  await page.clock.setFixedTime(Date.now());
   await page.goto(url);
   return page;
 }
@@ -79,6 +79,8 @@ for (const name of ['김민준', '이서연']) await board.checkbox(name).check(
 await take(phone, 'board-boarding');
 await board.board('김민준', '이서연', '박서준');
 await phone.getByText('위치 1개 기록').waitFor();
+await phone.clock.setFixedTime(Date.now() + 24 * SECOND);
+await phone.getByText('00:24').waitFor();
 await board.tapAlighting('이서연');
 await take(phone, 'board-trip');
 await board.cancel('이서연');
@@ -87,12 +89,14 @@ await board.button('차량에 남은 학생 없음').click();
 await phone.getByText('빈 차 확인을 기록했습니다').waitFor();
 await phone.close();
 
+await drive('simulator', '15:30');
+await drive('chaperone', '17:10');
 await drive('simulator', '18:10', '18:14');
 const desk = await signIn(DESKTOP, 'director');
 await desk.locator('.leaflet-marker-icon').first().waitFor();
 await take(desk, 'today');
 const director = actAs(trial.services, STAFF.director);
-const trips = await director(listTrips, { query: { date: addDays(friday, -1) } });
+const trips = await director(listTrips, { query: { date: addDays(wednesday, -1) } });
 const trip = trips.find(({ routeName }) => routeName === '1호차 하원');
 await desk.goto(`${trial.url}/admin/trips/${trip!.id}`);
 await desk.locator('.leaflet-marker-icon').first().waitFor();

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors } from './theme';
 
 /** The box alone, for a row that is itself the checkbox. */
-export function CheckMark({ checked }: { checked: boolean }): ReactNode {
+export const CheckMark = memo(function CheckMark({ checked }: { checked: boolean }): ReactNode {
   const colors = useColors();
   const look = checked
     ? { backgroundColor: colors.accent, borderColor: colors.ink }
@@ -15,7 +15,7 @@ export function CheckMark({ checked }: { checked: boolean }): ReactNode {
       {checked && <Icon name="check" color="onAccent" size={20} />}
     </View>
   );
-}
+});
 
 interface CheckboxProps {
   label: string;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -11,7 +11,7 @@ export interface ChipProps {
   testID?: string;
 }
 
-export function Chip({ label, tone = 'neutral', icon, testID }: ChipProps): ReactNode {
+export const Chip = memo(function Chip({ label, tone = 'neutral', icon, testID }: ChipProps): ReactNode {
   const colors = useColors();
   const { ink, fill } = TONES[tone];
   return (
@@ -22,7 +22,7 @@ export function Chip({ label, tone = 'neutral', icon, testID }: ChipProps): Reac
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { memo, type ReactNode } from 'react';
+import { Strokes } from './strokes';
 import { useColors, type Color } from './theme';
 
 const RING = 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0';
@@ -64,19 +63,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color = 'ink', size = 24 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: IconProps): ReactNode {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
-        <Path
-          d={PATHS[name]}
-          stroke={colors[color]}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
-  );
-}
+  return <Strokes path={PATHS[name]} color={colors[color]} size={size} />;
+});

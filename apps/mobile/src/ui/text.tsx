@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TYPE, useColors, type Color } from './theme';
 
 export interface TextProps extends NativeTextProps {
@@ -13,8 +13,10 @@ export function Text({ variant = 'body', color = 'ink', style, ...props }: TextP
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
-      style={[TYPE[variant], { color: colors[color], fontVariant: ['tabular-nums'] }, style]}
+      style={[styles[variant], styles.figures, { color: colors[color] }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TYPE, figures: { fontVariant: ['tabular-nums'] } });

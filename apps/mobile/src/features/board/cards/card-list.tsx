@@ -2,8 +2,8 @@ import type { Board } from '@pickup/core/contract/board';
 import { nameSearch } from '@pickup/core/search';
 import { weekdayOf } from '@pickup/core/seoul-time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useText } from '@/text';
 import { SearchField } from '@/ui/search-field';
 import { Empty } from '@/ui/states';
@@ -14,6 +14,9 @@ import { boardText } from '../text';
 import type { Place } from './route-line';
 import { StopHeading, type Heading } from './stop-heading';
 import { StudentCard, type CardActions } from './student-card';
+
+/** A heading and a card, on average. */
+const ROW_HEIGHT = 70;
 
 type Item = { heading: Heading } | { card: Card; onLine: boolean };
 
@@ -39,6 +42,10 @@ interface CardListProps {
 export function CardList({ board, cards, ticked, actions, header }: CardListProps): ReactNode {
   const t = useText(boardText);
   const [typed, setTyped] = useState('');
+  // While a name is being typed only the cards in sight are drawn; the rest wait for a scroll.
+  const [scrolledAt, setScrolledAt] = useState('');
+  const typing = useDeferredValue(typed) !== typed || (typed !== '' && typed !== scrolledAt);
+  const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT) - 2;
   const list = useRef<FlashListRef<Item>>(null);
   const search = useMemo(() => nameSearch(cards), [cards]);
   const places = useMemo(() => placesOf(board, cards), [board, cards]);
@@ -68,12 +75,12 @@ export function CardList({ board, cards, ticked, actions, header }: CardListProp
         style={styles.search}
         onChange={(text) => {
           setTyped(text);
-          list.current?.scrollToTop({ animated: false });
+          if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
         }}
       />
       <FlashList
         ref={list}
-        data={items}
+        data={typing ? items.slice(0, screenful) : items}
         keyExtractor={(item) => ('card' in item ? item.card.id : item.heading.name)}
         getItemType={(item) => ('card' in item ? 'card' : 'heading')}
         renderItem={({ item }) =>
@@ -84,6 +91,8 @@ export function CardList({ board, cards, ticked, actions, header }: CardListProp
           )
         }
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={typing ? 0 : 250}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledAt(typed)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}

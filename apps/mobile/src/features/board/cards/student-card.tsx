@@ -1,10 +1,10 @@
-import type { Status } from '@pickup/core/boarding/rules';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonText, useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { CheckMark } from '@/ui/checkbox';
 import { Chip, type ChipProps } from '@/ui/chip';
+import { STATUS_LOOKS } from '@/ui/status-looks';
 import { Text } from '@/ui/text';
 import { RADIUS, useColors } from '@/ui/theme';
 import type { Card } from '../model/cards';
@@ -19,13 +19,6 @@ export interface CardActions {
   more: (card: Card) => void;
   board: (cards: Card[]) => void;
 }
-
-const STATUS_LOOKS: Record<Status, Omit<ChipProps, 'label'>> = {
-  waiting: { icon: 'clock' },
-  aboard: { icon: 'van', tone: 'aboard' },
-  alighted: { icon: 'check', tone: 'done' },
-  walked: { icon: 'walk', tone: 'done' },
-};
 
 interface StudentCardProps {
   card: Card;
@@ -63,9 +56,7 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
             onPress={() => actions.tick(card)}
             style={({ pressed }) => [styles.child, { flexBasis }, pressed && styles.pressed]}
           >
-            <View style={aboard && styles.hidden}>
-              <CheckMark checked={ticked} />
-            </View>
+            {aboard ? <View style={styles.noBox} /> : <CheckMark checked={ticked} />}
             <View style={styles.words}>
               <View style={styles.nameLine}>
                 <Text
@@ -150,6 +141,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  hidden: { opacity: 0 },
+  noBox: { width: 28 },
   pressed: { opacity: 0.5 },
 });
