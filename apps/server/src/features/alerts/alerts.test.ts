@@ -46,7 +46,11 @@ test('an alert names the children left, follows them as they are tapped, and cle
   expect(await kindsOn(van)).toEqual([]);
   await sweepAfter(SECOND);
   expect(await academy.admin.call(listAlerts)).toMatchObject([
-    { kind: 'left_at_academy', tripId: trip.id, students: [{ name: '김민준' }, { name: '박서준' }] },
+    {
+      kind: 'left_at_academy',
+      tripId: trip.id,
+      students: [{ name: '김민준' }, { name: '박서준' }],
+    },
   ]);
 
   await van.tap('arrival', [seojun]);
@@ -58,6 +62,17 @@ test('an alert names the children left, follows them as they are tapped, and cle
   await sweepAfter(4 * MINUTE);
   expect(await kindsOn(van)).toEqual([]);
   expect(await toldIn(academy)).toEqual([van.chaperone.phone]);
+});
+
+test.each([
+  ['to_academy', ['left_at_academy']],
+  ['from_academy', []],
+  [null, []],
+])('an alighting on a route going %s raises %j for those left', async (direction, kinds) => {
+  const { van } = await boardedVan({ direction });
+  await van.tap('alighting', [van.students[0]]);
+  await sweepAfter(3 * MINUTE);
+  expect(await kindsOn(van)).toEqual(kinds);
 });
 
 test('an arrival that was withdrawn leaves nobody behind', async () => {
@@ -159,7 +174,10 @@ test('a path that cannot be decrypted does not silence the other alerts', async 
   const sentAt = server.clock.now().toISOString();
   const points = [{ recordedAt: sentAt, lat: 37.5, lng: 127 }];
   await van.chaperone.call(uploadPoints, { params: trip, body: { sentAt, points } });
-  await server.db.updateTable('locationPoint').set({ cipher: Buffer.alloc(40) }).execute();
+  await server.db
+    .updateTable('locationPoint')
+    .set({ cipher: Buffer.alloc(40) })
+    .execute();
   server.services.log.level = 'silent';
   await sweepAfter(20 * MINUTE);
   expect(await kindsOn(van)).toEqual(['no_tap']);

@@ -57,10 +57,12 @@ export async function loadWatchedTrips(
     from trip, lateral (
       -- A withdrawn tap, and its withdrawal, still show that somebody was minding the board.
       select greatest(max(occurred_at), max(withdrawn_at), trip.started_at) as last_tap_at,
-        coalesce(json_agg(occurred_at) filter (where type = 'arrival' and withdrawn_at is null), '[]')
+        coalesce(json_agg(occurred_at) filter (where at_academy and withdrawn_at is null), '[]')
           as arrivals
       from (
-        select type, occurred_at,
+        select occurred_at,
+          type = 'arrival' or type = 'alighting'
+            and (select direction from route where id = trip.route_id) = 'to_academy' as at_academy,
           (select created_at from withdrawal where event_id = event.id) as withdrawn_at
         from event where trip_id = trip.id) tap
     ) taps
