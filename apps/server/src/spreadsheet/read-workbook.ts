@@ -2,8 +2,7 @@ import { read, utils, type CellObject, type WorkBook, type WorkSheet } from '@e9
 import { ApiError, type ErrorCode } from '@pickup/core/api-error';
 import { FILE_LIMITS, MEGABYTE } from '@pickup/core/contract/spreadsheet';
 import { unzipSync, zipSync } from 'fflate';
-import { decode } from 'iconv-lite';
-import { detect } from 'jschardet';
+import { decodeText } from './decode-text.ts';
 
 export interface TextSheet {
   name: string;
@@ -47,12 +46,16 @@ function unpacked(archive: Uint8Array): Uint8Array {
   return zipSync(parts, { level: 0 });
 }
 
+/**
+ * SheetJS tells formats by their first letters, so the title <차량 명단> would pass for XML. A
+ * no-break space hides them, and is trimmed from its cell.
+ */
+const unmistakable = (text: string): string =>
+  /^(?:"|sep=)|<(?:\w+:)?table[\s>]/i.test(text) ? text : `\u00a0${text}`;
+
 function open(bytes: Uint8Array): WorkBook {
-  const { encoding } = detect(bytes);
-  if (encoding) {
-    const text = decode(bytes, encoding.replace(/-SIG$/, ''));
-    return read(text, { ...OPTIONS, type: 'string' });
-  }
+  const text = decodeText(bytes);
+  if (text !== null) return read(unmistakable(text), { ...OPTIONS, type: 'string' });
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === ZIP) return read(Buffer.from(unpacked(bytes)), OPTIONS);
   if (signature === COMPOUND_FILE) return read(Buffer.from(bytes), OPTIONS);

@@ -11,6 +11,7 @@ import {
 } from '@pickup/core/contract/students';
 import { formatWeekdays } from '@pickup/core/roster/weekdays';
 import { zipSync } from 'fflate';
+import { encode } from 'iconv-lite';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
 import { startTestServer, type TestServer } from '../../../test/server.ts';
@@ -101,6 +102,19 @@ describe('files as people save them', () => {
       expect(await roster()).toEqual(['<b>똠 3 | 보호자 1002', '=1+1 3-1 | 보호자 1001']);
     },
   );
+
+  test.each([
+    ['cp949', 'name,parent phone'],
+    ['utf-16be', '\ufeff이름,보호자 연락처'],
+    ['utf-8', '<2027 차량 명단>\n이름,보호자 연락처'],
+    ['utf-8', 'TABLE 1\n이름,보호자 연락처'],
+    ['utf-8', 'sep=,\n이름,보호자 연락처'],
+    ['utf-8', '"이름, 필수",보호자 연락처'],
+  ])('%s text that begins %j is read as typed', async (encoding, top) => {
+    const { send, roster } = await director();
+    await send(encode(`${top}\n김민준,010-0000-1001`, encoding));
+    expect(await roster()).toEqual(['김민준 | 보호자 1001']);
+  });
 
   test('good rows import, and each bad one is named with its cause', async () => {
     const { send, roster } = await director();
