@@ -1,12 +1,15 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-function refusalFor(error: FastifyError | ApiError): ApiError {
+function refusalFor(error: FastifyError | ApiError, { headers }: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   // A malformed id names nothing.
   if (error.validationContext === 'params' || error.statusCode === 404)
     return new ApiError('not_found');
-  if (error.statusCode === 413) return new ApiError('too_large');
+  if (error.statusCode === 413) {
+    const isFile = headers['content-type'] === 'application/octet-stream';
+    return new ApiError(isFile ? 'file_too_large' : 'too_large');
+  }
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError('bad_input', error.message.slice(0, 500).toWellFormed());
   }
@@ -19,7 +22,7 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message } = refusalFor(error);
+  const { status, code, message } = refusalFor(error, request);
   const about = { endpoint: request.routeOptions.url, userId: request.caller?.id };
   // What is out of someone's reach answers 404.
   const isRefusal = [401, 403, 429].includes(status) || (status === 404 && request.caller);
