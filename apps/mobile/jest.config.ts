@@ -1,6 +1,6 @@
 import type { Config } from 'jest';
 
-// Expo's own fetch needs its native module, so the app is given Node's, which makes real requests.
+// Leaves Node's fetch in place until test/network.ts has put it behind Expo's.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 /** Packages that ship only ES modules or uncompiled source. */

@@ -28,7 +28,7 @@ export interface Stage {
 
 /** The stage of `serve-stage.ts`, for a runner that cannot load the server into its own process. */
 export function remoteStage(url: string): Stage {
-  // Taken now, since a test may later cut the app off by replacing it.
+  // Taken now, since a test may later replace it with the phone's.
   const { fetch } = globalThis;
   const remote =
     (name: keyof Stage) =>

@@ -57,10 +57,10 @@ describe('a locked phone', () => {
     // Nothing is answered until both have left with the old token.
     const { promise: bothLeft, resolve } = Promise.withResolvers<null>();
     const left = new Set<string>();
-    network.meddle = (call, forward) => {
+    network.hold = (call) => {
       left.add(call.split('/').at(-1)!);
       if (left.has('board') && left.has('points')) resolve(null);
-      return bothLeft.then(forward);
+      return bothLeft;
     };
     network.answered = [];
     await phone.setAirplaneMode(false);

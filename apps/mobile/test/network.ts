@@ -1,26 +1,71 @@
 import { API_PREFIX } from '@pickup/core/contract/endpoint';
 
-type Meddler = (call: string, forward: () => Promise<Response>) => Promise<Response>;
-
-const realFetch = globalThis.fetch;
+const node = { fetch, AbortController, URL };
 
 /** What lies between the app and the real server. A call reads like `POST /sends`. */
 export const network = {
   airplaneMode: false,
-  meddle: null as Meddler | null,
+  /** Holds each request back until its promise resolves. */
+  hold: null as ((call: string) => Promise<unknown>) | null,
   answered: [] as { call: string; status: number }[],
   statusesOf: (call: RegExp) => network.answered.filter((each) => call.test(each.call)).map(({ status }) => status),
 };
 
-export const resetNetwork = () => void Object.assign(network, { airplaneMode: false, meddle: null, answered: [] });
+export const resetNetwork = () => void Object.assign(network, { airplaneMode: false, hold: null, answered: [] });
 
-export const phoneFetch: typeof fetch = async (input, init) => {
-  // Expo's fetch fails with a plain Error, where a browser's fails with a TypeError.
-  if (network.airplaneMode) throw new Error('fetch failed: The Internet connection appears to be offline.');
-  const { method = 'GET', url } = input instanceof Request ? input : { ...init, url: input };
-  const call = `${method} ${new URL(url).pathname.replace(API_PREFIX, '')}`;
-  const forward = () => realFetch(input, init);
-  const response = await (network.meddle?.(call, forward) ?? forward());
-  network.answered.push({ call, status: response.status });
-  return response;
-};
+class NativeResponse extends globalThis.expo.SharedObject<Record<string, (data?: unknown) => void>> {
+  source!: Response;
+  get _rawHeaders() {
+    return [...this.source.headers];
+  }
+  get status() {
+    return this.source.status;
+  }
+  text() {
+    return this.source.text();
+  }
+  arrayBuffer() {
+    return this.source.arrayBuffer();
+  }
+  startStreaming() {
+    this.relay().catch((error: unknown) => this.emit('didFailWithError', String(error)));
+    return Promise.resolve(null);
+  }
+  cancelStreaming() {
+    this.removeAllListeners('didReceiveResponseData');
+  }
+  private async relay() {
+    const reader = this.source.body?.getReader();
+    for (let next = await reader?.read(); next?.value; next = await reader?.read()) {
+      this.emit('didReceiveResponseData', new Uint8Array(next.value));
+    }
+    this.emit('didComplete');
+  }
+}
+
+class NativeRequest {
+  private readonly response: NativeResponse;
+  private readonly controller = new node.AbortController();
+  constructor(response: NativeResponse) {
+    this.response = response;
+  }
+  async start(url: string, { method, headers }: RequestInit, body: BodyInit | null) {
+    if (network.airplaneMode) throw new Error('The Internet connection appears to be offline.');
+    const call = `${method!} ${new node.URL(url).pathname.replace(API_PREFIX, '')}`;
+    await network.hold?.(call);
+    const { signal } = this.controller;
+    this.response.source = await node.fetch(url, { method, headers, body, signal });
+    network.answered.push({ call, status: this.response.source.status });
+  }
+  cancel() {
+    this.controller.abort();
+  }
+}
+
+/** Swaps Node's networking for the phone's: React Native's classes, and Expo's fetch down to its native half. */
+export function installPhoneNetworking() {
+  Object.assign(globalThis.expo.modules, { ExpoFetchModule: { NativeRequest, NativeResponse } });
+  const fromExpo = { URL, URLSearchParams };
+  jest.requireActual('react-native/Libraries/Core/setUpXHR');
+  Object.assign(globalThis, fromExpo, { fetch: jest.requireActual('expo/fetch').fetch });
+}

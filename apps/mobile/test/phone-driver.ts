@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import type { PhoneDriver, Target } from '../../../e2e/acceptance/driver';
 import { spawnStage } from '../../../e2e/acceptance/spawn-stage';
 import { handset, resetHandset } from './handset';
-import { network, resetNetwork } from './network';
+import { installPhoneNetworking, network, resetNetwork } from './network';
 
 const PATIENCE = 5 * SECOND;
 
@@ -17,6 +17,7 @@ export let stage: Awaited<ReturnType<typeof spawnStage>>;
 beforeAll(async () => {
   stage = await spawnStage();
   process.env.EXPO_PUBLIC_SERVER_URL = await stage.serverUrl();
+  installPhoneNetworking();
   jest.useFakeTimers();
   jest.requireActual('../index');
 });

@@ -2,7 +2,6 @@ import '@shopify/flash-list/jestSetup';
 import { AppState, Linking, PermissionsAndroid } from 'react-native';
 import * as mockDevice from './device-modules';
 import { handset as mockHandset } from './handset';
-import { phoneFetch as mockFetch } from './network';
 
 jest.mock('expo-location', () => ({ ...jest.requireActual('expo-location'), ...mockDevice.location }));
 jest.mock('expo-task-manager', () => ({
@@ -14,13 +13,11 @@ jest.mock('expo-crypto', () => mockDevice.crypto);
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
-jest.mock('expo/fetch', () => ({ fetch: mockFetch }));
 // The map runs in a web view, which the browser tests cover.
 jest.mock('@/map/hosted-map', () => ({ HostedMap: () => null }));
 // Tests mount the screens themselves, or leave them unmounted as the system may.
 jest.mock('expo-router/entry', () => ({}));
 
-globalThis.fetch = mockFetch;
 
 Object.defineProperty(AppState, 'currentState', {
   get: () => (mockHandset.inFront ? 'active' : 'background'),
