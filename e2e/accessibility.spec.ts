@@ -7,8 +7,8 @@ import { DESKTOP, expect, expectAccessible, SMALL_PHONE, test } from './support/
 
 /** Read from the router's files, so that a new screen is checked without being listed. */
 const SCREENS = globSync('**/*.tsx', { cwd: new URL('../apps/mobile/src/app/', import.meta.url) })
-  .filter((file) => !file.endsWith('_layout.tsx') && file !== 'index.tsx')
-  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$|\+/g, ''));
+  .filter((file) => !file.endsWith('_layout.tsx') && !['index.tsx', '+not-found.tsx'].includes(file))
+  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''));
 
 const SIGNED_OUT = ['/login', '/signup', '/reset-password'];
 const UNLINKED = '/pending';

@@ -67,5 +67,7 @@ export function installPhoneNetworking() {
   Object.assign(globalThis.expo.modules, { ExpoFetchModule: { NativeRequest, NativeResponse } });
   const fromExpo = { URL, URLSearchParams };
   jest.requireActual('react-native/Libraries/Core/setUpXHR');
+  // React Native installs its classes when one is first read, and only while there is no fetch.
+  expect(new Headers()).toHaveProperty('map');
   Object.assign(globalThis, fromExpo, { fetch: jest.requireActual('expo/fetch').fetch });
 }

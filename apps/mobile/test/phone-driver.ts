@@ -68,7 +68,7 @@ export async function reportFixIfDue() {
   await task!({ data: { locations: [{ timestamp: Date.now(), coords }] } });
 }
 
-export const phone = {
+export const phone: PhoneDriver & { unlock: () => Promise<void> } = {
   async install({ backgroundLocation } = { backgroundLocation: true }) {
     await cleanup();
     handset.keychainThrows = false;
@@ -109,7 +109,7 @@ export const phone = {
   eventually: async (assertion) => void (await eventually(assertion)),
   lock: () => setInFront(false),
   unlock: () => setInFront(true),
-} satisfies PhoneDriver & { unlock: unknown };
+};
 
 /** Runs the entry file afresh with no screen, as the system does for an app that it has killed. */
 export async function inNewProcess(work: () => Promise<void>) {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useText } from '@/text';
 import { IconButton } from './button';
+import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { useColors, useIsWide } from './theme';
 
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
     paddingBottom: bottom,
   };
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <SheetWindow aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: top + 24 }, wide && styles.centred]}
@@ -44,7 +45,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetWindow>
   );
 }
 
