@@ -1,7 +1,6 @@
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { boardPage, boardPath } from './support/board-page.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
-const shot = (page, n) => page.screenshot({ path: `/tmp/team/shots/phone/${n}.png` }); //TMP
 
 test('a chaperone declines location recording, then agrees in mid-trip', async ({ page, server, academy, signIn, clock }) => {
   const van = await academy.addVan(['김민준', '이서연']);
@@ -15,7 +14,6 @@ test('a chaperone declines location recording, then agrees in mid-trip', async (
     await board.tapBoarding('김민준');
     await expect(board.sheet).toContainText('운행 중 위치를 기록할까요?');
     await expectAccessible(page, 'location consent');
-    await shot(page, 1); //TMP
     await board.button('동의하지 않습니다').click();
     await board.passCountdown();
     await expect(board.trip).toContainText('위치 기록 안 함');
@@ -27,11 +25,9 @@ test('a chaperone declines location recording, then agrees in mid-trip', async (
     await board.button('내용 보고 동의하기').click();
     await board.button('동의합니다').click();
     await expect(page.getByText('동의함', { exact: true })).toBeVisible();
-    await shot(page, 2); //TMP
     await page.goto(boardPath(van.route));
     await board.tapBoarding('이서연');
     await expect(board.sheet).toContainText('승차 알림을 보내지 않았습니다.');
-    await shot(page, 3); //TMP
     expect(await pointCount()).toBe(0);
   });
 
@@ -45,6 +41,5 @@ test('a chaperone declines location recording, then agrees in mid-trip', async (
     await clock.advance(POINT_INTERVAL);
     await expect.poll(pointCount).toBe(2);
     await expect(board.trip).toContainText(/위치 \d+초 전/);
-    await shot(page, 4); //TMP
   });
 });

@@ -6,10 +6,12 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 /** Packages that ship only ES modules or uncompiled source. */
 const COMPILED = ['@?react-native', '@?expo', 'standard-navigation', 'ky/', '@shopify/flash-list', 'eventsource-parser'];
 
-const project = (platform: 'android' | 'ios') => ({
+const project = (platform: 'android' | 'ios'): Config => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/*.test.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/set-up.ts'],
+  // A locked phone freezes timers, but not the work that is already due.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
   transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'],
 });

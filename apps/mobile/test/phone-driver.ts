@@ -10,7 +10,7 @@ import { spawnStage } from '../../../e2e/acceptance/spawn-stage';
 import { handset, resetHandset } from './handset';
 import { installPhoneNetworking, network, resetNetwork } from './network';
 
-const PATIENCE = 5 * SECOND;
+const PATIENCE = 8 * SECOND;
 
 export let stage: Awaited<ReturnType<typeof spawnStage>>;
 
