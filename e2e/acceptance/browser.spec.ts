@@ -7,7 +7,8 @@ import { stageOn } from './stage.ts';
 
 function locate(page: Page, target: Target) {
   const exact = true;
-  if (typeof target === 'string' || target instanceof RegExp) return page.getByText(target, { exact });
+  if (typeof target === 'string' || target instanceof RegExp)
+    return page.getByText(target, { exact });
   if ('id' in target) return page.getByTestId(target.id);
   if ('label' in target) return page.getByLabel(target.label, { exact });
   return page.getByRole('button', { name: target.button, exact });
@@ -16,7 +17,10 @@ function locate(page: Page, target: Target) {
 /** Runs in the page. */
 function countWatches() {
   const { geolocation } = navigator;
-  const [watch, clear] = [geolocation.watchPosition.bind(geolocation), geolocation.clearWatch.bind(geolocation)];
+  const [watch, clear] = [
+    geolocation.watchPosition.bind(geolocation),
+    geolocation.clearWatch.bind(geolocation),
+  ];
   const watches = new Set<number>();
   geolocation.watchPosition = (...args) => {
     const id = watch(...args);
@@ -38,17 +42,19 @@ function browserDriver(newPage: () => Promise<Page>, pass: Driver['pass']): Driv
 
   return {
     async install() {
-      await current?.close();
+      await current?.context().close();
       current = await newPage();
       await current.addInitScript(countWatches);
       // A `tel:` address goes to another program, which only the browser's own protocol reports.
       const browser = await current.context().newCDPSession(current);
-      const noteCall = ({ url }: { url: string }) => void (url.startsWith('tel:') && (dialled = url));
+      const noteCall = ({ url }: { url: string }) => {
+        if (url.startsWith('tel:')) dialled = url;
+      };
       browser.on('Page.frameRequestedNavigation', noteCall).on('Page.windowOpen', noteCall);
       await browser.send('Page.enable');
       await current.goto('/');
     },
-    open: async (path) => void (await page().goto(path)),
+    open: (path) => page().goto(path),
     tap: (target) => find(target).click(),
     type: (target, text) => find(target).fill(text),
     see: (target, text = '') => expect(find(target)).toContainText(text),

@@ -6,7 +6,7 @@ export interface Driver {
   /** Starts a fresh install whose permissions are granted. */
   install: (options?: { backgroundLocation: boolean }) => Promise<void>;
   /** Follows a link into the app. */
-  open: (path: string) => Promise<void>;
+  open: (path: string) => Promise<unknown>;
   tap: (target: Target) => Promise<void>;
   /** Replaces a field's text. */
   type: (target: Target, text: string) => Promise<void>;
@@ -21,7 +21,7 @@ export interface Driver {
   dialled: () => Promise<string | undefined>;
   isUsingLocation: () => Promise<boolean>;
   /** Repeats an assertion until it holds. */
-  eventually: (assertion: () => unknown) => Promise<void>;
+  eventually: (assertion: () => unknown) => Promise<unknown>;
 }
 
 export interface PhoneDriver extends Driver {

@@ -20,6 +20,8 @@ export interface Stage {
   serverUrl: () => Promise<string>;
   /** An academy with one route, whose chaperone has agreed to location recording. */
   addAcademy: (children: Child[]) => Promise<Cast>;
+  /** Makes it as if they had never been asked about location recording. */
+  forgetConsent: (account: Account) => Promise<null>;
   /** Moves the server's clock, and returns its time. */
   advance: (millis: number) => Promise<number>;
   /** Calls the public API as one of a cast. A call reads like `GET /trips`. */
@@ -33,13 +35,17 @@ export function remoteStage(url: string): Stage {
   const remote =
     (name: keyof Stage) =>
     async <Answer>(...args: unknown[]) => {
-      const response = await fetch(`${url}/${name}`, { method: 'POST', body: JSON.stringify(args) });
+      const response = await fetch(`${url}/${name}`, {
+        method: 'POST',
+        body: JSON.stringify(args),
+      });
       if (!response.ok) throw new Error(await response.text());
       return JSON.parse(await response.text()) as Answer;
     };
   return {
     serverUrl: remote('serverUrl'),
     addAcademy: remote('addAcademy'),
+    forgetConsent: remote('forgetConsent'),
     advance: remote('advance'),
     ask: remote('ask'),
   };

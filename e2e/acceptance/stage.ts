@@ -18,14 +18,30 @@ export function stageOn(server: TestServer): Stage {
     async addAcademy(children) {
       const academy = await addAcademy(server);
       const { route, chaperone, students } = await academy.addVan(
-        children.map(({ name, guardianPhone: phone }) => ({ name, guardians: [phone ? { phone } : {}] })),
+        children.map(({ name, guardianPhone: phone }) => ({
+          name,
+          guardians: [phone ? { phone } : {}],
+        })),
       );
       return {
         admin: await accountOf(academy.admin),
         chaperone: await accountOf(chaperone),
         route,
-        students: students.map(({ id, name, guardians }) => ({ id, name, guardianPhone: guardians[0]!.phone })),
+        students: students.map(({ id, name, guardians }) => ({
+          id,
+          name,
+          guardianPhone: guardians[0]!.phone,
+        })),
       };
+    },
+
+    async forgetConsent({ email }) {
+      await server.db
+        .updateTable('appUser')
+        .set({ locationConsent: null })
+        .where('email', '=', email)
+        .execute();
+      return null;
     },
 
     advance(millis) {
@@ -36,7 +52,12 @@ export function stageOn(server: TestServer): Stage {
     async ask({ email }, call, json) {
       const [method, path] = call.split(' ');
       const headers = { authorization: `Bearer ${await users.get(email)!.token()}` };
-      return ky(server.url + API_PREFIX + path!, { method, json, headers, throwHttpErrors: false }).json();
+      return ky(server.url + API_PREFIX + path!, {
+        method,
+        json,
+        headers,
+        throwHttpErrors: false,
+      }).json();
     },
   };
 }

@@ -42,7 +42,8 @@ export const detoxDriver: PhoneDriver = {
     await device.uninstallApp();
     await device.installApp();
     if (device.getPlatform() === 'android') {
-      for (const name of LOCATION_PERMISSIONS) await adb(`pm grant ${APP_ID} android.permission.${name}`);
+      for (const name of LOCATION_PERMISSIONS)
+        await adb(`pm grant ${APP_ID} android.permission.${name}`);
       const verb = backgroundLocation ? 'grant' : 'revoke';
       await adb(`pm ${verb} ${APP_ID} android.permission.ACCESS_BACKGROUND_LOCATION`);
     }
@@ -84,7 +85,8 @@ export const detoxDriver: PhoneDriver = {
     await (on ? device.unreverseTcpPort(8080) : device.reverseTcpPort(8080));
   },
   dialled: async () => /dat=(tel:\d+)/.exec(await adb('dumpsys activity activities'))?.[1],
-  isUsingLocation: async () => (await adb(`dumpsys activity services ${APP_ID}`)).includes('isForeground=true'),
-  eventually: async (assertion) => void (await eventually(assertion)),
+  isUsingLocation: async () =>
+    (await adb(`dumpsys activity services ${APP_ID}`)).includes('isForeground=true'),
+  eventually,
   lock: () => device.sendToHome(),
 };

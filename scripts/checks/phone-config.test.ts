@@ -1,5 +1,4 @@
 import { execFile } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
@@ -9,7 +8,13 @@ const expo = createRequire(app).resolve('expo/bin/cli');
 
 /** Runs every config plugin as a build would, with no platform SDK. */
 async function generate(serverUrl: string) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EAS_BUILD_PROFILE: 'production', EXPO_PUBLIC_SERVER_URL: serverUrl };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EAS_BUILD_PROFILE: 'production',
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+  };
   const line = [expo, 'config', '--type', 'introspect', '--json'];
   return JSON.parse((await promisify(execFile)(process.execPath, line, { cwd: app, env })).stdout);
 }

@@ -1,6 +1,13 @@
 import { CANCEL_WINDOW } from '@pickup/core/boarding/rules';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
-import { board, MINJUN, openBoard, seeStatus, SEOYEON, tapBoarding } from '../../../e2e/acceptance/steps';
+import {
+  board,
+  MINJUN,
+  openBoard,
+  seeStatus,
+  SEOYEON,
+  tapBoarding,
+} from '../../../e2e/acceptance/steps';
 import { handset } from './handset';
 import { network } from './network';
 import { inNewProcess, phone, reportFixIfDue, stage } from './phone-driver';
@@ -13,7 +20,8 @@ beforeEach(async () => {
 });
 
 const pointCount = async () => (await van.trip()).pointCount;
-const untilPoints = (count: number) => phone.eventually(async () => expect(await pointCount()).toBe(count));
+const untilPoints = (count: number) =>
+  phone.eventually(async () => expect(await pointCount()).toBe(count));
 
 async function inSystemSettings(changes: Partial<typeof handset>) {
   await phone.lock();
@@ -70,7 +78,9 @@ describe('a locked phone', () => {
     await untilPoints(4);
     await uploading;
 
-    await phone.eventually(() => expect(network.statusesOf(/board$/)).toEqual(expect.arrayContaining([401, 200])));
+    await phone.eventually(() =>
+      expect(network.statusesOf(/board$/)).toEqual(expect.arrayContaining([401, 200])),
+    );
     expect(network.statusesOf(/points$/)).toEqual([401, 200]);
     expect(network.statusesOf(/refresh$/)).toEqual([200]);
   });
@@ -110,6 +120,22 @@ describe('consent and permission', () => {
     await phone.tap({ id: `tick-${MINJUN}` });
     await phone.tap({ id: 'send-boarding' });
   }
+
+  test('consent comes before the system’s prompt, and the boarding then goes on', async () => {
+    await stage.forgetConsent(van.chaperone);
+    await phone.install();
+    handset.foreground = 'undetermined';
+    await signIn(phone, van.chaperone);
+    await phone.open(`/board/${van.route.id}`);
+    await tapFirstBoarding();
+    await phone.see('Record your location during trips?');
+    expect(handset.prompts).toBe(0);
+    await phone.tap({ button: 'I agree' });
+    await phone.see({ id: 'countdown' });
+    expect(handset.prompts).toBe(1);
+    await phone.pass(CANCEL_WINDOW);
+    await untilPoints(1);
+  });
 
   test('a refused permission blocks boarding until it is granted', async () => {
     await inSystemSettings({ foreground: 'undetermined', answer: 'denied' });

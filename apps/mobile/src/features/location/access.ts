@@ -25,10 +25,10 @@ export const useLocationAccess = (): LocationAccess | undefined => useQuery(acce
 
 /** Shows the system's prompt if it has one to show, and tells whether the permission is granted. */
 export async function ask(permission: 'foreground' | 'background'): Promise<boolean> {
-  if ((await queryClient.fetchQuery(accessQuery))[permission] === 'askable') {
+  if ((await queryClient.query(accessQuery))[permission] === 'askable') {
     await (permission === 'foreground'
       ? deviceLocation.askForeground()
       : deviceLocation.askBackground());
   }
-  return (await queryClient.fetchQuery(accessQuery))[permission] === 'granted';
+  return (await queryClient.query(accessQuery))[permission] === 'granted';
 }

@@ -43,9 +43,9 @@ export function useBoardingGate(): BoardingGate {
 
   function goOn(consent: boolean, board: () => void): void {
     setAwaitingConsent(undefined);
-    if (!consent || permitted) return board();
+    if (!consent || permitted) board();
     // Only a person's refusal blocks a notice; a fault in the location service must not.
-    ask('foreground').then((granted) => (granted ? board() : setBlocked(true)), board);
+    else ask('foreground').then((granted) => (granted ? board() : setBlocked(true)), board);
   }
 
   return {
