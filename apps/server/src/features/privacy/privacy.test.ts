@@ -108,7 +108,11 @@ test('a path is destroyed after 90 days by a server that starts, and its trip st
   const old = await startDriving(academy, clock);
   await sweepAfter(89);
   const recent = await startDriving(academy, clock);
-  expect(await old.shownPath()).toHaveLength(1);
+  // The first administrator's sign-in has run out by now.
+  const admin = await academy.addStaff({ role: 'admin' });
+  const pathOf = async ({ tripId: id }: { tripId: string }) =>
+    (await admin.call(getTrip, { params: { id } })).points;
+  expect(await pathOf(old)).toHaveLength(1);
 
   clock.advance(2 * DAY);
   const next = await startTestServer({
@@ -116,9 +120,9 @@ test('a path is destroyed after 90 days by a server that starts, and its trip st
     clock,
     keyring: services.keyring,
   });
-  await expect.poll(old.shownPath).toEqual([]);
+  await expect.poll(() => pathOf(old)).toEqual([]);
   await next.close();
-  expect(await recent.shownPath()).toHaveLength(1);
+  expect(await pathOf(recent)).toHaveLength(1);
 });
 
 test("a student's export has all that is theirs and nothing of another child", async () => {
