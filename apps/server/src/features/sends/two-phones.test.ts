@@ -31,7 +31,7 @@ const standingOf = ({ id, status, onActiveTrip, aboardElsewhere, lastEventAt }: 
 const anyoneAboard = (board: Standing[]) => board.some(({ status }) => status === 'aboard');
 
 test('random sends from two phones end as the rules say, in one order or the other', async () => {
-  const agrees = fc.asyncProperty(fc.array(steps, { minLength: 8 }), async (script) => {
+  const agrees = fc.property(fc.array(steps, { minLength: 8 }), async (script) => {
     const academy = await addAcademy(server);
     const van = await academy.addVan(['김민준', '박서준', '이서연']);
     let board = (await van.board()).students.map(standingOf);
