@@ -119,7 +119,7 @@ test('an account, from sign-up to deletion', async ({
     });
     await press(page, '저장');
     await expect(page.getByRole('dialog')).toBeHidden();
-    await page.getByRole('radio', { name: 'English' }).click();
+    await page.getByRole('radio', { name: 'English' }).press('Space');
     await press(page, 'Delete account');
     await fill(page, { 'Current password': 'blue van 28' });
     await press(page, 'Delete account');

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
+import { pressOnSpace } from './press-on-space';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors } from './theme';
 
@@ -34,12 +35,14 @@ export function Checkbox({
   onChange,
   ...rest
 }: CheckboxProps): ReactNode {
+  const toggle = (): void => onChange(!checked);
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      onPress={() => onChange(!checked)}
+      onPress={toggle}
+      onKeyDown={rest.disabled ? undefined : pressOnSpace(toggle)}
       style={({ pressed }) => [styles.row, (pressed || rest.disabled) && styles.dimmed]}
       {...rest}
     >

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { Inline } from './layout';
+import { pressOnSpace } from './press-on-space';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors } from './theme';
 
@@ -33,6 +34,7 @@ function Toggle({ role, label, on, onPress }: ToggleProps): ReactNode {
       role={role}
       aria-checked={on}
       onPress={onPress}
+      onKeyDown={pressOnSpace(onPress)}
       style={({ pressed }) => [styles.toggle, look, pressed && styles.pressed]}
     >
       <Text variant="strong" color={on ? 'ground' : 'ink'}>

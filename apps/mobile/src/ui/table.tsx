@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useGutter } from './screen';
 import { Text } from './text';
@@ -34,6 +34,7 @@ function TableRow<Item>({
   onOpen,
 }: TableRowProps<Item> & { item: Item }): ReactNode {
   const colors = useColors();
+  const [hovered, setHovered] = useState(false);
   const open = onOpen && (() => onOpen(item));
   const cells = columns.map(({ cell, flex = 1 }, index) => {
     const value = cell(item);
@@ -60,7 +61,9 @@ function TableRow<Item>({
       accessible={false}
       tabIndex={-1}
       onPress={open}
-      style={({ pressed }) => [style, pressed && { backgroundColor: colors.sunken }]}
+      onPointerEnter={() => setHovered(true)}
+      onPointerLeave={() => setHovered(false)}
+      style={({ pressed }) => [style, (pressed || hovered) && { backgroundColor: colors.sunken }]}
     >
       {cells}
     </Pressable>

@@ -15,11 +15,12 @@ import { RADIUS, TARGET, useColors, useIsWide } from '@/ui/theme';
 import { MAIN_PLACES, OTHER_PLACES, type Place } from './places';
 import { frameText } from './text';
 
-function PlaceLink({ name, href, icon }: Place): ReactNode {
+function PlaceLink({ name, href, icon, alsoHolds = href }: Place): ReactNode {
   const t = useText(frameText);
   const colors = useColors();
   const wide = useIsWide();
-  const here = usePathname().startsWith(href);
+  const path = usePathname();
+  const here = path.startsWith(href) || path === alsoHolds;
   const color = here ? 'onAccent' : 'ink';
   return (
     <Link href={href} asChild aria-current={here && 'page'} style={!wide && styles.fill}>

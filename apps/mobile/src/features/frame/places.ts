@@ -5,12 +5,14 @@ export interface Place {
   name: keyof typeof frameText.ko.places;
   href: string;
   icon: IconName;
+  /** A screen that belongs here, though its address is not below this one. */
+  alsoHolds?: string;
 }
 
 /** A phone's bottom tabs. */
 export const MAIN_PLACES: Place[] = [
   { name: 'today', href: '/admin/today', icon: 'pin' },
-  { name: 'students', href: '/admin/students', icon: 'people' },
+  { name: 'students', href: '/admin/students', icon: 'people', alsoHolds: '/admin/import' },
   { name: 'routes', href: '/admin/routes', icon: 'route' },
   { name: 'staff', href: '/admin/staff', icon: 'person' },
   { name: 'trips', href: '/admin/trips', icon: 'van' },

@@ -11,6 +11,7 @@ import { useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
+import { Icon } from '@/ui/icon';
 import { Column, Inline } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -99,6 +100,7 @@ export function StaffScreen(): ReactNode {
                 icon={member.role === 'admin' ? 'shield' : 'person'}
                 title={nameOf(member)}
                 detail={member.role === 'admin' ? t.roles.admin : routesOf(member)}
+                end={<Icon name="forward" color="inkSoft" />}
                 onPress={() => open(member)}
               />
             )}
