@@ -44,13 +44,10 @@ export function useAnswer<E extends Endpoint>(
 }
 
 /** Changes something on the server, and resolves once the screens in use show the change. */
-export async function change<E extends Endpoint>(
-  endpoint: E,
-  input: InputOf<E>,
-): Promise<Answer<E>> {
-  const answer = await callWith(endpoint, input);
-  await queryClient.invalidateQueries();
-  return answer;
+export function change<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<Answer<E>> {
+  return callWith(endpoint, input).then((answer) =>
+    queryClient.invalidateQueries().then(() => answer),
+  );
 }
 
 /** `change`, with its pending and failed states for a button to show. */

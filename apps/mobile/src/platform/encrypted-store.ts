@@ -1,4 +1,4 @@
-import { oneAtATime } from './one-at-a-time';
+import { takeTurns } from './take-turns';
 import { vault } from './vault';
 
 /** JSON values by name. A call rejects while the device's secure store cannot be read. */
@@ -11,9 +11,9 @@ export interface EncryptedStore {
 }
 
 /** Sealing takes time, so a later write could otherwise land before an earlier one. */
-const inTurn = oneAtATime();
+const inTurn = takeTurns();
 
-function storeUnder(prefix: string): EncryptedStore {
+export function storeUnder(prefix: string): EncryptedStore {
   const own = async (): Promise<string[]> =>
     (await vault.names()).filter((name) => name.startsWith(prefix));
   return {
@@ -25,10 +25,11 @@ function storeUnder(prefix: string): EncryptedStore {
       inTurn(() => vault.write(prefix + name, new TextEncoder().encode(JSON.stringify(value)))),
     remove: (name) => inTurn(() => vault.remove(prefix + name)),
     names: async () => (await inTurn(own)).map((name) => name.slice(prefix.length)),
-    clear: () => inTurn(async () => void (await Promise.all((await own()).map(vault.remove)))),
+    clear: () =>
+      inTurn(async () => {
+        await Promise.all((await own()).map(vault.remove));
+      }),
   };
 }
 
-/** Emptied whenever the user signs out or leaves the academy. */
-export const academyStore = storeUnder('academy/');
 export const deviceStore = storeUnder('device/');

@@ -7,4 +7,4 @@ if (typeof address !== 'string' || !allowed.test(address)) {
 }
 
 /** Fixed when the app is built, so that nobody can be talked into typing a false one. */
-export const SERVER_URL: string = new URL(address).origin;
+export const SERVER_URL = new URL(address).origin;

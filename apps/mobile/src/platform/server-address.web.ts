@@ -1,2 +1,2 @@
 /** The server serves the web app itself. */
-export const SERVER_URL: string = location.origin;
+export const SERVER_URL = location.origin;

@@ -16,11 +16,11 @@ const WHILE_LOCKED = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_D
 async function loadKey(): Promise<AESEncryptionKey> {
   const kept = await SecureStore.getItemAsync('vault-key', WHILE_LOCKED);
   if (kept) return AESEncryptionKey.import(kept, 'hex');
-  const made = await AESEncryptionKey.generate();
-  await SecureStore.setItemAsync('vault-key', await made.encoded('hex'), WHILE_LOCKED);
+  const made = await AESEncryptionKey.generate().then((key) => key.encoded('hex'));
+  await SecureStore.setItemAsync('vault-key', made, WHILE_LOCKED);
   // What a backup brought from another phone was sealed with a key that stayed there.
   await Storage.clear();
-  return made;
+  return AESEncryptionKey.import(made, 'hex');
 }
 
 let loaded: AESEncryptionKey | undefined;

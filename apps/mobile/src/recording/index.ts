@@ -1,7 +1,7 @@
 import { getBoard } from '@pickup/core/contract/board';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { call } from '@/api/client';
-import { academyStore } from '@/platform/encrypted-store';
+import { academyStore } from '@/session';
 import { deviceLocation } from '@/platform/location';
 import { defineText, textNow } from '@/text';
 import { Ledger } from './ledger';

@@ -2,9 +2,9 @@ import { SignedIn } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
-import { academyStore, deviceStore } from '@/platform/encrypted-store';
+import { deviceStore, storeUnder, type EncryptedStore } from '@/platform/encrypted-store';
 import { discardSharedFiles } from '@/platform/files';
-import { oneAtATime } from '@/platform/one-at-a-time';
+import { takeTurns } from '@/platform/take-turns';
 import { otherTabs } from '@/platform/other-tabs';
 
 /** `session` is undefined until the device's store has been read, and null when signed out. */
@@ -24,6 +24,18 @@ export async function loadSession(): Promise<SignedIn | null> {
   return useSession.getState().session ?? null;
 }
 
+const academyData = storeUnder('academy/');
+
+/** Emptied whenever the user signs out or leaves the academy. */
+export const academyStore: EncryptedStore = {
+  ...academyData,
+  // Work that was under way at that moment must not leave anything behind.
+  async set(name, value) {
+    await loadSession();
+    if (currentUser()?.academyId) await academyData.set(name, value);
+  },
+};
+
 const forgetters = new Set<() => unknown>([academyStore.clear, discardSharedFiles]);
 
 /** Adds work to do when the user signs out or leaves the academy. */
@@ -37,7 +49,7 @@ function publish(session: SignedIn | null): void {
   useSession.setState({ session });
 }
 
-const inTurn = oneAtATime();
+const inTurn = takeTurns();
 
 /**
  * Stores the session before any screen sees it, so that a reload finds what was on screen. Changes

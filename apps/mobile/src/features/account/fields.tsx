@@ -16,10 +16,12 @@ export const EMAIL_INPUT = {
 
 export const PHONE_INPUT = { inputMode: 'tel', autoComplete: 'tel' } as const;
 
+type Repeated = Record<'password' | 'confirm', string>;
+
 /** Adds a field that repeats the new password. The server ignores it. */
 export const withConfirmation = <Input, Output>(
   body: z.ZodType<Output, Input>,
-): z.ZodType<Output, Input & { confirm: string }> =>
+): z.ZodType<Output & Repeated, Input & Repeated> =>
   body.and(
     z
       .object({ password: z.string().normalize('NFC'), confirm: z.string().normalize('NFC') })

@@ -2,7 +2,7 @@ import { listRoutes } from '@pickup/core/contract/routes';
 import { linkStaff, listStaff } from '@pickup/core/contract/staff';
 import type { User } from '@pickup/core/contract/user';
 import { formatMobile } from '@pickup/core/phone';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { change, useAnswer } from '@/api/queries';
 import { NextSetupStep } from '@/features/academy';
@@ -31,11 +31,18 @@ function LinkForm(): ReactNode {
     { linkCode: '' },
     async (body) => {
       const { name } = await change(linkStaff, { body });
-      form.reset();
       toast(t.linked(name));
     },
     { unknown_link_code: 'linkCode' },
   );
+  const {
+    reset,
+    formState: { isSubmitSuccessful },
+  } = form;
+  useEffect(() => {
+    if (isSubmitSuccessful) reset();
+  }, [isSubmitSuccessful, reset]);
+
   return (
     <Column style={styles.form}>
       <NextSetupStep />

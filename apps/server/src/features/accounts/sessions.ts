@@ -82,7 +82,7 @@ export async function renewSession(services: Services, refreshToken: string): Pr
     .set({ usedGeneration: generation, refreshedAt: now })
     .where('id', '=', sub)
     .where('usedGeneration', '<=', generation)
-    .where(({ not }) => not(hasRunOut(now)))
+    .where((eb) => eb.not(hasRunOut(now)))
     .executeTakeFirst();
   if (numUpdatedRows > 0) return tokensFor(services, user, { sub, generation: generation + 1 });
 

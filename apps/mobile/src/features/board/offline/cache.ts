@@ -1,6 +1,6 @@
 import { DAY } from '@pickup/core/seoul-time';
 import * as z from 'zod';
-import { academyStore } from '@/platform/encrypted-store';
+import { academyStore } from '@/session';
 
 const PREFIX = 'answer/';
 const Entry = z.object({ savedAt: z.number(), answer: z.unknown() });

@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { onFrontChange } from '@/platform/app-state';
-import { academyStore } from '@/platform/encrypted-store';
 import { onPageClose } from '@/platform/page-close';
-import { onForget } from '@/session';
+import { academyStore, onForget } from '@/session';
 import { hasExpired } from '../offline/cache';
 import { PendingSend, type SendRow } from './pending-send';
 import { ports } from './ports';
