@@ -7,7 +7,9 @@ import { DESKTOP, expect, expectAccessible, SMALL_PHONE, test } from './support/
 
 /** Read from the router's files, so that a new screen is checked without being listed. */
 const SCREENS = globSync('**/*.tsx', { cwd: new URL('../apps/mobile/src/app/', import.meta.url) })
-  .filter((file) => !file.endsWith('_layout.tsx') && !['index.tsx', '+not-found.tsx'].includes(file))
+  .filter(
+    (file) => !file.endsWith('_layout.tsx') && !['index.tsx', '+not-found.tsx'].includes(file),
+  )
   .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''));
 
 const SIGNED_OUT = ['/login', '/signup', '/reset-password'];
@@ -16,7 +18,8 @@ const UNLINKED = '/pending';
 /** Runs in the page. Finds text that lies beyond the window's side, where nothing scrolls to it. */
 function textBeyondTheEdge() {
   const scrollsSideways = (element: Element | null): boolean =>
-    element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
   return [...document.querySelectorAll('[dir=auto], input')]
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
@@ -45,7 +48,13 @@ async function checkScreen(page: Page, path: string) {
 
 test.use({ serverOptions: { dispatcher: createFakeDispatcher() } });
 
-test('every screen is accessible, and fits a small phone', async ({ page, server, academy, signIn, openDevice }) => {
+test('every screen is accessible, and fits a small phone', async ({
+  page,
+  server,
+  academy,
+  signIn,
+  openDevice,
+}) => {
   test.slow();
   const newcomer = await openDevice();
   for (const path of SIGNED_OUT) await checkScreen(newcomer, path);
@@ -54,8 +63,13 @@ test('every screen is accessible, and fits a small phone', async ({ page, server
   await newcomer.close();
 
   const unreachable = { name: '이서연', guardians: [{ phone: '+821000009001' }] };
-  const longNamed = { name: '알렉산드라 크리스티나 김', stopName: '래미안대치팰리스아파트 1단지 후문 버스 정류장 앞' };
-  const van = await academy.addVan(['김민준', unreachable, longNamed], { name: '1호차 월수금 초등 고학년 두 번째 하원' });
+  const longNamed = {
+    name: '알렉산드라 크리스티나 김',
+    stopName: '래미안대치팰리스아파트 1단지 후문 버스 정류장 앞',
+  };
+  const van = await academy.addVan(['김민준', unreachable, longNamed], {
+    name: '1호차 월수금 초등 고학년 두 번째 하원',
+  });
   await van.tap('boarding', van.students.slice(1));
   const trip = (await van.board()).trip!;
   const sentAt = server.clock.now().toISOString();

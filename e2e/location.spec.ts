@@ -2,7 +2,13 @@ import { POINT_INTERVAL } from '@pickup/core/points';
 import { boardPage, boardPath } from './support/board-page.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
-test('a chaperone declines location recording, then agrees in mid-trip', async ({ page, server, academy, signIn, clock }) => {
+test('a chaperone declines location recording, then agrees in mid-trip', async ({
+  page,
+  server,
+  academy,
+  signIn,
+  clock,
+}) => {
   const van = await academy.addVan(['김민준', '이서연']);
   await server.db.updateTable('appUser').set({ locationConsent: null }).execute();
   await page.context().clearPermissions();

@@ -4,7 +4,14 @@ import type { Config } from 'jest';
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 /** Packages that ship only ES modules or uncompiled source. */
-const COMPILED = ['@?react-native', '@?expo', 'standard-navigation', 'ky/', '@shopify/flash-list', 'eventsource-parser'];
+const COMPILED = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  'ky/',
+  '@shopify/flash-list',
+  'eventsource-parser',
+];
 
 const project = (platform: 'android' | 'ios'): Config => ({
   preset: `jest-expo/${platform}`,

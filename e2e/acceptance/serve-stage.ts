@@ -8,7 +8,10 @@ import type { Stage } from './stage-client.ts';
 import { stageOn } from './stage.ts';
 
 const stopPostgres = await startTestPostgres();
-const server = await startTestServer({ dispatcher: createFakeDispatcher(), env: { PORT: process.argv[2]! } });
+const server = await startTestServer({
+  dispatcher: createFakeDispatcher(),
+  env: { PORT: process.argv[2]! },
+});
 const stage = stageOn(server);
 
 const control = fastify({ forceCloseConnections: true });

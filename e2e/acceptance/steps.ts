@@ -14,7 +14,11 @@ export async function signIn(app: Driver, { email, password }: Account) {
 }
 
 /** Signs a new academy's chaperone in, and opens their route. */
-export async function openBoard(app: Driver, stage: Stage, children: Child[] = [{ name: MINJUN }, { name: SEOYEON }]) {
+export async function openBoard(
+  app: Driver,
+  stage: Stage,
+  children: Child[] = [{ name: MINJUN }, { name: SEOYEON }],
+) {
   const cast = await stage.addAcademy(children);
   await signIn(app, cast.chaperone);
   await app.tap({ id: `run-${cast.route.name}` });
@@ -28,7 +32,8 @@ export async function tapBoarding(app: Driver, ...names: string[]) {
   await app.see({ id: 'countdown' });
 }
 
-export const seeStatus = (app: Driver, name: string, status: string) => app.see({ id: `status-${name}` }, status);
+export const seeStatus = (app: Driver, name: string, status: string) =>
+  app.see({ id: `status-${name}` }, status);
 
 export async function board(app: Driver, ...names: string[]) {
   await tapBoarding(app, ...names);

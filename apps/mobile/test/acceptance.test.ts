@@ -2,7 +2,9 @@ import { CHECKS, PHONE_CHECKS } from '../../../e2e/acceptance/checks';
 import { board, MINJUN, openBoard, signIn } from '../../../e2e/acceptance/steps';
 import { phone, stage } from './phone-driver';
 
-test.each(Object.entries({ ...CHECKS, ...PHONE_CHECKS }))('%s', (_name, check) => check(phone, stage));
+test.each(Object.entries({ ...CHECKS, ...PHONE_CHECKS }))('%s', (_name, check) =>
+  check(phone, stage),
+);
 
 test('every screen of an administrator opens, and a sheet within a sheet closes with it', async () => {
   await phone.install();

@@ -21,7 +21,10 @@ const foreground = () => ({
 
 export const location = {
   getForegroundPermissionsAsync: native(foreground),
-  getBackgroundPermissionsAsync: native(() => ({ granted: handset.background, canAskAgain: false })),
+  getBackgroundPermissionsAsync: native(() => ({
+    granted: handset.background,
+    canAskAgain: false,
+  })),
   requestForegroundPermissionsAsync: native(() => {
     handset.prompts++;
     handset.foreground = handset.answer;
@@ -51,7 +54,9 @@ function openKeychain({ keychainAccessible }: { keychainAccessible?: string } = 
 export const secureStore = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
   getItemAsync: native((name: string, options?: object) => openKeychain(options).get(name) ?? null),
-  setItemAsync: native((name: string, value: string, options?: object) => openKeychain(options).set(name, value)),
+  setItemAsync: native((name: string, value: string, options?: object) =>
+    openKeychain(options).set(name, value),
+  ),
 };
 
 export const keyValueStore = {

@@ -8,12 +8,16 @@ export const network = {
   /** Holds each request back until its promise resolves. */
   hold: null as ((call: string) => Promise<unknown>) | null,
   answered: [] as { call: string; status: number }[],
-  statusesOf: (call: RegExp) => network.answered.filter((each) => call.test(each.call)).map(({ status }) => status),
+  statusesOf: (call: RegExp) =>
+    network.answered.filter((each) => call.test(each.call)).map(({ status }) => status),
 };
 
-export const resetNetwork = () => void Object.assign(network, { airplaneMode: false, hold: null, answered: [] });
+export const resetNetwork = () =>
+  void Object.assign(network, { airplaneMode: false, hold: null, answered: [] });
 
-class NativeResponse extends globalThis.expo.SharedObject<Record<string, (data?: unknown) => void>> {
+class NativeResponse extends globalThis.expo.SharedObject<
+  Record<string, (data?: unknown) => void>
+> {
   source!: Response;
   get _rawHeaders() {
     return [...this.source.headers];

@@ -3,7 +3,10 @@ import { AppState, Linking, PermissionsAndroid } from 'react-native';
 import * as mockDevice from './device-modules';
 import { handset as mockHandset } from './handset';
 
-jest.mock('expo-location', () => ({ ...jest.requireActual('expo-location'), ...mockDevice.location }));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  ...mockDevice.location,
+}));
 jest.mock('expo-task-manager', () => ({
   defineTask: (_name: string, task: typeof mockHandset.task) => (mockHandset.task = task),
 }));
@@ -17,7 +20,6 @@ jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@/map/hosted-map', () => ({ HostedMap: () => null }));
 // Tests mount the screens themselves, or leave them unmounted as the system may.
 jest.mock('expo-router/entry', () => ({}));
-
 
 Object.defineProperty(AppState, 'currentState', {
   get: () => (mockHandset.inFront ? 'active' : 'background'),

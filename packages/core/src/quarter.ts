@@ -22,7 +22,8 @@ export function firstDayOf(quarter: Quarter): Day {
   return `${year}-${String(number * 3 - 2).padStart(2, '0')}-01`;
 }
 
-export const lastDayOf = (quarter: Quarter): Day => addDays(firstDayOf(addQuarters(quarter, 1)), -1);
+export const lastDayOf = (quarter: Quarter): Day =>
+  addDays(firstDayOf(addQuarters(quarter, 1)), -1);
 
 export const daysOf = (quarter: Quarter): Day[] =>
   Array.from({ length: 92 }, (_, index) => addDays(firstDayOf(quarter), index)).filter(

@@ -4,7 +4,9 @@ import type * as Twin from './print';
 export const printPage: typeof Twin.printPage = async (html) => {
   const frame = Object.assign(document.createElement('iframe'), { srcdoc: html });
   frame.style.cssText = 'position: fixed; visibility: hidden';
-  await new Promise((resolve) => document.body.appendChild(frame).addEventListener('load', resolve));
+  await new Promise((resolve) =>
+    document.body.appendChild(frame).addEventListener('load', resolve),
+  );
   frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
   frame.contentWindow?.print();
 };

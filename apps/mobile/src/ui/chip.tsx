@@ -11,7 +11,12 @@ export interface ChipProps {
   testID?: string;
 }
 
-export const Chip = memo(function Chip({ label, tone = 'neutral', icon, testID }: ChipProps): ReactNode {
+export const Chip = memo(function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  testID,
+}: ChipProps): ReactNode {
   const colors = useColors();
   const { ink, fill } = TONES[tone];
   return (

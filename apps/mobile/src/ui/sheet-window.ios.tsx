@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 
 /** iOS ignores a modal that opens while the one it replaces is still being dismissed. */
@@ -38,7 +46,12 @@ export function SheetWindow({ children, ...props }: ModalProps): ReactNode {
 
   if (showAbove) return null;
   return (
-    <Modal transparent visible={visible} supportedOrientations={['portrait', 'landscape']} {...props}>
+    <Modal
+      transparent
+      visible={visible}
+      supportedOrientations={['portrait', 'landscape']}
+      {...props}
+    >
       {content}
     </Modal>
   );

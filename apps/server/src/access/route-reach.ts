@@ -10,7 +10,10 @@ import type { Staff } from './caller.ts';
  * Whether the row `route` is the caller's: any route for an administrator, otherwise one assigned
  * to them. A substitute's day lasts until the trip they started has ended.
  */
-export function withinReach(caller: { [Field in 'id' | 'role']: Staff[Field] | Expression<Staff[Field]> }, today: Day): RawBuilder<boolean> {
+export function withinReach(
+  caller: { [Field in 'id' | 'role']: Staff[Field] | Expression<Staff[Field]> },
+  today: Day,
+): RawBuilder<boolean> {
   return sql`(route.deleted_at is null and (${caller.role} = 'admin' or exists (
     select from assignment
     where route_id = route.id and user_id = ${caller.id}

@@ -9,7 +9,11 @@ function inventedLoop(radius: number, minutes: number, stops: number): Trace {
   const names = { trip: `${radius} m in ${minutes} min`, route: 'loop' };
   const fixes = Array.from({ length: minutes * 12 + 1 }, (_, index) => {
     const angle = (2 * Math.PI * index) / (minutes * 12);
-    const position = offsetBy({ lat: 37.5, lng: 127 }, radius * Math.cos(angle), radius * Math.sin(angle));
+    const position = offsetBy(
+      { lat: 37.5, lng: 127 },
+      radius * Math.cos(angle),
+      radius * Math.sin(angle),
+    );
     return { ...names, ...position, recordedAt: index * 5 * SECOND };
   });
   const arrivals = Array.from({ length: stops + 1 }, (_, stop) => ({

@@ -6,7 +6,9 @@ import { drill } from './drill.ts';
 
 const [folder] = process.argv.slice(2);
 if (!folder) {
-  console.error('Usage: npm run test:watchdog -- FOLDER (of fixes.csv, arrivals.csv and stops.csv)');
+  console.error(
+    'Usage: npm run test:watchdog -- FOLDER (of fixes.csv, arrivals.csv and stops.csv)',
+  );
   process.exit(2);
 }
 

@@ -15,13 +15,14 @@ export interface TripWithAlerts extends WatchedTrip {
 
 /** `revise` changes which children an open alert names, and messages nobody. */
 export type Step =
-  | ({ action: 'raise' | 'revise' | 'escalate' } & Cause)
-  | { action: 'clear'; kind: AlertKind };
+  ({ action: 'raise' | 'revise' | 'escalate' } & Cause) | { action: 'clear'; kind: AlertKind };
 
 /** What brings a trip's open alerts into line with its causes. A trip has at most one of a kind. */
 export function nextSteps(trip: TripWithAlerts, clock: Moment): Step[] {
   // A server whose clock lags must not clear what another has just raised.
-  const now = Math.max(...[clock, ...trip.openAlerts.map(({ raisedAt }) => raisedAt)].map(millisOf));
+  const now = Math.max(
+    ...[clock, ...trip.openAlerts.map(({ raisedAt }) => raisedAt)].map(millisOf),
+  );
   const causes = causesForAlarm(trip, now);
   const cleared = trip.openAlerts
     .filter((alert) => !causes.some(({ kind }) => kind === alert.kind))
@@ -32,7 +33,9 @@ export function nextSteps(trip: TripWithAlerts, clock: Moment): Step[] {
     if (!alert) return { action: 'raise', ...cause };
     const overdue = millisOf(now) - millisOf(alert.raisedAt) >= trip.times.escalation * MINUTE;
     if (overdue && alert.escalatedAt === null) return { action: 'escalate', ...cause };
-    return alert.studentIds.join() === cause.studentIds.join() ? [] : { action: 'revise', ...cause };
+    return alert.studentIds.join() === cause.studentIds.join()
+      ? []
+      : { action: 'revise', ...cause };
   });
   return [...cleared, ...advanced];
 }

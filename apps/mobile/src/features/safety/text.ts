@@ -8,7 +8,8 @@ export const safetyText = defineText({
     vehicle: '차량',
     noVehicle: '차량 미지정',
     unassigned: '차량이 지정되지 않은 운행이 있습니다',
-    unassignedAdvice: '그 운행은 ‘차량 미지정’에 따로 모여 있습니다. 노선에 차량을 지정하면 다음 운행부터 그 차량에 기록됩니다.',
+    unassignedAdvice:
+      '그 운행은 ‘차량 미지정’에 따로 모여 있습니다. 노선에 차량을 지정하면 다음 운행부터 그 차량에 기록됩니다.',
     none: '이 분기에는 기록이 없습니다',
     noneAdvice: '차량을 등록하고 노선에 지정하면 운행할 때마다 기록이 쌓입니다.',
     addVehicle: '차량 등록하기',
@@ -27,7 +28,8 @@ export const safetyText = defineText({
     vehicle: 'Vehicle',
     noVehicle: 'No vehicle',
     unassigned: 'Some trips had no vehicle',
-    unassignedAdvice: 'They are listed under “No vehicle”. Once a route has a vehicle, its later trips go on that vehicle’s record.',
+    unassignedAdvice:
+      'They are listed under “No vehicle”. Once a route has a vehicle, its later trips go on that vehicle’s record.',
     none: 'Nothing is on record for this quarter',
     noneAdvice: 'Add a vehicle and give it a route, and each trip adds to its record.',
     addVehicle: 'Add a vehicle',

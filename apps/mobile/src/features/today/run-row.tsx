@@ -34,7 +34,9 @@ export function RunRow({ run: { route, trip, seats }, van, names }: RunRowProps)
     return (names.get(studentId) ?? '') + time;
   }
 
-  const inStopOrder = [...seats].sort((a, b) => route.stops.indexOf(a.stopName) - route.stops.indexOf(b.stopName));
+  const inStopOrder = [...seats].sort(
+    (a, b) => route.stops.indexOf(a.stopName) - route.stops.indexOf(b.stopName),
+  );
   const done = seats.filter(({ standing }) => !NAMED.includes(standing)).length;
   const fix = van?.age ? t.fix(van.age) : trip?.recorded ? t.noFix : notRecorded;
   const facts = [

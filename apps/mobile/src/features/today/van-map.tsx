@@ -15,12 +15,20 @@ export function VanMap({ onlyRouteIds }: { onlyRouteIds?: string[] }): ReactNode
   const { sunken } = useColors();
   const wide = useIsWide();
   const alerts = useAnswer(listAlerts).data ?? [];
-  const pins = useVans().flatMap(({ routeId, tripId, routeName, position, age, stale }): Pin | [] => {
-    if (!position || !age || onlyRouteIds?.includes(routeId) === false) return [];
-    const alarmed = alerts.some((alert) => alert.tripId === tripId);
-    const { lat, lng } = position;
-    return { lat, lng, label: routeName, detail: age, look: alarmed ? 'alarm' : stale ? 'stale' : 'van' };
-  });
+  const pins = useVans().flatMap(
+    ({ routeId, tripId, routeName, position, age, stale }): Pin | [] => {
+      if (!position || !age || onlyRouteIds?.includes(routeId) === false) return [];
+      const alarmed = alerts.some((alert) => alert.tripId === tripId);
+      const { lat, lng } = position;
+      return {
+        lat,
+        lng,
+        label: routeName,
+        detail: age,
+        look: alarmed ? 'alarm' : stale ? 'stale' : 'van',
+      };
+    },
+  );
 
   if (pins.length > 0) {
     return <MapView drawing={{ stretches: [], pins }} style={wide ? styles.pane : styles.strip} />;

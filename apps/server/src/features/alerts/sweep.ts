@@ -30,7 +30,9 @@ export async function sweep(services: Services): Promise<void> {
 /** Reads the trips again under a lock, so that of two overlapping sweeps only one acts. */
 function attend(services: Services, academyId: string, tripIds: string[]): Promise<void> {
   return services.database.withAcademy(academyId, async (db) => {
-    await sql`select pg_advisory_xact_lock(hashtext('watchdog'), hashtext(${academyId}))`.execute(db);
+    await sql`select pg_advisory_xact_lock(hashtext('watchdog'), hashtext(${academyId}))`.execute(
+      db,
+    );
     const now = services.now();
     for (const trip of await loadWatchedTrips(db, services, now, tripIds)) {
       for (const step of nextSteps(trip, now)) await takeStep({ db, services, trip, now }, step);

@@ -47,6 +47,7 @@ export async function recordCheck(
     for no key update of trip`.execute(db);
   const trip = found(rows[0]);
   const confirmation = check(trip, caller.name, now);
-  if (confirmation) await db.updateTable('trip').set(confirmation).where('id', '=', tripId).execute();
+  if (confirmation)
+    await db.updateTable('trip').set(confirmation).where('id', '=', tripId).execute();
   return trip.routeId;
 }

@@ -34,7 +34,12 @@ export async function loadRecord(
   const [academy, vehicle, closures, trips] = await Promise.all([
     db.selectFrom('academy').select('name').executeTakeFirstOrThrow(),
     vehicleId
-      ? db.selectFrom('vehicle').selectAll().where('id', '=', vehicleId).executeTakeFirst().then(found)
+      ? db
+          .selectFrom('vehicle')
+          .selectAll()
+          .where('id', '=', vehicleId)
+          .executeTakeFirst()
+          .then(found)
       : null,
     db.selectFrom('closureDay').select('day').where(during(quarter)).execute(),
     sql<RecordedTrip & { day: Day }>`

@@ -82,7 +82,9 @@ const element = (tag: string, text: string | number = ''): string =>
   `<${tag}>${escapeHtml(String(text))}</${tag}>`;
 
 export function recordPage(record: SafetyRecord): string {
-  const terms = particulars(record).map(([term, text]) => element('dt', term) + element('dd', text));
+  const terms = particulars(record).map(
+    ([term, text]) => element('dt', term) + element('dd', text),
+  );
   const rows = record.lines
     .map(cellsOf)
     .map((cells) => `<tr>${HEADINGS.map((_, at) => element('td', cells[at])).join('')}</tr>`);

@@ -2,7 +2,14 @@ import type { Board } from '@pickup/core/contract/board';
 import { nameSearch } from '@pickup/core/search';
 import { weekdayOf } from '@pickup/core/seoul-time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useText } from '@/text';
 import { SearchField } from '@/ui/search-field';
@@ -75,7 +82,8 @@ export function CardList({ board, cards, ticked, actions, header }: CardListProp
         style={styles.search}
         onChange={(text) => {
           setTyped(text);
-          if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
+          if (list.current?.getAbsoluteLastScrollOffset())
+            list.current.scrollToTop({ animated: false });
         }}
       />
       <FlashList
