@@ -9,7 +9,10 @@ import { DESKTOP, expect, expectAccessible, test } from './support/test.ts';
 
 // The browser's requests for these are answered by the test, and never leave it.
 const TILES = 'http://localhost/tiles';
-test.use({ viewport: DESKTOP, serverOptions: { env: { TILE_URL: `${TILES}/{z}/{x}/{y}.svg` } } });
+test.use({
+  viewport: DESKTOP,
+  serverOptions: { watchdog: true, env: { TILE_URL: `${TILES}/{z}/{x}/{y}.svg` } },
+});
 
 const ROUTE = '<b>1호차 등원';
 

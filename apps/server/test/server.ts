@@ -14,6 +14,8 @@ export const MONDAY_AFTERNOON = '2027-03-08T15:00:00+09:00';
 export interface TestServerOptions extends Partial<ServerParts> {
   env?: Record<string, string>;
   clock?: TestClock;
+  /** Off unless asked for, since its alerts would race any test that moves the clock. */
+  watchdog?: boolean;
 }
 
 /** The whole server on loopback, with a database of its own unless it is given one. */
@@ -36,13 +38,15 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options,
     databaseUrl,
   });
+  const db = server.services.database.acrossAcademies;
+  if (!options.watchdog && !options.databaseUrl) await db.deleteFrom('watchdogTurn').execute();
   return {
     ...server,
     databaseUrl,
     clock,
     /** What reached the default dispatcher. */
     sent,
-    db: server.services.database.acrossAcademies,
+    db,
     /** Calls as a stranger. */
     call: apiClient(server.url),
   };

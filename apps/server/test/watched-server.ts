@@ -15,7 +15,6 @@ export function stoppedClock(): TestClock {
 /** A server whose watchdog sweeps only when it is told to. */
 export async function startWatchedServer() {
   const server = await startTestServer({ clock: stoppedClock() });
-  await server.db.deleteFrom('watchdogTurn').execute();
   const sweepAfter = (millis: number) => {
     server.clock.advance(millis);
     return sweep(server.services);

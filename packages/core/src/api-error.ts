@@ -28,7 +28,7 @@ export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
 
-  constructor(code: ErrorCode, message: string = ERRORS[code].en) {
+  constructor(code: ErrorCode, message = ERRORS[code].en) {
     super(message);
     this.code = code;
     this.status = ERRORS[code].status;

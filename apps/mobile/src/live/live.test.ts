@@ -45,11 +45,11 @@ function connectedScreen(latency = 10) {
     ...{ server, write, goSilent },
     shown: () => screen.getCurrentResult().data,
     change: () => (server.value++, write(EVENT)),
-    drop() {
+    drop: () => {
       stream?.error();
       goSilent();
     },
-    close() {
+    close: () => {
       stop();
       unmount();
       client.clear();

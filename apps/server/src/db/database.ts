@@ -38,7 +38,7 @@ export function openDatabase(url: string, log: Logger): Database {
   return {
     withAcademy: (academyId, work, isolation) => transact(confined, academyId, work, isolation),
     acrossAcademies: kyselyOver(() => owner.connect()),
-    close: async () => void (await Promise.all([owner.end(), confined.end()])),
+    close: () => confined.end().then(() => owner.end()),
   };
 }
 

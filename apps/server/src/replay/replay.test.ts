@@ -14,7 +14,7 @@ import { inventAccount } from './invented-staff.ts';
 
 const server = await startTestServer({ clock: testClock(), messageViewerUrl: '/trial' });
 const folder = await emptyDataDir();
-afterAll(() => server.close().then(folder.remove));
+afterAll(() => server.close().then(() => folder.remove()));
 
 const email = 'director@example.com';
 const director = await inventAccount(server.url, { name: '한지원', phone: '01000001001', email });

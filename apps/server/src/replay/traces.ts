@@ -30,7 +30,7 @@ export interface Trace {
 
 async function readTable<Row>(file: string, row: z.ZodType<Row>): Promise<Row[]> {
   const options = { columns: true, bom: true, trim: true, skip_empty_lines: true } as const;
-  return parse<unknown>(await readFile(file), options).map((cells, index) => {
+  return parse(await readFile(file), options).map((cells, index) => {
     const { data, error } = row.safeParse(cells);
     if (error) throw new OperatorError(`${file}, row ${index + 2}:\n${z.prettifyError(error)}`);
     return data;

@@ -10,7 +10,7 @@ import { sweep } from './sweep.ts';
 
 test('each kind reaches the right people once and on time, with two servers and a restart', async () => {
   const clock = stoppedClock();
-  const first = await startTestServer({ clock });
+  const first = await startTestServer({ clock, watchdog: true });
   const { databaseUrl, services } = first;
   const another = () => startTestServer({ clock, databaseUrl, keyring: services.keyring });
   const started = [first, await another()];

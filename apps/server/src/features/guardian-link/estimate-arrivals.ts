@@ -15,7 +15,7 @@ const recent = new LRUCache<string, Map<string, ArrivalEstimate>>({ max: 3000, t
 export async function estimateArrivals(
   db: Db,
   services: Services,
-  { route, trip, students }: BoardOf<Seat>,
+  { route, trip, students }: BoardOf<Omit<Seat, 'routeId'>>,
 ): Promise<Map<string, ArrivalEstimate>> {
   if (trip?.state !== 'active') return new Map();
   const silent = millisOf(services.now()) - millisOf(trip.lastPointAt ?? 0) > LONGEST_SILENCE;

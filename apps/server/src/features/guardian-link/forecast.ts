@@ -22,7 +22,11 @@ export interface Forecast {
 export async function forecast(
   db: Db,
   services: Services,
-  { route, tripId, students }: { route: RouteWay; tripId: string; students: Seat[] },
+  {
+    route,
+    tripId,
+    students,
+  }: { route: RouteWay; tripId: string; students: Omit<Seat, 'routeId'>[] },
 ): Promise<Forecast> {
   const [learned, journey] = await Promise.all([
     learnFromPaths(db, services, route),
