@@ -6,6 +6,7 @@ import {
   openBoard,
   seeStatus,
   SEOYEON,
+  signIn,
   tapBoarding,
 } from '../../../e2e/acceptance/steps';
 import { handset } from './handset';
