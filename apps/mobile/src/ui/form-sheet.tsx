@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { commonText, useText } from '@/text';
 import { ErrorBanner } from './banner';
@@ -23,6 +24,8 @@ export function FormSheet({
 }: FormSheetProps): ReactNode {
   const t = useText(commonText);
   const [asking, setAsking] = useState(false);
+  // The browser's Back and reload ask too.
+  usePreventRemove(form.dirty && !form.busy, () => setAsking(true));
   const footer = (
     <>
       <ErrorBanner error={form.error} />

@@ -31,7 +31,6 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
         behavior="padding"
         style={[styles.scrim, { paddingTop: top + 24 }, wide && styles.centred]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, surface, wide && styles.dialog]}>
           <View style={styles.header}>
             <Text variant="name" role="heading" aria-level={2} style={styles.title}>
@@ -44,6 +43,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           </ScrollView>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
+        {/* Last, since a browser puts the focus on the first thing in a dialog. */}
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </KeyboardAvoidingView>
     </SheetWindow>
   );
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 600,
     flexShrink: 1,
+    zIndex: 1,
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
   },

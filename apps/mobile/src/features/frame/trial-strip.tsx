@@ -17,7 +17,7 @@ export function TrialStrip(): ReactNode {
   return (
     <View role="banner" style={{ backgroundColor: colors.ink }}>
       <Pressable
-        role="link"
+        role="button"
         style={styles.strip}
         onPress={() => void Linking.openURL(new URL(viewer, SERVER_URL).href)}
       >
