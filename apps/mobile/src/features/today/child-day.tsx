@@ -72,8 +72,11 @@ function DayLine({
     );
   });
 
-  const ahead = rides.flatMap(({ route, studentId, standing, stopName }): TimelineStop | [] => {
-    if (standing !== 'waiting' && standing !== 'aboard') return [];
+  // The ride under way ends before any other begins, even one that was due earlier.
+  const inTurn = ['aboard', 'waiting'].flatMap((it) =>
+    rides.filter(({ standing }) => standing === it),
+  );
+  const ahead = inTurn.map(({ route, studentId, standing, stopName }): TimelineStop => {
     const estimate = vans
       .find(({ routeId }) => routeId === route.id)
       ?.estimates.find((it) => it.studentId === studentId)?.estimate;

@@ -43,6 +43,7 @@ export function RunRow({ run: { route, trip, seats }, van, names }: RunRowProps)
     trip?.chaperoneName,
     done > 0 && `${t.arrived} ${done}`,
     van && fix,
+    van?.estimates.some(({ estimate }) => estimate.state === 'expected') && t.estimated,
     trip?.state === 'ended' && !trip.emptyConfirmedAt && t.emptyCheckDue,
   ].filter(Boolean);
 

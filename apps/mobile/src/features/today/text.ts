@@ -30,6 +30,7 @@ export const todayText = defineText({
     emptyCheckDue: '빈 차 확인 전',
     notRiding: '오늘은 차량을 타지 않습니다',
     ahead: { boarding: '승차 예정', alighting: '하차 예정', arrival: '학원 도착 예정' },
+    estimated: '이름 옆은 도착 예상 시각',
     departs: (time: string) => `${time} 출발 예정`,
     noEstimate: {
       learning: '예상 시간 없음: 운행 기록 부족',
@@ -66,6 +67,7 @@ export const todayText = defineText({
     emptyCheckDue: 'Empty-van check to do',
     notRiding: 'Not riding today',
     ahead: { boarding: 'Due to board', alighting: 'Due to alight', arrival: 'Due at the academy' },
+    estimated: 'Times are estimated arrivals',
     departs: (time) => `The run leaves at ${time}`,
     noEstimate: {
       learning: 'No estimate yet: too few past trips',
