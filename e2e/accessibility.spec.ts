@@ -7,10 +7,10 @@ import { DESKTOP, expect, expectAccessible, SMALL_PHONE, test } from './support/
 
 /** Read from the router's files, so that a new screen is checked without being listed. */
 const SCREENS = globSync('**/*.tsx', { cwd: new URL('../apps/mobile/src/app/', import.meta.url) })
-  .filter(
-    (file) => !file.endsWith('_layout.tsx') && !['index.tsx', '+not-found.tsx'].includes(file),
-  )
-  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''));
+  .filter((file) => !/(_layout|\+not-found)\.tsx$/.test(file))
+  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''))
+  // The root only leads on to a first screen.
+  .filter((path) => path !== '');
 
 const SIGNED_OUT = ['/login', '/signup', '/reset-password'];
 const UNLINKED = '/pending';

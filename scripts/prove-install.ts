@@ -8,6 +8,7 @@ import { chmod, mkdir, mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import type { SignedIn } from '@pickup/core/contract/accounts';
 import ky from 'ky';
 import { announce } from '../launcher/install.js';
 import project from '../package.json' with { type: 'json' };
@@ -52,6 +53,19 @@ async function proveServing(folder: string, command: string): Promise<void> {
   const script = /<script src="([^"]+)"/.exec(await ky(`${url}/login`).text())?.[1];
   assert(script, 'The web app has no script');
   await ky(url + script).text();
+  await ky(`${url}/ride`).text();
+
+  // A workbook is written on a worker thread, whose file is bundled apart.
+  const json = {
+    name: '한지원',
+    phone: '010-0000-1234',
+    email: 'someone@example.com',
+    password: 'two words 2 remember',
+  };
+  const { accessToken } = await ky.post(`${url}/api/v1/auth/signup`, { json }).json<SignedIn>();
+  await ky(`${url}/api/v1/me/personal-data`, {
+    headers: { authorization: `Bearer ${accessToken}` },
+  }).bytes();
 
   server.kill();
   assert.deepEqual(await exited, [0, null]);

@@ -74,7 +74,7 @@ test.concurrent('"keys rotate" moves every point to a new key while a van upload
 
 test.concurrent(
   'a server with its own copy of the file follows a key that was added first',
-  async () => {
+  async ({ expect }) => {
     await using site = await runningSite();
     await using elsewhere = await emptyDataDir();
     const { db, services } = site.server;
@@ -90,15 +90,18 @@ test.concurrent(
   },
 );
 
-test.concurrent('a new signing key ends sign-ins and links on a running server', async () => {
-  await using site = await runningSite();
-  const linkKey = () => site.server.services.keyring.keyFor('guardian-link');
-  const before = linkKey();
+test.concurrent(
+  'a new signing key ends sign-ins and links on a running server',
+  async ({ expect }) => {
+    await using site = await runningSite();
+    const linkKey = () => site.server.services.keyring.keyFor('guardian-link');
+    const before = linkKey();
 
-  await switchKey(site.place.secretsFile, site.server.db, 'signing');
+    await switchKey(site.place.secretsFile, site.server.db, 'signing');
 
-  await expect.poll(linkKey).not.toEqual(before);
-  await expect(site.academy.admin.call(listTrips, { query: {} })).rejects.toMatchObject({
-    status: 401,
-  });
-});
+    await expect.poll(linkKey).not.toEqual(before);
+    await expect(site.academy.admin.call(listTrips, { query: {} })).rejects.toMatchObject({
+      status: 401,
+    });
+  },
+);
