@@ -7,6 +7,7 @@ import {
   resendNotice,
   type NoticeFilter,
 } from '@pickup/core/contract/notices';
+import { withdrawEvent } from '@pickup/core/contract/sends';
 import { updateStudent } from '@pickup/core/contract/students';
 import { DAY, HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { expect, test } from 'vitest';
@@ -128,6 +129,17 @@ test('a resend is refused when it could repeat or mislead, or is another academy
   expect(await refusal(late.admin, late.notice)).toBe('recipient_removed');
   clock.advance(DAY);
   expect(await refusal(late.admin, late.notice)).toBe('notice_outdated');
+});
+
+test('a correction is not resent to a new number, which never had the mistake', async () => {
+  const { admin, notice } = await board();
+  await becomes(notice, { status: 'sent_kakao' });
+  send.mockResolvedValueOnce({ result: 'failed' });
+  await admin.call(withdrawEvent, { params: { id: notice.eventId! } });
+  const [correction] = (await admin.call(getNoticeLog, { query: { type: 'correction' } })).notices;
+  await becomes(correction!, { status: 'failed' });
+  await keepOnlyGuardian(admin, notice, '+821000007777');
+  await expect(resend(admin, correction!)).rejects.toMatchObject({ code: 'recipient_removed' });
 });
 
 test('deliveries are counted by Seoul month and channel', async () => {

@@ -20,7 +20,7 @@ async function presentAddressee(db: Db, messageId: string): Promise<Addressee | 
     join guardian on guardian.student_id = student.id and guardian.removed_at is null
     where message.id = ${messageId} and (guardian.id = original.id or (
       original.removed_at is not null and guardian.position = original.position
-      and message.type <> all(guardian.muted_types)
+      and message.type <> 'correction' and message.type <> all(guardian.muted_types)
       and not exists (
         select from message theirs
         where (theirs.student_id, theirs.day, theirs.occurred_at, theirs.type, theirs.recipient)
