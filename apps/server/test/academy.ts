@@ -1,10 +1,11 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { NoticeType } from '@pickup/core/boarding/rules';
 import { getBoard } from '@pickup/core/contract/board';
 import { createSend } from '@pickup/core/contract/sends';
 import { initialsOf } from '@pickup/core/search';
 import type { Insertable } from 'kysely';
 import { signAccessToken } from '../src/access/access-token.ts';
+import { unusedLinkCode } from '../src/access/codes.ts';
 import type { Tables } from '../src/db/tables/index.ts';
 import { apiClient } from '../src/http/client.ts';
 import type { TestServer } from './server.ts';
@@ -22,7 +23,7 @@ export async function addUser(server: TestServer, fields: Fields<'appUser'> = {}
       name: '정미경',
       phone: nextPhone(),
       email: `${randomUUID()}@example.com`,
-      linkCode: Array.from(randomBytes(6), (byte) => 'ACDEFHJKMNPRTWXY'[byte % 16]).join(''),
+      linkCode: await unusedLinkCode(server.db),
       ...fields,
     })
     .returningAll()
