@@ -63,7 +63,7 @@ test('a run to the academy, from the first stop to the empty van', async ({
     await board.checkbox('김민준 (초5)').check();
     await board.search.fill('쵷');
     await expect(board.cards).toHaveCount(1);
-    await board.checkbox('최하은').check();
+    await board.checkbox('최하은').press('Space');
     await board.button('승차 알림 보내기 (2명)').click();
     await board.passCountdown();
     await board.search.fill('민준');

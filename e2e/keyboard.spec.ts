@@ -41,7 +41,7 @@ test('a form works by keyboard, and keeps what was typed until its user loses th
   await expect(field('이름')).toHaveValue('이서연');
 
   await appoint('chaperone');
-  await expect.soft(page).toHaveURL('/home');
+  await expect(page).toHaveURL('/home');
   await appoint('admin');
   await button('뒤로').click();
   await startTyping();

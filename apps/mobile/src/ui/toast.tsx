@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 16,
     right: 16,
-    bottom: 112,
+    // Clear of a screen's main button, even above the tabs.
+    bottom: 140,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -5,6 +5,7 @@ import { IconButton } from '@/ui/button';
 import { CheckMark } from '@/ui/checkbox';
 import { Chip, type ChipProps } from '@/ui/chip';
 import { STATUS_LOOKS } from '@/ui/status-looks';
+import { pressOnSpace } from '@/ui/press-on-space';
 import { Text } from '@/ui/text';
 import { RADIUS, useColors } from '@/ui/theme';
 import type { Card } from '../model/cards';
@@ -36,6 +37,7 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
   // With large text the buttons wrap to a line of their own.
   const flexBasis = 136 * useWindowDimensions().fontScale;
   const aboard = status === 'aboard';
+  const tick = (): void => actions.tick(card);
   const chip: ChipProps = card.sending
     ? { icon: 'message', tone: 'caution', label: t.sending }
     : { ...STATUS_LOOKS[status], label: common.status[status] };
@@ -53,7 +55,8 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
             aria-checked={ticked}
             disabled={aboard}
             testID={`tick-${label}`}
-            onPress={() => actions.tick(card)}
+            onPress={tick}
+            onKeyDown={aboard ? undefined : pressOnSpace(tick)}
             style={({ pressed }) => [styles.child, { flexBasis }, pressed && styles.pressed]}
           >
             {aboard ? <View style={styles.noBox} /> : <CheckMark checked={ticked} />}
