@@ -29,3 +29,13 @@ test('academy create makes an administrator while the server runs, once for each
   });
   expect(await server.db.selectFrom('academy').select('id').execute()).toHaveLength(1);
 });
+
+test('academy create refuses a DATA_DIR that holds no database', async () => {
+  await using place = await emptyDataDir();
+  expect(
+    await runCommand(['academy', 'create', '한빛영어', '--admin', 'K7MXP4'], place.env),
+  ).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('holds no database'),
+  });
+});

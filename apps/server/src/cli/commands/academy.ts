@@ -9,7 +9,7 @@ academyCommand
   .argument('<NAME>', 'the name that guardians see in every message')
   .requiredOption('--admin <CODE>', 'the link code that the app shows after signing up')
   .action(async (typedName: string, { admin }: { admin: string }) => {
-    const [{ ApiError }, { Name }, { linkStaff }, { createAcademy }, { openSite }] =
+    const [{ ApiError }, { Name }, { linkStaff }, { createAcademy }, { openExistingSite }] =
       await Promise.all([
         import('@pickup/core/api-error'),
         import('@pickup/core/contract/fields'),
@@ -22,7 +22,7 @@ academyCommand
     const code = linkStaff.body.safeParse({ linkCode: admin });
     if (!code.success) throw new OperatorError(`CODE: ${code.error.issues[0]?.message ?? ''}`);
 
-    await using site = await openSite();
+    await using site = await openExistingSite();
     const academy = { name: name.data, ...code.data, at: new Date() };
     const user = await createAcademy(site.database, academy).catch((error: unknown) => {
       throw error instanceof ApiError ? new OperatorError(error.message) : error;

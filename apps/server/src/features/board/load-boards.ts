@@ -19,9 +19,9 @@ export async function loadBoards<Child extends Seat>(
     loadChildren(db, routeIds, day),
     selectTrips(db)
       .where(
-        sql<boolean>`id in (
+        sql<boolean>`id = any(array(
         select (select id from trip where route_id = route.id order by ended_at desc nulls first limit 1)
-        from unnest(${routeIds}::uuid[]) as route (id))`,
+        from unnest(${routeIds}::uuid[]) as route (id)))`,
       )
       .where((trip) =>
         trip('endedAt', 'is', null).or('endedAt', '>=', seoulMoment(day).toISOString()),

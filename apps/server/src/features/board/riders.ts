@@ -35,7 +35,7 @@ export async function loadRiders(
       where ${wanted} and kind = 'other_ride' and ${day} between from_day and to_day
       union
       select route_id, student_id from trip join trip_student on trip_id = trip.id
-      where ${wanted} and ended_at is null and status = 'aboard'
+      where ${wanted} and ended_at is null and left_at is null
     )
     select seat.route_id, student.id, student.academy_id, name, name_initials, grade, false as deleted,
       exists (select from closure_day where day = ${day}) as closed,

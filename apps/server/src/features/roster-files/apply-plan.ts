@@ -21,6 +21,9 @@ async function writeBatch(db: Db, drafts: readonly Draft[]): Promise<void> {
     })),
   );
   const moved = drafts.flatMap(({ before, after }) => (before?.rides === after.rides ? [] : after));
+  const hadOtherRides = drafts.flatMap(({ before, after }) =>
+    before && before.rides !== after.rides ? before.id : [],
+  );
   const rides = moved.flatMap(({ id, rides }) => rides.map((ride) => ({ ...ride, student: id })));
 
   await Promise.all(
@@ -34,7 +37,7 @@ async function writeBatch(db: Db, drafts: readonly Draft[]): Promise<void> {
       select * from json_to_recordset(${JSON.stringify(guardians)})
         as (id uuid, student uuid, place smallint, name text, phone text, "mutedTypes" text[])
       on conflict (id) do update set name = excluded.name, muted_types = excluded.muted_types`,
-      sql`delete from ride where student_id = any(${moved.map(({ id }) => id)})`,
+      sql`delete from ride where student_id in (select unnest(${hadOtherRides}::uuid[]))`,
       sql`
       insert into ride (student_id, route_id, stop_name, weekdays)
       select * from json_to_recordset(${JSON.stringify(rides)})
