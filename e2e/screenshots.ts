@@ -105,6 +105,7 @@ await take(desk, 'trip');
 const guardian = await open(PHONE, trial.viewerUrl);
 const link = guardian.getByText('송채원 학생이 18:10').getByRole('link').first();
 await link.waitFor();
+await guardian.addStyleTag({ content: '.guide { display: none }' });
 await take(guardian, 'messages');
 await guardian.goto((await link.getAttribute('href'))!);
 await guardian.locator('.leaflet-marker-icon').first().waitFor();

@@ -37,7 +37,7 @@ function timeRequests(app: FastifyInstance, { metrics }: Services): void {
     registers: [metrics],
   });
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    // The endpoint's pattern: an address itself can hold a guardian's link.
+    // The endpoint's pattern, since each id would otherwise start a series of its own.
     const labels = { method, endpoint: routeOptions.url ?? 'none', status: statusCode };
     durations.observe(labels, elapsedTime / SECOND);
     done();
