@@ -137,7 +137,7 @@ test('a correction is not resent to a new number, which never had the mistake', 
   send.mockResolvedValueOnce({ result: 'failed' });
   await admin.call(withdrawEvent, { params: { id: notice.eventId! } });
   const [correction] = (await admin.call(getNoticeLog, { query: { type: 'correction' } })).notices;
-  await becomes(correction!, { status: 'failed' });
+  await becomes(correction, { status: 'failed' });
   await keepOnlyGuardian(admin, notice, '+821000007777');
   await expect(resend(admin, correction!)).rejects.toMatchObject({ code: 'recipient_removed' });
 });
