@@ -75,5 +75,3 @@ export function boardPage(page: Page) {
     },
   };
 }
-
-export type BoardPage = ReturnType<typeof boardPage>;

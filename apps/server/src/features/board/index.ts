@@ -13,6 +13,7 @@ import { loadBoards, type BoardOf } from './load-boards.ts';
 import { loadRiders, type Rider } from './riders.ts';
 import { loadSeats, type Seat } from './seats.ts';
 
+export { isClosed } from './is-closed.ts';
 export { loadBoards, loadRiders, loadSeats, type BoardOf, type Rider, type Seat };
 
 function runOf({ route, trip, students }: BoardOf<Seat>): Run {

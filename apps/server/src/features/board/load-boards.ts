@@ -4,6 +4,7 @@ import { seoulMoment, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { selectTrips } from '../trips/index.ts';
+import { isClosed } from './is-closed.ts';
 import type { Seat } from './seats.ts';
 
 export type BoardOf<Child> = Omit<Board, 'students'> & { students: Child[] };
@@ -15,7 +16,7 @@ export async function loadBoards<Child extends Seat>(
   loadChildren: (db: Db, routeIds: string[], day: Day) => Promise<Child[]>,
 ): Promise<BoardOf<Child>[]> {
   const routeIds = routes.map(({ id }) => id);
-  const [riders, trips, closure] = await Promise.all([
+  const [riders, trips, closed] = await Promise.all([
     loadChildren(db, routeIds, day),
     selectTrips(db)
       .where(
@@ -27,14 +28,14 @@ export async function loadBoards<Child extends Seat>(
         trip('endedAt', 'is', null).or('endedAt', '>=', seoulMoment(day).toISOString()),
       )
       .execute(),
-    db.selectFrom('closureDay').select('day').where('day', '=', day).executeTakeFirst(),
+    isClosed(db, day),
   ]);
   const ridersOf = Map.groupBy(riders, ({ routeId }) => routeId);
   const tripOf = new Map(trips.map((trip) => [trip.routeId, trip]));
   return routes.map((route) => ({
     route,
     day,
-    closed: closure !== undefined,
+    closed,
     trip: tripOf.get(route.id) ?? null,
     students: ridersOf.get(route.id) ?? [],
   }));

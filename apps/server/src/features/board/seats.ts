@@ -4,6 +4,7 @@ import type { Ride } from '@pickup/core/contract/roster-entities';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { isClosed } from './is-closed.ts';
 import type { Rider } from './riders.ts';
 
 type Place = Pick<Rider, 'routeId' | 'id'>;
@@ -14,7 +15,7 @@ const keyOf = ({ routeId, id }: Place): string => routeId + id;
 
 /** The part of `loadRiders` that an overview needs, read table by table to suit a whole academy. */
 export async function loadSeats(db: Db, routeIds: readonly string[], day: Day): Promise<Seat[]> {
-  const [rides, aboard, lastEvents, exceptions, closure] = await Promise.all([
+  const [rides, aboard, lastEvents, exceptions, closed] = await Promise.all([
     sql<Place & Ride>`
       select route_id, student_id as id, stop_name, to_json(weekdays) as weekdays
       from ride join student on student.id = student_id
@@ -35,7 +36,7 @@ export async function loadSeats(db: Db, routeIds: readonly string[], day: Day): 
       .where(sql<boolean>`(select deleted_at is null from student where id = student_id)`)
       .orderBy('createdAt')
       .execute(),
-    db.selectFrom('closureDay').select('day').where('day', '=', day).executeTakeFirst(),
+    isClosed(db, day),
   ]);
 
   const visitors = exceptions.flatMap(({ kind, routeId, studentId: id }) =>
@@ -54,7 +55,7 @@ export async function loadSeats(db: Db, routeIds: readonly string[], day: Day): 
       id,
       rides: schedule.rides,
       status: statusOf(aboardAt.has(key), lastEventAt.get(key) ?? null),
-      ...planDay(schedule, { routeId, day, closed: closure !== undefined }),
+      ...planDay(schedule, { routeId, day, closed }),
     };
   });
 }

@@ -13,13 +13,13 @@ import { selectRoutes } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import { noticesOfEvents } from '../../delivery/outbox.ts';
 import type { Feature } from '../../http/feature.ts';
-import { loadBoards, loadSeats } from '../board/index.ts';
+import { isClosed, loadBoards, loadSeats } from '../board/index.ts';
 import { selectEvents } from '../trips/index.ts';
 import { seatsOf } from './seats.ts';
 import { locateVans } from './vans.ts';
 
 async function loadToday(db: Db, caller: Staff, day: Day): Promise<Today> {
-  const [routes, students, closure] = await Promise.all([
+  const [routes, students, closed] = await Promise.all([
     selectRoutes(db, caller, day).execute(),
     db
       .selectFrom('student')
@@ -28,12 +28,12 @@ async function loadToday(db: Db, caller: Staff, day: Day): Promise<Today> {
       .orderBy('name')
       .orderBy('id')
       .execute(),
-    db.selectFrom('closureDay').select('day').where('day', '=', day).executeTakeFirst(),
+    isClosed(db, day),
   ]);
   const runs = (await loadBoards(db, routes, day, loadSeats))
     .filter(({ route, trip }) => route.active || trip)
     .map((board) => ({ route: board.route, trip: board.trip, seats: seatsOf(board) }));
-  return { day, closed: closure !== undefined, runs, students };
+  return { day, closed, runs, students };
 }
 
 async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay> {
