@@ -35,7 +35,7 @@ const zones: Zone[] = [
   { target: 'apps/server', from: 'apps/mobile' },
   { target: 'apps/mobile', from: ['apps/server', 'packages/gateways'] },
   { target: entriesOf('apps/server/src', ['cli']), from: 'apps/server/dev' },
-  ...layersOf('apps/server/src', ['cli', 'server.ts']),
+  ...layersOf('apps/server/src', ['backup', 'cli', 'server.ts']),
   ...layersOf('apps/mobile/src', ['app']),
 ];
 

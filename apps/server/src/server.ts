@@ -5,7 +5,7 @@ import type { Keyring } from './crypto/keyring.ts';
 import { openDatabase } from './db/database.ts';
 import { startJobs } from './db/jobs.ts';
 import { migrate } from './db/migrate.ts';
-import { FEATURES } from './features/index.ts';
+import { FEATURES, WORKERS } from './features/index.ts';
 import { createApi } from './http/api.ts';
 import { createApp } from './http/app.ts';
 import { requireDeclaredAccess, type DeclaredAccess } from './http/declared-access.ts';
@@ -16,6 +16,7 @@ import { openChanges } from './live/changes.ts';
 import { packageFile } from './package-file.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
+import { createVitals } from './vitals.ts';
 
 export interface ServerParts {
   settings: Settings;
@@ -44,10 +45,18 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const database = started.adopt(openDatabase(databaseUrl, log), (it) => it.close());
   const changes = started.adopt(await openChanges(databaseUrl, log), (it) => it.close());
   const jobs = started.adopt(await startJobs(databaseUrl, database, log), (it) => it.stop());
+  const workers = started.use(new AsyncDisposableStack());
   const app = started.adopt(await createApp(settings, log), (it) => it.close());
 
   const services: Services = {
-    ...{ settings, log, database, jobs, changes, keyring, dispatcher },
+    settings,
+    log,
+    database,
+    jobs,
+    changes,
+    keyring,
+    dispatcher,
+    vitals: createVitals(),
     publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
     now: parts.now ?? (() => new Date()),
     metrics: new Registry(),
@@ -57,8 +66,10 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   await serveOpenApi(app);
   await serveWebApp(app, packageFile('apps/mobile/dist'));
   const api = createApi(app, services);
-  for (const feature of [...FEATURES, ...moreFeatures]) await feature(api, services);
+  for (const feature of [...FEATURES, ...moreFeatures]) feature(api, services);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+  // Not before the server listens, since a guardian's link needs its address.
+  for (const start of WORKERS) workers.defer(await start(services));
 
   const running = started.move();
   return { url, services, declaredAccess, close: () => running.disposeAsync() };

@@ -6,6 +6,7 @@ import type { Keyring } from './crypto/keyring.ts';
 import type { Database } from './db/database.ts';
 import type { Changes } from './live/changes.ts';
 import type { Settings } from './settings.ts';
+import type { Vitals } from './vitals.ts';
 
 /** What a running server is made of. `server.ts` builds it and hands it to every feature. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   now: () => Date;
   log: Logger;
   metrics: Registry;
+  vitals: Vitals;
   database: Database;
   jobs: PgBoss;
   changes: Changes;

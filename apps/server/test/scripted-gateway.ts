@@ -1,6 +1,6 @@
 import type { MessageDispatcher } from '@pickup/core/dispatcher';
 import { afterAll, beforeEach, expect, vi } from 'vitest';
-import { abandonUnfinished } from '../src/delivery/outbox.ts';
+import { abandonUnfinished } from '../src/features/messages/outbox.ts';
 import { addAcademy, type StudentPlan } from './academy.ts';
 import { MONDAY_AFTERNOON, startTestServer } from './server.ts';
 

@@ -1,4 +1,4 @@
-import { sweep } from '../src/features/alerts/sweep.ts';
+import { sweep } from '../src/features/watchdog/sweep.ts';
 import type { TestClock } from './clock.ts';
 import { MONDAY_AFTERNOON, startTestServer } from './server.ts';
 

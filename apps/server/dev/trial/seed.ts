@@ -5,7 +5,7 @@ import { createRoute, listRoutes } from '@pickup/core/contract/routes';
 import { createStudent } from '@pickup/core/contract/students';
 import { addDays, seoulDay, seoulMoment, type Day } from '@pickup/core/seoul-time';
 import type { Site } from '../../src/cli/site.ts';
-import { createAcademy } from '../../src/features/staff/index.ts';
+import { createAcademy } from '../../src/features/accounts/index.ts';
 import type { Call } from '../../src/http/client.ts';
 import type { Pace } from '../../src/replay/drive.ts';
 import { hire, inventAccount } from '../../src/replay/invented-staff.ts';

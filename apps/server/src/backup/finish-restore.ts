@@ -1,5 +1,5 @@
 import type { Db } from '../db/database.ts';
-import { abandonUnfinished } from '../delivery/outbox.ts';
+import { abandonUnfinished } from '../features/messages/outbox.ts';
 
 /**
  * A backup cannot know what happened after it: which waiting messages went, who was signed out,

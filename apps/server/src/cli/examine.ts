@@ -3,7 +3,7 @@ import { statfs } from 'node:fs/promises';
 import { DAY, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { openPosition } from '../crypto/position-cipher.ts';
 import { askDatabase } from '../db/check-database.ts';
-import { loadDispatcher } from '../delivery/load-dispatcher.ts';
+import { loadDispatcher } from '../features/messages/delivery/load-dispatcher.ts';
 import { waitingMessages } from '../features/operations/index.ts';
 import { readCertificate, requireEncryptedTraffic } from '../http/tls.ts';
 import { openMailTransport } from '../mail-transport.ts';

@@ -10,6 +10,9 @@ import messages from './migrations/005-messages.ts';
 import audit from './migrations/006-audit.ts';
 import alerts from './migrations/007-alerts.ts';
 import guardianLinks from './migrations/008-guardian-links.ts';
+import deliveryOrder from './migrations/009-delivery-order.ts';
+import sightings from './migrations/010-sightings.ts';
+import versions from './migrations/011-versions.ts';
 
 const script = (text: string): Migration => ({
   async up(db) {
@@ -27,6 +30,9 @@ const MIGRATIONS = {
   '006-audit': script(audit),
   '007-alerts': script(alerts),
   '008-guardian-links': script(guardianLinks),
+  '009-delivery-order': script(deliveryOrder),
+  '010-sightings': script(sightings),
+  '011-versions': script(versions),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

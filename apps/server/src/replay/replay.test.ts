@@ -9,7 +9,7 @@ import { testClock } from '../../test/clock.ts';
 import { emptyDataDir, runCommand } from '../../test/command.ts';
 import { startTestServer } from '../../test/server.ts';
 import { postgresPrograms } from '../db/postgres-programs.ts';
-import { createAcademy } from '../features/staff/index.ts';
+import { createAcademy } from '../features/accounts/index.ts';
 import { inventAccount } from './invented-staff.ts';
 
 const server = await startTestServer({ clock: testClock(), messageViewerUrl: '/trial' });

@@ -4,7 +4,7 @@ import { endpoint } from './endpoint.ts';
 export const AppEvent = z.enum(['trip_started', 'trip_ended', 'notice_cancelled', 'send_failed']);
 export type AppEvent = z.infer<typeof AppEvent>;
 
-export const recordEvent = endpoint({
+export const countAppEvent = endpoint({
   method: 'POST',
   path: '/monitoring',
   access: 'staff',

@@ -14,7 +14,7 @@ academyCommand
         import('@pickup/core/api-error'),
         import('@pickup/core/contract/fields'),
         import('@pickup/core/contract/staff'),
-        import('../../features/staff/index.ts'),
+        import('../../features/accounts/index.ts'),
         import('../site.ts'),
       ]);
     const name = Name.safeParse(typedName);

@@ -12,8 +12,8 @@ gatewayCommand
     const recipient = parseMobile(phone);
     if (!recipient) throw new OperatorError('Give a Korean mobile number, such as 010-0000-1234.');
     const [{ loadDispatcher }, { explainOutcome, sendTestMessage }] = await Promise.all([
-      import('../../delivery/load-dispatcher.ts'),
-      import('../../delivery/test-message.ts'),
+      import('../../features/messages/delivery/load-dispatcher.ts'),
+      import('../../features/messages/delivery/test-message.ts'),
     ]);
     const dispatcher = await loadDispatcher(process.env);
     const outcome = await sendTestMessage(dispatcher, recipient, console.log);

@@ -8,7 +8,7 @@ export const serveCommand = new Command('serve')
   .description('run the API, the web app and the workers')
   .action(async () => {
     // Most of the code, which other commands need not load.
-    const { loadDispatcher } = await import('../../delivery/load-dispatcher.ts');
+    const { loadDispatcher } = await import('../../features/messages/delivery/load-dispatcher.ts');
     const { startServer } = await import('../../server.ts');
     const settings = readSettings(process.env);
     requireEncryptedTraffic(settings);

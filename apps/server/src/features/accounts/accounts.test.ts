@@ -6,7 +6,7 @@ import {
   resetPassword,
   signUp,
 } from '@pickup/core/contract/accounts';
-import { recordEvent } from '@pickup/core/contract/monitoring';
+import { countAppEvent } from '@pickup/core/contract/monitoring';
 import { DAY } from '@pickup/core/seoul-time';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
@@ -95,7 +95,7 @@ test('the sweep takes what has run out, and nothing else', async () => {
 
 test('the app’s events are counted with nothing about the account', async () => {
   const { admin } = await addAcademy(server);
-  await admin.call(recordEvent, { body: { name: 'notice_cancelled' } });
+  await admin.call(countAppEvent, { body: { name: 'notice_cancelled' } });
   const counted = await server.services.metrics.getSingleMetricAsString('pickup_app_events_total');
   expect(counted.match(/\{.*/g)).toEqual([
     '{name="trip_started"} 0',

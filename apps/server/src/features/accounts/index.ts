@@ -4,9 +4,12 @@ import { ownAccount } from './own-account.ts';
 import { passwordReset } from './password-reset.ts';
 import { hasRunOut } from './sessions.ts';
 import { signIn } from './sign-in.ts';
+import { staff } from './staff.ts';
 
-export const accounts: Feature = async (api, services) => {
-  for (const part of [signIn, passwordReset, ownAccount]) await part(api, services);
+export { createAcademy } from './membership.ts';
+
+export const accounts: Feature = (api, services) => {
+  for (const part of [signIn, passwordReset, ownAccount, staff]) part(api, services);
 };
 
 /** Deletes the sessions, reset codes and counts of attempts that no longer have any effect. */

@@ -10,7 +10,7 @@ import type { User } from '@pickup/core/contract/user';
 import { recordAudit } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import type { Feature } from '../../http/feature.ts';
-import { changeMembership } from '../staff/index.ts';
+import { changeMembership } from './membership.ts';
 import { confirmPassword, hashNewPassword, replacePassword } from './passwords.ts';
 import { announceAccountChange } from './sessions.ts';
 

@@ -8,7 +8,7 @@ import type { Staff } from '../../access/caller.ts';
 import { selectRoutes } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import { loadRiders } from '../board/index.ts';
-import { loadStudents } from '../students/index.ts';
+import { loadStudents } from '../roster/index.ts';
 
 type Draft = Omit<DayException, 'id' | 'source' | 'createdByName' | 'createdAt'>;
 

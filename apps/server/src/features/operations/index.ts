@@ -1,10 +1,14 @@
 import type { Feature } from '../../http/feature.ts';
+import { appEvents } from './app-events.ts';
 import { serveHealth } from './health.ts';
 import { serveMetrics } from './metrics.ts';
+import { site } from './site.ts';
 
 export { waitingMessages } from './waiting-messages.ts';
 
-export const operations: Feature = ({ app }, services) => {
-  serveHealth(app, services);
-  serveMetrics(app, services);
+export const operations: Feature = (api, services) => {
+  site(api, services);
+  appEvents(api, services);
+  serveHealth(api.app, services);
+  serveMetrics(api.app, services);
 };

@@ -4,14 +4,15 @@ import { eraseStudentData, exportMyData, exportStudentData } from '@pickup/core/
 import { recordAudit } from '../../audit/record.ts';
 import type { Feature } from '../../http/feature.ts';
 import { downloadWorkbook } from '../../spreadsheet/index.ts';
-import { removeStudent } from '../students/index.ts';
+import { removeStudent } from '../roster/index.ts';
 import { accessLogPage } from './access-log.ts';
 import { anonymiseStudents } from './anonymise.ts';
-import { scheduleRetention } from './retention.ts';
 import { accountSheet, tripSheets } from './staff-sheets.ts';
 import { studentSheets } from './student-sheets.ts';
 
-export const privacy: Feature = async (api, services) => {
+export { startRetention } from './retention.ts';
+
+export const privacy: Feature = (api, services) => {
   const { acrossAcademies, withAcademy } = services.database;
 
   api.serve(getAccessLog, ({ query, inAcademy }) => inAcademy((db) => accessLogPage(db, query)));
@@ -44,6 +45,4 @@ export const privacy: Feature = async (api, services) => {
       : [];
     return downloadWorkbook(reply, `내-개인정보-${today}`, [account, ...trips]);
   });
-
-  await scheduleRetention(services);
 };

@@ -2,6 +2,7 @@ import { DAY } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
+import type { StopWorker } from '../../workers.ts';
 import { sweepSignIns } from '../accounts/index.ts';
 import { anonymiseGuardians, anonymiseStudents } from './anonymise.ts';
 
@@ -10,13 +11,14 @@ const POINTS_PER_BATCH = 5000;
 const THE_SERVER = { id: null, name: '' };
 
 /** At every start, and every hour on one of the servers. */
-export async function scheduleRetention(services: Services): Promise<void> {
+export async function startRetention(services: Services): Promise<StopWorker> {
   const { jobs, log } = services;
   await jobs.createQueue(QUEUE, { policy: 'short', retryLimit: 0 });
   await Promise.all([jobs.schedule(QUEUE, '17 * * * *'), jobs.send(QUEUE)]);
   await jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () =>
     enforceRetention(services).catch((err: unknown) => log.error({ err }, 'retention failed')),
   );
+  return () => jobs.offWork(QUEUE);
 }
 
 export async function enforceRetention({

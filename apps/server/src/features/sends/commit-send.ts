@@ -6,7 +6,7 @@ import { seoulDay } from '@pickup/core/seoul-time';
 import { v7 as newId } from 'uuid';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
-import { queueMessages, type MessageDraft } from '../../delivery/outbox.ts';
+import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
 import { loadRiders } from '../board/index.ts';
 import { announceBoards } from './announce-boards.ts';

@@ -4,7 +4,7 @@ import type { Notice } from '@pickup/core/contract/notice';
 import type { Send, SendResult } from '@pickup/core/contract/sends';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { noticesOfEvents } from '../../delivery/outbox.ts';
+import { noticesOfEvents } from '../messages/index.ts';
 
 /** What is kept of a send, refused ones too, so that a repeat gets the same answer. */
 export interface SendRecord extends Omit<Send, 'ageMs'> {

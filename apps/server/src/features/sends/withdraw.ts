@@ -6,7 +6,7 @@ import { v7 as newId } from 'uuid';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables/index.ts';
-import { withdrawNotices } from '../../delivery/withdraw.ts';
+import { withdrawNotices } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
 import { announceBoards } from './announce-boards.ts';
 import { recordEvents } from './events.ts';

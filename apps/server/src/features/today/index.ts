@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { selectRoutes } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
-import { noticesOfEvents } from '../../delivery/outbox.ts';
+import { noticesOfEvents } from '../messages/index.ts';
 import type { Feature } from '../../http/feature.ts';
 import { isClosed, loadBoards, loadSeats } from '../board/index.ts';
 import { selectEvents } from '../trips/index.ts';

@@ -9,7 +9,7 @@ import { openPosition } from '../../crypto/position-cipher.ts';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { loadBoards, loadSeats } from '../board/index.ts';
-import { estimateArrivals } from '../guardian-link/index.ts';
+import { estimateArrivals } from '../families/index.ts';
 
 /** The two fixes before the latest are enough to tell whether it is a spike. */
 async function positionOf(

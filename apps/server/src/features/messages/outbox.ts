@@ -1,0 +1,106 @@
+import { NOTICE_TYPES } from '@pickup/core/boarding/rules';
+import type { Notice } from '@pickup/core/contract/notice';
+import type { MessageFacts } from '@pickup/core/messages/compose';
+import { seoulDay } from '@pickup/core/seoul-time';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables/index.ts';
+import type { Services } from '../../services.ts';
+import { after, LEASE } from './delivery/progress.ts';
+import { queueDelivery } from './delivery/queue.ts';
+
+export interface MessageDraft extends MessageFacts {
+  academyId: string;
+  recipient: string;
+  occurredAt: Date;
+  /** Recorded, but not sent. */
+  muted?: boolean;
+  routeId?: string | null;
+  tripId?: string | null;
+  eventId?: string | null;
+  localId?: string | null;
+  studentId?: string | null;
+  guardianId?: string | null;
+  createdBy?: string | null;
+}
+
+/** Stores messages with their delivery job, in the caller's transaction and in one round trip. */
+export async function queueMessages(
+  db: Db,
+  services: Services,
+  drafts: readonly MessageDraft[],
+): Promise<Notice[]> {
+  if (drafts.length === 0) return [];
+  const now = services.now();
+  const createdAt = now.toISOString();
+  const rows = drafts.map((draft) => ({
+    id: newId(),
+    academyId: draft.academyId,
+    type: draft.type,
+    routeId: draft.routeId ?? null,
+    tripId: draft.tripId ?? null,
+    eventId: draft.eventId ?? null,
+    localId: draft.localId ?? null,
+    studentId: draft.studentId ?? null,
+    guardianId: draft.guardianId ?? null,
+    createdBy: draft.createdBy ?? null,
+    recipient: draft.recipient,
+    variables: draft.variables,
+    status: draft.muted ? ('muted' as const) : ('queued' as const),
+    day: seoulDay(draft.occurredAt),
+    occurredAt: draft.occurredAt.toISOString(),
+  }));
+  const queuedIds = rows.filter(({ status }) => status === 'queued').map(({ id }) => id);
+
+  await Promise.all([
+    sql`
+      insert into message (id, academy_id, type, route_id, trip_id, event_id, local_id, student_id,
+        guardian_id, created_by, recipient, variables, status, day, occurred_at,
+        created_at, updated_at, due_at)
+      select *, ${createdAt}, ${createdAt},
+        case status when 'queued' then ${after(now, LEASE)}::timestamptz end
+      from json_to_recordset(${JSON.stringify(rows)}) as draft (
+        id uuid, "academyId" uuid, type text, "routeId" uuid, "tripId" uuid, "eventId" uuid,
+        "localId" uuid, "studentId" uuid, "guardianId" uuid, "createdBy" uuid, recipient text,
+        variables jsonb, status text, day date, "occurredAt" timestamptz)`.execute(db),
+    queuedIds.length > 0 && queueDelivery(db, services.jobs, queuedIds),
+  ]);
+  return rows.map((row) => ({
+    ...row,
+    studentName: row.variables.student,
+    failReason: null,
+    withdrawn: false,
+    createdAt,
+    updatedAt: createdAt,
+  }));
+}
+
+/** Messages as the contract shows them. */
+export function selectNotices(db: Db): SelectQueryBuilder<Tables, 'message', Notice> {
+  return db
+    .selectFrom('message')
+    .select(['id', 'academyId', 'routeId', 'tripId', 'eventId', 'localId', 'studentId'])
+    .select(['recipient', 'type', 'status', 'failReason', 'withdrawn'])
+    .select(['occurredAt', 'createdBy', 'createdAt', 'updatedAt'])
+    .select(sql<string>`variables ->> 'student'`.as('studentName'));
+}
+
+/** The notices that these events gave rise to, corrections aside. */
+export function noticesOfEvents(db: Db, eventIds: readonly string[]): Promise<Notice[]> {
+  return selectNotices(db)
+    .where(sql<boolean>`event_id = any(${eventIds})`)
+    .where(sql<boolean>`type = any(${NOTICE_TYPES})`)
+    .orderBy('id')
+    .execute();
+}
+
+/** For a restored backup: whatever was unfinished in it may have been delivered since. */
+export async function abandonUnfinished(db: Db, now: Date): Promise<void> {
+  await sql`
+    update message set due_at = null, turn = turn + 1, left_at = coalesce(left_at, ${now}),
+      updated_at = ${now},
+      status = case when withdrawn then 'withdrawn' else 'failed' end,
+      fail_reason = case when not withdrawn then 'unconfirmed' end
+    where due_at is not null`.execute(db);
+}

@@ -1,0 +1,46 @@
+import { NOTICE_TYPES, type NoticeType } from '@pickup/core/boarding/rules';
+import { seoulTime } from '@pickup/core/seoul-time';
+import { sql, type Selectable } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables/index.ts';
+import type { Services } from '../../services.ts';
+import { queueMessages, type MessageDraft } from './outbox.ts';
+
+type WithdrawnNotice = Selectable<Tables['message']> & { type: NoticeType };
+
+/**
+ * Takes back an event's notices. One that never left is stopped, even in a worker's hands. Any other
+ * is still followed to its outcome but never sent again, and its guardian gets a correction.
+ */
+export async function withdrawNotices(
+  db: Db,
+  services: Services,
+  eventId: string,
+  byUserId: string,
+): Promise<void> {
+  const now = services.now();
+  // Locked in the order in which the worker records them, so that the two cannot deadlock.
+  const { rows } = await sql<WithdrawnNotice>`
+    update message set withdrawn = true, updated_at = ${now}, fail_reason = null,
+      status = case when status = 'failed' or status = 'queued' and left_at is null
+        then 'withdrawn' else status end,
+      due_at = case when left_at is not null then due_at end,
+      turn = turn + (left_at is null)::int
+    where id = any(array(
+      select id from message
+      where event_id = ${eventId} and type = any(${NOTICE_TYPES}) and not withdrawn
+      order by id for no key update))
+    returning *`.execute(db);
+
+  const corrections = rows
+    .filter(({ leftAt }) => leftAt !== null)
+    .map(({ type, occurredAt, variables: { academy, student }, ...notice }): MessageDraft => ({
+      ...notice,
+      type: 'correction',
+      variables: { academy, student, corrects: { type, time: seoulTime(occurredAt) } },
+      occurredAt: now,
+      localId: null,
+      createdBy: byUserId,
+    }));
+  await queueMessages(db, services, corrections);
+}

@@ -1,0 +1,86 @@
+import {
+  exportNotices,
+  exportStudents,
+  exportTrips,
+  getRosterTemplate,
+  importStudents,
+} from '@pickup/core/contract/roster-files';
+import { rosterSheet, templateSheets } from '@pickup/core/roster/write-roster';
+import pLimit from 'p-limit';
+import { limitPerMinute } from '../../../access/rate-limit.ts';
+import { selectRoutes } from '../../../access/route-reach.ts';
+import { recordAudit } from '../../../audit/record.ts';
+import type { Work } from '../../../db/database.ts';
+import type { Context, StaffContext } from '../../../http/api.ts';
+import type { Feature } from '../../../http/feature.ts';
+import { downloadWorkbook, type Sheet } from '../../../spreadsheet/index.ts';
+import { loadStudents } from '../load-students.ts';
+import { noticeSheets, tripSheets } from './history-sheets.ts';
+import { importRoster } from './import-roster.ts';
+
+const FILES_PER_MINUTE = 300;
+// Each holds a database connection for long, and sends need the others.
+const FILES_AT_ONCE = 2;
+
+export const rosterFiles: Feature = (api, { settings }) => {
+  const limitAcademy = limitPerMinute(FILES_PER_MINUTE * settings.RATE_LIMIT_FACTOR);
+  const queue = pLimit(FILES_AT_ONCE);
+
+  async function inTurn<Result>(
+    { caller }: StaffContext,
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    await limitAcademy(caller.academyId);
+    return queue(work);
+  }
+
+  /** Every export is written to the access log, under the words that also name its file. */
+  function exported(
+    context: Context<typeof exportStudents>,
+    words: string[],
+    load: Work<Sheet[]>,
+  ): Promise<Buffer> {
+    const { caller, now, reply, inAcademy } = context;
+    return inTurn(context, async () => {
+      const sheets = await inAcademy(async (db) => {
+        await recordAudit(db, {
+          action: 'exported',
+          actor: caller,
+          detail: words.join(' '),
+          at: now,
+        });
+        return load(db);
+      }, 'snapshot');
+      return downloadWorkbook(reply, words.join('_'), sheets);
+    });
+  }
+
+  api.serve(importStudents, (context) => inTurn(context, () => importRoster(context)));
+
+  api.serve(getRosterTemplate, (context) =>
+    inTurn(context, () =>
+      downloadWorkbook(context.reply, 'roster-template', templateSheets(context.query.language)),
+    ),
+  );
+
+  api.serve(exportStudents, (context) =>
+    exported(context, ['students'], async (db) => {
+      const { caller, today, query } = context;
+      const [students, routes] = await Promise.all([
+        loadStudents(db, caller, today),
+        selectRoutes(db, caller, today).execute(),
+      ]);
+      return [rosterSheet(students, routes, query.language)];
+    }),
+  );
+
+  api.serve(exportTrips, (context) => {
+    const { fromDay, toDay } = context.query;
+    return exported(context, ['trips', fromDay, toDay], (db) => tripSheets(db, context.query));
+  });
+
+  api.serve(exportNotices, (context) => {
+    const { fromDay, toDay } = context.query;
+    return exported(context, ['notices', fromDay, toDay], (db) => noticeSheets(db, context.query));
+  });
+};

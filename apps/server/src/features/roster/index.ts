@@ -1,0 +1,11 @@
+import type { Feature } from '../../http/feature.ts';
+import { rosterFiles } from './files/index.ts';
+import { students } from './students.ts';
+
+export { loadStudents } from './load-students.ts';
+export { removeStudent } from './save-student.ts';
+
+export const roster: Feature = (api, services) => {
+  students(api, services);
+  rosterFiles(api, services);
+};
