@@ -13,6 +13,7 @@ import guardianLinks from './migrations/008-guardian-links.ts';
 import deliveryOrder from './migrations/009-delivery-order.ts';
 import sightings from './migrations/010-sightings.ts';
 import versions from './migrations/011-versions.ts';
+import retentionClock from './migrations/012-retention-clock.ts';
 
 const script = (text: string): Migration => ({
   async up(db) {
@@ -33,6 +34,7 @@ const MIGRATIONS = {
   '009-delivery-order': script(deliveryOrder),
   '010-sightings': script(sightings),
   '011-versions': script(versions),
+  '012-retention-clock': script(retentionClock),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

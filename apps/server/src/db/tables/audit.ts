@@ -14,5 +14,11 @@ export interface AuditTables {
     createdAt: Instant;
   };
   keysInUse: KeyIds;
+  retentionClock: {
+    believed: string | null;
+    lastReading: string | null;
+    jumpedTo: string | null;
+    millisSinceJump: number;
+  };
   unfinishedRestore: { loadedAt: Instant };
 }

@@ -40,8 +40,14 @@ async function rowsOf({ id }: TestAcademy) {
   return JSON.stringify((await sql.join(selects, sql` union all `).execute(db)).rows);
 }
 
-async function sweepAfter(days: number) {
+/** Days pass as they do for a running server, with no jump of the clock. */
+async function pass(days: number) {
   clock.advance(days * DAY);
+  await db.updateTable('retentionClock').set({ believed: clock.now().toISOString() }).execute();
+}
+
+async function sweepAfter(days: number) {
+  await pass(days);
   await enforceRetention(services);
 }
 
@@ -114,7 +120,7 @@ test('a path is destroyed after 90 days by a server that starts, and its trip st
     (await admin.call(getTrip, { params: { id } })).points;
   expect(await pathOf(old)).toHaveLength(1);
 
-  clock.advance(2 * DAY);
+  await pass(2);
   const next = await startTestServer({
     databaseUrl: server.databaseUrl,
     clock,

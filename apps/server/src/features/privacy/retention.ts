@@ -1,33 +1,31 @@
-import { DAY } from '@pickup/core/seoul-time';
+import { DAY, HOUR } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
-import type { StopWorker } from '../../workers.ts';
+import { repeating, type StopWorker } from '../../workers.ts';
 import { sweepSignIns } from '../accounts/index.ts';
 import { anonymiseGuardians, anonymiseStudents } from './anonymise.ts';
+import { believedTime } from './retention-clock.ts';
 
-const QUEUE = 'retention';
 const POINTS_PER_BATCH = 5000;
 const THE_SERVER = { id: null, name: '' };
 
-/** At every start, and every hour on one of the servers. */
+/** At every start, and every hour. */
 export async function startRetention(services: Services): Promise<StopWorker> {
-  const { jobs, log } = services;
-  await jobs.createQueue(QUEUE, { policy: 'short', retryLimit: 0 });
-  await Promise.all([jobs.schedule(QUEUE, '17 * * * *'), jobs.send(QUEUE)]);
-  await jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () =>
-    enforceRetention(services).catch((err: unknown) => log.error({ err }, 'retention failed')),
+  const first = enforceRetention(services).catch((err: unknown) =>
+    services.log.error({ err }, 'retention failed'),
   );
-  return () => jobs.offWork(QUEUE);
+  const stop = await repeating('retention', HOUR, enforceRetention)(services);
+  return () => first.then(stop);
 }
 
-export async function enforceRetention({
-  database,
-  settings,
-  now: clock,
-}: Services): Promise<void> {
+export async function enforceRetention(services: Services): Promise<void> {
+  const { database, settings, log } = services;
   const db = database.acrossAcademies;
-  const now = clock();
+  const reading = services.now();
+  const now = await believedTime(db, reading);
+  if (now < reading) log.warn('the clock has jumped or the server was off, so retention waits');
+
   const daysAgo = (days: number): Date => new Date(now.getTime() - days * DAY);
   await sweepSignIns(db, now);
   await destroyPaths(db, daysAgo(settings.PATH_RETENTION_DAYS));
