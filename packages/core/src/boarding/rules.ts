@@ -42,6 +42,8 @@ export interface Standing {
   aboardElsewhere: boolean;
   /** The latest event on any route. */
   lastEventAt: string | null;
+  /** When one of their events on this route was last withdrawn. */
+  correctedAt?: string | null;
 }
 
 export interface Tap {
@@ -67,6 +69,7 @@ export function skipReason(child: Standing, tap: Omit<Tap, 'studentIds'>): SkipR
   if (child.lastEventAt && millisOf(child.lastEventAt) - millisOf(tap.tappedAt) > STALE_AFTER) {
     return 'stale_tap';
   }
+  if (child.correctedAt && millisOf(child.correctedAt) > millisOf(tap.tappedAt)) return 'stale_tap';
   switch (tap.type) {
     case 'boarding':
       return child.status === 'aboard' ? 'already_aboard' : null;

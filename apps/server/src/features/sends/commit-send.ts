@@ -1,4 +1,4 @@
-import { ApiError } from '@pickup/core/api-error';
+import { ApiError, found } from '@pickup/core/api-error';
 import { happensAtStop } from '@pickup/core/boarding/named-stop';
 import { judgeTap, MAX_TAP_AGE } from '@pickup/core/boarding/rules';
 import type { Send, SendResult } from '@pickup/core/contract/sends';
@@ -11,6 +11,7 @@ import type { Services } from '../../services.ts';
 import { loadRiders } from '../board/index.ts';
 import { announceBoards } from './announce-boards.ts';
 import { recordEvents } from './events.ts';
+import { loadHistories } from './histories.ts';
 import { lockRoute } from './locks.ts';
 import { answerRepeat, findSend, keepSend } from './send-record.ts';
 import { activeTripId, endTripIfEmpty, seatChildren, startTrip } from './trip-life.ts';
@@ -27,17 +28,19 @@ export async function commitSend(
   const occurredAt = new Date(now.getTime() - Math.min(send.ageMs, MAX_TAP_AGE));
   const day = seoulDay(occurredAt);
 
-  const [route, first, runningTripId, riders] = await Promise.all([
+  const [route, first, runningTripId, riders, histories] = await Promise.all([
     lockRoute(db, caller, routeId, now, studentIds),
     findSend(db, localId),
     activeTripId(db, routeId),
     loadRiders(db, [routeId], day, studentIds),
+    loadHistories(db, send, now),
   ]);
   if (first) return answerRepeat(db, first, send);
   if (send.ageMs > MAX_TAP_AGE) throw new ApiError('tap_too_old');
   if (riders.length < studentIds.length) throw new ApiError('not_found');
 
-  const { accepted, skipped } = judgeTap(riders, { type, studentIds, tappedAt: occurredAt });
+  const standings = riders.map((rider) => ({ ...rider, ...found(histories.get(rider.id)) }));
+  const { accepted, skipped } = judgeTap(standings, { type, studentIds, tappedAt: occurredAt });
   const children = accepted.map((rider) => ({ ...rider, eventId: newId() }));
   const record = { ...send, skipped, eventIds: children.map(({ eventId }) => eventId) };
   if (children.length === 0) {
@@ -47,7 +50,7 @@ export async function commitSend(
 
   const tripId = type === 'walking_departure' ? null : (runningTripId ?? newId());
   const happening = { routeId, tripId, type, day, occurredAt };
-  const drafts = children.flatMap(({ id, eventId, name, stopName, guardians }) =>
+  const drafts = children.flatMap(({ id, eventId, name, stopName, guardians, changedVans }) =>
     guardians.map((guardian): MessageDraft => ({
       ...{ routeId, tripId, type, occurredAt, localId, eventId },
       academyId: caller.academyId,
@@ -55,7 +58,7 @@ export async function commitSend(
       studentId: id,
       guardianId: guardian.id,
       recipient: guardian.phone,
-      muted: guardian.mutedTypes.includes(type),
+      muted: guardian.mutedTypes.includes(type) || (changedVans && type !== 'boarding'),
       variables: {
         academy: route.academyName,
         student: name,
