@@ -2,12 +2,14 @@ import * as z from 'zod';
 import { DaySpan } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Instant, line, Name } from './fields.ts';
+import { Version } from './version.ts';
 
 export const Vehicle = z.object({
   id: Id,
   name: z.string(),
   plate: z.string(),
   driverName: z.string(),
+  version: Version,
 });
 export type Vehicle = z.infer<typeof Vehicle>;
 
@@ -25,6 +27,8 @@ export const Academy = z.object({
   /** From today on. */
   closureDays: z.array(Day),
   vehicles: z.array(Vehicle),
+  /** Of its details alone. */
+  version: Version,
 });
 export type Academy = z.infer<typeof Academy>;
 
@@ -65,7 +69,7 @@ export const updateAcademy = endpoint({
   path: '/academy',
   access: 'admin',
   summary: 'Change the academy’s name or phone',
-  body: AcademyDetails.partial(),
+  body: AcademyDetails.extend({ version: Version }).partial(),
   response: Academy,
 });
 
@@ -100,7 +104,7 @@ export const updateVehicle = endpoint({
   access: 'admin',
   summary: 'Replace a vehicle’s name, plate and driver',
   params: ById,
-  body: VehicleInput,
+  body: VehicleInput.extend({ version: Version.optional() }),
   response: Vehicle,
 });
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { line, Name, TypedMobile } from './fields.ts';
 import { typedCode, User } from './user.ts';
+import { Version } from './version.ts';
 
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_MINUTES = 10;
@@ -33,7 +34,10 @@ export const SignedIn = z.object({
 });
 export type SignedIn = z.infer<typeof SignedIn>;
 
-const Profile = z.object({ name: Name, phone: TypedMobile });
+export const Profile = z.object({ name: Name, phone: TypedMobile });
+
+/** The version is of the profile alone. */
+const VersionedUser = User.extend({ version: Version });
 
 export const signUp = endpoint({
   method: 'POST',
@@ -92,7 +96,7 @@ export const getMe = endpoint({
   path: '/me',
   access: 'user',
   summary: 'The caller’s account',
-  response: User,
+  response: VersionedUser,
 });
 
 export const updateProfile = endpoint({
@@ -100,8 +104,8 @@ export const updateProfile = endpoint({
   path: '/me',
   access: 'user',
   summary: 'Change the caller’s name and phone',
-  body: Profile,
-  response: User,
+  body: Profile.extend({ version: Version.optional() }),
+  response: VersionedUser,
 });
 
 export const changePassword = endpoint({

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Name, TimeOfDay } from './fields.ts';
 import { Direction, Route } from './roster-entities.ts';
+import { Version } from './version.ts';
 
 const MAX_STOPS = 1000;
 
@@ -22,8 +23,11 @@ export type NewRoute = z.infer<typeof NewRoute>;
 export const RouteChange = RouteFields.extend({
   /** Children move with their stop. */
   renamedStops: z.array(z.object({ from: Name, to: Name })).max(MAX_STOPS),
+  version: Version,
 }).partial();
 export type RouteChange = z.infer<typeof RouteChange>;
+
+const VersionedRoute = Route.extend({ version: Version });
 
 export const Substitute = z.object({ routeId: Id, userId: Id, userName: z.string(), day: Day });
 export type Substitute = z.infer<typeof Substitute>;
@@ -33,7 +37,7 @@ export const listRoutes = endpoint({
   path: '/routes',
   access: 'staff',
   summary: 'The caller’s routes, in the order of the day',
-  response: z.array(Route),
+  response: z.array(VersionedRoute),
 });
 
 export const createRoute = endpoint({
@@ -42,7 +46,7 @@ export const createRoute = endpoint({
   access: 'admin',
   summary: 'Add a route; only its name is required',
   body: NewRoute,
-  response: Route,
+  response: VersionedRoute,
 });
 
 export const updateRoute = endpoint({
@@ -52,7 +56,7 @@ export const updateRoute = endpoint({
   summary: 'Change the given fields of a route',
   params: ById,
   body: RouteChange,
-  response: Route,
+  response: VersionedRoute,
 });
 
 export const deleteRoute = endpoint({

@@ -4,6 +4,7 @@ import { EVERY_DAY, inWeekOrder, shareADay } from '../roster/weekdays.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, line, Name, TypedMobile, Weekday } from './fields.ts';
 import { Student } from './roster-entities.ts';
+import { Version } from './version.ts';
 
 export const MAX_GUARDIANS = 8;
 export const MAX_RIDES = 50;
@@ -72,12 +73,17 @@ export const StudentInput = z.object({
 });
 export type StudentInput = z.output<typeof StudentInput>;
 
+export const StudentChange = StudentInput.extend({ version: Version.optional() });
+export type StudentChange = z.output<typeof StudentChange>;
+
+const VersionedStudent = Student.extend({ version: Version });
+
 export const listStudents = endpoint({
   method: 'GET',
   path: '/students',
   access: 'staff',
   summary: 'The academy’s students by name; for a chaperone, those of their routes',
-  response: z.array(Student),
+  response: z.array(VersionedStudent),
 });
 
 export const listDeletedStudents = endpoint({
@@ -94,7 +100,7 @@ export const getStudent = endpoint({
   access: 'staff',
   summary: 'One student',
   params: ById,
-  response: Student,
+  response: VersionedStudent,
 });
 
 export const createStudent = endpoint({
@@ -103,7 +109,7 @@ export const createStudent = endpoint({
   access: 'admin',
   summary: 'Add a student with their guardians and rides',
   body: StudentInput,
-  response: Student,
+  response: VersionedStudent,
 });
 
 export const updateStudent = endpoint({
@@ -112,8 +118,8 @@ export const updateStudent = endpoint({
   access: 'admin',
   summary: 'Replace a student’s details, guardians and rides',
   params: ById,
-  body: StudentInput,
-  response: Student,
+  body: StudentChange,
+  response: VersionedStudent,
 });
 
 export const deleteStudent = endpoint({
@@ -132,6 +138,8 @@ export const setLinkConsent = endpoint({
   body: z.object({
     guardianIds: z.array(Id).min(1).max(MAX_CONSENTS_AT_ONCE),
     granted: z.boolean(),
+    /** Of these guardians' students, in any order. */
+    versions: z.array(Version).max(MAX_CONSENTS_AT_ONCE).optional(),
   }),
   response: z.object({ changed: z.int() }),
 });

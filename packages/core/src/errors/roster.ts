@@ -11,6 +11,11 @@ export const rosterErrors = {
     en: 'This route is on a trip. Try again once every child is off.',
     ko: '운행 중인 노선입니다. 모든 학생이 하차한 뒤 다시 시도해 주세요.',
   },
+  stale_form: {
+    status: 409,
+    en: 'This was changed elsewhere in the meantime. Check it and save again.',
+    ko: '그사이 다른 곳에서 내용이 바뀌었습니다. 확인한 뒤 다시 저장해 주세요.',
+  },
   day_passed: {
     status: 400,
     en: 'That day has passed. Choose today or a later day.',

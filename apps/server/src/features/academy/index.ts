@@ -1,5 +1,6 @@
 import { found } from '@pickup/core/api-error';
 import {
+  AcademyDetails,
   addClosure,
   createVehicle,
   deleteVehicle,
@@ -8,6 +9,7 @@ import {
   removeClosure,
   updateAcademy,
   updateVehicle,
+  VehicleInput,
   type Academy,
   type Vehicle,
 } from '@pickup/core/contract/academy';
@@ -18,6 +20,7 @@ import type { Db } from '../../db/database.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import type { Feature } from '../../http/feature.ts';
+import { requireVersion, withVersion } from '../../http/version.ts';
 
 const VEHICLE = ['id', 'name', 'plate', 'driverName'] as const;
 
@@ -32,7 +35,11 @@ async function loadAcademy(db: Db, today: Day): Promise<Academy> {
       .orderBy('name')
       .execute(),
   ]);
-  return { ...details, closureDays: closures.map(({ day }) => day), vehicles };
+  return {
+    ...withVersion(AcademyDetails, details),
+    closureDays: closures.map(({ day }) => day),
+    vehicles: vehicles.map((vehicle) => withVersion(VehicleInput, vehicle)),
+  };
 }
 
 async function changeVehicle(
@@ -41,7 +48,8 @@ async function changeVehicle(
   change: Updateable<Tables['vehicle']>,
 ): Promise<Vehicle> {
   const update = db.updateTable('vehicle').set(change).where('id', '=', id);
-  return found(await update.where('deletedAt', 'is', null).returning(VEHICLE).executeTakeFirst());
+  const vehicle = await update.where('deletedAt', 'is', null).returning(VEHICLE).executeTakeFirst();
+  return withVersion(VehicleInput, found(vehicle));
 }
 
 export const academy: Feature = (api) => {
@@ -61,9 +69,15 @@ export const academy: Feature = (api) => {
     return found(rows[0]);
   });
 
-  api.serve(updateAcademy, ({ body, today, inAcademy }) =>
+  api.serve(updateAcademy, ({ body: { version, ...details }, today, inAcademy }) =>
     inAcademy(async (db) => {
-      if (Object.keys(body).length > 0) await db.updateTable('academy').set(body).execute();
+      const current = await db
+        .selectFrom('academy')
+        .selectAll()
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow();
+      requireVersion(AcademyDetails, current, version);
+      if (Object.keys(details).length > 0) await db.updateTable('academy').set(details).execute();
       return loadAcademy(db, today);
     }),
   );
@@ -84,17 +98,28 @@ export const academy: Feature = (api) => {
   );
 
   api.serve(createVehicle, ({ body, now, inAcademy }) =>
-    inAcademy((db) =>
-      db
+    inAcademy(async (db) => {
+      const vehicle = await db
         .insertInto('vehicle')
         .values({ ...body, createdAt: now })
         .returning(VEHICLE)
-        .executeTakeFirstOrThrow(),
-    ),
+        .executeTakeFirstOrThrow();
+      return withVersion(VehicleInput, vehicle);
+    }),
   );
 
-  api.serve(updateVehicle, ({ params, body, inAcademy }) =>
-    inAcademy((db) => changeVehicle(db, params.id, body)),
+  api.serve(updateVehicle, ({ params: { id }, body: { version, ...vehicle }, inAcademy }) =>
+    inAcademy(async (db) => {
+      const current = await db
+        .selectFrom('vehicle')
+        .select(VEHICLE)
+        .where('id', '=', id)
+        .where('deletedAt', 'is', null)
+        .forNoKeyUpdate()
+        .executeTakeFirst();
+      requireVersion(VehicleInput, found(current), version);
+      return changeVehicle(db, id, vehicle);
+    }),
   );
 
   api.serve(deleteVehicle, ({ params: { id }, now, inAcademy }) =>

@@ -3,6 +3,7 @@ import {
   changePassword,
   deleteAccount,
   getMe,
+  Profile,
   setLocationConsent,
   updateProfile,
 } from '@pickup/core/contract/accounts';
@@ -10,6 +11,7 @@ import type { User } from '@pickup/core/contract/user';
 import { recordAudit } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import type { Feature } from '../../http/feature.ts';
+import { requireVersion, withVersion } from '../../http/version.ts';
 import { changeMembership } from './membership.ts';
 import { confirmPassword, hashNewPassword, replacePassword } from './passwords.ts';
 import { announceAccountChange } from './sessions.ts';
@@ -30,19 +32,28 @@ export const ownAccount: Feature = (api, services) => {
   const { database, log } = services;
   const everyone = database.acrossAcademies;
 
-  api.serve(getMe, ({ caller }) =>
-    everyone
+  api.serve(getMe, async ({ caller }) => {
+    const user = await everyone
       .selectFrom('appUser')
       .selectAll()
       .where('id', '=', caller.id)
-      .executeTakeFirst()
-      .then(found),
-  );
+      .executeTakeFirst();
+    return withVersion(Profile, found(user));
+  });
 
-  api.serve(updateProfile, async ({ caller, body }) => {
-    const user = await updateUser(everyone, caller.id, body);
+  api.serve(updateProfile, async ({ caller, body: { version, ...profile } }) => {
+    const user = await everyone.transaction().execute(async (db) => {
+      const current = await db
+        .selectFrom('appUser')
+        .selectAll()
+        .where('id', '=', caller.id)
+        .forNoKeyUpdate()
+        .executeTakeFirst();
+      requireVersion(Profile, found(current), version);
+      return updateUser(db, caller.id, profile);
+    });
     announceAccountChange(services, user);
-    return user;
+    return withVersion(Profile, user);
   });
 
   api.serve(setLocationConsent, async ({ caller, body: { granted }, now }) => {

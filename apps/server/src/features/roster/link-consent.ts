@@ -2,13 +2,11 @@ import { ApiError } from '@pickup/core/api-error';
 import { sql } from 'kysely';
 import { recordAudit, type AuditEntry } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
-import { lockRoster } from '../../db/roster-lock.ts';
 
 /** Who makes a change, and when. */
 export type Author = Pick<AuditEntry, 'actor' | 'at'>;
 
 export async function requireGuardians(db: Db, ids: readonly string[]): Promise<void> {
-  await lockRoster(db);
   const { rows } = await sql`
     select from guardian join student on student.id = student_id
     where guardian.id = any(${ids}) and removed_at is null and deleted_at is null`.execute(db);

@@ -43,12 +43,13 @@ export async function loadWholeStudents(db: Db, ids?: readonly string[]): Promis
   }));
 }
 
-async function loadShown(db: Db, ids?: readonly string[]): Promise<Student[]> {
-  return (await loadWholeStudents(db, ids)).map((student) => ({
-    ...student,
-    guardians: student.guardians.filter(({ removed }) => !removed),
-  }));
-}
+export const asShown = (student: WholeStudent): Student => ({
+  ...student,
+  guardians: student.guardians.filter(({ removed }) => !removed),
+});
+
+const loadShown = async (db: Db, ids?: readonly string[]): Promise<Student[]> =>
+  (await loadWholeStudents(db, ids)).map(asShown);
 
 /**
  * The students whom the caller may see, or just the one with `id`. A chaperone sees the children

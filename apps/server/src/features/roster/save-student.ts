@@ -1,5 +1,6 @@
 import { ApiError, found } from '@pickup/core/api-error';
-import type { StudentInput } from '@pickup/core/contract/students';
+import type { StudentChange, StudentInput } from '@pickup/core/contract/students';
+import { replacementNumbers } from '@pickup/core/roster/replacement-numbers';
 import { initialsOf } from '@pickup/core/search';
 import { sql, type Updateable } from 'kysely';
 import { v7 as newId } from 'uuid';
@@ -8,6 +9,7 @@ import { lockRoster } from '../../db/roster-lock.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { addStops } from '../routes/index.ts';
 import { recordLinkConsent, type Author } from './link-consent.ts';
+import { refuseStaleStudent } from './stale-saves.ts';
 
 const columnsOf = ({
   name,
@@ -20,7 +22,6 @@ const columnsOf = ({
 
 /** Checks that the routes exist, and gives them any new stop. */
 async function prepareRoutes(db: Db, { rides }: StudentInput): Promise<void> {
-  await lockRoster(db);
   const routes = await db.selectFrom('route').select('id').where('deletedAt', 'is', null).execute();
   for (const { routeId } of rides) found(routes.find(({ id }) => id === routeId));
   await addStops(db, rides);
@@ -49,10 +50,15 @@ async function setGuardians(
     .where('removedAt', 'is', null)
     .returning(['id', 'phone', 'mutedTypes'])
     .execute();
+  const replacements = replacementNumbers(
+    before.map(({ phone }) => phone),
+    guardians.map(({ phone }) => phone),
+  );
   const after = guardians.map((guardian, position) => {
     const known = before.find(({ phone }) => phone === guardian.phone);
     const mutedTypes = guardian.mutedTypes ?? known?.mutedTypes ?? [];
-    return { ...guardian, id: known?.id ?? newId(), studentId, position, mutedTypes };
+    const linkConsent = replacements.includes(guardian.phone) ? false : guardian.linkConsent;
+    return { ...guardian, id: known?.id ?? newId(), studentId, position, mutedTypes, linkConsent };
   });
   await db
     .insertInto('guardian')
@@ -74,6 +80,7 @@ async function setGuardians(
 
 export async function addStudent(db: Db, input: StudentInput, author: Author): Promise<string> {
   const id = newId();
+  await lockRoster(db);
   await prepareRoutes(db, input);
   await db
     .insertInto('student')
@@ -96,9 +103,11 @@ async function changeStudent(
 export async function saveStudent(
   db: Db,
   id: string,
-  input: StudentInput,
+  input: StudentChange,
   author: Author,
 ): Promise<void> {
+  await lockRoster(db);
+  await refuseStaleStudent(db, id, input);
   await prepareRoutes(db, input);
   await changeStudent(db, id, columnsOf(input));
   await Promise.all([setGuardians(db, id, input, author), setRides(db, id, input)]);

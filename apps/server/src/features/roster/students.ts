@@ -1,4 +1,5 @@
 import { found } from '@pickup/core/api-error';
+import { Student } from '@pickup/core/contract/roster-entities';
 import {
   createStudent,
   deleteStudent,
@@ -8,37 +9,51 @@ import {
   setLinkConsent,
   updateStudent,
 } from '@pickup/core/contract/students';
+import type { Versioned } from '@pickup/core/contract/version';
+import type { Day } from '@pickup/core/seoul-time';
+import type { Staff } from '../../access/caller.ts';
+import type { Db } from '../../db/database.ts';
+import { lockRoster } from '../../db/roster-lock.ts';
 import type { Feature } from '../../http/feature.ts';
+import { withVersion } from '../../http/version.ts';
 import { recordLinkConsent, requireGuardians } from './link-consent.ts';
 import { loadDeletedStudents, loadStudents } from './load-students.ts';
 import { addStudent, removeStudent, saveStudent } from './save-student.ts';
+import { refuseStaleConsents } from './stale-saves.ts';
+
+async function showStudent(
+  db: Db,
+  caller: Staff,
+  today: Day,
+  id: string,
+): Promise<Versioned<Student>> {
+  const [student] = await loadStudents(db, caller, today, id);
+  return withVersion(Student, found(student));
+}
 
 export const students: Feature = (api) => {
-  api.serve(listStudents, ({ caller, today, inAcademy }) =>
-    inAcademy((db) => loadStudents(db, caller, today), 'snapshot'),
-  );
+  api.serve(listStudents, async ({ caller, today, inAcademy }) => {
+    const listed = await inAcademy((db) => loadStudents(db, caller, today), 'snapshot');
+    return listed.map((student) => withVersion(Student, student));
+  });
 
   api.serve(listDeletedStudents, ({ inAcademy }) => inAcademy(loadDeletedStudents, 'snapshot'));
 
-  api.serve(getStudent, async ({ params, caller, today, inAcademy }) => {
-    const [student] = await inAcademy(
-      (db) => loadStudents(db, caller, today, params.id),
-      'snapshot',
-    );
-    return found(student);
-  });
+  api.serve(getStudent, ({ params, caller, today, inAcademy }) =>
+    inAcademy((db) => showStudent(db, caller, today, params.id), 'snapshot'),
+  );
 
   api.serve(createStudent, ({ body, caller, now, today, inAcademy }) =>
     inAcademy(async (db) => {
       const id = await addStudent(db, body, { actor: caller, at: now });
-      return found((await loadStudents(db, caller, today, id))[0]);
+      return showStudent(db, caller, today, id);
     }),
   );
 
   api.serve(updateStudent, ({ params: { id }, body, caller, now, today, inAcademy }) =>
     inAcademy(async (db) => {
       await saveStudent(db, id, body, { actor: caller, at: now });
-      return found((await loadStudents(db, caller, today, id))[0]);
+      return showStudent(db, caller, today, id);
     }),
   );
 
@@ -46,11 +61,18 @@ export const students: Feature = (api) => {
     inAcademy((db) => removeStudent(db, params.id, now)),
   );
 
-  api.serve(setLinkConsent, ({ body: { guardianIds, granted }, caller, now, inAcademy }) =>
-    inAcademy(async (db) => {
-      await requireGuardians(db, guardianIds);
-      const changed = await recordLinkConsent(db, guardianIds, granted, { actor: caller, at: now });
-      return { changed };
-    }),
+  api.serve(
+    setLinkConsent,
+    ({ body: { guardianIds, granted, versions }, caller, now, inAcademy }) =>
+      inAcademy(async (db) => {
+        await lockRoster(db);
+        if (versions) await refuseStaleConsents(db, guardianIds, new Set(versions));
+        await requireGuardians(db, guardianIds);
+        const changed = await recordLinkConsent(db, guardianIds, granted, {
+          actor: caller,
+          at: now,
+        });
+        return { changed };
+      }),
   );
 };

@@ -53,7 +53,7 @@ async function setChaperones(db: Db, routeId: string, userIds: readonly string[]
 export async function changeRoute(
   db: Db,
   id: string,
-  { chaperoneIds, stops, renamedStops = [], ...fields }: RouteChange,
+  { chaperoneIds, stops, renamedStops = [], ...fields }: Omit<RouteChange, 'version'>,
   today: Day,
 ): Promise<void> {
   const route = await holdRoute(db, id);
