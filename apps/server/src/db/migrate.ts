@@ -12,7 +12,6 @@ import alerts from './migrations/007-alerts.ts';
 import guardianLinks from './migrations/008-guardian-links.ts';
 import deliveryOrder from './migrations/009-delivery-order.ts';
 import sightings from './migrations/010-sightings.ts';
-import versions from './migrations/011-versions.ts';
 import retentionClock from './migrations/012-retention-clock.ts';
 
 const script = (text: string): Migration => ({
@@ -33,7 +32,6 @@ const MIGRATIONS = {
   '008-guardian-links': script(guardianLinks),
   '009-delivery-order': script(deliveryOrder),
   '010-sightings': script(sightings),
-  '011-versions': script(versions),
   '012-retention-clock': script(retentionClock),
 };
 
