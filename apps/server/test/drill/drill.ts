@@ -2,7 +2,7 @@ import { confirmEmptyVan } from '@pickup/core/contract/safety';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { MINUTE } from '@pickup/core/seoul-time';
 import pLimit from 'p-limit';
-import { SWEEP_INTERVAL } from '../../src/features/watchdog/watchdog.ts';
+import { SWEEP_INTERVAL } from '../../src/features/watchdog/turns.ts';
 import type { Trace } from '../../src/replay/traces.ts';
 import { addAcademy } from '../academy.ts';
 import { startWatchedServer, type WatchedServer } from '../watched-server.ts';

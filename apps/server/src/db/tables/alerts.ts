@@ -16,5 +16,5 @@ export interface AlertTables {
     escalatedAt: Instant | null;
     clearedAt: Instant | null;
   };
-  watchdogTurn: { takenAt: Instant };
+  watchdogTurn: { takenAt: Instant; sweptAt: Instant };
 }

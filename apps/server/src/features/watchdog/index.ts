@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import { withinReach } from '../../access/route-reach.ts';
 import type { Feature } from '../../http/feature.ts';
 
+export { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
 export { startWatchdog } from './watchdog.ts';
 
 export const watchdog: Feature = (api) => {

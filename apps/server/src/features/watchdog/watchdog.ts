@@ -1,10 +1,11 @@
 import { SECOND } from '@pickup/core/seoul-time';
-import { sql } from 'kysely';
 import { Gauge } from 'prom-client';
 import type { Services } from '../../services.ts';
 import { sweep } from './sweep.ts';
+import { claimTurn, recordGoodSweep, SWEEP_INTERVAL, watchdogLag } from './turns.ts';
 
-export const SWEEP_INTERVAL = 10 * SECOND;
+/** A server that takes every turn and finishes none must not keep the others from sweeping. */
+const TRUSTED_LAG = 2 * SWEEP_INTERVAL;
 /** Sweeps fall due by `services.now()`, which may jump, so the timer only looks at that clock. */
 const GLANCE_INTERVAL = 200;
 
@@ -12,21 +13,20 @@ const GLANCE_INTERVAL = 200;
 export function startWatchdog(services: Services): () => Promise<void> {
   const lastSweep = new Gauge({
     name: 'pickup_watchdog_last_sweep_seconds',
-    help: 'When this process last finished a sweep for alerts, in Unix time',
+    help: 'When this process last finished a sweep that stored every alert, in Unix time',
     registers: [services.metrics],
   });
   let triedAt = 0;
   let running: Promise<void> | null = null;
 
   async function takeTurn(now: Date): Promise<void> {
-    const { numUpdatedRows } = await services.database.acrossAcademies
-      .updateTable('watchdogTurn')
-      .set({ takenAt: now })
-      .where(sql`abs(extract(epoch from taken_at - ${now}))`, '>=', SWEEP_INTERVAL / SECOND)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) return;
-    await sweep(services);
-    lastSweep.set(now.getTime() / SECOND);
+    const db = services.database.acrossAcademies;
+    if ((await claimTurn(db, now)) || (await watchdogLag(db)) > TRUSTED_LAG) {
+      await sweep(services);
+      await recordGoodSweep(db);
+      lastSweep.set(services.now().getTime() / SECOND);
+    }
+    services.vitals.beat('watchdog');
   }
 
   const timer = setInterval(() => {
