@@ -4,6 +4,7 @@ export interface OutgoingMessage {
   template_code: string;
   /** In E.164. */
   recipient: string;
+  /** The short, plain wording. KakaoTalk shows the registered template instead. */
   text: string;
   variables: {
     student: string;
@@ -31,9 +32,12 @@ export interface Attempt {
 }
 
 export interface Outcome {
-  /** `accepted` means that the gateway has the message and will report later. */
-  result: 'kakao' | 'sms' | 'failed' | 'accepted';
-  /** Why it failed or, with `sms`, why KakaoTalk did. People read a `FailReason` in words. */
+  /**
+   * `lms` is a text too long for one SMS, which costs more.
+   * `accepted` means that the gateway has the message and will report later.
+   */
+  result: 'kakao' | 'sms' | 'lms' | 'failed' | 'accepted';
+  /** Why it failed or, with a text, why KakaoTalk did. People read a `FailReason` in words. */
   reason?: string;
   receipt?: string;
 }

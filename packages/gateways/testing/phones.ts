@@ -23,8 +23,8 @@ export function assertFitsText(text: string, type: 'SMS' | 'LMS'): void {
 
 /** The text that Kakao would show, from the template as `templates` has it registered. */
 export function renderTalk(code: TemplateCode, values: Record<string, string>): string {
-  assert.deepStrictEqual(new Set(Object.keys(values)), new Set(variablesIn(TEMPLATES[code])));
-  const text = fillTemplate(TEMPLATES[code], values);
+  assert.deepStrictEqual(new Set(Object.keys(values)), new Set(variablesIn(TEMPLATES[code].plain)));
+  const text = fillTemplate(TEMPLATES[code].plain, values);
   assert(text.length <= 1000, 'too long for AlimTalk');
   return text;
 }

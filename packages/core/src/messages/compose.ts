@@ -10,12 +10,12 @@ export interface MessageVariables {
   academy: string;
   /** For a staff alert: the children's names joined by commas, or empty. */
   student: string;
-  /** For an approach, and for a boarding or alighting at the child's own stop. */
+  /** For an approach, and for a boarding, no-show or alighting at the child's own stop. */
   stop?: string;
   /** For a correction: the notice that it takes back. */
   corrects?: { type: NoticeType; time: string };
   /** For a staff alert. */
-  kind?: AlertKind;
+  kind?: AlertKind | 'aboard_too_long';
   route?: string;
   /** For an approach. */
   minutes?: string;
@@ -30,6 +30,8 @@ export interface MessageFacts {
   variables: MessageVariables;
 }
 
+type Composable = Omit<MessageFacts, 'type'> & { type: MessageType | 'no_show' };
+
 export type Wording = Pick<OutgoingMessage, 'template_code' | 'text' | 'variables'>;
 
 const NOTICE_NAMES: Record<NoticeType, string> = {
@@ -39,34 +41,39 @@ const NOTICE_NAMES: Record<NoticeType, string> = {
   walking_departure: '도보 하원',
 };
 
-const ALERT_TEMPLATES: Record<AlertKind, TemplateCode> = {
+const ALERT_TEMPLATES: Record<AlertKind | 'aboard_too_long', TemplateCode> = {
   left_at_academy: 'alert_left',
   standing_still: 'alert_still',
   no_tap: 'alert_no_tap',
+  aboard_too_long: 'alert_too_long',
   two_vans: 'alert_two_vans',
   empty_check_missing: 'alert_empty_check',
 };
 
 /** A message in Korean. Only a boarding carries the guardian's `link`. */
-export function composeMessage(facts: MessageFacts, link?: string): Wording {
+export function composeMessage(facts: Composable, link?: string): Wording {
   const { academy, student } = facts.variables;
   const [code, details] = templateFor(facts, link);
   const time = seoulTime(facts.occurredAt);
   const variables = { academy, student, type: facts.type, time, ...details };
-  return { template_code: code, text: fillTemplate(TEMPLATES[code], variables), variables };
+  return { template_code: code, text: fillTemplate(TEMPLATES[code].plain, variables), variables };
 }
 
+const boardingPlace = (stop: string): string => (stop ? `${stop}에서` : '차량에');
+
 function templateFor(
-  { type, variables }: MessageFacts,
+  { type, variables }: Composable,
   link: string | undefined,
 ): [TemplateCode, Record<string, string>?] {
   const { stop = '', corrects, kind = 'no_tap', route = '' } = variables;
   const { minutes = '5', days = '', guardian = '' } = variables;
   switch (type) {
     case 'boarding': {
-      const place = stop ? `${stop}에서` : '차량에';
+      const place = boardingPlace(stop);
       return link ? ['boarding_link', { place, link }] : [type, { place }];
     }
+    case 'no_show':
+      return [type, { place: boardingPlace(stop) }];
     case 'alighting':
       return [type, { place: `${stop || '차량'}에서` }];
     case 'arrival':

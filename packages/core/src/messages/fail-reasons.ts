@@ -40,6 +40,10 @@ export const FAIL_REASONS = {
     en: 'The message gateway refused this server’s keys.',
     ko: '발송 업체가 서버의 인증 키를 거부했습니다.',
   },
+  address_refused: {
+    en: 'The message gateway does not allow this server’s IP address.',
+    ko: '발송 업체가 이 서버의 IP 주소를 허용하지 않습니다.',
+  },
   sender_unregistered: {
     en: 'The sender number is not registered with the message gateway.',
     ko: '발신 번호가 발송 업체에 등록되어 있지 않습니다.',
@@ -73,6 +77,7 @@ export const TROUBLES = [
   'balance_empty',
   'quota_spent',
   'bad_credentials',
+  'address_refused',
   'sender_unregistered',
   'channel_rejected',
   'template_rejected',

@@ -1,40 +1,101 @@
-const BOARDING = '[#{academy}] #{student} 학생이 #{time} #{place} 승차했습니다.';
-const ALERT = '[#{academy}] #{time} 차량 안전 알림:';
+export interface Template {
+  audience: 'guardian' | 'staff';
+  /** The short wording, for SMS and for screens. */
+  plain: string;
+  /** As Kakao registers it. Kakao sends only the text it approved, so a change needs a new review. */
+  kakao: string;
+}
 
-/**
- * Every message that the product sends, by its template code, in the form that Kakao registers.
- * Kakao refuses a message that differs from the text it approved, so a change needs a new review.
- */
+/** Kakao wants the recipient named, and fixed words saying that they asked for repeated notices. */
+const toGuardian = (news: string): Template => ({
+  audience: 'guardian',
+  plain: `[#{academy}] ${news}`,
+  kakao: [
+    '[#{academy}] 보호자님, 신청하신 등하원 알림입니다.',
+    news,
+    '이 메시지는 보호자님이 학원에 신청하신 알림으로, 자녀의 등하원과 차량 운행 소식이 있을 때마다 발송됩니다.',
+  ].join('\n\n'),
+});
+
+/** Kakao wants a message to staff to say that it is internal. */
+const toStaff = (news: string): Template => ({
+  audience: 'staff',
+  plain: `[#{academy}] ${news}`,
+  kakao: [
+    '[#{academy}] 담당자님, 담당하신 통학 차량의 업무 알림입니다.',
+    news,
+    '이 메시지는 학원 직원에게만 보내는 사내 업무용 알림으로, 확인할 일이 생길 때마다 발송됩니다.',
+  ].join('\n\n'),
+});
+
+const safetyAlert = (news: string): Template => toStaff(`#{time} 차량 안전 알림: ${news}`);
+
+const BOARDING = '#{student} 학생이 #{time} #{place} 승차했습니다.';
+
+/** Every message that the product sends, by its template code. */
 export const TEMPLATES = {
-  boarding: BOARDING,
-  boarding_link: `${BOARDING}\n차량 위치 보기: #{link}`,
-  alighting: '[#{academy}] #{student} 학생이 #{time} #{place} 하차했습니다.',
-  arrival: '[#{academy}] #{student} 학생이 #{time} 학원에 도착했습니다.',
-  walking_departure: '[#{academy}] #{student} 학생이 #{time} 도보로 하원했습니다.',
-  correction:
-    '[#{academy}] 정정: #{student} 학생의 #{time} #{notice} 알림은 잘못 보낸 것입니다. 죄송합니다.',
-  approach:
-    '[#{academy}] 요청하신 알림입니다. #{student} 학생의 차량이 약 #{minutes}분 뒤 #{stop}에 도착할 예정입니다. (#{time} 기준)',
-  absence:
-    '[#{academy}] #{student} 학생이 #{days} 차량을 타지 않는 것으로 접수했습니다. (#{time}, 요청: #{guardian})',
-  absence_undone:
-    '[#{academy}] #{student} 학생이 #{days} 차량을 다시 타는 것으로 접수했습니다. (#{time}, 요청: #{guardian})',
-  alert_left: `${ALERT} #{route} 차량이 학원에 도착했지만 #{student} 학생이 아직 탑승 중입니다. 지금 차 안을 확인해 주세요.`,
-  alert_still: `${ALERT} #{student} 학생이 탑승 중인 #{route} 차량이 오래 멈춰 있습니다. 지금 차 안을 확인해 주세요.`,
-  alert_no_tap: `${ALERT} #{student} 학생이 탑승 중인 #{route} 차량에 한동안 승하차 기록이 없습니다. 지금 차 안을 확인해 주세요.`,
-  alert_two_vans: `${ALERT} #{student} 학생이 #{route} 차량과 다른 차량에 함께 탑승 중으로 되어 있습니다. 어느 차에 있는지 확인해 주세요.`,
-  alert_empty_check: `${ALERT} #{route} 운행이 끝났지만 빈 차 확인 기록이 없습니다. 남은 학생이 없는지 차 안을 확인해 주세요.`,
+  boarding: toGuardian(BOARDING),
+  boarding_link: toGuardian(`${BOARDING}\n차량 위치 보기: #{link}`),
+  alighting: toGuardian('#{student} 학생이 #{time} #{place} 하차했습니다.'),
+  arrival: toGuardian('#{student} 학생이 #{time} 학원에 도착했습니다.'),
+  walking_departure: toGuardian('#{student} 학생이 #{time} 도보로 하원했습니다.'),
+  no_show: toGuardian('#{time} 차량이 도착했으나 #{student} 학생이 #{place} 타지 않았습니다.'),
+  correction: toGuardian(
+    '정정: #{student} 학생의 #{time} #{notice} 알림은 잘못 보낸 것입니다. 죄송합니다.',
+  ),
+  approach: toGuardian(
+    '요청하신 알림입니다. #{student} 학생의 차량이 약 #{minutes}분 뒤 #{stop}에 도착할 예정입니다. (#{time} 기준)',
+  ),
+  absence: toGuardian(
+    '#{student} 학생이 #{days} 차량을 타지 않는 것으로 접수했습니다. (#{time}, 요청: #{guardian})',
+  ),
+  absence_undone: toGuardian(
+    '#{student} 학생이 #{days} 차량을 다시 타는 것으로 접수했습니다. (#{time}, 요청: #{guardian})',
+  ),
+  alert_left: safetyAlert(
+    '#{route} 차량이 학원에 도착했지만 #{student} 학생이 아직 탑승 중입니다. 지금 차 안을 확인해 주세요.',
+  ),
+  alert_still: safetyAlert(
+    '#{student} 학생이 탑승 중인 #{route} 차량이 오래 멈춰 있습니다. 지금 차 안을 확인해 주세요.',
+  ),
+  alert_no_tap: safetyAlert(
+    '#{student} 학생이 탑승 중인 #{route} 차량에 한동안 승하차 기록이 없습니다. 지금 차 안을 확인해 주세요.',
+  ),
+  alert_too_long: safetyAlert(
+    '#{student} 학생이 #{route} 차량에 너무 오래 탑승 중입니다. 지금 차 안을 확인해 주세요.',
+  ),
+  alert_two_vans: safetyAlert(
+    '#{student} 학생이 #{route} 차량과 다른 차량에 함께 탑승 중으로 되어 있습니다. 어느 차에 있는지 확인해 주세요.',
+  ),
+  alert_empty_check: safetyAlert(
+    '#{route} 운행이 끝났지만 빈 차 확인 기록이 없습니다. 남은 학생이 없는지 차 안을 확인해 주세요.',
+  ),
 };
 export type TemplateCode = keyof typeof TEMPLATES;
+
+/** Kakao's review asks for an example of every variable. */
+export const EXAMPLE_VALUES = {
+  academy: '한빛영어',
+  student: '김민준',
+  guardian: '어머니',
+  time: '15:02',
+  place: '푸른초 정문에서',
+  stop: '푸른초 정문',
+  route: '1호차',
+  notice: '하차',
+  minutes: '5',
+  days: '3월 8일(월)',
+  link: 'https://van.example.com/ride#…',
+};
 
 export const isTemplateCode = (code: string): code is TemplateCode =>
   Object.hasOwn(TEMPLATES, code);
 
 const VARIABLE = /#\{(\w+)\}/g;
 
-export const variablesIn = (template: string): string[] =>
-  Array.from(template.matchAll(VARIABLE), ([, name]) => name ?? '');
+export const variablesIn = (wording: string): string[] =>
+  Array.from(wording.matchAll(VARIABLE), ([, name]) => name ?? '');
 
 /** In one pass, so that a name which looks like a variable stays a name. */
-export const fillTemplate = (template: string, values: Record<string, string>): string =>
-  template.replace(VARIABLE, (_, name: string) => values[name] ?? '');
+export const fillTemplate = (wording: string, values: Record<string, string>): string =>
+  wording.replace(VARIABLE, (_, name: string) => values[name] ?? '');

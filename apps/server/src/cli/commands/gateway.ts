@@ -18,5 +18,5 @@ gatewayCommand
     const dispatcher = await loadDispatcher(process.env);
     const outcome = await sendTestMessage(dispatcher, recipient, console.log);
     console.log(explainOutcome(outcome));
-    if (outcome.result !== 'kakao' && outcome.result !== 'sms') process.exitCode = 1;
+    if (outcome.result === 'failed' || outcome.result === 'accepted') process.exitCode = 1;
   });

@@ -34,9 +34,10 @@ export function advance(current: Progress, outcome: Outcome, now: Date): Progres
   const receipt = outcome.receipt ?? current.receipt;
   switch (result) {
     case 'kakao':
-    case 'sms': {
+    case 'sms':
+    case 'lms': {
       const trouble = isTrouble(reason) ? reason : null;
-      const status = `sent_${result}` as const;
+      const status = result === 'kakao' ? 'sent_kakao' : 'sent_sms';
       return { ...current, status, failReason: null, trouble, receipt, dueAt: null };
     }
     case 'failed':

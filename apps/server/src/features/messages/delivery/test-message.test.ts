@@ -23,8 +23,8 @@ test('`gateway test` sends one message and explains the result', async () => {
 
 test('`templates` prints every text under its code', async () => {
   const { output } = await runCommand(['templates'], {});
-  for (const [code, text] of Object.entries(TEMPLATES))
-    expect(output).toContain(`${code}\n${text}`);
+  for (const [code, { kakao }] of Object.entries(TEMPLATES))
+    expect(output).toContain(`${code}\n${kakao}`);
 });
 
 test.for([

@@ -45,6 +45,7 @@ export function explainOutcome({ result, reason }: Outcome): string {
     case 'kakao':
       return 'Delivered by KakaoTalk.';
     case 'sms':
+    case 'lms':
       return isTrouble(reason)
         ? `Delivered by SMS, not by KakaoTalk. ${explainFailure(reason, 'en')}`
         : 'Delivered by SMS. If this phone has KakaoTalk, check the channel and its templates.';
