@@ -15,6 +15,7 @@ export interface MessageTables {
     localId: string | null;
     studentId: string | null;
     guardianId: string | null;
+    alertId: string | null;
     recipient: string;
     variables: MessageVariables;
     status: NoticeStatus;

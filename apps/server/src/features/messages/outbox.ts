@@ -22,6 +22,8 @@ export interface MessageDraft extends MessageFacts {
   localId?: string | null;
   studentId?: string | null;
   guardianId?: string | null;
+  /** The alert that it tells of. The message is wanted for as long as that is open. */
+  alertId?: string | null;
   createdBy?: string | null;
 }
 
@@ -44,6 +46,7 @@ export async function queueMessages(
     localId: draft.localId ?? null,
     studentId: draft.studentId ?? null,
     guardianId: draft.guardianId ?? null,
+    alertId: draft.alertId ?? null,
     createdBy: draft.createdBy ?? null,
     recipient: draft.recipient,
     variables: draft.variables,
@@ -56,14 +59,16 @@ export async function queueMessages(
   await Promise.all([
     sql`
       insert into message (id, academy_id, type, route_id, trip_id, event_id, local_id, student_id,
-        guardian_id, created_by, recipient, variables, status, day, occurred_at,
+        guardian_id, alert_id, created_by, recipient, variables, status, day, occurred_at,
         created_at, updated_at, due_at)
       select *, ${createdAt}, ${createdAt},
         case status when 'queued' then ${after(now, LEASE)}::timestamptz end
       from json_to_recordset(${JSON.stringify(rows)}) as draft (
         id uuid, "academyId" uuid, type text, "routeId" uuid, "tripId" uuid, "eventId" uuid,
-        "localId" uuid, "studentId" uuid, "guardianId" uuid, "createdBy" uuid, recipient text,
-        variables jsonb, status text, day date, "occurredAt" timestamptz)`.execute(db),
+        "localId" uuid, "studentId" uuid, "guardianId" uuid, "alertId" uuid, "createdBy" uuid,
+        recipient text, variables jsonb, status text, day date, "occurredAt" timestamptz)`.execute(
+      db,
+    ),
     queuedIds.length > 0 && queueDelivery(db, services.jobs, queuedIds),
   ]);
   return rows.map((row) => ({

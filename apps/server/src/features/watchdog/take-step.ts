@@ -31,12 +31,12 @@ export async function takeStep(scene: Scene, step: Step): Promise<void> {
     case 'raise':
       return raise(scene, step);
     case 'escalate': {
-      const { firstToldIds } = await alert
+      const { id: alertId, firstToldIds } = await alert
         .set({ escalatedAt: now, studentIds: step.studentIds })
-        .returning('firstToldIds')
+        .returning(['id', 'firstToldIds'])
         .executeTakeFirstOrThrow();
       const untold = (await administrators(db)).filter(({ id }) => !firstToldIds.includes(id));
-      return tell(scene, untold, step);
+      return tell(scene, untold, step, alertId);
     }
     case 'revise':
       await alert.set({ studentIds: step.studentIds }).execute();
@@ -51,7 +51,7 @@ async function raise(scene: Scene, cause: Cause): Promise<void> {
   const crew = await crewOf(db, trip.id);
   const unattended = crew.length === 0;
   const people = unattended ? await administrators(db) : crew;
-  await db
+  const alert = await db
     .insertInto('alert')
     .values({
       tripId: trip.id,
@@ -62,8 +62,9 @@ async function raise(scene: Scene, cause: Cause): Promise<void> {
       firstToldIds: people.map(({ id }) => id),
       escalatedAt: unattended ? now : null,
     })
-    .execute();
-  await tell(scene, people, cause);
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await tell(scene, people, cause, alert.id);
 }
 
 /** Whoever has tapped on the trip and still belongs to the academy. */
@@ -81,6 +82,7 @@ async function tell(
   { db, services, trip, now }: Scene,
   people: Person[],
   cause: Cause,
+  alertId: string,
 ): Promise<void> {
   const { children, ...names } = await db
     .selectFrom('route')
@@ -105,6 +107,7 @@ async function tell(
       academyId: trip.academyId,
       routeId: trip.routeId,
       tripId: trip.id,
+      alertId,
       recipient: phone,
       occurredAt: now,
       variables: { ...names, student, kind: cause.kind },
