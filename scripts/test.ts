@@ -1,6 +1,7 @@
 // `npm test` runs every check, and `npm test -- lint types` only those named.
 import { availableParallelism } from 'node:os';
 import { postgresPrograms } from '../apps/server/src/db/postgres-programs.ts';
+import { requirePgBouncer } from '../apps/server/test/pgbouncer.ts';
 import { announce } from '../launcher/install.js';
 import { requireBrowser } from './checks/browser.ts';
 import { schedule, type Task } from './checks/schedule.ts';
@@ -36,6 +37,7 @@ if (!asked.every((name) => known.includes(name))) {
 const needed = CHECKS.flatMap(({ name, after }) => (asked.includes(name) ? [name, after] : []));
 
 await postgresPrograms();
+if (needed.includes('vitest')) await requirePgBouncer();
 if (needed.includes('playwright')) await requireBrowser();
 
 const total = { passed: 0, failed: 0 };
