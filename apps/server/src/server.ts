@@ -2,7 +2,7 @@ import type { MessageDispatcher } from '@pickup/core/dispatcher';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
 import type { Keyring } from './crypto/keyring.ts';
-import { openDatabase } from './db/database.ts';
+import { FOR_WORKERS, openDatabase } from './db/database.ts';
 import { startJobs } from './db/jobs.ts';
 import { migrate } from './db/migrate.ts';
 import { FEATURES, WORKERS } from './features/index.ts';
@@ -17,6 +17,7 @@ import { packageFile } from './package-file.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { createVitals } from './vitals.ts';
+import type { StopWorker } from './workers.ts';
 
 export interface ServerParts {
   settings: Settings;
@@ -45,7 +46,14 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const database = started.adopt(openDatabase(databaseUrl, log), (it) => it.close());
   const changes = started.adopt(await openChanges(databaseUrl, log), (it) => it.close());
   const jobs = started.adopt(await startJobs(databaseUrl, database, log), (it) => it.stop());
-  const workers = started.use(new AsyncDisposableStack());
+  // Workers have connections of their own, so that no rush of requests delays an alert or a message.
+  const workersDatabase = started.adopt(openDatabase(databaseUrl, log, FOR_WORKERS), (it) =>
+    it.close(),
+  );
+  const stops: StopWorker[] = [];
+  started.defer(async () => {
+    await Promise.all(stops.map((stop) => stop()));
+  });
   const app = started.adopt(await createApp(settings, log), (it) => it.close());
 
   const services: Services = {
@@ -69,7 +77,9 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   for (const feature of [...FEATURES, ...moreFeatures]) feature(api, services);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   // Not before the server listens, since a guardian's link needs its address.
-  for (const start of WORKERS) workers.defer(await start(services));
+  for (const start of WORKERS) {
+    stops.push(await start({ ...services, database: workersDatabase }));
+  }
 
   const running = started.move();
   return { url, services, declaredAccess, close: () => running.disposeAsync() };

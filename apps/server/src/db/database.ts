@@ -1,8 +1,13 @@
 import type { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { kyselyOver, openPool, type Lease } from './pool.ts';
+import type { Query } from './connection.ts';
+import { KEPT_PLANS, openPool, type Pool } from './pool.ts';
+import { kyselyOver } from './query-builder.ts';
 import type { Tables } from './tables/index.ts';
+import { EVERYDAY, LONG_WORK, PROMPT_ANSWER } from './time-limits.ts';
+import { takingTurns } from './turns.ts';
+import { isUnavailable } from './unavailable.ts';
 
 export type Db = Kysely<Tables>;
 export type Work<Result> = (db: Db) => Promise<Result>;
@@ -27,18 +32,46 @@ export interface Database {
   ) => Promise<Result>;
   /** Sees every row. For what precedes knowing the academy: sign-in, sweeps, the operator. */
   acrossAcademies: Db;
+  /** As `acrossAcademies`, for statements that may take minutes: retention and key rotation. */
+  forLongWork: Db;
   close: () => Promise<void>;
 }
 
 export const ACADEMY_ROLE = 'pickup_academy';
 
-export function openDatabase(url: string, log: Logger): Database {
-  const owner = openPool(url, log);
-  const confined = openPool(url, log, ACADEMY_ROLE);
+/** The most connections that each way of querying may hold. */
+export interface PoolSizes {
+  withAcademy: number;
+  acrossAcademies: number;
+}
+
+export const FOR_REQUESTS: PoolSizes = { withAcademy: 14, acrossAcademies: 8 };
+export const FOR_WORKERS: PoolSizes = { withAcademy: 4, acrossAcademies: 6 };
+
+export function openDatabase(url: string, log: Logger, sizes = FOR_REQUESTS): Database {
+  const confined = openPool(url, {
+    size: sizes.withAcademy,
+    limits: EVERYDAY,
+    parameters: { ...KEPT_PLANS, role: ACADEMY_ROLE },
+    log,
+  });
+  const owner = openPool(url, {
+    size: sizes.acrossAcademies,
+    limits: EVERYDAY,
+    parameters: KEPT_PLANS,
+    log,
+  });
+  const patient = openPool(url, { size: 1, limits: LONG_WORK, log });
+  // However much of one academy's work is stuck, half of the pool is left to the others.
+  const inTurn = takingTurns(Math.ceil(sizes.withAcademy / 2));
   return {
-    withAcademy: (academyId, work, isolation) => transact(confined, academyId, work, isolation),
-    acrossAcademies: kyselyOver(() => owner.connect()),
-    close: () => confined.end().then(() => owner.end()),
+    withAcademy: (academyId, work, isolation) =>
+      inTurn(academyId, () => transact(confined, academyId, work, isolation)),
+    acrossAcademies: kyselyOver(owner.lease),
+    forLongWork: kyselyOver(patient.lease),
+    async close() {
+      for (const pool of [confined, owner, patient]) await pool.close();
+    },
   };
 }
 
@@ -53,39 +86,48 @@ export function afterCommit(db: Db, callback: () => void): void {
 
 // Kysely's own transactions wait for each answer before sending the next query; this one pipelines.
 async function transact<Result>(
-  pool: pg.Pool,
+  pool: Pool,
   academyId: string,
   work: Work<Result>,
   isolation: Isolation = 'latest',
 ): Promise<Result> {
-  const client = await pool.connect();
+  const lease = await pool.lease();
   let open = true;
-  const lease: Lease = {
+  /** The queries behind one that fails all fail too, and theirs may be the error that `work` throws. */
+  let outage: unknown;
+  const query: Query = async (statement) => {
     // A straggler must not run in the transaction of the connection's next academy.
-    query: (query) =>
-      open ? client.query(query) : Promise.reject(new Error('The transaction has ended')),
-    release: () => undefined,
+    if (!open) throw new Error('The transaction has ended');
+    try {
+      return await lease.query(statement);
+    } catch (error) {
+      if (isUnavailable(error)) outage ??= error;
+      throw error;
+    }
   };
-  const db = kyselyOver(() => Promise.resolve(lease));
+  const db = kyselyOver(() => Promise.resolve({ query, release: () => undefined }));
   const callbacks: (() => void)[] = [];
   awaitingCommit.set(db, callbacks);
   try {
-    const [, result] = await Promise.all([
-      client.query(
-        `${BEGIN[isolation]}; set local app.academy_id = ${pg.escapeLiteral(academyId)}`,
-      ),
-      work(db),
-    ]).finally(() => (open = false));
-    const { command } = await client.query('commit');
+    // The work follows without waiting for the answer. Should this fail, the work runs in an aborted
+    // transaction or with the session's confined role and no academy, and either way finds nothing.
+    const opening = lease.query(
+      `${BEGIN[isolation]}; ${pool.localParameters};
+       set local app.academy_id = ${pg.escapeLiteral(academyId)}`,
+      PROMPT_ANSWER,
+    );
+    const working = Promise.try(work, db);
+    const [, result] = await Promise.all([opening, working]).finally(() => (open = false));
+    const { command } = await lease.query('commit');
     if (command !== 'COMMIT') throw new Error('The transaction was aborted by an earlier error');
-    client.release();
+    lease.release();
     callbacks.forEach(queueMicrotask);
     return result;
   } catch (error) {
-    await client.query('rollback').then(
-      () => client.release(),
-      () => client.release(true),
+    await lease.query('rollback').then(
+      () => lease.release(),
+      () => lease.release(true),
     );
-    throw error;
+    throw outage ?? error;
   }
 }

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { addAcademy } from '../../test/academy.ts';
 import { startTestServer } from '../../test/server.ts';
-import { ACADEMY_ROLE, type Db } from './database.ts';
+import { ACADEMY_ROLE, openDatabase, type Db } from './database.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -42,6 +42,34 @@ test('a query that forgets its academy finds nothing', async () => {
     return db.selectFrom('student').selectAll().execute();
   });
   expect(students).toEqual([]);
+});
+
+test('work whose opening statement failed finds nothing', async () => {
+  const seen = Promise.withResolvers<unknown>();
+  // PostgreSQL refuses a statement with a zero byte whole, so no transaction begins.
+  const work = withAcademy('\0', (db) =>
+    db.selectFrom('student').select('name').execute().then(seen.resolve, seen.reject),
+  );
+  await expect(work).rejects.toThrow();
+  expect(await seen.promise).toEqual([]);
+});
+
+test('work that has lost its transaction finds nothing', async () => {
+  const students = await withAcademy(ours.id, async (db) => {
+    await sql`rollback`.execute(db);
+    return db.selectFrom('student').select('name').execute();
+  });
+  expect(students).toEqual([]);
+});
+
+test('a transaction is confined even if its session has forgotten the role', async () => {
+  const database = openDatabase(server.databaseUrl, server.services.log);
+  onTestFinished(database.close);
+  await database.withAcademy(ours.id, (db) => sql`reset role`.execute(db));
+  const students = await database.withAcademy(ours.id, (db) =>
+    db.selectFrom('student').select('name').execute(),
+  );
+  expect(students).toEqual([{ name: '김민준' }]);
 });
 
 test('a row can be neither written into another academy nor pointed at one', async () => {

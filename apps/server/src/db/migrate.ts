@@ -1,6 +1,5 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
-import pg from 'pg';
 import { OperatorError, reasonOf } from '../operator-error.ts';
 import academies from './migrations/001-academies.ts';
 import accounts from './migrations/002-accounts.ts';
@@ -13,6 +12,10 @@ import guardianLinks from './migrations/008-guardian-links.ts';
 import deliveryOrder from './migrations/009-delivery-order.ts';
 import sightings from './migrations/010-sightings.ts';
 import retentionClock from './migrations/012-retention-clock.ts';
+import { openPool } from './pool.ts';
+import { kyselyOver } from './query-builder.ts';
+import { LONG_WORK } from './time-limits.ts';
+import { isUnavailable } from './unavailable.ts';
 
 const script = (text: string): Migration => ({
   async up(db) {
@@ -37,13 +40,17 @@ const MIGRATIONS = {
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */
 export async function migrate(connectionString: string): Promise<void> {
-  const pool = new pg.Pool({ connectionString });
-  await using db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
+  const pool = openPool(connectionString, { size: 1, limits: LONG_WORK });
+  const db = kyselyOver(pool.lease).withoutPlugins();
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error, results } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error, results } = await new Migrator({ db, provider })
+    .migrateToLatest()
+    .finally(pool.close);
   if (!error) return;
+  const failure = `The database could not be migrated: ${reasonOf(error)}.`;
+  if (isUnavailable(error)) throw new OperatorError(failure);
   const advice = results
     ? 'Its user must own it and be allowed to create roles.'
     : 'Its user must own it, and no later release may have opened it.';
-  throw new OperatorError(`The database could not be migrated: ${reasonOf(error)}. ${advice}`);
+  throw new OperatorError(`${failure} ${advice}`);
 }

@@ -11,6 +11,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { doorkeeper, type Caller, type Staff } from '../access/caller.ts';
 import { limitPerMinute } from '../access/rate-limit.ts';
 import type { Isolation, Work } from '../db/database.ts';
+import { takingTurns } from '../db/turns.ts';
 import type { Services } from '../services.ts';
 
 declare module 'fastify' {
@@ -52,13 +53,26 @@ export interface Api {
 const REQUESTS_PER_USER = 1200;
 // Many phones share one carrier address.
 const REQUESTS_PER_ADDRESS = 6000;
+/** One holds the subject's lock, and the next stands ready. */
+const WRITES_PER_SUBJECT = 2;
 
 export function createApi(app: FastifyInstance, services: Services): Api {
   const { settings, database, changes } = services;
   const limitUser = limitPerMinute(REQUESTS_PER_USER * settings.RATE_LIMIT_FACTOR);
   const limitAddress = limitPerMinute(REQUESTS_PER_ADDRESS * settings.RATE_LIMIT_FACTOR);
   const admit = doorkeeper(services);
+  const inTurn = takingTurns(WRITES_PER_SUBJECT);
   app.decorateRequest('caller', null);
+
+  /** Writes to one subject take turns, so that a stuck route leaves connections for the others. */
+  function transactionsFor(request: FastifyRequest, academyId: string): StaffContext['inAcademy'] {
+    return (work, isolation) =>
+      request.method === 'GET'
+        ? database.withAcademy(academyId, work, isolation)
+        : inTurn(`${academyId} ${subjectOf(request)}`, () =>
+            database.withAcademy(academyId, work, isolation),
+          );
+  }
 
   function serve<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
     const { method, access } = endpoint;
@@ -83,7 +97,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
           ...{ params, query, body, caller, now, request, reply },
           today: seoulDay(now),
           file: Buffer.isBuffer(body) ? body : NO_BYTES,
-          inAcademy: academyId && database.withAcademy.bind(null, academyId),
+          inAcademy: academyId && transactionsFor(request, academyId),
         } as Context<E>);
 
         // Whatever an administrator changes may show on any board, or change who may see it.
@@ -102,6 +116,13 @@ export function createApi(app: FastifyInstance, services: Services): Api {
 }
 
 const NO_BYTES = Buffer.alloc(0);
+
+/** What a write is about: the id in its path, the route in its body, or else its whole endpoint. */
+function subjectOf({ params, body, routeOptions }: FastifyRequest): string {
+  const { id } = params as { id?: string };
+  const { routeId } = (body ?? {}) as { routeId?: string };
+  return id ?? routeId ?? routeOptions.url ?? '';
+}
 
 function schemaOf(endpoint: Endpoint): FastifySchema {
   const { summary, access, params, query, body, upload, response, produces } = endpoint;

@@ -1,8 +1,10 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isUnavailable } from '../db/unavailable.ts';
 
 function refusalFor(error: FastifyError | ApiError, { headers }: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
+  if (isUnavailable(error)) return new ApiError('database_unavailable');
   // A malformed id names nothing.
   if (error.validationContext === 'params' || error.statusCode === 404)
     return new ApiError('not_found');
@@ -27,6 +29,7 @@ export function answerError(
   // What is out of someone's reach answers 404.
   const isRefusal = [401, 403, 429].includes(status) || (status === 404 && request.caller);
   if (code === 'internal') request.log.error({ ...about, err: error }, 'request failed');
+  else if (status === 503) request.log.warn({ ...about, err: error }, 'request failed');
   else if (isRefusal) request.log.info({ ...about, code }, 'request refused');
   void reply.code(status).type('application/json').send({ code, message });
 }

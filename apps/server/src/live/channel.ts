@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@pickup/core/seoul-time';
-import pg from 'pg';
 import type { Logger } from 'pino';
+import { openConnection, type Connection } from '../db/connection.ts';
 
 const RECONNECT_DELAY = 250;
-/** A listener that the network has cut off hears nothing, so it must ask to find out. */
-const PROBE_INTERVAL = 10 * SECOND;
+
+/** Each running server has one connection of this name. */
+export const CHANNEL_CONNECTION = 'pickup-changes';
 
 export interface Channel {
   /** Rejects while the connection is down. Each payload must be under 8,000 bytes. */
@@ -27,24 +27,17 @@ export async function openChannel(
 ): Promise<Channel> {
   const closing = new AbortController();
 
-  async function connect(): Promise<pg.Client> {
-    const fresh = new pg.Client({
-      connectionString,
-      application_name: 'pickup-changes',
-      connectionTimeoutMillis: 5 * SECOND,
-      query_timeout: 5 * SECOND,
-      pipeline: true,
-    });
-    fresh.on('error', (err) => log.warn({ err }, 'lost the connection for live updates'));
-    fresh.on('notification', ({ payload = '' }) => onPayload(payload));
+  async function connect(): Promise<Connection> {
+    const fresh = await openConnection(connectionString, CHANNEL_CONNECTION);
+    fresh.client.on('error', (err) => log.warn({ err }, 'lost the connection for live updates'));
+    fresh.client.on('notification', ({ payload = '' }) => onPayload(payload));
     try {
-      await fresh.connect();
       await fresh.query('listen changes');
     } catch (error) {
-      fresh.connection.stream.destroy();
+      await fresh.client.end();
       throw error;
     }
-    fresh.once('end', () => void (mending = reconnect()));
+    fresh.client.once('end', () => void (mending = reconnect()));
     return fresh;
   }
 
@@ -52,7 +45,7 @@ export async function openChannel(
     while (!closing.signal.aborted) {
       try {
         await sleep(RECONNECT_DELAY, null, closing);
-        client = await connect();
+        connection = await connect();
         onReconnect();
         return;
       } catch (err) {
@@ -62,26 +55,19 @@ export async function openChannel(
   }
 
   async function notify(payloads: string[]): Promise<void> {
-    const used = client;
-    try {
-      await used.query(`select pg_notify('changes', it) from unnest($1::text[]) it`, [payloads]);
-    } catch (error) {
-      used.connection.stream.destroy();
-      throw error;
-    }
+    const text = `select pg_notify('changes', it) from unnest($1::text[]) it`;
+    await connection.query({ text, values: [payloads] });
   }
 
   let mending = Promise.resolve();
-  let client = await connect();
-  const probe = setInterval(() => void notify([]).catch(() => undefined), PROBE_INTERVAL);
+  let connection = await connect();
 
   return {
     notify,
     async close() {
       closing.abort();
-      clearInterval(probe);
       await mending;
-      await client.end();
+      await connection.client.end();
     },
   };
 }

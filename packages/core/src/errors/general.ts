@@ -37,4 +37,9 @@ export const generalErrors = {
     en: 'The server could not finish this. Try again.',
     ko: '서버에서 처리하지 못했습니다. 다시 시도해 주세요.',
   },
+  database_unavailable: {
+    status: 503,
+    en: 'The server cannot read or store records just now. Try again shortly.',
+    ko: '지금은 서버에서 기록을 읽거나 저장할 수 없습니다. 잠시 후 다시 시도해 주세요.',
+  },
 } satisfies ErrorCatalogue;

@@ -1,8 +1,12 @@
+import { SECOND } from '@pickup/core/seoul-time';
 import { Command } from 'commander';
 import { requireEncryptedTraffic } from '../../http/tls.ts';
 import { readSettings } from '../../settings.ts';
 import { openSite } from '../site.ts';
 import { untilStopped } from '../until-stopped.ts';
+
+/** Ending then loses nothing: whatever was acknowledged is in the database. */
+const STOP_LIMIT = 25 * SECOND;
 
 export const serveCommand = new Command('serve')
   .description('run the API, the web app and the workers')
@@ -19,5 +23,9 @@ export const serveCommand = new Command('serve')
     const server = await startServer({ ...site, dispatcher });
     await stopped;
     site.log.info('stopping');
+    setTimeout(() => {
+      site.log.error('could not stop in good order');
+      process.exit(1);
+    }, STOP_LIMIT).unref();
     await server.close();
   });

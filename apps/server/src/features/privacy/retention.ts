@@ -21,7 +21,7 @@ export async function startRetention(services: Services): Promise<StopWorker> {
 
 export async function enforceRetention(services: Services): Promise<void> {
   const { database, settings, log } = services;
-  const db = database.acrossAcademies;
+  const db = database.forLongWork;
   const reading = services.now();
   const now = await believedTime(db, reading);
   if (now < reading) log.warn('the clock has jumped or the server was off, so retention waits');

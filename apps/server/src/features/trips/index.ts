@@ -30,8 +30,8 @@ export const trips: Feature = (api, services) => {
   );
 
   const extendPath = pathExtender(services);
-  api.serve(uploadPoints, async ({ params, body, caller }) => {
-    const { stored, state, routeId } = await extendPath(caller, params.id, body);
+  api.serve(uploadPoints, async ({ params, body, caller, inAcademy }) => {
+    const { stored, state, routeId } = await extendPath({ caller, inAcademy }, params.id, body);
     const { academyId } = caller;
     if (stored > 0) services.changes.announce({ academyId, routeId, positionOnly: true });
     return { stored, dropped: body.points.length - stored, state };
