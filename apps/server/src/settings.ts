@@ -21,6 +21,17 @@ const Origin = z
   .refine((url) => url.href === `${url.origin}/`, 'must have nothing after the host and port')
   .transform((url) => url.origin);
 
+const HeartbeatUrl = z
+  .url({
+    protocol: /^https?$/,
+    abort: true,
+    error: 'must be like https://monitor.example.com/ping',
+  })
+  .refine((text) => {
+    const { username, password } = new URL(text);
+    return !username && !password;
+  }, 'must have no user or password before the host');
+
 const TileTemplate = z
   .string()
   .regex(
@@ -55,6 +66,7 @@ const Settings = z.object({
     .optional(),
   MAIL_FROM: z.string().optional(),
   METRICS_TOKEN: z.string().min(24, 'must have 24 characters or more').optional(),
+  HEARTBEAT_URL: HeartbeatUrl.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive('must be above 0').default(1),
   PATH_RETENTION_DAYS: wholeNumber(1, 365).default(90),

@@ -3,13 +3,16 @@ import { statfs } from 'node:fs/promises';
 import { DAY, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { openPosition } from '../crypto/position-cipher.ts';
 import { askDatabase } from '../db/check-database.ts';
+import { answeredWithin } from '../db/unavailable.ts';
 import { loadDispatcher } from '../features/messages/delivery/load-dispatcher.ts';
-import { waitingMessages } from '../features/operations/index.ts';
+import { proveStorage, waitingMessages } from '../features/operations/index.ts';
+import { MAX_WATCHDOG_LAG, watchdogLag } from '../features/watchdog/index.ts';
 import { readCertificate, requireEncryptedTraffic } from '../http/tls.ts';
+import { CHANNEL_CONNECTION } from '../live/channel.ts';
 import { openMailTransport } from '../mail-transport.ts';
 import { reasonOf } from '../operator-error.ts';
 import { secretsFileOf, type Settings } from '../settings.ts';
-import { hasDatabase, openSite, type Site } from './site.ts';
+import { hasDatabase, openSite, reachPostgres, type Site } from './site.ts';
 
 interface Result {
   verdict: 'ok' | 'warning' | 'FAULT';
@@ -22,6 +25,9 @@ const ok = (text: string): Result => ({ verdict: 'ok', text });
 const warning = (text: string): Result => ({ verdict: 'warning', text });
 const fault = (error: unknown): Result => ({ verdict: 'FAULT', text: reasonOf(error) });
 
+/** Long enough to start the private PostgreSQL. */
+const POSTGRES_WAIT = 20 * SECOND;
+
 /** Everything that `doctor` looks at. One fault does not hide the next. */
 export async function* examine(settings: Settings): AsyncGenerator<Finding> {
   yield* findings(settings, { tls, gateway, mail, disk });
@@ -33,8 +39,10 @@ export async function* examine(settings: Settings): AsyncGenerator<Finding> {
     return;
   }
   try {
-    await using site = await openSite(settings);
-    yield* findings(site, { database, clock, keys, messages });
+    await using opened = new AsyncDisposableStack();
+    opened.use(await answeredWithin(POSTGRES_WAIT, reachPostgres(settings)));
+    const site = opened.use(await openSite(settings));
+    yield* findings(site, { database, storage, clock, keys, watchdog, messages });
   } catch (error) {
     yield { subject: 'database', ...fault(error) };
   }
@@ -92,6 +100,15 @@ async function database({ databaseUrl, postgresMajor }: Site): Promise<Result> {
   return ok(`PostgreSQL ${postgresMajor}, ${String(await askDatabase(databaseUrl, size))}`);
 }
 
+async function storage(site: Site): Promise<Result> {
+  try {
+    await proveStorage(site.database);
+    return ok('a tap could be stored');
+  } catch (error) {
+    return fault(`a tap could not be stored: ${reasonOf(error)}`);
+  }
+}
+
 async function clock({ databaseUrl }: Site): Promise<Result> {
   const theirs = Number(await askDatabase(databaseUrl, 'select now()'));
   const seconds = Math.round(Math.abs(theirs - Date.now()) / SECOND);
@@ -108,6 +125,23 @@ async function keys({ database: { acrossAcademies }, keyring, settings }: Site):
     }
   }
   return ok(`${secretsFileOf(settings)} opens the oldest and newest paths`);
+}
+
+async function watchdog({ databaseUrl, database: { acrossAcademies } }: Site): Promise<Result> {
+  const isServed = await askDatabase(
+    databaseUrl,
+    `select true from pg_stat_activity
+     where datname = current_database() and application_name = '${CHANNEL_CONNECTION}'`,
+  );
+  if (!isServed) {
+    const trips = acrossAcademies.selectFrom('trip').select('id').where('endedAt', 'is', null);
+    return (await trips.limit(1).executeTakeFirst())
+      ? fault('no server is running, and a van is on the road')
+      : warning('no server is running');
+  }
+  const lag = await watchdogLag(acrossAcademies);
+  const text = `the last good sweep was ${Math.round(lag / SECOND)} s ago`;
+  return lag > MAX_WATCHDOG_LAG ? fault(`${text}; see the server's log`) : ok(text);
 }
 
 async function messages({ database: { acrossAcademies } }: Site): Promise<Result> {

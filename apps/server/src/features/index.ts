@@ -7,7 +7,7 @@ import { exceptions } from './exceptions/index.ts';
 import { families, startApproaches } from './families/index.ts';
 import { live } from './live/index.ts';
 import { messages, startDelivery } from './messages/index.ts';
-import { operations } from './operations/index.ts';
+import { operations, startHeartbeat } from './operations/index.ts';
 import { privacy, startRetention } from './privacy/index.ts';
 import { roster } from './roster/index.ts';
 import { routes } from './routes/index.ts';
@@ -36,4 +36,10 @@ export const FEATURES: Feature[] = [
   operations,
 ];
 
-export const WORKERS: Worker[] = [startDelivery, startWatchdog, startApproaches, startRetention];
+export const WORKERS: Worker[] = [
+  startDelivery,
+  startWatchdog,
+  startApproaches,
+  startRetention,
+  startHeartbeat,
+];

@@ -9,4 +9,6 @@ export const doctorCommand = new Command('doctor')
       console.log(`${verdict.padEnd(8)}${subject.padEnd(10)}${text}`);
       if (verdict === 'FAULT') process.exitCode = 1;
     }
+    // A frozen database can leave a connection waiting for ever.
+    if (process.exitCode) process.stdout.write('', () => process.exit());
   });

@@ -1,20 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@pickup/core/seoul-time';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
+import { answeredWithin, DatabaseUnreachable } from '../../db/unavailable.ts';
 import type { Services } from '../../services.ts';
+import { DUTIES, type Duty } from '../../vitals.ts';
+import { MAX_WATCHDOG_LAG } from '../watchdog/index.ts';
+import { proveStorage } from './prove-storage.ts';
 
-/** 200 while the database answers, and 503 while it does not. */
-export function serveHealth(app: FastifyInstance, { database }: Services): void {
-  // Anyone may ask, so callers share the query in flight rather than each taking a connection.
-  let probe: Promise<unknown> | undefined;
+type Status = 'ready' | 'database_unreachable' | 'database_unwritable' | `${Duty}_stalled`;
+
+/** Each leaves time to replace a silent connection and try again. */
+const STALLED_AFTER: Record<Duty, number> = { watchdog: MAX_WATCHDOG_LAG, delivery: 30 * SECOND };
+
+// Together they keep the answer within 3 seconds.
+const STORAGE_WAIT = 2.2 * SECOND;
+const REST_BETWEEN_CHECKS = 200;
+
+async function statusOf({ database, vitals, log }: Services): Promise<Status> {
+  try {
+    await answeredWithin(STORAGE_WAIT, proveStorage(database));
+  } catch (err) {
+    log.warn({ err }, 'a tap could not be stored now');
+    return err instanceof DatabaseUnreachable ? 'database_unreachable' : 'database_unwritable';
+  }
+  const stalled = DUTIES.find((duty) => vitals.silenceOf(duty) > STALLED_AFTER[duty]);
+  return stalled ? `${stalled}_stalled` : 'ready';
+}
+
+/** 200 while this server is doing its job, and otherwise 503 with the reason. */
+export function serveHealth(app: FastifyInstance, services: Services): void {
+  // Anyone may ask, and a check writes. So callers share one, and the next follows after a rest.
+  let checking: Promise<Status> | undefined;
+  let rested = Promise.resolve();
+
+  async function check(): Promise<Status> {
+    await rested;
+    const status = await statusOf(services);
+    rested = sleep(REST_BETWEEN_CHECKS);
+    checking = undefined;
+    return status;
+  }
+
   app.get('/healthz', { config: { access: 'anyone' } }, async (_, reply) => {
+    checking ??= check();
+    const status = await checking;
     reply.header('cache-control', 'no-store');
-    try {
-      await (probe ??= sql`select 1`
-        .execute(database.acrossAcademies)
-        .finally(() => (probe = undefined)));
-      return { status: 'ready' };
-    } catch {
-      return reply.code(503).send({ status: 'database_unreachable' });
-    }
+    return reply.code(status === 'ready' ? 200 : 503).send({ status });
   });
 }

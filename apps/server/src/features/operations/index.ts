@@ -4,6 +4,8 @@ import { serveHealth } from './health.ts';
 import { serveMetrics } from './metrics.ts';
 import { site } from './site.ts';
 
+export { startHeartbeat } from './heartbeat.ts';
+export { proveStorage } from './prove-storage.ts';
 export { waitingMessages } from './waiting-messages.ts';
 
 export const operations: Feature = (api, services) => {
