@@ -21,7 +21,7 @@ beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 const fixture = (name: string) =>
-  readFileSync(new URL(`../../../test/rosters/${name}`, import.meta.url));
+  readFileSync(new URL(`../../../../test/rosters/${name}`, import.meta.url));
 
 function workbook(sheets: Record<string, unknown[][]>, bookType: BookType = 'xlsx'): Buffer {
   const book = utils.book_new();
