@@ -21,7 +21,7 @@ keysCommand
   )
   .action(async (options: Options) => {
     await using site = await openExistingSite();
-    const [file, db] = [secretsFileOf(site.settings), site.database.acrossAcademies];
+    const [file, db] = [secretsFileOf(site.settings), site.database.forLongWork];
     console.log(`Key ${await switchKey(file, db, kindOf(options))} is now in use.`);
     if (options.signing) console.log("All sign-ins and guardians' links have ended.");
     else console.log(`${await resealPoints(file, db)} stored points were encrypted again.`);
