@@ -1,6 +1,6 @@
 import { equal, match, ok } from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { CANCEL_WINDOW } from '@pickup/core/boarding/rules';
+import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import type { SignedIn } from '@pickup/core/contract/accounts';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { Driver, PhoneDriver } from './driver.ts';

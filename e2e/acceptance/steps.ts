@@ -1,4 +1,4 @@
-import { CANCEL_WINDOW } from '@pickup/core/boarding/rules';
+import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import type { Notice } from '@pickup/core/contract/notice';
 import type { Trip, TripDetail } from '@pickup/core/contract/trips';
 import type { Driver } from './driver.ts';

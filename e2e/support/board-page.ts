@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { CANCEL_WINDOW, type Status } from '@pickup/core/boarding/rules';
+import { CANCEL_WINDOW, type Status } from '@pickup/core/runs/taps';
 
 const STATUS_WORDS: Record<Status, string> = {
   waiting: '대기',

@@ -1,4 +1,4 @@
-import { CANCEL_WINDOW } from '@pickup/core/boarding/rules';
+import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import {
   board,

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { NoticeType } from '@pickup/core/boarding/rules';
+import type { NoticeType } from '@pickup/core/runs/taps';
 import { getBoard } from '@pickup/core/contract/board';
+import type { Direction } from '@pickup/core/contract/roster-entities';
+import { updateRoute } from '@pickup/core/contract/routes';
 import { createSend } from '@pickup/core/contract/sends';
 import { initialsOf } from '@pickup/core/search';
 import type { Insertable } from 'kysely';
 import { signAccessToken } from '../src/access/access-token.ts';
 import { unusedLinkCode } from '../src/access/codes.ts';
 import type { Tables } from '../src/db/tables/index.ts';
+import { setRides, timetableIdOn } from '../src/features/timetable/index.ts';
 import { apiClient } from '../src/http/client.ts';
 import type { TestServer } from './server.ts';
 
@@ -44,6 +47,8 @@ export interface StudentPlan {
   grade?: string;
   stopName?: string;
   weekdays?: number[];
+  direction?: Direction;
+  handoverTo?: string[];
   guardians?: Fields<'guardian'>[];
 }
 
@@ -56,23 +61,30 @@ export async function addAcademy(server: TestServer, name = '한빛영어') {
     .returning('id')
     .executeTakeFirstOrThrow();
 
+  const { withAcademy } = server.services.database;
+  const timetableId = await withAcademy(academyId, (own) => timetableIdOn(own, '2027-01-01'));
+
   const addStaff = (fields: Fields<'appUser'> = {}) =>
     addUser(server, { academyId, locationConsent: true, ...fields });
 
   async function addStudent(plan: StudentPlan, routeIds: string[]) {
-    const { name, grade, stopName = '푸른초 정문', weekdays, guardians = [{}] } = plan;
+    const {
+      name,
+      grade,
+      stopName = '푸른초 정문',
+      weekdays,
+      direction,
+      handoverTo,
+      guardians = [{}],
+    } = plan;
     const student = await db
       .insertInto('student')
-      .values({ academyId, name, nameInitials: initialsOf(name), grade })
+      .values({ academyId, name, nameInitials: initialsOf(name), grade, handoverTo })
       .returningAll()
       .executeTakeFirstOrThrow();
     const own = { academyId, studentId: student.id };
-    for (const routeId of routeIds) {
-      await db
-        .insertInto('ride')
-        .values({ ...own, routeId, stopName, weekdays })
-        .execute();
-    }
+    const rides = routeIds.map((routeId) => ({ routeId, stopName, weekdays, direction }));
+    await withAcademy(academyId, (own) => setRides(own, timetableId, [{ id: student.id, rides }]));
     const rows = guardians.map((fields, position) => ({
       ...own,
       position,
@@ -87,17 +99,21 @@ export async function addAcademy(server: TestServer, name = '한빛영어') {
   }
 
   /** A route with its own chaperone and students. */
-  async function addVan(plans: (string | StudentPlan)[] = [], fields: Fields<'route'> = {}) {
+  async function addVan(
+    plans: (string | StudentPlan)[] = [],
+    { stops, ...fields }: Fields<'route'> & { stops?: string[] } = {},
+  ) {
     const chaperone = await addStaff();
     const route = await db
       .insertInto('route')
-      .values({ academyId, name: '1호차', ...fields })
+      .values({ academyId, timetableId, name: '1호차', ...fields })
       .returningAll()
       .executeTakeFirstOrThrow();
     await db
       .insertInto('assignment')
       .values({ academyId, routeId: route.id, userId: chaperone.id })
       .execute();
+    if (stops) await admin.call(updateRoute, { params: route, body: { stops } });
     const students: Awaited<ReturnType<typeof addStudent>>[] = [];
     for (const plan of plans) {
       students.push(await addStudent(typeof plan === 'string' ? { name: plan } : plan, [route.id]));
@@ -105,7 +121,10 @@ export async function addAcademy(server: TestServer, name = '한빛영어') {
     const tap = (
       type: NoticeType,
       children: ({ id: string } | undefined)[],
-      { by = chaperone, ...more }: { by?: TestUser; localId?: string; ageMs?: number } = {},
+      {
+        by = chaperone,
+        ...more
+      }: { by?: TestUser; localId?: string; ageMs?: number; receivedBy?: string } = {},
     ) =>
       by.call(createSend, {
         body: {
@@ -126,7 +145,7 @@ export async function addAcademy(server: TestServer, name = '한빛영어') {
   }
 
   const admin = await addStaff({ name: '한원장', role: 'admin' });
-  return { id: academyId, name, admin, addStaff, addStudent, addVan };
+  return { id: academyId, name, timetableId, admin, addStaff, addStudent, addVan };
 }
 
 export type TestAcademy = Awaited<ReturnType<typeof addAcademy>>;

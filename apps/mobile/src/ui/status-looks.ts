@@ -1,4 +1,4 @@
-import type { Status } from '@pickup/core/boarding/rules';
+import type { Status } from '@pickup/core/runs/taps';
 import type { ChipProps } from './chip';
 
 export const STATUS_LOOKS: Record<Status, Omit<ChipProps, 'label'>> = {

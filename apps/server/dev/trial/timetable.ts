@@ -1,4 +1,4 @@
-import type { BoardStudent } from '@pickup/core/contract/board';
+import type { Rider } from '@pickup/core/contract/board';
 import type { Position } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { SECOND } from '@pickup/core/seoul-time';
@@ -12,7 +12,7 @@ const legTime = (): number => Math.round(USUAL_LEG * (1 - Math.random() / 5));
 /** One loop of an invented van, a little quicker or slower each time. */
 export function inventTimetable(
   van: InventedVan,
-  riders: readonly BoardStudent[],
+  riders: readonly Rider[],
   departsAt: number,
 ): Timetable {
   const fixes: TimedFix[] = [];

@@ -1,5 +1,5 @@
 import type { LinkView, RideDay } from '@pickup/core/contract/link-view';
-import { koreanDate, koreanDay, koreanWeekday } from '@pickup/core/guardian/korean-day';
+import { koreanDate, koreanDay, koreanWeekday } from '@pickup/core/families/korean-day';
 import { addDays, seoulDay, type Day } from '@pickup/core/seoul-time';
 import { html, type TemplateResult } from 'lit-html';
 import { repeat } from 'lit-html/directives/repeat.js';

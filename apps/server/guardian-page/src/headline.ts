@@ -1,8 +1,8 @@
-import { minutesUntil } from '@pickup/core/arrival/approach';
+import { minutesUntil } from '@pickup/core/forecast/approach';
 import type { NoEstimate } from '@pickup/core/contract/arrival-estimate';
 import type { LinkedRide, LinkView, Unseen } from '@pickup/core/contract/link-view';
 import { LONGEST_SILENCE } from '@pickup/core/geo';
-import { koreanDay } from '@pickup/core/guardian/korean-day';
+import { koreanDay } from '@pickup/core/families/korean-day';
 import { millisOf, seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import { html, type TemplateResult } from 'lit-html';
 
@@ -27,6 +27,13 @@ export function outlook(
   if (typeof van === 'string') return { state: van };
   return now - millisOf(van.recordedAt) > LONGEST_SILENCE ? { state: 'stale' } : van.estimate;
 }
+
+const DID_NOT_RIDE = [
+  '차량에 타지 않았습니다',
+  '승차 알림은 잘못 보낸 것입니다. 학원에 확인해 주세요.',
+];
+
+export const didNotRide = ({ end }: LinkedRide): boolean => end?.type === 'did_not_ride';
 
 export const endWord = ({ end }: LinkedRide): string =>
   end?.type === 'arrival' ? '학원 도착' : '하차';
@@ -56,7 +63,7 @@ export function headline(view: LinkView, now: number): TemplateResult {
     const wait = minutes < 1 ? '곧 도착' : `약 ${minutes}분 뒤`;
     return timeBoard(`${ride.to ?? ''} 도착 예정`, coming.at, wait);
   }
-  const [what, why] = NO_TIME[coming.state];
+  const [what, why] = didNotRide(ride) ? DID_NOT_RIDE : NO_TIME[coming.state];
   return html`
     <div class="headline">
       <p class="name">${what}</p>

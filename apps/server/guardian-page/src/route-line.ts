@@ -1,10 +1,12 @@
 import type { LinkedRide, LinkView } from '@pickup/core/contract/link-view';
 import { seoulTime } from '@pickup/core/seoul-time';
 import { html, nothing, type TemplateResult } from 'lit-html';
-import { dayIfPast, endWord, outlook } from './headline.ts';
+import { dayIfPast, didNotRide, endWord, outlook } from './headline.ts';
 import { icon } from './icons.ts';
 
-export function statusChip({ end }: LinkedRide): TemplateResult {
+export function statusChip(ride: LinkedRide): TemplateResult {
+  if (didNotRide(ride)) return html`<p class="chip" role="status">타지 않음</p>`;
+  const { end } = ride;
   const done = end?.type === 'arrival' ? '학원 도착' : '하차 완료';
   return html`
     <p class="chip ${end ? 'done' : 'aboard'}" role="status">
@@ -16,6 +18,7 @@ export function statusChip({ end }: LinkedRide): TemplateResult {
 /** The child's two ends of the ride, with yellow on where they are now. */
 export function routeLine(view: LinkView, now: number): TemplateResult {
   const { ride } = view;
+  if (didNotRide(ride)) return html``;
   const coming = outlook(view, now);
 
   const step = (

@@ -17,7 +17,7 @@ export const carriesLink = sql<boolean>`(message.type = 'boarding' and exists (
   where guardian.id = message.guardian_id and guardian.phone = message.recipient
     and guardian.link_consent_at <= message.created_at
     and guardian.removed_at is null and student.deleted_at is null
-    and not exists (select from withdrawal where withdrawal.event_id = message.event_id)
+    and not exists (select from withdrawal where withdrawal.event_id = message.event_id and not link_stays)
     and not exists (
       select from link_revocation
       where link_revocation.student_id = student.id and revoked_at >= message.created_at)))`;

@@ -1,56 +1,53 @@
 import { found } from '@pickup/core/api-error';
-import type { Route } from '@pickup/core/contract/roster-entities';
+import type { Duty } from '@pickup/core/contract/board';
 import type { Day } from '@pickup/core/seoul-time';
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database.ts';
-import type { Tables } from '../db/tables/index.ts';
 import type { Staff } from './caller.ts';
 
-/**
- * Whether the row `route` is the caller's: any route for an administrator, otherwise one assigned
- * to them. A substitute's day lasts until the trip they started has ended.
- */
-export function withinReach(
-  caller: { [Field in 'id' | 'role']: Staff[Field] | Expression<Staff[Field]> },
-  today: Day,
-): RawBuilder<boolean> {
-  return sql`(route.deleted_at is null and (${caller.role} = 'admin' or exists (
-    select from assignment
-    where route_id = route.id and user_id = ${caller.id}
-      and (day is null or day = ${today} or exists (
-        select from trip
-        where route_id = route.id and ended_at is null
-          and chaperone_id = assignment.user_id and trip.day = assignment.day)))))`;
-}
+type Person = { [Field in 'id' | 'role']: Staff[Field] | Expression<Staff[Field]> };
 
-/** The caller's routes, in the order of the day. */
-export function selectRoutes(
+/** A substitute's day lasts until the trip they started has ended. */
+const isAssigned = ({ id }: Person, today: Day): RawBuilder<boolean> => sql`exists (
+  select from assignment
+  where route_id = route.id and user_id = ${id}
+    and (day is null or day = ${today} or exists (
+      select from trip join trip_run on trip_id = trip.id
+      where trip.academy_id = route.academy_id and ended_at is null and trip_run.route_id = route.id
+        and chaperone_id = assignment.user_id and trip.day = assignment.day)))`;
+
+/** In the usual crew of the route's vehicle, or of the one that has taken over today's run. */
+const isInCrew = ({ id }: Person, today: Day, duty: Duty): RawBuilder<boolean> => sql`exists (
+  select from crew_member
+  where user_id = ${id} and duty = ${duty} and vehicle_id in (route.vehicle_id, (
+    select vehicle_id from run_exception
+    where academy_id = route.academy_id and day = ${today} and route_id = route.id)))`;
+
+/** Whether the caller may work the row `route`: an administrator, or one of its chaperones. */
+export const withinReach = (caller: Person, today: Day): RawBuilder<boolean> =>
+  sql`(route.deleted_at is null and (
+    ${caller.role} = 'admin' or ${isAssigned(caller, today)} or ${isInCrew(caller, today, 'chaperone')}))`;
+
+/** Whether the caller may read the row `route`: its driver may too. */
+export const withinSight = (caller: Person, today: Day): RawBuilder<boolean> =>
+  sql`(${withinReach(caller, today)}
+    or route.deleted_at is null and ${isInCrew(caller, today, 'driver')})`;
+
+/** Those of the routes that the caller may work. */
+export function routesInReach(
   db: Db,
   caller: Staff,
   today: Day,
-): SelectQueryBuilder<Tables, 'route', Route> {
+  ids: readonly string[],
+): Promise<{ id: string }[]> {
   return db
     .selectFrom('route')
-    .select([
-      'id',
-      'academyId',
-      'name',
-      'active',
-      'direction',
-      'departureTime',
-      'vehicleId',
-      'stops',
-    ])
-    .select(
-      sql<string[]>`array(
-        select user_id from assignment where route_id = route.id and day is null order by user_id
-      )`.as('chaperoneIds'),
-    )
+    .select('id')
+    .where(sql<boolean>`id = any(${ids})`)
     .where(withinReach(caller, today))
-    .orderBy('departureTime')
-    .orderBy('name');
+    .execute();
 }
 
-export async function requireRoute(db: Db, caller: Staff, today: Day, id: string): Promise<Route> {
-  return found(await selectRoutes(db, caller, today).where('id', '=', id).executeTakeFirst());
+export async function requireRoute(db: Db, caller: Staff, today: Day, id: string): Promise<void> {
+  found((await routesInReach(db, caller, today, [id]))[0]);
 }

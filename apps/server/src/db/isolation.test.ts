@@ -75,7 +75,7 @@ test('a transaction is confined even if its session has forgotten the role', asy
 test('a row can be neither written into another academy nor pointed at one', async () => {
   await expect(
     withAcademy(ours.id, (db) =>
-      db.insertInto('route').values({ academyId: theirs.id, name: 'x' }).execute(),
+      db.insertInto('vehicle').values({ academyId: theirs.id, name: 'x' }).execute(),
     ),
   ).rejects.toThrow(/row-level security/);
 

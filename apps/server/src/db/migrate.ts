@@ -12,6 +12,8 @@ import guardianLinks from './migrations/008-guardian-links.ts';
 import deliveryOrder from './migrations/009-delivery-order.ts';
 import sightings from './migrations/010-sightings.ts';
 import retentionClock from './migrations/012-retention-clock.ts';
+import timetables from './migrations/013-timetables.ts';
+import vanTrips from './migrations/014-van-trips.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
 import { LONG_WORK } from './time-limits.ts';
@@ -36,6 +38,8 @@ const MIGRATIONS = {
   '009-delivery-order': script(deliveryOrder),
   '010-sightings': script(sightings),
   '012-retention-clock': script(retentionClock),
+  '013-timetables': script(timetables),
+  '014-van-trips': script(vanTrips),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

@@ -1,4 +1,4 @@
-import type { NoticeType } from '@pickup/core/boarding/rules';
+import type { NoticeType } from '@pickup/core/runs/taps';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import type { Position } from '@pickup/core/geo';
 

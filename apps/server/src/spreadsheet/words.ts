@@ -1,4 +1,4 @@
-import type { EventType } from '@pickup/core/boarding/rules';
+import type { EventType } from '@pickup/core/runs/taps';
 import type { MessageType, NoticeStatus } from '@pickup/core/contract/notice';
 import { NOTICE_NAMES } from '@pickup/core/roster/cells';
 import { seoulDay, seoulTime } from '@pickup/core/seoul-time';
@@ -8,6 +8,8 @@ export type Words = Record<'ko' | 'en', string>;
 
 export const TYPES: Record<MessageType | EventType, Words> = {
   ...NOTICE_NAMES,
+  no_show: { ko: '미탑승', en: 'No-show' },
+  did_not_ride: { ko: '타지 않음', en: 'Did not ride' },
   accounted_for: { ko: '소재 확인', en: 'Accounted for' },
   correction: { ko: '정정', en: 'Correction' },
   staff_alert: { ko: '직원 경보', en: 'Staff alert' },

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { NoticeType } from '@pickup/core/boarding/rules';
+import type { NoticeType } from '@pickup/core/runs/taps';
 import type { AlertKind } from '@pickup/core/contract/alerts';
 import { metresBetween, offsetBy, type Position } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';

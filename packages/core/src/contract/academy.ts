@@ -9,6 +9,11 @@ export const Vehicle = z.object({
   name: z.string(),
   plate: z.string(),
   driverName: z.string(),
+  /** For children. */
+  seats: z.int().nullable(),
+  /** Its usual crew, who reach every route that it drives. The driver only reads. */
+  chaperoneIds: z.array(Id),
+  driverId: Id.nullable(),
   version: Version,
 });
 export type Vehicle = z.infer<typeof Vehicle>;
@@ -17,6 +22,10 @@ export const VehicleInput = z.object({
   name: Name,
   plate: line(20).default(''),
   driverName: line(50).default(''),
+  /** Where one of these is left out, the vehicle keeps what it had. */
+  seats: z.int().min(1).max(100).nullish(),
+  chaperoneIds: z.array(Id).max(100).optional(),
+  driverId: Id.nullish(),
 });
 
 export const Academy = z.object({
@@ -102,7 +111,7 @@ export const updateVehicle = endpoint({
   method: 'PUT',
   path: '/vehicles/:id',
   access: 'admin',
-  summary: 'Replace a vehicle’s name, plate and driver',
+  summary: 'Replace a vehicle’s name, plate, seats and crew',
   params: ById,
   body: VehicleInput.extend({ version: Version.optional() }),
   response: Vehicle,

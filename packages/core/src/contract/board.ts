@@ -1,38 +1,91 @@
 import * as z from 'zod';
-import { EVENT_TYPES, STATUSES } from '../boarding/rules.ts';
+import { EVENT_TYPES, STATUSES } from '../runs/taps.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, Instant } from './fields.ts';
-import { DayException, Route, Student } from './roster-entities.ts';
-import { Trip } from './trips.ts';
+import { ById, Day, Id, Instant, Name, TimeOfDay } from './fields.ts';
+import { Attendance, RunPlan } from './plan.ts';
+import { DayException, Direction, Route, Student } from './roster-entities.ts';
+import { Place, Trip } from './trips.ts';
 
-/** A student as one route sees them today. `rides` holds that route's alone. */
-export const BoardStudent = Student.extend({
-  status: z.enum(STATUSES),
+/** A status, or why a child who is not riding is not. `missed` is the one that nobody has explained. */
+export const Standing = z.enum([
+  ...STATUSES,
+  'absent',
+  'no_show',
+  'moved',
+  'did_not_ride',
+  'missed',
+]);
+export type Standing = z.infer<typeof Standing>;
+
+/** A child's latest event of the day on another run. */
+export const Elsewhere = z.object({
+  type: z.enum(EVENT_TYPES),
+  routeId: Id,
+  routeName: z.string(),
+  departureTime: TimeOfDay.nullable(),
+  direction: Direction.nullable(),
+  occurredAt: Instant,
+  /** Since their event on this run, they have boarded another or left on foot. */
+  overtakes: z.boolean(),
+});
+export type Elsewhere = z.infer<typeof Elsewhere>;
+
+/** A child as one run sees them. `rides` holds that route's alone. */
+export const Rider = Student.extend({
+  attendance: Attendance,
   expectedToday: z.boolean(),
+  /** Somebody has said that they ride on this day. Otherwise it is only the default. */
+  stated: z.boolean(),
+  direction: Direction.nullable(),
+  visitId: Id.nullable(),
   stopName: z.string(),
+  plannedTime: TimeOfDay.nullable(),
   exceptions: z.array(DayException),
+  status: z.enum(STATUSES),
   /** The event behind the status: the one that a correction withdraws. */
-  statusEvent: z.object({ id: Id, type: z.enum(EVENT_TYPES), occurredAt: Instant }).nullable(),
+  statusEvent: z
+    .object({ id: Id, type: z.enum(EVENT_TYPES), occurredAt: Instant, place: Place.nullable() })
+    .nullable(),
+  /** Has ridden this run's trip, which is still running. */
   onActiveTrip: z.boolean(),
   aboardElsewhere: z.boolean(),
+  elsewhere: Elsewhere.nullable(),
+  /** When they last got on, got off or left, on any run. */
   lastEventAt: Instant.nullable(),
+  /** When one of their events on this run was last withdrawn. */
+  correctedAt: Instant.nullable(),
 });
-export type BoardStudent = z.infer<typeof BoardStudent>;
+export type Rider = z.infer<typeof Rider>;
 
-export const Board = z.object({
-  route: Route,
-  day: Day,
-  /** The academy is closed today. */
-  closed: z.boolean(),
-  /** The active trip, or else the last one that ended today. */
+/** The vehicle that makes a run, whatever other routes it is driving. */
+export const VanState = z.object({
+  headCount: z.int(),
+  /** The part of the head count that is not on this board. */
+  aboardOtherRuns: z.int(),
+  activeTrips: z.array(Trip),
+  /** The trip whose empty-van check is owed now. */
+  uncheckedTrip: Trip.nullable(),
+});
+export type VanState = z.infer<typeof VanState>;
+
+export const Board = RunPlan.extend({
+  /** The active trip, or else the last one that made this run. */
   trip: Trip.nullable(),
-  students: z.array(BoardStudent),
+  van: VanState,
+  students: z.array(Rider),
 });
 export type Board = z.infer<typeof Board>;
 
+/** A driver only reads. */
+export const Duty = z.enum(['chaperone', 'driver']);
+export type Duty = z.infer<typeof Duty>;
+
 export const Run = z.object({
   route: Route,
+  duty: Duty,
+  departureTime: TimeOfDay.nullable(),
   trip: Trip.nullable(),
+  van: VanState,
   expected: z.int(),
   aboard: z.int(),
   /** Expected, and not yet tapped. */
@@ -52,9 +105,9 @@ export const getBoard = endpoint({
   method: 'GET',
   path: '/routes/:id/board',
   access: 'staff',
-  summary: 'A route, its trip and its students as they stand now',
+  summary: 'Today’s run of a route, with its trip, its van and its riders as they stand now',
   params: ById,
-  response: Board,
+  response: Board.extend({ duty: Duty }),
 });
 
 export const listRouteStudents = endpoint({
@@ -63,5 +116,31 @@ export const listRouteStudents = endpoint({
   access: 'staff',
   summary: 'The route’s students, and anyone aboard it',
   params: ById,
-  response: z.array(BoardStudent),
+  response: z.array(Rider),
+});
+
+export const Carrying = z.object({
+  /** The child's whole name. */
+  name: Name,
+  /** Which of the `namesakes` is meant. */
+  studentId: Id.optional(),
+  /** By default the route's. */
+  direction: Direction.optional(),
+  /** By default the child's own stop. */
+  visitId: Id.optional(),
+});
+export type Carrying = z.infer<typeof Carrying>;
+
+export const carryChild = endpoint({
+  method: 'POST',
+  path: '/routes/:id/carried-children',
+  access: 'staff',
+  summary: 'Put any enrolled child on today’s run, by their whole name. The director is shown it',
+  params: ById,
+  body: Carrying,
+  response: z.object({
+    /** null while several children have the name: choose one, and ask again. */
+    studentId: Id.nullable(),
+    namesakes: z.array(z.object({ id: Id, grade: z.string(), phoneEnd: z.string() })),
+  }),
 });

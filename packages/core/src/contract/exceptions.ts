@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DaySpan } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, line } from './fields.ts';
-import { DayException } from './roster-entities.ts';
+import { DayException, Direction } from './roster-entities.ts';
 import { StopName } from './students.ts';
 
 const Note = line(100);
@@ -17,7 +17,7 @@ export const NewAbsence = DaySpan.safeExtend({
   routeId: RouteOrAll,
 });
 
-/** Expected today, and not at the stop. */
+/** Expected today, and not at the stop. The guardians are told, as by a send of this type. */
 export const NewNoShow = z.object({ ...about, kind: z.literal('no_show'), routeId: Id });
 
 export const NewOtherRide = z.object({
@@ -26,6 +26,9 @@ export const NewOtherRide = z.object({
   day: Day,
   routeId: Id,
   stopName: StopName,
+  visitId: Id.nullable().default(null),
+  /** By default that of the ride which it replaces, or else the route's. */
+  direction: Direction.nullable().default(null),
   /** The usual route, which then does not expect the child. */
   insteadOfRouteId: Id.nullable().default(null),
 });

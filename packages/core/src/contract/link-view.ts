@@ -1,4 +1,4 @@
-import type { EventType } from '../boarding/rules.ts';
+import type { EventType } from '../runs/taps.ts';
 import type { Position } from '../geo.ts';
 import type { Day } from '../seoul-time.ts';
 import type { ArrivalEstimate } from './arrival-estimate.ts';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { NOTICE_TYPES } from '../boarding/rules.ts';
+import { NOTICE_TYPES } from '../runs/taps.ts';
 import { Id, Instant } from './fields.ts';
 
 export const MessageType = z.enum([

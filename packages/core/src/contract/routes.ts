@@ -1,10 +1,20 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Name, TimeOfDay } from './fields.ts';
-import { Direction, Route } from './roster-entities.ts';
+import { Direction, Route, WeekdayTime } from './roster-entities.ts';
 import { Version } from './version.ts';
 
 const MAX_STOPS = 1000;
+
+/** Without an `id` it is a new visit, and without a `stopId` its stop is found by name or made. */
+export const VisitInput = z.object({
+  id: Id.optional(),
+  stopId: Id.optional(),
+  stopName: Name,
+  plannedTime: TimeOfDay.nullable().optional(),
+  orderStated: z.boolean().optional(),
+});
+export type VisitInput = z.infer<typeof VisitInput>;
 
 const RouteFields = z.object({
   name: Name,
@@ -12,12 +22,23 @@ const RouteFields = z.object({
   active: z.boolean(),
   direction: Direction.nullable(),
   departureTime: TimeOfDay.nullable(),
+  weekdayTimes: z.array(WeekdayTime).max(7),
   vehicleId: Id.nullable(),
-  /** In driving order. A stop that a child uses stays, even if it is left out here. */
+  bringsClassId: Id.nullable(),
+  takesHomeClassId: Id.nullable(),
+  ridersConfirmed: z.boolean(),
+  /** In driving order. A visit that a child uses stays, even if it is left out here. */
+  visits: z.array(VisitInput).max(MAX_STOPS),
+  /** The same by names alone. A name given twice is a stop visited twice. */
   stops: z.array(Name).max(MAX_STOPS),
 });
 
-export const NewRoute = RouteFields.partial().required({ name: true });
+export const NewRoute = RouteFields.extend({
+  /** By default the timetable in force today. */
+  timetableId: Id,
+})
+  .partial()
+  .required({ name: true });
 export type NewRoute = z.infer<typeof NewRoute>;
 
 export const RouteChange = RouteFields.extend({
@@ -36,7 +57,7 @@ export const listRoutes = endpoint({
   method: 'GET',
   path: '/routes',
   access: 'staff',
-  summary: 'The caller’s routes, in the order of the day',
+  summary: 'The caller’s routes in today’s timetable, in the order of the day',
   response: z.array(VersionedRoute),
 });
 

@@ -35,6 +35,7 @@ export const RecordedTrip = z.object({
   routeName: z.string(),
   startedAt: Instant,
   endedAt: Instant.nullable(),
+  plate: z.string(),
   driverName: z.string(),
   chaperoneName: z.string(),
   studentCount: z.int(),

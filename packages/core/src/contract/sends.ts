@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { MAX_TAP_AGE, NOTICE_TYPES, SKIP_REASONS } from '../boarding/rules.ts';
+import { MAX_TAP_AGE, NOTICE_TYPES, SKIP_REASONS } from '../runs/taps.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Id, line } from './fields.ts';
+import { ById, Id, line, Name } from './fields.ts';
 import { Notice } from './notice.ts';
 import { Trip } from './trips.ts';
 
@@ -19,6 +19,8 @@ export const Send = z.object({
   type: z.enum(NOTICE_TYPES),
   /** Time since the tap. An age needs no agreement between the phone's clock and the server's. */
   ageMs: z.number().min(0).default(0).describe(`Milliseconds since the tap, up to ${MAX_TAP_AGE}`),
+  /** For an alighting: who received the child. */
+  receivedBy: Name.optional(),
 });
 export type Send = z.infer<typeof Send>;
 
@@ -55,11 +57,14 @@ export const withdrawEvent = endpoint({
   params: ById,
 });
 
+/** The reason for closing a trip that also takes a child's boarding back, with a correction. */
+export const NEVER_BOARDED = { ko: '타지 않았음', en: 'Never boarded' };
+
 export const closeTrip = endpoint({
   method: 'POST',
   path: '/trips/:id/closure',
   access: 'staff',
-  summary: 'End a forgotten trip by accounting for each child aboard; no guardian is messaged',
+  summary: 'End a forgotten trip by accounting for each child aboard; no guardian is told a time',
   params: ById,
   body: z.object({
     children: z

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { NOTICE_TYPES } from '../boarding/rules.ts';
-import { EVERY_DAY, inWeekOrder, shareADay } from '../roster/weekdays.ts';
+import { MUTABLE_TYPES } from '../runs/taps.ts';
+import { EVERY_DAY, inWeekOrder, shareADay } from '../timetable/weekdays.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, line, Name, TypedMobile, Weekday } from './fields.ts';
-import { Student } from './roster-entities.ts';
+import { Direction, Student } from './roster-entities.ts';
 import { Version } from './version.ts';
 
 export const MAX_GUARDIANS = 8;
@@ -18,20 +18,32 @@ const GuardianInput = z.object({
   name: Name,
   phone: TypedMobile,
   /** Where either is left out, a known guardian keeps what they had. */
-  mutedTypes: z.array(z.enum(NOTICE_TYPES)).max(NOTICE_TYPES.length).optional(),
+  mutedTypes: z.array(z.enum(MUTABLE_TYPES)).max(MUTABLE_TYPES.length).optional(),
   linkConsent: z.boolean().optional(),
 });
 
 const RideInput = z.object({
   routeId: Id,
   stopName: StopName.default(''),
-  weekdays: z
-    .array(Weekday)
-    .min(1)
-    .max(7)
-    .overwrite(inWeekOrder)
-    .default(() => [...EVERY_DAY]),
+  /** Which visit, where the route has several of that name. */
+  visitId: Id.nullish(),
+  /** By default the route's. */
+  direction: Direction.nullish(),
+  /** By default all seven, as a guess. */
+  weekdays: z.array(Weekday).min(1).max(7).overwrite(inWeekOrder).optional(),
+  weekdaysStated: z.boolean().optional(),
 });
+export type RideInput = z.output<typeof RideInput>;
+
+/** A run sees a child once, and two rides that differ only in their weekdays are one. */
+function ridesClash(a: RideInput, b: RideInput): boolean {
+  const alike =
+    a.stopName === b.stopName &&
+    (a.visitId ?? null) === (b.visitId ?? null) &&
+    (a.direction ?? null) === (b.direction ?? null);
+  const sameDay = shareADay(a.weekdays ?? EVERY_DAY, b.weekdays ?? EVERY_DAY);
+  return a.routeId === b.routeId && (alike || sameDay);
+}
 
 /** Faults `field` of each item that clashes with an earlier one. */
 const noClash =
@@ -48,6 +60,9 @@ const noClash =
 export const StudentInput = z.object({
   name: Name,
   grade: Grade.default(''),
+  /** Where either is left out, a known student keeps what they had. */
+  note: line(100).optional(),
+  handoverTo: z.array(Name).max(MAX_GUARDIANS).nullish(),
   /** A guardian is known by their phone: another number is another guardian. */
   guardians: z
     .array(GuardianInput)
@@ -64,9 +79,7 @@ export const StudentInput = z.object({
         'routeId',
         'overlapping',
         'is ridden twice, which needs another stop and other weekdays',
-        (a, b) =>
-          a.routeId === b.routeId &&
-          (a.stopName === b.stopName || shareADay(a.weekdays, b.weekdays)),
+        ridesClash,
       ),
     )
     .default([]),

@@ -1,26 +1,33 @@
 import * as z from 'zod';
-import { STATUSES } from '../boarding/rules.ts';
 import { ArrivalEstimate } from './arrival-estimate.ts';
+import { Standing, VanState } from './board.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id } from './fields.ts';
+import { ById, Day, Id, TimeOfDay } from './fields.ts';
 import { Notice } from './notice.ts';
-import { DayException, Guardian, Route } from './roster-entities.ts';
+import { DayException, Direction, Guardian, Route } from './roster-entities.ts';
 import { Point, Trip, TripEvent } from './trips.ts';
 
 /** How a child stands on one of today's runs. */
-export const Seat = z.object({
+export const TodayRider = z.object({
   studentId: Id,
+  direction: Direction.nullable(),
   stopName: z.string(),
-  standing: z.enum([...STATUSES, 'absent', 'no_show']),
+  plannedTime: TimeOfDay.nullable(),
+  standing: Standing,
+  /** Who took them along, if they are not this run's own. */
+  carriedBy: z.string().nullable(),
 });
-export type Seat = z.infer<typeof Seat>;
+export type TodayRider = z.infer<typeof TodayRider>;
 
 export const TodayRun = z.object({
   route: Route,
-  /** The active trip, or else the last one that ended today. */
+  vehicleId: Id.nullable(),
+  departureTime: TimeOfDay.nullable(),
+  /** The active trip, or else the last one that made this run. */
   trip: Trip.nullable(),
+  van: VanState,
   /** Those who ride today, or would have. */
-  seats: z.array(Seat),
+  seats: z.array(TodayRider),
 });
 export type TodayRun = z.infer<typeof TodayRun>;
 

@@ -1,16 +1,23 @@
 import * as z from 'zod';
-import { EVENT_TYPES } from '../boarding/rules.ts';
+import { EVENT_TYPES } from '../runs/taps.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, filter, Id, Instant } from './fields.ts';
+import { Direction } from './roster-entities.ts';
 
 export const TripState = z.enum(['active', 'ended']);
 export type TripState = z.infer<typeof TripState>;
 
+/** A van's time on the road. */
 export const Trip = z.object({
   id: Id,
   academyId: Id,
+  /** The route that began it, and every route that it has carried. */
   routeId: Id,
+  routeIds: z.array(Id),
+  /** Of all those routes, as they were named when it was driven. */
   routeName: z.string(),
+  vehicleId: Id.nullable(),
+  vehicleName: z.string(),
   chaperoneId: Id,
   chaperoneName: z.string(),
   /** The `localId` of the send that started it: the phone that made that send records it. */
@@ -18,7 +25,11 @@ export const Trip = z.object({
   state: TripState,
   day: Day,
   startedAt: Instant,
+  /** When the crew pressed 출발, if they did. */
+  departedAt: Instant.nullable(),
   endedAt: Instant.nullable(),
+  /** The trip of the van from which its children were moved. */
+  continuesTripId: Id.nullable(),
   /** False when its chaperone had declined location recording. */
   recorded: z.boolean(),
   pointCount: z.int(),
@@ -28,6 +39,10 @@ export const Trip = z.object({
   emptyConfirmedAt: Instant.nullable(),
 });
 export type Trip = z.infer<typeof Trip>;
+
+/** At the child's own stop, or at the academy. */
+export const Place = z.enum(['stop', 'academy']);
+export type Place = z.infer<typeof Place>;
 
 export const TripEvent = z.object({
   id: Id,
@@ -39,8 +54,12 @@ export const TripEvent = z.object({
   occurredAt: Instant,
   /** The child's own stop that day, whichever end of the ride this is. */
   stopName: z.string(),
-  /** For `accounted_for`: what became of the child. */
+  /** Where it happened, if that is known. */
+  place: Place.nullable(),
+  direction: Direction.nullable(),
+  /** For a closed trip, what became of the child; for a no-show, its note. */
   reason: z.string().nullable(),
+  receivedBy: z.string().nullable(),
   createdByName: z.string(),
   withdrawnAt: Instant.nullable(),
   withdrawnByName: z.string().nullable(),
@@ -77,6 +96,32 @@ export const getTrip = endpoint({
   summary: 'A trip with its path and timeline',
   params: ById,
   response: TripDetail,
+});
+
+export const Departure = z.object({
+  localId: Id,
+  routeId: Id,
+  ageMs: z.number().min(0).default(0).describe('Milliseconds since it was pressed'),
+});
+export type Departure = z.infer<typeof Departure>;
+
+export const startTrip = endpoint({
+  method: 'POST',
+  path: '/trips',
+  access: 'staff',
+  summary: '출발: start a run’s trip before its first boarding. A repeat gives the same trip',
+  body: Departure,
+  response: Trip,
+});
+
+export const changeVan = endpoint({
+  method: 'POST',
+  path: '/trips/:id/van-change',
+  access: 'staff',
+  summary: 'Move every child and run of a trip to another van, and give that van’s trip',
+  params: ById,
+  body: z.object({ localId: Id, vehicleId: Id }),
+  response: Trip,
 });
 
 export const uploadPoints = endpoint({

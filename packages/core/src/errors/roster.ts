@@ -16,6 +16,11 @@ export const rosterErrors = {
     en: 'This was changed elsewhere in the meantime. Check it and save again.',
     ko: '그사이 다른 곳에서 내용이 바뀌었습니다. 확인한 뒤 다시 저장해 주세요.',
   },
+  timetable_exists: {
+    status: 409,
+    en: 'There is already a timetable for these dates. Change that one instead.',
+    ko: '같은 기간의 시간표가 이미 있습니다. 그 시간표를 고쳐 주세요.',
+  },
   day_passed: {
     status: 400,
     en: 'That day has passed. Choose today or a later day.',

@@ -23,6 +23,31 @@ export const sendErrors = {
     en: 'Something newer was already recorded, so this was not sent.',
     ko: '더 최근 기록이 있어 보내지 않았습니다.',
   },
+  not_waiting: {
+    status: 409,
+    en: 'This child is already accounted for on this run.',
+    ko: '이번 운행에서 이미 확인된 학생입니다.',
+  },
+  needs_handover: {
+    status: 409,
+    en: 'This child is handed to a named person. Alight them by themselves.',
+    ko: '정해진 분께 인계하는 학생입니다. 따로 하차를 눌러 주세요.',
+  },
+  trip_left_open: {
+    status: 409,
+    en: 'A trip from an earlier day is still open. Check the van and close that trip first.',
+    ko: '지난 운행이 아직 끝나지 않았습니다. 차 안을 확인하고 그 운행부터 마감해 주세요.',
+  },
+  trip_ended: {
+    status: 409,
+    en: 'This trip has already ended.',
+    ko: '이미 끝난 운행입니다.',
+  },
+  unknown_name: {
+    status: 404,
+    en: 'No enrolled child has this name. Type the whole name.',
+    ko: '이 이름의 원생이 없습니다. 성과 이름을 모두 입력해 주세요.',
+  },
   tap_too_old: {
     status: 400,
     en: 'This was tapped over four hours ago and can no longer be sent. Call the guardian instead.',

@@ -1,4 +1,4 @@
-import type { NoticeType } from '../boarding/rules.ts';
+import type { NoticeType } from '../runs/taps.ts';
 import type { AlertKind } from '../contract/alerts.ts';
 import type { MessageType } from '../contract/notice.ts';
 import type { OutgoingMessage } from '../dispatcher.ts';
@@ -30,8 +30,6 @@ export interface MessageFacts {
   variables: MessageVariables;
 }
 
-type Composable = Omit<MessageFacts, 'type'> & { type: MessageType | 'no_show' };
-
 export type Wording = Pick<OutgoingMessage, 'template_code' | 'text' | 'variables'>;
 
 const NOTICE_NAMES: Record<NoticeType, string> = {
@@ -39,6 +37,7 @@ const NOTICE_NAMES: Record<NoticeType, string> = {
   alighting: '하차',
   arrival: '학원 도착',
   walking_departure: '도보 하원',
+  no_show: '미탑승',
 };
 
 const ALERT_TEMPLATES: Record<AlertKind | 'aboard_too_long', TemplateCode> = {
@@ -51,7 +50,7 @@ const ALERT_TEMPLATES: Record<AlertKind | 'aboard_too_long', TemplateCode> = {
 };
 
 /** A message in Korean. Only a boarding carries the guardian's `link`. */
-export function composeMessage(facts: Composable, link?: string): Wording {
+export function composeMessage(facts: MessageFacts, link?: string): Wording {
   const { academy, student } = facts.variables;
   const [code, details] = templateFor(facts, link);
   const time = seoulTime(facts.occurredAt);
@@ -62,7 +61,7 @@ export function composeMessage(facts: Composable, link?: string): Wording {
 const boardingPlace = (stop: string): string => (stop ? `${stop}에서` : '차량에');
 
 function templateFor(
-  { type, variables }: Composable,
+  { type, variables }: MessageFacts,
   link: string | undefined,
 ): [TemplateCode, Record<string, string>?] {
   const { stop = '', corrects, kind = 'no_tap', route = '' } = variables;

@@ -39,7 +39,8 @@ export const TEMPLATES = {
   alighting: toGuardian('#{student} 학생이 #{time} #{place} 하차했습니다.'),
   arrival: toGuardian('#{student} 학생이 #{time} 학원에 도착했습니다.'),
   walking_departure: toGuardian('#{student} 학생이 #{time} 도보로 하원했습니다.'),
-  no_show: toGuardian('#{time} 차량이 도착했으나 #{student} 학생이 #{place} 타지 않았습니다.'),
+  // It may be tapped at the run's end, so its time is not when the van was at the stop.
+  no_show: toGuardian('#{student} 학생이 #{place} 타지 않았습니다. (#{time} 확인)'),
   correction: toGuardian(
     '정정: #{student} 학생의 #{time} #{notice} 알림은 잘못 보낸 것입니다. 죄송합니다.',
   ),

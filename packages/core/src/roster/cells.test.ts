@@ -4,7 +4,7 @@ import { ColumnField } from '../contract/roster-files.ts';
 import { readPhones } from './cells.ts';
 import { COLUMN_NAMES } from './column-names.ts';
 import { fieldOf } from './headers.ts';
-import { EVERY_DAY, formatWeekdays, parseWeekdays } from './weekdays.ts';
+import { EVERY_DAY, formatWeekdays, parseWeekdays } from '../timetable/weekdays.ts';
 
 test.each([
   [

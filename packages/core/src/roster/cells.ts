@@ -1,8 +1,8 @@
 import type * as z from 'zod';
-import { NOTICE_TYPES, type NoticeType } from '../boarding/rules.ts';
+import { MUTABLE_TYPES, type MutableType } from '../runs/taps.ts';
 import { parseMobile } from '../phone.ts';
 import { Fault } from './problems.ts';
-import { parseWeekdays } from './weekdays.ts';
+import { parseWeekdays } from '../timetable/weekdays.ts';
 
 /** Spacing and case do not make another child, route or stop. */
 export const keyOf = (text: string): string => text.replace(/[\s\u200b]/g, '').toLowerCase();
@@ -64,17 +64,17 @@ export function readConsent(cell: string): boolean | null {
   throw new Fault('bad_consent', cell);
 }
 
-export const NOTICE_NAMES: Record<NoticeType, { ko: string; en: string }> = {
+export const NOTICE_NAMES: Record<MutableType, { ko: string; en: string }> = {
   boarding: { ko: '승차', en: 'Boarding' },
   alighting: { ko: '하차', en: 'Alighting' },
   arrival: { ko: '학원 도착', en: 'Arrival' },
   walking_departure: { ko: '도보 하원', en: 'Walking departure' },
 };
 
-export function readMutedTypes(cell: string): NoticeType[] | null {
+export function readMutedTypes(cell: string): MutableType[] | null {
   if (saysNothing(cell)) return null;
   const words = new Set(keyOf(cell).split(/[,/·;]/));
-  const types = NOTICE_TYPES.filter((type) =>
+  const types = MUTABLE_TYPES.filter((type) =>
     Object.values(NOTICE_NAMES[type]).some((name) => words.has(keyOf(name))),
   );
   if (types.length < words.size) throw new Fault('bad_muted_types', cell);

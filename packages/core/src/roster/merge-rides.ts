@@ -1,7 +1,7 @@
 import type { Ride } from '../contract/roster-entities.ts';
 import { keyOf } from './cells.ts';
 import { Fault } from './problems.ts';
-import { EVERY_DAY } from './weekdays.ts';
+import { EVERY_DAY } from '../timetable/weekdays.ts';
 
 /** A ride as a file states it. An empty stop or null weekdays leave those as they are. */
 export interface StatedRide {
@@ -57,7 +57,12 @@ export function mergeRides(known: readonly Ride[], stated: readonly StatedRide[]
     const week = mergeWeek(new Map(before), stated.filter(onRoute));
     return [...new Set(week.values())].map((stopName) => ({
       routeId,
+      visitId: known.find((ride) => onRoute(ride) && ride.stopName === stopName)?.visitId ?? null,
       stopName,
+      direction: known.find(onRoute)?.direction ?? null,
+      weekdaysStated:
+        stated.some((ride) => onRoute(ride) && ride.weekdays) ||
+        known.some((ride) => onRoute(ride) && ride.weekdaysStated),
       weekdays: EVERY_DAY.filter((day) => week.get(day) === stopName),
     }));
   });

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { StudentInput } from '../contract/students.ts';
 import { findHeader } from './find-header.ts';
 import { planImport, type Roster } from './plan-import.ts';
-import { formatWeekdays } from './weekdays.ts';
+import { formatWeekdays } from '../timetable/weekdays.ts';
 import { rosterSheet } from './write-roster.ts';
 
 let ids = 0;

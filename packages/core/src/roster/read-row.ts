@@ -1,4 +1,4 @@
-import type { NoticeType } from '../boarding/rules.ts';
+import type { MutableType } from '../runs/taps.ts';
 import { Name } from '../contract/fields.ts';
 import type { Direction } from '../contract/roster-entities.ts';
 import type { ColumnField } from '../contract/roster-files.ts';
@@ -29,7 +29,7 @@ export interface GuardianEntry {
   /** What to call a new guardian who has no name, such as 어머니. */
   relation: string;
   linkConsent: boolean | null;
-  mutedTypes: NoticeType[] | null;
+  mutedTypes: MutableType[] | null;
 }
 
 export interface RideEntry {

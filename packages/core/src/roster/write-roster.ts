@@ -3,7 +3,7 @@ import type { ColumnField, NamedRoute } from '../contract/roster-files.ts';
 import { formatMobile } from '../phone.ts';
 import { NOTICE_NAMES } from './cells.ts';
 import { COLUMN_NAMES, PER_GUARDIAN } from './column-names.ts';
-import { formatWeekdays } from './weekdays.ts';
+import { formatWeekdays } from '../timetable/weekdays.ts';
 
 type Language = 'ko' | 'en';
 type Listed = Pick<Student, 'name' | 'grade' | 'guardians' | 'rides'>;

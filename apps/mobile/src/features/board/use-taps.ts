@@ -1,4 +1,4 @@
-import { judgeTap, type NoticeType } from '@pickup/core/boarding/rules';
+import { judgeTap, type NoticeType } from '@pickup/core/runs/taps';
 import { SECOND } from '@pickup/core/seoul-time';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useBoardingGate } from '@/features/location';

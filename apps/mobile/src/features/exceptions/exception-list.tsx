@@ -1,7 +1,7 @@
 import { deleteException } from '@pickup/core/contract/exceptions';
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import { listRoutes } from '@pickup/core/contract/routes';
-import { mayChange } from '@pickup/core/roster/exception-reach';
+import { mayChange } from '@pickup/core/timetable/exception-reach';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnswer, useCall } from '@/api/queries';

@@ -1,4 +1,4 @@
-import { NOTICE_TYPES, type NoticeType } from '@pickup/core/boarding/rules';
+import { NOTICE_TYPES, type NoticeType } from '@pickup/core/runs/taps';
 import { MAX_GUARDIANS } from '@pickup/core/contract/students';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';

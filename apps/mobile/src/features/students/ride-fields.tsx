@@ -1,7 +1,7 @@
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { MAX_RIDES } from '@pickup/core/contract/students';
-import { EVERY_DAY } from '@pickup/core/roster/weekdays';
+import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
 import { nameSearch } from '@pickup/core/search';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';

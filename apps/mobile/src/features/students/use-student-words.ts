@@ -2,7 +2,7 @@ import type { Guardian, Ride } from '@pickup/core/contract/roster-entities';
 import type { NamedRoute } from '@pickup/core/contract/roster-files';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { formatMobile } from '@pickup/core/phone';
-import { formatWeekdays } from '@pickup/core/roster/weekdays';
+import { formatWeekdays } from '@pickup/core/timetable/weekdays';
 import { useAnswer } from '@/api/queries';
 import { commonText, useLanguage, useText } from '@/text';
 import { studentsText } from './text';

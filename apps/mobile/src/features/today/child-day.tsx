@@ -1,5 +1,5 @@
-import { happensAtStop } from '@pickup/core/boarding/named-stop';
-import type { EventType } from '@pickup/core/boarding/rules';
+import { happensAtStop } from '@pickup/core/runs/place';
+import type { EventType } from '@pickup/core/runs/taps';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { getStudentDay, type Seat, type StudentDay, type Today } from '@pickup/core/contract/today';
 import { seoulTime } from '@pickup/core/seoul-time';

@@ -1,5 +1,6 @@
-import type { EventType, NoticeType, Skip } from '@pickup/core/boarding/rules';
-import type { TripState } from '@pickup/core/contract/trips';
+import type { EventType, NoticeType, Skip } from '@pickup/core/runs/taps';
+import type { Direction } from '@pickup/core/contract/roster-entities';
+import type { Place, TripState } from '@pickup/core/contract/trips';
 import type { Day } from '@pickup/core/seoul-time';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Sealed } from '../../crypto/keyring.ts';
@@ -14,6 +15,11 @@ interface EventTable extends AcademyOwned {
   type: EventType;
   day: Day;
   occurredAt: Instant;
+  runDay: Day;
+  direction: Direction | null;
+  visitId: string | null;
+  place: Place | null;
+  receivedBy: string | null;
   stopName: string;
   reason: string | null;
   createdBy: string;
@@ -29,6 +35,11 @@ export interface TripTables {
     vehicleId: string | null;
     driverName: Generated<string>;
     startedBy: string;
+    vehicleName: Generated<string>;
+    plate: Generated<string>;
+    departedAt: Instant | null;
+    continuesTripId: string | null;
+    void: Generated<boolean>;
     day: Day;
     startedAt: Instant;
     endedAt: Instant | null;
@@ -44,10 +55,14 @@ export interface TripTables {
   tripStudent: AcademyOwned & {
     tripId: string;
     studentId: string;
+    routeId: string;
+    boardingId: string;
     status: 'aboard' | 'alighted';
     boardedAt: Instant;
     leftAt: Instant | null;
   };
+  tripRun: AcademyOwned & { tripId: string; routeId: string; routeName: string; joinedAt: Instant };
+  departure: AcademyOwned & { localId: string; routeId: string; tripId: string };
   send: AcademyOwned & {
     localId: string;
     routeId: string;
@@ -62,6 +77,7 @@ export interface TripTables {
   standingEvent: EventTable;
   withdrawal: AcademyOwned & {
     eventId: string;
+    linkStays: Generated<boolean>;
     createdBy: string;
     createdByName: string;
     createdAt: Instant;

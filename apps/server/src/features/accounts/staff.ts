@@ -13,6 +13,7 @@ import { limitFailures } from '../../access/throttle.ts';
 import { recordAudit } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import type { Feature } from '../../http/feature.ts';
+import { dismissFromCrews } from '../timetable/index.ts';
 import { changeMembership, join } from './membership.ts';
 
 const withoutCode = (user: User): User => ({ ...user, linkCode: '' });
@@ -77,7 +78,7 @@ export const staff: Feature = (api, services) => {
       const { id } = await findMember(db, caller.academyId, params.id);
       // Holds off an assignment being made at this moment, which would outlive the link.
       await db.selectFrom('appUser').select('id').where('id', '=', id).forUpdate().execute();
-      await db.deleteFrom('assignment').where('userId', '=', id).execute();
+      await dismissFromCrews(db, id);
       const linkCode = await unusedLinkCode(db);
       await db
         .updateTable('appUser')

@@ -1,41 +1,46 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { AbsenceChange } from '@pickup/core/contract/guardian-link';
 import type { RideDay } from '@pickup/core/contract/link-view';
-import { koreanDay } from '@pickup/core/guardian/korean-day';
-import { rideDays, type Timetable } from '@pickup/core/guardian/ride-days';
+import type { DayException } from '@pickup/core/contract/roster-entities';
+import { koreanDay } from '@pickup/core/families/korean-day';
+import { rideDays, type ComingDays } from '@pickup/core/families/ride-days';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { afterCommit, type Db } from '../../db/database.ts';
+import { readTogether } from '../../db/read-together.ts';
 import { queueMessages } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
+import { lockChild } from '../runs/index.ts';
+import {
+  calendarSelects,
+  recordAbsences,
+  selectRides,
+  selectRoutes,
+  undoGuardianAbsences,
+} from '../timetable/index.ts';
 import type { Link } from './open-link.ts';
 
 /** For one child. Each change sends messages, which the academy pays for. */
 const CHANGES_PER_DAY = 10;
 
-async function loadTimetable(db: Db, studentId: string, today: Day): Promise<Timetable> {
-  const [rides, exceptions, closures] = await Promise.all([
-    db
-      .selectFrom('ride')
-      .innerJoin('route', 'route.id', 'ride.routeId')
-      .select(['routeId', 'stopName', 'weekdays'])
-      .where('studentId', '=', studentId)
-      .where('active', '=', true)
-      .where('deletedAt', 'is', null)
-      .execute(),
-    db
-      .selectFrom('dayException')
-      .selectAll()
-      .where('studentId', '=', studentId)
-      .where('toDay', '>=', today)
-      .execute(),
-    db.selectFrom('closureDay').select('day').where('day', '>=', today).execute(),
-  ]);
-  return { rides, exceptions, closureDays: closures.map(({ day }) => day) };
+async function loadComingDays(db: Db, studentId: string, today: Day): Promise<ComingDays> {
+  const { closures, ...child } = await readTogether(db, {
+    timetables: calendarSelects(today).timetables,
+    rides: selectRides(sql`student_id = ${studentId}`),
+    exceptions: sql<DayException>`
+      select * from day_exception where student_id = ${studentId} and to_day >= ${today}
+      order by created_at`,
+    closures: sql<{ day: Day }>`select day from closure_day where day >= ${today}`,
+  });
+  const routeIds = [...child.rides, ...child.exceptions].flatMap(({ routeId }) => routeId ?? []);
+  const routes = await selectRoutes(db)
+    .where(sql<boolean>`id = any(${routeIds})`)
+    .execute();
+  return { ...child, routes, closureDays: closures.map(({ day }) => day) };
 }
 
 export const loadRideDays = async (db: Db, link: Link, today: Day): Promise<RideDay[]> =>
-  rideDays(await loadTimetable(db, link.studentId, today), today);
+  rideDays(await loadComingDays(db, link.studentId, today), today);
 
 function loadGuardians(
   db: Db,
@@ -64,14 +69,14 @@ export async function changeAbsence(
   const { academyId, studentId, guardianName } = link;
   const now = services.now();
   const today = seoulDay(now);
-  const [, timetable, guardians] = await Promise.all([
-    // Two guardians may speak at once.
-    db.selectFrom('student').select('id').where('id', '=', studentId).forNoKeyUpdate().execute(),
-    loadTimetable(db, studentId, today),
+  // Two guardians may speak at once.
+  await lockChild(db, studentId);
+  const [comingDays, guardians] = await Promise.all([
+    loadComingDays(db, studentId, today),
     loadGuardians(db, studentId, today),
   ]);
 
-  const asked = rideDays(timetable, today).filter(({ day }) => days.includes(day));
+  const asked = rideDays(comingDays, today).filter(({ day }) => days.includes(day));
   if (asked.length < new Set(days).size) throw new ApiError('not_a_ride_day');
   const changed = asked
     .filter(({ state }) => state === (absent ? 'riding' : 'absent'))
@@ -83,7 +88,7 @@ export async function changeAbsence(
   }
 
   await Promise.all([
-    absent ? recordAbsences(db, link, changed, now) : undoAbsences(db, link, changed),
+    absent ? recordAbsences(db, link, changed, now) : undoGuardianAbsences(db, studentId, changed),
     queueMessages(
       db,
       services,
@@ -100,30 +105,7 @@ export async function changeAbsence(
     ),
   ]);
 
-  const routeIds = [...timetable.rides, ...timetable.exceptions].flatMap((it) => it.routeId ?? []);
-  for (const routeId of new Set(routeIds)) {
+  for (const { id: routeId } of comingDays.routes) {
     afterCommit(db, () => services.changes.announce({ academyId, routeId }));
   }
-}
-
-/** One row for each day, so that each can be undone alone. */
-async function recordAbsences(db: Db, link: Link, days: Day[], now: Date): Promise<void> {
-  const word = { kind: 'absence', source: 'guardian', createdByName: link.guardianName } as const;
-  const rows = days.map((day) => ({
-    ...word,
-    studentId: link.studentId,
-    fromDay: day,
-    toDay: day,
-    createdAt: now,
-  }));
-  await db.insertInto('dayException').values(rows).execute();
-}
-
-async function undoAbsences(db: Db, link: Link, days: Day[]): Promise<void> {
-  await db
-    .deleteFrom('dayException')
-    .where('studentId', '=', link.studentId)
-    .where('source', '=', 'guardian')
-    .where(sql<boolean>`to_day = any(${days})`)
-    .execute();
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '@pickup/core/api-error';
-import { APPROACH } from '@pickup/core/arrival/approach';
+import { APPROACH } from '@pickup/core/forecast/approach';
 import { Leg, type ApproachWish } from '@pickup/core/contract/guardian-link';
 import { sql } from 'kysely';
 import { carriesLink } from '../../access/guardian-link.ts';
@@ -17,7 +17,7 @@ export async function loadWishes(db: Db, { studentId, guardianId }: Link): Promi
       .selectFrom('ride')
       .innerJoin('route', 'route.id', 'ride.routeId')
       .innerJoin('linkSetting', 'linkSetting.academyId', 'ride.academyId')
-      .select('direction')
+      .select((row) => row.fn.coalesce('ride.direction', 'route.direction').as('direction'))
       .where('studentId', '=', studentId)
       .where('approachMessages', '=', true)
       .execute(),

@@ -1,4 +1,4 @@
-import { getBoard } from '@pickup/core/contract/board';
+import { listVans } from '@pickup/core/contract/today';
 import { putLinkSettings, revokeLinks } from '@pickup/core/contract/guardian-link';
 import type { Sighting } from '@pickup/core/contract/link-view';
 import type { Direction } from '@pickup/core/contract/roster-entities';
@@ -10,7 +10,6 @@ import { addAcademy } from '../../../test/academy.ts';
 import { addGuardianVan, WAY_HOME } from '../../../test/guardian-van.ts';
 import { linkAmong } from '../../../test/link-client.ts';
 import { startTestServer } from '../../../test/server.ts';
-import { estimateArrivals } from './estimate-arrivals.ts';
 import { tellApproaches } from './tell-approaches.ts';
 
 const server = await startTestServer();
@@ -65,11 +64,8 @@ test.for([{ direction: 'from_academy' }, { direction: null }] as const)(
     expect(metresBetween(stop!, placeOf(WAY_HOME[2]!))).toBeLessThan(80);
 
     const onToday = async () => {
-      const board = await academy.admin.call(getBoard, { params: van.route });
-      const estimates = await services.database.withAcademy(academy.id, (db) =>
-        estimateArrivals(db, services, board),
-      );
-      return estimates.get(van.child.id);
+      const estimates = (await academy.admin.call(listVans)).flatMap((it) => it.estimates);
+      return estimates.find(({ studentId }) => studentId === van.child.id)?.estimate;
     };
     expect(await onToday()).toEqual(estimate);
 

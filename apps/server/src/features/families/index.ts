@@ -6,7 +6,7 @@ import { serveLinkEndpoints } from './link-endpoints.ts';
 import { servePage } from './page.ts';
 import { tellApproaches } from './tell-approaches.ts';
 
-export { estimateArrivals } from './estimate-arrivals.ts';
+export { estimateArrivals } from '../tracking/estimate-arrivals.ts';
 
 export const families: Feature = (api, services) => {
   servePage(api.app);

@@ -3,7 +3,7 @@ import { createException } from '@pickup/core/contract/exceptions';
 import { revokeLinks } from '@pickup/core/contract/guardian-link';
 import { closeTrip, withdrawEvent } from '@pickup/core/contract/sends';
 import { deleteStudent, setLinkConsent } from '@pickup/core/contract/students';
-import { koreanDay } from '@pickup/core/guardian/korean-day';
+import { koreanDay } from '@pickup/core/families/korean-day';
 import { addDays, DAY, MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';

@@ -1,62 +1,63 @@
 import { found } from '@pickup/core/api-error';
-import { happensAtStop } from '@pickup/core/boarding/named-stop';
-import type { EventType } from '@pickup/core/boarding/rules';
-import type { LinkedRide, Sighting, Unseen } from '@pickup/core/contract/link-view';
+import { getsOff, type EventType } from '@pickup/core/runs/taps';
 import type { Direction } from '@pickup/core/contract/roster-entities';
-import { millisOf, MINUTE, seoulDay } from '@pickup/core/seoul-time';
+import type { LinkedRide, Sighting, Unseen } from '@pickup/core/contract/link-view';
+import type { Place } from '@pickup/core/contract/trips';
+import { placeOf } from '@pickup/core/runs/place';
+import { millisOf, MINUTE } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
-import { loadRiders } from '../board/index.ts';
-import { forecast } from './forecast.ts';
+import { selectTrips } from '../runs/index.ts';
+import { forecast, loadRidersOf } from '../tracking/index.ts';
 import type { Link } from './open-link.ts';
 
 /** A forgotten alighting must not let a guardian follow the chaperone home. */
 const LONGEST_WATCH = 90 * MINUTE;
 
+/** A boarding, and the child's next event on that route. */
 export interface RideRecord {
-  routeId: string;
-  direction: Direction | null;
+  /** The last trip to carry it: a correction or a change of van can carry it to another. */
   tripId: string;
-  recorded: boolean;
-  beganTheTrip: boolean;
-  stopName: string;
+  direction: Direction | null;
   boardedAt: string;
+  place: Place | null;
+  stopName: string;
   endType: EventType | null;
   endedAt: string | null;
+  endPlace: Place | null;
+  endStopName: string | null;
 }
 
-/** A ride runs from its boarding to the child's next event; a correction can carry it to a new trip. */
 export async function loadRide(db: Db, { eventId }: Link): Promise<RideRecord> {
-  const since = sql`standing_event
-    where student_id = boarding.student_id and route_id = boarding.route_id
-      and seq >= boarding.seq and day >= (select day - 1 from trip where id = boarding.trip_id)`;
   const { rows } = await sql<RideRecord>`
-    select boarding.route_id, direction, trip.id as trip_id, recorded, boarding.stop_name,
-      boarding.occurred_at <= trip.started_at as began_the_trip,
-      boarding.occurred_at as boarded_at, ending.type as end_type, ending.occurred_at as ended_at
-    from event boarding
-    join route on route.id = boarding.route_id
-    left join lateral (select * from ${since} and type <> 'boarding' order by seq limit 1) ending
-      on true
-    join trip on trip.id = (
-      select trip_id from ${since} and (seq < ending.seq) is not false order by seq desc limit 1)
+    select boarding.direction, boarding.occurred_at as boarded_at, boarding.place, boarding.stop_name,
+      ending.type as end_type, ending.occurred_at as ended_at, ending.place as end_place,
+      ending.stop_name as end_stop_name,
+      coalesce((
+        select trip_id from trip_student where boarding_id = boarding.id
+        order by left_at desc nulls first limit 1), boarding.trip_id) as trip_id
+    from event boarding left join lateral (
+      select * from standing_event
+      where student_id = boarding.student_id and route_id = boarding.route_id
+        and day >= boarding.run_day and seq > boarding.seq
+      order by seq limit 1) ending on true
     where boarding.id = ${eventId}`.execute(db);
   return found(rows[0]);
 }
 
 export function describeRide(ride: RideRecord, { academyName }: Link): LinkedRide {
-  const { direction, stopName, boardedAt, endType, endedAt } = ride;
-  const placeOf = (type: EventType): string | null => {
-    if (happensAtStop(type, direction)) return stopName || null;
-    return direction || type === 'arrival' ? academyName : null;
-  };
-  const seen = endType !== 'accounted_for';
+  const { boardedAt, endType, endedAt } = ride;
+  const nameOf = (place: Place | null, stopName: string): string | null =>
+    place && ({ academy: academyName, stop: stopName }[place] || null);
   return {
     boardedAt,
-    from: placeOf('boarding'),
-    to: seen ? placeOf(endType ?? 'alighting') : null,
-    end: endType && { type: endType, at: seen ? endedAt : null },
+    from: nameOf(ride.place, ride.stopName),
+    to: nameOf(
+      endType ? ride.endPlace : placeOf('alighting', ride),
+      ride.endStopName ?? ride.stopName,
+    ),
+    end: endType && { type: endType, at: getsOff(endType) ? endedAt : null },
   };
 }
 
@@ -64,18 +65,19 @@ export async function sightVan(
   db: Db,
   services: Services,
   { studentId }: Link,
-  { routeId, direction, tripId, ...ride }: RideRecord,
+  ride: RideRecord,
 ): Promise<Sighting | Unseen> {
   const now = services.now();
   if (ride.endType) return 'ride_over';
   if (millisOf(now) - millisOf(ride.boardedAt) > LONGEST_WATCH) return 'too_long';
-  if (!ride.recorded) return 'not_recorded';
+  const trip = found(await selectTrips(db).where('id', '=', ride.tripId).executeTakeFirst());
+  if (!trip.recorded) return 'not_recorded';
 
-  const students = await loadRiders(db, [routeId], seoulDay(now));
-  const route = { id: routeId, direction };
-  const { lastFix, nextStops } = await forecast(db, services, { route, tripId, students });
+  const riders = await loadRidersOf(db, trip, now);
+  const { lastFix, nextStops } = await forecast(db, services, trip, riders);
   // An earlier fix could show where another child got on.
-  const earliest = ride.beganTheTrip ? 0 : millisOf(ride.boardedAt);
+  const earliest =
+    millisOf(ride.boardedAt) <= millisOf(trip.startedAt) ? 0 : millisOf(ride.boardedAt);
   if (!lastFix || millisOf(lastFix.recordedAt) < earliest) return 'no_fix_yet';
   const { estimate, place } = found(nextStops.get(studentId));
   const recordedAt = new Date(lastFix.recordedAt).toISOString();

@@ -1,13 +1,13 @@
-import { APPROACH, minutesToAnnounce } from '@pickup/core/arrival/approach';
-import type { Direction } from '@pickup/core/contract/roster-entities';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { APPROACH, minutesToAnnounce } from '@pickup/core/forecast/approach';
+import type { Leg } from '@pickup/core/contract/guardian-link';
+import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
-import { loadRiders } from '../board/index.ts';
+import { loadBoardsById } from '../runs/index.ts';
 import { requestStands } from './approach-wishes.ts';
-import { forecast } from './forecast.ts';
+import { forecast } from '../tracking/index.ts';
 
 /** Few enough to leave most of the pool's connections to requests. */
 const VANS_AT_ONCE = 3;
@@ -15,8 +15,8 @@ const VANS_AT_ONCE = 3;
 interface Van {
   academyId: string;
   academyName: string;
-  routeId: string;
-  direction: Direction;
+  routeIds: string[];
+  day: Day;
   tripId: string;
 }
 
@@ -35,60 +35,81 @@ async function claimMovedVans(db: Db): Promise<Van[]> {
         where approach_look.last_point_at < excluded.last_point_at
       returning academy_id, route_id
     )
-    select claimed.*, academy.name as academy_name, direction, trip.id as trip_id from claimed
+    select claimed.academy_id, academy.name as academy_name, trip.id as trip_id, day,
+      array(select route_id from trip_run where trip_id = trip.id) as route_ids from claimed
     join academy on academy.id = claimed.academy_id
-    join route on route.id = claimed.route_id and direction is not null
     join trip on trip.route_id = claimed.route_id and ended_at is null`.execute(db);
   return rows;
 }
 
+interface Request {
+  guardianId: string;
+  studentId: string;
+  recipient: string;
+  leg: Leg;
+}
+
+/** Notes that a guardian is told of this ride. False if they already were. */
+async function isFirstTelling(
+  db: Db,
+  guardianId: string,
+  routeId: string,
+  ride: string,
+): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    insert into approach_told (guardian_id, route_id, ride) values (${guardianId}, ${routeId}, ${ride})
+    on conflict (guardian_id, route_id) do update set ride = excluded.ride
+    where approach_told.ride <> excluded.ride`.execute(db);
+  return Boolean(numAffectedRows);
+}
+
 async function tellApproachOf(db: Db, services: Services, van: Van): Promise<void> {
-  const { academyId, academyName, routeId, direction, tripId } = van;
+  const { academyId, academyName, routeIds, day, tripId } = van;
   const now = services.now();
-  const today = seoulDay(now);
-  const { leg, status } = APPROACH[direction];
-  // A child waits for a route once a day, however many trips it makes meanwhile.
-  const ride = leg === 'pick_up' ? today : tripId;
-
-  const { rows: untold } = await sql<{ guardianId: string; studentId: string; recipient: string }>`
-    select guardian_id, student_id, phone as recipient
+  const boards = await loadBoardsById(db, routeIds, day, now);
+  const riders = boards.flatMap(({ route, students }) =>
+    students.map((rider) => ({ ...rider, routeId: route.id })),
+  );
+  const { rows: requests } = await sql<Request>`
+    select guardian_id, student_id, phone as recipient, leg
     from approach_request join guardian on guardian.id = guardian_id
-    where leg = ${leg} and student_id in (
-        select student_id from ride where route_id = ${routeId}
-        union all
-        select student_id from day_exception where route_id = ${routeId} and to_day = ${today})
-      and not exists (
-        select from approach_told
-        where guardian_id = guardian.id and route_id = ${routeId} and ride = ${ride})
-      and ${requestStands}`.execute(db);
-  if (untold.length === 0) return;
+    where student_id = any(${riders.map(({ id }) => id)}) and ${requestStands}
+    order by guardian_id`.execute(db);
+  if (requests.length === 0) return;
 
-  const students = await loadRiders(db, [routeId], today);
-  const route = { id: routeId, direction };
-  const { nextStops } = await forecast(db, services, { route, tripId, students });
-  const due = untold.flatMap((guardian): MessageDraft[] => {
-    const child = students.find(({ id }) => id === guardian.studentId);
+  const { nextStops } = await forecast(db, services, { id: tripId, routeIds }, riders);
+  const drafts: MessageDraft[] = [];
+  for (const { leg, ...guardian } of requests) {
+    const rider = riders.find(
+      ({ id, direction, status }) =>
+        id === guardian.studentId &&
+        direction &&
+        APPROACH[direction].leg === leg &&
+        APPROACH[direction].status === status,
+    );
     const next = nextStops.get(guardian.studentId);
     const minutes = next && minutesToAnnounce(next.estimate, now);
-    if (child?.status !== status || !minutes) return [];
+    if (!rider || !minutes) continue;
+    const { routeId, name, stopName } = rider;
+    // A child waits for a route once a day, however many trips it makes meanwhile.
+    if (!(await isFirstTelling(db, guardian.guardianId, routeId, leg === 'pick_up' ? day : tripId)))
+      continue;
     const variables = {
       academy: academyName,
-      student: child.name,
-      stop: child.stopName || '승하차 장소',
+      student: name,
+      stop: stopName || '승하차 장소',
       minutes: String(minutes),
     };
-    const about = { academyId, routeId, tripId, occurredAt: now };
-    return [{ type: 'approach', ...about, ...guardian, variables }];
-  });
-  if (due.length === 0) return;
-
-  const { rows: first } = await sql<{ guardianId: string }>`
-    insert into approach_told (route_id, ride, guardian_id)
-    select ${routeId}, ${ride}, unnest(${due.map(({ guardianId }) => guardianId).sort()}::uuid[])
-    on conflict (guardian_id, route_id) do update set ride = excluded.ride
-      where approach_told.ride <> excluded.ride
-    returning guardian_id`.execute(db);
-  const drafts = due.filter((draft) => first.some((it) => it.guardianId === draft.guardianId));
+    drafts.push({
+      type: 'approach',
+      academyId,
+      routeId,
+      tripId,
+      occurredAt: now,
+      ...guardian,
+      variables,
+    });
+  }
   await queueMessages(db, services, drafts);
 }
 

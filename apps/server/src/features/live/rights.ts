@@ -2,7 +2,7 @@ import type { Role } from '@pickup/core/contract/user';
 import { seoulDay } from '@pickup/core/seoul-time';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
-import { withinReach } from '../../access/route-reach.ts';
+import { withinSight } from '../../access/route-reach.ts';
 import type { Services } from '../../services.ts';
 
 export interface Rights {
@@ -22,7 +22,7 @@ export function rightsReader({ database, now }: Services): ReadRights {
       const { rows } = await sql<Rights & { id: string }>`
         select session.id, academy_id, role, array(
           select id from route
-          where academy_id = app_user.academy_id and ${withinReach(holder, seoulDay(now()))}
+          where academy_id = app_user.academy_id and ${withinSight(holder, seoulDay(now()))}
         ) as route_ids
         from session join app_user on app_user.id = session.user_id
         where session.id = any(${sessionIds})`.execute(database.acrossAcademies);

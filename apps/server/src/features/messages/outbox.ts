@@ -1,4 +1,4 @@
-import { NOTICE_TYPES } from '@pickup/core/boarding/rules';
+import { NOTICE_TYPES } from '@pickup/core/runs/taps';
 import type { Notice } from '@pickup/core/contract/notice';
 import type { MessageFacts } from '@pickup/core/messages/compose';
 import { seoulDay } from '@pickup/core/seoul-time';

@@ -1,4 +1,4 @@
-import { NOTICE_TYPES, type NoticeType } from '@pickup/core/boarding/rules';
+import { NOTICE_TYPES, type NoticeType } from '@pickup/core/runs/taps';
 import { seoulTime } from '@pickup/core/seoul-time';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../db/database.ts';

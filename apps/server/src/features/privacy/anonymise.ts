@@ -17,7 +17,14 @@ export function anonymiseStudents(
   return acrossAcademies.transaction().execute(async (db) => {
     const students = await db
       .updateTable('student')
-      .set({ name: NO_NAME, nameInitials: '', grade: '', anonymisedAt: by.at })
+      .set({
+        name: NO_NAME,
+        nameInitials: '',
+        grade: '',
+        note: '',
+        handoverTo: null,
+        anonymisedAt: by.at,
+      })
       .where('academyId', '=', academyId)
       .where(sql<boolean>`id = any(${studentIds})`)
       .where('deletedAt', 'is not', null)
@@ -29,7 +36,11 @@ export function anonymiseStudents(
     const aboutTheirVans = sql`type = 'staff_alert'
       and trip_id in (select trip_id from event where ${theirs})`;
 
-    await db.updateTable('event').set({ stopName: '', reason: null }).where(theirs).execute();
+    await db
+      .updateTable('event')
+      .set({ stopName: '', visitId: null, reason: null, receivedBy: null })
+      .where(theirs)
+      .execute();
     await sql`
       update message
       set variables = jsonb_build_object('academy', variables -> 'academy', 'student', ${NO_NAME}::text)

@@ -1,10 +1,10 @@
 import { found } from '@pickup/core/api-error';
 import { formatMobile } from '@pickup/core/phone';
-import { formatWeekdays } from '@pickup/core/roster/weekdays';
+import { formatWeekdays } from '@pickup/core/timetable/weekdays';
 import type { Db } from '../../db/database.ts';
 import type { Sheet } from '../../spreadsheet/index.ts';
 import { clock, STATUSES, TYPES } from '../../spreadsheet/words.ts';
-import { selectEvents } from '../trips/index.ts';
+import { selectEvents } from '../runs/index.ts';
 import { sheetOf } from './sheet-of.ts';
 
 const EXCEPTIONS = { absence: '결석', no_show: '미탑승', other_ride: '탑승 변경', note: '메모' };
@@ -19,7 +19,11 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
     db
       .selectFrom('ride')
       .innerJoin('route', 'route.id', 'ride.routeId')
-      .select(['name', 'stopName', 'weekdays'])
+      .leftJoin('visit', (join) =>
+        join.onRef('visit.id', '=', 'visitId').onRef('visit.routeId', '=', 'route.id'),
+      )
+      .leftJoin('stop', 'stop.id', 'stopId')
+      .select(['route.name', 'stop.name as stopName', 'weekdays'])
       .where('studentId', '=', id)
       .execute(),
     db
@@ -41,6 +45,8 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
     sheetOf('학생', [student], {
       이름: ({ name }) => name,
       학년: ({ grade }) => grade,
+      메모: ({ note }) => note,
+      '인계받을 사람': ({ handoverTo }) => handoverTo?.join(', ') ?? null,
       삭제: ({ deletedAt }) => clock(deletedAt),
     }),
     sheetOf('보호자', guardians, {
@@ -66,6 +72,7 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       구분: ({ type }) => TYPES[type].ko,
       '승하차 장소': ({ stopName }) => stopName,
       사유: ({ reason }) => reason,
+      '인계받은 사람': ({ receivedBy }) => receivedBy,
       정정: ({ withdrawnAt }) => clock(withdrawnAt),
     }),
     sheetOf('알림', messages, {

@@ -1,25 +1,33 @@
-import type { Ride, Student } from '@pickup/core/contract/roster-entities';
+import type { Student } from '@pickup/core/contract/roster-entities';
 import type { GuardianRecord } from '@pickup/core/roster/merge-student';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
-import { selectRoutes } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
-import { loadRiders } from '../board/index.ts';
+import { routesOfDay, studentIdsInSight } from '../runs/index.ts';
+import { inTimetableOf, loadCalendar, selectRides } from '../timetable/index.ts';
 
 type Owned<Part> = Part & { studentId: string };
 type WholeStudent = Omit<Student, 'guardians'> & { guardians: GuardianRecord[] };
 
 /**
- * These students, or all, with deleted ones and removed guardians. The three tables are joined
- * here, since just after a large import PostgreSQL's statistics would plan a slow join.
+ * These students, or all, with deleted ones, removed guardians, and their rides in a day's timetable.
+ * The three tables are joined here, since just after a large import PostgreSQL's statistics would plan a slow join.
  */
-export async function loadWholeStudents(db: Db, ids?: readonly string[]): Promise<WholeStudent[]> {
+export async function loadWholeStudents(
+  db: Db,
+  day: Day,
+  ids?: readonly string[],
+): Promise<WholeStudent[]> {
+  const routeIds = sql`array(
+    select id from route where ${inTimetableOf(await loadCalendar(db, day))}
+    order by direction desc, departure_time, name, id)`;
   const wanted = (column: string): RawBuilder<unknown> =>
     ids ? sql`${sql.ref(column)} = any(${ids})` : sql`true`;
   const [students, guardians, rides] = await Promise.all([
     sql<Omit<Student, 'guardians' | 'rides'>>`
-      select id, academy_id, name, name_initials, grade, deleted_at is not null as deleted
+      select id, academy_id, name, name_initials, grade, note, handover_to,
+        deleted_at is not null as deleted
       from student where ${wanted('id')} and anonymised_at is null
       order by name, grade, id`.execute(db),
     sql<Owned<GuardianRecord>>`
@@ -27,12 +35,8 @@ export async function loadWholeStudents(db: Db, ids?: readonly string[]): Promis
         link_consent_at is not null as link_consent, link_consent_withdrawn,
         removed_at is not null as removed
       from guardian where ${wanted('student_id')} order by position`.execute(db),
-    sql<Owned<Ride>>`
-      select student_id, route_id, stop_name, to_json(weekdays) as weekdays
-      from ride where ${wanted('student_id')}
-      order by array_position(
-        array(select id from route order by direction desc, departure_time, name, id), route_id
-      ), ride.weekdays`.execute(db),
+    selectRides(sql`${wanted('student_id')} and array_position(${routeIds}, route_id) > 0
+      order by array_position(${routeIds}, route_id), ride.weekdays`).execute(db),
   ]);
   const guardiansOf = Map.groupBy(guardians.rows, ({ studentId }) => studentId);
   const ridesOf = Map.groupBy(rides.rows, ({ studentId }) => studentId);
@@ -48,8 +52,8 @@ export const asShown = (student: WholeStudent): Student => ({
   guardians: student.guardians.filter(({ removed }) => !removed),
 });
 
-const loadShown = async (db: Db, ids?: readonly string[]): Promise<Student[]> =>
-  (await loadWholeStudents(db, ids)).map(asShown);
+const loadShown = async (db: Db, day: Day, ids?: readonly string[]): Promise<Student[]> =>
+  (await loadWholeStudents(db, day, ids)).map(asShown);
 
 /**
  * The students whom the caller may see, or just the one with `id`. A chaperone sees the children
@@ -62,13 +66,16 @@ export async function loadStudents(
   id?: string,
 ): Promise<Student[]> {
   const only = id ? [id] : undefined;
-  if (caller.role === 'admin') return (await loadShown(db, only)).filter(({ deleted }) => !deleted);
+  if (caller.role === 'admin')
+    return (await loadShown(db, today, only)).filter(({ deleted }) => !deleted);
 
-  const own = (await selectRoutes(db, caller, today).execute()).map((route) => route.id);
-  const riders = await loadRiders(db, own, today, only);
+  const routes = await routesOfDay(db, caller, await loadCalendar(db, today));
+  const own = routes.map((route) => route.id);
+  const inSight = await studentIdsInSight(db, own, today);
   const students = await loadShown(
     db,
-    riders.map((rider) => rider.id),
+    today,
+    inSight.filter((it) => !id || it === id),
   );
   return students.map((student) => ({
     ...student,
@@ -76,5 +83,5 @@ export async function loadStudents(
   }));
 }
 
-export const loadDeletedStudents = async (db: Db): Promise<Student[]> =>
-  (await loadShown(db)).filter(({ deleted }) => deleted);
+export const loadDeletedStudents = async (db: Db, today: Day): Promise<Student[]> =>
+  (await loadShown(db, today)).filter(({ deleted }) => deleted);

@@ -2,39 +2,28 @@ import { ApiError, found } from '@pickup/core/api-error';
 import type { StudentChange, StudentInput } from '@pickup/core/contract/students';
 import { replacementNumbers } from '@pickup/core/roster/replacement-numbers';
 import { initialsOf } from '@pickup/core/search';
-import { sql, type Updateable } from 'kysely';
+import { seoulDay } from '@pickup/core/seoul-time';
+import { sql, type Insertable, type Updateable } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
 import type { Tables } from '../../db/tables/index.ts';
-import { addStops } from '../routes/index.ts';
+import { removeExceptionsOf, removeRidesOf, setRides, timetableIdOn } from '../timetable/index.ts';
 import { recordLinkConsent, type Author } from './link-consent.ts';
 import { refuseStaleStudent } from './stale-saves.ts';
 
 const columnsOf = ({
   name,
   grade,
-}: StudentInput): Record<'name' | 'nameInitials' | 'grade', string> => ({
+  note,
+  handoverTo,
+}: StudentInput): Insertable<Tables['student']> => ({
   name,
   nameInitials: initialsOf(name),
   grade,
+  note,
+  handoverTo,
 });
-
-/** Checks that the routes exist, and gives them any new stop. */
-async function prepareRoutes(db: Db, { rides }: StudentInput): Promise<void> {
-  const routes = await db.selectFrom('route').select('id').where('deletedAt', 'is', null).execute();
-  for (const { routeId } of rides) found(routes.find(({ id }) => id === routeId));
-  await addStops(db, rides);
-}
-
-async function setRides(db: Db, studentId: string, { rides }: StudentInput): Promise<void> {
-  await db.deleteFrom('ride').where('studentId', '=', studentId).execute();
-  if (rides.length === 0) return;
-  await db
-    .insertInto('ride')
-    .values(rides.map((ride) => ({ ...ride, studentId })))
-    .execute();
-}
 
 /** A number that goes takes its guardian with it, so a link sent to a wrong number dies. */
 async function setGuardians(
@@ -78,15 +67,24 @@ async function setGuardians(
   }
 }
 
+async function setGuardiansAndRides(
+  db: Db,
+  id: string,
+  input: StudentInput,
+  author: Author,
+): Promise<void> {
+  await setGuardians(db, id, input, author);
+  await setRides(db, await timetableIdOn(db, seoulDay(author.at)), [{ id, rides: input.rides }]);
+}
+
 export async function addStudent(db: Db, input: StudentInput, author: Author): Promise<string> {
   const id = newId();
   await lockRoster(db);
-  await prepareRoutes(db, input);
   await db
     .insertInto('student')
     .values({ id, ...columnsOf(input) })
     .execute();
-  await Promise.all([setGuardians(db, id, input, author), setRides(db, id, input)]);
+  await setGuardiansAndRides(db, id, input, author);
   return id;
 }
 
@@ -107,25 +105,24 @@ export async function saveStudent(
   author: Author,
 ): Promise<void> {
   await lockRoster(db);
-  await refuseStaleStudent(db, id, input);
-  await prepareRoutes(db, input);
+  await refuseStaleStudent(db, seoulDay(author.at), id, input);
   await changeStudent(db, id, columnsOf(input));
-  await Promise.all([setGuardians(db, id, input, author), setRides(db, id, input)]);
+  await setGuardiansAndRides(db, id, input, author);
 }
 
 /** The row stays for its past notices, until it is anonymised. */
 export async function removeStudent(db: Db, id: string, now: Date): Promise<void> {
   await lockRoster(db);
   await changeStudent(db, id, { deletedAt: now });
-  const [seat] = await Promise.all([
+  const [aboard] = await Promise.all([
     db
       .selectFrom('tripStudent')
       .select('tripId')
       .where('studentId', '=', id)
       .where('status', '=', sql.lit('aboard'))
       .executeTakeFirst(),
-    db.deleteFrom('ride').where('studentId', '=', id).execute(),
-    db.deleteFrom('dayException').where('studentId', '=', id).execute(),
+    removeRidesOf(db, id),
+    removeExceptionsOf(db, id),
   ]);
-  if (seat) throw new ApiError('student_aboard');
+  if (aboard) throw new ApiError('student_aboard');
 }

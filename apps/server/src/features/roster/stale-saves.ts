@@ -2,6 +2,7 @@ import { ApiError, found } from '@pickup/core/api-error';
 import { Student } from '@pickup/core/contract/roster-entities';
 import type { StudentChange } from '@pickup/core/contract/students';
 import type { GuardianRecord } from '@pickup/core/roster/merge-student';
+import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { requireVersion, versionOf } from '../../http/version.ts';
@@ -20,10 +21,11 @@ function bringsBack(
 /** A save with no version may be of any age, so it cannot undo a withdrawal or a removal. */
 export async function refuseStaleStudent(
   db: Db,
+  day: Day,
   id: string,
   { version, guardians }: StudentChange,
 ): Promise<void> {
-  const student = found((await loadWholeStudents(db, [id])).find(({ deleted }) => !deleted));
+  const student = found((await loadWholeStudents(db, day, [id])).find(({ deleted }) => !deleted));
   requireVersion(Student, asShown(student), version);
   if (version === undefined && guardians.some((sent) => bringsBack(sent, student.guardians))) {
     throw new ApiError(
@@ -36,6 +38,7 @@ export async function refuseStaleStudent(
 /** Refuses unless the current version of each of these guardians' students is among `versions`. */
 export async function refuseStaleConsents(
   db: Db,
+  day: Day,
   guardianIds: readonly string[],
   versions: ReadonlySet<string>,
 ): Promise<void> {
@@ -45,7 +48,7 @@ export async function refuseStaleConsents(
     .where(sql<boolean>`id = any(${guardianIds})`)
     .execute();
   const studentIds = guardians.map(({ studentId }) => studentId);
-  for (const student of await loadWholeStudents(db, studentIds)) {
+  for (const student of await loadWholeStudents(db, day, studentIds)) {
     if (!versions.has(versionOf(Student, asShown(student)))) throw new ApiError('stale_form');
   }
 }

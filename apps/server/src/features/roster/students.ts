@@ -37,7 +37,9 @@ export const students: Feature = (api) => {
     return listed.map((student) => withVersion(Student, student));
   });
 
-  api.serve(listDeletedStudents, ({ inAcademy }) => inAcademy(loadDeletedStudents, 'snapshot'));
+  api.serve(listDeletedStudents, ({ today, inAcademy }) =>
+    inAcademy((db) => loadDeletedStudents(db, today), 'snapshot'),
+  );
 
   api.serve(getStudent, ({ params, caller, today, inAcademy }) =>
     inAcademy((db) => showStudent(db, caller, today, params.id), 'snapshot'),
@@ -63,10 +65,10 @@ export const students: Feature = (api) => {
 
   api.serve(
     setLinkConsent,
-    ({ body: { guardianIds, granted, versions }, caller, now, inAcademy }) =>
+    ({ body: { guardianIds, granted, versions }, caller, now, today, inAcademy }) =>
       inAcademy(async (db) => {
         await lockRoster(db);
-        if (versions) await refuseStaleConsents(db, guardianIds, new Set(versions));
+        if (versions) await refuseStaleConsents(db, today, guardianIds, new Set(versions));
         await requireGuardians(db, guardianIds);
         const changed = await recordLinkConsent(db, guardianIds, granted, {
           actor: caller,

@@ -1,4 +1,4 @@
-import { CANCEL_WINDOW } from '@pickup/core/boarding/rules';
+import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import { SECOND } from '@pickup/core/seoul-time';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,11 +1,11 @@
-import type { BoardStudent } from '@pickup/core/contract/board';
+import type { Rider } from '@pickup/core/contract/board';
 import type { Notice } from '@pickup/core/contract/notice';
 import { isUnderWay, studentIdsOf, type SendRow } from '../sends/pending-send';
 import { foresee } from './foresee';
 import { fullName, namesakeMarks } from './lay-out';
 
 /** A child as this phone sees them: `status` already allows for the sends under way. */
-export interface Card extends BoardStudent {
+export interface Card extends Rider {
   /** The name, with what tells it from a namesake's. */
   label: string;
   namesakeMark: string | undefined;
@@ -31,7 +31,7 @@ function standingFailures(notices: readonly Notice[]): Notice[] {
 }
 
 export function cardsOf(
-  students: BoardStudent[],
+  students: Rider[],
   sends: readonly SendRow[],
   notices: readonly Notice[] = [],
 ): Card[] {

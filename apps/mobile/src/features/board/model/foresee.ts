@@ -1,30 +1,28 @@
-import { planDay } from '@pickup/core/boarding/day-plan';
-import { applyTap, type Tap } from '@pickup/core/boarding/rules';
-import type { Board, BoardStudent } from '@pickup/core/contract/board';
+import { planDay } from '@pickup/core/timetable/plan';
+import { applyTap, type Tap } from '@pickup/core/runs/taps';
+import type { Board, Rider } from '@pickup/core/contract/board';
 import type { Day } from '@pickup/core/seoul-time';
 import { isUnderWay, studentIdsOf, type PendingSend, type SendRow } from '../sends/pending-send';
 
 export const tapOf = (send: PendingSend): Tap => ({ ...send, studentIds: studentIdsOf(send) });
 
-const afterSends = <Child extends BoardStudent>(
-  students: Child[],
-  sends: readonly SendRow[],
-): Child[] => sends.map(tapOf).reduce(applyTap, students);
+const afterSends = <Child extends Rider>(students: Child[], sends: readonly SendRow[]): Child[] =>
+  sends.map(tapOf).reduce(applyTap, students);
 
-export const isAboard = ({ status }: BoardStudent): boolean => status === 'aboard';
+export const isAboard = ({ status }: Rider): boolean => status === 'aboard';
 
 /** A tap made just now is never stale, however slow the phone's clock is. */
-export const withoutHistory = <Child extends BoardStudent>(child: Child): Child => ({
+export const withoutHistory = <Child extends Rider>(child: Child): Child => ({
   ...child,
   lastEventAt: null,
 });
 
 /** The children as they will stand once the sends under way have committed. */
-export const foresee = (students: BoardStudent[], sends: readonly SendRow[]): BoardStudent[] =>
+export const foresee = (students: Rider[], sends: readonly SendRow[]): Rider[] =>
   afterSends(students, sends.filter(isUnderWay));
 
 /** Who is in the van. A boarding counts even if it was not sent; an unsent alighting does not. */
-export function headCount(students: BoardStudent[], sends: readonly SendRow[]): BoardStudent[] {
+export function headCount(students: Rider[], sends: readonly SendRow[]): Rider[] {
   const counted = sends.filter(
     (send) => isUnderWay(send) || (send.type === 'boarding' && send.phase !== 'partlySent'),
   );
@@ -34,7 +32,7 @@ export function headCount(students: BoardStudent[], sends: readonly SendRow[]): 
 /** A board kept from an earlier day as today begins: all wait again, but for those still aboard. */
 export function boardOnDay(board: Board, day: Day): Board {
   if (board.day >= day) return board;
-  const students = board.students.map((student): BoardStudent => {
+  const students = board.students.map((student): Rider => {
     const exceptions = student.exceptions.filter(({ toDay }) => toDay >= day);
     return {
       ...student,

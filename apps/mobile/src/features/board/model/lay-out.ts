@@ -1,4 +1,4 @@
-import type { BoardStudent } from '@pickup/core/contract/board';
+import type { Rider } from '@pickup/core/contract/board';
 
 export interface Layout<Child> {
   /** Today's children, by stop in driving order. */
@@ -8,7 +8,7 @@ export interface Layout<Child> {
 }
 
 // An absent child keeps their place, and so does a boarded child of another day: no card moves.
-function belongsToDay(student: BoardStudent, weekday: number, routeId: string): boolean {
+function belongsToDay(student: Rider, weekday: number, routeId: string): boolean {
   return (
     student.rides.length === 0 ||
     student.rides.some(({ weekdays }) => weekdays.includes(weekday)) ||
@@ -16,7 +16,7 @@ function belongsToDay(student: BoardStudent, weekday: number, routeId: string): 
   );
 }
 
-export function layOut<Child extends BoardStudent>(
+export function layOut<Child extends Rider>(
   students: readonly Child[],
   route: { id: string; stops: string[] },
   weekday: number,
@@ -32,20 +32,20 @@ export function layOut<Child extends BoardStudent>(
   return { stops: stops.filter((stop) => stop.students.length > 0), others };
 }
 
-export const isAwaited = ({ expectedToday, status }: BoardStudent): boolean =>
+export const isAwaited = ({ expectedToday, status }: Rider): boolean =>
   expectedToday && status === 'waiting';
 
 /**
  * For each child who shares a name, the first thing that tells them from every namesake: their
  * grade, else their stop, else the end of a guardian's number.
  */
-export function namesakeMarks(students: readonly BoardStudent[]): Map<string, string> {
-  const byName = new Map<string, BoardStudent[]>();
+export function namesakeMarks(students: readonly Rider[]): Map<string, string> {
+  const byName = new Map<string, Rider[]>();
   for (const student of students) {
     byName.set(student.name, [...(byName.get(student.name) ?? []), student]);
   }
-  const phoneEnd = ({ guardians }: BoardStudent): string => guardians[0]?.phone.slice(-4) ?? '';
-  const traits = [({ grade }: BoardStudent) => grade, ({ stopName }: BoardStudent) => stopName];
+  const phoneEnd = ({ guardians }: Rider): string => guardians[0]?.phone.slice(-4) ?? '';
+  const traits = [({ grade }: Rider) => grade, ({ stopName }: Rider) => stopName];
   const marks = new Map<string, string>();
   for (const namesakes of byName.values()) {
     if (namesakes.length === 1) continue;
@@ -59,7 +59,7 @@ export function namesakeMarks(students: readonly BoardStudent[]): Map<string, st
 }
 
 /** 김민준, or 김민준 (초3) where the route has two. */
-export function fullName({ id, name }: BoardStudent, marks: ReadonlyMap<string, string>): string {
+export function fullName({ id, name }: Rider, marks: ReadonlyMap<string, string>): string {
   const mark = marks.get(id);
   return mark ? `${name} (${mark})` : name;
 }

@@ -1,4 +1,4 @@
-import type { Board, BoardStudent } from '@pickup/core/contract/board';
+import type { Board, Rider } from '@pickup/core/contract/board';
 import type { Notice } from '@pickup/core/contract/notice';
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import { describe, expect, test } from 'vitest';
@@ -10,19 +10,19 @@ import { fullName, layOut, namesakeMarks } from './lay-out';
 const MONDAY = 1;
 const route = { id: 'route', stops: ['학교', '공원', '아파트'] };
 
-function child(id: string, more: Partial<BoardStudent> & { weekdays?: number[] } = {}) {
+function child(id: string, more: Partial<Rider> & { weekdays?: number[] } = {}) {
   const { stopName = '학교', weekdays = [1, 2, 3, 4, 5] } = more;
   return {
     ...{ id, name: id, grade: '', stopName, status: 'waiting', expectedToday: true },
     ...{ rides: [{ routeId: route.id, stopName, weekdays }], exceptions: [], guardians: [] },
     ...{ statusEvent: null, onActiveTrip: false, aboardElsewhere: false, lastEventAt: null },
     ...more,
-  } as BoardStudent;
+  } as Rider;
 }
 
 const send = (type: SendRow['type'], id: string, phase: SendRow['phase']) =>
   ({ type, phase, students: [{ id }], tappedAt: 0 }) as SendRow;
-const ids = (students: BoardStudent[]) => students.map(({ id }) => id);
+const ids = (students: Rider[]) => students.map(({ id }) => id);
 
 describe('sends that the server does not have yet', () => {
   const students = [child('a'), child('b'), child('c', { status: 'aboard' })];
@@ -88,7 +88,7 @@ test('children are grouped by stop in driving order, whatever their status', () 
 });
 
 test('namesakes are told apart by grade, else stop, else a guardian’s number', () => {
-  const guardians = (phone: string) => [{ phone }] as BoardStudent['guardians'];
+  const guardians = (phone: string) => [{ phone }] as Rider['guardians'];
   const students = [
     child('1', { name: '김민준', grade: '초3' }),
     child('2', { name: '김민준', grade: '초5' }),

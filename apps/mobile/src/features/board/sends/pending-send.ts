@@ -1,5 +1,5 @@
 import { ERRORS, type ErrorCode } from '@pickup/core/api-error';
-import { NOTICE_TYPES, SKIP_REASONS } from '@pickup/core/boarding/rules';
+import { NOTICE_TYPES, SKIP_REASONS } from '@pickup/core/runs/taps';
 import * as z from 'zod';
 
 /**

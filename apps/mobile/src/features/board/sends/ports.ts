@@ -1,5 +1,5 @@
 import { ApiError, isErrorCode } from '@pickup/core/api-error';
-import { applyTap } from '@pickup/core/boarding/rules';
+import { applyTap } from '@pickup/core/runs/taps';
 import type { Board } from '@pickup/core/contract/board';
 import { createSend, getSend } from '@pickup/core/contract/sends';
 import { call, isRefusal } from '@/api/client';

@@ -1,5 +1,5 @@
 import { ERRORS, isErrorCode } from '@pickup/core/api-error';
-import { CANCEL_WINDOW } from '@pickup/core/boarding/rules';
+import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import { SECOND } from '@pickup/core/seoul-time';
 import { assign, enqueueActions, fromPromise, setup } from 'xstate';
 import type { PendingSend, Problem } from './pending-send';

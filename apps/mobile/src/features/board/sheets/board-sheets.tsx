@@ -1,4 +1,4 @@
-import type { NoticeType } from '@pickup/core/boarding/rules';
+import type { NoticeType } from '@pickup/core/runs/taps';
 import type { Board } from '@pickup/core/contract/board';
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import { formatMobile } from '@pickup/core/phone';

@@ -1,4 +1,4 @@
-import { skipReason, type NoticeType } from '@pickup/core/boarding/rules';
+import { skipReason, type NoticeType } from '@pickup/core/runs/taps';
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import { withdrawEvent } from '@pickup/core/contract/sends';
 import { seoulTime } from '@pickup/core/seoul-time';

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../db/database.ts';
 import type { Cell, Sheet } from '../../../spreadsheet/index.ts';
 import { clock, STATUSES, TYPES, type Words } from '../../../spreadsheet/words.ts';
-import { selectEvents, selectTrips } from '../../trips/index.ts';
+import { isOnRecord, selectEvents, selectTrips } from '../../runs/index.ts';
 
 type Request = DaySpan & { language: 'ko' | 'en' };
 
@@ -42,11 +42,12 @@ export async function tripSheets(db: Db, request: Request): Promise<Sheet[]> {
   const trips = await sheetOf(
     request,
     { ko: '운행', en: 'Trips' },
-    (day) => selectTrips(db).where('day', '=', day).orderBy('startedAt').execute(),
+    (day) =>
+      selectTrips(db).where('day', '=', day).where(isOnRecord).orderBy('startedAt').execute(),
     [
       ['시작', 'Started', (trip) => clock(trip.startedAt)],
       ['종료', 'Ended', (trip) => clock(trip.endedAt)],
-      ['노선', 'Route', routeName],
+      ['노선', 'Route', (trip) => trip.routeName],
       ['동승 선생님', 'Chaperone', (trip) => trip.chaperoneName],
       ['학생 수', 'Students', (trip) => trip.studentCount],
       ['위치 기록 수', 'Points', (trip) => trip.pointCount],
@@ -70,6 +71,7 @@ export async function tripSheets(db: Db, request: Request): Promise<Sheet[]> {
       ['기록한 사람', 'Recorded by', (event) => event.createdByName],
       ['사유', 'Reason', (event) => event.reason],
       ['정정', 'Withdrawn', (event) => clock(event.withdrawnAt)],
+      ['인계받은 사람', 'Received by', (event) => event.receivedBy],
     ],
   );
   return [trips, taps];

@@ -3,10 +3,10 @@ import type { ImportResult, importStudents, Particulars } from '@pickup/core/con
 import type { StudentRecord } from '@pickup/core/roster/merge-student';
 import { planImport } from '@pickup/core/roster/plan-import';
 import { v7 as newId } from 'uuid';
-import { selectRoutes } from '../../../access/route-reach.ts';
 import { lockRoster } from '../../../db/roster-lock.ts';
 import type { Context } from '../../../http/api.ts';
 import { readWorkbook } from '../../../spreadsheet/index.ts';
+import { loadCalendar, routesOn } from '../../timetable/index.ts';
 import { loadWholeStudents } from '../load-students.ts';
 import { applyPlan } from './apply-plan.ts';
 import { layOut } from './lay-out.ts';
@@ -35,8 +35,8 @@ export async function importRoster(context: Context<typeof importStudents>): Pro
   const { drafts, ...plan } = await inAcademy(async (db) => {
     await lockRoster(db);
     const [students, routes] = await Promise.all([
-      loadWholeStudents(db),
-      selectRoutes(db, caller, today).execute(),
+      loadWholeStudents(db, today),
+      loadCalendar(db, today).then((calendar) => routesOn(db, caller, today, calendar)),
     ]);
     const planned = await inSlices(planImport({ students, routes }, layout, newId));
     if (!query.preview) await applyPlan(db, planned, { actor: caller, at: now });

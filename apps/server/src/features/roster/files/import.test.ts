@@ -9,7 +9,7 @@ import {
   setLinkConsent,
   updateStudent,
 } from '@pickup/core/contract/students';
-import { formatWeekdays } from '@pickup/core/roster/weekdays';
+import { formatWeekdays } from '@pickup/core/timetable/weekdays';
 import { zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';

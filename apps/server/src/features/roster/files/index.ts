@@ -8,12 +8,12 @@ import {
 import { rosterSheet, templateSheets } from '@pickup/core/roster/write-roster';
 import pLimit from 'p-limit';
 import { limitPerMinute } from '../../../access/rate-limit.ts';
-import { selectRoutes } from '../../../access/route-reach.ts';
 import { recordAudit } from '../../../audit/record.ts';
 import type { Work } from '../../../db/database.ts';
 import type { Context, StaffContext } from '../../../http/api.ts';
 import type { Feature } from '../../../http/feature.ts';
 import { downloadWorkbook, type Sheet } from '../../../spreadsheet/index.ts';
+import { loadCalendar, routesOn } from '../../timetable/index.ts';
 import { loadStudents } from '../load-students.ts';
 import { noticeSheets, tripSheets } from './history-sheets.ts';
 import { importRoster } from './import-roster.ts';
@@ -68,7 +68,7 @@ export const rosterFiles: Feature = (api, { settings }) => {
       const { caller, today, query } = context;
       const [students, routes] = await Promise.all([
         loadStudents(db, caller, today),
-        selectRoutes(db, caller, today).execute(),
+        loadCalendar(db, today).then((calendar) => routesOn(db, caller, today, calendar)),
       ]);
       return [rosterSheet(students, routes, query.language)];
     }),

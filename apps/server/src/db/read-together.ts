@@ -1,0 +1,23 @@
+import { found } from '@pickup/core/api-error';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from './database.ts';
+
+export type Selects = Record<string, RawBuilder<object>>;
+
+export type RowsOf<Named extends Selects> = {
+  [Name in keyof Named]: Named[Name] extends RawBuilder<infer Row> ? Row[] : never;
+};
+
+/** Several selects as one statement: they see one moment, and cost this process far less. */
+export async function readTogether<Named extends Selects>(
+  db: Db,
+  selects: Named,
+  withClause = sql``,
+): Promise<RowsOf<Named>> {
+  const columns = Object.entries(selects).map(
+    ([name, select]) =>
+      sql`(select coalesce(json_agg(it), '[]') from (${select}) it) as ${sql.raw(`"${name}"`)}`,
+  );
+  const { rows } = await sql<RowsOf<Named>>`${withClause} select ${sql.join(columns)}`.execute(db);
+  return found(rows[0]);
+}

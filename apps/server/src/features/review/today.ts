@@ -1,0 +1,93 @@
+import { found } from '@pickup/core/api-error';
+import type { Board } from '@pickup/core/contract/board';
+import {
+  getStudentDay,
+  getToday,
+  type StudentDay,
+  type Today,
+  type TodayRun,
+} from '@pickup/core/contract/today';
+import { standingOf } from '@pickup/core/runs/standing';
+import { seoulDay, type Day } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
+import type { Staff } from '../../access/caller.ts';
+import type { Db } from '../../db/database.ts';
+import type { Api } from '../../http/api.ts';
+import { noticesOfEvents } from '../messages/index.ts';
+import { loadBoards, routesOfDay, selectEvents } from '../runs/index.ts';
+import { loadCalendar } from '../timetable/index.ts';
+
+function runOf(board: Board, now: Date): TodayRun {
+  const { route, vehicleId, departureTime, trip, van } = board;
+  const riders = board.students.flatMap((rider) => {
+    const { id, direction, stopName, plannedTime, exceptions } = rider;
+    const standing = standingOf(rider, board, now);
+    const carrying = exceptions.find(({ carried, routeId }) => carried && routeId === route.id);
+    const carriedBy = carrying?.createdByName ?? null;
+    return standing ? { studentId: id, direction, stopName, plannedTime, standing, carriedBy } : [];
+  });
+  return { route, vehicleId, departureTime, trip, van, seats: riders };
+}
+
+async function loadToday(db: Db, caller: Staff, now: Date): Promise<Today> {
+  const day = seoulDay(now);
+  const calendar = await loadCalendar(db, day);
+  const [routes, students] = await Promise.all([
+    routesOfDay(db, caller, calendar),
+    db
+      .selectFrom('student')
+      .select(['id', 'name', 'grade'])
+      .where('deletedAt', 'is', null)
+      .orderBy('name')
+      .orderBy('id')
+      .execute(),
+  ]);
+  const runs = (await loadBoards(db, routes, day, now))
+    .filter(({ route, trip }) => route.active || trip)
+    .map((board) => runOf(board, now));
+  return { day, closed: calendar.closed, runs, students };
+}
+
+async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay> {
+  // A child still aboard since an earlier day has that boarding in their day too.
+  const firstDay = sql<Day>`least(${day}::date, (
+    select min(boarded_at at time zone 'Asia/Seoul')::date from trip_student
+    where student_id = ${id} and status = 'aboard'))`;
+  const [, guardians, events, exceptions] = await Promise.all([
+    db
+      .selectFrom('student')
+      .select('id')
+      .where('id', '=', id)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst()
+      .then(found),
+    db
+      .selectFrom('guardian')
+      .select(['name', 'phone'])
+      .where('studentId', '=', id)
+      .where('removedAt', 'is', null)
+      .orderBy('position')
+      .execute(),
+    selectEvents(db).where('studentId', '=', id).where('day', '>=', firstDay).execute(),
+    db
+      .selectFrom('dayException')
+      .selectAll()
+      .where('studentId', '=', id)
+      .where('fromDay', '<=', day)
+      .where('toDay', '>=', day)
+      .orderBy('createdAt')
+      .execute(),
+  ]);
+  const eventIds = events.map((event) => event.id);
+  return { guardians, events, exceptions, notices: await noticesOfEvents(db, eventIds) };
+}
+
+export function serveToday(api: Api): void {
+  api.serve(getToday, ({ caller, now, inAcademy }) =>
+    inAcademy((db) => loadToday(db, caller, now), 'snapshot'),
+  );
+
+  api.serve(getStudentDay, ({ params, today: day, inAcademy }) =>
+    inAcademy((db) => loadStudentDay(db, params.id, day)),
+  );
+}

@@ -1,0 +1,30 @@
+import { found } from '@pickup/core/api-error';
+import { getTrip, listTrips } from '@pickup/core/contract/trips';
+import { recordLocationViews } from '../../audit/location-views.ts';
+import type { Feature } from '../../http/feature.ts';
+import { isOnRecord, selectEvents, selectTrips } from '../runs/index.ts';
+import { readPath } from '../tracking/index.ts';
+
+export const serveTrips: Feature = (api, services) => {
+  api.serve(listTrips, ({ query, today, inAcademy }) =>
+    inAcademy((db) =>
+      selectTrips(db)
+        .where('day', '=', query.date || today)
+        .where(isOnRecord)
+        .orderBy('startedAt', 'desc')
+        .execute(),
+    ),
+  );
+
+  api.serve(getTrip, ({ params: { id }, caller, now, inAcademy }) =>
+    inAcademy(async (db) => {
+      const [trip, events, points] = await Promise.all([
+        selectTrips(db).where('id', '=', id).executeTakeFirst(),
+        selectEvents(db).where('tripId', '=', id).execute(),
+        readPath(db, services, id),
+      ]);
+      if (points.length > 0) await recordLocationViews(db, caller, [id], now);
+      return { ...found(trip), events, points };
+    }),
+  );
+};

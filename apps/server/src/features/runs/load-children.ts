@@ -1,0 +1,83 @@
+import type { Guardian, Student } from '@pickup/core/contract/roster-entities';
+import type { ChildEvent, ChildFacts } from '@pickup/core/runs/rider';
+import type { Day } from '@pickup/core/seoul-time';
+import type { CalendarDay } from '@pickup/core/timetable/calendar';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { readTogether } from '../../db/read-together.ts';
+import { calendarOf, calendarSelects, selectExceptions, selectRides } from '../timetable/index.ts';
+
+type Owned<Part> = Part & { studentId: string };
+
+/** The ids of the children whom these routes' boards may list on a day. */
+export const listedOn = (routeIds: readonly string[], day: Day): RawBuilder<string[]> => sql`array(
+  select student_id from ride where route_id = any(${routeIds})
+  union
+  select student_id from day_exception
+  where route_id = any(${routeIds}) and kind = 'other_ride' and to_day = ${day}
+  union
+  select student_id from standing_event where route_id = any(${routeIds}) and day = ${day}
+  union
+  select student_id from trip_student
+  where route_id = any(${routeIds}) and left_at is null
+    and trip_id = any(array(select id from trip where ended_at is null)))`;
+
+function byStudent<Row extends { studentId: string }>(rows: Row[]): (id: string) => Row[] {
+  const groups = Map.groupBy(rows, ({ studentId }) => studentId);
+  return (id) => groups.get(id) ?? [];
+}
+
+/** The inputs of `boardOf` for one day, with the children in the order of their names. */
+export async function loadChildren(
+  db: Db,
+  ids: RawBuilder<string[]> | readonly string[],
+  day: Day,
+): Promise<{ calendar: CalendarDay; children: ChildFacts[] }> {
+  const theirs = sql`student_id = any((select ids from chosen)::uuid[])`;
+  const selects = {
+    ...calendarSelects(day),
+    students: sql<Omit<Student, 'guardians' | 'rides'>>`
+      select id, academy_id, name, name_initials, grade, note, handover_to, false as deleted
+      from student where id = any((select ids from chosen)::uuid[]) and deleted_at is null
+      order by name, id`,
+    guardians: sql<Owned<Guardian>>`
+      select student_id, id, name, phone, muted_types, link_consent_at is not null as link_consent
+      from guardian where ${theirs} and removed_at is null order by position`,
+    rides: selectRides(theirs),
+    exceptions: selectExceptions(day, theirs),
+    events: sql<Owned<ChildEvent>>`
+      select student_id, id, type, route_id, day, run_day, occurred_at, direction, visit_id,
+        stop_name, place,
+        (select name from route where id = route_id) as route_name,
+        (select departure_time from route where id = route_id),
+        (select created_at from withdrawal where event_id = event.id) as withdrawn_at
+      from (
+        select * from event where ${theirs} and day >= ${day}
+        union all
+        select * from event where day < ${day} and id = any(array(
+          select boarding_id from trip_student where ${theirs} and status = 'aboard'))
+      ) event
+      order by seq`,
+    onTrips: sql<Owned<ChildFacts['onTrips'][number]>>`
+      select student_id, route_id, boarding_id, status = 'aboard' as aboard
+      from trip_student
+      where ${theirs} and trip_id = any(array(select id from trip where ended_at is null))
+      order by left_at desc nulls first`,
+  };
+  const rows = await readTogether(db, selects, sql`with chosen as (select ${ids}::uuid[] as ids)`);
+
+  const guardiansOf = byStudent(rows.guardians);
+  const ridesOf = byStudent(rows.rides);
+  const exceptionsOf = byStudent(rows.exceptions);
+  const eventsOf = byStudent(rows.events);
+  const tripsOf = byStudent(rows.onTrips);
+  const children = rows.students.map((student) => ({
+    ...student,
+    guardians: guardiansOf(student.id),
+    rides: ridesOf(student.id),
+    exceptions: exceptionsOf(student.id),
+    events: eventsOf(student.id),
+    onTrips: tripsOf(student.id),
+  }));
+  return { calendar: calendarOf(day, rows), children };
+}

@@ -1,0 +1,76 @@
+import { ApiError } from '@pickup/core/api-error';
+import { seoulDay } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
+import { withinReach } from '../../access/route-reach.ts';
+import { afterCommit, type Db } from '../../db/database.ts';
+import { inOrder } from '../../db/in-order.ts';
+import type { Act } from './act.ts';
+import { vehiclesOf } from './trips/select-trips.ts';
+
+interface Scope {
+  routeIds: readonly string[];
+  studentIds?: readonly string[];
+  /** A van that the routes are about to move to. */
+  vehicleId?: string;
+}
+
+/**
+ * Everything that changes a run takes these locks first, and reads only afterwards: the routes,
+ * then their vans, which runs share, then the children, whose standing spans routes. Each kind is
+ * taken by id, so that two vans cannot deadlock. After the commit, every board that shows one of
+ * them hears of the change.
+ */
+export async function lockRuns(
+  { db, services, now }: Omit<Act, 'caller'>,
+  { routeIds, studentIds = [], vehicleId }: Scope,
+  mayLock = sql<boolean>`true`,
+): Promise<void> {
+  const today = seoulDay(now);
+  const routes = sql<{ academyId: string }>`
+    select academy_id from route
+    where id = any(${routeIds}) and exists (select from route where id = any(${routeIds}) and ${mayLock})
+    order by id for no key update`;
+  // The last two give the other routes that show what they lock.
+  const vans = sql<{ routeId: string }>`
+    with van as materialized (
+      select vehicle_id, pg_advisory_xact_lock(hashtextextended(current_academy() || ' ' || vehicle_id, 0))
+      from (${vehiclesOf(routeIds, today)} union select ${vehicleId ?? null} order by 1) vans
+    )
+    select unnest(array(
+      select id from route
+      where vehicle_id = van.vehicle_id and deleted_at is null
+        and timetable_id = any(array(select timetable_id from route where id = any(${routeIds})))
+      union
+      select route_id from run_exception where day = ${today} and vehicle_id = van.vehicle_id
+    )) as route_id from van`;
+  const children = sql<{ routeId: string }>`
+    select unnest(array(
+      select route_id from ride where student_id = child.id
+      union
+      select route_id from day_exception
+      where student_id = child.id and to_day = ${today} and kind = 'other_ride'
+    )) as route_id
+    from (select id from student where id = any(${studentIds}) order by id for no key update) child`;
+
+  const [locked, ...others] = await inOrder(
+    () => routes.execute(db),
+    () => vans.execute(db),
+    () => children.execute(db),
+  );
+  const academyId = locked.rows[0]?.academyId;
+  if (!academyId) throw new ApiError('not_found');
+  const otherIds = others.flatMap(({ rows }) => rows.map(({ routeId }) => routeId));
+  const changed = new Set([...routeIds, ...otherIds]);
+  afterCommit(db, () => {
+    for (const routeId of changed) services.changes.announce({ academyId, routeId });
+  });
+}
+
+/** The same for a member of staff, who must have one of the routes within reach. */
+export const lockOwnRuns = (act: Act, scope: Scope): Promise<void> =>
+  lockRuns(act, scope, withinReach(act.caller, seoulDay(act.now)));
+
+/** For a change to one child's day that touches no trip. */
+export async function lockChild(db: Db, id: string): Promise<void> {
+  await db.selectFrom('student').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}

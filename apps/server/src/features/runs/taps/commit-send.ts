@@ -1,0 +1,98 @@
+import { ApiError, found } from '@pickup/core/api-error';
+import type { Send, SendResult } from '@pickup/core/contract/sends';
+import { routesListing } from '@pickup/core/runs/board';
+import { knownPlaceOf } from '@pickup/core/runs/place';
+import { riderOf } from '@pickup/core/runs/rider';
+import { getsOff, judgeTap, MAX_TAP_AGE } from '@pickup/core/runs/taps';
+import { hasLapsed, isLeftOpen } from '@pickup/core/runs/trip-rules';
+import { seoulDay } from '@pickup/core/seoul-time';
+import { planRun } from '@pickup/core/timetable/plan';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { inOrder } from '../../../db/in-order.ts';
+import { queueMessages } from '../../messages/index.ts';
+import { selectRoutes } from '../../timetable/index.ts';
+import type { Act } from '../act.ts';
+import { insertEvents } from '../events.ts';
+import { loadChildren } from '../load-children.ts';
+import { lockOwnRuns } from '../locks.ts';
+import { putAboard, takeOff } from '../trips/aboard.ts';
+import { loadVanTrips } from '../trips/select-trips.ts';
+import { setOut } from '../trips/set-out.ts';
+import { endTripIfOver } from '../trips/trip-life.ts';
+import { noticesOf } from './notices.ts';
+import { answerRepeat, findSend, keepSend } from './send-record.ts';
+
+/** One tap, in two round trips: lock and read, then write its trip, events and notices. */
+export async function commitSend(act: Act, send: Send & { reason?: string }): Promise<SendResult> {
+  const { db, services, now } = act;
+  const { localId, routeId, studentIds, type, reason } = send;
+  const routeIds = [routeId];
+  const at = new Date(now.getTime() - Math.min(send.ageMs, MAX_TAP_AGE));
+  const day = seoulDay(at);
+
+  const academyName = sql<string>`(select name from academy)`.as('academyName');
+  const [, first, route, trips, ofTapDay] = await inOrder(
+    () => lockOwnRuns(act, { routeIds, studentIds }),
+    () => findSend(db, localId),
+    () =>
+      selectRoutes(db).select(academyName).where('id', '=', routeId).executeTakeFirst().then(found),
+    () => loadVanTrips(db, routeIds, day),
+    () => loadChildren(db, studentIds, day),
+  );
+  if (first) return answerRepeat(db, first, send);
+  if (send.ageMs > MAX_TAP_AGE) throw new ApiError('tap_too_old');
+
+  const trip = trips.find((it) => it.routeIds.includes(routeId) && !hasLapsed(it, at));
+  if (trip && isLeftOpen(trip, at)) throw new ApiError('trip_left_open');
+  // A trip that runs past midnight is still making yesterday's run.
+  const runDay = trip && trip.day < day ? trip.day : day;
+  const { calendar, children } =
+    runDay === day ? ofTapDay : await loadChildren(db, studentIds, runDay);
+  const listed = children.filter((child) => routesListing(child).has(routeId));
+  if (listed.length < studentIds.length) throw new ApiError('not_found');
+
+  const run = planRun(route, calendar);
+  const riders = listed.map((child) => riderOf(child, run, at));
+  // By the clock as it is now, since whatever this tap waited for has been stamped meanwhile.
+  const { accepted, skipped } = judgeTap(
+    riders,
+    { type, studentIds, tappedAt: at },
+    services.now(),
+  );
+  const events = accepted.map((rider) => ({
+    id: newId(),
+    type,
+    rider,
+    reason,
+    place: knownPlaceOf(type, rider, trip?.returnedAt ?? null),
+    receivedBy: type === 'alighting' ? send.receivedBy : undefined,
+  }));
+  const eventIds = events.map(({ id }) => id);
+  if (events.length === 0) {
+    await keepSend(db, { ...send, skipped, eventIds }, now);
+    return { notices: [], skipped };
+  }
+
+  const setting =
+    type === 'boarding' ? setOut(act, { run, trips, boarding: accepted, localId, at }) : null;
+  const tripId = setting?.tripId ?? (type === 'walking_departure' ? null : (trip?.id ?? null));
+  const occasion = { routeId, tripId, day, runDay, occurredAt: at };
+  const told = { ...occasion, type, localId, academyName: route.academyName };
+  const leavingIds = getsOff(type) ? accepted.map(({ id }) => id) : [];
+  const [, , , , , notices] = await inOrder(
+    () => keepSend(db, { ...send, skipped, eventIds }, now),
+    () => setting?.write(),
+    () => insertEvents(act, occasion, events),
+    () => setting && putAboard(db, setting.tripId, eventIds),
+    () => trip && getsOff(type) && takeOff(db, trip.id, { routeIds, studentIds: leavingIds }, at),
+    () =>
+      queueMessages(
+        db,
+        services,
+        events.flatMap((event) => noticesOf(act, told, event)),
+      ),
+  );
+  if (!setting && trip?.aboard.length === leavingIds.length) await endTripIfOver(db, trip, at);
+  return { notices, skipped };
+}

@@ -1,0 +1,59 @@
+import { withdrawEvent } from '@pickup/core/contract/sends';
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { addAcademy } from '../../../../test/academy.ts';
+import { MONDAY_AFTERNOON, startTestServer } from '../../../../test/server.ts';
+
+const server = await startTestServer();
+afterAll(server.close);
+beforeEach(() => server.clock.set(MONDAY_AFTERNOON));
+const academy = await addAcademy(server);
+
+test('an alighting tapped before a correction cannot undo it', async () => {
+  const van = await academy.addVan(['김민준']);
+  await van.tap('boarding', van.students);
+  server.clock.advance(5 * MINUTE);
+  const [mistake] = await van.tap('alighting', van.students);
+  server.clock.advance(10 * SECOND);
+  await van.chaperone.call(withdrawEvent, { params: { id: mistake!.eventId! } });
+
+  await expect(
+    van.tap('alighting', van.students, { by: academy.admin, ageMs: 8 * SECOND }),
+  ).rejects.toMatchObject({ code: 'stale_tap', status: 409 });
+  expect((await van.board()).trip).toMatchObject({ state: 'active' });
+
+  await van.tap('alighting', van.students);
+  expect(await van.statuses()).toEqual(['alighted']);
+});
+
+test('taps go after the server’s clock has stepped back', async () => {
+  const van = await academy.addVan(['김민준']);
+  await van.tap('boarding', van.students);
+  const [mistake] = await van.tap('alighting', van.students);
+  await van.chaperone.call(withdrawEvent, { params: { id: mistake!.eventId! } });
+  server.clock.advance(-2 * MINUTE);
+
+  await van.tap('alighting', van.students, { ageMs: 3 * SECOND });
+  expect(await van.statuses()).toEqual(['alighted']);
+});
+
+test('a child who changed vans on the road leaves the first without a message', async () => {
+  const homeward = { direction: 'from_academy' } as const;
+  const [first, second] = [await academy.addVan([], homeward), await academy.addVan([], homeward)];
+  const child = await academy.addStudent({ name: '문서하' }, [first.route.id, second.route.id]);
+  const told = () =>
+    server.sent
+      .filter(({ recipient }) => recipient === child.guardians[0]!.phone)
+      .map(({ variables }) => variables.type);
+
+  await first.tap('boarding', [child]);
+  server.clock.advance(5 * MINUTE);
+  await second.tap('boarding', [child]);
+  await first.tap('alighting', [child]);
+  expect((await first.board()).trip).toMatchObject({ state: 'ended' });
+
+  server.clock.advance(5 * MINUTE);
+  await second.tap('arrival', [child]);
+  await expect.poll(told).toContain('arrival');
+  expect(told()).toEqual(['boarding', 'boarding', 'arrival']);
+});

@@ -1,0 +1,41 @@
+import { ApiError } from '@pickup/core/api-error';
+import type { Trip } from '@pickup/core/contract/trips';
+import { emptyCheckRefusal, vanOf } from '@pickup/core/runs/trip-rules';
+import type { Act } from '../act.ts';
+import { lockOwnRuns, lockRuns } from '../locks.ts';
+import { requireTrip, selectTripFacts } from './select-trips.ts';
+
+async function holdTrip(act: Act, tripId: string): Promise<Trip> {
+  const { routeIds, chaperoneId } = await requireTrip(act.db, tripId);
+  // A substitute whose trip ended after midnight has lost the route, but still owes its check.
+  const lock = chaperoneId === act.caller.id ? lockRuns : lockOwnRuns;
+  await lock(act, { routeIds });
+  return requireTrip(act.db, tripId);
+}
+
+export async function checkBelts(act: Act, tripId: string): Promise<void> {
+  const { db, caller, now } = act;
+  const trip = await holdTrip(act, tripId);
+  if (trip.beltsConfirmedAt) return;
+  if (trip.endedAt) throw new ApiError('belts_after_trip');
+  await db
+    .updateTable('trip')
+    .set({ beltsConfirmedAt: now, beltsConfirmedByName: caller.name })
+    .where('id', '=', tripId)
+    .execute();
+}
+
+export async function checkEmptyVan(act: Act, tripId: string): Promise<void> {
+  const { db, caller, now } = act;
+  const trip = await holdTrip(act, tripId);
+  if (trip.emptyConfirmedAt) return;
+  const activeTrips = await selectTripFacts(db).where('endedAt', 'is', null).execute();
+  const vanTrips = activeTrips.filter((other) => vanOf(other) === vanOf(trip));
+  const refusal = emptyCheckRefusal(trip, vanTrips, now);
+  if (refusal) throw new ApiError(refusal);
+  await db
+    .updateTable('trip')
+    .set({ emptyConfirmedAt: now, emptyConfirmedByName: caller.name })
+    .where('id', '=', tripId)
+    .execute();
+}

@@ -1,0 +1,97 @@
+import { found } from '@pickup/core/api-error';
+import type { Trip } from '@pickup/core/contract/trips';
+import type { TripFacts } from '@pickup/core/runs/trip-rules';
+import type { Day } from '@pickup/core/seoul-time';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Db } from '../../../db/database.ts';
+import type { Tables } from '../../../db/tables/index.ts';
+
+/** A void trip made no run: it is in no list, on no board and in no record. */
+export const isOnRecord = sql<boolean>`not trip.void`;
+
+export function selectTrips(db: Db): SelectQueryBuilder<Tables, 'trip', Trip> {
+  const ownRuns = sql`trip_run where trip_id = trip.id order by joined_at`;
+  return db
+    .selectFrom('trip')
+    .select([
+      'id',
+      'academyId',
+      'routeId',
+      'vehicleId',
+      'vehicleName',
+      'chaperoneId',
+      'chaperoneName',
+      'startedBy',
+      'state',
+      'day',
+      'startedAt',
+      'departedAt',
+      'endedAt',
+      'continuesTripId',
+      'recorded',
+      'pointCount',
+      'lastPointAt',
+      'beltsConfirmedAt',
+      'emptyConfirmedAt',
+      sql<string[]>`array(select route_id from ${ownRuns})`.as('routeIds'),
+      sql<string>`array_to_string(array(select route_name from ${ownRuns}), ' + ')`.as('routeName'),
+      sql<number>`(select count(distinct student_id) from trip_student where trip_id = trip.id)`.as(
+        'studentCount',
+      ),
+    ]);
+}
+
+type Progress = Pick<TripFacts, 'lastTapAt' | 'tapped' | 'underWay' | 'returnedAt'>;
+
+/** Trips on record as the rules need them, the oldest first. An ended trip's events are not read. */
+export function selectTripFacts(db: Db): SelectQueryBuilder<Tables, 'trip', TripFacts> {
+  const progress = sql<Progress>`(
+    select greatest(max(occurred_at), trip.started_at, trip.departed_at) as last_tap_at,
+      count(*) > 0 as tapped,
+      trip.continues_trip_id is not null or bool_or(place = 'stop') is true as under_way,
+      max(occurred_at) filter (where place = 'academy' and type in ('alighting', 'arrival')) as returned_at
+    from standing_event where trip_id = trip.id and trip.ended_at is null)`;
+  const aboard = sql<TripFacts['aboard']>`(
+    select coalesce(json_agg(it), '[]') from (
+      select student_id, route_id, (select direction from event where id = boarding_id)
+      from trip_student where trip_id = trip.id and status = 'aboard' and trip.ended_at is null) it)`;
+  return selectTrips(db)
+    .crossJoinLateral(progress.as('progress'))
+    .select(['lastTapAt', 'tapped', 'underWay', 'returnedAt', aboard.as('aboard')])
+    .where(isOnRecord)
+    .orderBy('startedAt');
+}
+
+export const requireTrip = async (db: Db, id: string): Promise<Trip> =>
+  found(await selectTrips(db).where('id', '=', id).executeTakeFirst());
+
+/** Whether the row `trip` has carried one of these routes. */
+export const carriesAnyOf = (routeIds: readonly string[]): RawBuilder<boolean> =>
+  sql`array(select route_id from trip_run where trip_id = trip.id) && ${routeIds}::uuid[]`;
+
+/** Every vehicle that may be making one of these routes' runs: the usual, the day's, or the trip's. */
+export const vehiclesOf = (routeIds: readonly string[], day: Day): RawBuilder<unknown> => sql`
+  select vehicle_id from route where id = any(${routeIds})
+  union
+  select vehicle_id from run_exception where day = ${day} and route_id = any(${routeIds})
+  union
+  select vehicle_id from trip where ended_at is null and ${carriesAnyOf(routeIds)}`;
+
+/** The trips of these routes and of their vans: those under way, and any that ended since a moment. */
+export function loadVanTrips(
+  db: Db,
+  routeIds: readonly string[],
+  day: Day,
+  endedSince?: Date,
+): Promise<TripFacts[]> {
+  return selectTripFacts(db)
+    .where(
+      endedSince
+        ? sql<boolean>`(ended_at is null or ended_at >= ${endedSince})`
+        : sql<boolean>`ended_at is null`,
+    )
+    .where(
+      sql<boolean>`(vehicle_id = any(array(${vehiclesOf(routeIds, day)})) or ${carriesAnyOf(routeIds)})`,
+    )
+    .execute();
+}

@@ -1,0 +1,82 @@
+import { ApiError, found } from '@pickup/core/api-error';
+import type { Rider } from '@pickup/core/contract/board';
+import type { RunPlan } from '@pickup/core/contract/plan';
+import type { Departure, Trip } from '@pickup/core/contract/trips';
+import { tripOfRun, tripsOfVan } from '@pickup/core/runs/board';
+import { MAX_TAP_AGE } from '@pickup/core/runs/taps';
+import { hasLapsed, isLeftOpen, tripToJoin, type TripFacts } from '@pickup/core/runs/trip-rules';
+import { seoulDay } from '@pickup/core/seoul-time';
+import { planRun } from '@pickup/core/timetable/plan';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { inOrder } from '../../../db/in-order.ts';
+import { loadCalendar, selectRoutes } from '../../timetable/index.ts';
+import type { Act } from '../act.ts';
+import { lockOwnRuns } from '../locks.ts';
+import { loadVanTrips, requireTrip } from './select-trips.ts';
+import { endTrip, insertTrip, joinTrip } from './trip-life.ts';
+
+interface FirstStep {
+  run: RunPlan;
+  /** The active trips of the run and of its van. */
+  trips: readonly TripFacts[];
+  boarding: readonly Rider[];
+  localId: string;
+  at: Date;
+}
+
+/** The trip on which a run sets out: its own, one of its van's that it joins, or a new one. */
+export function setOut(
+  act: Act,
+  { run, trips, boarding, localId, at }: FirstStep,
+): { tripId: string; write: () => Promise<unknown> } {
+  const own = tripOfRun(run, trips);
+  if (own && !hasLapsed(own, at)) return { tripId: own.id, write: () => Promise.resolve() };
+
+  const { route, vehicleId, day } = run;
+  const vanTrips = tripsOfVan(run, trips);
+  const joined = tripToJoin(vanTrips, boarding, at);
+  const id = joined?.id ?? newId();
+  // A van that begins another drive is no longer waiting for the last one's children.
+  const givenUp = vanTrips.filter((trip) => trip !== joined && trip.aboard.length === 0);
+  const write = (): Promise<unknown> =>
+    inOrder(
+      ...givenUp.map((trip) => () => endTrip(act.db, trip.id, trip.lastTapAt)),
+      () =>
+        joined ??
+        insertTrip(act, { id, routeId: route.id, vehicleId, localId, day, startedAt: at }),
+      () => joinTrip(act.db, id, [route.id], at),
+    );
+  return { tripId: id, write };
+}
+
+/** 출발: the crew starts a trip before anyone has boarded, or says that it has left the academy. */
+export async function depart(act: Act, { localId, routeId, ageMs }: Departure): Promise<Trip> {
+  const { db, now } = act;
+  const at = new Date(now.getTime() - Math.min(ageMs, MAX_TAP_AGE));
+  const day = seoulDay(at);
+  const [, first, route, calendar, trips] = await inOrder(
+    () => lockOwnRuns(act, { routeIds: [routeId] }),
+    () => db.selectFrom('departure').selectAll().where('localId', '=', localId).executeTakeFirst(),
+    () => selectRoutes(db).where('id', '=', routeId).executeTakeFirst(),
+    () => loadCalendar(db, day),
+    () => loadVanTrips(db, [routeId], day),
+  );
+  if (first && first.routeId !== routeId) throw new ApiError('local_id_reused');
+  if (first) return requireTrip(db, first.tripId);
+  if (ageMs > MAX_TAP_AGE) throw new ApiError('tap_too_old');
+
+  const run = planRun(found(route), calendar);
+  const own = tripOfRun(run, trips);
+  if (own && isLeftOpen(own, at) && !hasLapsed(own, at)) throw new ApiError('trip_left_open');
+  const { tripId, write } = setOut(act, { run, trips, boarding: [], localId, at });
+  await inOrder(
+    write,
+    () => db.insertInto('departure').values({ localId, routeId, tripId }).execute(),
+    () =>
+      sql`update trip set departed_at = coalesce(departed_at, ${at}) where id = ${tripId}`.execute(
+        db,
+      ),
+  );
+  return requireTrip(db, tripId);
+}

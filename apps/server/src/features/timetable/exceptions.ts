@@ -1,0 +1,123 @@
+import { ApiError } from '@pickup/core/api-error';
+import type { DayException } from '@pickup/core/contract/roster-entities';
+import { seoulDay, type Day } from '@pickup/core/seoul-time';
+import { mayChange } from '@pickup/core/timetable/exception-reach';
+import { sql, type RawBuilder } from 'kysely';
+import type { Staff } from '../../access/caller.ts';
+import { routesInReach } from '../../access/route-reach.ts';
+import type { Db } from '../../db/database.ts';
+
+export type ExceptionDraft = Omit<DayException, 'id' | 'source' | 'createdByName' | 'createdAt'>;
+
+/** The exceptions that cover a day and meet a condition, the oldest first. */
+export const selectExceptions = (
+  day: Day,
+  condition: RawBuilder<unknown>,
+): RawBuilder<DayException> => sql`
+  select * from standing_exception
+  where to_day >= ${day} and from_day <= ${day} and ${condition}
+  order by created_at`;
+
+/** What the draft says again or overrules: a child cannot take one ride in two places. */
+function supersededBy(draft: ExceptionDraft): RawBuilder<boolean> {
+  const { studentId, kind, fromDay, toDay, routeId, insteadOfRouteId, carried, note } = draft;
+  return sql`(student_id, kind, from_day, to_day) = (${studentId}, ${kind}, ${fromDay}, ${toDay})
+    and source = 'staff' and carried = ${carried} and (kind <> 'note' or note = ${note})
+    and (route_id is not distinct from ${routeId}
+      or not carried and coalesce(instead_of_route_id, route_id) = ${insteadOfRouteId ?? routeId})`;
+}
+
+async function requireReach(
+  db: Db,
+  caller: Staff,
+  today: Day,
+  changed: ExceptionDraft[],
+): Promise<void> {
+  const touched = changed.flatMap((it) => [it.routeId ?? [], it.insteadOfRouteId ?? []].flat());
+  const routes = await routesInReach(db, caller, today, touched);
+  if (!changed.every((exception) => mayChange(exception, caller.role, routes))) {
+    throw new ApiError('not_found');
+  }
+}
+
+export async function recordException(
+  db: Db,
+  caller: Staff,
+  draft: ExceptionDraft,
+  now: Date,
+): Promise<DayException> {
+  const today = seoulDay(now);
+  const superseded = await db
+    .deleteFrom('dayException')
+    .where(supersededBy(draft))
+    .returningAll()
+    .execute();
+  await requireReach(db, caller, today, [draft, ...superseded]);
+  if (draft.toDay < today) throw new ApiError('day_passed');
+  return db
+    .insertInto('dayException')
+    .values({ ...draft, createdByName: caller.name, createdAt: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function removeException(
+  db: Db,
+  caller: Staff,
+  today: Day,
+  id: string,
+): Promise<DayException | undefined> {
+  const removed = await db.deleteFrom('dayException').where('id', '=', id).returningAll().execute();
+  await requireReach(db, caller, today, removed);
+  return removed[0];
+}
+
+export async function removeExceptionsOf(db: Db, studentId: string): Promise<void> {
+  await db.deleteFrom('dayException').where('studentId', '=', studentId).execute();
+}
+
+/** A guardian's word, in one row for each day, so that each can be undone alone. */
+export async function recordAbsences(
+  db: Db,
+  { studentId, guardianName }: { studentId: string; guardianName: string },
+  days: readonly Day[],
+  now: Date,
+): Promise<void> {
+  const rows = days.map((day) => ({
+    kind: 'absence' as const,
+    source: 'guardian' as const,
+    studentId,
+    fromDay: day,
+    toDay: day,
+    createdByName: guardianName,
+    createdAt: now,
+  }));
+  await db.insertInto('dayException').values(rows).execute();
+}
+
+export async function undoGuardianAbsences(
+  db: Db,
+  studentId: string,
+  days: readonly Day[],
+): Promise<void> {
+  await db
+    .deleteFrom('dayException')
+    .where('studentId', '=', studentId)
+    .where('source', '=', 'guardian')
+    .where(sql<boolean>`to_day = any(${days})`)
+    .execute();
+}
+
+/** Has another vehicle make these routes' runs on one day. */
+export async function changeVehicleOfRuns(
+  db: Db,
+  routeIds: readonly string[],
+  day: Day,
+  vehicleId: string,
+): Promise<void> {
+  await db
+    .insertInto('runException')
+    .values(routeIds.map((routeId) => ({ routeId, day, vehicleId })))
+    .onConflict((it) => it.columns(['academyId', 'day', 'routeId']).doUpdateSet({ vehicleId }))
+    .execute();
+}

@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+
+/** The academy's stops of these names, by name. Those that it lacks are made. */
+export async function stopsNamed(db: Db, names: readonly string[]): Promise<Map<string, string>> {
+  const { rows } = await sql<{ id: string; name: string }>`
+    with known as (select id, name from stop where name = any(${names})),
+    made as (
+      insert into stop (name) (select unnest(${names}::text[]) except select name from known)
+      returning id, name
+    )
+    select * from known union all select * from made order by id`.execute(db);
+  return new Map(rows.map(({ id, name }) => [name, id]));
+}
+
+/** Renames a stop that no other route visits. Returns whether it was one. */
+export async function renameOwnStop(
+  db: Db,
+  routeId: string,
+  stopId: string,
+  name: string,
+): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    update stop set name = ${name}
+    where id = ${stopId}
+      and not exists (select from visit where stop_id = stop.id and route_id <> ${routeId})
+      and not exists (select from stop namesake where namesake.name = ${name})`.execute(db);
+  return Boolean(numAffectedRows);
+}

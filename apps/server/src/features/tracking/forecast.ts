@@ -1,0 +1,63 @@
+import { predictArrivals } from '@pickup/core/forecast/predict';
+import { stopsAhead } from '@pickup/core/forecast/stops';
+import type { ArrivalEstimate } from '@pickup/core/contract/arrival-estimate';
+import type { Rider } from '@pickup/core/contract/board';
+import type { Trip } from '@pickup/core/contract/trips';
+import { offsetBy, withoutSpikes, type Fix, type Position } from '@pickup/core/geo';
+import type { Db } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+import { loadBoardsById } from '../runs/index.ts';
+import { learnFromPaths, readCourse } from './learning.ts';
+
+export interface NextStop {
+  estimate: ArrivalEstimate;
+  place: Position | null;
+}
+
+export interface Forecast {
+  lastFix: Fix | undefined;
+  /** By student, for each child who is aboard or still expected. */
+  nextStops: Map<string, NextStop>;
+}
+
+/** The riders of every run on a trip. */
+export async function loadRidersOf(
+  db: Db,
+  { routeIds, day }: Pick<Trip, 'routeIds' | 'day'>,
+  now: Date,
+): Promise<Rider[]> {
+  return (await loadBoardsById(db, routeIds, day, now)).flatMap(({ students }) => students);
+}
+
+/** The one source of the times on the link, on Today and behind the approach message. */
+export async function forecast(
+  db: Db,
+  services: Services,
+  trip: Pick<Trip, 'id' | 'routeIds'>,
+  riders: readonly Rider[],
+): Promise<Forecast> {
+  const [learned, course] = await Promise.all([
+    learnFromPaths(db, services, trip.routeIds),
+    readCourse(db, services, trip.id),
+  ]);
+  const plans = riders.map((child) => ({ child, stops: stopsAhead(child) }));
+  const ahead = new Set(plans.flatMap(({ stops }) => stops));
+  const estimates = predictArrivals(learned, course, ahead, services.now());
+
+  function describe(stop: string): NextStop {
+    const estimate = estimates.get(stop) ?? { state: 'learning' };
+    const spot = estimate.state !== 'learning' && learned.stops.get(stop)?.place;
+    return { estimate, place: spot ? offsetBy(learned.origin, spot.y, spot.x) : null };
+  }
+
+  const nextStops = new Map<string, NextStop>();
+  for (const { child, stops } of plans) {
+    const options = stops.map(describe);
+    const best =
+      options.find(({ estimate }) => estimate.state === 'expected') ??
+      options.find(({ place }) => place) ??
+      options[0];
+    if (best) nextStops.set(child.id, best);
+  }
+  return { lastFix: withoutSpikes(course.fixes).at(-1), nextStops };
+}

@@ -1,0 +1,71 @@
+import { hash } from 'node:crypto';
+import {
+  learnRoute,
+  TRIPS_TO_LEARN_FROM,
+  type LearnedRoute,
+  type Course,
+} from '@pickup/core/forecast/learn';
+import { stopOfTap } from '@pickup/core/forecast/stops';
+import { MINUTE } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+import { readPath } from './path.ts';
+
+export async function readCourse(db: Db, services: Services, tripId: string): Promise<Course> {
+  const [fixes, events] = await Promise.all([
+    readPath(db, services, tripId),
+    db
+      .selectFrom('standingEvent')
+      .select([
+        'type',
+        'place',
+        'occurredAt',
+        'studentId as id',
+        'direction',
+        'visitId',
+        'stopName',
+      ])
+      .where('tripId', '=', tripId)
+      .where('type', 'in', ['boarding', 'alighting', 'arrival'])
+      .orderBy('occurredAt')
+      .execute(),
+  ]);
+  const taps = events.flatMap(({ type, place, occurredAt, ...child }) => {
+    const stop = stopOfTap(type, place, child);
+    return stop ? { stop, at: occurredAt } : [];
+  });
+  return { fixes, taps };
+}
+
+// By the trips learned from, so that what was learned is out of reach once one of their paths is destroyed.
+const learnedRoutes = new LRUCache<string, LearnedRoute>({
+  max: 3000,
+  ttl: 5 * MINUTE,
+  updateAgeOnGet: true,
+  ttlAutopurge: true,
+});
+
+/** What these routes' latest recorded trips teach. It comes from their encrypted paths, and is never stored. */
+export async function learnFromPaths(
+  db: Db,
+  services: Services,
+  routeIds: readonly string[],
+): Promise<LearnedRoute> {
+  const { rows: latestFirst } = await sql<{ id: string }>`
+    select distinct past.* from unnest(${routeIds}::uuid[]) as route (id), lateral (
+      select trip.id, ended_at from trip_run join trip on trip.id = trip_id
+      where trip_run.route_id = route.id and ended_at is not null and point_count > 0 and not void
+        and (select true from location_point where trip_id = trip.id limit 1)
+      order by joined_at desc limit ${TRIPS_TO_LEARN_FROM}) past
+    order by ended_at desc limit ${TRIPS_TO_LEARN_FROM}`.execute(db);
+  const tripIds = latestFirst.map(({ id }) => id).reverse();
+  const key = hash('sha256', tripIds.join());
+  const known = learnedRoutes.get(key);
+  if (known) return known;
+
+  const learned = learnRoute(await Promise.all(tripIds.map((id) => readCourse(db, services, id))));
+  learnedRoutes.set(key, learned);
+  return learned;
+}

@@ -1,0 +1,28 @@
+import type { Rider } from '../contract/board.ts';
+import { millisOf, type Moment } from '../seoul-time.ts';
+import { placeOf } from './place.ts';
+import { judgeTap, STATUS_AFTER, type Tap } from './taps.ts';
+
+function afterTap(rider: Rider, { type, tappedAt }: Tap): Rider {
+  const occurredAt = new Date(tappedAt).toISOString();
+  const place = placeOf(type, rider);
+  // The event has no id until the server has it.
+  const statusEvent = { id: '', type, occurredAt, place };
+  if (type === 'no_show') {
+    return { ...rider, statusEvent, attendance: 'no_show', expectedToday: false };
+  }
+  const latest = Math.max(millisOf(tappedAt), millisOf(rider.lastEventAt ?? 0));
+  return {
+    ...rider,
+    status: STATUS_AFTER[type],
+    statusEvent,
+    onActiveTrip: rider.onActiveTrip || type === 'boarding',
+    lastEventAt: new Date(latest).toISOString(),
+  };
+}
+
+/** A run's riders as they will stand once the tap commits. */
+export function applyTap(riders: readonly Rider[], tap: Tap, now: Moment): Rider[] {
+  const { accepted } = judgeTap(riders, tap, now);
+  return riders.map((rider) => (accepted.includes(rider) ? afterTap(rider, tap) : rider));
+}

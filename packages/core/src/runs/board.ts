@@ -1,0 +1,62 @@
+import type { Board, VanState } from '../contract/board.ts';
+import type { RunPlan } from '../contract/plan.ts';
+import type { Moment } from '../seoul-time.ts';
+import { riderOf, type ChildFacts } from './rider.ts';
+import { isActive, uncheckedTrip, vanOf, type TripFacts } from './trip-rules.ts';
+
+/** The routes whose boards list a child: their own, any that expects them, any that tapped them. */
+export function routesListing({ rides, exceptions, events, onTrips }: ChildFacts): Set<string> {
+  const otherRides = exceptions.filter(({ kind }) => kind === 'other_ride');
+  const standing = events.filter(({ withdrawnAt }) => !withdrawnAt);
+  return new Set(
+    [...rides, ...otherRides, ...standing, ...onTrips].flatMap(({ routeId }) => routeId ?? []),
+  );
+}
+
+/** The trip that is carrying a route, or else the last that made this run. */
+export function tripOfRun(
+  { route, day }: RunPlan,
+  trips: readonly TripFacts[],
+): TripFacts | undefined {
+  const own = trips.filter(({ routeIds }) => routeIds.includes(route.id));
+  return own.find(isActive) ?? own.findLast((trip) => trip.day === day);
+}
+
+/** The trips of the van that makes a run. While the run is on the road, that is its trip's van. */
+export function tripsOfVan(run: RunPlan, trips: readonly TripFacts[]): TripFacts[] {
+  const own = tripOfRun(run, trips);
+  const van = vanOf(
+    own && isActive(own) ? own : { vehicleId: run.vehicleId, routeId: run.route.id },
+  );
+  return trips.filter((trip) => vanOf(trip) === van);
+}
+
+function vanStateOf(run: RunPlan, trips: readonly TripFacts[], now: Moment): VanState {
+  const vanTrips = tripsOfVan(run, trips);
+  const aboard = vanTrips.flatMap((trip) => trip.aboard);
+  const here = aboard.filter(({ routeId }) => routeId === run.route.id);
+  const headCount = new Set(aboard.map(({ studentId }) => studentId)).size;
+  // After a change of van, the one that was left behind must be checked too.
+  const leftBehind = trips.filter(({ id }) => id === tripOfRun(run, trips)?.continuesTripId);
+  return {
+    headCount,
+    aboardOtherRuns: headCount - here.length,
+    activeTrips: vanTrips.filter(isActive),
+    uncheckedTrip: uncheckedTrip(leftBehind, now) ?? uncheckedTrip(vanTrips, now) ?? null,
+  };
+}
+
+/** A run as it stands: its plan, laid over with the day's events and trips, the oldest first. */
+export function boardOf(
+  run: RunPlan,
+  children: readonly ChildFacts[],
+  trips: readonly TripFacts[],
+  now: Moment,
+): Board {
+  return {
+    ...run,
+    trip: tripOfRun(run, trips) ?? null,
+    van: vanStateOf(run, trips, now),
+    students: children.map((child) => riderOf(child, run, now)),
+  };
+}

@@ -1,0 +1,116 @@
+import type { Elsewhere, Rider } from '../contract/board.ts';
+import type { RunPlan } from '../contract/plan.ts';
+import type { DayException, Direction, Student } from '../contract/roster-entities.ts';
+import type { Place } from '../contract/trips.ts';
+import { millisOf, type Day, type Moment } from '../seoul-time.ts';
+import { expectationOf, type Expectation } from '../timetable/plan.ts';
+import { findVisit } from '../timetable/visits.ts';
+import { MAX_TAP_AGE, STATUS_AFTER, type EventType, type Status } from './taps.ts';
+
+export interface ChildEvent {
+  id: string;
+  type: EventType;
+  routeId: string;
+  routeName: string;
+  departureTime: string | null;
+  /** The Seoul day of its tap, and that of its run: they differ on a trip past midnight. */
+  day: Day;
+  runDay: Day;
+  occurredAt: string;
+  withdrawnAt: string | null;
+  direction: Direction | null;
+  visitId: string | null;
+  stopName: string;
+  place: Place | null;
+}
+
+/** All that is known of a child on a day. */
+export interface ChildFacts extends Student {
+  exceptions: DayException[];
+  /** On any route, in commit order: the day's events, and the boarding of any ride under way. */
+  events: ChildEvent[];
+  /** Their rides on trips that have not ended. */
+  onTrips: { routeId: string; boardingId: string; aboard: boolean }[];
+}
+
+// A no-show or a closed trip says nothing of where a child is.
+const locatesChild = ({ type }: ChildEvent): boolean =>
+  type !== 'no_show' && type !== 'accounted_for' && type !== 'did_not_ride';
+
+function latestOf(stamps: (string | null)[]): string | null {
+  const moments = stamps.flatMap((stamp) => (stamp ? millisOf(stamp) : []));
+  return moments.length > 0 ? new Date(Math.max(...moments)).toISOString() : null;
+}
+
+/** The end of a ride that ran past midnight shows for as long as it can be corrected. */
+const showsOn = ({ day }: RunPlan, event: ChildEvent, now: Moment): boolean =>
+  event.runDay === day ||
+  (event.day === day && millisOf(now) - millisOf(event.occurredAt) < MAX_TAP_AGE);
+
+/** A child is aboard as long as the trip says so; any other status lasts for its run. */
+function statusOf(aboard: boolean, event: ChildEvent | undefined): Status {
+  if (aboard) return 'aboard';
+  if (!event) return 'waiting';
+  return event.type === 'boarding' ? 'alighted' : STATUS_AFTER[event.type];
+}
+
+/** A child who was taken off the route after a tap keeps the place in which they were tapped. */
+function withPlaceOf(
+  event: ChildEvent | undefined,
+  planned: Expectation,
+  run: RunPlan,
+): Expectation {
+  if (!event || planned.attendance !== 'not_today') return planned;
+  const visit = findVisit(run.visits, event, event.direction);
+  return {
+    ...planned,
+    direction: event.direction,
+    visitId: visit?.id ?? null,
+    stopName: visit?.stopName ?? event.stopName,
+    plannedTime: visit?.plannedTime ?? null,
+  };
+}
+
+function elsewhereOf(events: ChildEvent[], run: RunPlan, here?: ChildEvent): Elsewhere | null {
+  const others = events.filter(({ routeId }) => routeId !== run.route.id);
+  const latest = others.at(-1);
+  if (!latest) return null;
+  const { type, routeId, routeName, departureTime, direction, occurredAt } = latest;
+  const overtakes = others.some(
+    (event) =>
+      (event.type === 'boarding' || event.type === 'walking_departure') &&
+      here !== undefined &&
+      events.indexOf(event) > events.indexOf(here),
+  );
+  return { type, routeId, routeName, departureTime, direction, occurredAt, overtakes };
+}
+
+/** A child as one run sees them. */
+export function riderOf(child: ChildFacts, run: RunPlan, now: Moment): Rider {
+  const { events: allEvents, onTrips, ...student } = child;
+  const isHere = ({ routeId }: { routeId: string }): boolean => routeId === run.route.id;
+  const events = allEvents.filter(({ withdrawnAt }) => !withdrawnAt);
+  const onTrip = onTrips.find(isHere);
+  const event = onTrip?.aboard
+    ? events.find(({ id }) => id === onTrip.boardingId)
+    : events.findLast((it) => isHere(it) && showsOn(run, it, now));
+  const expectation = withPlaceOf(event, expectationOf(child, run), run);
+
+  return {
+    ...student,
+    ...expectation,
+    rides: student.rides.filter(isHere),
+    expectedToday: expectation.attendance === 'expected',
+    status: statusOf(onTrip?.aboard === true, event),
+    statusEvent: event
+      ? { id: event.id, type: event.type, occurredAt: event.occurredAt, place: event.place }
+      : null,
+    onActiveTrip: onTrip !== undefined,
+    aboardElsewhere: onTrips.some((it) => it.aboard && !isHere(it)),
+    elsewhere: elsewhereOf(events, run, event),
+    lastEventAt: latestOf(events.filter(locatesChild).map(({ occurredAt }) => occurredAt)),
+    correctedAt: latestOf(
+      allEvents.filter((it) => isHere(it) && locatesChild(it)).map((it) => it.withdrawnAt),
+    ),
+  };
+}

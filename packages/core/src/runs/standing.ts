@@ -1,0 +1,48 @@
+import type { Board, Rider, Standing } from '../contract/board.ts';
+import { HOUR, millisOf, seoulMoment, type Moment } from '../seoul-time.ts';
+
+/** A run that has not begun this long after its time will not be made. */
+const GIVEN_UP_AFTER = 2 * HOUR;
+
+export const isAboard = ({ status }: Pick<Rider, 'status'>): boolean => status === 'aboard';
+
+/** Another van's crew took the child along in place of this ride, and has really boarded them. */
+const wasCarried = ({ exceptions, elsewhere }: Rider): boolean =>
+  exceptions.some(({ carried, routeId }) => carried && routeId === elsewhere?.routeId) &&
+  elsewhere?.type !== 'no_show' &&
+  elsewhere?.type !== 'did_not_ride';
+
+/** Expected, and neither tapped nor explained: somebody still has to account for this child. */
+export const isAwaited = (rider: Rider): boolean =>
+  rider.expectedToday && rider.status === 'waiting' && !rider.statusEvent && !wasCarried(rider);
+
+type RunState = Pick<Board, 'day' | 'departureTime' | 'trip'>;
+
+/** Whether the child has already been seen on a run that comes after this one. */
+function hasGoneOn({ direction, elsewhere }: Rider, { departureTime }: RunState): boolean {
+  if (!elsewhere || elsewhere.type === 'no_show') return false;
+  if (departureTime && elsewhere.departureTime) return elsewhere.departureTime > departureTime;
+  return direction === 'to_academy' && elsewhere.direction === 'from_academy';
+}
+
+function isMissed(rider: Rider, run: RunState, now: Moment): boolean {
+  if (hasGoneOn(rider, run)) return true;
+  if (run.trip) return run.trip.state === 'ended';
+  if (!run.departureTime) return false;
+  return millisOf(now) - millisOf(seoulMoment(run.day, run.departureTime)) > GIVEN_UP_AFTER;
+}
+
+/** The one word for where a child stands on a run; null if the run has nothing to do with them. */
+export function standingOf(rider: Rider, run: RunState, now: Moment): Standing | null {
+  if (rider.status !== 'waiting') return rider.status;
+  if (rider.statusEvent?.type === 'did_not_ride') return 'did_not_ride';
+  switch (rider.attendance) {
+    case 'not_today':
+      return rider.statusEvent ? 'no_show' : null;
+    case 'expected':
+      if (wasCarried(rider)) return 'moved';
+      return isMissed(rider, run, now) ? 'missed' : 'waiting';
+    default:
+      return rider.attendance;
+  }
+}

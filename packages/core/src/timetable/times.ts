@@ -1,0 +1,31 @@
+import type { Route, Visit } from '../contract/roster-entities.ts';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** `HH:MM` as minutes since midnight. */
+export const minutesOf = (time: string): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export function addMinutes(time: string, minutes: number): string {
+  const total =
+    (((minutesOf(time) + minutes) % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const twoDigits = (part: number): string => String(part).padStart(2, '0');
+  return `${twoDigits(Math.floor(total / 60))}:${twoDigits(total % 60)}`;
+}
+
+export const departureOn = (route: Route, weekday: number): string | null =>
+  route.weekdayTimes.find((it) => it.weekday === weekday)?.departureTime ?? route.departureTime;
+
+/** Visits keep their distance from the departure when it moves. */
+export function shiftVisits(
+  visits: readonly Visit[],
+  fromDeparture: string | null,
+  toDeparture: string | null,
+): Visit[] {
+  const shift =
+    fromDeparture && toDeparture ? minutesOf(toDeparture) - minutesOf(fromDeparture) : 0;
+  return visits.map((visit) => ({
+    ...visit,
+    plannedTime: visit.plannedTime && addMinutes(visit.plannedTime, shift),
+  }));
+}
