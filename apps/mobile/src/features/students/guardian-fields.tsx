@@ -1,4 +1,4 @@
-import { NOTICE_TYPES, type NoticeType } from '@pickup/core/runs/taps';
+import { MUTABLE_TYPES, type MutableType } from '@pickup/core/runs/taps';
 import { MAX_GUARDIANS } from '@pickup/core/contract/students';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -14,8 +14,8 @@ import { studentsText } from './text';
 
 export const NEW_GUARDIAN = { name: '', phone: '', mutedTypes: [], linkConsent: false };
 
-const allBut = (types: NoticeType[] = []): NoticeType[] =>
-  NOTICE_TYPES.filter((type) => !types.includes(type));
+const allBut = (types: MutableType[] = []): MutableType[] =>
+  MUTABLE_TYPES.filter((type) => !types.includes(type));
 
 function Guardian({ form, index }: FieldsProps & { index: number }): ReactNode {
   const t = useText(studentsText);
@@ -35,7 +35,7 @@ function Guardian({ form, index }: FieldsProps & { index: number }): ReactNode {
       </FieldRow>
       <MultiChoice
         label={t.receives}
-        options={NOTICE_TYPES.map((value) => ({ value, label: event[value] }))}
+        options={MUTABLE_TYPES.map((value) => ({ value, label: event[value] }))}
         value={allBut(muted.value)}
         onChange={(received) => muted.onChange(allBut(received))}
       />

@@ -1,7 +1,12 @@
-import { happensAtStop } from '@pickup/core/runs/place';
+import { placeOf as plannedPlaceOf } from '@pickup/core/runs/place';
 import type { EventType } from '@pickup/core/runs/taps';
 import type { Route } from '@pickup/core/contract/roster-entities';
-import { getStudentDay, type Seat, type StudentDay, type Today } from '@pickup/core/contract/today';
+import {
+  getStudentDay,
+  type TodayRider,
+  type StudentDay,
+  type Today,
+} from '@pickup/core/contract/today';
 import { seoulTime } from '@pickup/core/seoul-time';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +27,7 @@ import { standingChip } from './standing';
 import { todayText } from './text';
 import { useVans } from './use-vans';
 
-type Ride = Seat & { route: Route };
+type Ride = TodayRider & { route: Route };
 
 export const ridesOf = ({ runs }: Today, id: string): Ride[] =>
   runs.flatMap(({ route, seats }) =>
@@ -36,7 +41,7 @@ const currentOf = (rides: Ride[]): Ride | undefined =>
   rides[0];
 
 function placeOf(type: EventType, stopName: string, route?: Route): ReactNode {
-  const stop = route && happensAtStop(type, route.direction) && stopName;
+  const stop = route && plannedPlaceOf(type, route) === 'stop' && stopName;
   return <Text>{[route?.name, stop].filter(Boolean).join(' · ')}</Text>;
 }
 

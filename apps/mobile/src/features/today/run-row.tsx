@@ -1,4 +1,4 @@
-import type { Seat, TodayRun } from '@pickup/core/contract/today';
+import type { TodayRider, TodayRun } from '@pickup/core/contract/today';
 import { seoulTime } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ interface RunRowProps {
   names: Map<string, string>;
 }
 
-const NAMED: Seat['standing'][] = ['aboard', 'waiting', 'no_show', 'absent'];
+const NAMED: TodayRider['standing'][] = ['aboard', 'waiting', 'no_show', 'absent'];
 
 export function RunRow({ run: { route, trip, seats }, van, names }: RunRowProps): ReactNode {
   const t = useText(todayText);
@@ -28,7 +28,7 @@ export function RunRow({ run: { route, trip, seats }, van, names }: RunRowProps)
 
   const estimates = new Map(van?.estimates.map((it) => [it.studentId, it.estimate]));
   const unknown = [...estimates.values()].find((it) => it.state !== 'expected');
-  function nameWithTime({ studentId }: Seat): string {
+  function nameWithTime({ studentId }: TodayRider): string {
     const estimate = estimates.get(studentId);
     const time = estimate?.state === 'expected' ? `\u00a0${seoulTime(estimate.at)}` : '';
     return (names.get(studentId) ?? '') + time;

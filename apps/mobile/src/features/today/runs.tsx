@@ -1,4 +1,4 @@
-import type { Seat, Today, TodayRun } from '@pickup/core/contract/today';
+import type { TodayRider, Today, TodayRun } from '@pickup/core/contract/today';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonText, useText } from '@/text';
@@ -21,7 +21,7 @@ export function Runs({ today }: { today: Today }): ReactNode {
     .filter(({ trip, seats }) => trip ?? seats.length > 0)
     .sort((a, b) => rankOf(a) - rankOf(b));
 
-  const count = (...wanted: Seat['standing'][]): number =>
+  const count = (...wanted: TodayRider['standing'][]): number =>
     runs.flatMap(({ seats }) => seats).filter(({ standing }) => wanted.includes(standing)).length;
   const totals = [
     [common.status.aboard, count('aboard'), 'aboard'],
