@@ -97,7 +97,7 @@ await desk.locator('.leaflet-marker-icon').first().waitFor();
 await take(desk, 'today');
 const director = actAs(trial.services, STAFF.director);
 const trips = await director(listTrips, { query: { date: addDays(wednesday, -1) } });
-const trip = trips.find(({ routeName }) => routeName === '1호차 하원');
+const trip = trips.find(({ routeName }) => routeName === '1호차 1부 하원·2부 등원');
 await desk.goto(`${trial.url}/admin/trips/${trip!.id}`);
 await desk.locator('.leaflet-marker-icon').first().waitFor();
 await take(desk, 'trip');

@@ -33,7 +33,7 @@ test('a newcomer sees the whole loop, and it is all there after a restart', asyn
 
   await first.signIn(page, 'Chaperone');
   await page
-    .getByRole('button', { name: /1호차 하원/ })
+    .getByRole('button', { name: /1호차 1부 하원/ })
     .first()
     .click();
   const board = boardPage(page);
@@ -73,7 +73,7 @@ test('a newcomer sees the whole loop, and it is all there after a restart', asyn
   await page.goto(second.viewerUrl);
   expect(await messages()).toEqual(expected);
 
-  await page.getByRole('button', { name: '모의 하원 출발' }).click();
+  await page.getByRole('button', { name: '모의 차량 출발' }).click();
   const opened = page.waitForEvent('popup');
   await page.getByRole('article').filter({ hasText: '송채원' }).getByRole('link').click();
   await expect((await opened).getByText('도착 예정')).toBeVisible();
@@ -82,7 +82,7 @@ test('a newcomer sees the whole loop, and it is all there after a restart', asyn
   const pc = await office.newPage();
   await second.signIn(pc, 'Administrator');
   await pc.getByRole('link', { name: '운행', exact: true }).click();
-  await pc.getByRole('button', { name: /1호차 하원/ }).click();
+  await pc.getByRole('button', { name: /1호차 1부 하원/ }).click();
   await expect(pc.getByText('운행 종료').first()).toBeVisible();
   await expect(pc.getByText('이서연').first()).toBeVisible();
 });

@@ -41,6 +41,7 @@ export async function addBusyAcademy(server: TestServer, mark = '우리') {
   });
 
   const ids = {
+    timetable: [academy.timetableId],
     route: [van.route.id],
     student: van.students.map(({ id }) => id),
     guardian: van.students.map(({ guardians }) => guardians[0]!.id),

@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createVehicle, updateAcademy } from '@pickup/core/contract/academy';
+import { updateAcademy } from '@pickup/core/contract/academy';
 import { putLinkSettings } from '@pickup/core/contract/guardian-link';
-import { createRoute, listRoutes } from '@pickup/core/contract/routes';
-import { createStudent } from '@pickup/core/contract/students';
+import { listRoutes } from '@pickup/core/contract/routes';
 import { addDays, seoulDay, seoulMoment, type Day } from '@pickup/core/seoul-time';
 import type { Site } from '../../src/cli/site.ts';
 import { createAcademy } from '../../src/features/accounts/index.ts';
@@ -14,35 +13,13 @@ import type { Services } from '../../src/services.ts';
 import { createFakeDispatcher } from '../fake-dispatcher.ts';
 import { actAs } from './act-as.ts';
 import { driveRun } from './drive-run.ts';
-import { ACADEMY, STAFF, VANS, type InventedVan } from './hanbit.ts';
+import { ACADEMY, STAFF, VANS } from './hanbit.ts';
+import { addClasses, addVan } from './timetable.ts';
 
 export type Passwords = Record<'director' | 'chaperone', string>;
 
 /** Arrival times need this many earlier trips. */
 const PAST_DAYS = 3;
-
-async function addVan(director: Call, van: InventedVan, chaperoneId: string): Promise<void> {
-  const { id: vehicleId } = await director(createVehicle, { body: van.vehicle });
-  const shared = {
-    vehicleId,
-    chaperoneIds: [chaperoneId],
-    stops: van.stops.map(({ name }) => name),
-  };
-  const routes = await Promise.all(
-    van.runs.map((run) => director(createRoute, { body: { ...run, ...shared } })),
-  );
-  for (const stop of van.stops) {
-    const rides = routes.map(({ id }) => ({ routeId: id, stopName: stop.name }));
-    for (const { phones, ...child } of stop.children) {
-      const guardians = phones.map((digits, index) => ({
-        name: index === 0 ? '어머니' : '아버지',
-        phone: `010-0000-${digits}`,
-        linkConsent: !digits.startsWith('8'),
-      }));
-      await director(createStudent, { body: { ...child, guardians, rides } });
-    }
-  }
-}
 
 async function liveThrough(day: Day, services: Services, pace: Pace): Promise<void> {
   const waiting = services.database.acrossAcademies
@@ -91,10 +68,13 @@ export async function seed(site: Site): Promise<Passwords> {
 
     const chaperone = await hire(url, director, STAFF.chaperone);
     const simulator = await hire(url, director, STAFF.simulator);
-    for (const van of VANS)
-      await addVan(director, van, (van.simulated ? simulator : chaperone).user.id);
-    for (let ago = PAST_DAYS; ago > 0; ago--)
+    const classes = await addClasses(director, addDays(today, -PAST_DAYS));
+    for (const van of VANS) {
+      await addVan(director, van, (van.simulated ? simulator : chaperone).user.id, classes);
+    }
+    for (let ago = PAST_DAYS; ago > 0; ago--) {
       await liveThrough(addDays(today, -ago), services, pace);
+    }
     return { director: password, chaperone: chaperone.password };
   } finally {
     await close();

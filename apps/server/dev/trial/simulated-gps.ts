@@ -6,9 +6,9 @@ import { millisOf, SECOND } from '@pickup/core/seoul-time';
 import type { Call } from '../../src/http/client.ts';
 import { realTime, reportFix } from '../../src/replay/drive.ts';
 import type { Services } from '../../src/services.ts';
-import { vanOf } from './drive-run.ts';
+import { inventedVanOf } from './drive-run.ts';
 import { STAFF } from './hanbit.ts';
-import { inventTimetable } from './timetable.ts';
+import { inventItinerary } from './itinerary.ts';
 
 const lacksGps = (trip: Trip): boolean =>
   trip.state === 'active' &&
@@ -26,7 +26,7 @@ export function simulateMissingGps(phone: Call, { database, log }: Services): ()
   };
 
   async function givePath(trip: Trip): Promise<void> {
-    const van = vanOf(await phone(getBoard, { params: { id: trip.routeId } }));
+    const van = inventedVanOf(await phone(getBoard, { params: { id: trip.routeId } }));
     if (!van) return;
     await database.withAcademy(trip.academyId, (db) =>
       db
@@ -35,7 +35,7 @@ export function simulateMissingGps(phone: Call, { database, log }: Services): ()
         .where('id', '=', trip.id)
         .execute(),
     );
-    for (const fix of inventTimetable(van, [], millisOf(trip.startedAt)).fixes) {
+    for (const fix of inventItinerary(van, millisOf(trip.startedAt)).fixes) {
       if ((await reportFix(phone, realTime(signal), trip.id, fix)) === 'ended') return;
     }
   }

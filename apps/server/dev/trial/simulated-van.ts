@@ -1,5 +1,4 @@
 import { getBoard } from '@pickup/core/contract/board';
-import type { Direction } from '@pickup/core/contract/roster-entities';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { confirmEmptyVan } from '@pickup/core/contract/safety';
 import { closeTrip } from '@pickup/core/contract/sends';
@@ -11,7 +10,7 @@ import { driveRun } from './drive-run.ts';
 export interface SimulatedVan {
   isOut: () => boolean;
   /** Does nothing while it is out. */
-  setOff: (direction: Direction) => void;
+  setOff: () => void;
   /** Ends a trip that the trial was stopped in the middle of. */
   park: () => void;
   stop: () => Promise<void>;
@@ -33,14 +32,15 @@ export function simulatedVan(phone: Call, log: Logger): SimulatedVan {
   const stopping = new AbortController();
   let outing: Promise<void> | null = null;
 
-  async function drive(direction?: Direction): Promise<void> {
+  /** The day's second route is the first that takes one class home and brings another. */
+  async function driveLoop(): Promise<void> {
     await closeOpenTrips(phone);
-    const route = (await phone(listRoutes)).find((it) => it.direction === direction);
-    if (route) await driveRun(phone, realTime(stopping.signal), route.id);
+    const [first, loop = first] = await phone(listRoutes);
+    if (loop) await driveRun(phone, realTime(stopping.signal), loop.id);
   }
 
-  function begin(direction?: Direction): void {
-    outing ??= drive(direction)
+  function begin(work: () => Promise<void>): void {
+    outing ??= work()
       .catch((err: unknown) => {
         if (!stopping.signal.aborted) log.warn({ err }, 'the simulated van stopped');
       })
@@ -49,8 +49,8 @@ export function simulatedVan(phone: Call, log: Logger): SimulatedVan {
 
   return {
     isOut: () => outing !== null,
-    setOff: begin,
-    park: () => begin(),
+    setOff: () => begin(driveLoop),
+    park: () => begin(() => closeOpenTrips(phone)),
     async stop() {
       stopping.abort();
       await outing;

@@ -1,41 +1,68 @@
-import type { Rider } from '@pickup/core/contract/board';
-import type { Position } from '@pickup/core/geo';
-import { POINT_INTERVAL } from '@pickup/core/points';
-import { SECOND } from '@pickup/core/seoul-time';
-import type { TimedFix, Timetable } from '../../src/replay/journey.ts';
-import { ACADEMY, type InventedVan } from './hanbit.ts';
+import { found } from '@pickup/core/api-error';
+import { createVehicle } from '@pickup/core/contract/academy';
+import type { Route } from '@pickup/core/contract/roster-entities';
+import { createRoute } from '@pickup/core/contract/routes';
+import { createStudent } from '@pickup/core/contract/students';
+import { createClass, createTimetable, type Class } from '@pickup/core/contract/timetables';
+import { MINUTE, type Day } from '@pickup/core/seoul-time';
+import { addMinutes } from '@pickup/core/timetable/times';
+import type { Call } from '../../src/http/client.ts';
+import { CLASSES, LOOP_TIMES, type InventedVan } from './hanbit.ts';
+import { USUAL_LEG } from './itinerary.ts';
 
-/** From one stop to the next, or a little less. */
-export const USUAL_LEG = 105 * SECOND;
-const legTime = (): number => Math.round(USUAL_LEG * (1 - Math.random() / 5));
+export async function addClasses(director: Call, fromDay: Day): Promise<Class[]> {
+  const { id } = await director(createTimetable, { body: { name: '이번 학기', fromDay } });
+  return Promise.all(CLASSES.map((body) => director(createClass, { params: { id }, body })));
+}
 
-/** One loop of an invented van, a little quicker or slower each time. */
-export function inventTimetable(
+/** Each loop takes one class home and brings the next. The first and last do only one of the two. */
+function addLoops(
+  director: Call,
   van: InventedVan,
-  riders: readonly Rider[],
-  departsAt: number,
-): Timetable {
-  const fixes: TimedFix[] = [];
-  let from: TimedFix = { ...ACADEMY, at: departsAt };
+  vehicleId: string,
+  classes: Class[],
+): Promise<Route[]> {
+  const loops = LOOP_TIMES.map((departureTime, index) => {
+    const [leaving, coming] = [classes[index - 1], classes[index]];
+    const duties = [leaving && `${leaving.name} 하원`, coming && `${coming.name} 등원`];
+    const body = {
+      name: `${van.vehicle.name} ${duties.filter(Boolean).join('·')}`,
+      vehicleId,
+      departureTime,
+      takesHomeClassId: leaving?.id,
+      bringsClassId: coming?.id,
+      visits: van.stops.map(({ name }, place) => ({
+        stopName: name,
+        plannedTime: addMinutes(departureTime, Math.round(((place + 1) * USUAL_LEG) / MINUTE)),
+      })),
+    };
+    return director(createRoute, { body });
+  });
+  return Promise.all(loops);
+}
 
-  function driveTo({ lat, lng }: Position): number {
-    const arrivesAt = from.at + legTime();
-    for (
-      let at = departsAt + fixes.length * POINT_INTERVAL;
-      at <= arrivesAt;
-      at += POINT_INTERVAL
-    ) {
-      const share = (at - from.at) / (arrivesAt - from.at);
-      const between = (start: number, end: number): number => start + (end - start) * share;
-      fixes.push({ at, lat: between(from.lat, lat), lng: between(from.lng, lng) });
+export async function addVan(
+  director: Call,
+  van: InventedVan,
+  chaperoneId: string,
+  classes: Class[],
+): Promise<void> {
+  const vehicle = await director(createVehicle, {
+    body: { ...van.vehicle, chaperoneIds: [chaperoneId] },
+  });
+  const loops = await addLoops(director, van, vehicle.id, classes);
+  for (const { name: stopName, children } of van.stops) {
+    for (const { name, grade, classNumber, phones } of children) {
+      const guardians = phones.map((digits, index) => ({
+        name: index === 0 ? '어머니' : '아버지',
+        phone: `010-0000-${digits}`,
+        linkConsent: !digits.startsWith('8'),
+      }));
+      const rides = [
+        { routeId: found(loops[classNumber - 1]).id, stopName, direction: 'to_academy' as const },
+        { routeId: found(loops[classNumber]).id, stopName, direction: 'from_academy' as const },
+      ];
+      await director(createStudent, { body: { name, grade, guardians, rides } });
     }
-    from = { lat, lng, at: arrivesAt };
-    return arrivesAt;
   }
-
-  const visits = van.stops.map((stop) => ({
-    at: driveTo(stop),
-    studentIds: riders.filter(({ stopName }) => stopName === stop.name).map(({ id }) => id),
-  }));
-  return { departsAt, visits, returnsAt: driveTo(ACADEMY), fixes };
 }

@@ -1,4 +1,3 @@
-import { Direction } from '@pickup/core/contract/roster-entities';
 import type { Api } from '../../src/http/api.ts';
 import type { Services } from '../../src/services.ts';
 import type { SimulatedVan } from '../trial/simulated-van.ts';
@@ -23,10 +22,8 @@ export function serveViewer(
   app.get(`${VIEWER_PATH}/follow.js`, anyone, (_, reply) =>
     reply.type('text/javascript').send(`(${follow.toString()})()`),
   );
-  for (const direction of Direction.options) {
-    app.post(`${VIEWER_PATH}/van/${direction}`, anyone, (_, reply) => {
-      van.setOff(direction);
-      return reply.code(204).send();
-    });
-  }
+  app.post(`${VIEWER_PATH}/van/departure`, anyone, (_, reply) => {
+    van.setOff();
+    return reply.code(204).send();
+  });
 }

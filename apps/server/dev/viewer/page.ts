@@ -23,11 +23,9 @@ function bubble({ recipient, channel, text, at }: Received, origin: string): str
 
 const NO_MESSAGE = `<p class="empty">${both('아직 받은 메시지가 없습니다.', 'No message yet.')}</p>`;
 
-const PARKED = `
-  <button value="to_academy">${both('모의 등원 출발', 'Simulate a pick-up run')}</button>
-  <button value="from_academy">${both('모의 하원 출발', 'Simulate a drop-off run')}</button>`;
+const PARKED = `<button value="departure">${both('모의 차량 출발', 'Send the simulated van round')}</button>`;
 
-const DRIVING = `<p>${both('모의 차량이 운행 중입니다. 8분쯤 걸립니다.', 'The simulated van is out, for about 8 minutes.')}</p>`;
+const DRIVING = `<p>${both('모의 차량이 운행 중입니다. 10분쯤 걸립니다.', 'The simulated van is out, for about 10 minutes.')}</p>`;
 
 export function renderParts(
   messages: readonly Received[],

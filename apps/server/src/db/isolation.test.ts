@@ -80,7 +80,7 @@ test('a row can be neither written into another academy nor pointed at one', asy
   ).rejects.toThrow(/row-level security/);
 
   const { id: studentId } = await ours.addStudent({ name: '박서준' }, []);
-  const ride = { studentId, routeId: theirVan.route.id, stopName: '' };
+  const ride = { studentId, routeId: theirVan.route.id };
   await expect(
     withAcademy(ours.id, (db) => db.insertInto('ride').values(ride).execute()),
   ).rejects.toThrow(/foreign key/);

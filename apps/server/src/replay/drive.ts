@@ -6,7 +6,7 @@ import { createSend } from '@pickup/core/contract/sends';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import type { TripState } from '@pickup/core/contract/trips';
 import type { Call } from '../http/client.ts';
-import type { Journey, TimedFix, TimedTap } from './journey.ts';
+import type { Script, TimedFix, TimedTap } from './script.ts';
 
 export interface Pace {
   now: () => number;
@@ -18,9 +18,9 @@ export const realTime = (signal?: AbortSignal): Pace => ({
   until: (moment) => sleep(Math.max(0, moment - Date.now()), undefined, { signal }),
 });
 
-/** Makes the calls that a chaperone's phone would make on a journey, and returns the trip's id. */
-export async function drive(phone: Call, pace: Pace, journey: Journey): Promise<string> {
-  const { routeId, firstTap, steps } = journey;
+/** Makes the calls that a chaperone's phone would make on a script, and returns the trip's id. */
+export async function drive(phone: Call, pace: Pace, script: Script): Promise<string> {
+  const { routeId, firstTap, steps } = script;
 
   async function tap({ at, type, studentIds }: TimedTap): Promise<string> {
     await pace.until(at);

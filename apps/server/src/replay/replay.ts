@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAccount } from '@pickup/core/contract/accounts';
-import { getBoard, type Board } from '@pickup/core/contract/board';
+import { getBoard } from '@pickup/core/contract/board';
 import type { Direction } from '@pickup/core/contract/roster-entities';
 import { createRoute } from '@pickup/core/contract/routes';
 import { createStudent } from '@pickup/core/contract/students';
@@ -9,7 +9,7 @@ import type { Call } from '../http/client.ts';
 import { OperatorError } from '../operator-error.ts';
 import { drive, realTime } from './drive.ts';
 import { hire } from './invented-staff.ts';
-import { planJourney, type Timetable } from './journey.ts';
+import { writeScript, type Itinerary } from './script.ts';
 import type { Trace } from './traces.ts';
 
 export interface ReplayOptions {
@@ -43,7 +43,7 @@ async function addRoute(
   return routeId;
 }
 
-function timetableOf(trace: Trace, { students }: Board, live = false): Timetable {
+function itineraryOf(trace: Trace, live = false): Itinerary {
   const times = trace.arrivals.map(({ arrivedAt }) => arrivedAt);
   const [start, end] = [Math.min(...times), Math.max(...times)];
   const shift = Date.now() - (live ? start : end);
@@ -56,11 +56,12 @@ function timetableOf(trace: Trace, { students }: Board, live = false): Timetable
     fixes: [...slots.values()].flatMap(([fix]) =>
       fix ? { ...fix, at: fix.recordedAt + shift } : [],
     ),
-    visits: trace.arrivals.slice(1).map((arrival) => {
-      const stop = trace.stops.find((it) => it.stop === arrival.stop);
-      const riders = students.filter(({ stopName }) => stopName === stop?.name);
-      return { at: arrival.arrivedAt + shift, studentIds: riders.map(({ id }) => id) };
-    }),
+    arrivals: new Map(
+      trace.arrivals.slice(1).flatMap(({ stop, arrivedAt }) => {
+        const name = trace.stops.find((it) => it.stop === stop)?.name;
+        return name ? [[name, arrivedAt + shift] as const] : [];
+      }),
+    ),
   };
 }
 
@@ -75,9 +76,9 @@ export async function replay(admin: Call, trace: Trace, options: ReplayOptions):
   try {
     const params = { id: await addRoute(admin, trace, options.direction, user.id) };
     const board = await call(getBoard, { params });
-    const journey = planJourney(board.route, timetableOf(trace, board, options.live));
-    if (!journey) throw new OperatorError(`Trip ${trace.trip} reached no stop.`);
-    return await drive(call, realTime(), journey);
+    const script = writeScript(board, itineraryOf(trace, options.live));
+    if (!script) throw new OperatorError(`Trip ${trace.trip} reached no stop.`);
+    return await drive(call, realTime(), script);
   } finally {
     await call(deleteAccount, { body: { currentPassword: password } });
   }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { aRide, aRoute, TIMETABLES } from '../../test/timetable.ts';
 import type { DayException } from '../contract/roster-entities.ts';
 import { koreanDay } from './korean-day.ts';
 import { rideDays } from './ride-days.ts';
@@ -12,7 +13,9 @@ const exception = (day: number, fields: Partial<DayException>) => {
 test('two weeks of the days on which some van expects the child', () => {
   const days = rideDays(
     {
-      rides: ['in', 'out'].map((routeId) => ({ routeId, stopName: '', weekdays: [1, 3, 5] })),
+      rides: ['in', 'out'].map((routeId) => aRide({ routeId, weekdays: [1, 3, 5] })),
+      routes: ['in', 'out', 'weekend'].map((id) => aRoute({ id })),
+      timetables: TIMETABLES,
       closureDays: ['2027-03-17'],
       exceptions: [
         exception(10, { source: 'guardian' }),

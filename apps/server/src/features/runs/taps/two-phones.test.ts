@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@pickup/core/api-error';
-import { applyTap, judgeTap, NOTICE_TYPES, type Standing } from '@pickup/core/runs/taps';
+import type { Rider } from '@pickup/core/contract/board';
+import { applyTap } from '@pickup/core/runs/apply-tap';
+import { isAboard } from '@pickup/core/runs/standing';
+import { judgeTap, NOTICE_TYPES } from '@pickup/core/runs/taps';
 import { listTrips } from '@pickup/core/contract/trips';
 import { SECOND } from '@pickup/core/seoul-time';
 import * as fc from 'fast-check';
@@ -25,16 +28,18 @@ const steps = fc.record({
   repeated: fc.boolean(),
 });
 
-const standingOf = ({ id, status, onActiveTrip, aboardElsewhere, lastEventAt }: Standing) => ({
-  ...{ id, status, onActiveTrip, aboardElsewhere, lastEventAt },
+const gistOf = ({ id, status, onActiveTrip, lastEventAt }: Rider) => ({
+  id,
+  status,
+  onActiveTrip,
+  lastEventAt,
 });
-const anyoneAboard = (board: Standing[]) => board.some(({ status }) => status === 'aboard');
 
 test('random sends from two phones end as the rules say, in one order or the other', async () => {
   const agrees = fc.property(fc.array(steps, { minLength: 8 }), async (script) => {
     const academy = await addAcademy(server);
     const van = await academy.addVan(['김민준', '박서준', '이서연']);
-    let board = (await van.board()).students.map(standingOf);
+    let board = (await van.board()).students;
 
     for (const { wait, phones, repeated } of script) {
       now += wait;
@@ -55,16 +60,20 @@ test('random sends from two phones end as the rules say, in one order or the oth
       if (repeated) expect(await Promise.all(taps.map(({ send }) => send()))).toEqual(told);
 
       const outcomes = [taps, taps.toReversed()].map((order) => {
-        const before = (count: number) => order.slice(0, count).reduce(applyTap<Standing>, board);
+        const before = (count: number) =>
+          order.slice(0, count).reduce((riders, tap) => applyTap(riders, tap, now), board);
         const accepted = taps.map((tap) => judgeTap(before(order.indexOf(tap)), tap).accepted);
-        return { told: accepted.map((it) => it.map(({ id }) => id)), board: before(order.length) };
+        return {
+          told: accepted.map((it) => it.map(({ id }) => id)),
+          board: before(order.length).map(gistOf),
+        };
       });
-      board = (await van.board()).students.map(standingOf);
-      expect(outcomes).toContainEqual({ told, board });
+      board = (await van.board()).students;
+      expect(outcomes).toContainEqual({ told, board: board.map(gistOf) });
 
       const trips = await academy.admin.call(listTrips, { query: {} });
       const active = trips.filter(({ state }) => state === 'active');
-      expect(active).toHaveLength(anyoneAboard(board) ? 1 : 0);
+      expect(active).toHaveLength(board.some(isAboard) ? 1 : 0);
     }
   });
   await fc.assert(agrees, { numRuns: 15 });
