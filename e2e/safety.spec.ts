@@ -5,6 +5,7 @@ import { uploadPoints } from '@pickup/core/contract/trips';
 import { offsetBy } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { MINUTE } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
 import { DESKTOP, expect, expectAccessible, test } from './support/test.ts';
 
 // The browser's requests for these are answered by the test, and never leave it.
@@ -131,4 +132,37 @@ test('the director follows a van, hears of a child left in it, and files its rec
     await page.getByRole('button', { name: '인쇄' }).click();
     await expect(page.frameLocator('iframe').locator('[data-printed]')).toContainText('최기사');
   });
+});
+
+test('one press answers an alert, and the director is shown the third, and a stalled watchdog', async ({
+  page,
+  server,
+  academy,
+  clock,
+  signIn,
+}) => {
+  const van = await academy.addVan(['김민준', '이서연']);
+  await van.tap('boarding', van.students);
+  await van.tap('arrival', [van.students[1]]);
+  await signIn(page, academy.admin);
+  await page.goto(`/board/${van.route.id}`);
+
+  const alert = page.getByTestId('alert-left_at_academy');
+  for (let answers = 0; answers < 3; answers++) {
+    await clock.advance(3 * MINUTE);
+    await alert.getByRole('button', { name: '차 안에 있는 것을 봤어요' }).click();
+    await expect(alert).toBeHidden();
+  }
+
+  await page.goto('/admin/today');
+  await expect(page.getByTestId('repeated-sighting')).toContainText(/김민준.*3번/);
+
+  // The last good sweep was five minutes ago, and no other can be recorded.
+  await server.db.transaction().execute(async (db) => {
+    await sql`lock table watchdog_turn`.execute(db);
+    await sql`update watchdog_turn set swept_at = now() - interval '5 minutes'`.execute(db);
+    await sql`alter table watchdog_turn add check (false) not valid`.execute(db);
+  });
+  await page.reload();
+  await expect(page.getByTestId('watchdog-behind')).toContainText('5분째');
 });

@@ -1,4 +1,4 @@
-import { listAlerts } from '@pickup/core/contract/alerts';
+import { listAlerts, listRepeatedSightings } from '@pickup/core/contract/alerts';
 import { getBoard, listRuns } from '@pickup/core/contract/board';
 import { refusalIn, requestFor } from '@pickup/core/contract/endpoint';
 import { streamChanges } from '@pickup/core/contract/live';
@@ -18,7 +18,7 @@ import { stayCurrent, type LiveParts, type Staleness } from './stay-current';
 
 /** The answers that a tap, a delivery report or an alert can change. */
 const ABOUT_THE_DAY = [
-  ...[getBoard, listRuns, listAlerts, listTrips],
+  ...[getBoard, listRuns, listAlerts, listRepeatedSightings, listTrips],
   ...[getToday, listVans, getStudentDay],
   ...[listNotices, getNoticeLog, getGatewayState],
 ].map(({ path }) => ({ queryKey: [path] }));

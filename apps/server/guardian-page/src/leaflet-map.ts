@@ -1,11 +1,11 @@
-import type { LinkView, Sighting } from '@pickup/core/contract/link-view';
+import type { LinkView, VanPosition } from '@pickup/core/contract/link-view';
 import L from 'leaflet';
 import { render, type TemplateResult } from 'lit-html';
 import { icon } from './icons.ts';
 
 export interface DrawnMap {
   tilesFailed: boolean;
-  show: (van: Sighting) => void;
+  show: (van: VanPosition) => void;
   remove: () => void;
 }
 

@@ -26,7 +26,7 @@ function inventedLoop(radius: number, minutes: number, stops: number): Trace {
 
 test('proper trips raise nothing, and each fault raises its own alert on time', async () => {
   const results = await drill([inventedLoop(500, 8, 5), inventedLoop(200, 9, 3)]);
-  expect(results).toHaveLength(14);
+  expect(results).toHaveLength(16);
   expect(results.filter(({ right }) => !right)).toEqual([]);
-  expect(results.flatMap(({ raised }) => raised)).toHaveLength(8);
+  expect(results.flatMap(({ raised }) => raised)).toHaveLength(10);
 });

@@ -34,7 +34,7 @@ async function stage(server: WatchedServer, script: Script) {
     const { expected, until } = script;
     const rows = await server.db
       .selectFrom('alert')
-      .select(['kind', 'raisedAt'])
+      .select(['kind', 'raisedAt', 'clearedAt'])
       .where('tripId', '=', trip.id)
       .where('raisedAt', '<=', instant(until))
       .orderBy('raisedAt')
@@ -42,7 +42,9 @@ async function stage(server: WatchedServer, script: Script) {
     const raised = rows.map(({ kind, raisedAt }) => ({ kind, at: Date.parse(raisedAt) - start }));
     const rightKind = raised.map(({ kind }) => kind).join() === (expected?.kind ?? '');
     const lateBy = expected && rightKind ? raised[0]!.at - expected.at : null;
-    return { expected, raised, lateBy, right: rightKind && Math.abs(lateBy ?? 0) <= MINUTE };
+    const lost = expected?.stays && rows.some(({ clearedAt }) => clearedAt !== null);
+    const right = rightKind && !lost && Math.abs(lateBy ?? 0) <= MINUTE;
+    return { expected, raised, lateBy, right };
   }
 
   return { playUpTo, judge, until: script.until };

@@ -19,7 +19,8 @@ export interface Script {
   taps: { at: number; type: NoticeType; children: number[] }[];
   fixes: (Position & { at: number })[];
   emptyCheckAt?: number;
-  expected?: { kind: AlertKind; at: number };
+  /** With `stays`, nobody accounts for the child, so the alert must not clear. */
+  expected?: { kind: AlertKind; at: number; stays?: boolean };
   until: number;
 }
 
@@ -104,10 +105,20 @@ function withStandstill(drive: Drive, minutes: number): Drive {
 /** A trip that nobody finishes, watched until a minute after its alert is due. */
 const abandoned = (script: Pick<Script, 'taps' | 'fixes'>, kind: AlertKind, minutes: number) => {
   const at = script.taps.at(-1)!.at + minutes * MINUTE;
-  return { ...script, expected: { kind, at }, until: at + MINUTE };
+  return { ...script, expected: { kind, at, stays: true }, until: at + MINUTE };
 };
 
 const WALKING_SPEED = 1.3 / SECOND;
+
+/** The last child is not tapped, and the phone is walked away so many minutes after parking. */
+function leftParked(drive: Drive, minutes: number) {
+  const parkedAt = drive.stops.at(-1)!;
+  const fixes = fixesUntil(parkedAt + 21 * MINUTE, (time) => {
+    const walked = Math.max(0, time - parkedAt - minutes * MINUTE) * WALKING_SPEED;
+    return offsetBy(drive.positionAt(Math.min(time, parkedAt)), walked, 0);
+  });
+  return { taps: goingHome(drive).taps.slice(0, -1), fixes };
+}
 
 export const SCENARIOS: Record<string, (drive: Drive) => Script> = {
   'run properly, to the academy': toAcademy,
@@ -132,12 +143,15 @@ export const SCENARIOS: Record<string, (drive: Drive) => Script> = {
     return abandoned({ taps: taps.filter(alive), fixes: fixes.filter(alive) }, 'no_tap', 20);
   },
 
-  'a phone carried home'(drive) {
-    const parkedAt = drive.stops.at(-1)!;
-    const fixes = fixesUntil(parkedAt + 21 * MINUTE, (time) => {
-      const walked = Math.max(0, time - parkedAt) * WALKING_SPEED;
-      return offsetBy(drive.positionAt(Math.min(time, parkedAt)), walked, 0);
-    });
-    return abandoned({ taps: goingHome(drive).taps.slice(0, -1), fixes }, 'no_tap', 20);
+  'a phone carried home': (drive) => abandoned(leftParked(drive, 0), 'no_tap', 20),
+
+  'a phone walked off after the alert'(drive) {
+    const script = leftParked(drive, 11);
+    const at = drive.stops.at(-1)! + 10 * MINUTE;
+    return {
+      ...script,
+      expected: { kind: 'standing_still', at, stays: true },
+      until: at + 6 * MINUTE,
+    };
   },
 };

@@ -1,16 +1,20 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
-import { Id, Instant } from './fields.ts';
+import { ById, Id, Instant } from './fields.ts';
+import { Send } from './sends.ts';
 
 /** The gravest first. */
 export const AlertKind = z.enum([
   'left_at_academy',
   'standing_still',
   'no_tap',
+  'aboard_too_long',
   'two_vans',
   'empty_check_missing',
 ]);
 export type AlertKind = z.infer<typeof AlertKind>;
+
+const Children = z.array(z.object({ id: Id, name: z.string() }));
 
 export const Alert = z.object({
   id: Id,
@@ -19,7 +23,7 @@ export const Alert = z.object({
   routeId: Id,
   routeName: z.string(),
   /** The children it concerns now; none for a missing empty-van check. */
-  students: z.array(z.object({ id: Id, name: z.string() })),
+  students: Children,
   chaperoneName: z.string(),
   /** null once that person has left the academy. */
   chaperonePhone: z.string().nullable(),
@@ -39,7 +43,50 @@ export const listAlerts = endpoint({
   response: z.array(Alert),
 });
 
+export const Sighting = Send.pick({ localId: true, ageMs: true }).extend({
+  studentIds: Send.shape.studentIds.optional().describe('Leave it out for everyone aboard'),
+});
+export type Sighting = z.infer<typeof Sighting>;
+
+export const createSighting = endpoint({
+  method: 'POST',
+  path: '/trips/:id/sightings',
+  access: 'staff',
+  summary: 'Record “I can see them aboard”: their alerts end, and count afresh from the press',
+  params: ById,
+  body: Sighting,
+});
+
+/** Children whose alerts have been answered again and again, while they stayed aboard. */
+export const RepeatedSighting = z.object({
+  tripId: Id,
+  routeId: Id,
+  routeName: z.string(),
+  students: Children,
+  count: z.int(),
+  lastSeenAt: Instant,
+  lastSeenByName: z.string(),
+});
+export type RepeatedSighting = z.infer<typeof RepeatedSighting>;
+
+export const listRepeatedSightings = endpoint({
+  method: 'GET',
+  path: '/sightings/repeated',
+  access: 'admin',
+  summary: 'The trips, open or of today, on which a child was sighted three times in a row',
+  response: z.array(RepeatedSighting),
+});
+
+export const getWatchdogState = endpoint({
+  method: 'GET',
+  path: '/alerts/watchdog',
+  access: 'admin',
+  summary: 'Whether alerts are late, and the milliseconds since every van was last looked over',
+  response: z.object({ behind: z.boolean(), lagMs: z.number() }),
+});
+
 export const MAX_ALERT_MINUTES = 60;
+export const MAX_RIDE_MINUTES = 120;
 const Minutes = z.int().min(1).max(MAX_ALERT_MINUTES);
 
 /** How many minutes the watchdog waits. */
@@ -47,6 +94,7 @@ export const AlertTimes = z.object({
   leftAtAcademy: Minutes,
   standingStill: Minutes,
   noTap: Minutes,
+  aboardTooLong: z.int().min(1).max(MAX_RIDE_MINUTES),
   emptyCheckMissing: Minutes,
   /** From telling the chaperone to telling the administrators. */
   escalation: Minutes,
@@ -57,6 +105,7 @@ export const DEFAULT_ALERT_TIMES: AlertTimes = {
   leftAtAcademy: 3,
   standingStill: 10,
   noTap: 20,
+  aboardTooLong: 70,
   emptyCheckMissing: 5,
   escalation: 3,
 };
@@ -73,7 +122,7 @@ export const setAlertTimes = endpoint({
   method: 'PUT',
   path: '/academy/alert-times',
   access: 'admin',
-  summary: 'Change how long the watchdog waits',
-  body: AlertTimes,
+  summary: 'Change how long the watchdog waits; a time that is left out stays as it is',
+  body: AlertTimes.partial({ aboardTooLong: true }),
   response: AlertTimes,
 });

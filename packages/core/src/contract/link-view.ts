@@ -13,7 +13,7 @@ export interface LinkedRide {
   end: { type: EventType; at: string | null } | null;
 }
 
-export interface Sighting extends Position {
+export interface VanPosition extends Position {
   recordedAt: string;
   /** This child's own stop, once it has been learned. */
   stop: Position | null;
@@ -36,7 +36,7 @@ export interface LinkView {
   academy: { name: string; phone: string };
   student: string;
   ride: LinkedRide;
-  van: Sighting | Unseen;
+  van: VanPosition | Unseen;
   tiles: { url: string; attribution: string } | null;
   /** Empty where the academy does not offer the message. */
   approach: ApproachWish[];

@@ -24,7 +24,7 @@ test('every template is used, with none of its variables empty, and only one has
   const details = { stop: '정문', route: '1호차', days: '3월 8일(월)' };
   const corrects = { type: 'arrival', time: '14:40' } as const;
   const wordings = [...MessageType.options, 'no_show' as const].flatMap((type) =>
-    [...AlertKind.options, 'aboard_too_long' as const].flatMap((kind) =>
+    AlertKind.options.flatMap((kind) =>
       [undefined, 'LINK'].map((link) =>
         composeMessage(
           { type, occurredAt, variables: { ...names, ...details, corrects, kind } },

@@ -15,7 +15,7 @@ export interface MessageVariables {
   /** For a correction: the notice that it takes back. */
   corrects?: { type: NoticeType; time: string };
   /** For a staff alert. */
-  kind?: AlertKind | 'aboard_too_long';
+  kind?: AlertKind;
   route?: string;
   /** For an approach. */
   minutes?: string;
@@ -41,7 +41,7 @@ const NOTICE_NAMES: Record<NoticeType, string> = {
   walking_departure: '도보 하원',
 };
 
-const ALERT_TEMPLATES: Record<AlertKind | 'aboard_too_long', TemplateCode> = {
+const ALERT_TEMPLATES: Record<AlertKind, TemplateCode> = {
   left_at_academy: 'alert_left',
   standing_still: 'alert_still',
   no_tap: 'alert_no_tap',

@@ -1,34 +1,12 @@
-import type { AlertKind, AlertTimes } from '../contract/alerts.ts';
+import { AlertKind } from '../contract/alerts.ts';
 import { DAY, HOUR, millisOf, MINUTE, seoulDay, seoulMoment, type Moment } from '../seoul-time.ts';
-import { lastStandstill, type MeasuredFix } from './standstill.ts';
+import { lastStandstill, type Span } from './standstill.ts';
+import type { ChildAboard, OpenAlert, WatchedTrip } from './watched-trip.ts';
 
 /** Later than this after a trip, a look into the van says nothing about that trip. */
 export const EMPTY_CHECK_WINDOW = 12 * HOUR;
-
-export interface ChildAboard {
-  id: string;
-  boardedAt: Moment;
-  /** When they boarded another van that they have not left either. */
-  boardedElsewhereAt: Moment | null;
-}
-
-/** All that the watchdog knows of a trip. */
-export interface WatchedTrip {
-  times: AlertTimes;
-  /** The route's, as `HH:MM` in Seoul. */
-  departureTime: string | null;
-  startedAt: Moment;
-  endedAt: Moment | null;
-  lastTapAt: Moment;
-  /** When children were tapped as having reached the academy. */
-  arrivals: readonly Moment[];
-  aboard: readonly ChildAboard[];
-  /** The latest fixes in time order; needed only when `mayBeStandingStill`. */
-  path: readonly MeasuredFix[];
-  /** Nobody has confirmed the empty van, and the route has had no later trip. */
-  awaitsEmptyCheck: boolean;
-  openAlerts: readonly { kind: AlertKind }[];
-}
+/** A van that boards earlier than this before its time is not waiting: it is running off schedule. */
+const LONGEST_WAIT_TO_DEPART = 30 * MINUTE;
 
 export interface Cause {
   kind: AlertKind;
@@ -36,22 +14,36 @@ export interface Cause {
   studentIds: string[];
 }
 
-type Rule = (trip: WatchedTrip, now: number) => Omit<Cause, 'kind'> | null;
+/** What one rule judges. */
+interface Case {
+  trip: WatchedTrip;
+  now: number;
+  /** The alert of the rule's own kind. */
+  open: OpenAlert | undefined;
+  /** What the graver rules have found. */
+  graver: readonly Cause[];
+}
+
+type Finding = Omit<Cause, 'kind'> | null;
 
 const lasted = (minutes: number, since: number, until: number): boolean =>
   until - since >= minutes * MINUTE;
 
-/** The departure nearest to the first boarding, which around midnight may be on another day. */
-function departureOf({ departureTime, startedAt }: WatchedTrip): number {
-  if (!departureTime) return millisOf(startedAt);
-  const sameDay = millisOf(seoulMoment(seoulDay(startedAt), departureTime));
-  const nearest = sameDay + Math.round((millisOf(startedAt) - sameDay) / DAY) * DAY;
-  // An evening ride on the morning's route must not go unwatched all night.
-  return nearest - millisOf(startedAt) > HOUR ? sameDay : nearest;
+/** The time for which a van that has just boarded is waiting, which may be after midnight. */
+function departureOf({ departureTime, startedAt, anyoneAlighted }: WatchedTrip): number {
+  const start = millisOf(startedAt);
+  if (!departureTime || anyoneAlighted) return start;
+  const sameDay = millisOf(seoulMoment(seoulDay(start), departureTime));
+  const next = sameDay < start ? sameDay + DAY : sameDay;
+  return next - start <= LONGEST_WAIT_TO_DEPART ? next : start;
 }
 
 const quietSince = (trip: WatchedTrip): number =>
   Math.max(millisOf(trip.lastTapAt), departureOf(trip));
+
+/** When a person last said that this child was aboard. */
+const accountedAt = ({ boardedAt, seenAt }: ChildAboard): number =>
+  Math.max(millisOf(boardedAt), millisOf(seenAt ?? boardedAt));
 
 /** Whether the path could change the verdict. Most vans' paths need not be read or decrypted. */
 export const mayBeStandingStill = (trip: WatchedTrip, now: Moment): boolean =>
@@ -61,7 +53,7 @@ export const mayBeStandingStill = (trip: WatchedTrip, now: Moment): boolean =>
 function concerning(
   { aboard }: WatchedTrip,
   troubleSince: (child: ChildAboard) => number | null,
-): ReturnType<Rule> {
+): Finding {
   const troubled = aboard.flatMap((child) => {
     const since = troubleSince(child);
     return since === null ? [] : { id: child.id, since };
@@ -73,40 +65,75 @@ function concerning(
   };
 }
 
-const RULES: Record<AlertKind, Rule> = {
-  left_at_academy: (trip, now) =>
-    concerning(trip, ({ boardedAt }) => {
-      const since = Math.min(
-        ...trip.arrivals.map(millisOf).filter((arrival) => arrival >= millisOf(boardedAt)),
-      );
-      return lasted(trip.times.leftAtAcademy, since, now) ? since : null;
-    }),
+/**
+ * Since when `trouble` has gone on with nobody accounting for the child, if that is `minutes` or
+ * more. Once the alert names them, the trouble's end changes nothing: only a person's word does.
+ */
+function unaccountedSince(
+  { open, now }: Case,
+  child: ChildAboard,
+  minutes: number,
+  trouble: Span | null,
+): number | null {
+  const accounted = accountedAt(child);
+  if (trouble) {
+    const since = Math.max(trouble.from, accounted);
+    if (lasted(minutes, since, trouble.until)) return since;
+  }
+  if (!open?.studentIds.includes(child.id)) return null;
+  const answered = accounted > millisOf(open.since) && !lasted(minutes, accounted, now);
+  return answered ? null : millisOf(open.since);
+}
 
-  standing_still(trip, now) {
-    const standstill = mayBeStandingStill(trip, now) && lastStandstill(trip.path);
-    if (!standstill) return null;
-    const since = Math.max(standstill.from, quietSince(trip));
-    // Jitter moves a standstill's start by a fix or two, which must not clear and repeat its alert.
-    const raised = trip.openAlerts.some(({ kind }) => kind === 'standing_still');
-    const minutes = trip.times.standingStill / (raised ? 2 : 1);
-    return lasted(minutes, since, Math.min(now, standstill.until))
-      ? concerning(trip, () => since)
-      : null;
+function quietStandstill(trip: WatchedTrip, now: number): Span | null {
+  if (!mayBeStandingStill(trip, now)) return null;
+  const span = lastStandstill(trip.path, trip.times.standingStill * MINUTE);
+  return span && { from: Math.max(span.from, quietSince(trip)), until: Math.min(span.until, now) };
+}
+
+const RULES: Record<AlertKind, (it: Case) => Finding> = {
+  left_at_academy(it) {
+    const { trip, now } = it;
+    return concerning(trip, (child) => {
+      const missed = trip.arrivals.map(millisOf).filter((at) => at >= millisOf(child.boardedAt));
+      if (missed.length === 0) return null;
+      const left = { from: Math.min(...missed), until: now };
+      return unaccountedSince(it, child, trip.times.leftAtAcademy, left);
+    });
   },
 
-  no_tap(trip, now) {
-    const since = quietSince(trip);
-    return lasted(trip.times.noTap, since, now) ? concerning(trip, () => since) : null;
+  standing_still(it) {
+    const { trip, now } = it;
+    const still = quietStandstill(trip, now);
+    return concerning(trip, (child) =>
+      unaccountedSince(it, child, trip.times.standingStill, still),
+    );
   },
 
-  two_vans: (trip) =>
+  no_tap(it) {
+    const { trip, now } = it;
+    const silence = { from: quietSince(trip), until: now };
+    return concerning(trip, (child) => unaccountedSince(it, child, trip.times.noTap, silence));
+  },
+
+  aboard_too_long(it) {
+    const { trip, now, graver } = it;
+    return concerning(trip, (child) => {
+      // It catches what the other rules miss, and is no second alarm for the same child.
+      const named = graver.some(({ studentIds }) => studentIds.includes(child.id));
+      const ride = named ? null : { from: millisOf(child.boardedAt), until: now };
+      return unaccountedSince(it, child, trip.times.aboardTooLong, ride);
+    });
+  },
+
+  two_vans: ({ trip }) =>
     concerning(trip, ({ boardedAt, boardedElsewhereAt }) =>
       boardedElsewhereAt === null
         ? null
         : Math.max(millisOf(boardedAt), millisOf(boardedElsewhereAt)),
     ),
 
-  empty_check_missing({ endedAt, awaitsEmptyCheck, times }, now) {
+  empty_check_missing({ trip: { endedAt, awaitsEmptyCheck, times }, now }) {
     if (endedAt === null || !awaitsEmptyCheck) return null;
     const since = millisOf(endedAt);
     const due = lasted(times.emptyCheckMissing, since, now) && now - since <= EMPTY_CHECK_WINDOW;
@@ -114,10 +141,13 @@ const RULES: Record<AlertKind, Rule> = {
   },
 };
 
-/** Each reason for which a trip should have an open alert now. */
+/** Each reason for which a trip should have an open alert now, the gravest first. */
 export function causesForAlarm(trip: WatchedTrip, now: Moment): Cause[] {
-  return (Object.keys(RULES) as AlertKind[]).flatMap((kind) => {
-    const cause = RULES[kind](trip, millisOf(now));
-    return cause ? { kind, ...cause } : [];
-  });
+  const causes: Cause[] = [];
+  for (const kind of AlertKind.options) {
+    const open = trip.openAlerts.find((alert) => alert.kind === kind);
+    const finding = RULES[kind]({ trip, now: millisOf(now), open, graver: causes });
+    if (finding) causes.push({ kind, ...finding });
+  }
+  return causes;
 }

@@ -1,4 +1,4 @@
-import { metresBetween, type Fix } from '../geo.ts';
+import { metresBetween, type Fix, type Position } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
 import { millisOf, SECOND } from '../seoul-time.ts';
 
@@ -7,37 +7,83 @@ export interface MeasuredFix extends Fix {
   accuracy?: number | null;
 }
 
+export interface Span {
+  from: number;
+  until: number;
+}
+
+/** Where the fixes of one half-minute put the van, whether there was one of them or thirty. */
+interface Sample extends Position, Span {
+  accuracy: number;
+}
+
 /** Metres. A parked phone's fixes wander by 30 m, and now and then by three times that. */
 const WANDER = 100;
-/** A slowing van is within that distance of its spot for about this long before it stops. */
+/** Metres. Fixes that scatter further than this cannot be told from driving. */
+const WIDEST_SCATTER = 500;
+/** A slowing van is within `WANDER` of its spot for about this long before it stops. */
 const ROLLING_IN = 15 * SECOND;
-const FIXES_TO_FIND_THE_SPOT = 9;
 
-const middle = (values: number[]): number =>
-  values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN;
+const quantile = (values: number[], share: number): number =>
+  values.sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
+
+const median = (values: number[]): number => quantile(values, 0.5);
+
+const middleOf = (positions: readonly Position[]): Position => ({
+  lat: median(positions.map(({ lat }) => lat)),
+  lng: median(positions.map(({ lng }) => lng)),
+});
+
+function samplesOf(path: readonly MeasuredFix[]): Sample[] {
+  const intervals = new Map<number, MeasuredFix[]>();
+  for (const fix of path) {
+    const interval = Math.floor(millisOf(fix.recordedAt) / POINT_INTERVAL);
+    const fixes = intervals.get(interval) ?? [];
+    fixes.push(fix);
+    intervals.set(interval, fixes);
+  }
+  return Array.from(intervals.values(), (fixes) => {
+    const times = fixes.map(({ recordedAt }) => millisOf(recordedAt));
+    const accuracy = median(fixes.map((fix) => fix.accuracy ?? 0));
+    return { ...middleOf(fixes), accuracy, from: Math.min(...times), until: Math.max(...times) };
+  });
+}
 
 /**
- * The span for which a path shows the van where it last was, or null if it was last seen moving.
- * It takes three fixes in a row to show movement, since one or two may be strays.
+ * How far off the samples really are, whatever they claim. A van's true position lies close to
+ * halfway between the one before and the one after; the calmest quarter leaves out its turns.
  */
-export function lastStandstill(
-  path: readonly MeasuredFix[],
-): { from: number; until: number } | null {
-  const latest = path.slice(-FIXES_TO_FIND_THE_SPOT);
-  const spot = {
-    lat: middle(latest.map(({ lat }) => lat)),
-    lng: middle(latest.map(({ lng }) => lng)),
-  };
-  const away = path.map((fix) => metresBetween(fix, spot) > Math.max(WANDER, fix.accuracy ?? 0));
-  const lastMoving = away.findLastIndex(
-    (isAway, index) => isAway && away[index - 1] && away[index - 2],
+function scatterOf(samples: readonly Sample[]): number {
+  const swerves = samples.flatMap((sample, index) => {
+    const [before, after] = [samples[index - 1], samples[index + 1]];
+    if (!before || !after) return [];
+    const halfway = { lat: (before.lat + after.lat) / 2, lng: (before.lng + after.lng) / 2 };
+    return metresBetween(sample, halfway);
+  });
+  // Three times the lower quartile takes in nearly all of a normal scatter.
+  return Math.min(3 * quantile(swerves, 0.25), WIDEST_SCATTER);
+}
+
+/**
+ * Finds the spot where a path spent most of its last `lookBack` milliseconds, and gives the longest
+ * span in which the van was there most of the time. The rest of that span is taken for strays.
+ */
+export function lastStandstill(path: readonly MeasuredFix[], lookBack: number): Span | null {
+  const samples = samplesOf(path);
+  const end = samples.at(-1)?.until ?? 0;
+  const latest = samples.filter(({ until }) => end - until <= lookBack);
+  const spot = middleOf(latest);
+  const radius = Math.max(WANDER, scatterOf(latest));
+  const there = samples.flatMap((sample, index) =>
+    metresBetween(sample, spot) <= Math.max(radius, sample.accuracy) ? { ...sample, index } : [],
   );
-  const still = path.filter((_, index) => index > lastMoving && !away[index]);
-  const [first, last] = [still.at(0), still.at(-1)];
-  if (!first || !last) return null;
+
+  const last = there.at(-1);
+  if (!last) return null;
+  const first = there.find(({ index }, earlier) => {
+    const shareThere = (there.length - earlier) / (last.index - index + 1);
+    return shareThere > 0.5;
+  });
   // A fix speaks only until the next is due: silence is no proof of standing still.
-  return {
-    from: millisOf(first.recordedAt) + ROLLING_IN,
-    until: millisOf(last.recordedAt) + POINT_INTERVAL,
-  };
+  return { from: (first ?? last).from + ROLLING_IN, until: last.until + POINT_INTERVAL };
 }

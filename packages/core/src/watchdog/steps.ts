@@ -1,24 +1,14 @@
 import type { AlertKind } from '../contract/alerts.ts';
 import { millisOf, MINUTE, type Moment } from '../seoul-time.ts';
-import { causesForAlarm, type Cause, type WatchedTrip } from './causes.ts';
-
-export interface OpenAlert {
-  kind: AlertKind;
-  studentIds: readonly string[];
-  raisedAt: Moment;
-  escalatedAt: Moment | null;
-}
-
-export interface TripWithAlerts extends WatchedTrip {
-  openAlerts: readonly OpenAlert[];
-}
+import { causesForAlarm, type Cause } from './causes.ts';
+import type { WatchedTrip } from './watched-trip.ts';
 
 /** `revise` changes which children an open alert names, and messages nobody. */
 export type Step =
   ({ action: 'raise' | 'revise' | 'escalate' } & Cause) | { action: 'clear'; kind: AlertKind };
 
 /** What brings a trip's open alerts into line with its causes. A trip has at most one of a kind. */
-export function nextSteps(trip: TripWithAlerts, clock: Moment): Step[] {
+export function nextSteps(trip: WatchedTrip, clock: Moment): Step[] {
   // A server whose clock lags must not clear what another has just raised.
   const now = Math.max(
     ...[clock, ...trip.openAlerts.map(({ raisedAt }) => raisedAt)].map(millisOf),

@@ -4,19 +4,21 @@ import { DEFAULT_ALERT_TIMES } from '../contract/alerts.ts';
 import { offsetBy } from '../geo.ts';
 import { HOUR, MINUTE, seoulMoment } from '../seoul-time.ts';
 import { causesForAlarm } from './causes.ts';
-import { nextSteps, type OpenAlert, type TripWithAlerts } from './steps.ts';
+import { nextSteps } from './steps.ts';
+import type { WatchedTrip } from './watched-trip.ts';
 
 const START = seoulMoment('2027-03-08', '15:00').getTime();
 const at = (minutes: number) => START + minutes * MINUTE;
 
-const tripWith = (fields: Partial<TripWithAlerts>): TripWithAlerts => ({
+const tripWith = (fields: Partial<WatchedTrip>): WatchedTrip => ({
   times: DEFAULT_ALERT_TIMES,
   departureTime: null,
   startedAt: START,
   endedAt: null,
   lastTapAt: START,
   arrivals: [],
-  aboard: [{ id: 'a', boardedAt: START, boardedElsewhereAt: null }],
+  anyoneAlighted: false,
+  aboard: [{ id: 'a', boardedAt: START, seenAt: null, boardedElsewhereAt: null }],
   path: [],
   awaitsEmptyCheck: false,
   openAlerts: [],
@@ -31,20 +33,20 @@ const pathOf = (offsets: number[][]) =>
   }));
 const parked = (minutes: number) => Array.from({ length: minutes * 2 + 1 }, () => [0, 0]);
 
-const kindsAt = (now: number, fields: Partial<TripWithAlerts>) =>
+const kindsAt = (now: number, fields: Partial<WatchedTrip>) =>
   causesForAlarm(tripWith(fields), now).map(({ kind }) => kind);
 
 /** What the server does with the steps. */
-function afterSweep(trip: TripWithAlerts, now: number): TripWithAlerts {
+function afterSweep(trip: WatchedTrip, now: number): WatchedTrip {
   const open = new Map(trip.openAlerts.map((alert) => [alert.kind, alert]));
   for (const step of nextSteps(trip, now)) {
-    const alert: Omit<OpenAlert, 'kind' | 'studentIds'> = open.get(step.kind) ?? {
+    const alert = open.get(step.kind) ?? {
       raisedAt: now,
       escalatedAt: null,
     };
     const escalatedAt = step.action === 'escalate' ? now : alert.escalatedAt;
     if (step.action === 'clear') open.delete(step.kind);
-    else open.set(step.kind, { ...alert, ...step, escalatedAt });
+    else open.set(step.kind, { ...step, ...alert, studentIds: step.studentIds, escalatedAt });
   }
   return { ...trip, openAlerts: [...open.values()] };
 }
@@ -88,11 +90,11 @@ test('a van that moves, even at a walk, is not standing still', async () => {
   );
 });
 
-test('driving off clears a standstill by the third fix', () => {
+test('driving off does not clear a standstill', () => {
   const drivingOff = Array.from({ length: 8 }, (_, index) => [200 * (index + 1), 0]);
   expect(watch(pathOf([...parked(11), ...drivingOff]), 15)).toMatchObject([
     { action: 'raise', minute: 10.25 },
-    { action: 'clear', minute: 12.5 },
+    { action: 'escalate', minute: 13.25 },
   ]);
 });
 
@@ -119,18 +121,21 @@ test('a standstill counts from the last tap, and from the departure time', () =>
 test.each([
   ['a run that leaves late, after midnight', '00:05', '23:50', 20],
   ['a run that boards before midnight', '23:55', '00:10', 35],
+  ['a morning ride on the evening’s route', '09:00', '18:00', 20],
+  ['a run an hour early', '17:00', '18:00', 20],
   ['an evening ride on the morning’s route', '20:30', '08:00', 20],
 ])('%s is watched from the right departure', (_, boarding, departureTime, minutes) => {
   const startedAt = seoulMoment('2027-03-08', boarding).getTime();
-  const trip = { startedAt, lastTapAt: startedAt, departureTime };
+  const aboard = [{ id: 'a', boardedAt: startedAt, seenAt: null, boardedElsewhereAt: null }];
+  const trip = { startedAt, lastTapAt: startedAt, departureTime, aboard };
   expect(kindsAt(startedAt + minutes * MINUTE - 1, trip)).toEqual([]);
   expect(kindsAt(startedAt + minutes * MINUTE, trip)).toEqual(['no_tap']);
 });
 
 test('a child who boards after the others arrived was not left behind', () => {
   const aboard = [
-    { id: 'left', boardedAt: at(0), boardedElsewhereAt: null },
-    { id: 'next run', boardedAt: at(6), boardedElsewhereAt: null },
+    { id: 'left', boardedAt: at(0), seenAt: null, boardedElsewhereAt: null },
+    { id: 'next run', boardedAt: at(6), seenAt: null, boardedElsewhereAt: null },
   ];
   expect(causesForAlarm(tripWith({ aboard, arrivals: [at(5)] }), at(12))).toEqual([
     { kind: 'left_at_academy', since: at(5), studentIds: ['left'] },
@@ -154,6 +159,7 @@ const anyTrip = fc
       fc.record({
         id: fc.constantFrom('a', 'b', 'c'),
         boardedAt: moment,
+        seenAt: fc.option(moment),
         boardedElsewhereAt: fc.option(moment),
       }),
       { selector: ({ id }) => id },
@@ -176,6 +182,28 @@ test('no alert about a child clears by the clock alone, forwards or backwards', 
     fc.property(anyTrip, moment, fc.integer({ min: -5, max: 3000 }), (trip, then, minutes) => {
       const steps = nextSteps(afterSweep(trip, then), then + minutes * MINUTE);
       expect(steps.map(({ action }) => action)).not.toContain('clear');
+    }),
+  );
+});
+
+test('neither movement, other taps nor longer times take a child out of an alert', async () => {
+  const times = { ...DEFAULT_ALERT_TIMES, leftAtAcademy: 60, standingStill: 60, noTap: 60 };
+  await fc.assert(
+    fc.property(anyTrip, moment, (trip, then) => {
+      const before = afterSweep({ ...trip, aboard: trip.aboard.slice(0, 1) }, then);
+      expect(nextSteps({ ...before, times, path: [], lastTapAt: then }, then)).toEqual([]);
+    }),
+  );
+});
+
+test('a sighting ends every alert about a child, but for being aboard two vans', async () => {
+  await fc.assert(
+    fc.property(anyTrip, fc.integer({ min: 41, max: 200 }).map(at), (trip, now) => {
+      const aboard = trip.aboard.map((child) => ({ ...child, seenAt: now }));
+      const before = afterSweep(trip, now);
+      expect(afterSweep({ ...before, aboard }, now).openAlerts).toEqual(
+        before.openAlerts.filter(({ kind }) => kind === 'two_vans'),
+      );
     }),
   );
 });

@@ -1,4 +1,4 @@
-import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
+import { listAlerts, type Alert, type AlertKind } from '@pickup/core/contract/alerts';
 import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,7 +9,12 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { useNow } from '@/ui/use-now';
+import { namesOf } from './names';
+import { SightingButton } from './sighting-button';
 import { alertText } from './text';
+
+/** Seeing a child does not answer these: the record must be put right. */
+const ABOUT_THE_RECORD: readonly AlertKind[] = ['two_vans', 'empty_check_missing'];
 
 interface AlertBannerProps {
   alert: Alert;
@@ -23,18 +28,18 @@ export function AlertBanner({ alert, onBoard, children }: AlertBannerProps): Rea
   const t = useText(alertText);
   const today = seoulDay(useNow(MINUTE));
   const { kind, routeId, routeName, students, since, escalatedAt } = alert;
-  const names = students.map(({ name }) => name);
-  const who = names.length > 3 ? t.andOthers(names[0] ?? '', names.length - 1) : names.join(', ');
   const facts = [!onBoard && routeName, t.since(momentText(since, today))];
   const advice = [t.advice[kind], onBoard && escalatedAt && t.escalated];
   return (
     <Banner
       tone="danger"
       testID={`alert-${kind}`}
-      title={t.title[kind](who)}
+      title={t.title[kind](namesOf(students, t.andOthers))}
       message={`${facts.filter(Boolean).join(' · ')}\n${advice.filter(Boolean).join(' ')}`}
     >
-      {!onBoard && (
+      {onBoard ? (
+        children
+      ) : (
         <Inline style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
           {children}
           <Button label={t.openBoard} onPress={() => router.push(`/board/${routeId}`)} />
@@ -50,6 +55,8 @@ export function AlertBanner({ alert, onBoard, children }: AlertBannerProps): Rea
  */
 export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
   return useAnswer(listAlerts).data?.map((alert) => (
-    <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId} />
+    <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId}>
+      {!ABOUT_THE_RECORD.includes(alert.kind) && <SightingButton alert={alert} />}
+    </AlertBanner>
   ));
 }

@@ -2,7 +2,7 @@ import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
 import type { Today } from '@pickup/core/contract/today';
 import { useState, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
-import { AlertBanner } from '@/features/alerts';
+import { AlertBanner, RepeatedSightings, WatchdogBanner } from '@/features/alerts';
 import { CallSheet } from '@/features/calls';
 import { FailedNotices, GatewayBanner } from '@/features/notices';
 import { useText } from '@/text';
@@ -68,7 +68,10 @@ export function Attention({ today, onFind }: AttentionProps): ReactNode {
       ))}
       <GatewayBanner />
       <FailedNotices day={today.day} />
-      {allWell && <Banner tone="done" icon="shield" title={t.noAlerts} />}
+      <RepeatedSightings />
+      <WatchdogBanner>
+        {allWell && <Banner tone="done" icon="shield" title={t.noAlerts} />}
+      </WatchdogBanner>
     </Column>
   );
 }

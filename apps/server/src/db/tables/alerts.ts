@@ -3,7 +3,8 @@ import type { Generated } from 'kysely';
 import type { AcademyOwned, Instant, Json } from './columns.ts';
 
 export interface AlertTables {
-  alertSetting: AcademyOwned & { times: Json<AlertTimes> };
+  /** A time that an academy has never set is missing, and takes its default. */
+  alertSetting: AcademyOwned & { times: Json<Partial<AlertTimes>> };
   alert: AcademyOwned & {
     id: Generated<string>;
     tripId: string;
@@ -15,6 +16,15 @@ export interface AlertTables {
     firstToldIds: string[];
     escalatedAt: Instant | null;
     clearedAt: Instant | null;
+  };
+  sighting: AcademyOwned & {
+    tripId: string;
+    studentId: string;
+    localId: string;
+    seenAt: Instant;
+    createdBy: string;
+    createdByName: string;
+    createdAt: Instant;
   };
   watchdogTurn: { takenAt: Instant; sweptAt: Instant };
 }

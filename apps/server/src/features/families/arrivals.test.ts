@@ -1,6 +1,6 @@
 import { getBoard } from '@pickup/core/contract/board';
 import { putLinkSettings, revokeLinks } from '@pickup/core/contract/guardian-link';
-import type { Sighting } from '@pickup/core/contract/link-view';
+import type { VanPosition } from '@pickup/core/contract/link-view';
 import type { Direction } from '@pickup/core/contract/roster-entities';
 import { metresBetween } from '@pickup/core/geo';
 import { addDays, DAY, millisOf, MINUTE, SECOND, seoulDay } from '@pickup/core/seoul-time';
@@ -58,7 +58,7 @@ test.for([{ direction: 'from_academy' }, { direction: null }] as const)(
     const trip = await van.depart();
     await trip.driveTo(120);
     const link = linkAmong(server, trip.notices, van.guardian);
-    const { estimate, stop } = (await link.view()).van as Sighting;
+    const { estimate, stop } = (await link.view()).van as VanPosition;
 
     const at = estimate.state === 'expected' ? millisOf(estimate.at) : NaN;
     expect(Math.abs(at - trip.start - 735 * SECOND)).toBeLessThan(20 * SECOND);

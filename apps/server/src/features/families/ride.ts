@@ -1,7 +1,7 @@
 import { found } from '@pickup/core/api-error';
 import { happensAtStop } from '@pickup/core/boarding/named-stop';
 import type { EventType } from '@pickup/core/boarding/rules';
-import type { LinkedRide, Sighting, Unseen } from '@pickup/core/contract/link-view';
+import type { LinkedRide, VanPosition, Unseen } from '@pickup/core/contract/link-view';
 import type { Direction } from '@pickup/core/contract/roster-entities';
 import { millisOf, MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
@@ -65,7 +65,7 @@ export async function sightVan(
   services: Services,
   { studentId }: Link,
   { routeId, direction, tripId, ...ride }: RideRecord,
-): Promise<Sighting | Unseen> {
+): Promise<VanPosition | Unseen> {
   const now = services.now();
   if (ride.endType) return 'ride_over';
   if (millisOf(now) - millisOf(ride.boardedAt) > LONGEST_WATCH) return 'too_long';

@@ -14,7 +14,7 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
   const student = found(
     await db.selectFrom('student').selectAll().where('id', '=', id).executeTakeFirst(),
   );
-  const [guardians, rides, exceptions, events, messages] = await Promise.all([
+  const [guardians, rides, exceptions, events, sightings, messages] = await Promise.all([
     db.selectFrom('guardian').selectAll().where('studentId', '=', id).orderBy('position').execute(),
     db
       .selectFrom('ride')
@@ -29,6 +29,12 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       .orderBy('toDay')
       .execute(),
     selectEvents(db).where('studentId', '=', id).execute(),
+    db
+      .selectFrom('sighting')
+      .select('seenAt')
+      .where('studentId', '=', id)
+      .orderBy('seenAt')
+      .execute(),
     db
       .selectFrom('message')
       .select(['occurredAt', 'type', 'recipient', 'status'])
@@ -68,6 +74,7 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       사유: ({ reason }) => reason,
       정정: ({ withdrawnAt }) => clock(withdrawnAt),
     }),
+    sheetOf('탑승 확인', sightings, { 시각: ({ seenAt }) => clock(seenAt) }),
     sheetOf('알림', messages, {
       시각: ({ occurredAt }) => clock(occurredAt),
       구분: ({ type }) => TYPES[type].ko,

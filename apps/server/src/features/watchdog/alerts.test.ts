@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import {
+  createSighting,
   DEFAULT_ALERT_TIMES,
   getAlertTimes,
   listAlerts,
@@ -93,9 +95,9 @@ test('waiting for the departure time does not count as silence', async () => {
 });
 
 test('a cause that ends and returns is a new alert', async () => {
-  const { academy, van } = await boardedVan();
+  const { academy, van, trip } = await boardedVan();
   await sweepAfter(20 * MINUTE);
-  await van.tap('alighting', [van.students[0]]);
+  await van.chaperone.call(createSighting, { params: trip, body: { localId: randomUUID() } });
   await sweepAfter(SECOND);
   expect(await kindsOn(van)).toEqual([]);
   await sweepAfter(20 * MINUTE);

@@ -1,19 +1,25 @@
 import {
   AlertKind,
+  createSighting,
   DEFAULT_ALERT_TIMES,
   getAlertTimes,
+  getWatchdogState,
   listAlerts,
+  listRepeatedSightings,
   setAlertTimes,
   type Alert,
 } from '@pickup/core/contract/alerts';
 import { sql } from 'kysely';
 import { withinReach } from '../../access/route-reach.ts';
 import type { Feature } from '../../http/feature.ts';
+import { recordSighting, repeatedSightings } from './sightings.ts';
+import { attend } from './sweep.ts';
+import { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
 
 export { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
 export { startWatchdog } from './watchdog.ts';
 
-export const watchdog: Feature = (api) => {
+export const watchdog: Feature = (api, services) => {
   api.serve(listAlerts, ({ caller, today, inAcademy }) =>
     inAcademy(async (db) => {
       const { rows } = await sql<Alert>`
@@ -30,22 +36,41 @@ export const watchdog: Feature = (api) => {
     }),
   );
 
+  api.serve(createSighting, async ({ params, body, caller, now, inAcademy }) => {
+    const { academyId } = caller;
+    await inAcademy((db) => recordSighting(db, caller, { tripId: params.id, sighting: body, now }));
+    // The sighting is stored, so the next sweep ends its alerts if this cannot.
+    await attend(services, academyId, [params.id]).catch((err: unknown) =>
+      services.log.warn({ err, academyId }, 'could not update alerts after a sighting'),
+    );
+  });
+
+  api.serve(listRepeatedSightings, ({ today, inAcademy }) =>
+    inAcademy((db) => repeatedSightings(db, today)),
+  );
+
+  api.serve(getWatchdogState, async () => {
+    const lagMs = await watchdogLag(services.database.acrossAcademies);
+    return { behind: lagMs > MAX_WATCHDOG_LAG, lagMs };
+  });
+
   api.serve(getAlertTimes, async ({ inAcademy }) => {
     const setting = await inAcademy((db) =>
       db.selectFrom('alertSetting').select('times').executeTakeFirst(),
     );
-    return setting?.times ?? DEFAULT_ALERT_TIMES;
+    return { ...DEFAULT_ALERT_TIMES, ...setting?.times };
   });
 
   api.serve(setAlertTimes, async ({ body, inAcademy }) => {
-    const times = JSON.stringify(body);
-    await inAcademy((db) =>
+    const merged = sql<string>`alert_setting.times || excluded.times`;
+    const setting = await inAcademy((db) =>
       db
         .insertInto('alertSetting')
-        .values({ times })
-        .onConflict((conflict) => conflict.column('academyId').doUpdateSet({ times }))
-        .execute(),
+        .values({ times: JSON.stringify(body) })
+        .onConflict((conflict) => conflict.column('academyId').doUpdateSet({ times: merged }))
+        .returning('times')
+        .executeTakeFirstOrThrow(),
     );
-    return body;
+    return { ...DEFAULT_ALERT_TIMES, ...setting.times };
   });
 };

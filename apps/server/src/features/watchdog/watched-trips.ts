@@ -1,19 +1,19 @@
 import { DEFAULT_ALERT_TIMES, type AlertTimes } from '@pickup/core/contract/alerts';
 import { EMPTY_CHECK_WINDOW, mayBeStandingStill } from '@pickup/core/watchdog/causes';
-import type { TripWithAlerts } from '@pickup/core/watchdog/steps';
+import type { WatchedTrip } from '@pickup/core/watchdog/watched-trip';
 import { sql, type Selectable } from 'kysely';
 import { openPosition } from '../../crypto/position-cipher.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import type { Services } from '../../services.ts';
 
-export interface TripUnderWatch extends TripWithAlerts {
+export interface TripUnderWatch extends WatchedTrip {
   id: string;
   academyId: string;
   routeId: string;
 }
 
-type Row = Omit<TripUnderWatch, 'times' | 'path'> & { times: AlertTimes | null };
+type Row = Omit<TripUnderWatch, 'times' | 'path'> & { times: Partial<AlertTimes> | null };
 type PathOpener = Pick<Services, 'keyring' | 'log'>;
 type SealedPoint = Selectable<Tables['locationPoint']>;
 
@@ -43,15 +43,19 @@ export async function loadWatchedTrips(
         select id from trip latest where route_id = trip.route_id
         order by ended_at desc nulls first limit 1
       ) as awaits_empty_check,
+      exists (select from trip_student where trip_id = trip.id and status = 'alighted')
+        as anyone_alighted,
       (select coalesce(json_agg(it), '[]') from (
         select student_id as id, boarded_at, (
           select min(boarded_at) from trip_student
           where student_id = seat.student_id and status = 'aboard' and trip_id <> trip.id
-        ) as boarded_elsewhere_at
+        ) as boarded_elsewhere_at, (
+          select max(seen_at) from sighting where trip_id = trip.id and student_id = seat.student_id
+        ) as seen_at
         from trip_student seat where trip_id = trip.id and status = 'aboard') it
       ) as aboard,
       (select coalesce(json_agg(it), '[]') from (
-        select kind, student_ids, raised_at, escalated_at
+        select kind, student_ids, since, raised_at, escalated_at
         from alert where trip_id = trip.id and cleared_at is null) it
       ) as open_alerts
     from trip, lateral (
@@ -68,7 +72,11 @@ export async function loadWatchedTrips(
     ) taps
     where trip.id = any(${watched})`.execute(db);
 
-  const trips = rows.map((row) => ({ ...row, times: row.times ?? DEFAULT_ALERT_TIMES, path: [] }));
+  const trips = rows.map((row) => ({
+    ...row,
+    times: { ...DEFAULT_ALERT_TIMES, ...row.times },
+    path: [],
+  }));
   const quiet = trips.filter((trip) => mayBeStandingStill(trip, now));
   if (quiet.length === 0) return trips;
 
