@@ -33,6 +33,11 @@ export const withinSight = (caller: Person, today: Day): RawBuilder<boolean> =>
   sql`(${withinReach(caller, today)}
     or route.deleted_at is null and ${isInCrew(caller, today, 'driver')})`;
 
+/** Whether the caller may work one of the runs that the row `trip` carries. */
+export const tripWithinReach = (caller: Person, today: Day): RawBuilder<boolean> => sql`exists (
+  select from trip_run join route on route.id = trip_run.route_id
+  where trip_run.trip_id = trip.id and ${withinReach(caller, today)})`;
+
 /** Those of the routes that the caller may work. */
 export function routesInReach(
   db: Db,

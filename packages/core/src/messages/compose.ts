@@ -15,7 +15,7 @@ export interface MessageVariables {
   /** For a correction: the notice that it takes back. */
   corrects?: { type: NoticeType; time: string };
   /** For a staff alert. */
-  kind?: AlertKind | 'aboard_too_long';
+  kind?: AlertKind;
   route?: string;
   /** For an approach. */
   minutes?: string;
@@ -40,7 +40,7 @@ const NOTICE_NAMES: Record<NoticeType, string> = {
   no_show: '미탑승',
 };
 
-const ALERT_TEMPLATES: Record<AlertKind | 'aboard_too_long', TemplateCode> = {
+const ALERT_TEMPLATES: Record<AlertKind, TemplateCode> = {
   left_at_academy: 'alert_left',
   standing_still: 'alert_still',
   no_tap: 'alert_no_tap',

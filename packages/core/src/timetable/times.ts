@@ -13,7 +13,10 @@ export function addMinutes(time: string, minutes: number): string {
   return `${twoDigits(Math.floor(total / 60))}:${twoDigits(total % 60)}`;
 }
 
-export const departureOn = (route: Route, weekday: number): string | null =>
+export const departureOn = (
+  route: Pick<Route, 'departureTime' | 'weekdayTimes'>,
+  weekday: number,
+): string | null =>
   route.weekdayTimes.find((it) => it.weekday === weekday)?.departureTime ?? route.departureTime;
 
 /** Visits keep their distance from the departure when it moves. */

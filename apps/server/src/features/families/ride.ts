@@ -1,7 +1,7 @@
 import { found } from '@pickup/core/api-error';
 import { getsOff, type EventType } from '@pickup/core/runs/taps';
 import type { Direction } from '@pickup/core/contract/roster-entities';
-import type { LinkedRide, Sighting, Unseen } from '@pickup/core/contract/link-view';
+import type { LinkedRide, VanPosition, Unseen } from '@pickup/core/contract/link-view';
 import type { Place } from '@pickup/core/contract/trips';
 import { placeOf } from '@pickup/core/runs/place';
 import { millisOf, MINUTE } from '@pickup/core/seoul-time';
@@ -66,7 +66,7 @@ export async function sightVan(
   services: Services,
   { studentId }: Link,
   ride: RideRecord,
-): Promise<Sighting | Unseen> {
+): Promise<VanPosition | Unseen> {
   const now = services.now();
   if (ride.endType) return 'ride_over';
   if (millisOf(now) - millisOf(ride.boardedAt) > LONGEST_WATCH) return 'too_long';

@@ -103,6 +103,9 @@ test('the quarter’s record shows trips, idle days, and only what was confirmed
   clock.advance(20 * MINUTE);
   await van.tap('alighting', van.students);
 
+  await db.updateTable('vehicle').set({ plate: '99허9999' }).where('id', '=', vehicleId).execute();
+  await db.updateTable('route').set({ name: '새 이름' }).where('id', '=', van.route.id).execute();
+
   const query = { quarter: '2027-Q1', vehicleId };
   async function download(endpoint: typeof exportSafetyRecord | typeof printSafetyRecord) {
     const { path, options } = requestFor(endpoint, {}, await academy.admin.token());

@@ -8,6 +8,7 @@ import { serveTrips } from './trips/endpoints.ts';
 export { selectEvents } from './events.ts';
 export { loadBoards, loadBoardsById, routesOfDay, studentIdsInSight } from './load-boards.ts';
 export { lockChild } from './locks.ts';
+export { uncheckedTripIds } from './trips/checks.ts';
 export { startEndingIdleTrips } from './trips/idle-trips.ts';
 export { isOnRecord, selectTripFacts, selectTrips } from './trips/select-trips.ts';
 

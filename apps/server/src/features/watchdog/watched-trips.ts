@@ -1,19 +1,28 @@
 import { DEFAULT_ALERT_TIMES, type AlertTimes } from '@pickup/core/contract/alerts';
-import { EMPTY_CHECK_WINDOW, mayBeStandingStill } from '@pickup/core/watchdog/causes';
-import type { TripWithAlerts } from '@pickup/core/watchdog/steps';
+import type { WeekdayTime } from '@pickup/core/contract/roster-entities';
+import { EMPTY_CHECK_WINDOW } from '@pickup/core/runs/trip-rules';
+import { weekdayOf, type Day } from '@pickup/core/seoul-time';
+import { departureOn } from '@pickup/core/timetable/times';
+import { mayBeStandingStill } from '@pickup/core/watchdog/causes';
+import type { WatchedTrip } from '@pickup/core/watchdog/watched-trip';
 import { sql, type Selectable } from 'kysely';
 import { openPosition } from '../../crypto/position-cipher.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import type { Services } from '../../services.ts';
+import { uncheckedTripIds } from '../runs/index.ts';
 
-export interface TripUnderWatch extends TripWithAlerts {
+export interface TripUnderWatch extends WatchedTrip {
   id: string;
   academyId: string;
   routeId: string;
 }
 
-type Row = Omit<TripUnderWatch, 'times' | 'path'> & { times: AlertTimes | null };
+type Row = Omit<TripUnderWatch, 'times' | 'path' | 'awaitsEmptyCheck'> & {
+  day: Day;
+  weekdayTimes: WeekdayTime[];
+  times: Partial<AlertTimes> | null;
+};
 type PathOpener = Pick<Services, 'keyring' | 'log'>;
 type SealedPoint = Selectable<Tables['locationPoint']>;
 
@@ -36,22 +45,23 @@ export async function loadWatchedTrips(
         union all select trip_id from alert where cleared_at is null)`;
 
   const { rows } = await sql<Row>`
-    select trip.id, trip.academy_id, route_id, started_at, ended_at, taps.*,
+    select trip.id, trip.academy_id, route_id, day, started_at, ended_at, taps.*,
       (select departure_time from route where id = trip.route_id),
       (select times from alert_setting where academy_id = trip.academy_id),
-      ended_at is not null and empty_confirmed_at is null and trip.id = (
-        select id from trip latest where route_id = trip.route_id
-        order by ended_at desc nulls first limit 1
-      ) as awaits_empty_check,
+      (select weekday_times from route where id = trip.route_id),
+      exists (select from trip_student where trip_id = trip.id and status = 'alighted')
+        as anyone_alighted,
       (select coalesce(json_agg(it), '[]') from (
         select student_id as id, boarded_at, (
           select min(boarded_at) from trip_student
-          where student_id = seat.student_id and status = 'aboard' and trip_id <> trip.id
-        ) as boarded_elsewhere_at
-        from trip_student seat where trip_id = trip.id and status = 'aboard') it
+          where student_id = rider.student_id and status = 'aboard' and trip_id <> trip.id
+        ) as boarded_elsewhere_at, (
+          select max(seen_at) from sighting where trip_id = trip.id and student_id = rider.student_id
+        ) as seen_at
+        from trip_student rider where trip_id = trip.id and status = 'aboard') it
       ) as aboard,
       (select coalesce(json_agg(it), '[]') from (
-        select kind, student_ids, raised_at, escalated_at
+        select kind, student_ids, since, raised_at, escalated_at
         from alert where trip_id = trip.id and cleared_at is null) it
       ) as open_alerts
     from trip, lateral (
@@ -61,14 +71,21 @@ export async function loadWatchedTrips(
           as arrivals
       from (
         select occurred_at,
-          type = 'arrival' or type = 'alighting'
-            and (select direction from route where id = trip.route_id) = 'to_academy' as at_academy,
+          type in ('alighting', 'arrival') and place = 'academy' as at_academy,
           (select created_at from withdrawal where event_id = event.id) as withdrawn_at
         from event where trip_id = trip.id) tap
     ) taps
     where trip.id = any(${watched})`.execute(db);
 
-  const trips = rows.map((row) => ({ ...row, times: row.times ?? DEFAULT_ALERT_TIMES, path: [] }));
+  const endedIds = rows.filter(({ endedAt }) => endedAt).map(({ id }) => id);
+  const unchecked = await uncheckedTripIds(db, endedIds, now);
+  const trips = rows.map((row) => ({
+    ...row,
+    departureTime: departureOn(row, weekdayOf(row.day)),
+    awaitsEmptyCheck: unchecked.has(row.id),
+    times: { ...DEFAULT_ALERT_TIMES, ...row.times },
+    path: [],
+  }));
   const quiet = trips.filter((trip) => mayBeStandingStill(trip, now));
   if (quiet.length === 0) return trips;
 

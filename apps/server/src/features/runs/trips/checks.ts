@@ -1,6 +1,8 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { Trip } from '@pickup/core/contract/trips';
-import { emptyCheckRefusal, vanOf } from '@pickup/core/runs/trip-rules';
+import { emptyCheckRefusal, uncheckedTrip, vanOf } from '@pickup/core/runs/trip-rules';
+import { sql } from 'kysely';
+import type { Db } from '../../../db/database.ts';
 import type { Act } from '../act.ts';
 import { lockOwnRuns, lockRuns } from '../locks.ts';
 import { requireTrip, selectTripFacts } from './select-trips.ts';
@@ -38,4 +40,19 @@ export async function checkEmptyVan(act: Act, tripId: string): Promise<void> {
     .set({ emptyConfirmedAt: now, emptyConfirmedByName: caller.name })
     .where('id', '=', tripId)
     .execute();
+}
+
+/** The trips whose empty-van check is owed now, on the vans that made these ended trips. */
+export async function uncheckedTripIds(
+  db: Db,
+  endedIds: readonly string[],
+  now: Date,
+): Promise<Set<string>> {
+  if (endedIds.length === 0) return new Set();
+  const theseAndLater = sql<boolean>`trip.id = any(array(
+    select later.id from trip ended join trip later using (academy_id)
+    where ended.id = any(${endedIds}) and (later.ended_at is null or later.ended_at >= ended.ended_at)
+      and coalesce(later.vehicle_id, later.route_id) = coalesce(ended.vehicle_id, ended.route_id)))`;
+  const byVan = Map.groupBy(await selectTripFacts(db).where(theseAndLater).execute(), vanOf);
+  return new Set([...byVan.values()].flatMap((trips) => uncheckedTrip(trips, now)?.id ?? []));
 }

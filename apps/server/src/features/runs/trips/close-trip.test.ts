@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { closeTrip } from '@pickup/core/contract/sends';
 import { getTrip } from '@pickup/core/contract/trips';
-import { DAY } from '@pickup/core/seoul-time';
+import { DAY, seoulDay } from '@pickup/core/seoul-time';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../../test/academy.ts';
+import { linkAmong } from '../../../../test/link-client.ts';
+import { toldOf } from '../../../../test/loops.ts';
 import { startTestServer } from '../../../../test/server.ts';
 
 const server = await startTestServer();
@@ -33,4 +36,43 @@ test('yesterday’s trip closes once every child is accounted for, and tells no 
     .where('guardianId', 'is not', null)
     .execute();
   expect(toGuardians).toEqual([{ type: 'boarding' }, { type: 'boarding' }]);
+});
+
+test('a trip left open overnight is closed first, and today’s run is then its own', async () => {
+  const van = await (await addAcademy(server)).addVan(['김민준', '이서연']);
+  const [minjun, seoyeon] = van.students;
+  const [yesterday] = await van.tap('boarding', [minjun]);
+  server.clock.advance(DAY);
+
+  const boardToday = van.tap.bind(null, 'boarding', [seoyeon], { localId: randomUUID() });
+  await expect(boardToday()).rejects.toMatchObject({ code: 'trip_left_open' });
+  await expect(van.tap('alighting', [minjun])).rejects.toMatchObject({ code: 'trip_left_open' });
+
+  const children = [{ studentId: minjun!.id, reason: '하차를 누르지 못함' }];
+  await van.chaperone.call(closeTrip, { params: { id: yesterday!.tripId! }, body: { children } });
+  expect((await van.board()).trip).toBeNull();
+  await boardToday();
+  expect((await van.board()).trip).toMatchObject({
+    day: seoulDay(server.clock.now()),
+    studentCount: 1,
+  });
+});
+
+test('a child who never boarded did not ride, on the board and the link, and is corrected', async () => {
+  const academy = await addAcademy(server);
+  const van = await academy.addVan([
+    { name: '김민준', guardians: [{ linkConsentAt: server.clock.now() }] },
+  ]);
+  const [child] = van.students;
+  const notices = await van.tap('boarding', [child]);
+  await toldOf(server, child);
+
+  const children = [{ studentId: child!.id, reason: '타지 않았음' }];
+  await van.chaperone.call(closeTrip, { params: { id: notices[0]!.tripId! }, body: { children } });
+  expect((await van.board()).students).toMatchObject([
+    { status: 'waiting', statusEvent: { type: 'did_not_ride' } },
+  ]);
+  const { ride } = await linkAmong(server, notices, child!.guardians[0]!).view();
+  expect(ride.end).toEqual({ type: 'did_not_ride', at: null });
+  expect((await toldOf(server, child)).at(-1)).toContain('승차 알림은 잘못 보낸 것입니다');
 });
