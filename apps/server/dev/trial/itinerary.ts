@@ -1,7 +1,7 @@
 import type { Position } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { SECOND } from '@pickup/core/seoul-time';
-import type { TimedFix, Timetable } from '../../src/replay/script.ts';
+import type { TimedFix, Itinerary } from '../../src/replay/script.ts';
 import { ACADEMY, type InventedVan } from './hanbit.ts';
 
 /** From one stop to the next, or a little less. */
@@ -9,7 +9,7 @@ export const USUAL_LEG = 105 * SECOND;
 const legTime = (): number => Math.round(USUAL_LEG * (1 - Math.random() / 5));
 
 /** One loop of an invented van, a little quicker or slower each time. */
-export function inventTimetable(van: InventedVan, departsAt: number): Timetable {
+export function inventItinerary(van: InventedVan, departsAt: number): Itinerary {
   const fixes: TimedFix[] = [];
   let from: TimedFix = { ...ACADEMY, at: departsAt };
 

@@ -58,7 +58,7 @@ export function endpointsAimedAt(it: Things) {
       'GET /runs': null,
       'GET /routes': null,
       'GET /routes/:id/board': at(it.route),
-      'POST /routes/:id/carried-children': at(it.route, { name: '학생' }),
+      'POST /routes/:id/carried-children': at(it.route, { name: '우리3' }),
       'GET /routes/:id/students': at(it.route),
       'GET /students': null,
       'GET /students/:id': at(it.student),

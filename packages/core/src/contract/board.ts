@@ -27,6 +27,8 @@ export const Elsewhere = z.object({
   occurredAt: Instant,
   /** Since their event on this run, they have boarded another or left on foot. */
   overtakes: z.boolean(),
+  /** They boarded a run whose crew took them along in place of this one. */
+  carried: z.boolean(),
 });
 export type Elsewhere = z.infer<typeof Elsewhere>;
 

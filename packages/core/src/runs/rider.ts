@@ -71,7 +71,12 @@ function withPlaceOf(
   };
 }
 
-function elsewhereOf(events: ChildEvent[], run: RunPlan, here?: ChildEvent): Elsewhere | null {
+function elsewhereOf(
+  events: ChildEvent[],
+  run: RunPlan,
+  { exceptions }: Expectation,
+  here?: ChildEvent,
+): Elsewhere | null {
   const others = events.filter(({ routeId }) => routeId !== run.route.id);
   const latest = others.at(-1);
   if (!latest) return null;
@@ -82,7 +87,12 @@ function elsewhereOf(events: ChildEvent[], run: RunPlan, here?: ChildEvent): Els
       here !== undefined &&
       events.indexOf(event) > events.indexOf(here),
   );
-  return { type, routeId, routeName, departureTime, direction, occurredAt, overtakes };
+  const carried = others.some(
+    (event) =>
+      event.type === 'boarding' &&
+      exceptions.some((it) => it.carried && it.routeId === event.routeId),
+  );
+  return { type, routeId, routeName, departureTime, direction, occurredAt, overtakes, carried };
 }
 
 /** A child as one run sees them. */
@@ -107,7 +117,7 @@ export function riderOf(child: ChildFacts, run: RunPlan, now: Moment): Rider {
       : null,
     onActiveTrip: onTrip !== undefined,
     aboardElsewhere: onTrips.some((it) => it.aboard && !isHere(it)),
-    elsewhere: elsewhereOf(events, run, event),
+    elsewhere: elsewhereOf(events, run, expectation, event),
     lastEventAt: latestOf(events.filter(locatesChild).map(({ occurredAt }) => occurredAt)),
     correctedAt: latestOf(
       allEvents.filter((it) => isHere(it) && locatesChild(it)).map((it) => it.withdrawnAt),

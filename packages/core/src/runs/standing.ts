@@ -6,15 +6,12 @@ const GIVEN_UP_AFTER = 2 * HOUR;
 
 export const isAboard = ({ status }: Pick<Rider, 'status'>): boolean => status === 'aboard';
 
-/** Another van's crew took the child along in place of this ride, and has really boarded them. */
-const wasCarried = ({ exceptions, elsewhere }: Rider): boolean =>
-  exceptions.some(({ carried, routeId }) => carried && routeId === elsewhere?.routeId) &&
-  elsewhere?.type !== 'no_show' &&
-  elsewhere?.type !== 'did_not_ride';
-
 /** Expected, and neither tapped nor explained: somebody still has to account for this child. */
 export const isAwaited = (rider: Rider): boolean =>
-  rider.expectedToday && rider.status === 'waiting' && !rider.statusEvent && !wasCarried(rider);
+  rider.expectedToday &&
+  rider.status === 'waiting' &&
+  !rider.statusEvent &&
+  !rider.elsewhere?.carried;
 
 type RunState = Pick<Board, 'day' | 'departureTime' | 'trip'>;
 
@@ -40,7 +37,7 @@ export function standingOf(rider: Rider, run: RunState, now: Moment): Standing |
     case 'not_today':
       return rider.statusEvent ? 'no_show' : null;
     case 'expected':
-      if (wasCarried(rider)) return 'moved';
+      if (rider.elsewhere?.carried) return 'moved';
       return isMissed(rider, run, now) ? 'missed' : 'waiting';
     default:
       return rider.attendance;

@@ -67,22 +67,13 @@ create table visit (
 create index on visit (stop_id);
 call keep_within_academy('visit');
 
-insert into stop (academy_id, name)
-select academy_id, unnest(stops) from route
-union
-select academy_id, stop_name from ride where stop_name <> '';
+insert into stop (academy_id, name) select distinct academy_id, unnest(stops) from route;
 
 -- Nothing tells a list that the director ordered from one that grew as children were added.
 insert into visit (academy_id, route_id, stop_id, position, order_stated)
-select academy_id, route_id, stop.id,
-  row_number() over (partition by route_id order by min(place), stop.name) - 1, false
-from (
-  select academy_id, id as route_id, listed.name, place
-  from route, unnest(stops) with ordinality as listed (name, place)
-  union all
-  select academy_id, route_id, stop_name, null from ride
-) used join stop using (academy_id, name)
-group by academy_id, route_id, stop.id;
+select route.academy_id, route.id, stop.id, place - 1, false
+from route, unnest(stops) with ordinality as listed (name, place), stop
+where (stop.academy_id, stop.name) = (route.academy_id, listed.name);
 
 alter table ride
   add visit_id uuid,
@@ -91,9 +82,12 @@ alter table ride
 update ride set weekdays_stated = cardinality(weekdays) < 7, visit_id = (
   select visit.id from visit join stop on stop.id = stop_id
   where route_id = ride.route_id and name = ride.stop_name);
+-- The name stays only for a stop that its route does not list.
+update ride set stop_name = '' where visit_id is not null;
 alter table ride
-  drop stop_name,
-  add unique nulls not distinct (student_id, route_id, visit_id, direction),
+  drop constraint ride_pkey,
+  alter stop_name set default '',
+  add unique nulls not distinct (student_id, route_id, visit_id, stop_name, direction),
   add foreign key (academy_id, route_id, visit_id) references visit (academy_id, route_id, id);
 `;
 

@@ -203,8 +203,8 @@ describe('the van', () => {
 test('a ride on a trip left open for days ends when that trip is closed', async () => {
   const { van, trip } = await onTheWay();
   await van.tap('alighting', [van.child]);
-  server.clock.advance(3 * DAY);
   const link = linkAmong(server, await van.tap('boarding', [van.child]), van.guardian);
+  server.clock.advance(3 * DAY);
   await closeForgotten({ van, trip });
   expect((await link.view()).van).toBe('ride_over');
 });

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { recordAudit, type AuditEntry } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
+import { forgetStopsOf } from '../timetable/index.ts';
 
 /** How Korean records write a withheld name. */
 export const NO_NAME = '○○○';
@@ -31,11 +32,13 @@ export function anonymiseStudents(
       .where('anonymisedAt', 'is', null)
       .returning('id')
       .execute();
-    const theirs = sql<boolean>`student_id = any(${students.map(({ id }) => id)})`;
+    const erasedIds = students.map(({ id }) => id);
+    const theirs = sql<boolean>`student_id = any(${erasedIds})`;
     // An alert to staff names whoever was aboard.
     const aboutTheirVans = sql`type = 'staff_alert'
       and trip_id in (select trip_id from event where ${theirs})`;
 
+    await forgetStopsOf(db, academyId, erasedIds);
     await db
       .updateTable('event')
       .set({ stopName: '', visitId: null, reason: null, receivedBy: null })

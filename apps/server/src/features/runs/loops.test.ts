@@ -98,6 +98,14 @@ test('a loop ends and owes its check even though the next class has begun to boa
   expect(await alertsAfter(0)).toEqual([]);
 });
 
+test('a check that is missing stops being asked for after twelve hours', async () => {
+  const loop = await vehicle.addLoop([comingIn('김민준', '공원')]);
+  await loop.tap('boarding', loop.students);
+  await loop.tap('arrival', loop.students);
+  expect(await alertsAfter(12 * 60 - 1)).toEqual(['empty_check_missing']);
+  expect(await alertsAfter(2)).toEqual([]);
+});
+
 test('no loop can be confirmed empty while a child of an earlier one is still aboard', async () => {
   const first = await vehicle.addLoop([goingHome('김민준', '공원'), goingHome('박서준', '도서관')]);
   const second = await vehicle.addLoop([goingHome('이서연', '공원')]);

@@ -21,6 +21,7 @@ export {
 } from './exceptions.ts';
 export { removeRidesOf, selectRides, setRides } from './rides.ts';
 export { inTimetableOf, routesOn, selectRoutes } from './select-routes.ts';
+export { forgetStopsOf } from './stops.ts';
 export { timetableIdOn } from './timetables.ts';
 export { requireVehicle } from './vehicles.ts';
 

@@ -17,7 +17,7 @@ export const selectRides = (
   select student_id, route_id, visit_id, direction, to_json(weekdays) as weekdays, weekdays_stated,
     coalesce((
       select name from visit join stop on stop.id = stop_id
-      where route_id = ride.route_id and visit.id = visit_id), '') as stop_name
+      where route_id = ride.route_id and visit.id = visit_id), stop_name) as stop_name
   from ride where ${condition}`;
 
 /** Gives the visit for each ride, and adds one at the end of its route where there is none. */

@@ -27,3 +27,25 @@ export async function renameOwnStop(
       and not exists (select from stop namesake where namesake.name = ${name})`.execute(db);
   return Boolean(numAffectedRows);
 }
+
+/**
+ * A stop may be named after a child's home, so erasing children also removes the visits that nobody
+ * rides and that either they used or nobody chose. It works across academies, and names its own.
+ */
+export async function forgetStopsOf(
+  db: Db,
+  academyId: string,
+  studentIds: readonly string[],
+): Promise<void> {
+  await sql`
+    delete from visit
+    where academy_id = ${academyId}
+      and (not order_stated or id in (select visit_id from event where student_id = any(${studentIds})))
+      and not exists (
+        select from ride where (academy_id, route_id, visit_id) = (visit.academy_id, visit.route_id, visit.id))
+  `.execute(db);
+  await sql`
+    delete from stop
+    where academy_id = ${academyId} and not exists (select from visit where stop_id = stop.id)
+  `.execute(db);
+}

@@ -84,7 +84,7 @@ async function mergeVisit(db: Db, routeId: string, fromId: string, intoId: strin
     with moved as (delete from ride where route_id = ${routeId} and visit_id = ${fromId} returning *)
     insert into ride (student_id, route_id, visit_id, direction, weekdays, weekdays_stated)
     select student_id, route_id, ${intoId}, direction, weekdays, weekdays_stated from moved
-    on conflict (student_id, route_id, visit_id, direction) do update
+    on conflict (student_id, route_id, visit_id, stop_name, direction) do update
     set weekdays = array(select distinct unnest(ride.weekdays || excluded.weekdays) order by 1)
   `.execute(db);
   await db.deleteFrom('visit').where('routeId', '=', routeId).where('id', '=', fromId).execute();

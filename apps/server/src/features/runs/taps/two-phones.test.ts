@@ -62,7 +62,7 @@ test('random sends from two phones end as the rules say, in one order or the oth
       const outcomes = [taps, taps.toReversed()].map((order) => {
         const before = (count: number) =>
           order.slice(0, count).reduce((riders, tap) => applyTap(riders, tap, now), board);
-        const accepted = taps.map((tap) => judgeTap(before(order.indexOf(tap)), tap).accepted);
+        const accepted = taps.map((tap) => judgeTap(before(order.indexOf(tap)), tap, now).accepted);
         return {
           told: accepted.map((it) => it.map(({ id }) => id)),
           board: before(order.length).map(gistOf),

@@ -1,18 +1,23 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { Trip } from '@pickup/core/contract/trips';
 import { emptyCheckRefusal, uncheckedTrip, vanOf } from '@pickup/core/runs/trip-rules';
+import { seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
+import { withinReach } from '../../../access/route-reach.ts';
 import type { Db } from '../../../db/database.ts';
 import type { Act } from '../act.ts';
-import { lockOwnRuns, lockRuns } from '../locks.ts';
+import { lockRuns } from '../locks.ts';
 import { requireTrip, selectTripFacts } from './select-trips.ts';
 
 async function holdTrip(act: Act, tripId: string): Promise<Trip> {
-  const { routeIds, chaperoneId } = await requireTrip(act.db, tripId);
-  // A substitute whose trip ended after midnight has lost the route, but still owes its check.
-  const lock = chaperoneId === act.caller.id ? lockRuns : lockOwnRuns;
-  await lock(act, { routeIds });
-  return requireTrip(act.db, tripId);
+  const { db, caller, now } = act;
+  const { routeIds, chaperoneId, vehicleId } = await requireTrip(db, tripId);
+  // The van's next crew may make its check. So may a substitute whose day ended during the trip.
+  const mayCheck = sql<boolean>`(${chaperoneId === caller.id} or exists (
+    select from route
+    where (id = any(${routeIds}) or vehicle_id = ${vehicleId}) and ${withinReach(caller, seoulDay(now))}))`;
+  await lockRuns(act, { routeIds }, mayCheck);
+  return requireTrip(db, tripId);
 }
 
 export async function checkBelts(act: Act, tripId: string): Promise<void> {
