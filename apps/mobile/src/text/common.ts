@@ -25,6 +25,8 @@ export const commonText = defineText({
     clearSearch: '검색어 지우기',
     discardQuestion: '입력한 내용을 버릴까요?',
     discard: '버리기',
+    changesTakenIn: '바뀐 내용을 가져왔고, 입력하신 내용은 그대로 두었습니다.',
+    changedByBoth: '다른 곳에서도 고친 항목입니다. 저장하면 이 내용으로 바뀝니다.',
     weekday: koreanWeekday,
     day: (day: Day) =>
       `${Number(day.slice(5, 7))}월 ${Number(day.slice(8))}일 (${koreanWeekday(weekdayOf(day))})`,
@@ -57,6 +59,8 @@ export const commonText = defineText({
     clearSearch: 'Clear',
     discardQuestion: 'Discard what you typed?',
     discard: 'Discard',
+    changesTakenIn: 'Those changes are now shown here, together with yours.',
+    changedByBoth: 'This was also changed elsewhere. Saving replaces that change.',
     weekday: englishWeekday,
     day: (day) => new Date(day).toUTCString().slice(0, 11).replace(' 0', ' '),
     direction: { to_academy: 'To the academy', from_academy: 'From the academy' },

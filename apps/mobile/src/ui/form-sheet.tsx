@@ -1,9 +1,9 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { commonText, useText } from '@/text';
-import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { ConfirmSheet } from './confirm-sheet';
+import { FormError } from './form-error';
 import { Sheet, type SheetProps } from './sheet';
 import type { Submission } from './use-form';
 
@@ -28,7 +28,7 @@ export function FormSheet({
   usePreventRemove(form.dirty && !form.busy, () => setAsking(true));
   const footer = (
     <>
-      <ErrorBanner error={form.error} />
+      <FormError error={form.error} />
       <Button
         kind={danger ? 'danger' : 'primary'}
         label={submitLabel ?? t.save}

@@ -1,5 +1,11 @@
-import { AcademyDetails, updateAcademy, type Academy } from '@pickup/core/contract/academy';
+import {
+  AcademyDetails,
+  getAcademy,
+  updateAcademy,
+  type Academy,
+} from '@pickup/core/contract/academy';
 import { useState, type ReactNode } from 'react';
+import { call } from '@/api/client';
 import { change } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
@@ -7,16 +13,20 @@ import { FormSheet } from '@/ui/form-sheet';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { FormField } from '@/ui/text-field';
-import { useForm } from '@/ui/use-form';
+import { useEditForm } from '@/ui/use-edit-form';
 import { academyText } from './text';
 
 function DetailsForm({ academy, onClose }: { academy: Academy; onClose: () => void }): ReactNode {
   const t = useText(academyText);
-  const form = useForm(AcademyDetails, academy, (body) =>
-    change(updateAcademy, { body }).then(onClose),
-  );
+  const form = useEditForm(AcademyDetails, {
+    saved: academy,
+    draftOf: ({ closureDays, vehicles, ...details }) => details,
+    reload: () => call(getAcademy),
+    save: (body) => change(updateAcademy, { body }),
+    onSaved: onClose,
+  });
   return (
-    <FormSheet title={t.details} {...{ form, onClose }}>
+    <FormSheet title={t.details} form={form} onClose={onClose}>
       <FormField form={form} name="name" label={t.name} hint={t.nameHint} />
       <FormField form={form} name="phone" label={t.phone} hint={t.phoneHint} inputMode="tel" />
     </FormSheet>

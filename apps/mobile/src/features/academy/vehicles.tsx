@@ -1,12 +1,15 @@
+import { found } from '@pickup/core/api-error';
 import {
   createVehicle,
   deleteVehicle,
+  getAcademy,
   updateVehicle,
   VehicleInput,
   type Vehicle,
 } from '@pickup/core/contract/academy';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { call } from '@/api/client';
 import { change } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button, IconButton } from '@/ui/button';
@@ -16,23 +19,23 @@ import { Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { FormField } from '@/ui/text-field';
-import { useForm } from '@/ui/use-form';
+import { useEditForm } from '@/ui/use-edit-form';
 import { academyText } from './text';
 
 function VehicleForm({ vehicle, onClose }: { vehicle?: Vehicle; onClose: () => void }): ReactNode {
   const t = useText(academyText);
-  const form = useForm(
-    VehicleInput,
-    vehicle ?? { name: '', plate: '', driverName: '' },
-    async (body) => {
-      await (vehicle
+  const form = useEditForm(VehicleInput, {
+    saved: vehicle,
+    draftOf: (saved) => saved ?? { name: '', plate: '', driverName: '' },
+    reload: async ({ id }) => found((await call(getAcademy)).vehicles.find((it) => it.id === id)),
+    save: (body) =>
+      vehicle
         ? change(updateVehicle, { params: { id: vehicle.id }, body })
-        : change(createVehicle, { body }));
-      onClose();
-    },
-  );
+        : change(createVehicle, { body }),
+    onSaved: onClose,
+  });
   return (
-    <FormSheet title={vehicle?.name ?? t.addVehicle} {...{ form, onClose }}>
+    <FormSheet title={vehicle?.name ?? t.addVehicle} form={form} onClose={onClose}>
       <FormField
         form={form}
         name="name"

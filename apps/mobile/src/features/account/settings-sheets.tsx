@@ -1,14 +1,24 @@
-import { changePassword, deleteAccount, updateProfile } from '@pickup/core/contract/accounts';
+import {
+  changePassword,
+  deleteAccount,
+  getMe,
+  Profile,
+  updateProfile,
+} from '@pickup/core/contract/accounts';
+import type { Answer } from '@pickup/core/contract/endpoint';
 import { formatMobile } from '@pickup/core/phone';
 import type { ReactNode } from 'react';
 import { call } from '@/api/client';
-import { change } from '@/api/queries';
-import { keepSession, useUser } from '@/session';
+import { change, useAnswer } from '@/api/queries';
+import { keepSession } from '@/session';
 import { useText } from '@/text';
 import { FormSheet } from '@/ui/form-sheet';
+import { Sheet } from '@/ui/sheet';
+import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
+import { useEditForm } from '@/ui/use-edit-form';
 import { useForm } from '@/ui/use-form';
 import { PasswordField, PHONE_INPUT, withConfirmation } from './fields';
 import { accountText } from './text';
@@ -17,17 +27,31 @@ interface Props {
   onClose: () => void;
 }
 
-export function ProfileSheet({ onClose }: Props): ReactNode {
+function ProfileForm({ me, onClose }: Props & { me: Answer<typeof getMe> }): ReactNode {
   const t = useText(accountText);
-  const { name, phone } = useUser();
-  const form = useForm(updateProfile.body, { name, phone: formatMobile(phone) }, (body) =>
-    change(updateProfile, { body }).then(onClose),
-  );
+  const form = useEditForm(Profile, {
+    saved: me,
+    draftOf: ({ name, phone }) => ({ name, phone: formatMobile(phone) }),
+    reload: () => call(getMe),
+    save: (body) => change(updateProfile, { body }),
+    onSaved: onClose,
+  });
   return (
     <FormSheet title={t.profile} form={form} onClose={onClose}>
       <FormField form={form} name="name" label={t.name} autoComplete="name" />
       <FormField form={form} name="phone" label={t.phone} hint={t.phoneHint} {...PHONE_INPUT} />
     </FormSheet>
+  );
+}
+
+export function ProfileSheet({ onClose }: Props): ReactNode {
+  const t = useText(accountText);
+  const me = useAnswer(getMe);
+  if (me.data) return <ProfileForm me={me.data} onClose={onClose} />;
+  return (
+    <Sheet title={t.profile} onClose={onClose}>
+      <Loaded query={me}>{() => null}</Loaded>
+    </Sheet>
   );
 }
 

@@ -1,8 +1,11 @@
+import { found } from '@pickup/core/api-error';
 import type { Vehicle } from '@pickup/core/contract/academy';
 import { Direction, type Ride, type Route } from '@pickup/core/contract/roster-entities';
-import { createRoute, updateRoute } from '@pickup/core/contract/routes';
+import { createRoute, listRoutes, updateRoute } from '@pickup/core/contract/routes';
 import type { User } from '@pickup/core/contract/user';
+import type { Versioned } from '@pickup/core/contract/version';
 import type { ReactNode } from 'react';
+import { call } from '@/api/client';
 import { change } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Checkbox } from '@/ui/checkbox';
@@ -12,39 +15,39 @@ import { FormSheet } from '@/ui/form-sheet';
 import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useField } from '@/ui/use-field';
-import { useForm } from '@/ui/use-form';
-import { RouteDraft } from './route-draft';
+import { useEditForm } from '@/ui/use-edit-form';
+import { draftOfRoute, RouteDraft } from './route-draft';
 import { StopFields } from './stop-fields';
 import { routesText } from './text';
 
 interface RouteFormProps {
-  route?: Route;
+  route?: Versioned<Route>;
   rides: readonly Ride[];
   staff: readonly User[];
   vehicles: readonly Vehicle[];
   onClose: () => void;
 }
 
-const NEW_ROUTE = { name: '', chaperoneIds: [], active: true, direction: null, vehicleId: null };
-
 export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormProps): ReactNode {
   const t = useText(routesText);
   const common = useText(commonText);
-  const draft = {
-    ...(route ?? NEW_ROUTE),
-    departureTime: route?.departureTime ?? '',
-    stops: route?.stops.map((name) => ({ name, savedAs: name })) ?? [],
-  };
-  const form = useForm(RouteDraft, draft, async ({ stops, ...fields }) => {
-    const body = { ...fields, stops: stops.map(({ name }) => name) };
-    const renamedStops = stops.flatMap(({ savedAs: from, name: to }) =>
-      from && from !== to ? { from, to } : [],
-    );
-    await (route
-      ? change(updateRoute, { params: { id: route.id }, body: { ...body, renamedStops } })
-      : change(createRoute, { body }));
-    onClose();
-    toast(common.saved);
+  const form = useEditForm(RouteDraft, {
+    saved: route,
+    draftOf: draftOfRoute,
+    reload: async ({ id }) => found((await call(listRoutes)).find((it) => it.id === id)),
+    save({ stops, ...fields }) {
+      const body = { ...fields, stops: stops.map(({ name }) => name) };
+      const renamedStops = stops.flatMap(({ savedAs, name }) =>
+        savedAs && savedAs.name !== name ? { from: savedAs.name, to: name } : [],
+      );
+      return route
+        ? change(updateRoute, { params: { id: route.id }, body: { ...body, renamedStops } })
+        : change(createRoute, { body });
+    },
+    onSaved() {
+      onClose();
+      toast(common.saved);
+    },
   });
   const direction = useField(form, 'direction');
   const vehicle = useField(form, 'vehicleId');
@@ -53,7 +56,7 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
   const unset = { value: null, label: t.unset };
 
   return (
-    <FormSheet title={route ? t.editTitle : t.add} {...{ form, onClose }}>
+    <FormSheet title={route ? t.editTitle : t.add} form={form} onClose={onClose}>
       <FieldRow>
         <FormField form={form} name="name" label={t.name} autoFocus={!route} />
         <FormField
@@ -84,7 +87,7 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
         options={staff.map(({ id, name }) => ({ value: id, label: name }))}
         {...chaperones}
       />
-      <StopFields {...{ form, rides }} />
+      <StopFields form={form} rides={rides} />
       {route && <Checkbox label={t.active} checked={active.value} onChange={active.onChange} />}
     </FormSheet>
   );

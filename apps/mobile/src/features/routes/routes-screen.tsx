@@ -3,6 +3,7 @@ import type { Ride, Route } from '@pickup/core/contract/roster-entities';
 import { listRoutes, listSubstitutes, type Substitute } from '@pickup/core/contract/routes';
 import { listStaff } from '@pickup/core/contract/staff';
 import { listStudents } from '@pickup/core/contract/students';
+import type { Versioned } from '@pickup/core/contract/version';
 import { useState, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { NextSetupStep } from '@/features/academy';
@@ -29,7 +30,7 @@ export function RoutesScreen(): ReactNode {
   const { data: students = [] } = useAnswer(listStudents);
   const { data: substitutes = [] } = useAnswer(listSubstitutes);
   const vehicles = useAnswer(getAcademy).data?.vehicles ?? [];
-  const [editing, setEditing] = useState<{ route?: Route }>();
+  const [editing, setEditing] = useState<{ route?: Versioned<Route> }>();
   const [menuOf, setMenuOf] = useState<Route>();
 
   const ridesOf = (route?: Route): Ride[] =>
@@ -68,7 +69,7 @@ export function RoutesScreen(): ReactNode {
     </Inline>
   );
 
-  const columns: TableColumn<Route>[] = [
+  const columns: TableColumn<Versioned<Route>>[] = [
     { title: t.name, flex: 2.5, cell: ({ name }) => name },
     {
       title: t.time,
@@ -110,7 +111,9 @@ export function RoutesScreen(): ReactNode {
       </Loaded>
       {editing && (
         <RouteForm
-          {...{ ...editing, staff, vehicles }}
+          route={editing.route}
+          staff={staff}
+          vehicles={vehicles}
           rides={ridesOf(editing.route)}
           onClose={() => setEditing(undefined)}
         />

@@ -28,7 +28,7 @@ export function StopFields({ form, rides }: StopFieldsProps): ReactNode {
       <Text variant="label">{t.stops}</Text>
       {fields.map(({ id, savedAs }, index) => {
         const label = t.stopNumber(index + 1);
-        const riders = rides.filter(({ stopName }) => stopName === savedAs).length;
+        const riders = rides.filter(({ stopName }) => stopName === savedAs?.name).length;
         return (
           <Inline key={id} gap={0}>
             <FormField

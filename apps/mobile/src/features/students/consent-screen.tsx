@@ -1,13 +1,14 @@
-import type { Guardian } from '@pickup/core/contract/roster-entities';
+import type { Guardian, Student } from '@pickup/core/contract/roster-entities';
 import { listStudents, MAX_CONSENTS_AT_ONCE, setLinkConsent } from '@pickup/core/contract/students';
+import type { Versioned } from '@pickup/core/contract/version';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { change, useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
-import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
 import { Chip } from '@/ui/chip';
+import { FormError } from '@/ui/form-error';
 import { Column, Inline } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -16,11 +17,30 @@ import { Empty, Loaded } from '@/ui/states';
 import { Table } from '@/ui/table';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { isStaleForm } from '@/ui/use-edit-form';
 import { studentsText } from './text';
 import { useStudentSearch } from './use-student-search';
 import { useStudentWords } from './use-student-words';
 
-type Listed = Guardian & { child: string };
+/** The version is the child's. */
+type Listed = Versioned<Guardian & { child: string }>;
+
+const guardiansOf = (students: readonly Versioned<Student>[]): Listed[] =>
+  students.flatMap(({ name, grade, guardians, version }) =>
+    guardians.map((guardian) => ({ ...guardian, child: `${name} ${grade}`, version })),
+  );
+
+const byId = (guardians: readonly Listed[]): ReadonlyMap<string, Listed> =>
+  new Map(guardians.map((guardian) => [guardian.id, guardian]));
+
+async function recordConsent(guardians: readonly Listed[], granted: boolean): Promise<void> {
+  for (let start = 0; start < guardians.length; start += MAX_CONSENTS_AT_ONCE) {
+    const batch = guardians.slice(start, start + MAX_CONSENTS_AT_ONCE);
+    const guardianIds = batch.map(({ id }) => id);
+    const versions = batch.map(({ version }) => version);
+    await change(setLinkConsent, { body: { guardianIds, granted, versions } });
+  }
+}
 
 /** Records or withdraws many guardians' link consent at once. Ticks survive searching. */
 export function ConsentScreen(): ReactNode {
@@ -29,27 +49,35 @@ export function ConsentScreen(): ReactNode {
   const { contact } = useStudentWords();
   const query = useAnswer(listStudents);
   const [typed, setTyped] = useState('');
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-  const shown = useStudentSearch(query.data ?? [], typed).flatMap(({ name, grade, guardians }) =>
-    guardians.map((guardian): Listed => ({ ...guardian, child: `${name} ${grade}` })),
-  );
+  // Each guardian as they were shown when ticked.
+  const [ticked, setTicked] = useState(byId([]));
+  const shown = guardiansOf(useStudentSearch(query.data ?? [], typed));
+
+  async function untickChanged(): Promise<void> {
+    const { data = [] } = await query.refetch({ throwOnError: true });
+    const unchanged = guardiansOf(data).filter(
+      ({ id, linkConsent }) => ticked.get(id)?.linkConsent === linkConsent,
+    );
+    setTicked(byId(unchanged));
+  }
 
   const recording = useMutation({
     async mutationFn(granted: boolean) {
-      const ids = [...ticked];
-      while (ids.length > 0) {
-        await change(setLinkConsent, {
-          body: { guardianIds: ids.splice(0, MAX_CONSENTS_AT_ONCE), granted },
-        });
+      try {
+        await recordConsent([...ticked.values()], granted);
+      } catch (error) {
+        if (isStaleForm(error)) await untickChanged();
+        throw error;
       }
-      setTicked(new Set());
+      setTicked(byId([]));
       toast(saved);
     },
   });
 
   function tick(guardians: readonly Listed[], on: boolean): void {
-    const ids = new Set(guardians.map(({ id }) => id));
-    setTicked(new Set(on ? [...ticked, ...ids] : [...ticked].filter((id) => !ids.has(id))));
+    const chosen = byId(guardians);
+    const others = [...ticked.values()].filter(({ id }) => !chosen.has(id));
+    setTicked(byId(on ? [...others, ...guardians] : others));
   }
 
   const box = (guardian: Listed): ReactNode => (
@@ -78,24 +106,26 @@ export function ConsentScreen(): ReactNode {
       />
     </Column>
   );
-  const footer = ticked.size > 0 && (
+  const footer = (ticked.size > 0 || recording.isError) && (
     <>
-      <ErrorBanner error={recording.error} />
-      <Inline>
-        <Button
-          label={t.withdraw(ticked.size)}
-          disabled={recording.isPending}
-          style={{ flexGrow: 1 }}
-          onPress={() => recording.mutate(false)}
-        />
-        <Button
-          kind="primary"
-          label={t.grant(ticked.size)}
-          disabled={recording.isPending}
-          style={{ flexGrow: 1 }}
-          onPress={() => recording.mutate(true)}
-        />
-      </Inline>
+      <FormError error={recording.error} whenStale={t.changedUnticked} />
+      {ticked.size > 0 && (
+        <Inline>
+          <Button
+            label={t.withdraw(ticked.size)}
+            disabled={recording.isPending}
+            style={{ flexGrow: 1 }}
+            onPress={() => recording.mutate(false)}
+          />
+          <Button
+            kind="primary"
+            label={t.grant(ticked.size)}
+            disabled={recording.isPending}
+            style={{ flexGrow: 1 }}
+            onPress={() => recording.mutate(true)}
+          />
+        </Inline>
+      )}
     </>
   );
 

@@ -1,15 +1,15 @@
 import type { StudentInput } from '@pickup/core/contract/students';
 import type { ReactNode } from 'react';
-import type * as z from 'zod';
 import { commonText, useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { TARGET, useColors } from '@/ui/theme';
 import type { Form } from '@/ui/use-form';
+import type { StudentDraft } from './student-draft';
 
 export interface FieldsProps {
-  form: Form<z.input<typeof StudentInput>, StudentInput>;
+  form: Form<StudentDraft, StudentInput>;
 }
 
 interface FormPartProps {

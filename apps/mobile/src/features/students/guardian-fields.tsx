@@ -1,27 +1,35 @@
 import { NOTICE_TYPES, type NoticeType } from '@pickup/core/boarding/rules';
 import { MAX_GUARDIANS } from '@pickup/core/contract/students';
+import { replacementNumbers } from '@pickup/core/roster/replacement-numbers';
 import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
 import { MultiChoice } from '@/ui/choice';
 import { FieldRow } from '@/ui/field-row';
+import { Text } from '@/ui/text';
 import { FormField } from '@/ui/text-field';
 import { useField } from '@/ui/use-field';
 import { FormPart, type FieldsProps } from './form-part';
+import { hasConsent, NEW_GUARDIAN, numberOf } from './student-draft';
 import { studentsText } from './text';
 
-export const NEW_GUARDIAN = { name: '', phone: '', mutedTypes: [], linkConsent: false };
-
-const allBut = (types: NoticeType[] = []): NoticeType[] =>
+const allBut = (types: NoticeType[]): NoticeType[] =>
   NOTICE_TYPES.filter((type) => !types.includes(type));
 
 function Guardian({ form, index }: FieldsProps & { index: number }): ReactNode {
   const t = useText(studentsText);
   const { event } = useText(commonText);
   const muted = useField(form, `guardians.${index}.mutedTypes`);
-  const consent = useField(form, `guardians.${index}.linkConsent`);
+  const consent = useField(form, `guardians.${index}.consentedNumber`);
+  const [savedNumbers, guardians] = useWatch({
+    control: form.control,
+    name: ['savedNumbers', 'guardians'],
+  });
+  const numbers = guardians.map(numberOf);
+  const phone = numbers[index] ?? '';
+  const replacesAnother = replacementNumbers(savedNumbers, numbers).includes(phone);
   return (
     <>
       <FieldRow>
@@ -41,9 +49,15 @@ function Guardian({ form, index }: FieldsProps & { index: number }): ReactNode {
       />
       <Checkbox
         label={t.linkConsent}
-        checked={consent.value ?? false}
-        onChange={consent.onChange}
+        checked={!replacesAnother && hasConsent({ phone, consentedNumber: consent.value })}
+        disabled={replacesAnother}
+        onChange={(agreed) => consent.onChange(agreed ? phone : null)}
       />
+      {replacesAnother && (
+        <Text variant="small" color="inkSoft">
+          {t.newNumber}
+        </Text>
+      )}
     </>
   );
 }

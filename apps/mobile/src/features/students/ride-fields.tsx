@@ -32,7 +32,7 @@ function Ride({
   const weekdays = useField(form, `rides.${index}.weekdays`);
 
   // Offering the route's own stops keeps one place from being spelled two ways.
-  const typed = stop.value ?? '';
+  const typed = stop.value;
   const stops = routes.find(({ id }) => id === route.value)?.stops ?? [];
   const offered = stops.includes(typed) ? [] : nameSearch(stops.map((name) => ({ name })))(typed);
 
@@ -58,7 +58,6 @@ function Ride({
         gap={2}
         options={EVERY_DAY.map((value) => ({ value, label: weekday(value) }))}
         {...weekdays}
-        value={weekdays.value ?? []}
       />
     </>
   );
@@ -70,8 +69,8 @@ export function RideFields({ form }: FieldsProps): ReactNode {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rides' });
 
   function addRide(): void {
-    const weekdays = form.getValues('rides')?.at(-1)?.weekdays ?? [...EVERY_DAY];
-    append({ routeId: '', stopName: '', weekdays }, { shouldFocus: false });
+    const weekdays = form.getValues('rides').at(-1)?.weekdays ?? [...EVERY_DAY];
+    append({ routeId: '', stopName: '', weekdays, savedAs: null }, { shouldFocus: false });
   }
 
   return (

@@ -1,45 +1,45 @@
 import type { Student } from '@pickup/core/contract/roster-entities';
-import { createStudent, StudentInput, updateStudent } from '@pickup/core/contract/students';
-import { formatMobile } from '@pickup/core/phone';
+import { createStudent, getStudent, updateStudent } from '@pickup/core/contract/students';
+import type { Versioned } from '@pickup/core/contract/version';
 import type { ReactNode } from 'react';
+import { call } from '@/api/client';
 import { change } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { FieldRow } from '@/ui/field-row';
 import { FormSheet } from '@/ui/form-sheet';
 import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
-import { useForm } from '@/ui/use-form';
-import { GuardianFields, NEW_GUARDIAN } from './guardian-fields';
+import { useEditForm } from '@/ui/use-edit-form';
+import { GuardianFields } from './guardian-fields';
 import { RideFields } from './ride-fields';
+import { draftOfStudent, StudentDraft } from './student-draft';
 import { studentsText } from './text';
 
 export function StudentForm({
   student,
   onClose,
 }: {
-  student?: Student;
+  student?: Versioned<Student>;
   onClose: () => void;
 }): ReactNode {
   const t = useText(studentsText);
   const { saved } = useText(commonText);
-  const guardians = student?.guardians.map((guardian) => ({
-    ...guardian,
-    phone: formatMobile(guardian.phone),
-  })) ?? [NEW_GUARDIAN];
-  const form = useForm(
-    StudentInput,
-    { name: '', grade: '', rides: [], ...student, guardians },
-    async (body) => {
-      await (student
+  const form = useEditForm(StudentDraft, {
+    saved: student,
+    draftOf: draftOfStudent,
+    reload: ({ id }) => call(getStudent, { params: { id } }),
+    save: (body) =>
+      student
         ? change(updateStudent, { params: { id: student.id }, body })
-        : change(createStudent, { body }));
+        : change(createStudent, { body }),
+    onSaved() {
       onClose();
       toast(saved);
     },
-  );
+  });
 
   return (
-    <FormSheet title={student ? t.editTitle : t.add} {...{ form, onClose }}>
+    <FormSheet title={student ? t.editTitle : t.add} form={form} onClose={onClose}>
       <FieldRow>
         <FormField form={form} name="name" label={t.name} autoFocus={!student} />
         <FormField form={form} name="grade" label={t.grade} />

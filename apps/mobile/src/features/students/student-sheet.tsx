@@ -1,4 +1,5 @@
 import type { DayException, Student } from '@pickup/core/contract/roster-entities';
+import type { Versioned } from '@pickup/core/contract/version';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -20,7 +21,7 @@ import { useStudentWords } from './use-student-words';
 const KINDS = ['absence', 'note', 'other_ride'] as const;
 
 interface StudentSheetProps {
-  student: Student;
+  student: Versioned<Student>;
   exceptions: readonly DayException[];
   onClose: () => void;
 }

@@ -27,6 +27,7 @@ export const studentsText = defineText({
     addGuardian: '보호자 추가',
     receives: '받을 알림',
     linkConsent: '차량 위치 링크 수신에 동의함',
+    newNumber: '바뀐 번호는 동의 없이 시작합니다. 저장한 뒤 동의를 새로 기록해 주세요.',
     rideNumber: (number: number) => `노선 ${number}`,
     route: '노선',
     stop: '승하차 장소',
@@ -36,6 +37,7 @@ export const studentsText = defineText({
     consentTitle: '위치 링크 동의',
     consentAdvice:
       '동의한 보호자의 승차 알림에만 차량 위치 링크가 붙습니다. 실제로 동의를 받은 보호자만 골라 주세요.',
+    changedUnticked: '동의나 번호가 바뀐 보호자는 선택에서 뺐습니다. 나머지 선택은 그대로입니다.',
     consent: '동의',
     noConsent: '동의 없음',
     chooseAll: (guardians: number) => `모두 선택 (${guardians}명)`,
@@ -82,6 +84,7 @@ export const studentsText = defineText({
     addGuardian: 'Add guardian',
     receives: 'Notices to receive',
     linkConsent: 'Agreed to the link that shows the van',
+    newNumber: 'A new number starts without consent. Save it, then record its own.',
     rideNumber: (number) => `Route ${number}`,
     route: 'Route',
     stop: 'Stop',
@@ -91,6 +94,8 @@ export const studentsText = defineText({
     consentTitle: 'Link consent',
     consentAdvice:
       'A boarding notice carries the link to the van only for guardians who agreed. Choose only those whose consent you hold.',
+    changedUnticked:
+      'Guardians whose consent or number changed are no longer ticked. The rest still are.',
     consent: 'Consent',
     noConsent: 'No consent',
     chooseAll: (guardians) => `Choose all (${guardians})`,

@@ -6,7 +6,10 @@ import { useMemo } from 'react';
 import { useAnswer } from '@/api/queries';
 
 /** Finds students by name; failing that, by part of a guardian's phone or of a route's name. */
-export function useStudentSearch(students: readonly Student[], typed: string): Student[] {
+export function useStudentSearch<Listed extends Student>(
+  students: readonly Listed[],
+  typed: string,
+): Listed[] {
   const routes = useAnswer(listRoutes).data;
   const byName = useMemo(() => nameSearch(students), [students]);
 
