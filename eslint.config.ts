@@ -54,6 +54,19 @@ const deviceModules = [
   'react-native-haptic-feedback',
 ];
 
+const barePressables = ['react-native', 'react-native-gesture-handler'].map((name) => ({
+  name,
+  importNames: [
+    'Button',
+    'Pressable',
+    'TouchableHighlight',
+    'TouchableNativeFeedback',
+    'TouchableOpacity',
+    'TouchableWithoutFeedback',
+  ],
+  message: 'Use @/ui/pressable, which makes a double tap one press.',
+}));
+
 export default defineConfig(
   {
     ignores: ['**/dist', '**/.cache', '**/.expo', '**/expo-env.d.ts', 'apps/mobile/{android,ios}'],
@@ -89,7 +102,9 @@ export default defineConfig(
   {
     files: ['apps/mobile/src/**'],
     ignores: ['apps/mobile/src/platform/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: deviceModules }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: deviceModules, paths: barePressables }],
+    },
   },
   {
     files: ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'],

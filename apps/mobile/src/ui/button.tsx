@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors, type Color } from './theme';
 
@@ -29,6 +24,8 @@ export interface ButtonProps {
   large?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** Each tap of a double tap counts, as for stepping through days. */
+  repeats?: boolean;
   /** For a label that means little without its row, such as "Cancel". */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { pressOnSpace } from './press-on-space';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors } from './theme';
 

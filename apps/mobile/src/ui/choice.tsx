@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { Inline } from './layout';
 import { pressOnSpace } from './press-on-space';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors } from './theme';
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors } from './theme';
 

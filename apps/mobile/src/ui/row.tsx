@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Inline } from './layout';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { useColors, type Color } from './theme';
 

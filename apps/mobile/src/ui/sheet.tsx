@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useText } from '@/text';
 import { IconButton } from './button';
+import { Pressable } from './pressable';
 import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { useColors, useIsWide } from './theme';

@@ -1,12 +1,13 @@
 import { getAcademy } from '@pickup/core/contract/academy';
 import { Link, Redirect, router, Slot, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { useUser } from '@/session';
 import { useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
+import { Pressable } from '@/ui/pressable';
 import { Row } from '@/ui/row';
 import { HeaderEnd } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';

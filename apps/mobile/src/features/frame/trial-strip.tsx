@@ -1,9 +1,10 @@
 import { getSite } from '@pickup/core/contract/site';
 import type { ReactNode } from 'react';
-import { Linking, Pressable, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { SERVER_URL } from '@/platform/server-address';
 import { useText } from '@/text';
+import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { frameText } from './text';

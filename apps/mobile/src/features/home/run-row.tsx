@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonText, useText } from '@/text';
 import { Chip, type ChipProps } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { Inline } from '@/ui/layout';
+import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { RADIUS, useColors } from '@/ui/theme';
 import type { Stage, StagedRun } from './order-runs';

@@ -46,6 +46,7 @@ export function TripsScreen(): ReactNode {
     <Inline style={styles.days}>
       <IconButton
         kind="secondary"
+        repeats
         icon="back"
         label={t.dayBefore}
         onPress={() => show(addDays(date, -1))}
@@ -53,6 +54,7 @@ export function TripsScreen(): ReactNode {
       <DayField label={t.date} value={date} onChange={show} style={styles.day} />
       <IconButton
         kind="secondary"
+        repeats
         icon="forward"
         label={t.dayAfter}
         disabled={date >= today}

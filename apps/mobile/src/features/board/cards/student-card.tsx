@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonText, useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { CheckMark } from '@/ui/checkbox';
 import { Chip, type ChipProps } from '@/ui/chip';
 import { STATUS_LOOKS } from '@/ui/status-looks';
 import { pressOnSpace } from '@/ui/press-on-space';
+import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { RADIUS, useColors } from '@/ui/theme';
 import type { Card } from '../model/cards';
