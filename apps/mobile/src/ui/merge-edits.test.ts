@@ -13,16 +13,16 @@ const drafts = fc.record({
   stops: fc.shuffledSubarray([school, park, bank, stop('집')]),
 });
 
-test('an untouched form becomes what the other person saved', () => {
-  fc.assert(
+test('an untouched form becomes what the other person saved', async () => {
+  await fc.assert(
     fc.property(drafts, drafts, (opened, theirs) => {
       expect(mergeEdits({ opened, mine: opened, theirs })).toEqual({ value: theirs, clashes: [] });
     }),
   );
 });
 
-test('where nobody else changed anything, every edit stays', () => {
-  fc.assert(
+test('where nobody else changed anything, every edit stays', async () => {
+  await fc.assert(
     fc.property(drafts, drafts, (opened, mine) => {
       const { value, clashes } = mergeEdits({ opened, mine, theirs: opened });
       expect({ ...value, weekdays: value.weekdays.sort() }).toEqual(mine);

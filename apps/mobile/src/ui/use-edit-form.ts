@@ -1,6 +1,6 @@
 import { ApiError } from '@pickup/core/api-error';
 import { useState } from 'react';
-import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
+import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { queryClient } from '@/api/queries';
 import { commonText, useText } from '@/text';
@@ -36,7 +36,10 @@ export function useEditForm<
   // Not `saved`, which live updates renew while the fields stay as they were.
   const [basis, setBasis] = useState(saved);
 
-  async function takeInChanges(stale: NonNullable<Saved>): Promise<void> {
+  async function takeInChanges(
+    form: UseFormReturn<Input, unknown, Output>,
+    stale: NonNullable<Saved>,
+  ): Promise<void> {
     // Their change may name a route or a vehicle that this screen has yet to hear of.
     await queryClient.invalidateQueries();
     const current = await reload(stale);
@@ -50,14 +53,13 @@ export function useEditForm<
     }
   }
 
-  const form = useForm(schema, draftOf(basis) as DefaultValues<Input>, async (values) => {
+  return useForm(schema, draftOf(basis) as DefaultValues<Input>, async (values, form) => {
     try {
       setBasis(await save({ ...values, version: basis?.version }));
       onSaved();
     } catch (error) {
-      if (basis && isStaleForm(error)) await takeInChanges(basis);
+      if (basis && isStaleForm(error)) await takeInChanges(form, basis);
       throw error;
     }
   });
-  return form;
 }

@@ -44,7 +44,7 @@ function inUsersLanguage<Input extends FieldValues, Output>(
 export function useForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
-  onSubmit: (values: Output) => unknown,
+  onSubmit: (values: Output, form: UseFormReturn<Input, unknown, Output>) => unknown,
   /** The server's refusals that belong beside one field. */
   fieldAtFault: Partial<Record<ErrorCode, FieldPath<Input>>> = {},
 ): Form<Input, Output> {
@@ -64,7 +64,7 @@ export function useForm<Input extends FieldValues, Output>(
     submitting.current = true;
     setError(null);
     void form
-      .handleSubmit((values) => onSubmit(values))()
+      .handleSubmit((values) => onSubmit(values, form))()
       .catch(show)
       .finally(() => (submitting.current = false));
   }
