@@ -4,11 +4,33 @@ import { isLoopback } from '../loopback.ts';
 import { reasonOf } from '../operator-error.ts';
 import { faultySettings, type Settings } from '../settings.ts';
 
-/** Refuses settings under which a password or a child's name could cross a network in the clear. */
-export function requireEncryptedTraffic(settings: Settings): void {
+type Environment = Record<string, string | undefined>;
+
+const GATEWAY_ADDRESSES: Environment = { solapi: 'SOLAPI_URL', nhn: 'NHN_URL' };
+
+function staysOnThisMachine(url: string): boolean {
+  const host = URL.parse(url)?.hostname ?? '';
+  return isLoopback(host) || /^0\.0\.0\.0$|^\[::\]$|\.localhost$/.test(host);
+}
+
+/** A gateway on this machine is a simulator. */
+function sendsToRealPhones(environment: Environment): boolean {
+  const setting = GATEWAY_ADDRESSES[environment.DISPATCHER ?? ''];
+  return setting !== undefined && !staysOnThisMachine(environment[setting] ?? '');
+}
+
+/**
+ * Refuses settings under which a password or a child's name could cross a network in the clear, or
+ * a guardian's link would not be to this server's https address.
+ */
+export function requireEncryptedTraffic(
+  settings: Settings,
+  environment: Environment = process.env,
+): void {
   const { HOST, PUBLIC_URL, TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXIES } = settings;
   const isExposed = !isLoopback(HOST);
-  const isPublic = isExposed || (PUBLIC_URL && !isLoopback(new URL(PUBLIC_URL).hostname));
+  const linksToLoopback = !PUBLIC_URL || staysOnThisMachine(PUBLIC_URL);
+  const isPublic = isExposed || Boolean(TRUSTED_PROXIES) || !linksToLoopback;
   const faults: string[] = [];
   if (Boolean(TLS_CERT_FILE) !== Boolean(TLS_KEY_FILE)) {
     faults.push('TLS_CERT_FILE and TLS_KEY_FILE: set both, or neither');
@@ -19,7 +41,8 @@ export function requireEncryptedTraffic(settings: Settings): void {
         'or name the proxy that ends TLS in TRUSTED_PROXIES',
     );
   }
-  if (isPublic && !PUBLIC_URL?.startsWith('https:')) {
+  const lacksHttps = isPublic && !PUBLIC_URL?.startsWith('https:');
+  if (lacksHttps || (linksToLoopback && sendsToRealPhones(environment))) {
     faults.push('PUBLIC_URL: must be the https address at which phones reach this server');
   }
   if (faults.length > 0) throw faultySettings(faults);
