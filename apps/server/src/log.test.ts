@@ -1,6 +1,11 @@
+import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../test/academy.ts';
+import { emptyDataDir } from '../test/command.ts';
 import { startDriving } from '../test/driving.ts';
 import { startTestServer } from '../test/server.ts';
 import { createLog } from './log.ts';
@@ -41,4 +46,22 @@ test('an error is logged without what it quotes', async () => {
 
   expect(written).toMatch(/"code":"22P02".*"code":"23502".*SyntaxError.*Mail failed/s);
   expect(written).not.toMatch(PERSONAL);
+});
+
+test('a log with no room ends nothing, and goes on once there is room', async () => {
+  await using place = await emptyDataDir();
+  const program = `
+    import { truncate } from 'node:fs/promises';
+    import { createLog } from ${JSON.stringify(new URL('log.ts', import.meta.url))};
+    const log = createLog('info');
+    for (let line = 0; line < 100; line++) log.info('filling the disk');
+    await truncate('log');
+    log.info('still here');`;
+  const limited = 'ulimit -f 1; exec "$0" --input-type=module --eval "$1" >> log';
+  await promisify(execFile)('sh', ['-c', limited, process.execPath, program], {
+    cwd: place.path,
+    timeout: 30_000,
+    env: { PATH: process.env.PATH },
+  });
+  expect(await readFile(join(place.path, 'log'), 'utf8')).toMatch('still here');
 });

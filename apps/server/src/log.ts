@@ -25,8 +25,14 @@ function describeError(error: unknown, depth = 0): object {
   };
 }
 
+const dropLine = (): void => undefined;
+
+/** A line that cannot be written, as on a full disk, is lost. Pino's own stream would throw. */
+const standardOutput = (): DestinationStream =>
+  process.stdout.off('error', dropLine).on('error', dropLine);
+
 /** JSON lines. Callers log ids and codes only, and pass any error as `err` with a fixed message. */
-export function createLog(level: string, destination?: DestinationStream): Logger {
+export function createLog(level: string, destination = standardOutput()): Logger {
   return pino(
     { level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: describeError } },
     destination,
