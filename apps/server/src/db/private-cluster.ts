@@ -2,6 +2,7 @@ import { execFile, spawnSync } from 'node:child_process';
 import { hash } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { chown, lstat, mkdir, mkdtemp, readFile, realpath, rename, rm } from 'node:fs/promises';
+import { userInfo } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { isRoot } from '../../../../launcher/install.js';
@@ -36,6 +37,12 @@ export async function prepareCluster(folder: string): Promise<Cluster> {
         'Set DATA_DIR to a folder that is not inside a private one, such as /var/lib/pickup-notifier.',
     );
   }
+  if (!isRoot && existsSync(folder) && !canEnter(folder)) {
+    throw new OperatorError(
+      `${folder} belongs to another account. Run this as that account, or hand it over as root: ` +
+        `chown -R ${userInfo().username} ${dirname(folder)}`,
+    );
+  }
 
   const versionFile = join(folder, 'PG_VERSION');
   const major = existsSync(versionFile) ? Number(await readFile(versionFile, 'utf8')) : undefined;
@@ -49,10 +56,17 @@ export async function prepareCluster(folder: string): Promise<Cluster> {
   return { folder, socketFolder, programs, account };
 }
 
-/** PostgreSQL refuses to run as root, so root runs it as the data's owner or a system account. */
+/**
+ * PostgreSQL refuses to run as root. So root runs it as the owner of the data or of the folder
+ * around it, whose service must open it later, or else as a system account.
+ */
 function unprivilegedAccount(folder: string): Account {
-  const owner = statSync(folder, { throwIfNoEntry: false });
-  if (owner?.uid) return { uid: owner.uid, gid: owner.gid };
+  const data = statSync(folder, { throwIfNoEntry: false });
+  if (data?.uid) return { uid: data.uid, gid: data.gid };
+  const around = statSync(dirname(folder));
+  // A mounted folder's owner may have no name here, and initdb needs one.
+  const isNamed = spawnSync('id', [String(around.uid)]).status === 0;
+  if (around.uid && isNamed) return { uid: around.uid, gid: around.gid };
   for (const name of ['postgres', 'nobody']) {
     const [uid, gid] = ['-u', '-g'].map((flag) => Number(spawnSync('id', [flag, name]).stdout));
     if (uid && gid) return { uid, gid };

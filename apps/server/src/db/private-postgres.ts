@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error.ts';
 import { prepareCluster, SUPERUSER, type Cluster } from './private-cluster.ts';
+import { disownStaleLocks } from './stale-locks.ts';
 
 export interface PrivatePostgres {
   /** The address of one database in this cluster. */
@@ -64,6 +65,7 @@ export async function startPrivatePostgres(
           if (launches++ === MAX_LAUNCHES) {
             throw new OperatorError(`PostgreSQL did not start:\n${own?.lastWords() ?? ''}`);
           }
+          await disownStaleLocks(cluster);
           own = launch(cluster, parameters);
         }
         await setTimeout(20 * (launches || 1));
