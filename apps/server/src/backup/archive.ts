@@ -1,9 +1,10 @@
-import { existsSync } from 'node:fs';
-import { mkdtempDisposable, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { create, extract } from 'tar';
-import { createSecrets, readSecrets } from '../crypto/secrets-file.ts';
+import { createReadStream, existsSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { create, entries, WriteEntry, type ReadEntry } from 'tar';
+import { parseSecrets, readSecrets, textOfSecrets } from '../crypto/secrets-file.ts';
+import type { Secrets } from '../crypto/secrets.ts';
 import { OperatorError, reasonOf } from '../operator-error.ts';
+import { openSpool, writeWhole } from './leave-nothing.ts';
 import { runPostgresTool, type Postgres } from './postgres-tool.ts';
 
 // A backup is a gzipped tar of these two, so ordinary tools can open it too.
@@ -18,32 +19,47 @@ export async function writeBackup(
 ): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
-  await using scratch = await mkdtempDisposable(`${file}.draft-`);
-  const inScratch = (name: string): string => join(scratch.path, name);
 
+  // A tar gives each part's size before its contents, so the dump has to wait somewhere.
+  await using dump = await openSpool(dirname(file));
   // The job queue stays behind: its jobs would send their messages again.
-  const what = ['--no-owner', '--exclude-schema=pgboss', '--file', inScratch(DUMP)];
-  await runPostgresTool('pg_dump', what, postgres, scratch.path);
+  const what = ['--no-owner', '--exclude-schema=pgboss'];
+  await runPostgresTool('pg_dump', what, postgres, ({ stdout }) => dump.fill(stdout));
   // After the dump, so that it has every key that the dump uses, even during a rotation.
-  await createSecrets(inScratch(SECRETS), await readSecrets(secretsFile));
+  const secrets = textOfSecrets(await readSecrets(secretsFile));
 
-  const archive = create({ cwd: scratch.path, gzip: true, portable: true }, [SECRETS, DUMP]);
-  await writeFile(inScratch('archive'), archive, { mode: 0o600, flush: true });
-  await rename(inScratch('archive'), file);
+  const privateFile = { mode: 0o600, mtime: new Date() };
+  const parts = [
+    new WriteEntry({ ...privateFile, path: DUMP, size: await dump.size() }, dump.read()),
+    new WriteEntry({ ...privateFile, path: SECRETS }, secrets),
+  ];
+  await writeWhole(file, create({ gzip: true, portable: true }, parts));
 }
 
-/** Unpacks a backup into a private folder, and returns the paths of its parts. */
-export async function unpackBackup(
-  file: string,
-  folder: string,
-): Promise<{ dump: string; secrets: string }> {
+const partsOf = (file: string): AsyncIterable<ReadEntry> =>
+  entries(createReadStream(file), { strict: true });
+
+/** Reads a backup to its end, refuses it unless it is whole, and returns its keys. */
+export async function checkBackup(file: string): Promise<Secrets> {
   const refusal = (why: string): Error =>
     new OperatorError(`${file} is not a whole backup: ${why}`);
-  const options = { file, cwd: folder, strict: true, preserveOwner: false };
-  await extract(options, [DUMP, SECRETS]).catch((error: unknown) => {
+  let secrets: Secrets | null = null;
+  let hasDump = false;
+  try {
+    for await (const part of partsOf(file)) {
+      if (part.path === SECRETS) secrets = parseSecrets(await part.text());
+      if (part.path === DUMP) hasDump = true;
+    }
+  } catch (error) {
     throw refusal(reasonOf(error));
-  });
-  const missing = [DUMP, SECRETS].find((name) => !existsSync(join(folder, name)));
-  if (missing) throw refusal(`it has no ${missing}`);
-  return { dump: join(folder, DUMP), secrets: join(folder, SECRETS) };
+  }
+  if (!hasDump) throw refusal(`it has no ${DUMP}`);
+  if (!secrets) throw refusal(`it has no readable ${SECRETS}`);
+  return secrets;
+}
+
+export async function* dumpOf(file: string): AsyncGenerator<Uint8Array> {
+  for await (const part of partsOf(file)) {
+    if (part.path === DUMP) yield* part.body;
+  }
 }

@@ -1,4 +1,4 @@
-import { stat, truncate } from 'node:fs/promises';
+import { readFile, stat, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getTrip } from '@pickup/core/contract/trips';
 import type { Outcome } from '@pickup/core/dispatcher';
@@ -81,13 +81,16 @@ test('nothing is overwritten, and half a backup restores nothing', async () => {
   const [whole, cut] = [join(here.path, 'whole.tgz'), join(here.path, 'cut.tgz')];
   for (const file of [whole, cut]) await writeBackup(file, site, here.secretsFile);
   await truncate(cut, (await stat(cut)).size - 500);
+  const badChecksum = join(here.path, 'bad-checksum.tgz');
+  const bytes = await readFile(whole);
+  await writeFile(badChecksum, bytes.fill(0, bytes.length - 8));
 
   await expect(writeBackup(whole, site, here.secretsFile)).rejects.toThrow('already exists');
   await expect(restoreBackup(whole, site, here.settings)).rejects.toThrow('not empty');
 
   const settings = { ...here.settings, DATABASE_URL: await blankDatabase() };
   await using blank = await reachPostgres(settings);
-  for (const file of [cut, here.secretsFile, 'nowhere.tgz']) {
+  for (const file of [cut, badChecksum, here.secretsFile, 'nowhere.tgz']) {
     await expect(restoreBackup(file, blank, settings)).rejects.toThrow('not a whole backup');
   }
   await restoreBackup(whole, blank, settings);

@@ -32,23 +32,34 @@ const privateFolderOf = ({ DATA_DIR }: Settings): string => join(DATA_DIR, 'post
 /** Opens the database, up to date, and its secrets. It works while a server uses the same site. */
 export async function openSite(settings = readSettings(process.env)): Promise<Site> {
   await using opened = new AsyncDisposableStack();
+  const site = opened.use(await openSiteWithoutKeys(settings));
+  const keyring = opened.use(
+    await openSiteKeyring(secretsFileOf(settings), site.database.acrossAcademies, site.log),
+  );
+  return { ...site, keyring, ...handOver(opened) };
+}
+
+export async function openSiteWithoutKeys(settings: Settings): Promise<Omit<Site, 'keyring'>> {
+  await using opened = new AsyncDisposableStack();
   const log = createLog(settings.LOG_LEVEL);
   const postgres = opened.use(await reachPostgres(settings, log));
   await migrate(postgres.databaseUrl);
   const database = opened.adopt(openDatabase(postgres.databaseUrl, log), (it) => it.close());
   await finishRestore(database.acrossAcademies, new Date());
-  const keyring = opened.use(
-    await openSiteKeyring(secretsFileOf(settings), database.acrossAcademies, log),
-  );
-  return { ...postgres, settings, log, database, keyring, ...handOver(opened) };
+  return { ...postgres, settings, log, database, ...handOver(opened) };
 }
 
 export const hasDatabase = (settings: Settings): boolean =>
   Boolean(settings.DATABASE_URL) || existsSync(privateFolderOf(settings));
 
-/** For commands that would seem to succeed on the empty site that a wrong DATA_DIR makes. */
 export function openExistingSite(settings = readSettings(process.env)): Promise<Site> {
-  if (hasDatabase(settings)) return openSite(settings);
+  requireDatabase(settings);
+  return openSite(settings);
+}
+
+/** For commands that would seem to succeed on the empty site that a wrong DATA_DIR makes. */
+export function requireDatabase(settings: Settings): void {
+  if (hasDatabase(settings)) return;
   throw new OperatorError(
     `${settings.DATA_DIR} holds no database. Set DATA_DIR or DATABASE_URL as the server has it.`,
   );

@@ -8,7 +8,7 @@ export interface PointOwner {
   tripId: string;
 }
 
-const binding = ({ academyId, tripId }: PointOwner): string => `point:${academyId}:${tripId}`;
+export const pointBinding = ({ academyId, tripId }: PointOwner): string => `point:${academyId}:${tripId}`;
 
 /** Three doubles, so that a cipher's length says nothing of its position. */
 export function sealPosition(keyring: Keyring, owner: PointOwner, position: Position): Sealed {
@@ -16,11 +16,11 @@ export function sealPosition(keyring: Keyring, owner: PointOwner, position: Posi
   plain.writeDoubleBE(position.lat, 0);
   plain.writeDoubleBE(position.lng, 8);
   plain.writeDoubleBE(position.accuracy ?? NaN, 16);
-  return keyring.seal(plain, binding(owner));
+  return keyring.seal(plain, pointBinding(owner));
 }
 
 export function openPosition(keyring: Keyring, row: PointOwner & Sealed): Position {
-  const plain = keyring.open(row, binding(row));
+  const plain = keyring.open(row, pointBinding(row));
   const accuracy = plain.readDoubleBE(16);
   return {
     lat: plain.readDoubleBE(0),

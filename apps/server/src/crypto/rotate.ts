@@ -1,15 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Db } from '../db/database.ts';
-import { createKeyring, type Keyring } from './keyring.ts';
-import { openPosition, sealPosition } from './position-cipher.ts';
+import { createKeyring } from './keyring.ts';
+import { resealTable } from './sealed-rows.ts';
+import { SEALED_TABLES } from './sealed-tables.ts';
 import { readSecrets, replaceSecrets } from './secrets-file.ts';
 import { newestKeyIds, withNewKey, type KeyKind } from './secrets.ts';
 import { KEY_REFRESH_MILLIS, keysInUse } from './site-keyring.ts';
 
-const POINTS_PER_BATCH = 2000;
-
-const untilServersHaveRead = (): Promise<void> => setTimeout(2 * KEY_REFRESH_MILLIS);
+export const untilServersHaveRead = (): Promise<void> => setTimeout(2 * KEY_REFRESH_MILLIS);
 
 /** The id of a key that is in the file and not yet in use. It adds one unless one is waiting. */
 export function addKey(file: string, db: Db, kind: KeyKind): Promise<string> {
@@ -37,42 +36,13 @@ export async function switchKey(file: string, db: Db, kind: KeyKind): Promise<st
   return id;
 }
 
-/** Seals every stored point with the key in use, a batch at a time. Returns how many changed. */
-export async function resealPoints(file: string, db: Db): Promise<number> {
+/** Seals every stored position with the key in use. Returns how many changed. */
+export async function resealPositions(file: string, db: Db): Promise<number> {
   const inUse = await keysInUse(db);
   const keyring = createKeyring(await readSecrets(file), inUse);
   let resealed = 0;
-  let rest = sql<boolean>`true`;
-  for (;;) {
-    const points = await db
-      .selectFrom('locationPoint')
-      .select(['academyId', 'tripId', 'phoneTime', 'keyId', 'iv', 'cipher'])
-      .where('keyId', '<>', inUse.location)
-      .where(rest)
-      .orderBy('tripId')
-      .orderBy('phoneTime')
-      .limit(POINTS_PER_BATCH)
-      .execute();
-    const last = points.at(-1);
-    if (!last) return resealed;
-    await reseal(db, keyring, points);
-    resealed += points.length;
-    rest = sql`(trip_id, phone_time) > (${last.tripId}, ${last.phoneTime})`;
+  for (const table of SEALED_TABLES) {
+    resealed += await resealTable(db, table, keyring, inUse.location);
   }
-}
-
-type StoredPoint = Parameters<typeof openPosition>[1] & { phoneTime: string };
-
-async function reseal(db: Db, keyring: Keyring, points: StoredPoint[]): Promise<void> {
-  const sealed = points.map((point) => sealPosition(keyring, point, openPosition(keyring, point)));
-  await sql`
-    update location_point point set key_id = fresh.key_id, iv = fresh.iv, cipher = fresh.cipher
-    from unnest(
-      ${points.map(({ tripId }) => tripId)}::uuid[],
-      ${points.map(({ phoneTime }) => phoneTime)}::timestamptz[],
-      ${sealed.map(({ keyId }) => keyId)}::text[],
-      ${sealed.map(({ iv }) => iv)}::bytea[],
-      ${sealed.map(({ cipher }) => cipher)}::bytea[]
-    ) fresh (trip_id, phone_time, key_id, iv, cipher)
-    where point.trip_id = fresh.trip_id and point.phone_time = fresh.phone_time`.execute(db);
+  return resealed;
 }

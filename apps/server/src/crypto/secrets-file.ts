@@ -12,29 +12,42 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { isRoot } from '../../../../launcher/install.js';
 import { OperatorError } from '../operator-error.ts';
 import { Secrets } from './secrets.ts';
 
 export const PUT_IT_BACK =
   'Put back the file that belongs to this database, from a backup or another of its servers. ' +
-  'No new key is made, because the stored paths open only with the old one.';
+  'The stored paths open only with that file. If it is lost for good, see "keys reset".';
 
 export async function readSecrets(file: string): Promise<Secrets> {
   const fault = (text: string): Error => new OperatorError(`The secrets file ${file} ${text}`);
   if (!existsSync(file)) throw fault(`is missing. ${PUT_IT_BACK}`);
   if ((await stat(file)).mode & 0o077) throw fault(`is open to others. Type: chmod 600 ${file}`);
-  const text = await readFile(file, 'utf8');
+  const secrets = parseSecrets(await readFile(file, 'utf8'));
+  if (!secrets) throw fault(`is damaged. ${PUT_IT_BACK}`);
+  return secrets;
+}
+
+export function parseSecrets(text: string): Secrets | null {
   try {
     return Secrets.parse(JSON.parse(text));
   } catch {
     // The parser's own message would quote the keys.
-    throw fault(`is damaged. ${PUT_IT_BACK}`);
+    return null;
   }
 }
+
+export const textOfSecrets = (secrets: Secrets): string => `${JSON.stringify(secrets, null, 2)}\n`;
 
 /** Leaves a file that is already there as it is, even one that another server is making now. */
 export function createSecrets(file: string, secrets: Secrets): Promise<void> {
   return writeWhole(file, secrets, async (draft) => {
+    if (isRoot) {
+      // Root may be restoring into the folder of a server that is not root.
+      const { uid, gid } = await stat(dirname(file));
+      await chown(draft, uid, gid);
+    }
     await link(draft, file).catch((error: unknown) => {
       if (!existsSync(file)) throw error;
     });
@@ -58,7 +71,7 @@ async function writeWhole(
   putInPlace: (draft: string) => Promise<void>,
 ): Promise<void> {
   const draft = `${file}.${randomUUID()}`;
-  await writeFile(draft, `${JSON.stringify(secrets, null, 2)}\n`, { mode: 0o600, flush: true });
+  await writeFile(draft, textOfSecrets(secrets), { mode: 0o600, flush: true });
   await putInPlace(draft).finally(() => rm(draft, { force: true }));
   await using folder = await open(dirname(file));
   await folder.sync();
