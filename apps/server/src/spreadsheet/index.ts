@@ -1,6 +1,7 @@
 import { extname } from 'node:path';
 import { ApiError } from '@pickup/core/api-error';
 import type { FastifyReply } from 'fastify';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type { Reading, TextSheet } from './read-workbook.ts';
 import type { Sheet } from './write-workbook.ts';
@@ -9,20 +10,35 @@ export type { TextSheet };
 export type { Cell, Sheet } from './write-workbook.ts';
 
 // Spreadsheets are read and made on threads of their own, so that a large one delays no send.
-const threads = new Piscina({
+const THREADS = {
   // `.ts` in a checkout, `.js` in the installed package.
   filename: new URL(`spreadsheet-worker${extname(import.meta.filename)}`, import.meta.url).href,
   minThreads: 0,
-  maxThreads: 2,
   idleTimeout: 60_000,
+};
+
+const writers = new Piscina({
+  ...THREADS,
+  maxThreads: 2,
   resourceLimits: { maxOldGenerationSizeMb: 1024 },
 });
 
+// A file's cells can be counted only once it is parsed. This heap bounds the parsing, in any format.
+const reader = new Piscina({
+  ...THREADS,
+  maxThreads: 1,
+  resourceLimits: { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 16 },
+});
+// Piscina would queue files too, but a file's time to be read would run out while it waited.
+const inTurn = pLimit(1);
+
 const MAX_READING_MILLIS = 20_000;
 
-export async function readWorkbook(bytes: Uint8Array): Promise<TextSheet[]> {
+export const readWorkbook = (bytes: Uint8Array): Promise<TextSheet[]> => inTurn(readOnThread, bytes);
+
+async function readOnThread(bytes: Uint8Array): Promise<TextSheet[]> {
   const signal = AbortSignal.timeout(MAX_READING_MILLIS);
-  const reading = (await threads
+  const reading = (await reader
     .run(bytes, { name: 'readWorkbook', signal })
     .catch((error: unknown) => {
       const exhausted =
@@ -34,7 +50,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<TextSheet[]> {
 }
 
 export async function writeWorkbook(sheets: readonly Sheet[]): Promise<Buffer> {
-  return Buffer.from((await threads.run(sheets, { name: 'writeWorkbook' })) as Uint8Array);
+  return Buffer.from((await writers.run(sheets, { name: 'writeWorkbook' })) as Uint8Array);
 }
 
 /** The answer of an endpoint that produces `XLSX_TYPE`, saved as `<name>.xlsx`. */

@@ -14,6 +14,8 @@ export interface TextSheet {
 export type Reading = { sheets: TextSheet[] } | { refusal: ErrorCode };
 
 const MAX_UNPACKED_BYTES = FILE_LIMITS.unpackedMegabytes * MEGABYTE;
+// As much as the largest CSV holds. A workbook could repeat one text without end.
+const MAX_CHARACTERS = FILE_LIMITS.megabytes * MEGABYTE;
 const MAX_CELL_LENGTH = 300;
 // The containers of xlsx and xls. SheetJS would read any other bytes, a photo's too, as CSV.
 const ZIP = '504b0304';
@@ -28,10 +30,23 @@ const OPTIONS = {
   sheetRows: 2 * FILE_LIMITS.rows,
 };
 
-function spending(budget: number): (amount: number) => void {
+type Spend = (amount: number) => void;
+
+function spending(budget: number): Spend {
   return (amount) => {
     if ((budget -= amount) < 0) throw new ApiError('file_too_large');
   };
+}
+
+const withoutCopying = ({ buffer, byteOffset, length }: Uint8Array): Buffer =>
+  Buffer.from(buffer, byteOffset, length);
+
+/** An xlsx closes each value with `</v>`. Counting those is far quicker than parsing it. */
+function refuseTooManyValues(parts: Uint8Array[]): void {
+  const spend = spending(FILE_LIMITS.filledCells);
+  for (const part of parts.map(withoutCopying)) {
+    for (let at = part.indexOf('</v>'); at >= 0; at = part.indexOf('</v>', at + 1)) spend(1);
+  }
 }
 
 /** SheetJS would unpack without limit, so it is handed an archive that needs no unpacking. */
@@ -43,6 +58,7 @@ function unpacked(archive: Uint8Array): Uint8Array {
       return true;
     },
   });
+  refuseTooManyValues(Object.values(parts));
   return zipSync(parts, { level: 0 });
 }
 
@@ -57,8 +73,8 @@ function open(bytes: Uint8Array): WorkBook {
   const text = decodeText(bytes);
   if (text !== null) return read(unmistakable(text), { ...OPTIONS, type: 'string' });
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
-  if (signature === ZIP) return read(Buffer.from(unpacked(bytes)), OPTIONS);
-  if (signature === COMPOUND_FILE) return read(Buffer.from(bytes), OPTIONS);
+  if (signature === ZIP) return read(withoutCopying(unpacked(bytes)), OPTIONS);
+  if (signature === COMPOUND_FILE) return read(withoutCopying(bytes), OPTIONS);
   throw new ApiError('file_unreadable');
 }
 
@@ -75,12 +91,28 @@ function textOf(cell: CellObject | undefined): string {
     .normalize('NFC');
 }
 
-function linesOf(sheet: WorkSheet, spend: (characters: number) => void): string[] {
+/** A row can be far longer than the cells that it has, so its gaps are never walked. */
+function textsOf(row: CellObject[], spendCells: Spend): string[] {
+  const texts: string[] = [];
+  for (const [column, cell] of Object.entries(row)) {
+    const text = textOf(cell);
+    if (!text) continue;
+    if (Number(column) >= FILE_LIMITS.columns) throw new ApiError('too_many_rows');
+    spendCells(1);
+    texts[Number(column)] = text;
+  }
+  return texts;
+}
+
+function linesOf(sheet: WorkSheet, spendCells: Spend, spendCharacters: Spend): string[] {
   const cells: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
-  const rows = Array.from(cells, (row = []) => Array.from(row, textOf));
-  const tooWide = rows.some((row) => row.findLastIndex(Boolean) >= FILE_LIMITS.columns);
-  rows.length = rows.findLastIndex((row) => row.some(Boolean)) + 1;
-  if (tooWide || rows.length > FILE_LIMITS.rows) throw new ApiError('too_many_rows');
+  const rows = Array.from(cells, (row = [], index) => {
+    // Frees the row, so that the sheet is not held twice.
+    cells[index] = undefined;
+    return textsOf(row, spendCells);
+  });
+  rows.length = rows.findLastIndex((row) => row.length > 0) + 1;
+  if (rows.length > FILE_LIMITS.rows) throw new ApiError('too_many_rows');
 
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
     const text = rows[start.r]?.[start.c] ?? '';
@@ -91,7 +123,7 @@ function linesOf(sheet: WorkSheet, spend: (characters: number) => void): string[
   }
   return rows.map((row) => {
     const line = row.join('\t').trimEnd();
-    spend(line.length);
+    spendCharacters(line.length);
     return line;
   });
 }
@@ -100,9 +132,10 @@ function linesOf(sheet: WorkSheet, spend: (characters: number) => void): string[
 export function readWorkbook(bytes: Uint8Array): Reading {
   try {
     const { SheetNames, Sheets, Workbook } = open(bytes);
-    const spend = spending(MAX_UNPACKED_BYTES);
+    const spendCells = spending(FILE_LIMITS.filledCells);
+    const spendCharacters = spending(MAX_CHARACTERS);
     const sheets = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden)
-      .map((name) => ({ name, lines: linesOf(Sheets[name] ?? utils.sheet_new(), spend) }))
+      .map((name) => ({ name, lines: linesOf(Sheets[name] ?? utils.sheet_new(), spendCells, spendCharacters) }))
       .filter(({ lines }) => lines.length > 0);
     return { sheets };
   } catch (error) {

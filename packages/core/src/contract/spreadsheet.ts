@@ -7,5 +7,6 @@ export const FILE_LIMITS = {
   unpackedMegabytes: 64,
   rows: 30_000,
   columns: 200,
+  filledCells: 750_000,
   exportedRows: 100_000,
 };

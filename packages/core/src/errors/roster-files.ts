@@ -1,7 +1,7 @@
 import { FILE_LIMITS } from '../contract/spreadsheet.ts';
 import type { ErrorCatalogue } from './catalogue.ts';
 
-const { megabytes, unpackedMegabytes, rows, columns, exportedRows } = FILE_LIMITS;
+const { megabytes, unpackedMegabytes, rows, columns, filledCells, exportedRows } = FILE_LIMITS;
 
 export const importErrors = {
   file_unreadable: {
@@ -21,8 +21,8 @@ export const importErrors = {
   },
   file_too_large: {
     status: 413,
-    en: `A file may be ${megabytes} MB, or ${unpackedMegabytes} MB once unpacked. Copy the roster alone into a new file.`,
-    ko: `파일은 ${megabytes}MB(압축을 풀면 ${unpackedMegabytes}MB)까지 읽을 수 있습니다. 명단만 새 파일에 복사해 주세요.`,
+    en: `A file may be ${megabytes} MB, or ${unpackedMegabytes} MB once unpacked, with ${filledCells} filled cells. Copy the roster alone into a new file.`,
+    ko: `파일은 ${megabytes}MB(압축을 풀면 ${unpackedMegabytes}MB), 내용이 있는 셀 ${filledCells}개까지 읽을 수 있습니다. 명단만 새 파일에 복사해 주세요.`,
   },
   too_many_rows: {
     status: 413,
