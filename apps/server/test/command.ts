@@ -7,7 +7,11 @@ import { packageFile } from '../src/package-file.ts';
 import { readSettings, secretsFileOf } from '../src/settings.ts';
 
 /** Runs the real command line as a process, with no setting but those given. */
-export function startCommand(args: string[], env: Record<string, string>, account?: { uid: number; gid: number }) {
+export function startCommand(
+  args: string[],
+  env: Record<string, string>,
+  account?: { uid: number; gid: number },
+) {
   const child = spawn(process.execPath, [packageFile('apps/server/src/cli/main.ts'), ...args], {
     ...account,
     cwd: env.DATA_DIR,

@@ -24,7 +24,12 @@ export async function openSpool(folder: string): Promise<Spool> {
     fill: (source) =>
       pipeline(source, createCipheriv('aes-256-ctr', key, iv), (sealed) => writeFile(file, sealed)),
     size: async () => (await file.stat()).size,
-    read: () => file.createReadStream({ start: 0 }).compose(createDecipheriv('aes-256-ctr', key, iv)),
+    async *read() {
+      const decipher = createDecipheriv('aes-256-ctr', key, iv);
+      for await (const sealed of file.createReadStream({ start: 0 })) {
+        yield decipher.update(sealed as Buffer);
+      }
+    },
     [Symbol.asyncDispose]: () => file.close(),
   };
 }

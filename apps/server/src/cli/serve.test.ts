@@ -105,19 +105,27 @@ test('killing the server or PostgreSQL under load loses nothing that was acknowl
 const SERVICE = { uid: 1, gid: 1 };
 // It takes root, and a Node and a checkout that other accounts can read.
 const canActAsService =
-  spawnSync(process.execPath, ['--eval', 'fs.readFileSync(process.argv[1])', import.meta.filename], SERVICE).status === 0;
+  spawnSync(
+    process.execPath,
+    ['--eval', 'fs.readFileSync(process.argv[1])', import.meta.filename],
+    SERVICE,
+  ).status === 0;
 
-test.runIf(canActAsService)('the service starts on what root restored into its folder', async () => {
-  await using place = await emptyDataDir();
-  await chown(place.path, SERVICE.uid, SERVICE.gid);
-  const backup = join(STORED_RELEASES, '0.1.0/backup.tgz');
-  expect(await runCommand(['restore', backup], place.env)).toMatchObject({ code: 0 });
+test.runIf(canActAsService)(
+  'the service starts on what root restored into its folder',
+  async () => {
+    await using place = await emptyDataDir();
+    await chown(place.path, SERVICE.uid, SERVICE.gid);
+    const backup = join(STORED_RELEASES, '0.1.0/backup.tgz');
+    expect(await runCommand(['restore', backup], place.env)).toMatchObject({ code: 0 });
 
-  const env = { ...place.env, LOG_LEVEL: 'info', DISPATCHER: await ownDispatcher(place.path) };
-  await using service = startCommand(['serve'], env, SERVICE);
-  await vi.waitUntil(service.output, PATIENTLY);
-  await expect.poll(service.output).toMatch('http://127.0.0.1');
-}, 120_000);
+    const env = { ...place.env, LOG_LEVEL: 'info', DISPATCHER: await ownDispatcher(place.path) };
+    await using service = startCommand(['serve'], env, SERVICE);
+    await vi.waitUntil(service.output, PATIENTLY);
+    await expect.poll(service.output).toMatch('http://127.0.0.1');
+  },
+  120_000,
+);
 
 test('"serve" does not start without a dispatcher, and makes nothing', async () => {
   await using place = await emptyDataDir();

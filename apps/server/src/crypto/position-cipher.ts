@@ -8,7 +8,8 @@ export interface PointOwner {
   tripId: string;
 }
 
-export const pointBinding = ({ academyId, tripId }: PointOwner): string => `point:${academyId}:${tripId}`;
+export const pointBinding = ({ academyId, tripId }: PointOwner): string =>
+  `point:${academyId}:${tripId}`;
 
 /** Three doubles, so that a cipher's length says nothing of its position. */
 export function sealPosition(keyring: Keyring, owner: PointOwner, position: Position): Sealed {

@@ -12,7 +12,9 @@ afterAll(close);
 test('every table that holds a cipher is on the list', async () => {
   const { rows } = await sql<{ name: string }>`
     select table_name as name from information_schema.columns
-    where table_schema = 'public' and column_name like '%cipher%' and table_name <> 'sample'`.execute(db);
+    where table_schema = 'public' and column_name like '%cipher%' and table_name <> 'sample'`.execute(
+    db,
+  );
   expect(rows.map(({ name }) => name).sort()).toEqual(SEALED_TABLES.map(({ name }) => name).sort());
 });
 
@@ -26,7 +28,9 @@ test('any table is sealed again past its first batch, and can outlive its positi
     const { keyId, iv, cipher } = seal(Buffer.from(String(id)), boundTo({ id }));
     return sql`(${id}, ${keyId}, ${iv}, ${cipher})`;
   });
-  await sql`create table sample (id int primary key, key_id text, iv bytea, cipher bytea)`.execute(db);
+  await sql`create table sample (id int primary key, key_id text, iv bytea, cipher bytea)`.execute(
+    db,
+  );
   await sql`insert into sample values ${sql.join(rows)}`.execute(db);
   const stored = async () =>
     (await sql<Sealed & { id: number }>`select * from sample order by id`.execute(db)).rows;

@@ -34,7 +34,8 @@ const inTurn = pLimit(1);
 
 const MAX_READING_MILLIS = 20_000;
 
-export const readWorkbook = (bytes: Uint8Array): Promise<TextSheet[]> => inTurn(readOnThread, bytes);
+export const readWorkbook = (bytes: Uint8Array): Promise<TextSheet[]> =>
+  inTurn(readOnThread, bytes);
 
 async function readOnThread(bytes: Uint8Array): Promise<TextSheet[]> {
   const signal = AbortSignal.timeout(MAX_READING_MILLIS);

@@ -13,7 +13,10 @@ function xlsxOf(sheetData: string): Uint8Array {
 }
 
 const xlsxRows = (count: number, cell: string): string =>
-  Array.from({ length: count }, (_, row) => `<row r="${row + 1}">${cell.repeat(columns)}</row>`).join('');
+  Array.from(
+    { length: count },
+    (_, row) => `<row r="${row + 1}">${cell.repeat(columns)}</row>`,
+  ).join('');
 
 test.each([
   ['a CSV with every cell filled', () => `${'1,'.repeat(columns - 1)}1\n`.repeat(rows)],

@@ -135,7 +135,10 @@ export function readWorkbook(bytes: Uint8Array): Reading {
     const spendCells = spending(FILE_LIMITS.filledCells);
     const spendCharacters = spending(MAX_CHARACTERS);
     const sheets = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden)
-      .map((name) => ({ name, lines: linesOf(Sheets[name] ?? utils.sheet_new(), spendCells, spendCharacters) }))
+      .map((name) => ({
+        name,
+        lines: linesOf(Sheets[name] ?? utils.sheet_new(), spendCells, spendCharacters),
+      }))
       .filter(({ lines }) => lines.length > 0);
     return { sheets };
   } catch (error) {
