@@ -1,4 +1,5 @@
 import type { MessageDispatcher, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
+import { fitsOneSms, toSmsText } from '@pickup/gateways/sms-text';
 import { LRUCache } from 'lru-cache';
 
 export type Channel = 'kakao' | 'sms';
@@ -21,8 +22,9 @@ export function createFakeDispatcher(
       if (earlier) return earlier;
 
       const channel = channelOf(message.recipient);
+      const isLong = channel === 'sms' && !fitsOneSms(toSmsText(message.text));
       const outcome: Outcome = channel
-        ? { result: channel }
+        ? { result: isLong ? 'lms' : channel }
         : { result: 'failed', reason: 'unreachable' };
       outcomes.set(message.reference, outcome);
       if (channel) await onDelivered?.(message, channel);

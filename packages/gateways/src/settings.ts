@@ -20,3 +20,6 @@ export const Timeout = z.coerce
   .min(100, 'must be 100 or more')
   .max(20_000, 'must be 20000 or less')
   .default(5000);
+
+/** Requests a second, from one server. */
+export const Rate = z.coerce.number('must be a number').min(1, 'must be 1 or more');

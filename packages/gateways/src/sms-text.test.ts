@@ -1,4 +1,4 @@
-import { TEMPLATES } from '@pickup/core/messages/templates';
+import { EXAMPLE_VALUES, fillTemplate, TEMPLATES } from '@pickup/core/messages/templates';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { assertFitsText } from '../testing/phones.ts';
@@ -16,7 +16,7 @@ test.for([
 });
 
 test('the templates need no change', () => {
-  for (const template of Object.values(TEMPLATES)) expect(toSmsText(template)).toBe(template);
+  for (const { kakao } of Object.values(TEMPLATES)) expect(toSmsText(kakao)).toBe(kakao);
 });
 
 test('every Hangul syllable stays readable', () => {
@@ -37,4 +37,15 @@ test('any text can be carried', async () => {
 
 test('one SMS holds 90 bytes, two to a syllable', () => {
   expect([fitsOneSms('가'.repeat(45)), fitsOneSms(`${'가'.repeat(45)}.`)]).toEqual([true, false]);
+});
+
+test.for([
+  'boarding',
+  'alighting',
+  'arrival',
+  'walking_departure',
+  'no_show',
+  'correction',
+] as const)('the plain wording of %s is one SMS', (code) => {
+  expect(fitsOneSms(fillTemplate(TEMPLATES[code].plain, EXAMPLE_VALUES))).toBe(true);
 });

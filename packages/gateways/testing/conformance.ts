@@ -1,41 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
-import type { MessageDispatcher, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
-import { composeMessage } from '@pickup/core/messages/compose';
+import type { MessageDispatcher } from '@pickup/core/dispatcher';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { FAULTS, type Call, type Delivery, type Fault, type Simulator } from './simulator.ts';
+import { boarding, deliver, ON_KAKAO, retryIfDue, SMS_ONLY, UNREACHABLE } from './worker.ts';
 
-export const ON_KAKAO = '+821000001234';
-export const SMS_ONLY = '+821000008234';
-export const UNREACHABLE = '+821000009234';
+/** A gateway may build its fallback from Kakao's longer wording. */
+const BY_TEXT = /^(sms|lms)$/;
 
-export function boarding(recipient: string, student = '김민준', link?: string): OutgoingMessage {
-  const variables = { academy: '한빛영어', student, stop: '푸른초 정문' };
-  const wording = composeMessage({ type: 'boarding', occurredAt: new Date(), variables }, link);
-  return { ...wording, reference: `${randomUUID()}-1`, recipient, fallback_sms: true };
-}
-
-/** Takes one attempt to its outcome by the worker's rules, with at most this many look-ups. */
-export async function deliver(
-  dispatcher: MessageDispatcher,
-  message: OutgoingMessage,
-  lookups = 200,
-): Promise<Outcome> {
-  const unknown = (): Outcome => ({ result: 'accepted' });
-  const prepared = await dispatcher.prepare?.(message);
-  if (prepared?.result === 'failed') return prepared;
-  const attempt = { ...message, sentAt: new Date(), receipt: prepared?.receipt };
-  let outcome = await dispatcher.send(message, { receipt: attempt.receipt }).catch(unknown);
-
-  for (let made = 0; outcome.result === 'accepted' && made < lookups; made++) {
-    await sleep(10);
-    const receipt = (attempt.receipt = outcome.receipt ?? attempt.receipt);
-    const found = await dispatcher.lookup?.(attempt).catch(unknown);
-    const repeated =
-      found === null && (await dispatcher.send(message, { receipt, repeat: true }).catch(unknown));
-    outcome = found ?? (repeated && repeated.result !== 'failed' ? repeated : unknown());
-  }
-  return outcome;
+export interface Gateway extends Simulator {
+  dispatcher: MessageDispatcher;
+  /** The dispatcher of one more server on the same account. */
+  connect: () => Promise<MessageDispatcher>;
 }
 
 /** Makes the first call of this kind meet the fault. */
@@ -51,13 +25,13 @@ export function describeDispatcher(
 ): void {
   describe(`${name} as a dispatcher`, () => {
     test.for([
-      [ON_KAKAO, 'kakao'],
-      [SMS_ONLY, 'sms'],
-    ] as const)('%s gets the exact text by %s', async ([recipient, channel]) => {
+      [ON_KAKAO, 'kakao', /^kakao$/],
+      [SMS_ONLY, 'sms', BY_TEXT],
+    ] as const)('%s gets the exact text by %s', async ([recipient, channel, result]) => {
       const { dispatcher, ledger } = await start();
       const message = boarding(recipient);
-      expect(await deliver(dispatcher, message)).toMatchObject({ result: channel });
-      expect(ledger).toEqual([{ recipient, channel, text: message.text }]);
+      expect((await deliver(dispatcher, message)).result).toMatch(result);
+      expect(ledger).toMatchObject([{ recipient, channel, text: message.text }]);
     });
 
     test('a phone that nothing reaches is a failure, with its reason', async () => {
@@ -67,10 +41,10 @@ export function describeDispatcher(
       expect(ledger).toEqual([]);
     });
 
-    test('a text too long for one SMS arrives whole', async () => {
+    test('a text too long for one SMS arrives whole, as an LMS', async () => {
       const { dispatcher, ledger } = await start();
       const message = boarding(SMS_ONLY, '김민준', `https://van.example.com/${'x'.repeat(43)}`);
-      expect(await deliver(dispatcher, message)).toMatchObject({ result: 'sms' });
+      expect(await deliver(dispatcher, message)).toMatchObject({ result: 'lms' });
       expect(ledger).toMatchObject([{ text: message.text }]);
     });
 
@@ -80,7 +54,8 @@ export function describeDispatcher(
       const outcomes = await Promise.all(
         phones.map((phone, index) => deliver(dispatcher, boarding(phone, `학생${index}`))),
       );
-      const expected = phones.map((_, index) => ['kakao', 'sms', 'failed'][index % 3]);
+      const results: unknown[] = ['kakao', expect.stringMatching(BY_TEXT), 'failed'];
+      const expected = phones.map((_, index) => results[index % 3]);
       expect(outcomes.map(({ result }) => result)).toEqual(expected);
       expect(ledger).toHaveLength(20);
     });
@@ -91,7 +66,7 @@ export function describeDispatcher(
         ...dispatcher,
         send: (...call) => dispatcher.send(...call).then(() => Promise.reject(new Error('Killed'))),
       };
-      expect(await deliver(forgetful, boarding(SMS_ONLY))).toMatchObject({ result: 'sms' });
+      expect((await deliver(forgetful, boarding(SMS_ONLY))).result).toMatch(BY_TEXT);
       expect(ledger).toHaveLength(1);
     });
   });
@@ -101,16 +76,21 @@ export function describeDispatcher(
 export function describeAdapter(
   name: string,
   simulate: () => Simulator,
-  createDispatcher: (settings: Record<string, string | undefined>) => MessageDispatcher,
-): (settings?: object) => Promise<Simulator & { dispatcher: MessageDispatcher }> {
-  async function start(settings = {}): Promise<Simulator & { dispatcher: MessageDispatcher }> {
+  createDispatcher: (
+    settings: Record<string, string | undefined>,
+    now: () => Date,
+  ) => MessageDispatcher,
+): (settings?: object) => Promise<Gateway> {
+  async function start(settings = {}): Promise<Gateway> {
     const simulator = simulate();
     onTestFinished(async () => {
       await simulator[Symbol.asyncDispose]();
       expect(simulator.complaints).toEqual([]);
     });
-    const dispatcher = createDispatcher({ ...(await simulator.openDoor()), ...settings });
-    return { ...simulator, dispatcher };
+    const now = (): Date => new Date(simulator.conditions.now());
+    const connect = async (): Promise<MessageDispatcher> =>
+      createDispatcher({ ...(await simulator.openDoor()), ...settings }, now);
+    return { ...simulator, dispatcher: await connect(), connect };
   }
 
   describeDispatcher(name, start);
@@ -119,8 +99,9 @@ export function describeAdapter(
       const gateway = await start(fault.startsWith('stall') ? { GATEWAY_TIMEOUT_MS: '300' } : {});
       Object.assign(gateway.conditions, { listingLag: () => 120, reportDelay: () => 150 });
       failOnce(gateway, 'send', fault);
-      const outcome = await deliver(gateway.dispatcher, boarding(SMS_ONLY));
-      expect(outcome).toMatchObject({ result: 'sms' });
+      const message = boarding(SMS_ONLY);
+      const first = await deliver(gateway.dispatcher, message);
+      expect((await retryIfDue(gateway.dispatcher, message, first)).result).toMatch(BY_TEXT);
       expect(gateway.ledger).toHaveLength(1);
     });
 

@@ -21,12 +21,15 @@ export function assertFitsText(text: string, type: 'SMS' | 'LMS'): void {
   assert(text.length + wide.length <= (type === 'SMS' ? 90 : 2000), `too long for an ${type}`);
 }
 
-/** The text that Kakao would show, from the template as `templates` has it registered. */
-export function renderTalk(code: TemplateCode, values: Record<string, string>): string {
-  assert.deepStrictEqual(new Set(Object.keys(values)), new Set(variablesIn(TEMPLATES[code].plain)));
-  const text = fillTemplate(TEMPLATES[code].plain, values);
-  assert(text.length <= 1000, 'too long for AlimTalk');
-  return text;
+export type Content = Pick<Delivery, 'text' | 'shown'>;
+
+/** What Kakao would show, from the template as `templates` has it registered. */
+export function renderTalk(code: TemplateCode, values: Record<string, string>): Required<Content> {
+  const { kakao, plain } = TEMPLATES[code];
+  assert.deepStrictEqual(new Set(Object.keys(values)), new Set(variablesIn(kakao)));
+  const shown = fillTemplate(kakao, values);
+  assert(shown.length <= 1000, 'too long for AlimTalk');
+  return { text: fillTemplate(plain, values), shown };
 }
 
 /** What the gateway knows of a message that it has sent, and from when it will say so. */
@@ -41,15 +44,15 @@ export interface Fate {
 export function ringPhone(
   { conditions, ledger }: World,
   number: string,
-  texts: { kakao?: string; sms?: string },
+  texts: { kakao?: Content; sms?: Content },
 ): Fate {
   const digit = conditions.reportCode ? '9' : number.at(-4);
   const channel = texts.kakao && digit !== '8' ? 'kakao' : 'sms';
-  const text = digit === '9' ? undefined : texts[channel];
-  if (text) ledger.push({ recipient: `+82${number.slice(1)}`, text, channel });
+  const content = digit === '9' ? undefined : texts[channel];
+  if (content) ledger.push({ recipient: `+82${number.slice(1)}`, channel, ...content });
   const sentAt = conditions.now();
   return {
-    channel: text ? channel : null,
+    channel: content ? channel : null,
     sentAt,
     listedAt: sentAt + conditions.listingLag(),
     reportedAt: sentAt + conditions.reportDelay(),

@@ -7,8 +7,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 /** A message that reached a phone. */
 export interface Delivery {
   recipient: string;
+  /** What it said, in the plain wording. */
   text: string;
   channel: 'kakao' | 'sms';
+  /** All that the phone showed, where that was Kakao's longer wording. */
+  shown?: string;
 }
 
 export const FAULTS = [
@@ -42,7 +45,17 @@ export interface Conditions {
   /** How long after hanging up an `act_late` request is carried out. */
   lateBy: number;
   fault: (call: Call) => Fault | undefined | Promise<Fault | undefined>;
-  account: 'good' | 'unpaid' | 'unapproved' | 'revoked';
+  account:
+    | 'good'
+    | 'unpaid'
+    | 'unapproved'
+    | 'revoked'
+    | 'quota_spent'
+    | 'other_address'
+    | 'inactive_profile'
+    | 'unverified';
+  /** How many requests the account may make in five seconds, through all its doors. */
+  requestLimit: number;
   /** Replaces the code of every delivery report; nothing then reaches a phone. */
   reportCode?: string;
 }
@@ -57,6 +70,8 @@ export interface World {
 export interface Simulator extends World, AsyncDisposable {
   /** Listens on one more loopback address, and gives the settings that point an adapter at it. */
   openDoor: () => Promise<Record<string, string>>;
+  /** The calls refused for passing `requestLimit`. */
+  overLimit: Call[];
 }
 
 export interface VendorRequest {
@@ -76,6 +91,11 @@ export interface Vendor {
   answer: (request: VendorRequest) => Reply;
 }
 
+const TOO_MANY: Reply = [429, { errorCode: 'TooManyRequests' }];
+const LIMIT_WINDOW = 5000;
+/** The account has no limit until a test sets one, so its adapter need not hold back. */
+const UNPACED = { GATEWAY_RATE: '10000' };
+
 export function simulate(createVendor: (world: World) => Vendor): Simulator {
   const conditions: Conditions = {
     now: Date.now,
@@ -85,10 +105,20 @@ export function simulate(createVendor: (world: World) => Vendor): Simulator {
     lateBy: 100,
     fault: () => undefined,
     account: 'good',
+    requestLimit: Infinity,
   };
   const world: World = { conditions, ledger: [], complaints: [] };
   const vendor = createVendor(world);
   const servers: Server[] = [];
+  const overLimit: Call[] = [];
+  const admittedAt: number[] = [];
+
+  function admit(): boolean {
+    const earliest = admittedAt.at(-conditions.requestLimit) ?? -Infinity;
+    if (conditions.now() - earliest < LIMIT_WINDOW) return false;
+    admittedAt.push(conditions.now());
+    return true;
+  }
 
   async function serve(door: number, request: IncomingMessage, out: ServerResponse): Promise<void> {
     const { method = 'GET', headers } = request;
@@ -104,24 +134,32 @@ export function simulate(createVendor: (world: World) => Vendor): Simulator {
     };
     const reply = async ([status, answer]: Reply): Promise<void> => {
       if (conditions.answerDelay) await sleep(conditions.answerDelay);
-      out.writeHead(status, { 'content-type': 'application/json', 'retry-after': '0' });
+      out.writeHead(status, { 'content-type': 'application/json' });
       out.end(JSON.stringify(answer));
     };
 
     const kind = vendor.kindOf(method, url.pathname);
     const begunAt = vendor.begunAt?.(url.pathname) ?? Date.now();
-    const fault = await conditions.fault({ kind, door, body, begunAt });
+    const call = { kind, door, body, begunAt };
+    if (!admit()) {
+      overLimit.push(call);
+      return reply(TOO_MANY);
+    }
+
+    const fault = await conditions.fault(call);
     if (!fault) return reply(act());
     if (fault === 'lose_reply' || fault.endsWith('_after')) act();
     if (fault === 'act_late') setTimeout(act, conditions.lateBy);
 
-    if (fault === 'throttle') return reply([429, { errorCode: 'TooManyRequests' }]);
+    out.setHeader('retry-after', '0');
+    if (fault === 'throttle') return reply(TOO_MANY);
     if (fault.startsWith('error')) return reply([503, { errorCode: 'InternalError' }]);
     if (!fault.startsWith('stall')) out.destroy();
   }
 
   return {
     ...world,
+    overLimit,
     async openDoor() {
       const door = servers.length;
       const server = createServer((request, out) => {
@@ -129,7 +167,8 @@ export function simulate(createVendor: (world: World) => Vendor): Simulator {
       });
       servers.push(server);
       await once(server.listen(0, '127.0.0.1'), 'listening');
-      return vendor.settings(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+      const { port } = server.address() as AddressInfo;
+      return { ...UNPACED, ...vendor.settings(`http://127.0.0.1:${port}`) };
     },
     async [Symbol.asyncDispose]() {
       const closed = servers.map((server) => server[Symbol.asyncDispose]());

@@ -1,11 +1,23 @@
-import type { Attempt, OutgoingMessage } from '@pickup/core/dispatcher';
+import type { OutgoingMessage } from '@pickup/core/dispatcher';
 import { nationalDigits } from '@pickup/core/phone';
 import * as z from 'zod';
+import { share, type Batch } from '../gather.ts';
 import { gatewayClient } from '../http.ts';
+import { urgencyOf } from '../pacer.ts';
 import { fitsOneSms, toSmsText } from '../sms-text.ts';
 import { templateValues } from '../template-values.ts';
-import { Header, LMS_TITLE, READ_REFUSALS, requestDates, SendResults } from './protocol.ts';
-import { talkReason, type Submission } from './protocol.ts';
+import {
+  Header,
+  Listed,
+  LMS_TITLE,
+  READ_REFUSALS,
+  searchParamsFor,
+  SendResults,
+  tagFor,
+  talkReason,
+  type Search,
+  type Ticket,
+} from './protocol.ts';
 import type { NhnSettings } from './settings.ts';
 
 const Sent = z.object({
@@ -23,71 +35,81 @@ const TalkReport = z.object({
 export type TalkReport = z.infer<typeof TalkReport>;
 const Reported = z.object({ header: Header, message: TalkReport.nullish() });
 
-const Listed = z.object({ requestId: z.string(), recipientGroupingKey: z.string().nullish() });
+const ListedTalk = Listed.extend({ recipientSeq: z.number(), messageStatus: z.string().nullish() });
+export type ListedTalk = z.infer<typeof ListedTalk>;
 const Listing = z.object({
   header: Header,
-  messageSearchResultResponse: z.object({ messages: z.array(Listed).nullish() }).nullish(),
+  messageSearchResultResponse: z.object({ messages: z.array(ListedTalk).nullish() }).nullish(),
 });
 
 const KEY_USED_BEFORE = -1005;
 
+export type Submission =
+  | { kind: 'taken'; requestId: string; results: NonNullable<z.infer<typeof SendResults>> }
+  | { kind: 'refused'; reason: string }
+  | { kind: 'ticket used' };
+
 export interface AlimTalk {
-  send: (message: OutgoingMessage) => Promise<Submission | 'sent before'>;
-  /** The request's id; undefined while the listing lags, as for `report`. */
-  find: (attempt: Attempt) => Promise<string | undefined>;
-  report: (requestId: string) => Promise<TalkReport | undefined>;
+  /** The messages must have one template. */
+  send: (messages: Batch<OutgoingMessage>, ticket: Ticket) => Promise<Submission>;
+  /** Some are missing while the listing lags. */
+  list: (search: Search) => Promise<ListedTalk[]>;
+  /** Unlike the listing, this tells of the fallback. */
+  report: (listed: ListedTalk) => Promise<TalkReport | undefined>;
 }
 
 export function alimTalk(settings: NhnSettings): AlimTalk {
-  const { NHN_URL, NHN_APP_KEY, NHN_SECRET_KEY, GATEWAY_TIMEOUT_MS } = settings;
-  const http = gatewayClient(NHN_URL, GATEWAY_TIMEOUT_MS, () => ['x-secret-key', NHN_SECRET_KEY]);
-  const messages = `alimtalk/v2.3/appkeys/${encodeURIComponent(NHN_APP_KEY)}/messages`;
+  const { NHN_URL, NHN_APP_KEY, NHN_SECRET_KEY } = settings;
+  const http = gatewayClient(NHN_URL, settings, () => ['x-secret-key', NHN_SECRET_KEY]);
+  const path = `alimtalk/v2.3/appkeys/${encodeURIComponent(NHN_APP_KEY)}/messages`;
+
+  function recipientOf(message: OutgoingMessage, size: number): object {
+    const text = toSmsText(message.text);
+    const short = fitsOneSms(text);
+    return {
+      recipientNo: nationalDigits(message.recipient),
+      recipientGroupingKey: tagFor(message.reference, size),
+      templateParameter: Object.fromEntries(templateValues(message)),
+      resendParameter: {
+        isResend: true,
+        resendContent: text,
+        resendSendNo: settings.SENDER_NUMBER,
+        resendType: short ? 'SMS' : 'LMS',
+        resendTitle: short ? undefined : LMS_TITLE,
+      },
+    };
+  }
 
   return {
-    async send(outgoing) {
-      const text = toSmsText(outgoing.text);
-      const recipient = {
-        recipientNo: nationalDigits(outgoing.recipient),
-        recipientGroupingKey: outgoing.reference,
-        templateParameter: Object.fromEntries(templateValues(outgoing)),
-        resendParameter: {
-          isResend: true,
-          resendContent: text,
-          resendSendNo: settings.SENDER_NUMBER,
-          ...(fitsOneSms(text)
-            ? { resendType: 'SMS' }
-            : { resendType: 'LMS', resendTitle: LMS_TITLE }),
-        },
-      };
+    async send(messages, { key }) {
       const json = {
         senderKey: settings.NHN_SENDER_KEY,
-        templateCode: outgoing.template_code,
-        recipientList: [recipient],
+        templateCode: messages[0].template_code,
+        senderGroupingKey: key,
+        recipientList: messages.map((message) => recipientOf(message, messages.length)),
       };
-      const headers = { 'x-nc-api-idempotency-key': outgoing.reference };
-      const { header, message } = await http
-        .post(messages, { json, headers, ...READ_REFUSALS })
+      const headers = { 'x-nc-api-idempotency-key': key };
+      const { header, message } = await http(urgencyOf(messages[0], 'send'))
+        .post(path, { json, headers, ...READ_REFUSALS })
         .json(Sent);
 
-      // Even with the recipient refused, a request id means that the SMS is still to come.
-      if (message?.requestId) return { requestId: message.requestId };
-      if (header.resultCode === KEY_USED_BEFORE) return 'sent before';
-      const code = message?.sendResults?.[0]?.resultCode || header.resultCode;
+      const results = message?.sendResults ?? [];
+      if (message?.requestId) return { kind: 'taken', requestId: message.requestId, results };
+      if (header.resultCode === KEY_USED_BEFORE) return { kind: 'ticket used' };
+      const code = results[0]?.resultCode || header.resultCode;
       if (code === 0) throw new Error('NHN Cloud answered with neither a request id nor a refusal');
-      return { reason: talkReason(code) };
+      return { kind: 'refused', reason: talkReason(code) };
     },
 
-    async find({ reference, sentAt }) {
-      const searchParams = { recipientGroupingKey: reference, ...requestDates(sentAt) };
-      const listing = await http.get(messages, { searchParams }).json(Listing);
-      const listed = listing.messageSearchResultResponse?.messages;
-      return listed?.find(({ recipientGroupingKey }) => recipientGroupingKey === reference)
-        ?.requestId;
-    },
+    list: share(async (search) => {
+      const searchParams = searchParamsFor(search);
+      const listing = await http('lookup').get(path, { searchParams }).json(Listing);
+      return listing.messageSearchResultResponse?.messages ?? [];
+    }),
 
-    async report(requestId) {
-      const path = `${messages}/${encodeURIComponent(requestId)}/1`;
-      return (await http.get(path, READ_REFUSALS).json(Reported)).message ?? undefined;
+    async report({ requestId, recipientSeq }) {
+      const address = `${path}/${encodeURIComponent(requestId)}/${recipientSeq}`;
+      return (await http('lookup').get(address, READ_REFUSALS).json(Reported)).message ?? undefined;
     },
   };
 }

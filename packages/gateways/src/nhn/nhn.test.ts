@@ -1,17 +1,40 @@
 import { MINUTE } from '@pickup/core/seoul-time';
 import { expect, test } from 'vitest';
-import { boarding, deliver, describeAdapter, ON_KAKAO } from '../../testing/conformance.ts';
+import { describeBatches } from '../../testing/batch-conformance.ts';
+import { describeAdapter } from '../../testing/conformance.ts';
 import { simulateNhn } from '../../testing/nhn.ts';
+import { boarding, deliver, ON_KAKAO, prepareAll, SMS_ONLY, tapOf } from '../../testing/worker.ts';
 import { createDispatcher } from './index.ts';
 
 const start = describeAdapter('NHN Cloud', simulateNhn, createDispatcher);
+describeBatches('NHN Cloud', start);
+
+test.for([
+  ['quota_spent', 'quota_spent'],
+  ['inactive_profile', 'channel_rejected'],
+  ['unverified', 'channel_rejected'],
+] as const)('with the profile fault %s it goes by SMS, and names %s', async ([account, reason]) => {
+  const { dispatcher, conditions } = await start();
+  conditions.account = account;
+  expect(await deliver(dispatcher, boarding(ON_KAKAO), 2)).toEqual({ result: 'sms', reason });
+});
+
+test('the fallback has the plain wording, and so is one SMS', async () => {
+  const { dispatcher } = await start();
+  expect(await deliver(dispatcher, boarding(SMS_ONLY), 2)).toMatchObject({ result: 'sms' });
+});
 
 test('an unlisted attempt may be repeated only while its key is surely remembered', async () => {
-  const { dispatcher } = await start();
-  const lookUp = (age: number) =>
-    dispatcher.lookup!({ ...boarding(ON_KAKAO), sentAt: new Date(Date.now() - age) });
+  const { dispatcher, conditions, ledger } = await start();
+  const attempt = (await prepareAll(dispatcher, tapOf(1)))[0]!;
+  const lookUp = (age: number) => {
+    conditions.now = () => Date.now() + age;
+    return dispatcher.lookup!(attempt);
+  };
   expect(await lookUp(7 * MINUTE)).toBeNull();
   expect(await lookUp(9 * MINUTE)).toEqual({ result: 'accepted' });
+  await dispatcher.send(attempt, { receipt: attempt.receipt, repeat: true });
+  expect(ledger).toEqual([]);
 });
 
 test('a plain text, which has no idempotency key, is found and not repeated', async () => {

@@ -1,8 +1,11 @@
 import { HOUR, MINUTE, seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import * as z from 'zod';
+import { LARGEST_BATCH } from '../gather.ts';
 import { reasonsOf } from '../reasons.ts';
 
-const isServerFault = (code: number): boolean => Math.abs(code) >= 9000;
+const WRONG_CONTENT_TYPE = -9996;
+const isServerFault = (code: number): boolean =>
+  Math.abs(code) >= 9000 && code !== WRONG_CONTENT_TYPE;
 
 /** A server fault fails to parse, and so throws: the request may have been carried out all the same. */
 export const Header = z.object({
@@ -10,15 +13,14 @@ export const Header = z.object({
   resultCode: z.number().refine((code) => !isServerFault(code), 'NHN Cloud reports a server fault'),
 });
 
-export const SendResults = z.array(z.object({ resultCode: z.number() })).nullish();
+export const SendResults = z
+  .array(z.object({ resultCode: z.number(), recipientGroupingKey: z.string().nullish() }))
+  .nullish();
 
 /** A refusal comes in the body, whether the status is 200 or 4xx. */
 export const READ_REFUSALS = {
   throwHttpErrors: (status: number): boolean => status >= 500 || status === 429,
 };
-
-/** What became of a request to send. */
-export type Submission = { requestId: string } | { requestId?: undefined; reason: string };
 
 export const LMS_TITLE = '학원 차량 알림';
 
@@ -26,8 +28,9 @@ export const talkReason = reasonsOf('NHN', {
   unreachable: ['3018', '3019', '3020'],
   bad_number: ['-5000', '-4019', '3008'],
   template_rejected: ['-3003', '-3005', '-3010', '-3049', '-1028', '3015', '3016'],
-  channel_rejected: ['-1006', '-1027', '-2017', '-2502', '1003'],
+  channel_rejected: ['-1006', '-1014', '-1027', '-1030', '-2017', '-2502', '1003'],
   sender_unregistered: ['-1003'],
+  quota_spent: ['-1017'],
   bad_credentials: ['-1000', '-1001'],
 });
 
@@ -39,11 +42,49 @@ export const textReason = reasonsOf('NHN SMS', {
   bad_credentials: ['-1000', '-1001', '-1002', '-1004', '-1008'],
 });
 
-/** The span, on Seoul's clocks, in which an attempt or its repeats reached NHN. */
-export function requestDates(sentAt: Date, suffix = ''): Record<string, string> {
+export const DELIVERED = '1000';
+
+/** Shared by the messages that were prepared together. NHN takes one request under its key. */
+export interface Ticket {
+  key: string;
+  issuedAt: number;
+}
+
+/** A recipient grouping key. It tells the request's size, by which a listing is known to be whole. */
+export const tagFor = (reference: string, size: number): string => `${size}:${reference}`;
+
+/** What both products list of a message. */
+export const Listed = z.object({
+  requestId: z.string(),
+  recipientNo: z.string().nullish(),
+  recipientGroupingKey: z.string().nullish(),
+  resultCode: z.string().nullish(),
+});
+
+interface Tagged {
+  recipientGroupingKey?: string | null;
+}
+
+export const findTagged = <Row extends Tagged>(rows: Row[], reference: string): Row | undefined =>
+  rows.find((row) => row.recipientGroupingKey?.replace(/^\d+:/, '') === reference);
+
+export const isWhole = (rows: Tagged[]): boolean =>
+  rows.some((row) => row.recipientGroupingKey?.startsWith(tagFor('', rows.length)));
+
+/** A request's id or, when its answer was lost, its ticket. */
+export type Search = string | Ticket;
+
+/** NHN's dates are on Seoul's clocks, and the SMS product wants `seconds` too. */
+export function searchParamsFor(search: Search, seconds = ''): Record<string, string | number> {
+  if (typeof search === 'string') return { requestId: search, pageSize: LARGEST_BATCH };
   const stamp = (offset: number): string => {
-    const moment = sentAt.getTime() + offset;
-    return `${seoulDay(moment)} ${seoulTime(moment)}${suffix}`;
+    const moment = search.issuedAt + offset;
+    return `${seoulDay(moment)} ${seoulTime(moment)}${seconds}`;
   };
-  return { startRequestDate: stamp(-15 * MINUTE), endRequestDate: stamp(HOUR) };
+  return {
+    senderGroupingKey: search.key,
+    startRequestDate: stamp(-15 * MINUTE),
+    endRequestDate: stamp(HOUR),
+    pageSize: LARGEST_BATCH,
+  };
 }

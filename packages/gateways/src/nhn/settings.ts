@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { BaseUrl, Key, SenderNumber, Timeout } from '../settings.ts';
+import { BaseUrl, Key, Rate, SenderNumber, Timeout } from '../settings.ts';
 
 /** AlimTalk and SMS are two products at NHN Cloud, each with its own keys and address. */
 export const NhnSettings = z.object({
@@ -12,5 +12,7 @@ export const NhnSettings = z.object({
   NHN_SMS_URL: BaseUrl.default('https://sms.api.nhncloudservice.com'),
   SENDER_NUMBER: SenderNumber,
   GATEWAY_TIMEOUT_MS: Timeout,
+  /** For each product. NHN Cloud publishes no limit. */
+  GATEWAY_RATE: Rate.default(50),
 });
 export type NhnSettings = z.infer<typeof NhnSettings>;

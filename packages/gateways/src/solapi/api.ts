@@ -2,13 +2,27 @@ import { createHmac, randomBytes } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { isHTTPError } from 'ky';
 import * as z from 'zod';
+import { LARGEST_BATCH, share } from '../gather.ts';
 import { gatewayClient } from '../http.ts';
+import type { Urgency } from '../pacer.ts';
 import type { SolapiSettings } from './settings.ts';
 
-const Group = z.object({ groupId: z.string() });
+const Group = z.object({
+  groupId: z.string(),
+  status: z.string().nullish(),
+  count: z.object({ total: z.number().nullish() }).nullish(),
+});
+export type Group = z.infer<typeof Group>;
 
-const Added = z.object({ messageId: z.string().nullish(), statusCode: z.string() });
-const AddedList = z.object({ resultList: z.tuple([Added]) });
+const Added = z.object({
+  messageId: z.string().nullish(),
+  statusCode: z.string(),
+  customFields: z.object({ reference: z.string().nullish() }).nullish(),
+});
+export type Added = z.infer<typeof Added>;
+const AddedList = z.object({ resultList: z.array(Added) });
+
+const AllRemoved = z.object({ errorCount: z.literal([0, '0']) });
 
 const Report = z.object({
   status: z.string().nullish(),
@@ -24,9 +38,16 @@ const ReportPage = z.object({
 });
 
 export interface SolapiApi {
-  /** Makes a group that holds this one message, unsent. */
-  openGroup: (message: object) => Promise<z.infer<typeof Group> & z.infer<typeof Added>>;
-  sendGroup: (groupId: string) => Promise<unknown>;
+  openGroup: (urgency: Urgency) => Promise<Group>;
+  add: (groupId: string, messages: object[], urgency: Urgency) => Promise<Added[]>;
+  /** Throws unless all of them are gone. */
+  remove: (groupId: string, messageIds: string[], urgency: Urgency) => Promise<unknown>;
+  sendGroup: (groupId: string, urgency: Urgency) => Promise<Group>;
+  /** SOLAPI deletes only a group that is unsent, and never sends one that is deleted. */
+  deleteGroup: (groupId: string) => Promise<Group>;
+  group: (groupId: string) => Promise<Group>;
+  /** The ids of a group's messages. Some are missing while the listing lags. */
+  listedIn: (groupId: string) => Promise<string[]>;
   /** Undefined while the listing lags. */
   report: (messageId: string) => Promise<Report | undefined>;
 }
@@ -35,8 +56,8 @@ export interface SolapiApi {
 const GATHER_LOOKUPS_FOR = 20;
 
 export function solapiApi(settings: SolapiSettings, now: () => Date): SolapiApi {
-  const { SOLAPI_URL, SOLAPI_API_KEY, SOLAPI_API_SECRET, GATEWAY_TIMEOUT_MS } = settings;
-  const http = gatewayClient(SOLAPI_URL, GATEWAY_TIMEOUT_MS, () => {
+  const { SOLAPI_URL, SOLAPI_API_KEY, SOLAPI_API_SECRET } = settings;
+  const http = gatewayClient(SOLAPI_URL, settings, () => {
     const date = now().toISOString();
     const salt = randomBytes(16).toString('hex');
     const signature = createHmac('sha256', SOLAPI_API_SECRET)
@@ -48,18 +69,23 @@ export function solapiApi(settings: SolapiSettings, now: () => Date): SolapiApi 
     ];
   });
 
-  async function listReports(ids: readonly string[]): Promise<(Report | undefined)[]> {
+  async function list(filter: object, limit: number): Promise<Record<string, Report>> {
     const reports: Record<string, Report> = {};
     let startKey: string | undefined;
     // No page is empty, so this bound ends a listing that would go round in circles.
-    for (let pagesLeft = ids.length; pagesLeft > 0; pagesLeft--) {
-      const searchParams = { messageIds: JSON.stringify(ids), limit: ids.length, startKey };
-      const page = await http.get('messages/v4/list', { searchParams }).json(ReportPage);
+    for (let pagesLeft = limit; pagesLeft > 0; pagesLeft--) {
+      const searchParams = { ...filter, limit, startKey };
+      const page = await http('lookup').get('messages/v4/list', { searchParams }).json(ReportPage);
       Object.assign(reports, page.messageList);
       if (!page.nextKey) break;
       startKey = page.nextKey;
     }
-    return ids.map((id) => reports[id]);
+    return reports;
+  }
+
+  async function listReports(ids: readonly string[]): Promise<(Report | undefined)[]> {
+    const listed = await list({ messageIds: JSON.stringify(ids) }, ids.length);
+    return ids.map((id) => listed[id]);
   }
 
   const reports = new DataLoader(listReports, {
@@ -69,14 +95,26 @@ export function solapiApi(settings: SolapiSettings, now: () => Date): SolapiApi 
   });
 
   return {
-    async openGroup(message) {
-      const { groupId } = await http.post('messages/v4/groups', { json: {} }).json(Group);
-      const { resultList } = await http
-        .put(`${groupPath(groupId)}/messages`, { json: { messages: [message] } })
-        .json(AddedList);
-      return { groupId, ...resultList[0] };
+    // Siblings' messages go to the same number.
+    openGroup: (urgency) =>
+      http(urgency)
+        .post('messages/v4/groups', { json: { allowDuplicates: true } })
+        .json(Group),
+    async add(groupId, messages, urgency) {
+      const request = http(urgency).put(`${groupPath(groupId)}/messages`, { json: { messages } });
+      return (await request.json(AddedList)).resultList;
     },
-    sendGroup: (groupId) => http.post(`${groupPath(groupId)}/send`).json(Group),
+    remove: (groupId, messageIds, urgency) =>
+      http(urgency)
+        .delete(`${groupPath(groupId)}/messages`, { json: { messageIds } })
+        .json(AllRemoved),
+    sendGroup: (groupId, urgency) =>
+      http(urgency)
+        .post(`${groupPath(groupId)}/send`)
+        .json(Group),
+    deleteGroup: share((groupId) => http('fill').delete(groupPath(groupId)).json(Group)),
+    group: share((groupId) => http('lookup').get(groupPath(groupId)).json(Group)),
+    listedIn: share(async (groupId) => Object.keys(await list({ groupId }, LARGEST_BATCH))),
     report: (messageId) => reports.load(messageId),
   };
 }

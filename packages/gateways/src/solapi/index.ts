@@ -1,32 +1,24 @@
 import type { MessageDispatcher, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
-import { closesOnlyKakao } from '@pickup/core/messages/fail-reasons';
-import { nationalDigits } from '@pickup/core/phone';
-import { turnedAway, UNAVAILABLE } from '../http.ts';
-import { fitsOneSms, toSmsText } from '../sms-text.ts';
-import { templateValues } from '../template-values.ts';
+import { gather, type Batch } from '../gather.ts';
+import { accepted, SEND_WITHIN, turnedAway, UNAVAILABLE } from '../http.ts';
+import { urgencyOf } from '../pacer.ts';
 import { refusalCode, solapiApi } from './api.ts';
-import { outcomeOf, reasonFor } from './outcomes.ts';
+import { fillGroup } from './fill-group.ts';
+import { lookUp } from './look-up.ts';
+import { failureFrom } from './outcomes.ts';
+import { readReceipt, type Receipt } from './receipt.ts';
+import { sendGroup } from './send-group.ts';
 import { SolapiSettings } from './settings.ts';
 
-interface Receipt {
-  groupId: string;
-  messageId: string;
-  /** Why it goes as a plain text. */
-  reason?: string;
-  sent?: true;
+interface Leaving {
+  message: OutgoingMessage;
+  receipt: Receipt;
 }
 
-const accepted = (receipt: Receipt): Outcome => ({
-  result: 'accepted',
-  receipt: JSON.stringify(receipt),
-});
-
-const ADDED = '2000';
-const SENT_BEFORE = ['GroupInProcessing', 'AlreadySent', 'InvalidStatus'];
-
 /**
- * SOLAPI has no idempotency key, but it sends a group only once. So each message gets a group of
- * its own, and the group's id is stored before it is sent. Throws a ZodError for faulty settings.
+ * SOLAPI has no idempotency key, but it sends a group only once. So the messages of one turn share
+ * a group, whose id is stored before it is sent. Only the process that filled a group knows which
+ * of its messages are still wanted, so no other sends it. Throws a ZodError for faulty settings.
  */
 export function createDispatcher(
   environment: object,
@@ -34,70 +26,51 @@ export function createDispatcher(
 ): Required<MessageDispatcher> {
   const settings = SolapiSettings.parse(environment);
   const api = solapiApi(settings, now);
+  const unsentGroups = new Map<string, { messageIds: string[]; sendBy: number }>();
 
-  async function openGroup(message: object, reason?: string, triesLeft = 2): Promise<Outcome> {
+  async function prepareAll(messages: Batch<OutgoingMessage>, triesLeft = 2): Promise<Outcome[]> {
     try {
-      const { groupId, messageId, statusCode } = await api.openGroup(message);
-      return statusCode === ADDED && messageId
-        ? accepted({ groupId, messageId, reason })
-        : { result: 'failed', reason: reasonFor(statusCode) };
+      const { groupId, messageIds, outcomes } = await fillGroup(api, settings, messages);
+      unsentGroups.set(groupId, { messageIds, sendBy: now().getTime() + SEND_WITHIN });
+      setTimeout(() => unsentGroups.delete(groupId), SEND_WITHIN).unref();
+      return outcomes;
     } catch (error) {
-      if (turnedAway(error)) return UNAVAILABLE;
-      const code = refusalCode(error);
-      if (code) return { result: 'failed', reason: reasonFor(code) };
+      const isFinal = triesLeft === 0 || turnedAway(error) || refusalCode(error) !== undefined;
       // A half-made group is never sent, so starting over is safe.
-      return triesLeft > 0 ? openGroup(message, reason, triesLeft - 1) : UNAVAILABLE;
+      return isFinal ? messages.map(() => failureFrom(error)) : prepareAll(messages, triesLeft - 1);
     }
   }
 
-  async function prepare(message: OutgoingMessage): Promise<Outcome> {
-    const { SOLAPI_PF_ID: pfId, SOLAPI_TEMPLATE_IDS, SENDER_NUMBER: from } = settings;
-    const { reference, recipient, template_code } = message;
-    const envelope = { to: nationalDigits(recipient), from, customFields: { reference } };
-    const asText = (reason?: string): Promise<Outcome> => {
-      const text = toSmsText(message.text);
-      return openGroup({ ...envelope, type: fitsOneSms(text) ? 'SMS' : 'LMS', text }, reason);
-    };
-    if (!pfId) return asText();
-    const templateId = SOLAPI_TEMPLATE_IDS.get(template_code);
-    if (!templateId) return asText('template_rejected');
+  async function sendAll(calls: Batch<Leaving>): Promise<Outcome[]> {
+    const { groupId } = calls[0].receipt;
+    const group = unsentGroups.get(groupId);
+    unsentGroups.delete(groupId);
+    if (!group || now().getTime() > group.sendBy) return calls.map(() => UNAVAILABLE);
 
-    // SOLAPI makes the substitute SMS from these same values, so they must fit an SMS already.
-    const variables = Object.fromEntries(
-      templateValues(message).map(([name, value]) => [`#{${name}}`, toSmsText(value)]),
-    );
-    const kakaoOptions = { pfId, templateId, variables, disableSms: false };
-    const outcome = await openGroup({ ...envelope, type: 'ATA', kakaoOptions });
-    return closesOnlyKakao(outcome.reason) ? asText(outcome.reason) : outcome;
+    const wanted = new Set(calls.map(({ receipt }) => receipt.messageId));
+    const withdrawn = group.messageIds.filter((messageId) => !wanted.has(messageId));
+    const failure = await sendGroup(api, groupId, withdrawn, urgencyOf(calls[0].message, 'send'));
+    return calls.map(({ receipt }) => failure ?? accepted({ ...receipt, sent: true }));
   }
+
+  // Alerts get a group of their own, which goes first.
+  const prepare = gather((message) => urgencyOf(message, 'open'), prepareAll);
+  const send = gather(({ receipt }) => receipt.groupId, sendAll);
 
   return {
     prepare,
 
-    async send(message, handover) {
-      const prepared = handover?.receipt ? undefined : await prepare(message);
-      const stored = handover?.receipt ?? prepared?.receipt;
-      if (!stored) return prepared ?? UNAVAILABLE;
-
-      const receipt = JSON.parse(stored) as Receipt;
-      try {
-        await api.sendGroup(receipt.groupId);
-      } catch (error) {
-        if (turnedAway(error)) return UNAVAILABLE;
-        const code = refusalCode(error);
-        if (!code) throw error;
-        if (!SENT_BEFORE.includes(code)) return { result: 'failed', reason: reasonFor(code) };
-      }
-      return accepted({ ...receipt, sent: true });
+    async send(message, { receipt: stored } = {}) {
+      const prepared: Outcome = stored
+        ? { result: 'accepted', receipt: stored }
+        : await prepare(message);
+      if (!prepared.receipt) return prepared;
+      const receipt = readReceipt(prepared.receipt);
+      // Otherwise it may have gone already, which a look-up will tell.
+      return unsentGroups.has(receipt.groupId) ? send({ message, receipt }) : prepared;
     },
 
-    async lookup({ receipt }) {
-      // With no group to send again, a repeat would be a second message.
-      if (!receipt) return { result: 'accepted' };
-      const { messageId, reason, sent } = JSON.parse(receipt) as Receipt;
-      const report = await api.report(messageId);
-      if (report && report.status !== 'PENDING') return { reason, ...outcomeOf(report) };
-      return sent ? { result: 'accepted' } : null;
-    },
+    lookup: async ({ receipt }) =>
+      receipt ? lookUp(api, readReceipt(receipt)) : { result: 'accepted' },
   };
 }

@@ -1,6 +1,7 @@
 import type { Outcome } from '@pickup/core/dispatcher';
+import { turnedAway, UNAVAILABLE } from '../http.ts';
 import { reasonsOf } from '../reasons.ts';
-import type { Report } from './api.ts';
+import { refusalCode, type Report } from './api.ts';
 
 const listedReason = reasonsOf('SOLAPI', {
   unreachable: ['3104', '3107', '3040', '3043'],
@@ -9,20 +10,45 @@ const listedReason = reasonsOf('SOLAPI', {
   channel_rejected: ['1041', '3101', '3106'],
   sender_unregistered: ['1062', '2062'],
   balance_empty: ['1030', '2230', 'NotEnoughBalance'],
-  bad_credentials: ['1020', 'InvalidAPIKey', 'SignatureDoesNotMatch', 'RequestTimeTooSkewed'],
-  gateway_unavailable: ['1024', '2024', '3024'],
+  bad_credentials: [
+    '1020',
+    'InvalidAPIKey',
+    'InvalidApiKey',
+    'SignatureDoesNotMatch',
+    'RequestTimeTooSkewed',
+  ],
+  address_refused: ['Forbidden'],
+  gateway_unavailable: ['1024', '2024', '3024', 'DeletedGroup'],
 });
 
 // The documents describe a daily quota but give no code for it.
 export const reasonFor = (code: string): string =>
   /quota/i.test(code) ? 'quota_spent' : listedReason(code);
 
-const DELIVERED = '4000';
-const UNDECIDED = ['2000', '3000', '3014'];
+/** SOLAPI tells of a spent quota only by failing the whole group. */
+export const GROUP_FAILED: Outcome = { result: 'failed', reason: 'quota_spent' };
 
-export function outcomeOf({ status, statusCode, type, replacement }: Report): Outcome {
+/** For an error after which nothing can have been sent. */
+export function failureFrom(error: unknown): Outcome {
+  const code = refusalCode(error);
+  return code && !turnedAway(error) ? { result: 'failed', reason: reasonFor(code) } : UNAVAILABLE;
+}
+
+/** The message is in its group, and has gone no further. */
+export const ADDED = '2000';
+const DELIVERED = '4000';
+const UNDECIDED = [ADDED, '3000', '3014'];
+
+function channelOf({ type, replacement }: Report): Outcome['result'] {
+  if (type === 'SMS') return 'sms';
+  // A replacement has Kakao's wording, which never fits one SMS.
+  return type === 'ATA' && !replacement ? 'kakao' : 'lms';
+}
+
+export function outcomeOf(report: Report): Outcome {
+  const { status, statusCode, replacement } = report;
   if (status !== 'COMPLETE' || !statusCode) return { result: 'accepted' };
-  if (statusCode === DELIVERED) return { result: type === 'ATA' && !replacement ? 'kakao' : 'sms' };
+  if (statusCode === DELIVERED) return { result: channelOf(report) };
 
   // Kakao's code beside a replacement says nothing of the SMS, which may well have arrived.
   const smsUntold = replacement && statusCode.startsWith('31');

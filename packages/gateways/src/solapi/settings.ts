@@ -1,6 +1,6 @@
 import { isTemplateCode } from '@pickup/core/messages/templates';
 import * as z from 'zod';
-import { BaseUrl, Key, SenderNumber, Timeout } from '../settings.ts';
+import { BaseUrl, Key, Rate, SenderNumber, Timeout } from '../settings.ts';
 
 /** SOLAPI names each template itself, so the operator pairs its ids with our codes. */
 const TemplateIds = z
@@ -22,5 +22,7 @@ export const SolapiSettings = z.object({
   SOLAPI_URL: BaseUrl.default('https://api.solapi.com'),
   SENDER_NUMBER: SenderNumber,
   GATEWAY_TIMEOUT_MS: Timeout,
+  /** An account may make 100 requests in five seconds. */
+  GATEWAY_RATE: Rate.default(18),
 });
 export type SolapiSettings = z.infer<typeof SolapiSettings>;

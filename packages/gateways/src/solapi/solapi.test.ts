@@ -1,27 +1,56 @@
 import { expect, test, vi } from 'vitest';
+import { describeBatches } from '../../testing/batch-conformance.ts';
+import { describeAdapter, failOnce } from '../../testing/conformance.ts';
+import { simulateSolapi } from '../../testing/solapi.ts';
 import {
   boarding,
   deliver,
-  describeAdapter,
-  failOnce,
   ON_KAKAO,
-} from '../../testing/conformance.ts';
-import { simulateSolapi } from '../../testing/solapi.ts';
+  prepareAll,
+  sendAll,
+  SMS_ONLY,
+  tapOf,
+} from '../../testing/worker.ts';
 import { createDispatcher } from './index.ts';
 import { outcomeOf } from './outcomes.ts';
 
 const start = describeAdapter('SOLAPI', simulateSolapi, createDispatcher);
+describeBatches('SOLAPI', start);
+
+test.for([
+  ['quota_spent', 'quota_spent'],
+  ['other_address', 'address_refused'],
+] as const)('the account fault %s is a failure, named %s', async ([account, reason]) => {
+  const { dispatcher, conditions } = await start();
+  conditions.account = account;
+  expect(await deliver(dispatcher, boarding(ON_KAKAO), 2)).toEqual({ result: 'failed', reason });
+});
+
+test('the fallback has Kakao’s wording, and so counts as an LMS', async () => {
+  const { dispatcher, ledger } = await start();
+  expect(await deliver(dispatcher, boarding(SMS_ONLY))).toEqual({ result: 'lms' });
+  expect(ledger[0]?.shown).toContain('신청하신');
+});
+
+test('a group stays unsent if a withdrawn message may still be in it', async () => {
+  const gateway = await start();
+  const attempts = await prepareAll(gateway.dispatcher, tapOf(2));
+  failOnce(gateway, 'prepare', 'lose_request');
+  const outcomes = await sendAll(gateway.dispatcher, attempts.slice(1));
+  expect(outcomes).toEqual([{ result: 'failed', reason: 'gateway_unavailable' }]);
+  expect(gateway.ledger).toEqual([]);
+});
 
 test('look-ups made together share their requests, page by page', async () => {
   const { dispatcher, conditions } = await start();
-  const messages = Array.from({ length: 45 }, () => boarding(ON_KAKAO));
+  const messages = Array.from({ length: 90 }, () => boarding(ON_KAKAO));
   const sent = await Promise.all(
     messages.map(async (it) => ({ ...it, ...(await dispatcher.send(it)), sentAt: new Date() })),
   );
   conditions.fault = vi.fn();
   const outcomes = await Promise.all(sent.map((attempt) => dispatcher.lookup!(attempt)));
   expect(outcomes).toEqual(messages.map(() => ({ result: 'kakao' })));
-  expect(conditions.fault).toHaveBeenCalledTimes(3);
+  expect(conditions.fault).toHaveBeenCalledTimes(2);
 });
 
 test('preparing messages nobody, and starts over after a fault', async () => {
