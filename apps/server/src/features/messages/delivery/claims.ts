@@ -1,5 +1,6 @@
 import type { MessageFacts } from '@pickup/core/messages/compose';
 import { seoulDay } from '@pickup/core/seoul-time';
+import DataLoader from 'dataloader';
 import { sql, type RawBuilder } from 'kysely';
 import { carriesLink } from '../../../access/guardian-link.ts';
 import type { Db } from '../../../db/database.ts';
@@ -86,7 +87,15 @@ export async function renewLeases(db: Db, claims: Claim[], now: Date): Promise<v
 }
 
 /** The last step before a call that can reach a guardian. False if it must not be made after all. */
-export async function noteLeaving(db: Db, { id, turn, leftAt, receipt }: Claim): Promise<boolean> {
+export const noteLeaving = (db: Db, claim: Claim): Promise<boolean> => leavings.load([db, claim]);
+
+/** Messages that were prepared in one turn of the event loop must be sent in one turn too. */
+const leavings = new DataLoader(
+  (notes: readonly [Db, Claim][]) => Promise.all(notes.map((note) => storeLeaving(...note))),
+  { cache: false },
+);
+
+async function storeLeaving(db: Db, { id, turn, leftAt, receipt }: Claim): Promise<boolean> {
   const { numAffectedRows } = await sql`
     update message set left_at = ${leftAt}, receipt = ${receipt}
     where id = ${id} and turn = ${turn} and not withdrawn`.execute(db);
