@@ -1,5 +1,6 @@
 import type { LinkView } from '@pickup/core/contract/link-view';
 import { SECOND } from '@pickup/core/seoul-time';
+import { TEST_LINK_TOKEN } from '@pickup/core/test-link';
 import { html, nothing, render, type TemplateResult } from 'lit-html';
 import { absenceSection } from './absence.ts';
 import { approachSection } from './approach.ts';
@@ -9,7 +10,8 @@ import { followLink } from './link.ts';
 import { routeLine, statusChip } from './route-line.ts';
 import { vanMap } from './van-map.ts';
 
-const link = followLink(location.hash.slice(1), draw);
+const token = location.hash.slice(1);
+const link = followLink(token, draw);
 const map = vanMap(draw);
 const approach = approachSection(link, draw);
 const absence = absenceSection(link, draw);
@@ -62,10 +64,16 @@ const WITHOUT_A_VIEW = {
   `,
 };
 
+const TEST_PASSED = html`
+  <h1>링크가 정상적으로 열립니다</h1>
+  <p class="soft">발송 시험 메시지의 링크가 끝까지 잘리지 않고 전달되었습니다.</p>
+`;
+
 function draw(): void {
+  const explanation = token === TEST_LINK_TOKEN ? TEST_PASSED : WITHOUT_A_VIEW[link.state];
   const content = link.view
     ? ridePage(link.view)
-    : html`<div class="blank">${icon('van')} ${WITHOUT_A_VIEW[link.state]}</div>`;
+    : html`<div class="blank">${icon('van')} ${explanation}</div>`;
   render(html`<main>${content}</main>`, document.body);
 }
 

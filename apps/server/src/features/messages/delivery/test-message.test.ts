@@ -1,10 +1,11 @@
 import { TEMPLATES } from '@pickup/core/messages/templates';
+import { TEST_LINK_TOKEN } from '@pickup/core/test-link';
 import { simulateSolapi } from '@pickup/gateways/testing/solapi';
 import { expect, test } from 'vitest';
 import { runCommand } from '../../../../test/command.ts';
 import { packageFile } from '../../../package-file.ts';
 import { loadDispatcher } from './load-dispatcher.ts';
-import { explainOutcome, sendTestMessage } from './test-message.ts';
+import { explainOutcome, sendTestMessage, testWordings } from './test-message.ts';
 
 test('`gateway test` sends one message and explains the result', async () => {
   await using gateway = simulateSolapi();
@@ -17,8 +18,24 @@ test('`gateway test` sends one message and explains the result', async () => {
   expect(gateway.ledger).toMatchObject([{ recipient: '+821000001234' }]);
 
   gateway.conditions.account = 'unpaid';
-  const outcome = await sendTestMessage(await loadDispatcher(settings), '+821000001234', String);
+  const outcome = await sendTestMessage(
+    await loadDispatcher(settings),
+    '+821000001234',
+    testWordings()[0]!,
+    String,
+  );
   expect(explainOutcome(outcome)).toMatch(/^Not delivered.*balance is empty/);
+});
+
+test('with the server’s address, `gateway test` also sends a link to open', async () => {
+  await using gateway = simulateSolapi();
+  const settings = { ...(await gateway.openDoor()), PUBLIC_URL: 'https://van.example.com/' };
+  expect(await runCommand(['gateway', 'test', '010-0000-8234'], settings)).toEqual({
+    code: 0,
+    output: expect.stringMatching(/Delivered by LMS.*open the link on the phone/s),
+  });
+  expect(gateway.ledger).toHaveLength(2);
+  expect(gateway.ledger[1]?.shown).toContain(`https://van.example.com/ride#${TEST_LINK_TOKEN}\n`);
 });
 
 test('`templates` prints every text under its code', async () => {

@@ -1,22 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { MessageDispatcher, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
-import { composeMessage } from '@pickup/core/messages/compose';
+import { composeMessage, type Wording } from '@pickup/core/messages/compose';
 import { explainFailure, isTrouble } from '@pickup/core/messages/fail-reasons';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { TEST_LINK_TOKEN } from '@pickup/core/test-link';
+import { LINK_PATH } from '../../../access/guardian-link.ts';
 
 const WAIT_FOR_REPORT = 2 * MINUTE;
 
-/** Sends an arrival notice about nobody, with no database, and waits a while for its report. */
+/** Notices about nobody: an arrival and, if the server's address is known, a boarding with a link. */
+export function testWordings(publicUrl?: string): Wording[] {
+  const facts = { occurredAt: new Date(), variables: { academy: '발송 시험', student: '테스트' } };
+  const arrival = composeMessage({ ...facts, type: 'arrival' });
+  if (!publicUrl) return [arrival];
+  const link = `${publicUrl}${LINK_PATH}#${TEST_LINK_TOKEN}`;
+  return [arrival, composeMessage({ ...facts, type: 'boarding' }, link)];
+}
+
+/** Sends a message with no database, and waits a while for its report. */
 export async function sendTestMessage(
   dispatcher: MessageDispatcher,
   recipient: string,
+  wording: Wording,
   say: (line: string) => void,
 ): Promise<Outcome> {
   const sentAt = new Date();
   const reference = randomUUID();
-  const variables = { academy: '발송 시험', student: '테스트' };
-  const wording = composeMessage({ type: 'arrival', occurredAt: sentAt, variables });
   const message: OutgoingMessage = { ...wording, reference, recipient, fallback_sms: true };
   const unknown = (error: unknown): Outcome => {
     say(`The gateway gave no clear answer: ${String(error)}`);
@@ -47,8 +57,8 @@ export function explainOutcome({ result, reason }: Outcome): string {
     case 'sms':
     case 'lms':
       return isTrouble(reason)
-        ? `Delivered by SMS, not by KakaoTalk. ${explainFailure(reason, 'en')}`
-        : 'Delivered by SMS. If this phone has KakaoTalk, check the channel and its templates.';
+        ? `Delivered by ${result.toUpperCase()}, not by KakaoTalk. ${explainFailure(reason, 'en')}`
+        : `Delivered by ${result.toUpperCase()}. If this phone has KakaoTalk, check the channel and its templates.`;
     case 'failed':
       return `Not delivered. ${explainFailure(reason, 'en')}`;
     case 'accepted':
