@@ -26,8 +26,18 @@ export const SEND_WITHIN = 30 * SECOND;
 /** How long a request may wait to start. It outlasts the five seconds over which SOLAPI counts. */
 const PATIENCE = 6 * SECOND;
 
-/** Gives the client for one request. */
-export type GatewayClient = (urgency: Urgency) => KyInstance;
+/** Soon after `send` is called the next message in line may go, and this one must not follow it. */
+const LEAVE_WITHIN = 5 * SECOND;
+
+export type IsLate = () => boolean;
+
+export function startLeaving(now: () => Date): IsLate {
+  const calledAt = now().getTime();
+  return () => now().getTime() - calledAt > LEAVE_WITHIN;
+}
+
+/** Gives the client for one request, which is not started once it `isLate`. */
+export type GatewayClient = (urgency: Urgency, isLate?: IsLate) => KyInstance;
 
 /** Paces requests, repeats only what was turned away, and asks for `credentials` anew each time. */
 export function gatewayClient(
@@ -62,10 +72,11 @@ export function gatewayClient(
     },
   });
 
-  return (urgency) => {
+  return (urgency, isLate) => {
     const deadline = performance.now() + PATIENCE;
     const start = async ({ request }: { request: Request }): Promise<void> => {
       await pacer.turn(urgency, deadline);
+      if (isLate?.()) throw new TooBusy();
       request.headers.set(...credentials());
     };
     return client.extend({ hooks: { beforeRequest: [start], beforeRetry: [start] } });

@@ -1,5 +1,5 @@
 import { composeMessage } from '@pickup/core/messages/compose';
-import { MINUTE } from '@pickup/core/seoul-time';
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { describe, expect, test, vi } from 'vitest';
 import type { Gateway } from './conformance.ts';
 import type { Call } from './simulator.ts';
@@ -86,6 +86,17 @@ export function describeBatches(
         expect(textsOf(ledger)).toEqual(textsOf(attempts));
       },
     );
+
+    test('one that is turned away for long is given up, since the next in line may have gone', async () => {
+      const { dispatcher, conditions, ledger } = await start();
+      const attempts = await prepareAll(dispatcher, tapOf(1));
+      conditions.fault = () => {
+        Object.assign(conditions, { now: () => Date.now() + 6 * SECOND, fault: () => undefined });
+        return 'throttle';
+      };
+      expect(await sendAll(dispatcher, attempts)).toMatchObject([{ result: 'failed' }]);
+      expect(ledger).toEqual([]);
+    });
 
     test('when another server has used up the account’s rate, they wait and then go', async () => {
       const { dispatcher, connect, conditions, overLimit } = await start();

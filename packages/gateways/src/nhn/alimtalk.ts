@@ -2,7 +2,7 @@ import type { OutgoingMessage } from '@pickup/core/dispatcher';
 import { nationalDigits } from '@pickup/core/phone';
 import * as z from 'zod';
 import { share, type Batch } from '../gather.ts';
-import { gatewayClient } from '../http.ts';
+import { gatewayClient, type IsLate } from '../http.ts';
 import { urgencyOf } from '../pacer.ts';
 import { fitsOneSms, toSmsText } from '../sms-text.ts';
 import { templateValues } from '../template-values.ts';
@@ -51,7 +51,7 @@ export type Submission =
 
 export interface AlimTalk {
   /** The messages must have one template. */
-  send: (messages: Batch<OutgoingMessage>, ticket: Ticket) => Promise<Submission>;
+  send: (messages: Batch<OutgoingMessage>, ticket: Ticket, isLate: IsLate) => Promise<Submission>;
   /** Some are missing while the listing lags. */
   list: (search: Search) => Promise<ListedTalk[]>;
   /** Unlike the listing, this tells of the fallback. */
@@ -81,7 +81,7 @@ export function alimTalk(settings: NhnSettings): AlimTalk {
   }
 
   return {
-    async send(messages, { key }) {
+    async send(messages, { key }, isLate) {
       const json = {
         senderKey: settings.NHN_SENDER_KEY,
         templateCode: messages[0].template_code,
@@ -89,7 +89,7 @@ export function alimTalk(settings: NhnSettings): AlimTalk {
         recipientList: messages.map((message) => recipientOf(message, messages.length)),
       };
       const headers = { 'x-nc-api-idempotency-key': key };
-      const { header, message } = await http(urgencyOf(messages[0], 'send'))
+      const { header, message } = await http(urgencyOf(messages[0], 'send'), isLate)
         .post(path, { json, headers, ...READ_REFUSALS })
         .json(Sent);
 

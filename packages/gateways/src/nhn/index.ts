@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { MessageDispatcher, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
 import { MINUTE } from '@pickup/core/seoul-time';
 import { gather, share } from '../gather.ts';
-import { accepted, SEND_WITHIN, turnedAway, UNAVAILABLE } from '../http.ts';
+import { accepted, SEND_WITHIN, startLeaving, turnedAway, UNAVAILABLE } from '../http.ts';
 import { alimTalk, type Submission } from './alimtalk.ts';
 import { lookUp } from './look-up.ts';
 import { findTagged, talkReason, type Ticket } from './protocol.ts';
@@ -39,13 +39,15 @@ export function createDispatcher(
     ({ ticket }) => ticket.key,
     async (calls) => {
       const [{ message, ticket }, ...others] = calls;
-      const submission = await talk.send([message, ...others.map((it) => it.message)], ticket);
+      const messages = [message, ...others.map((it) => it.message)] as const;
+      const submission = await talk.send(messages, ticket, startLeaving(now));
       return calls.map(() => submission);
     },
   );
 
   async function submit({ message, ticket }: Leaving, repeat: boolean): Promise<Outcome> {
     if (ageOf(ticket) > (repeat ? SAFE_TO_REPEAT_FOR : SEND_WITHIN)) return UNAVAILABLE;
+    const isLate = startLeaving(now);
     const asTalk = await sendTalk({ message, ticket });
     if (asTalk.kind === 'ticket used') return accepted({ ticket } satisfies Receipt);
     if (asTalk.kind === 'taken') {
@@ -57,7 +59,7 @@ export function createDispatcher(
 
     // NHN falls back only for a request that it took. An earlier call may have sent this text.
     if (repeat || ageOf(ticket) > SEND_WITHIN) return { result: 'failed', reason: asTalk.reason };
-    const asText = await text.send(message, ticket);
+    const asText = await text.send(message, ticket, isLate);
     return 'reason' in asText
       ? { result: 'failed', reason: asText.reason }
       : accepted({ textId: asText.requestId, reason: asTalk.reason } satisfies Receipt);

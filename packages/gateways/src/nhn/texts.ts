@@ -2,7 +2,7 @@ import type { OutgoingMessage } from '@pickup/core/dispatcher';
 import { nationalDigits } from '@pickup/core/phone';
 import * as z from 'zod';
 import { share } from '../gather.ts';
-import { gatewayClient } from '../http.ts';
+import { gatewayClient, type IsLate } from '../http.ts';
 import { urgencyOf } from '../pacer.ts';
 import { fitsOneSms, toSmsText } from '../sms-text.ts';
 import {
@@ -39,6 +39,7 @@ export interface Texts {
   send: (
     message: OutgoingMessage,
     ticket: Ticket,
+    isLate: IsLate,
   ) => Promise<{ requestId: string } | { reason: string }>;
   /** Some are missing while the listing lags. */
   list: (search: Search) => Promise<ListedText[]>;
@@ -56,7 +57,7 @@ export function texts(settings: NhnSettings): Texts {
   }
 
   return {
-    async send(message, { key }) {
+    async send(message, { key }, isLate) {
       const { text, recipient, reference } = message;
       const body = toSmsText(text);
       const short = fitsOneSms(body);
@@ -69,7 +70,7 @@ export function texts(settings: NhnSettings): Texts {
           { recipientNo: nationalDigits(recipient), recipientGroupingKey: reference },
         ],
       };
-      const { code, data } = await http(urgencyOf(message, 'send'))
+      const { code, data } = await http(urgencyOf(message, 'send'), isLate)
         .post(`${sender}/${short ? PATHS.sms : PATHS.lms}`, { json, ...READ_REFUSALS })
         .json(Sent);
       const refusal = data?.sendResultList?.[0]?.resultCode || code;

@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 import { isHTTPError } from 'ky';
 import * as z from 'zod';
 import { LARGEST_BATCH, share } from '../gather.ts';
-import { gatewayClient } from '../http.ts';
+import { gatewayClient, type IsLate } from '../http.ts';
 import type { Urgency } from '../pacer.ts';
 import type { SolapiSettings } from './settings.ts';
 
@@ -42,7 +42,7 @@ export interface SolapiApi {
   add: (groupId: string, messages: object[], urgency: Urgency) => Promise<Added[]>;
   /** Throws unless all of them are gone. */
   remove: (groupId: string, messageIds: string[], urgency: Urgency) => Promise<unknown>;
-  sendGroup: (groupId: string, urgency: Urgency) => Promise<Group>;
+  sendGroup: (groupId: string, urgency: Urgency, isLate: IsLate) => Promise<Group>;
   /** SOLAPI deletes only a group that is unsent, and never sends one that is deleted. */
   deleteGroup: (groupId: string) => Promise<Group>;
   group: (groupId: string) => Promise<Group>;
@@ -108,8 +108,8 @@ export function solapiApi(settings: SolapiSettings, now: () => Date): SolapiApi 
       http(urgency)
         .delete(`${groupPath(groupId)}/messages`, { json: { messageIds } })
         .json(AllRemoved),
-    sendGroup: (groupId, urgency) =>
-      http(urgency)
+    sendGroup: (groupId, urgency, isLate) =>
+      http(urgency, isLate)
         .post(`${groupPath(groupId)}/send`)
         .json(Group),
     deleteGroup: share((groupId) => http('fill').delete(groupPath(groupId)).json(Group)),

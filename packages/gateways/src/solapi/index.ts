@@ -1,6 +1,6 @@
 import type { MessageDispatcher, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
 import { gather, type Batch } from '../gather.ts';
-import { accepted, SEND_WITHIN, turnedAway, UNAVAILABLE } from '../http.ts';
+import { accepted, SEND_WITHIN, startLeaving, turnedAway, UNAVAILABLE } from '../http.ts';
 import { urgencyOf } from '../pacer.ts';
 import { refusalCode, solapiApi } from './api.ts';
 import { fillGroup } from './fill-group.ts';
@@ -49,7 +49,8 @@ export function createDispatcher(
 
     const wanted = new Set(calls.map(({ receipt }) => receipt.messageId));
     const withdrawn = group.messageIds.filter((messageId) => !wanted.has(messageId));
-    const failure = await sendGroup(api, groupId, withdrawn, urgencyOf(calls[0].message, 'send'));
+    const urgency = urgencyOf(calls[0].message, 'send');
+    const failure = await sendGroup(api, groupId, withdrawn, urgency, startLeaving(now));
     return calls.map(({ receipt }) => failure ?? accepted({ ...receipt, sent: true }));
   }
 

@@ -1,6 +1,5 @@
 import type { Outcome } from '@pickup/core/dispatcher';
-import { isTimeoutError } from 'ky';
-import { turnedAway } from '../http.ts';
+import { turnedAway, type IsLate } from '../http.ts';
 import type { Urgency } from '../pacer.ts';
 import { refusalCode, type SolapiApi } from './api.ts';
 import { failureFrom, GROUP_FAILED } from './outcomes.ts';
@@ -18,6 +17,7 @@ export async function sendGroup(
   groupId: string,
   withdrawn: string[],
   urgency: Urgency,
+  isLate: IsLate,
 ): Promise<Outcome | undefined> {
   try {
     if (withdrawn.length > 0) await api.remove(groupId, withdrawn, urgency);
@@ -26,15 +26,14 @@ export async function sendGroup(
   }
 
   const send = async (): Promise<Outcome | undefined> => {
-    const { status } = await api.sendGroup(groupId, urgency);
+    const { status } = await api.sendGroup(groupId, urgency, isLate);
     return status === 'FAILED' ? GROUP_FAILED : undefined;
   };
   try {
     return await send();
   } catch (error) {
     if (certainlyUnsent(error)) return failureFrom(error);
-    // A group goes only once, so asking again is safe. After a long wait it could overtake.
-    if (isTimeoutError(error)) throw error;
+    // A group goes only once, so asking again is safe.
     return send();
   }
 }
