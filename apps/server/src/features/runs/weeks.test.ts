@@ -3,14 +3,7 @@ import type { Notice } from '@pickup/core/contract/notice';
 import { getSafetyRecord } from '@pickup/core/contract/safety';
 import { closeTrip, NEVER_BOARDED, withdrawEvent } from '@pickup/core/contract/sends';
 import { getToday } from '@pickup/core/contract/today';
-import {
-  addDays,
-  MINUTE,
-  seoulDay,
-  seoulMoment,
-  seoulTime,
-  weekdayOf,
-} from '@pickup/core/seoul-time';
+import { addDays, MINUTE, seoulDay, seoulMoment, weekdayOf } from '@pickup/core/seoul-time';
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
@@ -43,7 +36,7 @@ const step = fc.oneof(
   fc.record({ kind: fc.constantFrom('absence', 'other stop'), loop, child }),
   {
     arbitrary: fc.record({
-      kind: fc.constantFrom('pause', 'midnight', 'next day'),
+      kind: fc.constantFrom('pause', 'next night', 'next day'),
       rode: fc.boolean(),
     }),
     weight: 2,
@@ -115,8 +108,8 @@ async function beginWeek() {
     taps[loop]![child]!.pop();
   }
 
-  async function beginNextDay(rode: boolean) {
-    clock.set(seoulMoment(addDays(today(), 1), '15:00'));
+  async function beginNextDay(time: string, rode: boolean) {
+    clock.set(seoulMoment(addDays(today(), 1), time));
     const reason = rode ? '하차를 누르지 못함' : NEVER_BOARDED.ko;
     const children = students.map(({ id }) => ({ studentId: id, reason }));
     for (const params of (await loops[0]!.board()).van.activeTrips) {
@@ -127,13 +120,10 @@ async function beginWeek() {
 
   async function take(step: Step) {
     clock.advance(2 * MINUTE);
-    const isAfternoon = seoulTime(clock.now()) > '12:00' && seoulTime(clock.now()) < '23:00';
     if ('children' in step) return send(step);
     if ('rode' in step) {
-      if (step.kind === 'next day') await beginNextDay(step.rode);
-      if (step.kind === 'pause' && isAfternoon) clock.advance(40 * MINUTE);
-      if (step.kind === 'midnight' && isAfternoon) clock.set(seoulMoment(today(), '23:55'));
-      return;
+      if (step.kind === 'pause') return clock.advance(40 * MINUTE);
+      return beginNextDay(step.kind === 'next day' ? '15:00' : '23:53', step.rode);
     }
     if (step.kind === 'correction') return correct(step.loop, step.child);
     const [day, studentId, routeId] = [

@@ -3,7 +3,7 @@ import { ApiError } from '@pickup/core/api-error';
 import type { Rider } from '@pickup/core/contract/board';
 import { applyTap } from '@pickup/core/runs/apply-tap';
 import { isAboard } from '@pickup/core/runs/standing';
-import { judgeTap, NOTICE_TYPES } from '@pickup/core/runs/taps';
+import { judgeTap, NOTICE_TYPES, type Tap } from '@pickup/core/runs/taps';
 import { listTrips } from '@pickup/core/contract/trips';
 import { SECOND } from '@pickup/core/seoul-time';
 import * as fc from 'fast-check';
@@ -35,6 +35,14 @@ const gistOf = ({ id, status, onActiveTrip, lastEventAt }: Rider) => ({
   lastEventAt,
 });
 
+/** These rides have no direction, so their trip ends whenever the van is empty. */
+function afterTap(before: Rider[], tap: Tap) {
+  const riders = applyTap(before, tap, now);
+  return riders.some(isAboard)
+    ? riders
+    : riders.map((rider) => ({ ...rider, onActiveTrip: false }));
+}
+
 test('random sends from two phones end as the rules say, in one order or the other', async () => {
   const agrees = fc.property(fc.array(steps, { minLength: 8 }), async (script) => {
     const academy = await addAcademy(server);
@@ -60,8 +68,7 @@ test('random sends from two phones end as the rules say, in one order or the oth
       if (repeated) expect(await Promise.all(taps.map(({ send }) => send()))).toEqual(told);
 
       const outcomes = [taps, taps.toReversed()].map((order) => {
-        const before = (count: number) =>
-          order.slice(0, count).reduce((riders, tap) => applyTap(riders, tap, now), board);
+        const before = (count: number) => order.slice(0, count).reduce(afterTap, board);
         const accepted = taps.map((tap) => judgeTap(before(order.indexOf(tap)), tap, now).accepted);
         return {
           told: accepted.map((it) => it.map(({ id }) => id)),
