@@ -35,7 +35,9 @@ export const commonText = defineText({
       alighting: '하차',
       arrival: '학원 도착',
       walking_departure: '도보 하원',
+      no_show: '미탑승',
       accounted_for: '소재 확인',
+      did_not_ride: '타지 않았음',
     },
   },
   en: {
@@ -66,7 +68,9 @@ export const commonText = defineText({
       alighting: 'Alighting',
       arrival: 'Arrival',
       walking_departure: 'Walking departure',
+      no_show: 'No-show',
       accounted_for: 'Accounted for',
+      did_not_ride: 'Did not ride',
     },
   },
 });
