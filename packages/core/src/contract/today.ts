@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { ArrivalEstimate } from './arrival-estimate.ts';
 import { Standing, VanState } from './board.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, TimeOfDay } from './fields.ts';
+import { ById, Day, Id, Instant, TimeOfDay } from './fields.ts';
 import { Notice } from './notice.ts';
 import { DayException, Direction, Guardian, Route } from './roster-entities.ts';
-import { Point, Trip, TripEvent } from './trips.ts';
+import { Place, Point, Trip, TripEvent } from './trips.ts';
 
 /** How a child stands on one of today's runs. */
 export const TodayRider = z.object({
@@ -14,10 +14,23 @@ export const TodayRider = z.object({
   stopName: z.string(),
   plannedTime: TimeOfDay.nullable(),
   standing: Standing,
+  /** Somebody has said that they ride on this day. Otherwise it is only the default. */
+  stated: z.boolean(),
+  /** They have been seen on a later run. */
+  seenSince: z.boolean(),
   /** Who took them along, if they are not this run's own. */
   carriedBy: z.string().nullable(),
 });
 export type TodayRider = z.infer<typeof TodayRider>;
+
+export const NextVisit = z.object({
+  place: Place,
+  stopName: z.string(),
+  plannedTime: TimeOfDay.nullable(),
+  /** Nobody has said that the van comes here at this point of the run. */
+  guessed: z.boolean(),
+});
+export type NextVisit = z.infer<typeof NextVisit>;
 
 export const TodayRun = z.object({
   route: Route,
@@ -26,14 +39,22 @@ export const TodayRun = z.object({
   /** The active trip, or else the last one that made this run. */
   trip: Trip.nullable(),
   van: VanState,
-  /** Those who ride today, or would have. */
+  /** Where the van goes next, while the run is on the road. */
+  next: NextVisit.nullable(),
+  /** null unless it is known to be late. */
+  minutesLate: z.int().nullable(),
+  /** Those who ride today, or would have, in the order of their visits. */
   seats: z.array(TodayRider),
 });
 export type TodayRun = z.infer<typeof TodayRun>;
 
 export const Today = z.object({
   day: Day,
+  /** By the server's clock, since a PC's may be wrong. */
+  asOf: Instant,
   closed: z.boolean(),
+  /** Those that make today's runs, by name. */
+  vehicles: z.array(z.object({ id: Id, name: z.string() })),
   runs: z.array(TodayRun),
   /** Every student, riding today or not. */
   students: z.array(z.object({ id: Id, name: z.string(), grade: z.string() })),

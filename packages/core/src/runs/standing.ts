@@ -19,8 +19,8 @@ export const isAwaited = (rider: Rider): boolean =>
 type RunState = Pick<Board, 'day' | 'departureTime' | 'trip'>;
 
 /** Whether the child has already been seen on a run that comes after this one. */
-function hasGoneOn({ direction, elsewhere }: Rider, { departureTime }: RunState): boolean {
-  if (!elsewhere || elsewhere.type === 'no_show') return false;
+export function hasGoneOn({ direction, elsewhere }: Rider, { departureTime }: RunState): boolean {
+  if (!elsewhere || elsewhere.type === 'no_show' || elsewhere.type === 'did_not_ride') return false;
   if (departureTime && elsewhere.departureTime) return elsewhere.departureTime > departureTime;
   return direction === 'to_academy' && elsewhere.direction === 'from_academy';
 }

@@ -1,3 +1,6 @@
+import { carryChild } from '@pickup/core/contract/board';
+import { createException } from '@pickup/core/contract/exceptions';
+import { updateRoute } from '@pickup/core/contract/routes';
 import { getStudentDay, getToday, listVans } from '@pickup/core/contract/today';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { DAY, MINUTE, SECOND, seoulDay } from '@pickup/core/seoul-time';
@@ -17,17 +20,12 @@ test('a run lists those who ride today, or would have, as they stand', async () 
   const van = await academy.addVan(['탑승', '대기', '결석', '미탑승', '늦게 탑승', tuesdays]);
   const [aboard, , absent, missing, late, otherDay] = van.students;
   const day = seoulDay(clock.now());
-  const exception = (kind: 'absence' | 'no_show', child?: { id: string }) => ({
-    ...{ kind, academyId: academy.id, studentId: child!.id, fromDay: day, toDay: day },
-    ...{ createdByName: '정미경', createdAt: clock.now() },
-  });
-  await db
-    .insertInto('dayException')
-    .values([
-      ...[absent, otherDay].map((child) => exception('absence', child)),
-      ...[missing, late].map((child) => exception('no_show', child)),
-    ])
-    .execute();
+  for (const child of [absent, otherDay]) {
+    await academy.admin.call(createException, {
+      body: { kind: 'absence', studentId: child!.id, fromDay: day, toDay: day },
+    });
+  }
+  await van.tap('no_show', [missing, late]);
   await van.tap('boarding', [aboard, late]);
 
   const { runs, students } = await academy.admin.call(getToday);
@@ -36,6 +34,78 @@ test('a run lists those who ride today, or would have, as they stand', async () 
   );
   expect(standings).toEqual(['aboard', 'waiting', 'absent', 'no_show', 'aboard', undefined]);
   expect(students).toHaveLength(6);
+});
+
+/** A pick-up that leaves at 15:00, for one child at 15:10 and another at 15:20. */
+async function addPickUp({ weekdaysStated = true, orderStated = true } = {}) {
+  const academy = await addAcademy(server);
+  const weekdays = weekdaysStated ? [1] : undefined;
+  const van = await academy.addVan(
+    [
+      { name: '김민준', stopName: '푸른초', weekdays },
+      { name: '이서연', stopName: '중앙공원', weekdays },
+    ],
+    { direction: 'to_academy', departureTime: '15:00' },
+  );
+  const visits = (await van.board()).visits.map((visit, index) => ({
+    ...visit,
+    plannedTime: `15:${index + 1}0`,
+    orderStated,
+  }));
+  await academy.admin.call(updateRoute, { params: van.route, body: { visits } });
+  async function runAt(time: string) {
+    clock.set(`2027-03-08T${time}:00+09:00`);
+    return (await academy.admin.call(getToday)).runs[0]!;
+  }
+  return { academy, van, runAt };
+}
+
+test('a run is late by its next visit’s time, until it is made or given up', async () => {
+  const { van, runAt } = await addPickUp();
+  expect(await runAt('15:14')).toMatchObject({ minutesLate: null, next: null });
+  expect(await runAt('15:17')).toMatchObject({ minutesLate: 7 });
+  await van.tap('boarding', [van.students[0]]);
+  const { minutesLate, next } = await runAt('15:18');
+  expect(minutesLate).toBeNull();
+  expect(next).toEqual({
+    place: 'stop',
+    stopName: '중앙공원',
+    plannedTime: '15:20',
+    guessed: false,
+  });
+  expect(await runAt('15:26')).toMatchObject({ minutesLate: 6 });
+  await van.tap('arrival', [van.students[0]]);
+  expect(await runAt('15:30')).toMatchObject({
+    minutesLate: null,
+    seats: [{ standing: 'alighted' }, { standing: 'missed', stated: true, seenSince: false }],
+  });
+});
+
+test('a guess makes no run late', async () => {
+  const guessedDays = await addPickUp({ weekdaysStated: false });
+  expect(await guessedDays.runAt('15:40')).toMatchObject({ minutesLate: null });
+
+  const guessedOrder = await addPickUp({ orderStated: false });
+  expect(await guessedOrder.runAt('15:17')).toMatchObject({ minutesLate: null });
+  // Its departure time is somebody's word.
+  expect(await guessedOrder.runAt('15:25')).toMatchObject({ minutesLate: 25 });
+});
+
+test('a run that was never made is missed for a child whom another van has taken home', async () => {
+  const { academy, van, runAt } = await addPickUp();
+  const home = await academy.addVan([], {
+    name: '하원',
+    direction: 'from_academy',
+    departureTime: '16:00',
+  });
+  await runAt('16:00');
+  await home.chaperone.call(carryChild, { params: home.route, body: { name: '김민준' } });
+  await home.tap('boarding', [van.students[0]]);
+  await home.tap('alighting', [van.students[0]]);
+  expect((await academy.admin.call(getToday)).runs).toMatchObject([
+    { seats: [{ standing: 'missed', seenSince: true }, { standing: 'waiting' }] },
+    { seats: [{ standing: 'alighted', carriedBy: '정미경' }] },
+  ]);
 });
 
 test('a van is shown at its last believable fix, and each viewing is logged once', async () => {
@@ -55,7 +125,8 @@ test('a van is shown at its last believable fix, and each viewing is logged once
 
   const start = clock.now().getTime();
   const points = [37.5, 37.501, 35.1].map((lat, index) => ({
-    ...{ lat, lng: 127 },
+    lat,
+    lng: 127,
     recordedAt: new Date(start + index * 30 * SECOND).toISOString(),
   }));
   clock.advance(MINUTE);

@@ -1,13 +1,17 @@
 import { found } from '@pickup/core/api-error';
-import type { Board } from '@pickup/core/contract/board';
+import type { Board, Rider } from '@pickup/core/contract/board';
 import {
   getStudentDay,
   getToday,
   type StudentDay,
   type Today,
+  type TodayRider,
   type TodayRun,
 } from '@pickup/core/contract/today';
-import { standingOf } from '@pickup/core/runs/standing';
+import { minutesLate } from '@pickup/core/runs/lateness';
+import { nextVisit, routeLine } from '@pickup/core/runs/route-line';
+import { hasGoneOn, standingOf } from '@pickup/core/runs/standing';
+import { isActive } from '@pickup/core/runs/trip-rules';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
@@ -17,22 +21,44 @@ import { noticesOfEvents } from '../messages/index.ts';
 import { loadBoards, routesOfDay, selectEvents } from '../runs/index.ts';
 import { loadCalendar } from '../timetable/index.ts';
 
+function todayRiderOf(rider: Rider, board: Board, now: Date): TodayRider | null {
+  const { id, direction, stopName, plannedTime, stated, exceptions } = rider;
+  const standing = standingOf(rider, board, now);
+  if (!standing) return null;
+  const carrying = exceptions.find(({ carried, routeId }) => carried && routeId === board.route.id);
+  return {
+    studentId: id,
+    direction,
+    stopName,
+    plannedTime,
+    standing,
+    stated,
+    seenSince: hasGoneOn(rider, board),
+    carriedBy: carrying?.createdByName ?? null,
+  };
+}
+
 function runOf(board: Board, now: Date): TodayRun {
-  const { route, vehicleId, departureTime, trip, van } = board;
-  const riders = board.students.flatMap((rider) => {
-    const { id, direction, stopName, plannedTime, exceptions } = rider;
-    const standing = standingOf(rider, board, now);
-    const carrying = exceptions.find(({ carried, routeId }) => carried && routeId === route.id);
-    const carriedBy = carrying?.createdByName ?? null;
-    return standing ? { studentId: id, direction, stopName, plannedTime, standing, carriedBy } : [];
-  });
-  return { route, vehicleId, departureTime, trip, van, seats: riders };
+  const { route, vehicleId, departureTime, trip, van, visits, students } = board;
+  const position = ({ visitId }: Rider): number => visits.findIndex(({ id }) => id === visitId);
+  const riders = students.toSorted((a, b) => position(a) - position(b));
+  const next = trip && isActive(trip) ? nextVisit(routeLine(board, students)) : undefined;
+  return {
+    route,
+    vehicleId,
+    departureTime,
+    trip,
+    van,
+    next: next ?? null,
+    minutesLate: minutesLate(board, now),
+    seats: riders.flatMap((rider) => todayRiderOf(rider, board, now) ?? []),
+  };
 }
 
 async function loadToday(db: Db, caller: Staff, now: Date): Promise<Today> {
   const day = seoulDay(now);
   const calendar = await loadCalendar(db, day);
-  const [routes, students] = await Promise.all([
+  const [routes, students, allVehicles] = await Promise.all([
     routesOfDay(db, caller, calendar),
     db
       .selectFrom('student')
@@ -41,11 +67,14 @@ async function loadToday(db: Db, caller: Staff, now: Date): Promise<Today> {
       .orderBy('name')
       .orderBy('id')
       .execute(),
+    db.selectFrom('vehicle').select(['id', 'name']).orderBy('name').execute(),
   ]);
   const runs = (await loadBoards(db, routes, day, now))
     .filter(({ route, trip }) => route.active || trip)
     .map((board) => runOf(board, now));
-  return { day, closed: calendar.closed, runs, students };
+  const inUse = new Set(runs.flatMap(({ vehicleId, trip }) => [vehicleId, trip?.vehicleId]));
+  const vehicles = allVehicles.filter(({ id }) => inUse.has(id));
+  return { day, asOf: now.toISOString(), closed: calendar.closed, vehicles, runs, students };
 }
 
 async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay> {
