@@ -15,27 +15,6 @@ const during = (quarter: Quarter): RawBuilder<boolean> =>
 const inService = ({ createdAt, deletedAt }: Vehicle, fromDay: Day, toDay = fromDay): boolean =>
   seoulDay(createdAt) <= toDay && (deletedAt === null || fromDay <= seoulDay(deletedAt));
 
-export async function vehiclesOnRecord(db: Db, quarter: Quarter): Promise<(Vehicle | null)[]> {
-  const [vehicles, driven] = await Promise.all([
-    db.selectFrom('vehicle').selectAll().orderBy('name').execute(),
-    db
-      .selectFrom('trip')
-      .select('vehicleId')
-      .distinct()
-      .where(during(quarter))
-      .where(isOnRecord)
-      .execute(),
-  ]);
-  return [...vehicles, null].filter(
-    (vehicle) =>
-      driven.some(({ vehicleId }) => vehicleId === (vehicle?.id ?? null)) ||
-      (vehicle && inService(vehicle, firstDayOf(quarter), lastDayOf(quarter))),
-  );
-}
-
-const confirmation = (at: string | null, byName: string | null): Confirmation =>
-  at === null ? null : { at, byName: byName ?? '' };
-
 /** A vehicle under the names and plates that it had on these trips. */
 function asDriven(vehicle: Vehicle, trips: { vehicleName: string; plate: string }[]): Vehicle {
   const listed = (values: string[]): string => [...new Set(values.filter(Boolean))].join(', ');
@@ -45,6 +24,29 @@ function asDriven(vehicle: Vehicle, trips: { vehicleName: string; plate: string 
     plate: listed(trips.map(({ plate }) => plate)) || vehicle.plate,
   };
 }
+
+/** null stands for the trips that had no vehicle. */
+export async function vehiclesOnRecord(db: Db, quarter: Quarter): Promise<(Vehicle | null)[]> {
+  const [vehicles, driven] = await Promise.all([
+    db.selectFrom('vehicle').selectAll().orderBy('name').execute(),
+    db
+      .selectFrom('trip')
+      .select(['vehicleId', 'vehicleName', 'plate'])
+      .where(during(quarter))
+      .where(isOnRecord)
+      .groupBy(['vehicleId', 'vehicleName', 'plate'])
+      .orderBy(sql`min(started_at)`)
+      .execute(),
+  ]);
+  const drivenAs = Map.groupBy(driven, ({ vehicleId }) => vehicleId);
+  const onRecord = vehicles
+    .filter((it) => drivenAs.has(it.id) || inService(it, firstDayOf(quarter), lastDayOf(quarter)))
+    .map((vehicle) => asDriven(vehicle, drivenAs.get(vehicle.id) ?? []));
+  return drivenAs.has(null) ? [...onRecord, null] : onRecord;
+}
+
+const confirmation = (at: string | null, byName: string | null): Confirmation =>
+  at === null ? null : { at, byName: byName ?? '' };
 
 export async function loadRecord(
   db: Db,

@@ -43,10 +43,16 @@ function cellsOf({ day, closed, trip }: SafetyRecord['lines'][number]): (string 
   const check = (made: Confirmation): string =>
     made ? `${time(made.at)} ${made.byName}` : '미확인';
   return [
-    ...[...date, '운행', trip.routeName],
-    ...[time(trip.startedAt), trip.endedAt ? time(trip.endedAt) : '운행 중'],
-    ...[trip.driverName, trip.chaperoneName, trip.studentCount],
-    ...[check(trip.belts), check(trip.emptyVan)],
+    ...date,
+    '운행',
+    trip.routeName,
+    time(trip.startedAt),
+    trip.endedAt ? time(trip.endedAt) : '운행 중',
+    trip.driverName,
+    trip.chaperoneName,
+    trip.studentCount,
+    check(trip.belts),
+    check(trip.emptyVan),
   ];
 }
 

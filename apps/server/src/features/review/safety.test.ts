@@ -106,6 +106,9 @@ test('the quarter’s record shows trips, idle days, and only what was confirmed
   await db.updateTable('vehicle').set({ plate: '99허9999' }).where('id', '=', vehicleId).execute();
   await db.updateTable('route').set({ name: '새 이름' }).where('id', '=', van.route.id).execute();
 
+  await db.updateTable('vehicle').set({ name: '새 차', plate: '99나9999' }).execute();
+  await db.updateTable('route').set({ name: '새 노선' }).where('id', '=', van.route.id).execute();
+
   const query = { quarter: '2027-Q1', vehicleId };
   async function download(endpoint: typeof exportSafetyRecord | typeof printSafetyRecord) {
     const { path, options } = requestFor(endpoint, {}, await academy.admin.token());
@@ -127,7 +130,7 @@ test('the quarter’s record shows trips, idle days, and only what was confirmed
 
   const listed = (quarter: string) => academy.admin.call(listSafetyRecords, { query: { quarter } });
   expect(await listed('2027-Q1')).toMatchObject([
-    { vehicle: { id: vehicleId } },
+    { vehicle: { id: vehicleId, name: '1호차', plate: '12가3456' } },
     { vehicle: null },
   ]);
   expect(await listed('2026-Q4')).toEqual([]);
