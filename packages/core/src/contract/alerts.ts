@@ -1,18 +1,10 @@
 import * as z from 'zod';
+import { AlertKind } from './alert-kind.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, Instant } from './fields.ts';
 import { Send } from './sends.ts';
 
-/** The gravest first. */
-export const AlertKind = z.enum([
-  'left_at_academy',
-  'standing_still',
-  'no_tap',
-  'aboard_too_long',
-  'two_vans',
-  'empty_check_missing',
-]);
-export type AlertKind = z.infer<typeof AlertKind>;
+export { AlertKind };
 
 const Children = z.array(z.object({ id: Id, name: z.string() }));
 

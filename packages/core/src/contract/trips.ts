@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { EVENT_TYPES } from '../runs/taps.ts';
+import { AlertKind } from './alert-kind.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, filter, Id, Instant } from './fields.ts';
 import { Direction } from './roster-entities.ts';
@@ -75,7 +76,40 @@ export const Point = z.object({
 });
 export type Point = z.infer<typeof Point>;
 
-export const TripDetail = Trip.extend({ points: z.array(Point), events: z.array(TripEvent) });
+const TripAlert = z.object({
+  id: Id,
+  kind: AlertKind,
+  /** Those whom it last concerned. */
+  studentNames: z.array(z.string()),
+  raisedAt: Instant,
+  escalatedAt: Instant.nullable(),
+  clearedAt: Instant.nullable(),
+});
+
+/** What one of the staff did about some children, other than a tap. */
+const Deed = z.object({ at: Instant, byName: z.string(), studentNames: z.array(z.string()) });
+
+const VanChange = Deed.extend({
+  fromTripId: Id,
+  fromVehicleName: z.string(),
+  toTripId: Id,
+  toVehicleName: z.string(),
+});
+
+export const TripDetail = Trip.extend({
+  plate: z.string(),
+  driverName: z.string(),
+  departedByName: z.string().nullable(),
+  beltsConfirmedByName: z.string().nullable(),
+  emptyConfirmedByName: z.string().nullable(),
+  points: z.array(Point),
+  events: z.array(TripEvent),
+  /** Ended ones too. */
+  alerts: z.array(TripAlert),
+  /** Each press of "I can see them aboard". */
+  sightings: z.array(Deed),
+  vanChanges: z.array(VanChange),
+});
 export type TripDetail = z.infer<typeof TripDetail>;
 
 export const MAX_POINTS_PER_UPLOAD = 1000;

@@ -76,11 +76,16 @@ alter table trip
   add vehicle_name text not null default '',
   add plate text not null default '',
   add departed_at timestamptz,
+  add departed_by_name text,
+  -- Who ended it by moving its children to another van.
+  add moved_by_name text,
   add continues_trip_id uuid,
   -- It ended with nothing to its name, as when its only boarding was withdrawn.
   add void boolean not null default false,
   add foreign key (academy_id, continues_trip_id) references trip (academy_id, id);
 create index on trip (academy_id, ended_at);
+create index on trip (continues_trip_id) where continues_trip_id is not null;
+create index on alert (trip_id, raised_at);
 
 update trip set vehicle_name = name, plate = vehicle.plate from vehicle where vehicle.id = vehicle_id;
 update trip set void = true

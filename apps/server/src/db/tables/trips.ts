@@ -38,6 +38,8 @@ export interface TripTables {
     vehicleName: Generated<string>;
     plate: Generated<string>;
     departedAt: Instant | null;
+    departedByName: string | null;
+    movedByName: string | null;
     continuesTripId: string | null;
     void: Generated<boolean>;
     day: Day;

@@ -16,7 +16,7 @@ export async function moveToVan(
   tripId: string,
   { localId, vehicleId }: { localId: string; vehicleId: string },
 ): Promise<Trip> {
-  const { db, now } = act;
+  const { db, caller, now } = act;
   const seen = await requireTrip(db, tripId);
   const [, , activeTrips] = await inOrder(
     () => lockOwnRuns(act, { routeIds: seen.routeIds, vehicleId }),
@@ -39,6 +39,8 @@ export async function moveToVan(
   const id = joined?.id ?? newId();
   await inOrder(
     () => endTrip(db, tripId, now),
+    () =>
+      db.updateTable('trip').set({ movedByName: caller.name }).where('id', '=', tripId).execute(),
     () => joined ?? insertTrip(act, { id, routeId, vehicleId, localId, day, startedAt: now }),
     () => db.updateTable('trip').set({ continuesTripId: tripId }).where('id', '=', id).execute(),
     () => joinTrip(db, id, routeIds, now),

@@ -7,7 +7,6 @@ import { MAX_TAP_AGE } from '@pickup/core/runs/taps';
 import { hasLapsed, isLeftOpen, tripToJoin, type TripFacts } from '@pickup/core/runs/trip-rules';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { planRun } from '@pickup/core/timetable/plan';
-import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { inOrder } from '../../../db/in-order.ts';
 import { loadCalendar, selectRoutes } from '../../timetable/index.ts';
@@ -74,9 +73,12 @@ export async function depart(act: Act, { localId, routeId, ageMs }: Departure): 
     write,
     () => db.insertInto('departure').values({ localId, routeId, tripId }).execute(),
     () =>
-      sql`update trip set departed_at = coalesce(departed_at, ${at}) where id = ${tripId}`.execute(
-        db,
-      ),
+      db
+        .updateTable('trip')
+        .set({ departedAt: at, departedByName: act.caller.name })
+        .where('id', '=', tripId)
+        .where('departedAt', 'is', null)
+        .execute(),
   );
   return requireTrip(db, tripId);
 }
