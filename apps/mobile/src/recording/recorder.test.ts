@@ -60,13 +60,13 @@ function setUp() {
     return trip;
   }
   async function tap(routeId = 'a', localId = `tap-${routeId}`) {
-    recorder.boardingTapped({ localId, routeId });
+    recorder.startTapped({ localId, routeId });
     await settled();
   }
   async function startTrip(routeId = 'a') {
     await tap(routeId);
     const trip = addTrip(routeId);
-    recorder.boardingSent(trip.startedBy);
+    recorder.startSent(trip.startedBy);
     await settled();
     return trip;
   }
@@ -131,7 +131,7 @@ describe('starting', () => {
     await tap();
     expect(world.updatesOn).toBe(true);
     await drive(1);
-    recorder.boardingDropped('tap-a');
+    recorder.startDropped('tap-a');
     await settled();
     expect(world).toMatchObject({ updatesOn: false, uploaded: [], stored: { queue: [] } });
   });
@@ -141,7 +141,7 @@ describe('starting', () => {
     addTrip('a', 'another phone’s tap');
     await tap();
     await drive(1);
-    recorder.boardingSent('tap-a');
+    recorder.startSent('tap-a');
     await settled();
     expect(world).toMatchObject({ updatesOn: false, uploaded: [], stored: { queue: [] } });
   });

@@ -24,11 +24,14 @@ export interface RecorderPorts {
 
 /** No member throws, and none that a send calls can make it wait. */
 export interface Recorder {
-  /** Starts location updates at once, because a phone refuses to once the app has left the front. */
-  boardingTapped: (tap: { localId: string; routeId: string }) => void;
-  boardingSent: (localId: string) => void;
-  /** The boarding was cancelled, refused or dismissed, so the fixes held for it go. */
-  boardingDropped: (localId: string) => void;
+  /**
+   * For whatever may start a trip: a boarding, 출발 or a change of van. Location updates start at
+   * once, because a phone refuses to start them after the app has left the front.
+   */
+  startTapped: (tap: { localId: string; routeId: string }) => void;
+  startSent: (localId: string) => void;
+  /** It was cancelled, refused or dismissed, so the fixes held for it go. */
+  startDropped: (localId: string) => void;
   /** A hint that the server is asked to confirm, since a board may come from the cache. */
   tripSeen: (routeId: string, trip: SeenTrip | null) => void;
   setConsent: (granted: boolean) => void;
@@ -92,15 +95,15 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
     change((each) => signal(each, (recording) => recording.localId === localId, event));
 
   return {
-    boardingTapped({ localId, routeId }) {
+    startTapped({ localId, routeId }) {
       const tappedAt = Date.now();
       change((each) => addTap(each, { localId, routeId, tappedAt }));
     },
-    boardingSent(localId) {
+    startSent(localId) {
       tell(localId, { type: 'SENT' });
       void sync();
     },
-    boardingDropped: (localId) => tell(localId, { type: 'DROP' }),
+    startDropped: (localId) => tell(localId, { type: 'DROP' }),
     tripSeen(routeId, trip) {
       const before = ledger.get();
       const after = signal(before, (each) => each.routeId === routeId, { type: 'SEEN', trip });

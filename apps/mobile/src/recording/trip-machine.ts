@@ -6,7 +6,7 @@ import * as z from 'zod';
 /** So that a forgotten trip does not follow a chaperone home all night. */
 export const MAX_RECORDING = 4 * HOUR;
 
-/** A boarding tap, and the trip that it turns out to have started. */
+/** A tap, and the trip that it turns out to have started. */
 export const Recording = z.object({
   localId: z.string(),
   routeId: z.string(),
@@ -48,7 +48,7 @@ const tripMachine = setup({
   states: {
     // A lost reply can hide that the send arrived, so a trip may show up even here.
     tapped: { on: { SENT: 'sent', SEEN: confirmed } },
-    // A boarding that joined someone else's trip records nothing.
+    // A tap that joined someone else's trip records nothing.
     sent: { on: { SEEN: [...confirmed, { target: 'dropped' }] } },
     active: { on: { END: 'ended', SEEN: [{ guard: 'ownTripActive' }, { target: 'ended' }] } },
     // Withdrawing the last alighting reopens a trip.

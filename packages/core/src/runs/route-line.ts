@@ -1,6 +1,6 @@
 import type { Rider } from '../contract/board.ts';
 import type { RunPlan } from '../contract/plan.ts';
-import { millisOf } from '../seoul-time.ts';
+import { millisOf, type Moment } from '../seoul-time.ts';
 import { isAboard, isAwaited } from './standing.ts';
 import { getsOff } from './taps.ts';
 
@@ -64,6 +64,8 @@ export function routeLine<Child extends Rider>(
   );
 }
 
+const tappedAt = ({ statusEvent }: Rider): number => millisOf(statusEvent?.occurredAt ?? 0);
+
 /** The index of the visit at which a child last got on or off; -1 before the first. */
 export function reachedIndex(line: readonly LineVisit[]): number {
   let reached = { index: -1, at: -Infinity };
@@ -72,9 +74,9 @@ export function reachedIndex(line: readonly LineVisit[]): number {
       ...gettingOff.filter(({ statusEvent }) => statusEvent && getsOff(statusEvent.type)),
       ...gettingOn.filter(isAboard),
     ];
-    for (const { statusEvent } of tappedHere) {
-      const at = millisOf(statusEvent?.occurredAt ?? 0);
-      if (statusEvent?.place === place && at >= reached.at) reached = { index, at };
+    for (const rider of tappedHere) {
+      const at = tappedAt(rider);
+      if (rider.statusEvent?.place === place && at >= reached.at) reached = { index, at };
     }
   }
   return reached.index;
@@ -96,11 +98,22 @@ export function visitsAhead<Child extends Rider>(
 export const hasWork = ({ gettingOff, gettingOn }: LineVisit): boolean =>
   gettingOff.some(isAboard) || gettingOn.some(isAwaited);
 
+/** 출발 after the last boarding at the door says that the van has left without the rest. */
+function hasLeftAcademy([first]: readonly LineVisit[], departedAt: Moment | null): boolean {
+  if (departedAt === null || first?.key !== DEPARTURE) return false;
+  const boarded = first.gettingOn.filter(isAboard);
+  return boarded.length > 0 && boarded.every((rider) => tappedAt(rider) <= millisOf(departedAt));
+}
+
 /** Where the van goes next. It goes back to a stop that it skipped before it goes home. */
 export function nextVisit<Child extends Rider>(
   line: readonly LineVisit<Child>[],
+  departedAt: Moment | null = null,
 ): LineVisit<Child> | undefined {
-  const ahead = visitsAhead(line).filter(hasWork);
+  const hasLeft = hasLeftAcademy(line, departedAt);
+  const ahead = visitsAhead(line).filter(
+    (visit) => hasWork(visit) && !(hasLeft && visit.key === DEPARTURE),
+  );
   const isHome = line[reachedIndex(line)]?.key === RETURN;
   const skipped = line.find(
     (visit) =>

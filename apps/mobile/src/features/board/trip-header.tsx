@@ -1,16 +1,16 @@
-import type { Board } from '@pickup/core/contract/board';
+import { isAwaited } from '@pickup/core/runs/standing';
 import { HOUR, millisOf, SECOND, seoulTime } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LastFix } from '@/features/location';
 import { commonText, useText } from '@/text';
 import { Icon } from '@/ui/icon';
-import { Inline } from '@/ui/layout';
+import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { RADIUS, TONES, useColors } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
-import { isAwaited } from './model/lay-out';
-import { boardText } from './text';
+import { boardText, visitName } from './text';
+import type { RunView } from './use-run-view';
 
 const LOOKS = {
   idle: { ...TONES.neutral, ink: 'ink', icon: 'clock' },
@@ -21,63 +21,97 @@ const LOOKS = {
 function Elapsed({ since }: { since: string }): ReactNode {
   const millis = Math.max(0, useNow(SECOND) - millisOf(since));
   const hours = millis >= HOUR ? `${Math.floor(millis / HOUR)}:` : '';
-  return <Text variant="name">{hours + new Date(millis).toISOString().slice(14, 19)}</Text>;
+  return hours + new Date(millis).toISOString().slice(14, 19);
 }
 
-export function TripHeader({ board, heads }: { board: Board; heads: number }): ReactNode {
+/** The next visit and its time. Where there is none, how the run stands. */
+function useSign({ board, cards, next, leftOpen }: RunView): { above: string; headline: string } {
   const t = useText(boardText);
   const common = useText(commonText);
-  const colors = useColors();
-  const { route, trip } = board;
-  const state = trip?.state ?? 'idle';
-  const { ink, fill, icon } = LOOKS[state];
-  const plan = [
-    route.direction && common.direction[route.direction],
-    route.departureTime && t.departs(route.departureTime),
-    t.awaited(board.students.filter(isAwaited).length),
-  ];
-  const span = trip?.endedAt && `${seoulTime(trip.startedAt)} – ${seoulTime(trip.endedAt)}`;
+  const { trip, departureTime } = board;
+  if (trip && leftOpen) return { above: common.day(trip.day), headline: t.leftOpen };
+  if (next) {
+    const above = [t.next, next.plannedTime, next.guessed && t.guessed].filter(Boolean).join(' · ');
+    return { above, headline: visitName(next) };
+  }
+  const awaited = cards.filter(isAwaited).length;
+  if (trip?.endedAt) {
+    return {
+      above: `${seoulTime(trip.startedAt)} – ${seoulTime(trip.endedAt)}`,
+      headline: awaited > 0 ? t.toAccountFor(awaited) : t.allOff,
+    };
+  }
+  return {
+    above: departureTime ? t.departs(departureTime) : common.day(board.day),
+    headline: t.awaited(awaited),
+  };
+}
+
+export function HeadCount({ heads }: { heads: number }): ReactNode {
+  const t = useText(boardText);
   return (
-    <View testID="trip-header" style={[styles.header, { backgroundColor: colors[fill] }]}>
-      <View style={styles.words}>
-        <Inline>
-          <Icon name={icon} color={ink} />
-          <Text variant="name" color={ink} testID="trip-state">
-            {t.tripState[state]}
-          </Text>
-          {trip?.state === 'active' && <Elapsed since={trip.startedAt} />}
-        </Inline>
-        <Text variant="small" color="inkSoft">
-          {trip ? t.points(trip.pointCount) : plan.filter(Boolean).join(' · ')}
-        </Text>
-        {trip?.state === 'active' ? (
-          <LastFix trip={trip} />
-        ) : (
-          <Text variant="small" color="inkSoft">
-            {span ?? common.day(board.day)}
-          </Text>
-        )}
-      </View>
-      <View accessible testID="head-count" style={styles.count}>
-        <Text variant="display" color={heads > 0 ? 'aboard' : 'inkSoft'}>
-          {heads}
-        </Text>
-        <Text variant="label">{t.aboard}</Text>
-      </View>
+    <View testID="head-count" style={styles.count}>
+      <Text variant="display" color={heads > 0 ? 'aboard' : 'inkSoft'} style={styles.figure}>
+        {heads}
+      </Text>
+      <Text variant="label">{t.aboard}</Text>
     </View>
   );
 }
 
+/** No line of it wraps, so that its height never changes and moves the cards. */
+export function TripHeader({ view, onPress }: { view: RunView; onPress: () => void }): ReactNode {
+  const t = useText(boardText);
+  const colors = useColors();
+  const { above, headline } = useSign(view);
+  const { trip } = view.board;
+  const state = trip?.state ?? 'idle';
+  const { ink, fill, icon } = LOOKS[state];
+  return (
+    <Pressable
+      role="button"
+      testID="trip-header"
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.header,
+        { backgroundColor: colors[fill] },
+        pressed && styles.pressed,
+      ]}
+    >
+      <View style={styles.row}>
+        <View style={styles.rest}>
+          <Text variant="strong" color={ink} numberOfLines={1}>
+            {above}
+          </Text>
+          <Text variant="title" numberOfLines={1}>
+            {headline}
+          </Text>
+        </View>
+        <HeadCount heads={view.heads} />
+      </View>
+      <View style={styles.row}>
+        <Icon name={icon} color={ink} size={16} />
+        <Text variant="label" color={ink} testID="trip-state">
+          {t.tripState[state]}
+        </Text>
+        <Text variant="small" color="inkSoft" numberOfLines={1} style={styles.rest}>
+          {trip?.state === 'active' && (
+            <>
+              <Elapsed since={trip.startedAt} /> · <LastFix trip={trip} />{' '}
+            </>
+          )}
+          {trip && (trip.recorded || trip.pointCount > 0) && `· ${t.points(trip.pointCount)}`}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 86,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: RADIUS,
-  },
-  words: { flex: 1 },
+  header: { paddingHorizontal: 12, paddingTop: 6, paddingBottom: 5, borderRadius: RADIUS },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  rest: { flex: 1 },
   count: { alignItems: 'center' },
+  figure: { lineHeight: 42, marginBottom: -3 },
+  pressed: { opacity: 0.5 },
 });

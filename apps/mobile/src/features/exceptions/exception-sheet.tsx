@@ -4,19 +4,16 @@ import { listRoutes } from '@pickup/core/contract/routes';
 import type { ReactNode } from 'react';
 import { change, useAnswer } from '@/api/queries';
 import { useText } from '@/text';
-import { ConfirmSheet } from '@/ui/confirm-sheet';
 import type { ExceptionFormProps } from './form-props';
 import { OtherRideSheet } from './other-ride-sheet';
 import { SpanSheet } from './span-sheet';
 import { exceptionsText } from './text';
 
 interface ExceptionSheetProps extends Pick<ExceptionFormProps, 'student' | 'route' | 'onClose'> {
-  kind: DayException['kind'];
-  /** Called after `onClose`. */
-  onSaved?: () => void;
+  kind: Exclude<DayException['kind'], 'no_show'>;
 }
 
-export function ExceptionSheet({ kind, onSaved, ...props }: ExceptionSheetProps): ReactNode {
+export function ExceptionSheet({ kind, ...props }: ExceptionSheetProps): ReactNode {
   const { student, route, onClose } = props;
   const t = useText(exceptionsText);
   const { data: routes = route ? [route] : [] } = useAnswer(listRoutes);
@@ -27,24 +24,9 @@ export function ExceptionSheet({ kind, onSaved, ...props }: ExceptionSheetProps)
     async save(body) {
       await change(createException, { body });
       onClose();
-      onSaved?.();
     },
   };
 
   if (kind === 'other_ride') return <OtherRideSheet {...form} />;
-  if (kind !== 'no_show') return <SpanSheet kind={kind} {...form} />;
-  return (
-    route && (
-      <ConfirmSheet
-        title={form.title}
-        message={t.noShowQuestion}
-        confirmLabel={t.markNoShow}
-        onConfirm={() =>
-          change(createException, { body: { kind, studentId: student.id, routeId: route.id } })
-        }
-        onClose={onClose}
-        onDone={onSaved}
-      />
-    )
-  );
+  return <SpanSheet kind={kind} {...form} />;
 }

@@ -20,9 +20,6 @@ export const exceptionsText = defineText({
     appliesTo: '적용할 노선',
     allRoutes: '모든 노선',
     thisRouteOnly: '이 노선에만 적용됩니다.',
-    noShowQuestion:
-      '타기로 한 학생이 나오지 않았나요? 원장님 화면에 표시되고, 이어서 보호자에게 전화할 수 있습니다.',
-    markNoShow: '미탑승으로 표시',
     day: '날짜',
     insteadOf: '원래 노선',
     extraRide: '없음 (추가로 탑승)',
@@ -46,9 +43,6 @@ export const exceptionsText = defineText({
     appliesTo: 'Applies to',
     allRoutes: 'All routes',
     thisRouteOnly: 'It applies to this route only.',
-    noShowQuestion:
-      'Expected, and not there? Administrators will see it, and you can call a guardian next.',
-    markNoShow: 'Mark as a no-show',
     day: 'Day',
     insteadOf: 'Usual route',
     extraRide: 'None (an extra ride)',

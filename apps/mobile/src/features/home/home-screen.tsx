@@ -1,9 +1,7 @@
-import { MINUTE } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { RouteAlerts } from '@/features/alerts';
-import { needsAttention, StaleBanner, useRuns, useSends } from '@/features/board';
+import { StaleBanner, useRuns } from '@/features/board';
 import { useUser } from '@/session';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
@@ -11,9 +9,8 @@ import { Button, IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { useNow } from '@/ui/use-now';
-import { orderRuns } from './order-runs';
-import { RunRow } from './run-row';
+import { OwedChecks } from './owed-checks';
+import { RunList } from './run-list';
 import { homeText } from './text';
 
 export function HomeScreen(): ReactNode {
@@ -21,8 +18,6 @@ export function HomeScreen(): ReactNode {
   const common = useText(commonText);
   const user = useUser();
   const answer = useRuns();
-  const now = useNow(MINUTE);
-  const unsent = useSends().filter(needsAttention);
   return (
     <Screen
       title={t.title}
@@ -47,16 +42,8 @@ export function HomeScreen(): ReactNode {
                 <Button icon="refresh" label={common.refresh} onPress={answer.refetch} />
               </Empty>
             )}
-            <View>
-              {orderRuns(runs, now).map((run, index) => (
-                <RunRow
-                  key={run.route.id}
-                  run={run}
-                  next={index === 0 && ['onTrip', 'unchecked', 'ahead'].includes(run.stage)}
-                  unsent={unsent.filter(({ routeId }) => routeId === run.route.id).length}
-                />
-              ))}
-            </View>
+            <OwedChecks runs={runs} />
+            <RunList runs={runs} />
             <StaleBanner since={answer.staleSince} />
           </>
         )}

@@ -13,7 +13,8 @@ import { homeText } from './text';
 
 const LOOKS: Record<Stage, Omit<ChipProps, 'label'>> = {
   onTrip: { icon: 'van', tone: 'aboard' },
-  unchecked: { icon: 'alert', tone: 'danger' },
+  leftOpen: { icon: 'alert', tone: 'danger' },
+  untapped: { icon: 'alert', tone: 'danger' },
   ahead: { icon: 'clock' },
   passed: { icon: 'clock' },
   ended: { icon: 'check', tone: 'done' },
@@ -32,11 +33,13 @@ export function RunRow({ run, next, unsent }: RunRowProps): ReactNode {
   const t = useText(homeText);
   const common = useText(commonText);
   const colors = useColors();
-  const { route, stage } = run;
+  const { route, stage, departureTime } = run;
   const ink = next ? 'onAccent' : 'ink';
   const facts = [
     route.direction && common.direction[route.direction],
-    stage === 'onTrip' ? t.aboard(run.aboard) : t.expected(run.expected),
+    run.trip?.state === 'active'
+      ? t.aboard(run.van.headCount)
+      : t.expected(stage === 'untapped' ? run.waiting : run.expected),
   ];
   return (
     <Pressable
@@ -50,9 +53,9 @@ export function RunRow({ run, next, unsent }: RunRowProps): ReactNode {
       ]}
     >
       <View style={next ? styles.stacked : styles.beside}>
-        {route.departureTime && (
+        {departureTime && (
           <Text variant={next ? 'display' : 'title'} color={ink}>
-            {route.departureTime}
+            {departureTime}
           </Text>
         )}
         <View style={[styles.words, !next && styles.rest]}>
@@ -72,7 +75,7 @@ export function RunRow({ run, next, unsent }: RunRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 16, borderBottomWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12, borderBottomWidth: 1 },
   next: {
     paddingHorizontal: 16,
     paddingBottom: 20,
@@ -82,7 +85,7 @@ const styles = StyleSheet.create({
   },
   stacked: { flex: 1 },
   beside: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
-  words: { gap: 6 },
+  words: { gap: 4 },
   rest: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   pressed: { opacity: 0.5 },
 });

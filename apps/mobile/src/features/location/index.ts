@@ -1,4 +1,4 @@
-export { useBoardingGate } from './boarding-gate';
+export { useStartGate } from './start-gate';
 export { LastFix } from './last-fix';
 export { LocationSettings } from './location-settings';
 export { RecordingBanners } from './recording-banners';

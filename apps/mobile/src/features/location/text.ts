@@ -24,9 +24,12 @@ export const locationText = defineText({
     },
     blocked: {
       title: '위치 권한이 필요합니다',
-      notSent: '승차 알림을 보내지 않았습니다.',
-      onPhone: '휴대폰 설정에서 위치 권한을 허용한 뒤 다시 보내 주세요.',
-      inBrowser: '주소창 옆의 사이트 설정에서 위치를 허용한 뒤 다시 보내 주세요.',
+      notDone: {
+        boarding: '승차 알림을 보내지 않았습니다.',
+        departure: '운행을 시작하지 않았습니다.',
+      },
+      onPhone: '휴대폰 설정에서 위치 권한을 허용한 뒤 다시 눌러 주세요.',
+      inBrowser: '주소창 옆의 사이트 설정에서 위치를 허용한 뒤 다시 눌러 주세요.',
     },
     obstacles: {
       foreground: {
@@ -99,9 +102,12 @@ export const locationText = defineText({
     },
     blocked: {
       title: 'Location permission needed',
-      notSent: 'The boarding notice was not sent.',
-      onPhone: 'Allow location in the phone’s settings, then send it again.',
-      inBrowser: 'Allow location in the site settings beside the address bar, then send it again.',
+      notDone: {
+        boarding: 'The boarding notice was not sent.',
+        departure: 'The trip was not started.',
+      },
+      onPhone: 'Allow location in the phone’s settings, then try again.',
+      inBrowser: 'Allow location in the site settings beside the address bar, then try again.',
     },
     obstacles: {
       foreground: {

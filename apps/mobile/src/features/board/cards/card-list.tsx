@@ -1,80 +1,129 @@
-import type { Board } from '@pickup/core/contract/board';
 import { nameSearch } from '@pickup/core/search';
-import { weekdayOf } from '@pickup/core/seoul-time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useDeferredValue,
+  useImperativeHandle,
   useMemo,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useText } from '@/text';
+import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/search-field';
 import { Empty } from '@/ui/states';
+import { useColors } from '@/ui/theme';
+import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
-import { isAboard } from '../model/foresee';
-import { isAwaited, layOut } from '../model/lay-out';
+import { groupsOf, rowsOf, type ListRow } from '../model/groups';
 import { boardText } from '../text';
-import type { Place } from './route-line';
-import { StopHeading, type Heading } from './stop-heading';
-import { StudentCard, type CardActions } from './student-card';
+import type { RunView } from '../use-run-view';
+import { GroupHeading } from './group-heading';
+import { CARD_HEIGHT, StudentCard } from './student-card';
+import { useListScroll } from './use-list-scroll';
 
-/** A heading and a card, on average. */
-const ROW_HEIGHT = 70;
+/** The title, the header and the search field. */
+const ABOVE_THE_LIST = 208;
 
-type Item = { heading: Heading } | { card: Card; onLine: boolean };
-
-/** The van is at the first stop where someone still has to get on or, going home, off. */
-function placesOf({ route, day }: Board, cards: Card[]): Map<string, Place> {
-  const { stops } = layOut(cards, route, weekdayOf(day));
-  const isDue = (card: Card): boolean =>
-    isAwaited(card) || (route.direction === 'from_academy' && isAboard(card));
-  const due = stops.filter(({ students }) => students.some(isDue));
-  return new Map(due.map(({ name }, index) => [name, index === 0 ? 'current' : 'ahead']));
+export interface CardListHandle {
+  show: BoardControls['show'];
+  /** Brings back the whole list, with the child who was found still in sight. */
+  endSearch: (studentId: string) => void;
 }
 
 interface CardListProps {
-  board: Board;
-  cards: Card[];
+  ref: Ref<CardListHandle>;
+  view: RunView;
   ticked: readonly Card[];
-  actions: CardActions;
+  /** The children whose cards no banner may cover. */
+  keepInSight: readonly string[];
+  controls: BoardControls;
   /** Scrolls away with the cards. */
   header: ReactElement | null;
 }
 
+const visitKeyOf = (row: ListRow | undefined): string | null =>
+  row?.group.kind === 'visit' ? row.group.visit.key : null;
+
 /** Holds the search text, so that a keystroke redraws nothing but the list. */
-export function CardList({ board, cards, ticked, actions, header }: CardListProps): ReactNode {
+export function CardList({
+  ref,
+  view,
+  ticked,
+  keepInSight,
+  controls,
+  header,
+}: CardListProps): ReactNode {
+  const { board, cards, line, next } = view;
   const t = useText(boardText);
+  const colors = useColors();
   const [typed, setTyped] = useState('');
   // While a name is being typed only the cards in sight are drawn; the rest wait for a scroll.
   const [scrolledAt, setScrolledAt] = useState('');
   const typing = useDeferredValue(typed) !== typed || (typed !== '' && typed !== scrolledAt);
-  const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT) - 2;
-  const list = useRef<FlashListRef<Item>>(null);
+  const room = useWindowDimensions().height - (header ? 0 : ABOVE_THE_LIST);
+
   const search = useMemo(() => nameSearch(cards), [cards]);
-  const places = useMemo(() => placesOf(board, cards), [board, cards]);
+  const groups = useMemo(() => groupsOf(board, cards, line), [board, cards, line]);
+  const allRows = useMemo(() => rowsOf(groups), [groups]);
+  const found = useMemo(
+    () => (typed ? rowsOf(groups, new Set(search(typed))) : allRows),
+    [allRows, groups, search, typed],
+  );
+  const rows = typing ? found.slice(0, Math.ceil(room / CARD_HEIGHT)) : found;
 
-  const items = useMemo(() => {
-    const { stops, others } = layOut(search(typed), board.route, weekdayOf(board.day));
-    const atStops = stops.flatMap(({ name, students }, index): Item[] => {
-      // While a search hides part of a stop, "all" would be unclear.
-      const awaited = typed ? undefined : students.filter(isAwaited);
-      const heading = { name, awaited, first: index === 0, place: places.get(name) ?? 'passed' };
-      return [{ heading }, ...students.map((card) => ({ card, onLine: true }))];
-    });
-    if (others.length === 0) return atStops;
-    const offLine = others.map((card) => ({ card, onLine: false }));
-    return [...atStops, { heading: { name: t.otherDays } }, ...offLine];
-  }, [board, places, search, t, typed]);
-
-  if (cards.length === 0) {
-    return <Empty icon="people" title={t.noStudents} message={t.noStudentsAdvice} />;
+  const list = useRef<FlashListRef<ListRow>>(null);
+  const isNext = (row: ListRow): boolean => visitKeyOf(row) === next?.key;
+  const scroll = useListScroll(list, rows, isNext, keepInSight);
+  function show(studentId?: string): void {
+    setTyped('');
+    Keyboard.dismiss();
+    scroll.show(studentId);
   }
+  useImperativeHandle(ref, () => ({
+    show,
+    endSearch(studentId) {
+      if (typed) show(studentId);
+    },
+  }));
+
+  function renderRow({ item: row, index }: { item: ListRow; index: number }): ReactElement {
+    const { card, group } = row;
+    if (card) {
+      const onLine = isNext(row) ? 'next' : 'visit';
+      const at = group.kind === 'visit' ? onLine : 'none';
+      return <StudentCard card={card} at={at} ticked={ticked.includes(card)} controls={controls} />;
+    }
+    return (
+      <GroupHeading
+        group={group}
+        opensVisit={visitKeyOf(rows[index - 1]) !== visitKeyOf(row)}
+        first={index === 0}
+        next={isNext(row)}
+        onStep={typed ? undefined : controls.takeStep}
+      />
+    );
+  }
+
+  const empty =
+    cards.length === 0 ? (
+      <Empty icon="people" title={t.noStudents} message={t.noStudentsAdvice} />
+    ) : (
+      <Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />
+    );
+  const carry = (
+    <Button
+      kind={found.length === 0 ? 'secondary' : 'plain'}
+      icon="plus"
+      label={t.carry}
+      onPress={() => controls.open({ kind: 'carry', name: typed })}
+    />
+  );
   return (
-    <>
+    <View style={[styles.frame, { borderColor: colors.line }]}>
       <SearchField
         label={t.search}
         value={typed}
@@ -86,34 +135,34 @@ export function CardList({ board, cards, ticked, actions, header }: CardListProp
             list.current.scrollToTop({ animated: false });
         }}
       />
-      <FlashList
-        ref={list}
-        data={typing ? items.slice(0, screenful) : items}
-        keyExtractor={(item) => ('card' in item ? item.card.id : item.heading.name)}
-        getItemType={(item) => ('card' in item ? 'card' : 'heading')}
-        renderItem={({ item }) =>
-          'card' in item ? (
-            <StudentCard {...item} ticked={ticked.includes(item.card)} actions={actions} />
-          ) : (
-            <StopHeading {...item.heading} onBoard={actions.board} />
-          )
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={typing ? 0 : 250}
-        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledAt(typed)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={<Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />}
-      />
-    </>
+      <View testID="list" style={styles.list} onLayout={scroll.onLayout}>
+        <FlashList
+          ref={list}
+          data={rows}
+          keyExtractor={({ key }) => key}
+          getItemType={({ card }) => (card ? 'card' : 'heading')}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={{ disabled: true }}
+          drawDistance={typing ? 0 : 250}
+          onLoad={() => scroll.show(keepInSight[0])}
+          onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledAt(typed)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+          ListFooterComponent={rows.length === found.length ? carry : null}
+          ListFooterComponentStyle={styles.carry}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 8 },
-  search: { marginHorizontal: 12, marginTop: 8 },
-  // The last card can be scrolled clear of the countdowns.
+  frame: { flex: 1, borderBottomWidth: 1 },
+  search: { marginHorizontal: 12, marginTop: 4, marginBottom: 2 },
+  list: { flex: 1 },
+  carry: { paddingTop: 12, alignItems: 'center' },
+  // With room to spare at its end, the list stays put when a banner below it goes.
   content: { paddingHorizontal: 12, paddingBottom: 200 },
 });

@@ -2,23 +2,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors, type Color } from '@/ui/theme';
 
-export type Place = 'passed' | 'current' | 'ahead';
+export type Progress = 'passed' | 'current' | 'ahead';
 
-const RING_FILLS: Record<Place, Color> = { passed: 'ink', current: 'accent', ahead: 'ground' };
+const RING_FILLS: Record<Progress, Color> = { passed: 'ink', current: 'accent', ahead: 'ground' };
 
 interface RouteLineProps {
   /** Draws a stop's ring. */
-  place?: Place;
+  progress?: Progress;
   above: boolean;
   below: boolean;
 }
 
 /** One row's stretch of the line that runs down the board. */
-export function RouteLine({ place, above, below }: RouteLineProps): ReactNode {
+export function RouteLine({ progress, above, below }: RouteLineProps): ReactNode {
   const colors = useColors();
   // The narrowest phones need its room for the buttons.
   if (useWindowDimensions().width < 350) return null;
-  const ring = place && { borderColor: colors.ink, backgroundColor: colors[RING_FILLS[place]] };
+  const ring = progress && {
+    borderColor: colors.ink,
+    backgroundColor: colors[RING_FILLS[progress]],
+  };
   const span = { top: above ? 0 : '50%', bottom: below ? 0 : '50%' } as const;
   return (
     <View style={styles.lane}>

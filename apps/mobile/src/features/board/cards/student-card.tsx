@@ -3,115 +3,116 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonText, useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { CheckMark } from '@/ui/checkbox';
-import { Chip, type ChipProps } from '@/ui/chip';
-import { STATUS_LOOKS } from '@/ui/status-looks';
+import type { ChipProps } from '@/ui/chip';
+import { Icon } from '@/ui/icon';
 import { pressOnSpace } from '@/ui/press-on-space';
 import { Pressable } from '@/ui/pressable';
+import { STANDING_LOOKS } from '@/ui/status-looks';
 import { Text } from '@/ui/text';
-import { RADIUS, useColors } from '@/ui/theme';
+import { TONES, useColors } from '@/ui/theme';
+import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
 import { boardText } from '../text';
 import { CardRemarks } from './card-remarks';
 import { RouteLine } from './route-line';
+import { RowButton, type RowButtonLook } from './row-button';
 
-export interface CardActions {
-  tick: (card: Card) => void;
-  alight: (card: Card) => void;
-  call: (card: Card) => void;
-  more: (card: Card) => void;
-  board: (cards: Card[]) => void;
-}
+export const CARD_HEIGHT = 51;
 
 interface StudentCardProps {
   card: Card;
   ticked: boolean;
-  onLine: boolean;
-  actions: CardActions;
+  /** At the visit that comes next, at another, or off the route line. */
+  at: 'next' | 'visit' | 'none';
+  controls: BoardControls;
+}
+
+/** 하차 stands out only where it is what this child does next. */
+function alightLook({ card, at }: StudentCardProps): RowButtonLook {
+  if (card.status !== 'aboard' || card.direction === 'to_academy') return 'quiet';
+  return at === 'visit' ? 'ready' : 'loud';
 }
 
 export const StudentCard = memo(function StudentCard(props: StudentCardProps): ReactNode {
-  const { card, ticked, onLine, actions } = props;
-  const { label, status } = card;
+  const { card, ticked, at, controls } = props;
+  const { id: studentId, label, standing } = card;
   const t = useText(boardText);
   const common = useText(commonText);
   const colors = useColors();
-  // With large text the buttons wrap to a line of their own.
-  const flexBasis = 136 * useWindowDimensions().fontScale;
-  const aboard = status === 'aboard';
-  const tick = (): void => actions.tick(card);
-  const chip: ChipProps = card.sending
+  const { fontScale } = useWindowDimensions();
+  const aboard = standing === 'aboard';
+  const tick = (): void => controls.tick(card);
+  const words = { ...common.status, ...t.standing };
+  const status: ChipProps = card.sending
     ? { icon: 'message', tone: 'caution', label: t.sending }
-    : { ...STATUS_LOOKS[status], label: common.status[status] };
+    : { ...STANDING_LOOKS[standing], label: words[standing] };
+  const { ink } = TONES[status.tone ?? 'neutral'];
   return (
     <View
       testID={`card-${label}`}
       style={[styles.card, ticked && { backgroundColor: colors.accentSoft }]}
     >
-      <RouteLine above={onLine} below={onLine} />
+      {at !== 'none' && <RouteLine above below />}
       <View style={[styles.body, { borderColor: colors.line }]}>
-        <View style={styles.controls}>
-          <Pressable
-            role="checkbox"
-            aria-label={`${label}, ${chip.label}`}
-            aria-checked={ticked}
-            disabled={aboard}
-            testID={`tick-${label}`}
-            onPress={tick}
-            onKeyDown={aboard ? undefined : pressOnSpace(tick)}
-            style={({ pressed }) => [styles.child, { flexBasis }, pressed && styles.pressed]}
-          >
-            {aboard ? <View style={styles.noBox} /> : <CheckMark checked={ticked} />}
-            <View style={styles.words}>
-              <View style={styles.nameLine}>
-                <Text
-                  variant="name"
-                  style={styles.name}
-                  color={card.expectedToday || aboard ? 'ink' : 'inkSoft'}
-                >
-                  {card.name}
-                </Text>
-                <Text
-                  variant="small"
-                  color="inkSoft"
-                  numberOfLines={onLine ? 1 : undefined}
-                  style={styles.stop}
-                >
-                  {card.stopName}
-                </Text>
-              </View>
-              <Chip {...chip} testID={`status-${label}`} />
-            </View>
-          </Pressable>
-          <View style={styles.buttons}>
-            <IconButton
-              icon="more"
-              label={t.moreFor(label)}
-              testID={`more-${label}`}
-              onPress={() => actions.more(card)}
-            />
-            <IconButton
-              icon="phone"
-              kind={card.failedNotices.length > 0 ? 'danger' : 'plain'}
-              label={t.callGuardian(label)}
-              testID={`call-${label}`}
-              onPress={() => actions.call(card)}
-            />
-            <Pressable
-              role="button"
-              aria-label={t.alightChild(label)}
-              testID={`alight-${label}`}
-              onPress={() => actions.alight(card)}
-              style={({ pressed }) => [
-                styles.alight,
-                { backgroundColor: aboard ? colors.aboard : colors.sunken },
-                pressed && styles.pressed,
-              ]}
+        <Pressable
+          role="checkbox"
+          aria-label={`${label}, ${status.label}`}
+          aria-checked={ticked}
+          disabled={aboard}
+          testID={`tick-${label}`}
+          onPress={tick}
+          onKeyDown={aboard ? undefined : pressOnSpace(tick)}
+          style={({ pressed }) => [
+            styles.child,
+            // With large text the buttons wrap to a line of their own.
+            { flexBasis: 124 * fontScale },
+            pressed && styles.pressed,
+          ]}
+        >
+          {aboard ? <View style={styles.noBox} /> : <CheckMark checked={ticked} />}
+          <View style={styles.words}>
+            <Text
+              variant="name"
+              style={styles.name}
+              color={card.expectedToday || aboard ? 'ink' : 'inkSoft'}
             >
-              <Text variant={aboard ? 'strong' : 'body'} color={aboard ? 'ground' : 'inkSoft'}>
-                {t.alight}
+              {card.name}
+            </Text>
+            {/* As wide for every status, so that a change never rewraps the card. */}
+            <View testID={`status-${label}`} style={[styles.status, { width: 84 * fontScale }]}>
+              {status.icon && <Icon name={status.icon} color={ink} size={16} />}
+              <Text variant="label" color={ink} style={styles.name}>
+                {status.label}
               </Text>
-            </Pressable>
+            </View>
+            {at === 'none' && card.stopName !== '' && (
+              <Text variant="small" color="inkSoft" style={styles.stop}>
+                {card.stopName}
+              </Text>
+            )}
           </View>
+        </Pressable>
+        <View style={styles.buttons}>
+          <IconButton
+            icon="more"
+            label={t.moreFor(label)}
+            testID={`more-${label}`}
+            onPress={() => controls.open({ kind: 'menu', studentId })}
+          />
+          <IconButton
+            icon="phone"
+            kind={card.failedNotices.length > 0 ? 'danger' : 'plain'}
+            label={t.callGuardian(label)}
+            testID={`call-${label}`}
+            onPress={() => controls.open({ kind: 'call', studentId })}
+          />
+          <RowButton
+            label={t.alight}
+            aria-label={t.alightChild(label)}
+            look={alightLook(props)}
+            testID={`alight-${label}`}
+            onPress={() => controls.tap('alighting', [card])}
+          />
         </View>
         <CardRemarks card={card} />
       </View>
@@ -121,30 +122,27 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', marginHorizontal: -12, paddingHorizontal: 12 },
-  body: { flex: 1, borderTopWidth: 1 },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderTopWidth: 1,
+  },
   child: {
     flexGrow: 1,
     flexShrink: 1,
+    minHeight: CARD_HEIGHT - 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingVertical: 10,
+    paddingVertical: 6,
   },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
-  words: { flex: 1, gap: 2 },
-  stop: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'baseline', columnGap: 6 },
-  buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
-  alight: {
-    minWidth: 60,
-    minHeight: 56,
-    marginLeft: 4,
-    paddingHorizontal: 4,
-    borderRadius: RADIUS,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  stop: { width: '100%' },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
   noBox: { width: 28 },
   pressed: { opacity: 0.5 },
 });

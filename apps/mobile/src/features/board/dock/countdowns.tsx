@@ -7,10 +7,13 @@ import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { RADIUS, useColors } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
-import type { SendRow } from '../sends/pending-send';
+import { isCancellable, type SendRow } from '../sends/pending-send';
 import { sendQueue } from '../sends/use-sends';
 import { boardText } from '../text';
 import { keepSlots } from './slots';
+
+const FOOT_HEIGHT = 84;
+const SLOT_HEIGHT = 60;
 
 /** Cancel is on the left and above the foot, since every button that sends is right or below. */
 function Countdown({ send }: { send: SendRow }): ReactNode {
@@ -41,45 +44,41 @@ function Countdown({ send }: { send: SendRow }): ReactNode {
 
 interface CountdownsProps {
   sends: readonly SendRow[];
-  /** Shown above them, where it hides no Cancel. */
+  /** The foot of the board. However it changes, no Cancel moves. */
   children: ReactNode;
 }
 
 export function Countdowns({ sends, children }: CountdownsProps): ReactNode {
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
-  const counting = sends.filter(({ phase }) => phase === 'cancellable');
+  const counting = sends.filter(isCancellable);
   const [held, setHeld] = useState<(string | null)[]>([]);
   const slots = keepSlots(
     held,
     counting.map(({ localId }) => localId),
   );
   if (JSON.stringify(slots) !== JSON.stringify(held)) setHeld(slots);
+  const heightOf = (count: number): number => (FOOT_HEIGHT + count * SLOT_HEIGHT) * scale;
   return (
-    <View style={[styles.stack, { bottom: 88 * scale }]}>
+    <View style={[styles.dock, slots.length > 0 && { minHeight: heightOf(slots.length) }]}>
+      {children}
       {slots.map((id, slot) => {
         const send = counting.find(({ localId }) => localId === id);
+        const place = { bottom: heightOf(slot), height: SLOT_HEIGHT * scale };
         return (
-          <View key={slot} style={[styles.slot, { height: 56 * scale }]}>
-            {send && <Countdown key={id} send={send} />}
-          </View>
+          send && (
+            <View key={id} style={[styles.slot, place]}>
+              <Countdown send={send} />
+            </View>
+          )
         );
       })}
-      <View style={styles.passive}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: {
-    position: 'absolute',
-    left: 12,
-    right: 12,
-    gap: 4,
-    flexDirection: 'column-reverse',
-    pointerEvents: 'box-none',
-  },
-  slot: { pointerEvents: 'box-none' },
-  passive: { pointerEvents: 'none' },
+  dock: { justifyContent: 'flex-end' },
+  slot: { position: 'absolute', left: 12, right: 12, paddingTop: 4 },
   bar: {
     flex: 1,
     flexDirection: 'row',

@@ -1,111 +1,70 @@
-import type { Board } from '@pickup/core/contract/board';
-import { confirmBelts, confirmEmptyVan } from '@pickup/core/contract/safety';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useCall } from '@/api/queries';
 import { useText } from '@/text';
-import { ErrorBanner } from '@/ui/banner';
-import { Button, IconButton } from '@/ui/button';
-import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
-import { isAwaited } from '../model/lay-out';
+import { IconButton } from '@/ui/button';
+import type { BoardControls } from '../controls';
 import { boardText } from '../text';
+import type { RunView } from '../use-run-view';
+import type { Ticks } from '../use-ticks';
+import { EmptyVanCheck } from './empty-van-check';
+import { FollowingRunButton } from './following-run-button';
+import { Foot, FootButton } from './foot';
+import { RoadActions } from './road-actions';
 
 interface NextActionProps {
-  board: Board;
-  ticks: number;
-  heads: number;
-  onBoard: () => void;
-  onClearTicks: () => void;
-  onAllArrived: () => void;
+  view: RunView;
+  ticks: Ticks;
+  controls: BoardControls;
 }
 
-/** The foot of the board: the one or two things to do next, under the thumb. */
-export function NextAction({ board, ticks, heads, ...on }: NextActionProps): ReactNode {
+/** The foot of the board: the one or two things to do next. */
+export function NextAction({ view, ticks, controls }: NextActionProps): ReactNode {
   const t = useText(boardText);
-  const belts = useCall(confirmBelts);
-  const emptyVan = useCall(confirmEmptyVan);
-  const { trip, route } = board;
+  const { board, heads, leftOpen } = view;
+  const { uncheckedTrip } = board.van;
 
-  if (ticks > 0) {
+  if (leftOpen) {
     return (
-      <View style={[styles.foot, styles.pair]}>
+      <Foot>
+        <FootButton
+          kind="primary"
+          label={t.closeOldTrip}
+          onPress={() => controls.open({ kind: 'closeTrip' })}
+        />
+      </Foot>
+    );
+  }
+  if (ticks.cards.length > 0) {
+    return (
+      <Foot>
         <IconButton
           large
           kind="secondary"
           icon="close"
           label={t.clearTicks}
-          onPress={on.onClearTicks}
+          onPress={ticks.clear}
         />
-        <Button
-          large
+        <FootButton
           kind="primary"
-          label={t.sendBoarding(ticks)}
+          label={t.sendBoarding(ticks.cards.length)}
           testID="send-boarding"
-          style={styles.share}
-          onPress={on.onBoard}
+          onPress={() => controls.tap('boarding', ticks.cards)}
         />
-      </View>
+      </Foot>
     );
   }
-  if (!trip) return null;
-  const confirm = (check: typeof belts, done: string): void =>
-    check.mutate({ params: { id: trip.id } }, { onSuccess: () => toast(done) });
-
-  if (trip.state === 'ended') {
-    if (trip.emptyConfirmedAt || heads > 0) return null;
+  if (uncheckedTrip) {
     return (
-      <View style={styles.foot}>
-        <ErrorBanner error={emptyVan.error} />
-        <Text variant="strong" style={styles.advice}>
-          {t.checkVan}
-        </Text>
-        <Button
-          large
-          kind="primary"
-          icon="shield"
-          label={t.confirmEmpty}
-          busy={emptyVan.isPending}
-          onPress={() => confirm(emptyVan, t.emptyConfirmed)}
-        />
-      </View>
+      <Foot>
+        <EmptyVanCheck key={uncheckedTrip.id} trip={uncheckedTrip} van={board.van} heads={heads} />
+      </Foot>
     );
   }
-
-  const toAcademy = route.direction === 'to_academy';
-  if (heads === 0 || (trip.beltsConfirmedAt && !toAcademy)) return null;
-  const allOn = trip.beltsConfirmedAt !== null && !board.students.some(isAwaited);
-  return (
-    <View style={styles.foot}>
-      <ErrorBanner error={trip.beltsConfirmedAt ? null : belts.error} />
-      <View style={styles.pair}>
-        {!trip.beltsConfirmedAt && (
-          <Button
-            large
-            kind="primary"
-            label={t.confirmBelts}
-            busy={belts.isPending}
-            style={styles.share}
-            onPress={() => confirm(belts, t.beltsConfirmed)}
-          />
-        )}
-        {toAcademy && (
-          <Button
-            large
-            kind={allOn ? 'primary' : 'secondary'}
-            label={t.allArrived(heads)}
-            style={styles.share}
-            onPress={on.onAllArrived}
-          />
-        )}
-      </View>
-    </View>
-  );
+  if (board.trip?.state === 'ended') {
+    return (
+      <Foot>
+        <FollowingRunButton board={board} />
+      </Foot>
+    );
+  }
+  return <RoadActions view={view} controls={controls} />;
 }
-
-const styles = StyleSheet.create({
-  foot: { gap: 8, padding: 12, paddingTop: 8 },
-  pair: { flexDirection: 'row', gap: 8 },
-  share: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
-  advice: { textAlign: 'center' },
-});

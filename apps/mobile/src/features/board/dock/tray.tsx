@@ -1,30 +1,61 @@
-import type { Board } from '@pickup/core/contract/board';
+import { listAlerts } from '@pickup/core/contract/alerts';
+import { isAwaited } from '@pickup/core/runs/standing';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useAnswer } from '@/api/queries';
 import { RouteAlerts } from '@/features/alerts';
 import { RecordingBanners } from '@/features/location';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
+import type { BoardControls } from '../controls';
+import type { Card } from '../model/cards';
 import { StaleBanner } from '../offline/stale-banner';
-import { needsAttention, type SendRow } from '../sends/pending-send';
+import { needsAttention, studentIdsOf } from '../sends/pending-send';
 import { boardText } from '../text';
+import type { RunView } from '../use-run-view';
+import type { Taps } from '../use-taps';
+import { OtherRuns } from './other-runs';
 import { RedRow } from './red-row';
+import { Untapped } from './untapped';
 
-interface TrayProps {
-  board: Board;
-  sends: readonly SendRow[];
-  staleSince: number | null;
+/** This board's children whom a banner, or a countdown of their own, is about. */
+export function useNamedInDock({ cards, sends }: RunView, blocked: Taps['blocked']): string[] {
+  const alerts = useAnswer(listAlerts).data ?? [];
+  const named = [
+    ...alerts.flatMap(({ students }) => students.map(({ id }) => id)),
+    ...sends.filter((it) => needsAttention(it) || it.students.length === 1).flatMap(studentIdsOf),
+    ...(blocked?.studentIds ?? []),
+  ];
+  return named.filter((id) => cards.some((card) => card.id === id));
 }
 
-/** Whatever comes up by itself. It lies below the list, where appearing moves no card. */
-export function Tray({ board, sends, staleSince }: TrayProps): ReactNode {
+/** A child stays listed until the server has the answer, so that no row slides under the finger. */
+function untappedOf({ board, cards }: RunView): Card[] {
+  if (board.trip?.state !== 'ended') return [];
+  const awaited = new Set(board.students.filter(isAwaited).map(({ id }) => id));
+  return cards.filter(({ id }) => awaited.has(id));
+}
+
+interface TrayProps {
+  view: RunView;
+  blocked: Taps['blocked'];
+  staleSince: number | null;
+  controls: BoardControls;
+}
+
+/** Whatever comes up by itself. It lies below the list, where appearing pushes no card aside. */
+export function Tray({ view, blocked, staleSince, controls }: TrayProps): ReactNode {
   const t = useText(boardText);
+  const { board, sends } = view;
   return (
     <ScrollView tabIndex={0} style={styles.tray} contentContainerStyle={styles.content}>
+      {blocked && <Banner title={blocked.message} />}
       {sends.filter(needsAttention).map((send) => (
         <RedRow key={send.localId} send={send} />
       ))}
       <RouteAlerts routeId={board.route.id} />
+      <Untapped cards={untappedOf(view)} controls={controls} />
+      {board.van.aboardOtherRuns > 0 && <OtherRuns board={board} />}
       <StaleBanner since={staleSince} />
       <RecordingBanners trip={board.trip} />
       {board.closed && <Banner icon="calendar" title={t.closedToday} />}

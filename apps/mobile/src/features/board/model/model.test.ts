@@ -1,106 +1,154 @@
-import type { Board, Rider } from '@pickup/core/contract/board';
+import type { Board, Elsewhere, Run } from '@pickup/core/contract/board';
 import type { Notice } from '@pickup/core/contract/notice';
-import type { DayException } from '@pickup/core/contract/roster-entities';
+import { routeLine } from '@pickup/core/runs/route-line';
 import { describe, expect, test } from 'vitest';
+import { aBoard, aRider, aSend, NOW } from '../../../../test/boards';
 import type { SendRow } from '../sends/pending-send';
 import { cardsOf } from './cards';
-import { boardOnDay, foresee, headCount } from './foresee';
-import { fullName, layOut, namesakeMarks } from './lay-out';
+import { followingRun } from './following-run';
+import { foresee, headCount, ridersInVan } from './foresee';
+import { groupsOf, rowsOf } from './groups';
+import { hintOf } from './hints';
+import { nextStep, visitDue } from './steps';
+import { stopsToDrive } from './stops-to-drive';
+import { isTicked, lastingTicks, tickOn } from './ticks';
 
-const MONDAY = 1;
-const route = { id: 'route', stops: ['학교', '공원', '아파트'] };
+const ids = (children: readonly { id: string }[]) => children.map(({ id }) => id);
 
-function child(id: string, more: Partial<Rider> & { weekdays?: number[] } = {}) {
-  const { stopName = '학교', weekdays = [1, 2, 3, 4, 5] } = more;
+function viewOf(board: Board, ...sends: SendRow[]) {
+  const cards = cardsOf(board, sends, NOW);
+  const line = routeLine(board, cards);
   return {
-    ...{ id, name: id, grade: '', stopName, status: 'waiting', expectedToday: true },
-    ...{ rides: [{ routeId: route.id, stopName, weekdays }], exceptions: [], guardians: [] },
-    ...{ statusEvent: null, onActiveTrip: false, aboardElsewhere: false, lastEventAt: null },
-    ...more,
-  } as Rider;
+    cards,
+    groups: groupsOf(board, cards, line),
+    step: nextStep(visitDue(board, line)),
+  };
 }
 
-const send = (type: SendRow['type'], id: string, phase: SendRow['phase']) =>
-  ({ type, phase, students: [{ id }], tappedAt: 0 }) as SendRow;
-const ids = (students: Rider[]) => students.map(({ id }) => id);
-
 describe('sends that the server does not have yet', () => {
-  const students = [child('a'), child('b'), child('c', { status: 'aboard' })];
+  const board = aBoard(aRider('a'), aRider('b'), aRider('c', null, '학교', { status: 'aboard' }));
+  const sends = [
+    aSend('boarding', 'a', 'sending'),
+    aSend('alighting', 'a', 'cancellable'),
+    aSend('boarding', 'b', 'failed'),
+    aSend('alighting', 'c', 'failed'),
+  ];
 
-  test('those under way apply in order, and failed ones change nothing', () => {
-    const sends = [
-      send('boarding', 'a', 'sending'),
-      send('alighting', 'a', 'cancellable'),
-      send('boarding', 'b', 'failed'),
-      send('alighting', 'c', 'failed'),
-    ];
-    const statuses = foresee(students, sends).map(({ status }) => status);
+  test('those under way apply in order, and failed ones change no status', () => {
+    const statuses = foresee(board.students, sends).map(({ status }) => status);
     expect(statuses).toEqual(['alighted', 'waiting', 'aboard']);
-    expect(ids(headCount(students, sends))).toEqual(['b', 'c']);
+    expect(ids(ridersInVan(board.students, sends))).toEqual(['b', 'c']);
+  });
+
+  test('the head count adds them to the children of the van’s other runs', () => {
+    expect(headCount({ ...board, van: { ...board.van, aboardOtherRuns: 6 } }, sends)).toBe(8);
   });
 
   test('an unsent boarding stops counting once another phone has taken the child off', () => {
-    const alighted = child('a', { status: 'alighted', lastEventAt: '1970-01-01T00:10:00Z' });
-    expect(headCount([alighted], [send('boarding', 'a', 'failed')])).toEqual([]);
+    const lastEventAt = '2027-03-08T06:10:00Z';
+    const alighted = aRider('a', null, '학교', { status: 'alighted', lastEventAt });
+    expect(ridersInVan([alighted], [aSend('boarding', 'a', 'failed')])).toEqual([]);
   });
 });
 
-test('yesterday’s board starts afresh, but for a child still aboard', () => {
-  const absence = { kind: 'absence', routeId: null, toDay: '2027-01-04' } as DayException;
-  const monday = {
-    route,
-    day: '2027-01-04',
-    trip: { state: 'active' },
-    students: [
-      child('aboard', { status: 'aboard' }),
-      child('mondays', { status: 'alighted', weekdays: [MONDAY] }),
-      child('was absent', { expectedToday: false, exceptions: [absence] }),
-    ],
-  } as Board;
-  expect(boardOnDay(monday, '2027-01-05')).toMatchObject({
-    trip: { state: 'active' },
-    students: [
-      { status: 'aboard' },
-      { status: 'waiting', expectedToday: false },
-      { status: 'waiting', expectedToday: true, exceptions: [] },
-    ],
-  });
-});
-
-test('children are grouped by stop in driving order, whatever their status', () => {
-  const visit = { kind: 'other_ride', routeId: route.id } as DayException;
-  const { stops, others } = layOut(
-    [
-      child('visitor', { stopName: '마트', weekdays: [2], exceptions: [visit] }),
-      child('absent', { stopName: '아파트', expectedToday: false }),
-      child('first', { status: 'alighted' }),
-      child('tuesdays', { weekdays: [2], status: 'aboard' }),
-    ],
-    route,
-    MONDAY,
+describe('a loop', () => {
+  const loop = aBoard(
+    aRider('comes', 'to_academy', '공원'),
+    aRider('goes', 'from_academy', '공원'),
+    aRider('met', 'from_academy', '공원', { handoverTo: ['할머니'] }),
+    aRider('plain'),
+    aRider('never', null, '', { rides: [] }),
   );
-  expect(stops.map(({ name, students }) => [name, ...ids(students)])).toEqual([
-    ['학교', 'first'],
-    ['아파트', 'absent'],
-    ['마트', 'visitor'],
-  ]);
-  expect(ids(others)).toEqual(['tuesdays']);
-});
-
-test('namesakes are told apart by grade, else stop, else a guardian’s number', () => {
-  const guardians = (phone: string) => [{ phone }] as Rider['guardians'];
-  const students = [
-    child('1', { name: '김민준', grade: '초3' }),
-    child('2', { name: '김민준', grade: '초5' }),
-    child('3', { name: '이서연', grade: '초1' }),
-    child('4', { name: '이서연', stopName: '공원' }),
-    child('5', { name: '박서준', guardians: guardians('+821000001111') }),
-    child('6', { name: '박서준', guardians: guardians('+821000002222') }),
-    child('7', { name: '최하은', grade: '초2' }),
+  const atTheDoor = [aSend('boarding', 'goes'), aSend('boarding', 'met')];
+  const taps = [
+    ...atTheDoor,
+    aSend('alighting', 'goes'),
+    aSend('alighting', 'met'),
+    aSend('boarding', 'comes'),
   ];
-  expect(students.map((each) => fullName(each, namesakeMarks(students))).join()).toBe(
-    '김민준 (초3),김민준 (초5),이서연 (학교),이서연 (공원),박서준 (1111),박서준 (2222),최하은',
-  );
+
+  test('each child has one card, and no tap moves a row', () => {
+    for (let made = 0; made <= taps.length; made++) {
+      expect(
+        rowsOf(viewOf(loop, ...taps.slice(0, made)).groups)
+          .map(({ key }) => key)
+          .join(' '),
+      ).toBe(
+        'departure/gettingOn 공원1/gettingOff goes met 공원1/gettingOn comes return/gettingOff plain plain notToday never',
+      );
+    }
+  });
+
+  test('a search keeps only the headings of those it finds', () => {
+    const { cards, groups } = viewOf(loop);
+    const keys = rowsOf(groups, new Set(cards.slice(0, 1))).map(({ key }) => key);
+    expect(keys).toEqual(['공원1/gettingOn', 'comes']);
+  });
+
+  test.each([
+    [0, 'boarding', ['goes', 'met'], true],
+    [2, 'alighting', ['goes'], false],
+    [3, 'alighting', ['met'], true],
+    [4, 'boarding', ['comes'], true],
+    [5, 'arrival', ['comes'], true],
+  ])('after %i taps the next step is the %s of %j', (made, type, children, all) => {
+    const { step } = viewOf(loop, ...taps.slice(0, made));
+    expect({ ...step, cards: ids(step!.cards) }).toEqual({ type, cards: children, all });
+  });
+
+  test('the driver sees what is left of it', () => {
+    const left = (...sends: SendRow[]) =>
+      stopsToDrive({ ...loop, students: foresee(loop.students, sends) }).map(
+        ({ key, off, on }) => `${key} -${off} +${on}`,
+      );
+    expect(left()).toEqual(['departure -0 +2', '공원1 -2 +1', 'return -1 +0']);
+    expect(left(...taps.slice(0, 3))).toEqual(['공원1 -1 +1', 'return -1 +0']);
+    expect(left(...taps)).toEqual(['return -1 +0']);
+  });
+});
+
+test('rides with no direction are one list in driving order, with no heading and no step', () => {
+  const { groups, step } = viewOf(aBoard(aRider('last', null, '아파트'), aRider('first')));
+  expect(rowsOf(groups).map(({ key }) => key)).toEqual(['first', 'last']);
+  expect(step).toBeUndefined();
+});
+
+test('a child who is aboard another van is not boarded with the rest', () => {
+  const away = aRider('away', 'to_academy', '학교', { aboardElsewhere: true });
+  const { step } = viewOf(aBoard(away, aRider('here', 'to_academy')));
+  expect(step).toMatchObject({ cards: [{ id: 'here' }], all: false });
+});
+
+test.each(['boarding', 'no_show', 'walking_departure'] as const)(
+  'a %s hides a tick while it can be cancelled, and then ends it',
+  (type) => {
+    const board = aBoard(aRider('a'));
+    const ticks = viewOf(board).cards.map(tickOn);
+    const counting = viewOf(board, aSend(type, 'a', 'cancellable')).cards;
+    expect(isTicked(ticks, counting[0]!)).toBe(false);
+    expect(lastingTicks(ticks, counting)).toEqual(ticks);
+    expect(lastingTicks(ticks, viewOf(board, aSend(type, 'a')).cards)).toEqual([]);
+  },
+);
+
+test('a no-show is a hint on later runs, and not on those already made', () => {
+  const elsewhere = { type: 'no_show', occurredAt: '2027-03-08T06:30:00Z' } as Elsewhere;
+  const later = aRider('a', 'from_academy', '학교', { elsewhere });
+  expect(hintOf(later)).toBe(elsewhere);
+  expect(hintOf(foresee([later], [aSend('boarding', 'a')])[0]!)).toBeNull();
+});
+
+test('the following run is the same van’s next with anybody to collect', () => {
+  const run = (departureTime: string, waiting = 3, vehicleId: string | null = null) =>
+    ({ departureTime, waiting, trip: null, route: { vehicleId } }) as Run;
+  const runs = [
+    run('18:00'),
+    run('14:00'),
+    run('16:00', 0),
+    run('16:30', 3, 'other'),
+    run('17:00'),
+  ];
+  expect(followingRun(runs, { ...aBoard(), departureTime: '15:00' })?.departureTime).toBe('17:00');
 });
 
 test('a failed notice stays on the card until a later one reaches that guardian', () => {
@@ -114,6 +162,6 @@ test('a failed notice stays on the card until a later one reaches that guardian'
     notice('aunt', '15:00', 'failed', { withdrawn: true }),
     notice('uncle', '15:00', 'failed', { type: 'approach' }),
   ];
-  const cards = cardsOf([child('a'), child('b')], [], notices);
+  const cards = cardsOf(aBoard(aRider('a'), aRider('b')), [], NOW, notices);
   expect(cards.map(({ failedNotices }) => failedNotices)).toEqual([[notices[1]], []]);
 });

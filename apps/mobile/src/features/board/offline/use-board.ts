@@ -1,4 +1,4 @@
-import { getBoard, listRuns, type Board } from '@pickup/core/contract/board';
+import { getBoard, listRuns } from '@pickup/core/contract/board';
 import type { Answer } from '@pickup/core/contract/endpoint';
 import { HOUR, MINUTE, SECOND, seoulDay, type Day } from '@pickup/core/seoul-time';
 import { useQuery } from '@tanstack/react-query';
@@ -8,15 +8,18 @@ import { call, isRefusal } from '@/api/client';
 import { keyOf, queryClient } from '@/api/queries';
 import { currentUser } from '@/session';
 import { useNow } from '@/ui/use-now';
-import { boardOnDay } from '../model/foresee';
 import { forgetAnswer, forgetExpiredAnswers, hasExpired, saveAnswer, savedAnswer } from './cache';
+import { boardOnDay, runOnDay } from './next-day';
+import { SavedBoard, SavedRuns } from './saved-shapes';
 
+export type CrewBoard = Answer<typeof getBoard>;
 type Runs = Answer<typeof listRuns>;
 
 /** An answer about one day, of which the phone keeps a copy for when it has no signal. */
 interface Source<Data> {
   name: string;
   queryKey: unknown[];
+  /** Reads the copy, whichever release saved it. */
   schema: z.ZodType<Data>;
   ask: () => Promise<Data>;
   /** What a copy from an earlier day can still say. */
@@ -33,10 +36,10 @@ export interface DayAnswer<Data> {
   carriedOver: boolean;
 }
 
-export const boardSource = (id: string): Source<Board> => ({
+const boardSource = (id: string): Source<CrewBoard> => ({
   name: `board/${id}`,
   queryKey: keyOf(getBoard, { params: { id } }),
-  schema: getBoard.response,
+  schema: SavedBoard,
   ask: () => call(getBoard, { params: { id } }),
   onDay: boardOnDay,
 });
@@ -44,12 +47,12 @@ export const boardSource = (id: string): Source<Board> => ({
 const runsSource: Source<Runs> = {
   name: 'runs',
   queryKey: keyOf(listRuns),
-  schema: listRuns.response,
+  schema: SavedRuns,
   ask: () => call(listRuns),
   onDay: ({ runs }, day) => ({
     day,
     closed: false,
-    runs: runs.map((run) => (run.aboard > 0 ? run : { ...run, trip: null, waiting: run.expected })),
+    runs: runs.map((run) => runOnDay(run, day)),
   }),
 };
 
@@ -100,7 +103,15 @@ function useDayAnswer<Data extends { day: Day }>(source: Source<Data>): DayAnswe
   };
 }
 
-export const useBoard = (routeId: string): DayAnswer<Board> =>
+export function boardQuery(routeId: string): {
+  queryKey: unknown[];
+  queryFn: () => Promise<CrewBoard>;
+} {
+  const source = boardSource(routeId);
+  return { queryKey: source.queryKey, queryFn: () => askAndSave(source) };
+}
+
+export const useBoard = (routeId: string): DayAnswer<CrewBoard> =>
   useDayAnswer(useMemo(() => boardSource(routeId), [routeId]));
 
 /** Also fetches a chaperone's boards ahead, so that one first opened in a tunnel has its numbers. */
@@ -110,11 +121,8 @@ export function useRuns(): DayAnswer<Runs> {
   useEffect(() => inPassing(forgetExpiredAnswers()), []);
   useEffect(() => {
     if (currentUser()?.role !== 'chaperone') return;
-    for (const source of runs?.map(({ route }) => boardSource(route.id)) ?? []) {
-      const { queryKey } = source;
-      inPassing(
-        queryClient.query({ queryKey, queryFn: () => askAndSave(source), staleTime: HOUR }),
-      );
+    for (const { route } of runs ?? []) {
+      inPassing(queryClient.query({ ...boardQuery(route.id), staleTime: HOUR }));
     }
   }, [runs]);
   return answer;

@@ -23,6 +23,7 @@ export const PendingSend = z.object({
   type: z.enum(NOTICE_TYPES),
   /** With names, so that a row can name a child who has since left the board. */
   students: z.array(z.object({ id: z.string(), name: z.string() })),
+  receivedBy: z.string().optional(),
   tappedAt: z.number(),
   problem: Problem.nullable(),
   /** Children whom the server left out of a send that it took. */
@@ -35,6 +36,8 @@ export type Phase = 'cancellable' | 'queued' | 'sending' | 'recovering' | 'faile
 export type SendRow = PendingSend & { phase: Phase };
 
 export const studentIdsOf = ({ students }: PendingSend): string[] => students.map(({ id }) => id);
+
+export const isCancellable = ({ phase }: SendRow): boolean => phase === 'cancellable';
 
 /** It will reach the server with no further tap. */
 export const isUnderWay = ({ phase }: SendRow): boolean =>

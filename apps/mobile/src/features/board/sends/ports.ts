@@ -1,5 +1,5 @@
 import { ApiError, isErrorCode } from '@pickup/core/api-error';
-import { applyTap } from '@pickup/core/runs/taps';
+import { applyTap } from '@pickup/core/runs/apply-tap';
 import type { Board } from '@pickup/core/contract/board';
 import { createSend, getSend } from '@pickup/core/contract/sends';
 import { call, isRefusal } from '@/api/client';
@@ -9,7 +9,7 @@ import { trackEvent } from '@/api/track-event';
 import { buzz } from '@/platform/haptics';
 import { recorder } from '@/recording';
 import { tapOf } from '../model/foresee';
-import { boardSource } from '../offline/use-board';
+import { boardQuery } from '../offline/use-board';
 import { studentIdsOf, type PendingSend } from './pending-send';
 import type { Receipt, SendPorts } from './send-machine';
 
@@ -20,10 +20,11 @@ const lookUp = ({ localId }: PendingSend): Promise<Receipt | null> =>
   });
 
 async function post(send: PendingSend): Promise<Receipt> {
-  const { localId, routeId, type, tappedAt } = send;
+  const { localId, routeId, type, tappedAt, receivedBy } = send;
   const studentIds = studentIdsOf(send);
   const ageMs = Math.max(0, Date.now() - tappedAt);
-  const notices = await call(createSend, { body: { localId, routeId, type, studentIds, ageMs } });
+  const body = { localId, routeId, type, studentIds, ageMs, receivedBy };
+  const notices = await call(createSend, { body });
   const skipped = studentIds
     .filter((id) => !notices.some(({ studentId }) => studentId === id))
     .map((studentId) => ({ studentId, reason: null }));
@@ -33,7 +34,7 @@ async function post(send: PendingSend): Promise<Receipt> {
 }
 
 function dropFixes({ type, localId }: PendingSend): void {
-  if (type === 'boarding') recorder.boardingDropped(localId);
+  if (type === 'boarding') recorder.startDropped(localId);
 }
 
 /** Joins the send machine to the server, the recorder and the phone. */
@@ -49,7 +50,7 @@ export const ports: SendPorts = {
   onAsked(send) {
     buzz('send');
     // Android lets location updates start only while the app is in front, so this cannot wait.
-    if (send.type === 'boarding') recorder.boardingTapped(send);
+    if (send.type === 'boarding') recorder.startTapped(send);
   },
   onCancelled(send) {
     buzz('cancel');
@@ -60,11 +61,11 @@ export const ports: SendPorts = {
     const studentIds = studentIdsOf(send).filter(
       (id) => !skipped.some((it) => it.studentId === id),
     );
-    if (send.type === 'boarding') recorder.boardingSent(send.localId);
+    if (send.type === 'boarding') recorder.startSent(send.localId);
+    const tap = { ...tapOf(send), studentIds };
     queryClient.setQueryData<Board>(
-      boardSource(send.routeId).queryKey,
-      (board) =>
-        board && { ...board, students: applyTap(board.students, { ...tapOf(send), studentIds }) },
+      boardQuery(send.routeId).queryKey,
+      (board) => board && { ...board, students: applyTap(board.students, tap, send.tappedAt) },
     );
     void queryClient.invalidateQueries();
   },

@@ -11,7 +11,9 @@ export interface SendQueue {
   /** In tap order. The same array until something changes. */
   rows: () => readonly SendRow[];
   subscribe: (listener: () => void) => () => void;
-  tap: (send: Pick<PendingSend, 'localId' | 'routeId' | 'type' | 'students'>) => void;
+  tap: (
+    send: Pick<PendingSend, 'localId' | 'routeId' | 'type' | 'students' | 'receivedBy'>,
+  ) => void;
   cancel: (localId: string) => void;
   retry: (localId: string) => void;
   dismiss: (localId: string) => void;

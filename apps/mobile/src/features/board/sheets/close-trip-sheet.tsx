@@ -1,79 +1,41 @@
 import { closeTrip } from '@pickup/core/contract/sends';
 import type { Trip } from '@pickup/core/contract/trips';
-import { seoulTime } from '@pickup/core/seoul-time';
-import { useState, type ReactNode } from 'react';
+import { isAboard, isAwaited } from '@pickup/core/runs/standing';
+import { MINUTE, seoulTime } from '@pickup/core/seoul-time';
+import { useQueries } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { change } from '@/api/queries';
-import { CallSheet } from '@/features/calls';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
-import { IconButton } from '@/ui/button';
-import { Choice } from '@/ui/choice';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { FormSheet } from '@/ui/form-sheet';
-import { Section } from '@/ui/layout';
-import { TextField } from '@/ui/text-field';
+import { Sheet } from '@/ui/sheet';
+import { Failed, Loading } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useForm } from '@/ui/use-form';
-import type { Card } from '../model/cards';
-import { boardText } from '../text';
+import { useNow } from '@/ui/use-now';
+import { cardsOf, type Card } from '../model/cards';
+import { boardQuery } from '../offline/use-board';
+import { useCrewActions } from '../use-crew-actions';
+import { ReasonField } from './reason-field';
 import { sheetText } from './text';
-
-interface ReasonFieldProps {
-  card: Card;
-  value: string;
-  error: string | undefined;
-  onChange: (reason: string) => void;
-}
-
-function ReasonField({ card, value, error, onChange }: ReasonFieldProps): ReactNode {
-  const t = useText(sheetText);
-  const { callGuardian } = useText(boardText);
-  const [typing, setTyping] = useState(false);
-  const [calling, setCalling] = useState(false);
-  return (
-    <Section
-      title={card.label}
-      action={
-        <IconButton
-          icon="phone"
-          label={callGuardian(card.label)}
-          onPress={() => setCalling(true)}
-        />
-      }
-    >
-      <Choice
-        label={t.reasonFor(card.label)}
-        options={[...t.reasons, t.otherReason].map((label) => ({ label, value: label }))}
-        value={typing ? t.otherReason : value}
-        error={error && !typing ? t.chooseReason : undefined}
-        onChange={(reason) => {
-          setTyping(reason === t.otherReason);
-          onChange(reason === t.otherReason ? '' : reason);
-        }}
-      />
-      {typing && (
-        <TextField autoFocus label={t.otherReason} {...{ value, error }} onChangeText={onChange} />
-      )}
-      {calling && (
-        <CallSheet student={{ ...card, name: card.label }} onClose={() => setCalling(false)} />
-      )}
-    </Section>
-  );
-}
 
 interface CloseTripSheetProps {
   trip: Trip;
-  aboard: Card[];
   onClose: () => void;
 }
 
-/** Ends a forgotten trip, once a person has said what became of each child still aboard. */
-export function CloseTripSheet({ trip, aboard, onClose }: CloseTripSheetProps): ReactNode {
+function AccountingForm({
+  trip,
+  aboard,
+  onClose,
+}: CloseTripSheetProps & { aboard: Card[] }): ReactNode {
   const t = useText(sheetText);
   const common = useText(commonText);
-  const children = aboard.map(({ id }) => ({ studentId: id, reason: '' }));
-  const form = useForm(closeTrip.body, { children }, async (body) => {
-    await change(closeTrip, { params: { id: trip.id }, body });
+  const crew = useCrewActions(trip.routeId);
+  const unanswered = aboard.map(({ id }) => ({ studentId: id, reason: '' }));
+  const form = useForm(closeTrip.body, { children: unanswered }, async ({ children }) => {
+    await crew.closeTrip(trip.id, children);
     toast(t.tripClosed);
     onClose();
   });
@@ -86,11 +48,47 @@ export function CloseTripSheet({ trip, aboard, onClose }: CloseTripSheetProps): 
           key={card.id}
           control={form.control}
           name={`children.${index}.reason`}
-          render={({ field: { value, onChange }, fieldState }) => (
-            <ReasonField {...{ card, value, onChange }} error={fieldState.error?.message} />
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <ReasonField card={card} value={value} error={error?.message} onChange={onChange} />
           )}
         />
       ))}
     </FormSheet>
+  );
+}
+
+/** Ends a trip, once a person has said what became of each child aboard, on any of its runs. */
+export function CloseTripSheet({ trip, onClose }: CloseTripSheetProps): ReactNode {
+  const t = useText(sheetText);
+  const now = useNow(MINUTE);
+  const crew = useCrewActions(trip.routeId);
+  const boards = useQueries({ queries: trip.routeIds.map(boardQuery) });
+
+  const missing = boards.find(({ data }) => !data);
+  if (missing) {
+    return (
+      <Sheet title={t.closeTrip} onClose={onClose}>
+        {missing.error ? <Failed error={missing.error} onRetry={missing.refetch} /> : <Loading />}
+      </Sheet>
+    );
+  }
+
+  const cards = boards.flatMap(({ data }) => (data ? cardsOf(data, [], now) : []));
+  const aboard = [...new Map(cards.filter(isAboard).map((card) => [card.id, card])).values()];
+  if (aboard.length > 0) {
+    const key = aboard.map(({ id }) => id).join();
+    return <AccountingForm key={key} trip={trip} aboard={aboard} onClose={onClose} />;
+  }
+  const awaited = cards.filter(isAwaited).map(({ label }) => label);
+  return (
+    <ConfirmSheet
+      title={t.endQuestion}
+      message={t.nobodyAboard}
+      confirmLabel={t.closeTrip}
+      onConfirm={() => crew.closeTrip(trip.id, [])}
+      onClose={onClose}
+    >
+      {awaited.length > 0 && <Banner title={t.notCollected} message={awaited.join(', ')} />}
+    </ConfirmSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { isAboard } from '@pickup/core/runs/standing';
 import type { ReactNode } from 'react';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
@@ -6,23 +7,35 @@ import { Inline } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { Card } from '../model/cards';
-import { isAboard } from '../model/foresee';
+import { ridersInVan } from '../model/foresee';
+import type { RunView } from '../use-run-view';
 import { sheetText } from './text';
 
 interface HeadCountSheetProps {
-  heads: Card[];
-  onCounted: () => void;
+  view: RunView;
+  onCounted: (cards: Card[]) => void;
   onClose: () => void;
 }
 
 /** One tap is about to say that everyone is off, so a person counts them first. */
-export function HeadCountSheet({ heads, onCounted, onClose }: HeadCountSheetProps): ReactNode {
+export function HeadCountSheet({ view, onCounted, onClose }: HeadCountSheetProps): ReactNode {
   const t = useText(sheetText);
+  const { board, sends, cards } = view;
+  const aboardIds = new Set(ridersInVan(board.students, sends).map(({ id }) => id));
+  const inVan = cards.filter(({ id }) => aboardIds.has(id));
+  const heads = inVan.filter(({ direction }) => direction === 'to_academy');
+  const staying = inVan.filter((card) => !heads.includes(card)).map(({ label }) => label);
+  if (board.van.aboardOtherRuns > 0) staying.push(t.ofOtherRuns(board.van.aboardOtherRuns));
   const unsent = heads.filter((card) => !isAboard(card)).map(({ label }) => label);
   // The way out takes the place of the button that opened this, so a double tap confirms nothing.
   const footer = (
     <>
-      <Button large kind="primary" label={t.allOff(heads.length)} onPress={onCounted} />
+      <Button
+        large
+        kind="primary"
+        label={t.allOff(heads.length)}
+        onPress={() => onCounted(heads)}
+      />
       <Text variant="small" color="inkSoft" style={{ textAlign: 'center', paddingVertical: 16 }}>
         {t.countDiffers}
       </Text>
@@ -41,6 +54,7 @@ export function HeadCountSheet({ heads, onCounted, onClose }: HeadCountSheetProp
           </Text>
         ))}
       </Inline>
+      {staying.length > 0 && <Banner title={t.stayAboard} message={staying.join(', ')} />}
       {unsent.length > 0 && <Banner tone="danger" title={t.boardingUnsent(unsent.join(', '))} />}
     </Sheet>
   );

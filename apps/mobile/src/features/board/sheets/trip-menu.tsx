@@ -1,27 +1,75 @@
-import type { Trip } from '@pickup/core/contract/trips';
 import { seoulTime } from '@pickup/core/seoul-time';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStartGate } from '@/features/location';
 import { commonText, useText } from '@/text';
+import { ErrorBanner } from '@/ui/banner';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
+import { boardText } from '../text';
+import { useCrewActions } from '../use-crew-actions';
+import { useFollowingRun } from '../use-following-run';
+import type { RunView } from '../use-run-view';
+import type { OpenSheet } from './open-sheet';
 import { sheetText } from './text';
 
 interface TripMenuProps {
-  trip: Trip | null;
-  onCloseTrip: () => void;
+  view: RunView;
+  onOpen: (sheet: OpenSheet) => void;
   onClose: () => void;
 }
 
-export function TripMenu({ trip, onCloseTrip, onClose }: TripMenuProps): ReactNode {
+export function TripMenu({ view: { board, leftOpen }, onOpen, onClose }: TripMenuProps): ReactNode {
   const t = useText(sheetText);
+  const { carry, depart } = useText(boardText);
   const common = useText(commonText);
+  const { trip } = board;
+  const onTrip = trip?.state === 'active';
+  const gate = useStartGate('departure');
+  const crew = useCrewActions(board.route.id);
+  const departure = useMutation({ mutationFn: crew.depart, onSuccess: onClose });
+  const following = useFollowingRun(board);
   const when = (confirmedAt: string | null): string =>
     confirmedAt ? seoulTime(confirmedAt) : t.unconfirmed;
+  const leaveFor = (go: () => void) => () => {
+    onClose();
+    go();
+  };
+
   return (
     <Sheet title={t.tripMenu} onClose={onClose}>
+      <ErrorBanner error={departure.error} />
       <View>
+        {!onTrip && (
+          <Row
+            icon="van"
+            title={depart}
+            detail={t.departHint}
+            onPress={departure.isPending ? undefined : () => gate.pass(() => departure.mutate())}
+          />
+        )}
+        <Row icon="plus" title={carry} onPress={() => onOpen({ kind: 'carry', name: '' })} />
+        {following && (
+          <Row icon="forward" title={following.label} onPress={leaveFor(following.onPress)} />
+        )}
+        {onTrip && !leftOpen && (
+          <Row
+            icon="swap"
+            title={t.changeVan}
+            detail={t.changeVanHint}
+            onPress={() => onOpen({ kind: 'changeVan' })}
+          />
+        )}
+        {onTrip && (
+          <Row
+            icon="van"
+            title={t.closeTrip}
+            detail={t.closeTripHint}
+            onPress={() => onOpen({ kind: 'closeTrip' })}
+          />
+        )}
         {trip && (
           <Row icon="belt" color="inkSoft" title={t.belts} detail={when(trip.beltsConfirmedAt)} />
         )}
@@ -33,18 +81,13 @@ export function TripMenu({ trip, onCloseTrip, onClose }: TripMenuProps): ReactNo
             detail={when(trip.emptyConfirmedAt)}
           />
         )}
-        {trip?.state === 'active' && (
-          <Row icon="van" title={t.closeTrip} detail={t.closeTripHint} onPress={onCloseTrip} />
-        )}
         <Row
           icon="settings"
           title={common.settings}
-          onPress={() => {
-            onClose();
-            router.push('/settings');
-          }}
+          onPress={leaveFor(() => router.push('/settings'))}
         />
       </View>
+      {gate.sheets}
     </Sheet>
   );
 }

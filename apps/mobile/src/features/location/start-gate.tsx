@@ -9,13 +9,16 @@ import { ask, useLocationAccess } from './access';
 import { ConsentSheet } from './consent-sheet';
 import { locationText } from './text';
 
-export interface BoardingGate {
-  /** Boards at once if nothing needs asking, else after the answers; never without a permission. */
-  pass: (board: () => void) => void;
+type Action = 'boarding' | 'departure';
+
+/** Stands before whatever may start a recorded trip. */
+export interface StartGate {
+  /** Goes on at once if nothing needs asking, else after the answers; never without a permission. */
+  pass: (start: () => void) => void;
   sheets: ReactNode;
 }
 
-function BlockedSheet({ onClose }: { onClose: () => void }): ReactNode {
+function BlockedSheet({ action, onClose }: { action: Action; onClose: () => void }): ReactNode {
   const t = useText(locationText);
   const { openSettings } = deviceLocation;
   return (
@@ -28,36 +31,36 @@ function BlockedSheet({ onClose }: { onClose: () => void }): ReactNode {
         )
       }
     >
-      <Text variant="strong">{t.blocked.notSent}</Text>
+      <Text variant="strong">{t.blocked.notDone[action]}</Text>
       <Text>{openSettings ? t.blocked.onPhone : t.blocked.inBrowser}</Text>
     </Sheet>
   );
 }
 
-export function useBoardingGate(): BoardingGate {
+export function useStartGate(action: Action): StartGate {
   const { locationConsent } = useUser();
   const permitted = useLocationAccess()?.foreground === 'granted';
-  const [awaitingConsent, setAwaitingConsent] = useState<{ board: () => void }>();
+  const [awaitingConsent, setAwaitingConsent] = useState<{ start: () => void }>();
   const [blocked, setBlocked] = useState(false);
   if (blocked && permitted) setBlocked(false);
 
-  function goOn(consent: boolean, board: () => void): void {
+  function goOn(consent: boolean, start: () => void): void {
     setAwaitingConsent(undefined);
-    if (!consent || permitted) board();
+    if (!consent || permitted) start();
     // Only a person's refusal blocks a notice; a fault in the location service must not.
-    else ask('foreground').then((granted) => (granted ? board() : setBlocked(true)), board);
+    else ask('foreground').then((granted) => (granted ? start() : setBlocked(true)), start);
   }
 
   return {
-    pass: (board) =>
-      locationConsent === null ? setAwaitingConsent({ board }) : goOn(locationConsent, board),
+    pass: (start) =>
+      locationConsent === null ? setAwaitingConsent({ start }) : goOn(locationConsent, start),
     sheets: awaitingConsent ? (
       <ConsentSheet
-        onAnswered={(granted) => goOn(granted, awaitingConsent.board)}
+        onAnswered={(granted) => goOn(granted, awaitingConsent.start)}
         onClose={() => setAwaitingConsent(undefined)}
       />
     ) : (
-      blocked && <BlockedSheet onClose={() => setBlocked(false)} />
+      blocked && <BlockedSheet action={action} onClose={() => setBlocked(false)} />
     ),
   };
 }

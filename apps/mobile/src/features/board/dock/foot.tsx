@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBanner } from '@/ui/banner';
+import { Button, type ButtonProps } from '@/ui/button';
+
+/** The strip under the thumb. `error` is why the last press there failed. */
+export function Foot({ error, children }: { error?: unknown; children: ReactNode }): ReactNode {
+  return (
+    <View testID="foot" style={styles.foot}>
+      <ErrorBanner error={error} />
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
+export function FootButton(props: ButtonProps): ReactNode {
+  return <Button large style={styles.share} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  foot: { gap: 8, paddingHorizontal: 12, paddingTop: 6, paddingBottom: 8 },
+  buttons: { flexDirection: 'row', gap: 8 },
+  share: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8, paddingVertical: 4 },
+});

@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useStartGate } from '@/features/location';
+import { useText } from '@/text';
+import type { ButtonProps } from '@/ui/button';
+import { toast } from '@/ui/toast';
+import type { BoardControls } from '../controls';
+import { arrivalAfter, mayDepart, nextStep, type Step } from '../model/steps';
+import { boardText, stepLabel } from '../text';
+import { useCrewActions } from '../use-crew-actions';
+import type { RunView } from '../use-run-view';
+import { Foot, FootButton } from './foot';
+
+interface RoadActionsProps {
+  view: RunView;
+  controls: BoardControls;
+}
+
+/** The next visit's step, always on the right, and beside it whatever the trip itself calls for. */
+export function RoadActions({ view, controls }: RoadActionsProps): ReactNode {
+  const { board, cards, line, next, heads } = view;
+  const { trip } = board;
+  const t = useText(boardText);
+  const crew = useCrewActions(board.route.id);
+  const gate = useStartGate('departure');
+  const departure = useMutation({ mutationFn: crew.depart });
+  const belts = useMutation({
+    mutationFn: crew.checkBelts,
+    onSuccess: () => toast(t.beltsConfirmed),
+  });
+
+  // Until the server has a tap, it is not known what that makes of the trip.
+  const settled = !cards.some(({ sending }) => sending);
+  const departureDue = settled && mayDepart(board, next);
+  const beltsDue = trip !== null && heads > 0 && !trip.beltsConfirmedAt;
+
+  const stepButton = (step: Step): ButtonProps => ({
+    label: stepLabel(step, { named: true }),
+    onPress() {
+      controls.takeStep(step);
+      controls.show();
+    },
+  });
+
+  function tripButton(): ButtonProps | undefined {
+    if (beltsDue) {
+      const onPress = (): void => belts.mutate(trip.id);
+      return { kind: 'primary', label: t.confirmBelts, busy: belts.isPending, onPress };
+    }
+    if (departureDue) {
+      return {
+        kind: trip ? 'secondary' : 'primary',
+        label: t.depart,
+        busy: departure.isPending,
+        onPress: () => gate.pass(() => departure.mutate()),
+      };
+    }
+    if (settled && trip && heads === 0) {
+      return { label: t.endTrip, onPress: () => controls.open({ kind: 'closeTrip' }) };
+    }
+    const arrival = arrivalAfter(line, next);
+    return arrival && stepButton(arrival);
+  }
+
+  const step = nextStep(next);
+  const side = tripButton();
+  const error = beltsDue ? belts.error : departureDue && departure.error;
+  if (!step && !side) return null;
+  return (
+    <Foot error={error}>
+      {side && <FootButton {...side} />}
+      {step && (
+        <FootButton
+          kind={side?.kind === 'primary' ? 'secondary' : 'primary'}
+          testID="next-step"
+          {...stepButton(step)}
+        />
+      )}
+      {gate.sheets}
+    </Foot>
+  );
+}

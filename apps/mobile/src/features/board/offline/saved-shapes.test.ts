@@ -1,0 +1,31 @@
+import { nextVisit, routeLine } from '@pickup/core/runs/route-line';
+import { describe, expect, test } from 'vitest';
+import saved from '../../../../test/fixtures/0.1.0/saved.json';
+import { PendingSend } from '../sends/pending-send';
+import { boardOnDay } from './next-day';
+import { SavedBoard, SavedRuns } from './saved-shapes';
+
+describe('what release 0.1.0 saved on a phone', () => {
+  test('a board opens in mid-trip, with its statuses, numbers and next stop', () => {
+    const board = SavedBoard.parse(saved.board);
+    expect(board).toMatchObject(saved.board);
+    expect(board).toMatchObject({ duty: 'chaperone', van: { headCount: 1 } });
+    expect(board.students.map(({ attendance }) => attendance)).toEqual([
+      'expected',
+      'no_show',
+      'expected',
+    ]);
+    expect(nextVisit(routeLine(board, board.students))?.stopName).toBe('은행 앞');
+    expect(boardOnDay(board, '2027-03-10').students[1]?.expectedToday).toBe(true);
+  });
+
+  test('the list of runs opens', () => {
+    const runs = SavedRuns.parse(saved.runs);
+    expect(runs).toMatchObject(saved.runs);
+    expect(runs.runs).toMatchObject([{ departureTime: '15:10', van: { headCount: 1 } }]);
+  });
+
+  test('unsent taps are kept whole', () => {
+    expect(PendingSend.array().parse(saved.sends)).toEqual(saved.sends);
+  });
+});

@@ -1,0 +1,18 @@
+import type { Board } from '@pickup/core/contract/board';
+import { router } from 'expo-router';
+import { useText } from '@/text';
+import { followingRun } from './model/following-run';
+import { useRuns } from './offline/use-board';
+import { boardText } from './text';
+
+/** The way on to the van's next run. It takes this board's place, so Back still leads home. */
+export function useFollowingRun(board: Board): { label: string; onPress: () => void } | undefined {
+  const t = useText(boardText);
+  const run = followingRun(useRuns().data?.runs ?? [], board);
+  return (
+    run && {
+      label: t.followingRun([run.departureTime, run.route.name].filter(Boolean).join(' ')),
+      onPress: () => router.replace(`/board/${run.route.id}`),
+    }
+  );
+}

@@ -1,0 +1,24 @@
+import type { Run } from '@pickup/core/contract/board';
+import type { ReactNode } from 'react';
+import { EmptyVanCheck } from '@/features/board';
+import { useText } from '@/text';
+import { Banner } from '@/ui/banner';
+import { homeText } from './text';
+
+/** Each van's empty-van check that is still owed, once however many runs the van makes. */
+export function OwedChecks({ runs }: { runs: readonly Run[] }): ReactNode {
+  const t = useText(homeText);
+  const vans = new Map(
+    runs.filter(({ duty }) => duty === 'chaperone').map(({ van }) => [van.uncheckedTrip?.id, van]),
+  );
+  return Array.from(vans.values(), (van) => {
+    const trip = van.uncheckedTrip;
+    return (
+      trip && (
+        <Banner key={trip.id} tone="danger" title={t.checkOwed(trip.routeName)}>
+          <EmptyVanCheck trip={trip} van={van} heads={van.headCount} />
+        </Banner>
+      )
+    );
+  });
+}
