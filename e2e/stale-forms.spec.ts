@@ -1,3 +1,11 @@
+import {
+  createVehicle,
+  getAcademy,
+  updateAcademy,
+  updateVehicle,
+} from '@pickup/core/contract/academy';
+import { getMe, updateProfile } from '@pickup/core/contract/accounts';
+import { DEFAULT_ALERT_TIMES, getAlertTimes, setAlertTimes } from '@pickup/core/contract/alerts';
 import { listRoutes, updateRoute } from '@pickup/core/contract/routes';
 import { listStudents, setLinkConsent } from '@pickup/core/contract/students';
 import type { Page } from '@playwright/test';
@@ -99,4 +107,46 @@ test('nor do a route’s form and consent in bulk undo another’s change', asyn
     { guardians: [{ linkConsent: false }] },
     { guardians: [{ linkConsent: true }] },
   ]);
+});
+
+test('nor do the academy’s settings and the profile', async ({ page, academy, signIn }) => {
+  const { admin } = academy;
+  const vehicle = await admin.call(createVehicle, { body: { name: '1호차' } });
+  const { button, field, save } = rosterPage(page);
+  await signIn(page, admin, '/admin/academy');
+
+  await button('수정: 기본 정보').click();
+  await field('학원 이름').fill('새빛수학');
+  await admin.call(updateAcademy, { body: { phone: '02-000-1234' } });
+  await expectRefused(page);
+  await save();
+
+  await button('1호차').click();
+  await field('기사님').fill('김기사');
+  await admin.call(updateVehicle, { params: vehicle, body: { ...vehicle, plate: '70가 0001' } });
+  await expectRefused(page);
+  await save();
+  expect(await admin.call(getAcademy)).toMatchObject({
+    name: '새빛수학',
+    phone: '02-000-1234',
+    vehicles: [{ driverName: '김기사', plate: '70가 0001' }],
+  });
+
+  const standstill = field('학생을 태운 채 정차 (분)');
+  await admin.call(setAlertTimes, { body: { ...DEFAULT_ALERT_TIMES, noTap: 15 } });
+  await expectRefused(page, '알림 시간 저장');
+  // This form stays open, so its second save must be based on its first.
+  for (const standingStill of [8, 7]) {
+    await standstill.fill(String(standingStill));
+    await button('알림 시간 저장').click();
+    await expect.poll(() => admin.call(getAlertTimes)).toMatchObject({ noTap: 15, standingStill });
+  }
+
+  await page.goto('/settings');
+  await button('수정').click();
+  await field('이름').fill('한지수');
+  await admin.call(updateProfile, { body: { name: admin.name, phone: '010-0000-9003' } });
+  await expectRefused(page);
+  await save();
+  expect(await admin.call(getMe)).toMatchObject({ name: '한지수', phone: '+821000009003' });
 });

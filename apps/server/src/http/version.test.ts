@@ -6,6 +6,7 @@ import {
   updateVehicle,
 } from '@pickup/core/contract/academy';
 import { getMe, setLocationConsent, updateProfile } from '@pickup/core/contract/accounts';
+import { getAlertTimes, setAlertTimes } from '@pickup/core/contract/alerts';
 import { createRoute, listRoutes, updateRoute } from '@pickup/core/contract/routes';
 import { listStudents, updateStudent } from '@pickup/core/contract/students';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -53,6 +54,19 @@ const FORMS: Record<string, (academy: Academy) => Form | Promise<Form>> = {
     read: () => admin.call(getAcademy),
     save: (body) => admin.call(updateAcademy, { body }),
   }),
+  async 'alert times'({ admin }) {
+    const times = await admin.call(getAlertTimes);
+    // Each name stands for a number of minutes.
+    const names = ' 가나다라마바';
+    const named = ({ noTap, version }: typeof times) => ({ name: names[noTap]!, version });
+    return {
+      read: () => admin.call(getAlertTimes).then(named),
+      save: ({ name, version }) =>
+        admin
+          .call(setAlertTimes, { body: { ...times, noTap: names.indexOf(name), version } })
+          .then(named),
+    };
+  },
   profile: ({ admin }) => ({
     read: () => admin.call(getMe),
     save: (change) => admin.call(updateProfile, { body: { ...change, phone: '010-0000-1001' } }),

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, Instant } from './fields.ts';
 import { Send } from './sends.ts';
+import { Version } from './version.ts';
 
 /** The gravest first. */
 export const AlertKind = z.enum([
@@ -110,12 +111,14 @@ export const DEFAULT_ALERT_TIMES: AlertTimes = {
   escalation: 3,
 };
 
+const VersionedAlertTimes = AlertTimes.extend({ version: Version });
+
 export const getAlertTimes = endpoint({
   method: 'GET',
   path: '/academy/alert-times',
   access: 'admin',
   summary: 'How long the watchdog waits before each alert',
-  response: AlertTimes,
+  response: VersionedAlertTimes,
 });
 
 export const setAlertTimes = endpoint({
@@ -123,6 +126,6 @@ export const setAlertTimes = endpoint({
   path: '/academy/alert-times',
   access: 'admin',
   summary: 'Change how long the watchdog waits; a time that is left out stays as it is',
-  body: AlertTimes.partial({ aboardTooLong: true }),
-  response: AlertTimes,
+  body: VersionedAlertTimes.partial({ aboardTooLong: true, version: true }),
+  response: VersionedAlertTimes,
 });

@@ -1,24 +1,29 @@
 import { AlertTimes, getAlertTimes, setAlertTimes } from '@pickup/core/contract/alerts';
+import type { Versioned } from '@pickup/core/contract/version';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { call } from '@/api/client';
 import { change, useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
-import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { FormError } from '@/ui/form-error';
 import { Inline, Section } from '@/ui/layout';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
-import { useForm } from '@/ui/use-form';
+import { useEditForm } from '@/ui/use-edit-form';
 import { alertText } from './text';
 
-function Fields({ times }: { times: AlertTimes }): ReactNode {
+function Fields({ times }: { times: Versioned<AlertTimes> }): ReactNode {
   const t = useText(alertText);
   const { saved } = useText(commonText);
-  const form = useForm(AlertTimes, times, async (body) => {
-    await change(setAlertTimes, { body });
-    toast(saved);
+  const form = useEditForm(AlertTimes, {
+    saved: times,
+    draftOf: ({ version, ...minutes }) => minutes,
+    reload: () => call(getAlertTimes),
+    save: (body) => change(setAlertTimes, { body }),
+    onSaved: () => toast(saved),
   });
   return (
     <>
@@ -43,7 +48,7 @@ function Fields({ times }: { times: AlertTimes }): ReactNode {
           />
         ))}
       </Inline>
-      <ErrorBanner error={form.error} />
+      <FormError error={form.error} />
       <Inline>
         <Button label={t.saveTimes} busy={form.busy} onPress={form.submit} />
       </Inline>

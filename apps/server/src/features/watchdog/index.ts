@@ -1,17 +1,15 @@
 import {
   AlertKind,
   createSighting,
-  DEFAULT_ALERT_TIMES,
-  getAlertTimes,
   getWatchdogState,
   listAlerts,
   listRepeatedSightings,
-  setAlertTimes,
   type Alert,
 } from '@pickup/core/contract/alerts';
 import { sql } from 'kysely';
 import { withinReach } from '../../access/route-reach.ts';
 import type { Feature } from '../../http/feature.ts';
+import { serveAlertTimes } from './alert-times.ts';
 import { recordSighting, repeatedSightings } from './sightings.ts';
 import { attend } from './sweep.ts';
 import { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
@@ -54,23 +52,5 @@ export const watchdog: Feature = (api, services) => {
     return { behind: lagMs > MAX_WATCHDOG_LAG, lagMs };
   });
 
-  api.serve(getAlertTimes, async ({ inAcademy }) => {
-    const setting = await inAcademy((db) =>
-      db.selectFrom('alertSetting').select('times').executeTakeFirst(),
-    );
-    return { ...DEFAULT_ALERT_TIMES, ...setting?.times };
-  });
-
-  api.serve(setAlertTimes, async ({ body, inAcademy }) => {
-    const merged = sql<string>`alert_setting.times || excluded.times`;
-    const setting = await inAcademy((db) =>
-      db
-        .insertInto('alertSetting')
-        .values({ times: JSON.stringify(body) })
-        .onConflict((conflict) => conflict.column('academyId').doUpdateSet({ times: merged }))
-        .returning('times')
-        .executeTakeFirstOrThrow(),
-    );
-    return { ...DEFAULT_ALERT_TIMES, ...setting.times };
-  });
+  serveAlertTimes(api);
 };
