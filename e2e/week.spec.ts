@@ -139,6 +139,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await van.correct(OLDER);
     await van.expectStatus(OLDER, 'aboard');
     await expectTold('3 정정');
+    await clock.set('2027-03-10T16:02:00+09:00');
     await van.alight(YOUNGER, OLDER);
     await expect(van.trip).toContainText('운행 종료');
     await expectTold('1 김민준 학생이 푸른초에서 하차', '3 김민준 학생이 중앙공원에서 하차');
