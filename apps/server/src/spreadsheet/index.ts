@@ -1,5 +1,6 @@
 import { extname } from 'node:path';
 import { ApiError } from '@pickup/core/api-error';
+import { MEGABYTE } from '@pickup/core/contract/spreadsheet';
 import type { FastifyReply } from 'fastify';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
@@ -24,18 +25,33 @@ const writers = new Piscina({
 });
 
 // A file's cells can be counted only once it is parsed. This heap bounds the parsing, in any format.
-const reader = new Piscina({
-  ...THREADS,
-  maxThreads: 1,
-  resourceLimits: { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 16 },
-});
+const newReader = (): Piscina =>
+  new Piscina({
+    ...THREADS,
+    maxThreads: 1,
+    resourceLimits: { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 16 },
+  });
+let reader = newReader();
 // Piscina would queue files too, but a file's time to be read would run out while it waited.
 const inTurn = pLimit(1);
 
 const MAX_READING_MILLIS = 20_000;
 
-export const readWorkbook = (bytes: Uint8Array): Promise<TextSheet[]> =>
-  inTurn(readOnThread, bytes);
+export function readWorkbook(bytes: Uint8Array): Promise<TextSheet[]> {
+  return inTurn(async () => {
+    try {
+      return await readOnThread(bytes);
+    } finally {
+      if (bytes.length > MEGABYTE) await replaceReader();
+    }
+  });
+}
+
+/** An idle thread would keep the memory that a large file took, just when the import needs more. */
+async function replaceReader(): Promise<void> {
+  await reader.destroy();
+  reader = newReader();
+}
 
 async function readOnThread(bytes: Uint8Array): Promise<TextSheet[]> {
   const signal = AbortSignal.timeout(MAX_READING_MILLIS);
