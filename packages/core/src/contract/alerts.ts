@@ -3,6 +3,7 @@ import { AlertKind } from './alert-kind.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, Instant } from './fields.ts';
 import { Send } from './sends.ts';
+import { Version } from './version.ts';
 
 export { AlertKind };
 
@@ -102,12 +103,14 @@ export const DEFAULT_ALERT_TIMES: AlertTimes = {
   escalation: 3,
 };
 
+const VersionedAlertTimes = AlertTimes.extend({ version: Version });
+
 export const getAlertTimes = endpoint({
   method: 'GET',
   path: '/academy/alert-times',
   access: 'admin',
   summary: 'How long the watchdog waits before each alert',
-  response: AlertTimes,
+  response: VersionedAlertTimes,
 });
 
 export const setAlertTimes = endpoint({
@@ -115,6 +118,6 @@ export const setAlertTimes = endpoint({
   path: '/academy/alert-times',
   access: 'admin',
   summary: 'Change how long the watchdog waits; a time that is left out stays as it is',
-  body: AlertTimes.partial({ aboardTooLong: true }),
-  response: AlertTimes,
+  body: VersionedAlertTimes.partial({ aboardTooLong: true, version: true }),
+  response: VersionedAlertTimes,
 });
