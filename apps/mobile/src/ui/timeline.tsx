@@ -9,9 +9,11 @@ export interface TimelineStop {
   time: string;
   title: string;
   /** `void` is struck out; `faint` has not happened yet, or is a mere aside. */
-  look?: 'current' | 'faint' | 'void';
+  look?: 'current' | 'faint' | 'void' | 'alarm';
   children?: ReactNode;
 }
+
+const INKS = { current: 'ink', faint: 'inkSoft', void: 'inkSoft', alarm: 'danger' } as const;
 
 /** Happenings along the route line. */
 export function Timeline({ stops }: { stops: readonly TimelineStop[] }): ReactNode {
@@ -20,9 +22,9 @@ export function Timeline({ stops }: { stops: readonly TimelineStop[] }): ReactNo
     <View role="list">
       {stops.map(({ key, time, title, look, children }, index) => {
         const last = index === stops.length - 1;
-        const color = look === 'faint' || look === 'void' ? 'inkSoft' : 'ink';
+        const color = look ? INKS[look] : 'ink';
         const ring = {
-          borderColor: color === 'ink' ? colors.ink : colors.outline,
+          borderColor: color === 'inkSoft' ? colors.outline : colors[color],
           backgroundColor: look === 'current' ? colors.accent : colors.ground,
         };
         return (

@@ -33,10 +33,15 @@ export function RecordTable({ lines, header, empty }: RecordTableProps): ReactNo
 
   const columns: TableColumn<Line>[] = [
     { title: words.date, cell: ({ day }) => common.day(day) },
-    { title: words.route, flex: 1.2, cell: what },
+    { title: words.route, flex: 1.6, cell: what },
     { title: words.time, cell: when },
-    { title: t.driver, flex: 0.8, cell: ({ trip }) => trip?.driverName },
+    { title: words.driver, flex: 0.8, cell: ({ trip }) => trip?.driverName },
     { title: words.chaperone, flex: 0.8, cell: ({ trip }) => trip?.chaperoneName },
+    {
+      title: words.students,
+      flex: 0.6,
+      cell: ({ trip }) => trip && words.studentCount(trip.studentCount),
+    },
     { title: words.belts, cell: ({ trip }) => trip && <CheckChip made={trip.belts} /> },
     {
       title: words.emptyVan,
@@ -63,5 +68,5 @@ export function RecordTable({ lines, header, empty }: RecordTableProps): ReactNo
   }
 
   const items = lines.map((line) => ({ ...line, id: line.trip?.id ?? line.day })).reverse();
-  return <Table {...{ items, columns, narrow, header, empty }} />;
+  return <Table items={items} columns={columns} narrow={narrow} header={header} empty={empty} />;
 }

@@ -13,6 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { fetchBytes } from '@/api/client';
 import { download } from '@/api/download';
 import { useAnswer } from '@/api/queries';
+import { tripText } from '@/features/trips';
 import { printPage } from '@/platform/print';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
@@ -72,6 +73,7 @@ function Outputs({ record: { quarter, vehicle, lines } }: { record: SafetyRecord
 
 export function SafetyScreen(): ReactNode {
   const t = useText(safetyText);
+  const words = useText(tripText);
   const current = quarterOf(seoulDay(useNow(HOUR)));
   const [quarter, setQuarter] = useState(current);
   const [chosenId, setChosenId] = useState<string | null>();
@@ -103,7 +105,7 @@ export function SafetyScreen(): ReactNode {
         />
         {vehicle && (
           <Select
-            label={t.vehicle}
+            label={words.vehicle}
             options={vehicles}
             value={vehicle.value}
             onChange={setChosenId}
@@ -131,7 +133,7 @@ export function SafetyScreen(): ReactNode {
 
   return (
     <Screen title={t.title} width="full" scroll={false}>
-      <RecordTable lines={record.data?.lines ?? []} {...{ header, empty }} />
+      <RecordTable lines={record.data?.lines ?? []} header={header} empty={empty} />
     </Screen>
   );
 }

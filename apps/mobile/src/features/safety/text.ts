@@ -5,7 +5,6 @@ export const safetyText = defineText({
     title: '안전운행기록',
     quarter: '분기',
     quarterName: (year: number, number: number) => `${year}년 ${number}분기`,
-    vehicle: '차량',
     noVehicle: '차량 미지정',
     unassigned: '차량이 지정되지 않은 운행이 있습니다',
     unassignedAdvice:
@@ -15,7 +14,6 @@ export const safetyText = defineText({
     addVehicle: '차량 등록하기',
     download: '엑셀 파일 받기',
     print: '인쇄',
-    driver: '운전자',
     idle: '미운행',
     closed: '미운행 (휴원)',
     totals: (trips: number, belts: number, empty: number, idle: number) =>
@@ -25,7 +23,6 @@ export const safetyText = defineText({
     title: 'Safety record',
     quarter: 'Quarter',
     quarterName: (year, number) => `Q${number} ${year}`,
-    vehicle: 'Vehicle',
     noVehicle: 'No vehicle',
     unassigned: 'Some trips had no vehicle',
     unassignedAdvice:
@@ -35,7 +32,6 @@ export const safetyText = defineText({
     addVehicle: 'Add a vehicle',
     download: 'Download xlsx',
     print: 'Print',
-    driver: 'Driver',
     idle: 'Idle',
     closed: 'Idle (closed)',
     totals: (trips, belts, empty, idle) =>

@@ -1,5 +1,4 @@
 import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
-import type { Today } from '@pickup/core/contract/today';
 import { useState, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { AlertBanner, RepeatedSightings, WatchdogBanner } from '@/features/alerts';
@@ -9,6 +8,8 @@ import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
+import { Concerns, type ConcernsProps } from './concerns';
+import { isAsPlanned } from './model/children';
 import { todayText } from './text';
 
 function CallChaperone({ chaperoneName: name, chaperonePhone: phone }: Alert): ReactNode {
@@ -29,25 +30,15 @@ function CallChaperone({ chaperoneName: name, chaperonePhone: phone }: Alert): R
   );
 }
 
-interface AttentionProps {
-  today: Today;
-  onFind: (name: string) => void;
+interface AttentionProps extends ConcernsProps {
+  outOfDate: boolean;
 }
 
 /** Whatever needs a person now, the gravest first. */
-export function Attention({ today, onFind }: AttentionProps): ReactNode {
+export function Attention({ today, names, outOfDate, onFind }: AttentionProps): ReactNode {
   const t = useText(todayText);
   const alerts = useAnswer(listAlerts);
-  const noShows = today.runs.flatMap(({ route, seats }) =>
-    seats
-      .filter(({ standing }) => standing === 'no_show')
-      .map(({ studentId, stopName }) => ({
-        key: route.id + studentId,
-        name: today.students.find(({ id }) => id === studentId)?.name ?? '',
-        place: [route.name, stopName].filter(Boolean).join(' · '),
-      })),
-  );
-  const allWell = alerts.isSuccess && alerts.data.length + noShows.length === 0;
+  const allWell = alerts.isSuccess && alerts.data.length === 0 && !outOfDate && isAsPlanned(today);
 
   return (
     <Column gap={12} role="group" aria-label={t.needsPerson}>
@@ -57,20 +48,12 @@ export function Attention({ today, onFind }: AttentionProps): ReactNode {
           <CallChaperone {...alert} />
         </AlertBanner>
       ))}
-      {noShows.map(({ key, name, place }) => (
-        <Banner key={key} tone="danger" icon="person" title={t.noShow(name)} message={place}>
-          <Button
-            label={t.seeChild}
-            aria-label={`${t.seeChild}: ${name}`}
-            onPress={() => onFind(name)}
-          />
-        </Banner>
-      ))}
+      <Concerns today={today} names={names} onFind={onFind} />
       <GatewayBanner />
       <FailedNotices day={today.day} />
       <RepeatedSightings />
       <WatchdogBanner>
-        {allWell && <Banner tone="done" icon="shield" title={t.noAlerts} />}
+        {allWell && <Banner tone="done" icon="shield" title={t.allWell} />}
       </WatchdogBanner>
     </Column>
   );

@@ -1,121 +1,21 @@
-import { placeOf as plannedPlaceOf } from '@pickup/core/runs/place';
-import type { EventType } from '@pickup/core/runs/taps';
 import type { Route } from '@pickup/core/contract/roster-entities';
-import {
-  getStudentDay,
-  type TodayRider,
-  type StudentDay,
-  type Today,
-} from '@pickup/core/contract/today';
-import { seoulTime } from '@pickup/core/seoul-time';
+import { getStudentDay, type Today } from '@pickup/core/contract/today';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { CallSheet } from '@/features/calls';
-import { ExceptionList } from '@/features/exceptions';
-import { NoticeStatus } from '@/features/notices';
-import { eventStop } from '@/features/trips';
+import { ExceptionList, ExceptionSheet } from '@/features/exceptions';
 import { useText } from '@/text';
-import { IconButton } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Column, Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { Timeline, type TimelineStop } from '@/ui/timeline';
-import { standingChip } from './standing';
+import { DayLine } from './day-line';
+import { standingChip } from './looks';
+import { currentOf, ridesOf } from './model/children';
 import { todayText } from './text';
-import { useVans } from './use-vans';
-
-type Ride = TodayRider & { route: Route };
-
-export const ridesOf = ({ runs }: Today, id: string): Ride[] =>
-  runs.flatMap(({ route, seats }) =>
-    seats.filter(({ studentId }) => studentId === id).map((seat) => ({ ...seat, route })),
-  );
-
-/** The ride that best says where the child is now. */
-const currentOf = (rides: Ride[]): Ride | undefined =>
-  rides.find(({ standing }) => standing === 'aboard') ??
-  rides.findLast(({ standing }) => standing !== 'waiting' && standing !== 'absent') ??
-  rides[0];
-
-function placeOf(type: EventType, stopName: string, route?: Route): ReactNode {
-  const stop = route && plannedPlaceOf(type, route) === 'stop' && stopName;
-  return <Text>{[route?.name, stop].filter(Boolean).join(' · ')}</Text>;
-}
-
-function DayLine({
-  today,
-  rides,
-  day,
-}: {
-  today: Today;
-  rides: Ride[];
-  day: StudentDay;
-}): ReactNode {
-  const t = useText(todayText);
-  const vans = useVans();
-
-  const past = day.events.map((event) => {
-    const run = today.runs.find(({ route }) => route.id === event.routeId);
-    const notices = day.notices.filter(({ eventId }) => eventId === event.id);
-    return eventStop(
-      event,
-      today.day,
-      <>
-        {placeOf(event.type, event.stopName, run?.route)}
-        {notices.map((notice) => (
-          <Inline key={notice.id}>
-            <Text variant="small" color="inkSoft">
-              {day.guardians.find(({ phone }) => phone === notice.recipient)?.name || t.guardian}
-            </Text>
-            <NoticeStatus notice={notice} />
-          </Inline>
-        ))}
-      </>,
-    );
-  });
-
-  // The ride under way ends before any other begins, even one that was due earlier.
-  const inTurn = ['aboard', 'waiting'].flatMap((it) =>
-    rides.filter(({ standing }) => standing === it),
-  );
-  const ahead = inTurn.map(({ route, studentId, standing, stopName }): TimelineStop => {
-    const estimate = vans
-      .find(({ routeId }) => routeId === route.id)
-      ?.estimates.find((it) => it.studentId === studentId)?.estimate;
-    const leaving = route.direction === 'to_academy' ? 'arrival' : 'alighting';
-    const type = standing === 'aboard' ? leaving : 'boarding';
-    const note = estimate
-      ? estimate.state !== 'expected' && t.noEstimate[estimate.state]
-      : type === 'boarding' && route.departureTime && t.departs(route.departureTime);
-    return {
-      key: route.id,
-      time: estimate?.state === 'expected' ? seoulTime(estimate.at) : '',
-      title: t.ahead[type],
-      look: estimate ? 'current' : 'faint',
-      children: (
-        <>
-          {placeOf(type, stopName, route)}
-          {Boolean(note) && (
-            <Text variant="small" color="inkSoft">
-              {note}
-            </Text>
-          )}
-        </>
-      ),
-    };
-  });
-
-  const stops = [...past, ...ahead];
-  return (
-    <>
-      {stops.length > 0 && <Timeline stops={stops} />}
-      <ExceptionList exceptions={day.exceptions} />
-    </>
-  );
-}
 
 export function ChildDay({
   today,
@@ -128,8 +28,10 @@ export function ChildDay({
   const { line } = useColors();
   const query = useAnswer(getStudentDay, { params: { id: child.id } });
   const [calling, setCalling] = useState(false);
+  const [excusing, setExcusing] = useState<Route>();
   const rides = ridesOf(today, child.id);
   const current = currentOf(rides);
+  const unexplained = rides.find(({ standing }) => standing === 'missed' || standing === 'no_show');
 
   return (
     <Column gap={12} testID={`day-${child.name}`} style={[styles.day, { borderColor: line }]}>
@@ -140,7 +42,7 @@ export function ChildDay({
           </Text>
           {child.grade !== '' && <Text color="inkSoft">{child.grade}</Text>}
           <View>
-            <Chip {...(current ? standingChip(current.standing) : { label: t.notRiding })} />
+            <Chip {...(current ? standingChip(current) : { label: t.notRiding })} />
           </View>
         </Inline>
         <IconButton
@@ -151,7 +53,36 @@ export function ChildDay({
           onPress={() => setCalling(true)}
         />
       </View>
-      <Loaded query={query}>{(day) => <DayLine {...{ today, rides, day }} />}</Loaded>
+      <Loaded query={query}>
+        {(day) => (
+          <>
+            <DayLine today={today} rides={rides} day={day} />
+            {/* A no-show that was tapped is on the line already. */}
+            <ExceptionList
+              exceptions={day.exceptions.filter(
+                ({ id }) => !day.events.some((event) => event.id === id),
+              )}
+            />
+          </>
+        )}
+      </Loaded>
+      {unexplained && (
+        <Inline>
+          <Button
+            icon="calendar"
+            label={t.recordAbsence}
+            onPress={() => setExcusing(unexplained.run.route)}
+          />
+        </Inline>
+      )}
+      {excusing && (
+        <ExceptionSheet
+          kind="absence"
+          student={{ ...child, rides: [] }}
+          route={excusing}
+          onClose={() => setExcusing(undefined)}
+        />
+      )}
       {calling && query.data && (
         <CallSheet student={{ ...child, ...query.data }} onClose={() => setCalling(false)} />
       )}

@@ -1,59 +1,70 @@
-import type { TodayRider, Today, TodayRun } from '@pickup/core/contract/today';
+import type { Today } from '@pickup/core/contract/today';
+import { seoulTime } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonText, useText } from '@/text';
 import { Inline, Section } from '@/ui/layout';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { RunRow } from './run-row';
+import { countChildren } from './model/children';
+import { dayClockOf } from './model/day-clock';
+import { vanDaysOf } from './model/van-days';
 import { todayText } from './text';
-import { useVans } from './use-vans';
+import { VanLane } from './van-lane';
 
-/** Vans on the road come first, or by evening the day's finished runs would hide them. */
-const rankOf = ({ trip }: TodayRun): number => (trip ? (trip.state === 'active' ? 0 : 2) : 1);
+/** With more vans than this, their children's names would push the other vans out of sight. */
+const MOST_VANS_DETAILED = 4;
 
-export function Runs({ today }: { today: Today }): ReactNode {
+const COUNTS = [
+  ['aboard', 'aboard'],
+  ['toRide', 'ink'],
+  ['done', 'ink'],
+  ['notRidden', 'inkSoft'],
+] as const;
+
+interface RunsProps {
+  today: Today;
+  names: ReadonlyMap<string, string>;
+}
+
+export function Runs({ today, names }: RunsProps): ReactNode {
   const t = useText(todayText);
   const common = useText(commonText);
-  const vans = useVans();
-  const names = new Map(today.students.map(({ id, name }) => [id, name]));
-  const runs = today.runs
-    .filter(({ trip, seats }) => trip ?? seats.length > 0)
-    .sort((a, b) => rankOf(a) - rankOf(b));
-
-  const count = (...wanted: TodayRider['standing'][]): number =>
-    runs.flatMap(({ seats }) => seats).filter(({ standing }) => wanted.includes(standing)).length;
-  const totals = [
-    [common.status.aboard, count('aboard'), 'aboard'],
-    [common.status.waiting, count('waiting'), 'ink'],
-    [t.arrived, count('alighted', 'walked'), 'done'],
-  ] as const;
-  const date = [common.day(today.day), today.closed && t.closed].filter(Boolean).join(' · ');
+  const counts = countChildren(today);
+  const vans = vanDaysOf(today);
+  const clock = dayClockOf(
+    today,
+    vans.flatMap(({ runs }) => runs),
+  );
+  const moment = `${common.day(today.day)} ${seoulTime(today.asOf)}`;
+  const date = today.closed ? `${moment} · ${t.closed}` : moment;
 
   return (
     <Section title={t.runs} action={<Text color="inkSoft">{date}</Text>}>
-      {runs.length === 0 ? (
+      {vans.length === 0 ? (
         <Empty icon="calendar" title={t.noRuns} />
       ) : (
-        <Inline>
-          {totals.map(([label, total, color]) => (
-            <View key={label} accessible style={{ flexGrow: 1, flexBasis: 80 }}>
+        <Inline testID="child-counts" style={{ alignItems: 'flex-start' }}>
+          {COUNTS.map(([kind, color]) => (
+            <View key={kind} accessible style={{ flexGrow: 1, minWidth: 72 }}>
               <Text variant="display" color={color}>
-                {total}
+                {counts[kind]}
               </Text>
               <Text variant="small" color="inkSoft">
-                {label}
+                {t.counts[kind]}
               </Text>
             </View>
           ))}
         </Inline>
       )}
       <View>
-        {runs.map((run) => (
-          <RunRow
-            key={run.route.id}
-            {...{ run, names }}
-            van={vans.find(({ routeId }) => routeId === run.route.id)}
+        {vans.map((van) => (
+          <VanLane
+            key={van.id}
+            van={van}
+            clock={clock}
+            names={names}
+            roomy={vans.length <= MOST_VANS_DETAILED}
           />
         ))}
       </View>

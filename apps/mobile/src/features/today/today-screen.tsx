@@ -1,6 +1,7 @@
 import { getToday, type Today } from '@pickup/core/contract/today';
+import { fullName, namesakeMarks } from '@pickup/core/namesakes';
 import { nameSearch } from '@pickup/core/search';
-import { seoulTime } from '@pickup/core/seoul-time';
+import { SECOND, seoulTime } from '@pickup/core/seoul-time';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
@@ -13,7 +14,8 @@ import { Empty, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { Attention } from './attention';
-import { ChildDay, ridesOf } from './child-day';
+import { ChildDay } from './child-day';
+import { ridesOf } from './model/children';
 import { Runs } from './runs';
 import { todayText } from './text';
 import { VanMap } from './van-map';
@@ -21,21 +23,38 @@ import { VanMap } from './van-map';
 /** Each child's day is a request, and one consonant matches half an academy. */
 const MOST_DAYS_SHOWN = 5;
 
-function Overview({ today, warning }: { today: Today; warning: ReactNode }): ReactNode {
+/** A run grows late, and a child is missed, with no tap to announce it. */
+const ASK_EVERY = 30 * SECOND;
+
+interface OverviewProps {
+  today: Today;
+  /** The server could not be reached since it gave this answer. */
+  outOfDate: boolean;
+}
+
+function Overview({ today, outOfDate }: OverviewProps): ReactNode {
+  const { students } = today;
   const t = useText(todayText);
   const wide = useIsWide();
   const gutter = useGutter();
   const [typed, setTyped] = useState('');
-  const search = useMemo(() => nameSearch(today.students), [today.students]);
+  const search = useMemo(() => nameSearch(students), [students]);
+  const names = useMemo(() => {
+    const marks = namesakeMarks(students);
+    return new Map(students.map((student) => [student.id, fullName(student, marks)]));
+  }, [students]);
+  const find = (id: string): void => setTyped(students.find((it) => it.id === id)?.name ?? '');
+
   const matches = typed.trim() === '' ? undefined : search(typed);
   const shown = matches?.slice(0, MOST_DAYS_SHOWN);
-  const theirRoutes = shown?.flatMap(({ id }) => ridesOf(today, id)).map(({ route }) => route.id);
-  const hasStudents = today.students.length > 0;
-  const map = <VanMap onlyRouteIds={theirRoutes} />;
+  const theirTrips = shown
+    ?.flatMap(({ id }) => ridesOf(today, id))
+    .flatMap(({ run }) => run.trip?.id ?? []);
+  const hasStudents = students.length > 0;
 
   return (
     <View style={styles.panes}>
-      <View style={styles.pane}>
+      <View style={styles.main}>
         {hasStudents && (
           <SearchField
             label={t.search}
@@ -51,7 +70,7 @@ function Overview({ today, warning }: { today: Today; warning: ReactNode }): Rea
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
         >
-          {warning}
+          {outOfDate && <Banner icon="offline" title={t.outOfDate(seoulTime(today.asOf))} />}
           {shown?.map((child) => (
             <ChildDay key={child.id} today={today} child={child} />
           ))}
@@ -62,32 +81,34 @@ function Overview({ today, warning }: { today: Today; warning: ReactNode }): Rea
             <Text color="inkSoft">{t.moreMatches(matches.length - MOST_DAYS_SHOWN)}</Text>
           )}
           <SetupGuide />
-          {hasStudents && <Attention today={today} onFind={setTyped} />}
-          {!wide && map}
-          {hasStudents && !matches && <Runs today={today} />}
+          {hasStudents && (
+            <Attention today={today} names={names} outOfDate={outOfDate} onFind={find} />
+          )}
+          {hasStudents && !matches && <Runs today={today} names={names} />}
+          {!wide && <VanMap today={today} onlyTripIds={theirTrips} style={styles.mapBelow} />}
         </ScrollView>
       </View>
-      {wide && <View style={[styles.pane, styles.map]}>{map}</View>}
+      {wide && <VanMap today={today} onlyTripIds={theirTrips} style={styles.mapBeside} />}
     </View>
   );
 }
 
 export function TodayScreen(): ReactNode {
   const t = useText(todayText);
-  const query = useAnswer(getToday);
-  const warning = query.isError && (
-    <Banner icon="offline" title={t.outOfDate(seoulTime(query.dataUpdatedAt))} />
-  );
+  const query = useAnswer(getToday, undefined, { refetchInterval: ASK_EVERY });
   return (
     <Screen title={t.title} width="full" scroll={false}>
-      <Loaded query={query}>{(today) => <Overview today={today} warning={warning} />}</Loaded>
+      <Loaded query={query}>
+        {(today) => <Overview today={today} outOfDate={query.isError} />}
+      </Loaded>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  pane: { flex: 1 },
-  map: { marginTop: 8, marginRight: 32, marginBottom: 32 },
+  main: { flex: 2 },
+  mapBelow: { height: 280 },
+  mapBeside: { flex: 1, marginTop: 8, marginRight: 32, marginBottom: 32 },
   content: { gap: 16, paddingTop: 8, paddingBottom: 32 },
 });

@@ -1,48 +1,45 @@
 import { listAlerts } from '@pickup/core/contract/alerts';
+import type { Today } from '@pickup/core/contract/today';
+import { vanOf } from '@pickup/core/runs/trip-rules';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { MapView, type Pin } from '@/map';
-import { useText } from '@/text';
-import { Empty } from '@/ui/states';
-import { RADIUS, useColors, useIsWide } from '@/ui/theme';
-import { todayText } from './text';
 import { useVans } from './use-vans';
 
-/** With `onlyRouteIds`, the vans of those routes alone. */
-export function VanMap({ onlyRouteIds }: { onlyRouteIds?: string[] }): ReactNode {
-  const t = useText(todayText);
-  const { sunken } = useColors();
-  const wide = useIsWide();
-  const alerts = useAnswer(listAlerts).data ?? [];
-  const pins = useVans().flatMap(
-    ({ routeId, tripId, routeName, position, age, stale }): Pin | [] => {
-      if (!position || !age || onlyRouteIds?.includes(routeId) === false) return [];
-      const alarmed = alerts.some((alert) => alert.tripId === tripId);
-      const { lat, lng } = position;
-      return {
-        lat,
-        lng,
-        label: routeName,
-        detail: age,
-        look: alarmed ? 'alarm' : stale ? 'stale' : 'van',
-      };
-    },
-  );
-
-  if (pins.length > 0) {
-    return <MapView drawing={{ stretches: [], pins }} style={wide ? styles.pane : styles.strip} />;
-  }
-  return (
-    wide && (
-      <View style={[styles.pane, { backgroundColor: sunken }]}>
-        <Empty icon="pin" title={t.noVans} message={t.noVansAdvice} />
-      </View>
-    )
-  );
+interface VanMapProps {
+  today: Today;
+  /** The vans on these trips alone. */
+  onlyTripIds?: string[];
+  style: StyleProp<ViewStyle>;
 }
 
-const styles = StyleSheet.create({
-  pane: { flex: 1, justifyContent: 'center', borderRadius: RADIUS },
-  strip: { height: 280 },
-});
+/** It takes room only while a van is out and has a position. */
+export function VanMap({ today, onlyTripIds, style }: VanMapProps): ReactNode {
+  const alerts = useAnswer(listAlerts).data ?? [];
+  const trips = new Map(today.runs.map(({ trip }) => [trip?.id, trip]));
+  function vanOn(tripId: string): string {
+    const trip = trips.get(tripId);
+    return trip ? vanOf(trip) : tripId;
+  }
+  const wanted = onlyTripIds?.map(vanOn);
+
+  // Between two loops a van is on two trips, and its freshest fix is set last.
+  const seen = useVans().sort((a, b) => (b.position?.ageMs ?? 0) - (a.position?.ageMs ?? 0));
+  const pins = new Map<string, Pin>();
+  for (const { tripId, routeName, position, age, stale } of seen) {
+    const van = vanOn(tripId);
+    if (!position || !age || wanted?.includes(van) === false) continue;
+    const calmLook = stale ? 'stale' : 'van';
+    pins.set(van, {
+      lat: position.lat,
+      lng: position.lng,
+      label: trips.get(tripId)?.vehicleName || routeName,
+      detail: age,
+      look: alerts.some((alert) => vanOn(alert.tripId) === van) ? 'alarm' : calmLook,
+    });
+  }
+  return (
+    pins.size > 0 && <MapView drawing={{ stretches: [], pins: [...pins.values()] }} style={style} />
+  );
+}

@@ -8,11 +8,29 @@ import { Text } from '@/ui/text';
 import type { TimelineStop } from '@/ui/timeline';
 import { tripText } from './text';
 
-/** An event on a timeline of `day`, with its reason and its withdrawal. */
-export function eventStop(event: TripEvent, day: Day, details: ReactNode): TimelineStop {
-  const { id, type, occurredAt, reason, createdByName, withdrawnAt, withdrawnByName } = event;
+/** Empty where the place is not known. */
+export function placeText({ place, stopName }: Pick<TripEvent, 'place' | 'stopName'>): string {
+  if (place === null) return '';
+  return place === 'academy' ? textNow(tripText).academy : stopName;
+}
+
+/** An event on a timeline of `day`: where it happened, who tapped it, and who took it back. */
+export function eventStop(
+  event: TripEvent,
+  day: Day,
+  subject: string,
+  more?: ReactNode,
+): TimelineStop {
+  const t = textNow(tripText);
+  const { id, type, occurredAt, receivedBy, withdrawnAt, withdrawnByName } = event;
   const withdrawal =
-    withdrawnAt && textNow(tripText).withdrawn(momentText(withdrawnAt, day), withdrawnByName ?? '');
+    withdrawnAt && t.withdrawn(momentText(withdrawnAt, day), withdrawnByName ?? '');
+  const facts = [
+    placeText(event),
+    receivedBy && t.receivedBy(receivedBy),
+    type !== 'did_not_ride' && event.reason,
+    t.recordedBy(event.createdByName),
+  ];
   return {
     key: id,
     time: momentText(occurredAt, day),
@@ -20,12 +38,11 @@ export function eventStop(event: TripEvent, day: Day, details: ReactNode): Timel
     look: withdrawal ? 'void' : undefined,
     children: (
       <>
-        {details}
-        {reason !== null && (
-          <Text variant="small" color="inkSoft">
-            {reason} · {createdByName}
-          </Text>
-        )}
+        <Text>{subject}</Text>
+        <Text variant="small" color="inkSoft">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        {more}
         {withdrawal !== null && <Chip tone="caution" icon="undo" label={withdrawal} />}
       </>
     ),

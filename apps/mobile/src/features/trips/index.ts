@@ -1,4 +1,4 @@
-export { eventStop } from './event-stop';
+export { eventStop, placeText } from './event-stop';
 export { tripText } from './text';
 export { TripScreen } from './trip-screen';
 export { spanText, TripStateChip } from './trip-state';

@@ -5,17 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { momentText } from '@/text/moment';
-import { Inline, Section } from '@/ui/layout';
+import { Inline } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
-import { Timeline } from '@/ui/timeline';
-import { eventStop } from './event-stop';
 import { tripText } from './text';
 import { TripPath } from './trip-path';
 import { spanText, TripStateChip } from './trip-state';
-import { minutesBetween, storyOf, type TripStory } from './trip-story';
+import { minutesBetween, storyOf } from './trip-story';
+import { TripTimeline } from './trip-timeline';
 
 function Summary({ trip }: { trip: TripDetail }): ReactNode {
   const t = useText(tripText);
@@ -23,10 +22,12 @@ function Summary({ trip }: { trip: TripDetail }): ReactNode {
   const { day, startedAt, endedAt } = trip;
   const confirmed = (at: string | null): string => (at ? momentText(at, day) : t.unconfirmed);
   const facts = [
+    [t.vehicle, `${trip.vehicleName} ${trip.plate}`.trim()],
+    [t.driver, trip.driverName],
     [t.chaperone, trip.chaperoneName],
     [t.belts, confirmed(trip.beltsConfirmedAt)],
     [t.emptyVan, confirmed(trip.emptyConfirmedAt)],
-  ];
+  ].filter(([, value]) => value);
   const extent = [
     common.day(day),
     endedAt && t.minutes(minutesBetween(startedAt, endedAt)),
@@ -57,24 +58,6 @@ function Summary({ trip }: { trip: TripDetail }): ReactNode {
         ))}
       </Inline>
     </Inline>
-  );
-}
-
-function TripTimeline({ trip: { day }, story }: { trip: TripDetail; story: TripStory }): ReactNode {
-  const t = useText(tripText);
-  const taps = story.halts.map(({ first, names }) => ({
-    at: first.occurredAt,
-    ...eventStop(first, day, <Text>{names.join(', ')}</Text>),
-  }));
-  const gaps = story.gaps.map(({ from: at, minutes }) => ({
-    ...{ at, key: at, time: momentText(at, day) },
-    title: t.gap(minutes),
-    look: 'faint' as const,
-  }));
-  return (
-    <Section title={t.timeline}>
-      <Timeline stops={[...taps, ...gaps].sort((a, b) => Date.parse(a.at) - Date.parse(b.at))} />
-    </Section>
   );
 }
 

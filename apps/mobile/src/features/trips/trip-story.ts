@@ -3,7 +3,7 @@ import { drawablePath } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { millisOf, MINUTE } from '@pickup/core/seoul-time';
 
-/** Taps of one kind made together. A withdrawn tap, or one with a reason, stands alone. */
+/** Taps of one kind, place and person. A withdrawn tap, or one with a reason, stands alone. */
 export interface Halt {
   first: TripEvent;
   names: string[];
@@ -23,6 +23,10 @@ const together = (first: TripEvent, next: TripEvent): boolean =>
   plain(first) &&
   plain(next) &&
   first.type === next.type &&
+  first.createdByName === next.createdByName &&
+  first.receivedBy === next.receivedBy &&
+  first.place === next.place &&
+  (first.place !== 'stop' || first.stopName === next.stopName) &&
   millisOf(next.occurredAt) - millisOf(first.occurredAt) < MINUTE;
 
 export const minutesBetween = (from: string, to: string): number =>

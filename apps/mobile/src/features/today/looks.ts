@@ -1,0 +1,44 @@
+import type { Standing } from '@pickup/core/contract/board';
+import type { TodayRider, TodayRun } from '@pickup/core/contract/today';
+import { commonText, textNow } from '@/text';
+import type { ChipProps } from '@/ui/chip';
+import { STATUS_LOOKS } from '@/ui/status-looks';
+import { stateOf, type RunState } from './model/van-days';
+import { todayText } from './text';
+
+type Look = Omit<ChipProps, 'label'>;
+
+const STANDING_LOOKS: Record<Standing, Look> = {
+  ...STATUS_LOOKS,
+  absent: { icon: 'calendar' },
+  moved: { icon: 'swap' },
+  no_show: { tone: 'danger', icon: 'alert' },
+  did_not_ride: { tone: 'danger', icon: 'alert' },
+  missed: { tone: 'danger', icon: 'alert' },
+};
+
+export function standingChip({ standing, stated, seenSince }: TodayRider): ChipProps {
+  const t = textNow(todayText);
+  if (standing === 'missed' && !stated) return { icon: 'info', label: t.perhapsMissed };
+  const words = { ...textNow(commonText).status, ...t.standing };
+  const { tone, icon } = STANDING_LOOKS[standing];
+  return { tone: tone === 'danger' && seenSince ? 'caution' : tone, icon, label: words[standing] };
+}
+
+const RUN_LOOKS: Record<RunState, Look> = {
+  late: { tone: 'caution', icon: 'clock' },
+  active: { tone: 'aboard', icon: 'van' },
+  missed: { tone: 'danger', icon: 'alert' },
+  planned: { icon: 'clock' },
+  ended: { tone: 'done', icon: 'check' },
+  unmade: { icon: 'minus' },
+};
+
+export function runChip(run: TodayRun): ChipProps {
+  const t = textNow(todayText);
+  const state = stateOf(run);
+  const label = state === 'late' ? t.late(run.minutesLate ?? 0) : t.runState[state];
+  const { tone, icon } = RUN_LOOKS[state];
+  const leftSomeone = run.seats.some(({ standing }) => standing === 'missed');
+  return { tone: tone === 'done' && leftSomeone ? 'neutral' : tone, icon, label };
+}
