@@ -15,6 +15,7 @@ test.use({
   serverOptions: { watchdog: true, env: { TILE_URL: `${TILES}/{z}/{x}/{y}.svg` } },
 });
 
+const VAN = '<b>1호차';
 const ROUTE = '<b>1호차 등원';
 
 /** Ten minutes of a curve, with a spike at its third fix and a tunnel halfway. */
@@ -37,7 +38,7 @@ test('the director follows a van, hears of a child left in it, and files its rec
 }) => {
   const vehicle = await server.db
     .insertInto('vehicle')
-    .values({ academyId: academy.id, name: '1호차', driverName: '최기사', createdAt: '2027-03-06' })
+    .values({ academyId: academy.id, name: VAN, driverName: '최기사', createdAt: '2027-03-06' })
     .returning('id')
     .executeTakeFirstOrThrow();
   const van = await academy.addVan(['김민준', '이서연', '박서준'], {
@@ -70,14 +71,14 @@ test('the director follows a van, hears of a child left in it, and files its rec
     await call(createException, {
       body: { kind: 'no_show', studentId: seojun!.id, routeId: van.route.id },
     });
-    await expect(page.getByText('박서준 미탑승')).toBeVisible();
+    await expect(page.getByTestId('concern-noShow')).toContainText('박서준');
 
     await clock.advance(10 * MINUTE);
     await call(uploadPoints, {
       ...trip,
       body: { sentAt: server.clock.now().toISOString(), points },
     });
-    await expect(map).toContainText(ROUTE);
+    await expect(map).toContainText(VAN);
     await expect(map.locator('.leaflet-tile-loaded').first()).toBeAttached();
   });
 
@@ -112,6 +113,9 @@ test('the director follows a van, hears of a child left in it, and files its rec
     await expect(map.locator('path.path')).toHaveCount(2);
     await expect(page.getByRole('listitem').filter({ hasText: '정정' })).toContainText('박서준');
     await expect(page.getByText('위치 기록 끊김 3분')).toBeVisible();
+    const entry = (hasText: string) => page.getByRole('listitem').filter({ hasText });
+    await expect(entry('학원에서 내리지 않음')).toContainText(/김민준.*해제/);
+    await expect(entry('빈 차 확인')).toContainText('정미경');
     await expectAccessible(page);
 
     await page.route('**/leaflet-map-*.js', (route) => route.abort());
@@ -126,7 +130,7 @@ test('the director follows a van, hears of a child left in it, and files its rec
     ).toBeVisible();
     const download = page.waitForEvent('download');
     await page.getByRole('button', { name: '엑셀 파일 받기' }).click();
-    expect((await download).suggestedFilename()).toBe('안전운행기록-2027-Q1-1호차.xlsx');
+    expect((await download).suggestedFilename()).toBe('안전운행기록-2027-Q1-b-1호차.xlsx');
 
     await page.addInitScript('window.print = () => (document.body.dataset.printed = "yes")');
     await page.getByRole('button', { name: '인쇄' }).click();
