@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { getAcademy } from '@pickup/core/contract/academy';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { listStudents } from '@pickup/core/contract/students';
 import { rosterPage } from './support/roster-page.ts';
@@ -62,6 +63,75 @@ test('on a phone, a director adds a route and a student, and later erases them',
   await button('개인정보 영구 삭제').click();
   await button('개인정보 영구 삭제').click();
   await expect(page.getByText('삭제한 학생이 없습니다')).toBeVisible();
+});
+
+test('a director makes a loop, and saving a form neither loses a detail nor confirms a guess', async ({
+  page,
+  academy,
+  signIn,
+}) => {
+  const { button, field, open, pick, save, select, tick } = rosterPage(page);
+  const { call } = academy.admin;
+  const { chaperone } = await academy.addVan(['김민준'], { departureTime: '15:00' });
+  const driver = await academy.addStaff({ name: '최기사' });
+  const stored = () => Promise.all([call(listRoutes), call(listStudents), call(getAcademy)]);
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, academy.admin);
+
+  async function edit(place: string, name: string | RegExp, fill?: () => Promise<void>) {
+    await open(place);
+    await button(name).click();
+    if (place === '학생') await button('학생 정보 수정').click();
+    await fill?.();
+    await save();
+    if (place === '학생') await button('닫기').click();
+  }
+
+  await edit('노선', '1호차', async () => {
+    await field('시각: 1번째 장소').fill('1505');
+    await button('장소 추가').click();
+    await field('2번째 장소').fill('푸른초 정문');
+    await field('시각: 2번째 장소').fill('1525');
+    await field('출발 시각').fill('1510');
+    await button('요일마다 다른 출발 시각').click();
+    await field('수 출발').fill('1400');
+  });
+  await edit('학생', '김민준', async () => {
+    await pick('등원');
+    await pick('2번째 · 15:35');
+    await field('늘 보이는 메모').fill('멀미');
+    await pick('정해진 사람에게 인계');
+    await field('인계받을 사람 1').fill('할머니');
+  });
+  await edit('학원 설정', '차량 추가', async () => {
+    await field('차량 이름').fill('노랑이');
+    await field('학생 좌석 수').fill('12');
+    await tick('정미경');
+    await select('기사님 계정', '최기사');
+  });
+
+  const made = await stored();
+  const [[route], [student], { vehicles }] = made;
+  expect(route).toMatchObject({
+    weekdayTimes: [{ weekday: 3, departureTime: '14:00' }],
+    visits: [
+      { plannedTime: '15:15', orderStated: false },
+      { plannedTime: '15:35', orderStated: true, stopId: route!.visits[0]!.stopId },
+    ],
+  });
+  expect(student).toMatchObject({
+    note: '멀미',
+    handoverTo: ['할머니'],
+    rides: [{ direction: 'to_academy', visitId: route!.visits[1]!.id, weekdaysStated: false }],
+  });
+  expect(vehicles).toMatchObject([
+    { seats: 12, chaperoneIds: [chaperone.id], driverId: driver.id },
+  ]);
+
+  await edit('노선', '1호차');
+  await edit('학생', '김민준');
+  await edit('학원 설정', /^노랑이/);
+  expect(await stored()).toEqual(made);
 });
 
 test('on a PC, a director corrects an import, records consent, and exports', async ({

@@ -1,59 +1,30 @@
-import { found } from '@pickup/core/api-error';
-import {
-  createVehicle,
-  deleteVehicle,
-  getAcademy,
-  updateVehicle,
-  VehicleInput,
-  type Vehicle,
-} from '@pickup/core/contract/academy';
+import { deleteVehicle, type Vehicle } from '@pickup/core/contract/academy';
+import { listStaff } from '@pickup/core/contract/staff';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { call } from '@/api/client';
-import { change } from '@/api/queries';
+import { change, useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button, IconButton } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
-import { FormSheet } from '@/ui/form-sheet';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { FormField } from '@/ui/text-field';
-import { useEditForm } from '@/ui/use-edit-form';
 import { academyText } from './text';
-
-function VehicleForm({ vehicle, onClose }: { vehicle?: Vehicle; onClose: () => void }): ReactNode {
-  const t = useText(academyText);
-  const form = useEditForm(VehicleInput, {
-    saved: vehicle,
-    draftOf: (saved) => saved ?? { name: '', plate: '', driverName: '' },
-    reload: async ({ id }) => found((await call(getAcademy)).vehicles.find((it) => it.id === id)),
-    save: (body) =>
-      vehicle
-        ? change(updateVehicle, { params: { id: vehicle.id }, body })
-        : change(createVehicle, { body }),
-    onSaved: onClose,
-  });
-  return (
-    <FormSheet title={vehicle?.name ?? t.addVehicle} form={form} onClose={onClose}>
-      <FormField
-        form={form}
-        name="name"
-        label={t.vehicleName}
-        placeholder={t.vehicleExample}
-        autoFocus={!vehicle}
-      />
-      <FormField form={form} name="plate" label={t.plate} />
-      <FormField form={form} name="driverName" label={t.driver} />
-    </FormSheet>
-  );
-}
+import { VehicleForm } from './vehicle-form';
 
 export function Vehicles({ vehicles }: { vehicles: readonly Vehicle[] }): ReactNode {
   const t = useText(academyText);
   const common = useText(commonText);
   const [editing, setEditing] = useState<{ vehicle?: Vehicle }>();
   const [deleting, setDeleting] = useState<Vehicle>();
+  const { data: staff = [] } = useAnswer(listStaff);
+  const nameOf = (id: string): string | undefined => staff.find((it) => it.id === id)?.name;
+
+  function detailOf({ plate, seats, chaperoneIds, driverId, driverName }: Vehicle): string {
+    const crew = [...chaperoneIds.map(nameOf), driverId ? nameOf(driverId) : driverName];
+    return [plate, seats && t.seatCount(seats), ...crew].filter(Boolean).join(' · ');
+  }
+
   return (
     <Section
       title={t.vehicles}
@@ -66,7 +37,7 @@ export function Vehicles({ vehicles }: { vehicles: readonly Vehicle[] }): ReactN
             key={vehicle.id}
             icon="van"
             title={vehicle.name}
-            detail={[vehicle.plate, vehicle.driverName].filter(Boolean).join(' · ')}
+            detail={detailOf(vehicle)}
             end={
               <IconButton
                 icon="trash"

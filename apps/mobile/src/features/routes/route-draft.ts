@@ -1,7 +1,10 @@
-import { Name, TimeOfDay } from '@pickup/core/contract/fields';
+import { Name, TimeOfDay, Weekday } from '@pickup/core/contract/fields';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { NewRoute } from '@pickup/core/contract/routes';
+import { addMinutes, minutesOf } from '@pickup/core/timetable/times';
+import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
 import * as z from 'zod';
+import type { Form } from '@/ui/use-form';
 
 /** A number pad has no colon, so 930 and 9:30 are both 09:30. */
 const TypedTime = z
@@ -12,16 +15,106 @@ const TypedTime = z
   )
   .pipe(TimeOfDay.nullable());
 
-/** A route as its form holds it: each stop remembers the name under which it was saved. */
-export const RouteDraft = NewRoute.required().extend({
+/** null while it is not a time. */
+export const timeTyped = (typed: string): string | null => TypedTime.safeParse(typed).data ?? null;
+
+/** A visit keeps its distance from the departure when that moves. */
+export function shiftTyped(typed: string, fromDeparture: string, toDeparture: string): string {
+  const time = timeTyped(typed);
+  return time ? addMinutes(time, minutesOf(toDeparture) - minutesOf(fromDeparture)) : typed;
+}
+
+const VisitDraft = z.object({
+  id: z.string().optional(),
+  stopName: Name,
+  plannedTime: TypedTime,
+  orderStated: z.boolean(),
+  savedName: z.string().nullable(),
+  savedAs: z.object({ id: z.string() }).nullable(),
+});
+
+export const NEW_VISIT: z.input<typeof VisitDraft> = {
+  stopName: '',
+  plannedTime: '',
+  orderStated: true,
+  savedName: null,
+  savedAs: null,
+};
+
+/**
+ * A stop is renamed, and keeps what was learned of it, when all its visits are given one name that
+ * is new to the route. Any other change of name sends that visit to another stop.
+ */
+function renamedStopsOf(
+  visits: z.output<typeof VisitDraft>[],
+  savedNames: string[],
+): { from: string; to: string }[] {
+  return [...new Set(savedNames)].flatMap((from) => {
+    const to = visits.find(({ savedName }) => savedName === from)?.stopName;
+    if (to === undefined || savedNames.includes(to)) return [];
+    const alone = visits.every((visit) => (visit.savedName === from) === (visit.stopName === to));
+    return alone ? { from, to } : [];
+  });
+}
+
+const WeekdayDraft = z.object({
+  weekday: Weekday,
   departureTime: TypedTime,
-  stops: z.array(z.object({ name: Name, savedAs: z.object({ name: z.string() }).nullable() })),
+  savedAs: z.object({ weekday: Weekday }),
 });
 
-const NEW_ROUTE = { name: '', chaperoneIds: [], active: true, direction: null, vehicleId: null };
+/** A route as its form holds it. What the form does not show is not sent, and so stays. */
+export const RouteDraft = NewRoute.required()
+  .pick({
+    name: true,
+    chaperoneIds: true,
+    active: true,
+    direction: true,
+    vehicleId: true,
+    ridersConfirmed: true,
+  })
+  .extend({
+    departureTime: TypedTime,
+    /** The last whole departure time, by which the visits are timed. */
+    timedFrom: z.string().nullable(),
+    weekdayTimes: z.array(WeekdayDraft),
+    visits: z.array(VisitDraft),
+    savedNames: z.array(z.string()),
+  })
+  .transform((draft) => ({
+    route: NewRoute.parse({
+      ...draft,
+      weekdayTimes: draft.weekdayTimes.filter(({ departureTime }) => departureTime),
+    }),
+    renamedStops: renamedStopsOf(draft.visits, draft.savedNames),
+  }));
 
-export const draftOfRoute = (route?: Route): z.input<typeof RouteDraft> => ({
-  ...(route ?? NEW_ROUTE),
-  departureTime: route?.departureTime ?? '',
-  stops: route?.stops.map((name) => ({ name, savedAs: { name } })) ?? [],
-});
+export type RouteFormState = Form<z.input<typeof RouteDraft>, z.output<typeof RouteDraft>>;
+
+export function draftOfRoute(route?: Route): z.input<typeof RouteDraft> {
+  const { departureTime = null, weekdayTimes = [], visits = [] } = route ?? {};
+  return {
+    name: route?.name ?? '',
+    chaperoneIds: route?.chaperoneIds ?? [],
+    active: route?.active ?? true,
+    direction: route?.direction ?? null,
+    vehicleId: route?.vehicleId ?? null,
+    ridersConfirmed: route?.ridersConfirmed ?? true,
+    departureTime: departureTime ?? '',
+    timedFrom: departureTime,
+    weekdayTimes: EVERY_DAY.map((weekday) => ({
+      weekday,
+      departureTime: weekdayTimes.find((it) => it.weekday === weekday)?.departureTime ?? '',
+      savedAs: { weekday },
+    })),
+    visits: visits.map(({ id, stopName, plannedTime, orderStated }) => ({
+      id,
+      stopName,
+      plannedTime: plannedTime ?? '',
+      orderStated,
+      savedName: stopName,
+      savedAs: { id },
+    })),
+    savedNames: visits.map(({ stopName }) => stopName),
+  };
+}

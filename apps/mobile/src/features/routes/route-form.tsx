@@ -16,9 +16,10 @@ import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useField } from '@/ui/use-field';
 import { useEditForm } from '@/ui/use-edit-form';
+import { DepartureField, WeekdayTimeFields } from './departure-fields';
 import { draftOfRoute, RouteDraft } from './route-draft';
-import { StopFields } from './stop-fields';
 import { routesText } from './text';
+import { VisitFields } from './visit-fields';
 
 interface RouteFormProps {
   route?: Versioned<Route>;
@@ -35,11 +36,8 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
     saved: route,
     draftOf: draftOfRoute,
     reload: async ({ id }) => found((await call(listRoutes)).find((it) => it.id === id)),
-    save({ stops, ...fields }) {
-      const body = { ...fields, stops: stops.map(({ name }) => name) };
-      const renamedStops = stops.flatMap(({ savedAs, name }) =>
-        savedAs && savedAs.name !== name ? { from: savedAs.name, to: name } : [],
-      );
+    save({ route: fields, renamedStops, version }) {
+      const body = { ...fields, version };
       return route
         ? change(updateRoute, { params: { id: route.id }, body: { ...body, renamedStops } })
         : change(createRoute, { body });
@@ -53,22 +51,21 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
   const vehicle = useField(form, 'vehicleId');
   const chaperones = useField(form, 'chaperoneIds');
   const active = useField(form, 'active');
+  const confirmed = useField(form, 'ridersConfirmed');
+  const usualIds = vehicles.find(({ id }) => id === vehicle.value)?.chaperoneIds ?? [];
+  const usualCrew = staff.filter(({ id }) => usualIds.includes(id)).map(({ name }) => name);
   const unset = { value: null, label: t.unset };
 
   return (
     <FormSheet title={route ? t.editTitle : t.add} form={form} onClose={onClose}>
       <FieldRow>
         <FormField form={form} name="name" label={t.name} autoFocus={!route} />
-        <FormField
-          form={form}
-          name="departureTime"
-          label={t.time}
-          hint={t.timeHint}
-          inputMode="numeric"
-        />
+        <DepartureField form={form} />
       </FieldRow>
+      <WeekdayTimeFields form={form} />
       <Choice
         label={t.direction}
+        hint={t.directionHint}
         options={[
           ...Direction.options.map((value) => ({ value, label: common.direction[value] })),
           unset,
@@ -84,10 +81,14 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
       )}
       <MultiChoice
         label={t.chaperones}
+        hint={usualCrew.length > 0 ? t.usualCrew(usualCrew.join(', ')) : undefined}
         options={staff.map(({ id, name }) => ({ value: id, label: name }))}
         {...chaperones}
       />
-      <StopFields form={form} rides={rides} />
+      <VisitFields form={form} rides={rides} />
+      {route?.ridersConfirmed === false && (
+        <Checkbox label={t.confirmRiders} checked={confirmed.value} onChange={confirmed.onChange} />
+      )}
       {route && <Checkbox label={t.active} checked={active.value} onChange={active.onChange} />}
     </FormSheet>
   );

@@ -1,5 +1,5 @@
 import { getAcademy } from '@pickup/core/contract/academy';
-import type { Ride, Route } from '@pickup/core/contract/roster-entities';
+import { Direction, type Ride, type Route } from '@pickup/core/contract/roster-entities';
 import { listRoutes, listSubstitutes, type Substitute } from '@pickup/core/contract/routes';
 import { listStaff } from '@pickup/core/contract/staff';
 import { listStudents } from '@pickup/core/contract/students';
@@ -39,22 +39,31 @@ export function RoutesScreen(): ReactNode {
     students.filter(({ rides }) => rides.some(({ routeId }) => routeId === id)).length;
   const substitutesOf = ({ id }: Route): Substitute[] =>
     substitutes.filter(({ routeId }) => routeId === id);
-  const directionOf = ({ direction }: Route): string =>
-    direction ? common.direction[direction] : '';
+  function directionOf(route: Route): string {
+    const ways = [route, ...ridesOf(route)].map(({ direction }) => direction);
+    return Direction.options
+      .filter((direction) => ways.includes(direction))
+      .map((direction) => common.direction[direction])
+      .join(' · ');
+  }
   const vehicleOf = ({ vehicleId }: Route): string =>
     vehicles.find(({ id }) => id === vehicleId)?.name ?? '';
   const menuButton = (route: Route): ReactNode => (
     <IconButton icon="more" label={t.more(route.name)} onPress={() => setMenuOf(route)} />
   );
 
+  const chaperoneIdsOf = ({ chaperoneIds, vehicleId }: Route): string[] => [
+    ...chaperoneIds,
+    ...(vehicles.find(({ id }) => id === vehicleId)?.chaperoneIds ?? []),
+  ];
   const crewOf = (route: Route): ReactNode => (
     <Inline gap={4} style={{ maxWidth: '100%' }}>
-      {route.chaperoneIds.length === 0 ? (
+      {chaperoneIdsOf(route).length === 0 ? (
         <Chip tone="caution" icon="person" label={t.unassigned} />
       ) : (
         <Text variant="small">
           {staff
-            .flatMap(({ id, name }) => (route.chaperoneIds.includes(id) ? name : []))
+            .flatMap(({ id, name }) => (chaperoneIdsOf(route).includes(id) ? name : []))
             .join(', ')}
         </Text>
       )}
@@ -65,6 +74,10 @@ export function RoutesScreen(): ReactNode {
           label={`${common.day(day)} ${t.substituteShort} ${userName}`}
         />
       ))}
+      {route.visits.some(({ orderStated }) => !orderStated) && (
+        <Chip icon="route" label={t.guessed} />
+      )}
+      {!route.ridersConfirmed && <Chip icon="people" label={t.ridersUnconfirmed} />}
       {!route.active && <Chip icon="offline" label={t.paused} />}
     </Inline>
   );

@@ -1,14 +1,16 @@
-import type { Route } from '@pickup/core/contract/roster-entities';
+import { Direction, type Route } from '@pickup/core/contract/roster-entities';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { MAX_RIDES } from '@pickup/core/contract/students';
 import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
 import { nameSearch } from '@pickup/core/search';
+import { findVisit } from '@pickup/core/timetable/visits';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
-import { MultiChoice } from '@/ui/choice';
+import { Checkbox } from '@/ui/checkbox';
+import { Choice, MultiChoice } from '@/ui/choice';
 import { FieldRow } from '@/ui/field-row';
 import { Inline } from '@/ui/layout';
 import { Select } from '@/ui/select';
@@ -26,15 +28,27 @@ function Ride({
   routes,
 }: FieldsProps & { index: number; routes: readonly Route[] }): ReactNode {
   const t = useText(studentsText);
-  const { weekday } = useText(commonText);
+  const common = useText(commonText);
   const route = useField(form, `rides.${index}.routeId`);
   const stop = useField(form, `rides.${index}.stopName`);
   const weekdays = useField(form, `rides.${index}.weekdays`);
+  const stated = useField(form, `rides.${index}.weekdaysStated`);
+  const visit = useField(form, `rides.${index}.visitId`);
+  const direction = useField(form, `rides.${index}.direction`);
+  const { visits = [], direction: usualWay = null } =
+    routes.find(({ id }) => id === route.value) ?? {};
 
   // Offering the route's own stops keeps one place from being spelled two ways.
   const typed = stop.value;
-  const stops = routes.find(({ id }) => id === route.value)?.stops ?? [];
+  const stops = [...new Set(visits.map(({ stopName }) => stopName))];
   const offered = stops.includes(typed) ? [] : nameSearch(stops.map((name) => ({ name })))(typed);
+
+  const visitsHere = visits.filter(({ stopName }) => stopName === typed);
+  const meant = findVisit(
+    visitsHere,
+    { visitId: visit.value, stopName: typed },
+    direction.value ?? usualWay,
+  );
 
   return (
     <>
@@ -53,12 +67,34 @@ function Ride({
           ))}
         </Inline>
       )}
+      <Choice
+        label={t.direction}
+        options={[
+          ...Direction.options.map((value) => ({ value, label: common.direction[value] })),
+          { value: null, label: usualWay ? t.asRoute(common.direction[usualWay]) : t.noDirection },
+        ]}
+        {...direction}
+      />
+      {visitsHere.length > 1 && (
+        <Choice
+          label={t.whichVisit}
+          options={visitsHere.map(({ id, plannedTime }, at) => ({
+            value: id,
+            label: [t.visitNumber(at + 1), plannedTime].filter(Boolean).join(' · '),
+          }))}
+          value={meant?.id ?? null}
+          onChange={visit.onChange}
+        />
+      )}
       <MultiChoice
         label={t.weekdays}
         gap={2}
-        options={EVERY_DAY.map((value) => ({ value, label: weekday(value) }))}
+        options={EVERY_DAY.map((value) => ({ value, label: common.weekday(value) }))}
         {...weekdays}
       />
+      {weekdays.value.length === EVERY_DAY.length && (
+        <Checkbox label={t.reallyEveryDay} checked={stated.value} onChange={stated.onChange} />
+      )}
     </>
   );
 }
@@ -69,15 +105,27 @@ export function RideFields({ form }: FieldsProps): ReactNode {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rides' });
 
   function addRide(): void {
-    const weekdays = form.getValues('rides').at(-1)?.weekdays ?? [...EVERY_DAY];
-    append({ routeId: '', stopName: '', weekdays, savedAs: null }, { shouldFocus: false });
+    const { weekdays = [...EVERY_DAY], weekdaysStated = false } =
+      form.getValues('rides').at(-1) ?? {};
+    append(
+      {
+        routeId: '',
+        stopName: '',
+        visitId: null,
+        direction: null,
+        weekdays,
+        weekdaysStated,
+        savedAs: null,
+      },
+      { shouldFocus: false },
+    );
   }
 
   return (
     <>
       {fields.map(({ id }, index) => (
         <FormPart key={id} title={t.rideNumber(index + 1)} onRemove={() => remove(index)}>
-          <Ride {...{ form, index, routes }} />
+          <Ride form={form} index={index} routes={routes} />
         </FormPart>
       ))}
       {routes.length === 0 ? (

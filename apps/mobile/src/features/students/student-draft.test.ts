@@ -27,3 +27,15 @@ test('retyping the same number keeps its consent', () => {
   retyped.guardians[0]!.phone = '01000001001';
   expect(StudentDraft.parse(retyped).guardians).toMatchObject([{ phone: OLD, linkConsent: true }]);
 });
+
+test('a handover rule whose last names were removed on two screens is not saved as "alone"', () => {
+  const handedTo = (...names: string[]): StudentDraft => ({
+    ...draft(OLD, false),
+    handover: 'named',
+    receivers: names.map((name) => ({ name, savedAs: { name } })),
+  });
+  const opened = handedTo('엄마', '할머니');
+  expect(StudentDraft.parse(opened).handoverTo).toEqual(['엄마', '할머니']);
+  const { value } = mergeEdits({ opened, mine: handedTo('엄마'), theirs: handedTo('할머니') });
+  expect(StudentDraft.safeParse(value).error?.issues).toMatchObject([{ path: ['handover'] }]);
+});

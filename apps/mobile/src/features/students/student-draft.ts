@@ -1,3 +1,4 @@
+import { Name } from '@pickup/core/contract/fields';
 import type { Guardian, Ride, Student } from '@pickup/core/contract/roster-entities';
 import { StudentInput } from '@pickup/core/contract/students';
 import { formatMobile, parseMobile } from '@pickup/core/phone';
@@ -9,12 +10,32 @@ interface GuardianDraft extends Pick<Guardian, 'name' | 'phone' | 'mutedTypes'> 
   savedAs: Pick<Guardian, 'phone'> | null;
 }
 
+export const HANDOVER_RULES = ['none', 'alone', 'named'] as const;
+export type HandoverRule = (typeof HANDOVER_RULES)[number];
+
+export function handoverRuleOf({ handoverTo }: Pick<Student, 'handoverTo'>): HandoverRule {
+  if (!handoverTo) return 'none';
+  return handoverTo.length === 0 ? 'alone' : 'named';
+}
+
+interface ReceiverDraft {
+  name: string;
+  savedAs: { name: string } | null;
+}
+
+export const NEW_RECEIVER: ReceiverDraft = { name: '', savedAs: null };
+
 /** A student as their form holds them. */
 export interface StudentDraft {
   name: string;
   grade: string;
+  note: string;
+  handover: HandoverRule;
+  receivers: ReceiverDraft[];
   guardians: GuardianDraft[];
-  rides: (Ride & { savedAs: Pick<Ride, 'routeId' | 'stopName'> | null })[];
+  rides: (Ride & {
+    savedAs: Pick<Ride, 'routeId' | 'stopName' | 'visitId' | 'direction'> | null;
+  })[];
   savedNumbers: string[];
 }
 
@@ -35,10 +56,22 @@ export const hasConsent = (guardian: Pick<GuardianDraft, 'phone' | 'consentedNum
 
 export function draftOfStudent(student?: Student): StudentDraft {
   if (!student)
-    return { name: '', grade: '', guardians: [NEW_GUARDIAN], rides: [], savedNumbers: [] };
+    return {
+      name: '',
+      grade: '',
+      note: '',
+      handover: 'none',
+      receivers: [],
+      guardians: [NEW_GUARDIAN],
+      rides: [],
+      savedNumbers: [],
+    };
   return {
     name: student.name,
     grade: student.grade,
+    note: student.note,
+    handover: handoverRuleOf(student),
+    receivers: student.handoverTo?.map((name) => ({ name, savedAs: { name } })) ?? [],
     guardians: student.guardians.map(({ name, phone, mutedTypes, linkConsent }) => ({
       name,
       phone: formatMobile(phone),
@@ -48,15 +81,39 @@ export function draftOfStudent(student?: Student): StudentDraft {
     })),
     rides: student.rides.map((ride) => ({
       ...ride,
-      savedAs: { routeId: ride.routeId, stopName: ride.stopName },
+      savedAs: {
+        routeId: ride.routeId,
+        stopName: ride.stopName,
+        visitId: ride.visitId,
+        direction: ride.direction,
+      },
     })),
     savedNumbers: student.guardians.map(numberOf),
   };
 }
 
+function handoverToOf({ handover, receivers }: StudentDraft): string[] | null {
+  if (handover === 'none') return null;
+  return handover === 'alone' ? [] : receivers.map(({ name }) => name);
+}
+
+/** A rule that names nobody would be saved as "may get off alone". */
+function checkReceivers({ handover, receivers }: StudentDraft, context: z.RefinementCtx): void {
+  if (handover !== 'named') return;
+  if (receivers.length === 0) context.addIssue({ code: 'custom', path: ['handover'] });
+  for (const [index, { name }] of receivers.entries()) {
+    for (const issue of Name.safeParse(name, { reportInput: true }).error?.issues ?? []) {
+      context.addIssue({ ...issue, path: ['receivers', index, 'name'] });
+    }
+  }
+}
+
 export const StudentDraft = z
-  .transform((draft: StudentDraft): z.input<typeof StudentInput> => ({
+  .custom<StudentDraft>()
+  .superRefine(checkReceivers)
+  .transform((draft): z.input<typeof StudentInput> => ({
     ...draft,
+    handoverTo: handoverToOf(draft),
     guardians: draft.guardians.map((guardian) => ({
       ...guardian,
       linkConsent: hasConsent(guardian),

@@ -10,7 +10,9 @@ import { FormSheet } from '@/ui/form-sheet';
 import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useEditForm } from '@/ui/use-edit-form';
+import { FormPart } from './form-part';
 import { GuardianFields } from './guardian-fields';
+import { HandoverFields } from './handover-fields';
 import { RideFields } from './ride-fields';
 import { draftOfStudent, StudentDraft } from './student-draft';
 import { studentsText } from './text';
@@ -46,6 +48,10 @@ export function StudentForm({
       </FieldRow>
       <GuardianFields form={form} />
       <RideFields form={form} />
+      <FormPart title={t.forTheCrew}>
+        <FormField form={form} name="note" label={t.note} hint={t.noteHint} />
+        <HandoverFields form={form} />
+      </FormPart>
     </FormSheet>
   );
 }

@@ -14,6 +14,7 @@ import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { StudentActions } from './student-actions';
+import { handoverRuleOf } from './student-draft';
 import { StudentForm } from './student-form';
 import { studentsText } from './text';
 import { useStudentWords } from './use-student-words';
@@ -31,6 +32,7 @@ export function StudentSheet({ student, exceptions, onClose }: StudentSheetProps
   const kindNames = useText(exceptionsText).kind;
   const words = useStudentWords();
   const [opened, setOpened] = useState<'form' | (typeof KINDS)[number]>();
+  const handover = handoverRuleOf(student);
   const closeOpened = (): void => setOpened(undefined);
 
   return (
@@ -63,6 +65,11 @@ export function StudentSheet({ student, exceptions, onClose }: StudentSheetProps
           />
         ))}
         <Row icon="van" title={student.rides.map(words.ride).join('\n') || t.noRoute} />
+        {student.note !== '' && <Row icon="note" title={student.note} />}
+        {handover === 'alone' && <Row icon="walk" title={t.handoverRule.alone} />}
+        {handover === 'named' && (
+          <Row icon="people" title={t.handedTo(student.handoverTo?.join(', ') ?? '')} />
+        )}
       </View>
       <StudentActions student={student} />
       {opened === 'form' && <StudentForm student={student} onClose={closeOpened} />}

@@ -19,13 +19,14 @@ const dotted = (...parts: (string | false | undefined)[]): string =>
 
 export function useStudentWords(unsavedRoutes: readonly NamedRoute[] = []): StudentWords {
   const t = useText(studentsText);
-  const { event } = useText(commonText);
+  const common = useText(commonText);
   const language = useLanguage();
   const routes = [...(useAnswer(listRoutes).data ?? []), ...unsavedRoutes];
   return {
-    ride: ({ routeId, stopName, weekdays }) =>
+    ride: ({ routeId, direction, stopName, weekdays }) =>
       dotted(
         routes.find(({ id }) => id === routeId)?.name,
+        direction ? common.direction[direction] : '',
         stopName,
         formatWeekdays(weekdays, language),
       ),
@@ -33,7 +34,7 @@ export function useStudentWords(unsavedRoutes: readonly NamedRoute[] = []): Stud
     wishes: ({ linkConsent, mutedTypes }) =>
       dotted(
         linkConsent && t.consented,
-        mutedTypes.length > 0 && t.muted(mutedTypes.map((type) => event[type]).join(', ')),
+        mutedTypes.length > 0 && t.muted(mutedTypes.map((type) => common.event[type]).join(', ')),
       ),
   };
 }
