@@ -67,3 +67,21 @@ test('Today has one head count for a van, and is not green while anything is lat
   await save();
   await expect(allWell).toBeVisible();
 });
+
+test('namesakes are told apart on Today and in both notice logs', async ({
+  page,
+  academy,
+  signIn,
+}) => {
+  const van = await academy.addVan([
+    { name: '김민준', grade: '초3' },
+    { name: '김민준', grade: '초5' },
+  ]);
+  await van.tap('boarding', [van.students[1]]);
+  await signIn(page, academy.admin);
+  await expect(page.getByTestId('van-1호차')).toContainText('탑승 중 1김민준 (초5)');
+  for (const path of ['/admin/notices', `/board/${van.route.id}/notices`]) {
+    await page.goto(path);
+    await expect(page.getByTestId('notice')).toContainText('김민준 (초5) · 승차');
+  }
+});

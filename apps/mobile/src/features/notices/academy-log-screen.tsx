@@ -1,12 +1,13 @@
 import { NoticeStatus as Status } from '@pickup/core/contract/notice';
 import { getNoticeLog, type LoggedNotice } from '@pickup/core/contract/notices';
 import { exportNotices } from '@pickup/core/contract/roster-files';
+import { listStudents } from '@pickup/core/contract/students';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
-import { keyOf } from '@/api/queries';
+import { keyOf, useAnswer } from '@/api/queries';
 import { useText } from '@/text';
 import { momentText } from '@/text/moment';
 import { ErrorBanner } from '@/ui/banner';
@@ -21,6 +22,7 @@ import { useIsWide } from '@/ui/theme';
 import { CountsSheet } from './counts-sheet';
 import { GatewayBanner } from './gateway-banner';
 import { LogFilters, queryFor, type Filters } from './log-filters';
+import { withFullNames } from './namesakes';
 import { NoticeRow, recipientOf } from './notice-row';
 import { NoticeStatus } from './notice-status';
 import { Remedies } from './remedies';
@@ -50,6 +52,8 @@ export function AcademyLogScreen(): ReactNode {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
   });
+  const students = useAnswer(listStudents).data;
+  const notices = log.data?.pages.flatMap((page) => page.notices) ?? [];
 
   const columns: TableColumn<LoggedNotice>[] = [
     {
@@ -78,7 +82,7 @@ export function AcademyLogScreen(): ReactNode {
       }
     >
       <Table
-        items={log.data?.pages.flatMap(({ notices }) => notices) ?? []}
+        items={withFullNames(notices, students)}
         columns={columns}
         onOpen={setSheet}
         narrow={(it) => (

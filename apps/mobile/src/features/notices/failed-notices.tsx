@@ -1,4 +1,5 @@
 import { getNoticeLog } from '@pickup/core/contract/notices';
+import { listStudents } from '@pickup/core/contract/students';
 import type { Day } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { useAnswer } from '@/api/queries';
 import { useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
+import { withFullNames } from './namesakes';
 import { NoticeRow } from './notice-row';
 import { noticeText } from './text';
 
@@ -16,6 +18,7 @@ const SHOWN = 3;
 export function FailedNotices({ day }: { day: Day }): ReactNode {
   const t = useText(noticeText);
   const { data } = useAnswer(getNoticeLog, { query: { date: day, status: 'failed' } });
+  const students = useAnswer(listStudents, undefined, { enabled: Boolean(data?.notices.length) });
   if (!data?.notices.length) return null;
   const seeAll = (): void => router.navigate('/admin/notices?status=failed');
   return (
@@ -24,7 +27,7 @@ export function FailedNotices({ day }: { day: Day }): ReactNode {
       action={data.notices.length > SHOWN && <Button label={t.seeAll} onPress={seeAll} />}
     >
       <View>
-        {data.notices.slice(0, SHOWN).map((notice) => (
+        {withFullNames(data.notices.slice(0, SHOWN), students.data).map((notice) => (
           <NoticeRow key={notice.id} notice={notice} />
         ))}
       </View>

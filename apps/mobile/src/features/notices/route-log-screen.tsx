@@ -7,6 +7,7 @@ import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
+import { withFullNames } from './namesakes';
 import { NoticeRow } from './notice-row';
 import { noticeText } from './text';
 import { useRouteNotices } from './use-route-notices';
@@ -34,12 +35,14 @@ export function RouteLogScreen(): ReactNode {
             <Empty icon="message" title={t.noneToday} message={t.noneTodayHint} />
           ) : (
             <View>
-              {[...notices].reverse().map((it) => (
-                <NoticeRow
-                  key={it.id}
-                  notice={{ ...it, guardianName: guardianName(it.studentId, it.recipient) }}
-                />
-              ))}
+              {withFullNames(notices, students)
+                .reverse()
+                .map((it) => (
+                  <NoticeRow
+                    key={it.id}
+                    notice={{ ...it, guardianName: guardianName(it.studentId, it.recipient) }}
+                  />
+                ))}
             </View>
           )
         }

@@ -1,4 +1,5 @@
 import { listStudents } from '@pickup/core/contract/students';
+import { fullName, namesakeMarks } from '@pickup/core/namesakes';
 import { formatMobile } from '@pickup/core/phone';
 import { nameSearch } from '@pickup/core/search';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -22,6 +23,7 @@ function StudentSearch({ onChoose }: { onChoose: Choose }): ReactNode {
   const [typed, setTyped] = useState('');
   const query = useAnswer(listStudents);
   const matches = useMemo(() => nameSearch(query.data ?? []), [query.data])(typed);
+  const marks = useMemo(() => namesakeMarks(query.data ?? []), [query.data]);
   return (
     <>
       <SearchField label={t.searchStudents} value={typed} onChange={setTyped} />
@@ -36,7 +38,7 @@ function StudentSearch({ onChoose }: { onChoose: Choose }): ReactNode {
                 detail={[student.grade, ...student.guardians.map((it) => formatMobile(it.phone))]
                   .filter(Boolean)
                   .join(' · ')}
-                onPress={() => onChoose(student)}
+                onPress={() => onChoose({ id: student.id, name: fullName(student, marks) })}
               />
             ))}
             {matches.length === 0 && <Text color="inkSoft">{t.noStudent}</Text>}
