@@ -41,7 +41,7 @@ export function Attention({ today, names, outOfDate, onFind }: AttentionProps): 
   const allWell = alerts.isSuccess && alerts.data.length === 0 && !outOfDate && isAsPlanned(today);
 
   return (
-    <Column gap={12} role="group" aria-label={t.needsPerson}>
+    <Column gap={12} role="group" aria-label={t.needsPerson} style={{ marginBottom: 8 }}>
       {!alerts.data && <ErrorBanner error={alerts.error} />}
       {alerts.data?.map((alert) => (
         <AlertBanner key={alert.id} alert={alert}>

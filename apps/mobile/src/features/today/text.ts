@@ -17,7 +17,7 @@ export const todayText = defineText({
     concern: {
       missed: (count: number) => `승차 누락 ${count}명`,
       noShow: (count: number) => `미탑승 ${count}명`,
-      carried: (count: number) => `명단에 없이 태운 학생 ${count}명`,
+      carried: (count: number) => `차에서 명단에 추가한 학생 ${count}명`,
       perhapsMissed: (count: number) => `승차 기록 없음 (요일 미확인) ${count}명`,
       seenSince: (count: number) => `타지 않았지만 이후 확인된 학생 ${count}명`,
     },
@@ -84,7 +84,7 @@ export const todayText = defineText({
     concern: {
       missed: (count) => `${count} missed`,
       noShow: (count) => `${count} did not show up`,
-      carried: (count) => `${count} carried, though not on the list`,
+      carried: (count) => `${count} added to a run by its crew`,
       perhapsMissed: (count) => `${count} with no tap (weekdays unconfirmed)`,
       seenSince: (count) => `${count} did not ride, but seen since`,
     },

@@ -29,6 +29,7 @@ export function VanLane({ van, clock, names, roomy }: VanLaneProps): ReactNode {
   const { line } = useColors();
   const [open, setOpen] = useState(false);
   const unasked = roomy ? van.current : [];
+  const listed = open ? van.runs : unasked;
   const inState = (state: RunState): TodayRun[] => van.runs.filter((run) => stateOf(run) === state);
   const [telling] = [...inState('missed'), ...inState('late'), ...van.current];
 
@@ -51,15 +52,15 @@ export function VanLane({ van, clock, names, roomy }: VanLaneProps): ReactNode {
             </Text>
           )}
           <Inline style={styles.chips}>
-            {telling && <Chip {...runChip(telling)} />}
+            {telling && !unasked.includes(telling) && <Chip {...runChip(telling)} />}
             {van.emptyCheckOwed && <Chip tone="caution" icon="eye" label={t.emptyCheckDue} />}
           </Inline>
         </Inline>
-        <View style={styles.clock}>
+        <View style={roomy ? styles.clockBelow : styles.clockBeside}>
           <ClockStrip clock={clock} runs={van.runs} />
         </View>
       </Pressable>
-      {(open ? van.runs : unasked).map((run) => (
+      {listed.map((run) => (
         <RunSummary key={run.route.id} run={run} names={names} />
       ))}
     </View>
@@ -81,5 +82,6 @@ const styles = StyleSheet.create({
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   name: { flexShrink: 1 },
   chips: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
-  clock: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
+  clockBelow: { width: '100%' },
+  clockBeside: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
 });

@@ -17,7 +17,7 @@ export interface DayClock extends Span {
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Shorter than this, a run would be too small to see. */
-const LEAST_MINUTES_DRAWN = 20;
+const LEAST_MINUTES_DRAWN = 30;
 
 export function dayClockOf({ day, asOf }: Pick<Today, 'day' | 'asOf'>, runs: TodayRun[]): DayClock {
   const minutesAt = (moment: string): number =>
