@@ -1,7 +1,8 @@
 import { NewOtherRide } from '@pickup/core/contract/exceptions';
+import { Direction } from '@pickup/core/contract/roster-entities';
 import { seoulDay } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
-import { useText } from '@/text';
+import { commonText, useText } from '@/text';
 import { Choice } from '@/ui/choice';
 import { DayField } from '@/ui/day-field';
 import { FormSheet } from '@/ui/form-sheet';
@@ -15,6 +16,7 @@ import { exceptionsText } from './text';
 export function OtherRideSheet(props: ExceptionFormProps): ReactNode {
   const { title, student, route, routes, save, onClose } = props;
   const t = useText(exceptionsText);
+  const common = useText(commonText);
   // The ride home comes last, and is the one that most often changes.
   const usual = student.rides.at(-1);
   const form = useForm(
@@ -26,6 +28,7 @@ export function OtherRideSheet(props: ExceptionFormProps): ReactNode {
       insteadOfRouteId: usual?.routeId ?? null,
       routeId: usual?.routeId ?? route?.id ?? '',
       stopName: usual?.stopName ?? '',
+      direction: null,
       note: '',
     },
     save,
@@ -34,10 +37,11 @@ export function OtherRideSheet(props: ExceptionFormProps): ReactNode {
   const insteadOf = useField(form, 'insteadOfRouteId');
   const ridden = useField(form, 'routeId');
   const stop = useField(form, 'stopName');
-  const stops = routes.find(({ id }) => id === ridden.value)?.stops ?? [];
+  const direction = useField(form, 'direction');
+  const stops = [...new Set(routes.find(({ id }) => id === ridden.value)?.stops)];
 
   return (
-    <FormSheet {...{ title, form, onClose }}>
+    <FormSheet title={title} form={form} onClose={onClose}>
       <DayField label={t.day} {...day} />
       {!route && usual && (
         <Choice
@@ -50,6 +54,14 @@ export function OtherRideSheet(props: ExceptionFormProps): ReactNode {
         label={t.rides}
         options={routes.map(({ id, name }) => ({ value: id, label: name }))}
         {...ridden}
+      />
+      <Choice
+        label={t.direction}
+        options={[
+          { value: null, label: t.usualDirection },
+          ...Direction.options.map((value) => ({ value, label: common.direction[value] })),
+        ]}
+        {...direction}
       />
       <FormField form={form} name="stopName" label={t.stop} />
       {stops.length > 0 && (

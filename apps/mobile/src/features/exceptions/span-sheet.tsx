@@ -40,7 +40,7 @@ export function SpanSheet(props: ExceptionFormProps & { kind: 'absence' | 'note'
   });
 
   return (
-    <FormSheet {...{ title, form, onClose }}>
+    <FormSheet title={title} form={form} onClose={onClose}>
       {kind === 'note' && (
         <FormField form={form} name="note" label={t.kind.note} hint={t.noteHint} autoFocus />
       )}
