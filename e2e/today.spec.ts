@@ -59,7 +59,7 @@ test('Today has one head count for a van, and is not green while anything is lat
   await homeward.tap('boarding', [minjun]);
   await homeward.tap('alighting', [minjun]);
   const day = page.getByTestId('day-김민준');
-  await expect(day).toContainText(/하차 완료.*승차 누락2부 등원.*승차1부 하원학원.*푸른초 정문/);
+  await expect(day).toContainText(/하차 완료.*승차 누락2부 등원.*승차 · 학원.*하차 · 푸른초 정문/);
   await expect(day).not.toContainText('승차 예정');
 
   await button('결석으로 남기기').click();

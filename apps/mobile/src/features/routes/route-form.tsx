@@ -10,7 +10,6 @@ import { change } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Checkbox } from '@/ui/checkbox';
 import { Choice, MultiChoice } from '@/ui/choice';
-import { FieldRow } from '@/ui/field-row';
 import { FormSheet } from '@/ui/form-sheet';
 import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
@@ -58,10 +57,8 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
 
   return (
     <FormSheet title={route ? t.editTitle : t.add} form={form} onClose={onClose}>
-      <FieldRow>
-        <FormField form={form} name="name" label={t.name} autoFocus={!route} />
-        <DepartureField form={form} />
-      </FieldRow>
+      <FormField form={form} name="name" label={t.name} autoFocus={!route} />
+      <DepartureField form={form} />
       <WeekdayTimeFields form={form} />
       <Choice
         label={t.direction}

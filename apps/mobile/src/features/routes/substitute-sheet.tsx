@@ -45,7 +45,8 @@ export function SubstituteSheet({
     <FormSheet
       title={`${route.name} · ${t.substitute}`}
       submitLabel={t.assign}
-      {...{ form, onClose }}
+      form={form}
+      onClose={onClose}
     >
       {substitutes.map(({ userId, userName, day }) => (
         <Row

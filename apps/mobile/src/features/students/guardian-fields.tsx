@@ -73,7 +73,7 @@ export function GuardianFields({ form }: FieldsProps): ReactNode {
           title={t.guardianNumber(index + 1)}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         >
-          <Guardian {...{ form, index }} />
+          <Guardian form={form} index={index} />
         </FormPart>
       ))}
       {fields.length < MAX_GUARDIANS && (

@@ -106,7 +106,9 @@ export function StudentTable({ students, exceptions, onOpen }: StudentTableProps
 
   return (
     <Table
-      {...{ columns, header, onOpen }}
+      columns={columns}
+      header={header}
+      onOpen={onOpen}
       items={found}
       narrow={(student) => (
         <Row

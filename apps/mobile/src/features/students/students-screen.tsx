@@ -52,7 +52,11 @@ export function StudentsScreen(): ReactNode {
     >
       <Loaded query={query}>
         {(students) => (
-          <StudentTable {...{ students, exceptions }} onOpen={({ id }) => setOpenId(id)} />
+          <StudentTable
+            students={students}
+            exceptions={exceptions}
+            onOpen={({ id }) => setOpenId(id)}
+          />
         )}
       </Loaded>
       {adding && <StudentForm onClose={() => setAdding(false)} />}

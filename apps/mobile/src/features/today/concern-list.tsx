@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/ui/icon';
-import { Inline } from '@/ui/layout';
 import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { RADIUS, TARGET, TONES, useColors, type Tone } from '@/ui/theme';
@@ -53,7 +52,7 @@ export function ConcernList({
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
         <Icon name={icon} color={ink} />
-        <Inline style={styles.words}>
+        <View style={styles.words}>
           <Text variant="strong" color={ink} style={styles.shrinks}>
             {title}
           </Text>
@@ -62,7 +61,7 @@ export function ConcernList({
               {names.slice(0, MOST_NAMED_WHEN_FOLDED).join(', ') + ellipsis}
             </Text>
           )}
-        </Inline>
+        </View>
         <Icon name={open ? 'up' : 'down'} color={ink} size={20} />
       </Pressable>
       {open && (
@@ -75,14 +74,14 @@ export function ConcernList({
               onPress={onPress}
               style={({ pressed }) => [styles.row, pressed && styles.pressed]}
             >
-              <Inline style={styles.words}>
+              <View style={styles.words}>
                 <Text variant="strong" style={styles.shrinks}>
                   {name}
                 </Text>
                 <Text variant="small" style={styles.shrinks}>
                   {detail}
                 </Text>
-              </Inline>
+              </View>
               <Icon name="forward" color="inkSoft" size={20} />
             </Pressable>
           ))}
@@ -102,7 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   pressed: { opacity: 0.5 },
-  words: { flex: 1, rowGap: 0, columnGap: 12 },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   shrinks: { flexShrink: 1 },
   items: { paddingLeft: 32 },
 });

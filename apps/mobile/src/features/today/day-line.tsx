@@ -26,7 +26,9 @@ function Planned({ ride, remark }: { ride: RiderOnRun; remark?: string }): React
   const { run, stopName, plannedTime } = ride;
   const type = nextTapOf(ride);
   const place = placeOf(type, ride);
-  const departure = type === 'boarding' && run.departureTime && t.departs(run.departureTime);
+  const departure = run.trip
+    ? t.runState.active
+    : run.departureTime && t.departs(run.departureTime);
   const facts = [
     placeText({ place, stopName }),
     place === 'stop' && plannedTime ? t.planned(plannedTime) : departure,
@@ -45,7 +47,7 @@ function Planned({ ride, remark }: { ride: RiderOnRun; remark?: string }): React
   );
 }
 
-function stopAhead(ride: RiderOnRun, estimate: ArrivalEstimate | undefined): TimelineStop {
+function stopAhead(ride: RiderOnRun, estimate?: ArrivalEstimate): TimelineStop {
   const t = textNow(todayText);
   const why = estimate && estimate.state !== 'expected' ? t.noEstimate[estimate.state] : undefined;
   return {
@@ -108,6 +110,8 @@ export function DayLine({ today, rides, day }: DayLineProps): ReactNode {
 
   // The ride under way ends before any other begins, even one that was due earlier.
   const ahead = [...thatStand('aboard'), ...thatStand('waiting')].map((ride) => {
+    // An estimate is for the child's stop, and says nothing of a boarding at the academy.
+    if (ride.standing === 'waiting' && ride.direction === 'from_academy') return stopAhead(ride);
     const van = vans.find(({ tripId }) => tripId === ride.run.trip?.id);
     return stopAhead(ride, van?.estimates.find((it) => it.studentId === ride.studentId)?.estimate);
   });

@@ -25,8 +25,9 @@ export function eventStop(
   const { id, type, occurredAt, receivedBy, withdrawnAt, withdrawnByName } = event;
   const withdrawal =
     withdrawnAt && t.withdrawn(momentText(withdrawnAt, day), withdrawnByName ?? '');
+  // An arrival's own word says where it happened.
+  const place = type !== 'arrival' && placeText(event);
   const facts = [
-    placeText(event),
     receivedBy && t.receivedBy(receivedBy),
     type !== 'did_not_ride' && event.reason,
     t.recordedBy(event.createdByName),
@@ -34,7 +35,7 @@ export function eventStop(
   return {
     key: id,
     time: momentText(occurredAt, day),
-    title: textNow(commonText).event[type],
+    title: [textNow(commonText).event[type], place].filter(Boolean).join(' · '),
     look: withdrawal ? 'void' : undefined,
     children: (
       <>

@@ -62,16 +62,16 @@ function Summary({ trip }: { trip: TripDetail }): ReactNode {
 }
 
 function Detail({ trip }: { trip: TripDetail }): ReactNode {
-  const wide = useIsWide();
   const story = storyOf(trip);
+  const sideBySide = useIsWide() && story.stretches.length > 0;
   return (
     <>
       <Summary trip={trip} />
-      <View style={[styles.panes, wide && styles.beside]}>
-        <View style={wide && styles.map}>
+      <View style={[styles.panes, sideBySide && styles.beside]}>
+        <View style={sideBySide && styles.map}>
           <TripPath trip={trip} story={story} />
         </View>
-        <View style={wide && styles.timeline}>
+        <View style={sideBySide && styles.timeline}>
           <TripTimeline trip={trip} story={story} />
         </View>
       </View>

@@ -73,7 +73,8 @@ export function TripsScreen(): ReactNode {
     >
       <Table
         items={query.data ?? []}
-        {...{ columns, header }}
+        columns={columns}
+        header={header}
         onOpen={open}
         narrow={(trip) => (
           <Row

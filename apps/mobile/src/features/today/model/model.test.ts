@@ -30,7 +30,7 @@ test('each child counts once, and a day with a missed ride is never as planned',
     )
     .map(([id, standing, stated, seenSince]) => rider(id, standing, { stated, seenSince }));
   await fc.assert(
-    fc.asyncProperty(fc.array(anyRider), (riders) => {
+    fc.property(fc.array(anyRider), (riders) => {
       const today = { runs: riders.map((it, index) => run(String(index), [it])) };
       const counted = Object.values(countChildren(today)).reduce((sum, count) => sum + count);
       expect(counted).toBe(new Set(riders.map(({ studentId }) => studentId)).size);
