@@ -73,7 +73,7 @@ test('a chaperone sees what failed, and the director finds it and sends it again
   await page.getByRole('button', { name: '닫기' }).click();
 
   await page.getByRole('button', { name: '발송량' }).click();
-  await expect(page.getByRole('dialog')).toContainText('카카오톡 57건 · 문자 1건');
+  await expect(page.getByRole('dialog')).toContainText('카카오톡 57건 · 단문 1건 · 장문 0건');
   await page.getByRole('button', { name: '닫기' }).click();
   await page.getByRole('button', { name: '내보내기' }).click();
   const download = page.waitForEvent('download');

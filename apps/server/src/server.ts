@@ -1,9 +1,9 @@
+import { EventEmitter } from 'node:events';
 import type { MessageDispatcher } from '@pickup/core/dispatcher';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
 import type { Keyring } from './crypto/keyring.ts';
 import { FOR_WORKERS, openDatabase } from './db/database.ts';
-import { startJobs } from './db/jobs.ts';
 import { migrate } from './db/migrate.ts';
 import { FEATURES, WORKERS } from './features/index.ts';
 import { createApi } from './http/api.ts';
@@ -45,7 +45,6 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   await migrate(databaseUrl);
   const database = started.adopt(openDatabase(databaseUrl, log), (it) => it.close());
   const changes = started.adopt(await openChanges(databaseUrl, log), (it) => it.close());
-  const jobs = started.adopt(await startJobs(databaseUrl, database, log), (it) => it.stop());
   // Workers have connections of their own, so that no rush of requests delays an alert or a message.
   const workersDatabase = started.adopt(openDatabase(databaseUrl, log, FOR_WORKERS), (it) =>
     it.close(),
@@ -60,7 +59,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     settings,
     log,
     database,
-    jobs,
+    outbox: new EventEmitter(),
     changes,
     keyring,
     dispatcher,

@@ -1,5 +1,5 @@
+import type { EventEmitter } from 'node:events';
 import type { MessageDispatcher } from '@pickup/core/dispatcher';
-import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
 import type { Keyring } from './crypto/keyring.ts';
@@ -19,7 +19,8 @@ export interface Services {
   metrics: Registry;
   vitals: Vitals;
   database: Database;
-  jobs: PgBoss;
+  /** Tells this process's delivery worker that messages have been queued. */
+  outbox: EventEmitter<{ queued: [] }>;
   changes: Changes;
   keyring: Keyring;
   dispatcher: MessageDispatcher;

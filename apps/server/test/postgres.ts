@@ -3,9 +3,6 @@ import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { pino } from 'pino';
-import { openDatabase } from '../src/db/database.ts';
-import { startJobs } from '../src/db/jobs.ts';
 import { migrate } from '../src/db/migrate.ts';
 import { startPrivatePostgres } from '../src/db/private-postgres.ts';
 
@@ -43,11 +40,7 @@ export default async function startTestPostgres() {
   };
 
   try {
-    const url = await createDatabase(TEMPLATE, 'template0');
-    await migrate(url);
-    const database = openDatabase(url, pino());
-    await (await startJobs(url, database, pino())).stop();
-    await database.close();
+    await migrate(await createDatabase(TEMPLATE, 'template0'));
   } catch (error) {
     await stop();
     throw error;

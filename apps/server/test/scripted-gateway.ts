@@ -2,22 +2,16 @@ import type { MessageDispatcher } from '@pickup/core/dispatcher';
 import { afterAll, beforeEach, expect, vi } from 'vitest';
 import { abandonUnfinished } from '../src/features/messages/outbox.ts';
 import { addAcademy, type StudentPlan } from './academy.ts';
-import { MONDAY_AFTERNOON, startTestServer } from './server.ts';
+import { MONDAY_AFTERNOON, startTestServer, type TestServerOptions } from './server.ts';
 
 type Member<Name extends keyof MessageDispatcher> = NonNullable<MessageDispatcher[Name]>;
 
 /** A file's server, with a gateway that delivers by KakaoTalk until a test scripts it otherwise. */
-export async function serverWithScriptedGateway() {
+export async function serverWithScriptedGateway(options: TestServerOptions = {}) {
   const send = vi.fn<Member<'send'>>(() => Promise.resolve({ result: 'kakao' }));
   const lookup = vi.fn<Member<'lookup'>>(() => Promise.resolve({ result: 'accepted' }));
-  // Moving the clock wakes the watchdog, whose alerts must not use up a test's script.
-  const dispatcher: MessageDispatcher = {
-    send: (...call) =>
-      call[0].variables.type === 'staff_alert'
-        ? Promise.resolve({ result: 'kakao' })
-        : send(...call),
-  };
-  const server = await startTestServer({ dispatcher });
+  const dispatcher: MessageDispatcher = { send };
+  const server = await startTestServer({ ...options, dispatcher });
   afterAll(server.close);
   beforeEach(async () => {
     await abandonUnfinished(server.db, server.clock.now());

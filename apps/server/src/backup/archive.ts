@@ -22,8 +22,7 @@ export async function writeBackup(
 
   // A tar gives each part's size before its contents, so the dump has to wait somewhere.
   await using dump = await openSpool(dirname(file));
-  // The job queue stays behind: its jobs would send their messages again.
-  const what = ['--no-owner', '--exclude-schema=pgboss'];
+  const what = ['--no-owner'];
   await runPostgresTool('pg_dump', what, postgres, ({ stdout }) => dump.fill(stdout));
   // After the dump, so that it has every key that the dump uses, even during a rotation.
   const secrets = textOfSecrets(await readSecrets(secretsFile));

@@ -39,13 +39,16 @@ const MIGRATIONS = {
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */
-export async function migrate(connectionString: string): Promise<void> {
+export async function migrate(
+  connectionString: string,
+  upTo?: keyof typeof MIGRATIONS,
+): Promise<void> {
   const pool = openPool(connectionString, { size: 1, limits: LONG_WORK });
   const db = kyselyOver(pool.lease).withoutPlugins();
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error, results } = await new Migrator({ db, provider })
-    .migrateToLatest()
-    .finally(pool.close);
+  const migrator = new Migrator({ db, provider });
+  const migrating = upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest();
+  const { error, results } = await migrating.finally(pool.close);
   if (!error) return;
   const failure = `The database could not be migrated: ${reasonOf(error)}.`;
   if (isUnavailable(error)) throw new OperatorError(failure);

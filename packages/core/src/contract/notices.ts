@@ -66,7 +66,14 @@ export const resendNotice = endpoint({
 
 export const NoticeCounts = z.object({
   /** Delivered messages in each of the last twelve months that had any, the newest first. */
-  months: z.array(z.object({ month: z.string(), kakao: z.int(), sms: z.int() })),
+  months: z.array(
+    z.object({
+      month: z.string(),
+      kakao: z.int(),
+      sms: z.int(),
+      lms: z.int().describe('Texts too long for one SMS'),
+    }),
+  ),
   attemptsToday: z.int(),
   dailyCap: z.int(),
 });
@@ -89,6 +96,7 @@ export const getGatewayState = endpoint({
   method: 'GET',
   path: '/notices/gateway',
   access: 'admin',
-  summary: 'A fault of the gateway account that is holding up the academy’s messages, if any',
+  summary:
+    'A fault of the gateway or its account that is holding up the academy’s messages, if any',
   response: GatewayState,
 });

@@ -8,6 +8,10 @@ export const FAIL_REASONS = {
     en: 'It was held back because too much time had passed.',
     ko: '시간이 너무 지나 보내지 않았습니다.',
   },
+  superseded: {
+    en: 'It was held back because a newer message about this student had gone.',
+    ko: '이 학생의 더 최근 알림이 먼저 나가서 보내지 않았습니다.',
+  },
   recipient_removed: {
     en: 'The student, guardian or number was removed before it was sent.',
     ko: '보내기 전에 학생, 보호자 또는 번호가 삭제되었습니다.',
@@ -21,7 +25,7 @@ export const FAIL_REASONS = {
     ko: '카카오톡과 문자 모두 휴대폰에 전달되지 않았습니다.',
   },
   gateway_unavailable: {
-    en: 'The message gateway was down or too busy.',
+    en: 'The message gateway is down or too busy.',
     ko: '발송 업체에 장애가 있거나 요청이 몰렸습니다.',
   },
   daily_cap: {
@@ -71,8 +75,9 @@ export function explainFailure(reason: string | null | undefined, language: 'en'
   return reason ? `${refused} (${reason})` : refused;
 }
 
-/** Faults of the account, which hit message after message until the operator acts. */
+/** Faults of the gateway or the account, which hit message after message, whoever it is for. */
 export const TROUBLES = [
+  'gateway_unavailable',
   'daily_cap',
   'balance_empty',
   'quota_spent',

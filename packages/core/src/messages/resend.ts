@@ -10,6 +10,7 @@ export function resendRefusal(
 ): 'notice_not_failed' | 'notice_unconfirmed' | 'notice_outdated' | null {
   if (status !== 'failed') return 'notice_not_failed';
   if (failReason === 'unconfirmed') return 'notice_unconfirmed';
+  if (failReason === 'superseded') return 'notice_outdated';
   // These two speak of the present. The rest state a time but no date, so they mean today.
   if (type === 'approach' || type === 'staff_alert') return 'notice_outdated';
   const recent =

@@ -20,12 +20,12 @@ export function CountsSheet({ onClose }: { onClose: () => void }): ReactNode {
         {({ months, attemptsToday, dailyCap }) => (
           <View>
             <Text color="inkSoft">{t.usedToday(grouped(attemptsToday), grouped(dailyCap))}</Text>
-            {months.map(({ month, kakao, sms }) => (
+            {months.map(({ month, kakao, sms, lms }) => (
               <Row
                 key={month}
                 title={t.month(month)}
-                detail={t.channels(grouped(kakao), grouped(sms))}
-                end={<Text variant="name">{grouped(kakao + sms)}</Text>}
+                detail={t.channels(grouped(kakao), grouped(sms), grouped(lms))}
+                end={<Text variant="name">{grouped(kakao + sms + lms)}</Text>}
               />
             ))}
             {months.length === 0 && <Empty icon="message" title={t.noneDelivered} />}

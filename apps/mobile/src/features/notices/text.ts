@@ -50,16 +50,18 @@ export const noticeText = defineText({
     seeAll: '모두 보기',
     counts: '발송량',
     month: (month: string) => `${month.slice(0, 4)}년 ${Number(month.slice(5))}월`,
-    channels: (kakao: string, sms: string) => `카카오톡 ${kakao}건 · 문자 ${sms}건`,
+    channels: (kakao: string, sms: string, lms: string) =>
+      `카카오톡 ${kakao}건 · 단문 ${sms}건 · 장문 ${lms}건`,
     usedToday: (used: string, cap: string) => `오늘 하루 한도 ${cap}건 중 ${used}건을 썼습니다.`,
     noneDelivered: '아직 전달된 알림이 없습니다',
     export: '내보내기',
     exportTitle: '알림 기록을 엑셀로 내보내기',
     exportName: '알림 기록',
     trouble: {
+      away: '복구되면 밀린 알림을 순서대로 보냅니다. 급한 일은 보호자에게 전화해 주세요.',
       stopped: '알림이 전달되지 않고 있습니다. 서버 운영자에게 바로 알려 주세요.',
       smsOnly: '카카오톡 대신 문자로 보내고 있습니다. 서버 운영자에게 알려 주세요.',
-      capped: '자정까지 보호자 알림이 나가지 않습니다. 한도는 서버 운영자가 늘릴 수 있습니다.',
+      capped: '자정까지 보호자에게는 정정 알림만 나갑니다. 한도는 서버 운영자가 늘릴 수 있습니다.',
     },
   },
   en: {
@@ -111,17 +113,18 @@ export const noticeText = defineText({
     seeAll: 'See all',
     counts: 'Usage',
     month: (month) => new Date(month).toUTCString().slice(8, 16),
-    channels: (kakao, sms) => `KakaoTalk ${kakao} · SMS ${sms}`,
+    channels: (kakao, sms, lms) => `KakaoTalk ${kakao} · SMS ${sms} · LMS ${lms}`,
     usedToday: (used, cap) => `${used} of today’s limit of ${cap} are used.`,
     noneDelivered: 'Nothing has been delivered yet',
     export: 'Export',
     exportTitle: 'Export notices to Excel',
     exportName: 'notices',
     trouble: {
+      away: 'Waiting notices will go in order when it is back. Phone guardians if it is urgent.',
       stopped: 'Notices are not getting through. Tell whoever runs the server now.',
       smsOnly: 'Notices are going by SMS instead. Tell whoever runs the server.',
       capped:
-        'Guardians get no notice until midnight. Whoever runs the server can raise the limit.',
+        'Guardians get only corrections until midnight. Whoever runs the server can raise the limit.',
     },
   },
 });

@@ -52,7 +52,7 @@ describe('the link', () => {
     await link.view();
     const { rows } = await sql<{ rows: string }>`
       select query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '')::text as rows
-      from pg_tables where schemaname in ('public', 'pgboss')`.execute(server.db);
+      from pg_tables where schemaname = 'public'`.execute(server.db);
     expect(JSON.stringify(rows)).toContain(link.notice.id);
     expect(JSON.stringify(rows)).not.toContain(link.token.slice(-20));
   });

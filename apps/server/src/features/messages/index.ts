@@ -26,8 +26,8 @@ export const messages: Feature = (api, services) => {
     inAcademy((db) => readLog(db, query, today)),
   );
 
-  api.serve(resendNotice, ({ params, now, inAcademy }) =>
-    inAcademy((db) => resend(db, params.id, now)),
+  api.serve(resendNotice, ({ params, inAcademy }) =>
+    inAcademy((db) => resend(db, services, params.id)),
   );
 
   api.serve(getNoticeCounts, ({ today, inAcademy }) =>

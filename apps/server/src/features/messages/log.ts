@@ -24,12 +24,17 @@ export async function readLog(db: Db, filter: NoticeFilter, today: Day): Promise
       sql<string>`coalesce((select name from route where id = route_id), '')`.as('routeName'),
     ])
     .where((where) => where.and({ day, routeId, studentId, type }))
-    // Ordered by the bare id, a past day would be sought by walking back through every later one.
-    .orderBy(day ? sql`uuid_send(id)` : 'id', 'desc')
+    .orderBy('seq', 'desc')
     .limit(NOTICE_PAGE_SIZE + 1);
   // A literal, since a prepared plan cannot match a parameter to the index of failures.
   if (status) query = query.where('status', '=', sql.lit(status));
-  if (before) query = query.where('id', '<', before);
+  if (before) {
+    query = query.where(
+      'seq',
+      '<',
+      db.selectFrom('message').select('seq').where('id', '=', before),
+    );
+  }
 
   const rows = await query.execute();
   const notices = rows

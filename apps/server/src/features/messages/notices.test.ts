@@ -145,22 +145,24 @@ test('a correction is not resent to a new number, which never had the mistake', 
 test('deliveries are counted by Seoul month and channel', async () => {
   clock.set('2027-03-31T23:50:00+09:00');
   send.mockResolvedValueOnce({ result: 'sms' });
-  const { admin, van, notices } = await board(['김민준', '이서연', '박서준']);
-  await allBecome(notices.slice(1), 'sent_kakao');
+  send.mockResolvedValueOnce({ result: 'lms' });
+  const { admin, van, notices } = await board(['김민준', '이서연', '박서준', '최지우']);
+  await allBecome(notices.slice(0, 2), 'sent_sms');
+  await allBecome(notices.slice(2), 'sent_kakao');
   clock.advance(20 * MINUTE);
   await allBecome(await van.tap('alighting', [van.students[0]]), 'sent_kakao');
 
   expect(await admin.call(getNoticeCounts)).toEqual({
     months: [
-      { month: '2027-04', kakao: 1, sms: 0 },
-      { month: '2027-03', kakao: 2, sms: 1 },
+      { month: '2027-04', kakao: 1, sms: 0, lms: 0 },
+      { month: '2027-03', kakao: 2, sms: 1, lms: 1 },
     ],
     attemptsToday: 1,
     dailyCap: 20_000,
   });
 });
 
-test('the daily cap stops one academy’s notices until midnight, but not its alerts', async () => {
+test('the daily cap stops one academy’s notices until midnight, but not its alerts or corrections', async () => {
   const { academy, admin, van, notices } = await board(['김민준', '이서연']);
   await allBecome(notices, 'sent_kakao');
   const tally = db.updateTable('messageTally').where('academyId', '=', academy.id);
@@ -169,6 +171,9 @@ test('the daily cap stops one academy’s notices until midnight, but not its al
   const [last, over] = await van.tap('alighting', van.students);
   await becomes(last, { status: 'sent_kakao' });
   await becomes(over, { status: 'failed', failReason: 'daily_cap', dueAt: null });
+  await admin.call(withdrawEvent, { params: { id: last!.eventId! } });
+  const [correction] = (await admin.call(getNoticeLog, { query: { type: 'correction' } })).notices;
+  await becomes(correction, { status: 'sent_kakao' });
   const variables = { academy: academy.name, student: '김민준', route: '1호차' };
   const alerts = await server.services.database.withAcademy(academy.id, (transaction) =>
     queueMessages(transaction, server.services, [

@@ -4,11 +4,10 @@ import type { MessageFacts } from '@pickup/core/messages/compose';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
-import type { Db } from '../../db/database.ts';
+import { afterCommit, type Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import type { Services } from '../../services.ts';
-import { after, LEASE } from './delivery/progress.ts';
-import { queueDelivery } from './delivery/queue.ts';
+import { AT_ONCE } from './delivery/progress.ts';
 
 export interface MessageDraft extends MessageFacts {
   academyId: string;
@@ -27,7 +26,7 @@ export interface MessageDraft extends MessageFacts {
   createdBy?: string | null;
 }
 
-/** Stores messages with their delivery job, in the caller's transaction and in one round trip. */
+/** Queues messages in the order given, in the caller's transaction and in one round trip. */
 export async function queueMessages(
   db: Db,
   services: Services,
@@ -54,23 +53,20 @@ export async function queueMessages(
     day: seoulDay(draft.occurredAt),
     occurredAt: draft.occurredAt.toISOString(),
   }));
-  const queuedIds = rows.filter(({ status }) => status === 'queued').map(({ id }) => id);
 
-  await Promise.all([
-    sql`
-      insert into message (id, academy_id, type, route_id, trip_id, event_id, local_id, student_id,
-        guardian_id, alert_id, created_by, recipient, variables, status, day, occurred_at,
-        created_at, updated_at, due_at)
-      select *, ${createdAt}, ${createdAt},
-        case status when 'queued' then ${after(now, LEASE)}::timestamptz end
-      from json_to_recordset(${JSON.stringify(rows)}) as draft (
-        id uuid, "academyId" uuid, type text, "routeId" uuid, "tripId" uuid, "eventId" uuid,
-        "localId" uuid, "studentId" uuid, "guardianId" uuid, "alertId" uuid, "createdBy" uuid,
-        recipient text, variables jsonb, status text, day date, "occurredAt" timestamptz)`.execute(
-      db,
-    ),
-    queuedIds.length > 0 && queueDelivery(db, services.jobs, queuedIds),
-  ]);
+  await sql`
+    insert into message (id, academy_id, type, route_id, trip_id, event_id, local_id, student_id,
+      guardian_id, alert_id, created_by, recipient, variables, state, day, occurred_at,
+      created_at, updated_at, due_at)
+    select *, ${createdAt}, ${createdAt},
+      case status when 'queued' then ${AT_ONCE}::timestamptz end
+    from json_to_recordset(${JSON.stringify(rows)}) as draft (
+      id uuid, "academyId" uuid, type text, "routeId" uuid, "tripId" uuid, "eventId" uuid,
+      "localId" uuid, "studentId" uuid, "guardianId" uuid, "alertId" uuid, "createdBy" uuid,
+      recipient text, variables jsonb, status text, day date, "occurredAt" timestamptz)`.execute(
+    db,
+  );
+  wakeDelivery(db, services);
   return rows.map((row) => ({
     ...row,
     studentName: row.variables.student,
@@ -79,6 +75,14 @@ export async function queueMessages(
     createdAt,
     updatedAt: createdAt,
   }));
+}
+
+/**
+ * Wakes this process's worker after the commit; other servers poll. A NOTIFY would make every
+ * commit in the database wait its turn.
+ */
+export function wakeDelivery(db: Db, { outbox }: Services): void {
+  afterCommit(db, () => outbox.emit('queued'));
 }
 
 /** Messages as the contract shows them. */
@@ -96,7 +100,7 @@ export function noticesOfEvents(db: Db, eventIds: readonly string[]): Promise<No
   return selectNotices(db)
     .where(sql<boolean>`event_id = any(${eventIds})`)
     .where(sql<boolean>`type = any(${NOTICE_TYPES})`)
-    .orderBy('id')
+    .orderBy('seq')
     .execute();
 }
 
@@ -105,7 +109,7 @@ export async function abandonUnfinished(db: Db, now: Date): Promise<void> {
   await sql`
     update message set due_at = null, turn = turn + 1, left_at = coalesce(left_at, ${now}),
       updated_at = ${now},
-      status = case when withdrawn then 'withdrawn' else 'failed' end,
+      state = case when withdrawn then 'withdrawn' else 'failed' end,
       fail_reason = case when not withdrawn then 'unconfirmed' end
-    where due_at is not null`.execute(db);
+    where unfinished`.execute(db);
 }

@@ -1,9 +1,13 @@
 import { ApiError, found } from '@pickup/core/api-error';
 import type { Notice } from '@pickup/core/contract/notice';
 import { resendRefusal } from '@pickup/core/messages/resend';
+import { supersedes } from '@pickup/core/messages/supersedes';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { selectNotices } from './outbox.ts';
+import type { Services } from '../../services.ts';
+import { overtakers } from './delivery/line.ts';
+import { AT_ONCE } from './delivery/progress.ts';
+import { selectNotices, wakeDelivery } from './outbox.ts';
 
 interface Addressee {
   guardianId: string;
@@ -30,23 +34,40 @@ async function presentAddressee(db: Db, messageId: string): Promise<Addressee | 
   return rows[0];
 }
 
-export async function resend(db: Db, id: string, now: Date): Promise<Notice> {
-  const notice = found(
-    await selectNotices(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
+export async function resend(db: Db, services: Services, id: string): Promise<Notice> {
+  const now = services.now();
+  const { variables, later, ...notice } = found(
+    await selectNotices(db)
+      .select(['variables', overtakers.as('later')])
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
   );
   const refusal = resendRefusal(notice, now);
   if (refusal) throw new ApiError(refusal);
+  if (later.some((it) => supersedes(it, { ...notice, variables }))) {
+    throw new ApiError('notice_outdated');
+  }
   const addressee = await presentAddressee(db, id);
   if (!addressee) throw new ApiError('recipient_removed');
 
   const updatedAt = now.toISOString();
-  const queued = { ...addressee, status: 'queued' as const, failReason: null, updatedAt };
+  const changed = { ...addressee, failReason: null, updatedAt };
   // If the automatic retry is at the gateway right now, it serves as the resend.
   const { numUpdatedRows } = await db
     .updateTable('message')
-    .set({ ...queued, resentAt: now, dueAt: now, retried: false, turn: sql`turn + 1` })
+    .set({
+      ...changed,
+      state: 'queued',
+      resentAt: now,
+      dueAt: AT_ONCE,
+      holdsLine: true,
+      retried: false,
+      turn: sql`turn + 1`,
+    })
     .where('id', '=', id)
     .where('leftAt', 'is', null)
     .executeTakeFirstOrThrow();
-  return numUpdatedRows ? { ...notice, ...queued } : notice;
+  wakeDelivery(db, services);
+  return numUpdatedRows ? { ...notice, ...changed, status: 'queued' } : notice;
 }

@@ -31,7 +31,7 @@ export async function todaysNotices(
         ? sql<boolean>`route_id = ${routeId}`
         : sql<boolean>`route_id in (select id from route where ${withinReach(caller, today)})`,
     )
-    .orderBy('id');
+    .orderBy('seq');
   if (since) {
     const seconds = (millisOf(since) - SINCE_OVERLAP) / SECOND;
     notices = notices.where(sql<boolean>`updated_at >= to_timestamp(${seconds})`);

@@ -57,6 +57,7 @@ test('a notice of unknown fate is corrected, and not repeated even when that is 
   const boarding = await board();
   await becomes(boarding.notice, { receipt: 'R1' });
   const [, correction] = await withdraw(boarding);
+  server.clock.advance(MINUTE);
   await becomes(correction, { status: 'sent_kakao' });
 
   lookup.mockResolvedValue(null);

@@ -19,17 +19,13 @@ export async function withdrawNotices(
   byUserId: string,
 ): Promise<void> {
   const now = services.now();
-  // Locked in the order in which the worker records them, so that the two cannot deadlock.
   const { rows } = await sql<WithdrawnNotice>`
     update message set withdrawn = true, updated_at = ${now}, fail_reason = null,
-      status = case when status = 'failed' or status = 'queued' and left_at is null
-        then 'withdrawn' else status end,
+      state = case when state = 'failed' or state = 'queued' and left_at is null
+        then 'withdrawn' else state end,
       due_at = case when left_at is not null then due_at end,
-      turn = turn + (left_at is null)::int
-    where id = any(array(
-      select id from message
-      where event_id = ${eventId} and type = any(${NOTICE_TYPES}) and not withdrawn
-      order by id for no key update))
+      turn = turn + (left_at is null)::int, holds_line = false
+    where event_id = ${eventId} and type = any(${NOTICE_TYPES}) and not withdrawn
     returning *`.execute(db);
 
   const corrections = rows

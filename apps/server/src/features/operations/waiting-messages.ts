@@ -1,8 +1,9 @@
+import { TROUBLES } from '@pickup/core/messages/fail-reasons';
 import { millisOf } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 
-/** The messages whose outcome is not yet known. The wait is in milliseconds. */
+/** The messages that wait for the gateway or for its report. The wait is in milliseconds. */
 export async function waitingMessages(
   db: Db,
   now: Date,
@@ -10,8 +11,7 @@ export async function waitingMessages(
   const { count, since } = await db
     .selectFrom('message')
     .select([sql<number>`count(*)`.as('count'), sql<string | null>`min(updated_at)`.as('since')])
-    .where('dueAt', 'is not', null)
-    .where('status', '=', sql.lit('queued'))
+    .where(sql<boolean>`unfinished and (state = 'queued' or fail_reason = any(${TROUBLES}))`)
     .executeTakeFirstOrThrow();
   return { count, longestWait: since ? now.getTime() - millisOf(since) : 0 };
 }

@@ -1,144 +1,123 @@
 import type { MessageFacts } from '@pickup/core/messages/compose';
+import type { Perishable } from '@pickup/core/messages/too-late';
 import { seoulDay } from '@pickup/core/seoul-time';
-import DataLoader from 'dataloader';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { carriesLink } from '../../../access/guardian-link.ts';
 import type { Db } from '../../../db/database.ts';
+import { mustWait, overtakers } from './line.ts';
 import { after, LEASE, type Progress } from './progress.ts';
 
+// Each join to `message` also lists its ids, or a plan made while the table was empty would scan it.
+
 /** A message in one worker's hands, until its lease runs out or its `turn` moves on. */
-export interface Claim extends Progress, MessageFacts {
+export interface Claim extends Progress, MessageFacts, Perishable {
   id: string;
   turn: number;
   academyId: string;
   routeId: string | null;
   recipient: string;
   withdrawn: boolean;
-  resentAt: string | null;
   /** An earlier turn may have handed this attempt to the gateway. */
   mayHaveLeft: boolean;
   recipientRemoved: boolean;
   carriesLink: boolean;
+  overtakers: MessageFacts[];
   /** Its place among the academy's attempts today; 0 if an earlier turn counted it. */
   nthToday: number;
 }
 
 export interface ClaimTerms {
   now: Date;
+  limit: number;
+  /** Whether the worker can take more. There is always room for an alert. */
+  hasRoom: boolean;
+  hasRoomForReports: boolean;
   /** With nothing to prepare, the claim itself notes that the message is leaving. */
   leavesAtOnce: boolean;
 }
 
-/** The messages of delivery jobs, but for any that a sweep or a withdrawal got to first. */
-export const claimNew = (db: Db, ids: string[], terms: ClaimTerms): Promise<Claim[]> =>
-  claim(db, sql`id = any(${ids}) and turn = 0`, terms);
-
-/** Look-ups, retries and resends whose time has come, and whatever a dead worker held. */
-export const claimDue = (db: Db, limit: number, terms: ClaimTerms): Promise<Claim[]> =>
-  claim(db, sql`due_at <= ${terms.now} order by due_at limit ${limit}`, terms);
-
-async function claim(
-  db: Db,
-  which: RawBuilder<unknown>,
-  { now, leavesAtOnce }: ClaimTerms,
-): Promise<Claim[]> {
+/**
+ * Leases the messages whose time has come: alerts first, then what has yet to reach the gateway,
+ * then what only awaits its report. Within each of those, academies take turns.
+ * Waiting for the gateway or the account uses up none of the daily cap.
+ */
+export async function claimDue(db: Db, terms: ClaimTerms): Promise<Claim[]> {
+  const { now, limit, hasRoom, hasRoomForReports, leavesAtOnce } = terms;
   const { rows } = await sql<Claim>`
-    with chosen as materialized (
-      select id, left_at is not null as may_have_left from message where ${which}
+    with due as materialized (
+      select id, academy_id, student_id, recipient, seq, due_at, left_at, accepted,
+        type = 'staff_alert' as urgent
+      from message
+      where unfinished and due_at <= ${now}
+        and (type = 'staff_alert' or ${hasRoom} and (not accepted or ${hasRoomForReports}))
+    ), ranked as materialized (
+      select * from due
+      order by urgent desc, accepted,
+        row_number() over (partition by academy_id, urgent, accepted order by due_at, seq), due_at
+    ), chosen as materialized (
+      select id, left_at is not null as may_have_left,
+        left_at is null and ${leavesAtOnce} as leaving,
+        left_at is null and (trouble is null or state = 'queued') as counts
+      from message
+      where due_at <= ${now} and id = any(array(
+        select id from ranked message
+        where left_at is not null or not ${mustWait(now)} limit ${limit}))
       for no key update skip locked
     ), claimed as (
       update message set turn = turn + 1, due_at = ${after(now, LEASE)},
-        left_at = coalesce(left_at, ${leavesAtOnce ? now : null})
-      from chosen where message.id = chosen.id
-      returning message.*, may_have_left, type = 'staff_alert' as to_staff,
-        ${carriesLink} as carries_link
+        left_at = case when leaving then ${now} else left_at end,
+        called_at = case when leaving then ${now} else called_at end,
+        holds_line = not (leaving or accepted or withdrawn)
+      from chosen where message.id = chosen.id and message.id = any(array(select id from chosen))
+      returning message.*, may_have_left, counts, type = 'staff_alert' as to_staff,
+        ${carriesLink} as carries_link, ${overtakers} as overtakers
     ), counted as (
       insert into message_tally as tally (academy_id, day, to_staff, attempts)
       select academy_id, ${seoulDay(now)}::date, to_staff, count(*) from claimed
-      where not may_have_left group by academy_id, to_staff order by academy_id, to_staff
+      where counts group by academy_id, to_staff order by academy_id, to_staff
       on conflict (academy_id, day, to_staff)
         do update set attempts = tally.attempts + excluded.attempts
-      returning academy_id, to_staff, false as may_have_left, attempts
+      returning academy_id, to_staff, true as counts, attempts
     )
-    select claimed.id, turn, claimed.academy_id, route_id, type, recipient,
-      variables, occurred_at, withdrawn, resent_at, status, fail_reason, trouble, due_at, attempt,
-      retried, left_at, receipt, may_have_left, carries_link,
-      coalesce(removed_at is not null or deleted_at is not null or phone <> recipient, false)
-        as recipient_removed,
+    select id, turn, academy_id, route_id, type, recipient, variables, occurred_at, withdrawn,
+      resent_at, state, channel, fail_reason, trouble, due_at, attempt, retried, left_at, called_at,
+      accepted, holds_line, receipt, may_have_left, carries_link, overtakers,
+      (select cleared_at is null from alert
+        where (alert.academy_id, alert.id) = (claimed.academy_id, alert_id)) as alert_is_open,
+      coalesce((
+        select removed_at is not null or deleted_at is not null or phone <> recipient
+        from guardian join student on student.id = guardian.student_id
+        where guardian.id = guardian_id), false) as recipient_removed,
       coalesce(attempts + 1 - row_number() over (
-        partition by claimed.academy_id, to_staff, may_have_left order by claimed.id desc), 0)
-        as nth_today
-    from claimed
-    left join counted using (academy_id, to_staff, may_have_left)
-    left join guardian on guardian.id = guardian_id
-    left join student on student.id = guardian.student_id
-    order by claimed.id`.execute(db);
+        partition by academy_id, to_staff, counts order by seq desc), 0) as nth_today
+    from claimed left join counted using (academy_id, to_staff, counts)
+    order by to_staff desc, seq`.execute(db);
   return rows;
 }
 
-export async function renewLeases(db: Db, claims: Claim[], now: Date): Promise<void> {
-  await sql`
-    update message set due_at = ${after(now, LEASE)}
-    where id in (
-      select id from message
-      join unnest(${claims.map(({ id }) => id)}::uuid[], ${claims.map(({ turn }) => turn)}::int[])
-        as held (id, turn) using (id, turn)
-      for no key update of message skip locked)`.execute(db);
-}
-
-/** The last step before a call that can reach a guardian. False if it must not be made after all. */
-export const noteLeaving = (db: Db, claim: Claim): Promise<boolean> => leavings.load([db, claim]);
-
-/** Messages that were prepared in one turn of the event loop must be sent in one turn too. */
-const leavings = new DataLoader(
-  (notes: readonly [Db, Claim][]) => Promise.all(notes.map((note) => storeLeaving(...note))),
-  { cache: false },
-);
-
-async function storeLeaving(db: Db, { id, turn, leftAt, receipt }: Claim): Promise<boolean> {
-  const { numAffectedRows } = await sql`
-    update message set left_at = ${leftAt}, receipt = ${receipt}
-    where id = ${id} and turn = ${turn} and not withdrawn`.execute(db);
-  return Boolean(numAffectedRows);
-}
-
-const RECORDED = [
-  ...['id', 'turn', 'status', 'failReason', 'trouble'],
-  ...['dueAt', 'attempt', 'retried', 'leftAt', 'receipt'],
-];
-
-/** Stores how far each claim came, and ends its turn. A message withdrawn meanwhile never turns red. */
-export async function recordProgress(db: Db, claims: readonly Claim[], now: Date): Promise<void> {
-  await sql`
-    with held as materialized (
-      select next.*, withdrawn and next.status = 'failed' as dropped
-      from json_to_recordset(${JSON.stringify(claims, RECORDED)}) as next (
-        id uuid, turn int, status text, "failReason" text, trouble text, "dueAt" timestamptz,
-        attempt int, retried boolean, "leftAt" timestamptz, receipt text)
+/**
+ * The last step before calls that can reach a phone: stores each receipt, and that it is leaving.
+ * Gives the claims that may still go, as they now stand.
+ */
+export async function noteLeaving(db: Db, claims: readonly Claim[], now: Date): Promise<Claim[]> {
+  if (claims.length === 0) return [];
+  const ids = claims.map(({ id }) => id);
+  const calledAt = now.toISOString();
+  const { rows } = await sql<{ id: string }>`
+    with leaving as materialized (
+      select id, claim.receipt
+      from json_to_recordset(${JSON.stringify(claims, ['id', 'turn', 'receipt'])})
+        as claim (id uuid, turn int, receipt text)
       join message using (id, turn)
-      where message.id = any(${claims.map(({ id }) => id)})
-      order by id for no key update of message
-    ), recorded as (
-      update message set
-        turn = held.turn + 1,
-        status = case when dropped then 'withdrawn' else held.status end,
-        fail_reason = case when not dropped then "failReason" end,
-        due_at = case when not (dropped and "leftAt" is null) then "dueAt" end,
-        updated_at = case
-          when (message.status, fail_reason) is distinct from (held.status, "failReason")
-          then ${now} else updated_at end,
-        trouble = held.trouble, attempt = held.attempt, retried = held.retried,
-        left_at = "leftAt", receipt = held.receipt
-      from held where message.id = held.id
-      returning academy_id, day, type = 'staff_alert' as to_staff, message.status
+      where message.id = any(${ids}) and not withdrawn and not ${mustWait(now)}
+      for no key update of message skip locked
     )
-    insert into message_tally as tally (academy_id, day, to_staff, kakao, sms)
-    select academy_id, day, to_staff,
-      count(*) filter (where status = 'sent_kakao'), count(*) filter (where status = 'sent_sms')
-    from recorded where status in ('sent_kakao', 'sent_sms')
-    group by academy_id, day, to_staff order by academy_id, day, to_staff
-    on conflict (academy_id, day, to_staff)
-      do update set kakao = tally.kakao + excluded.kakao, sms = tally.sms + excluded.sms`.execute(
-    db,
-  );
+    update message set left_at = coalesce(left_at, ${calledAt}), called_at = ${calledAt},
+      holds_line = false, receipt = leaving.receipt
+    from leaving where message.id = leaving.id and message.id = any(${ids})
+    returning message.id`.execute(db);
+  const noted = new Set(rows.map(({ id }) => id));
+  return claims
+    .filter(({ id }) => noted.has(id))
+    .map((claim) => ({ ...claim, leftAt: claim.leftAt ?? calledAt, calledAt }));
 }

@@ -1,83 +1,135 @@
-import type { MessageType, NoticeStatus } from '@pickup/core/contract/notice';
 import type { Outcome } from '@pickup/core/dispatcher';
-import { isTrouble, type Trouble } from '@pickup/core/messages/fail-reasons';
+import { closesOnlyKakao, isTrouble, type Trouble } from '@pickup/core/messages/fail-reasons';
 import { HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../../../db/tables/index.ts';
 
-/** How long a message stays with a worker, or its job, that shows no sign of life. */
+/** How long a message stays with a worker that shows no sign of life. */
 export const LEASE = 15 * SECOND;
+/** The one retry of a message whose recipient could not be reached. */
 export const RETRY_AFTER = MINUTE;
 export const UNCONFIRMED_AFTER = 10 * MINUTE;
 /** The latest that carriers report on a long text. */
 export const LAST_REPORT = 80 * HOUR;
 
-/** How long after its event a message may still go by itself. */
-export const shelfLife = (type: MessageType): number => (type === 'approach' ? 2 * MINUTE : HOUR);
+/** The longest pause before the gateway is called again, by what the message is waiting for. */
+export const LONGEST_PAUSE = {
+  gateway: 15 * SECOND,
+  account: 30 * SECOND,
+  report: 30 * SECOND,
+  lateReport: HOUR,
+};
 
-/** The columns of a message that say how far its delivery has come. */
-export interface Progress {
-  status: NoticeStatus;
-  failReason: string | null;
-  trouble: Trouble | null;
-  dueAt: string | null;
-  attempt: number;
-  retried: boolean;
-  leftAt: string | null;
-  receipt: string | null;
-}
+export const PROGRESS_COLUMNS = [
+  'state',
+  'channel',
+  'failReason',
+  'trouble',
+  'dueAt',
+  'attempt',
+  'retried',
+  'leftAt',
+  'calledAt',
+  'accepted',
+  'holdsLine',
+  'receipt',
+] as const;
+
+/** How far a message's delivery has come. */
+export type Progress = Pick<Selectable<Tables['message']>, (typeof PROGRESS_COLUMNS)[number]>;
 
 export const after = (moment: Date, delay: number): string =>
   new Date(moment.getTime() + delay).toISOString();
 
-/** Where an outcome leaves a message. An unknown fate is treated as `accepted`. */
+/** Due by any clock, however it has been set since. */
+export const AT_ONCE = new Date(0).toISOString();
+
+/** Where the gateway's answer leaves a message. */
 export function advance(current: Progress, outcome: Outcome, now: Date): Progress {
   const { result, reason = null } = outcome;
   const receipt = outcome.receipt ?? current.receipt;
-  switch (result) {
-    case 'kakao':
-    case 'sms':
-    case 'lms': {
-      const trouble = isTrouble(reason) ? reason : null;
-      const status = result === 'kakao' ? 'sent_kakao' : 'sent_sms';
-      return { ...current, status, failReason: null, trouble, receipt, dueAt: null };
-    }
-    case 'failed':
-      return {
-        ...giveUp(current, reason),
-        dueAt: current.retried ? null : after(now, RETRY_AFTER),
-        attempt: current.attempt + 1,
-        retried: true,
-      };
-    case 'accepted': {
-      const age = now.getTime() - millisOf(current.leftAt ?? now);
-      const dueAt = age < LAST_REPORT ? after(now, pauseBeforeLookup(age)) : null;
-      return age < UNCONFIRMED_AFTER
-        ? { ...current, status: 'queued', failReason: null, receipt, dueAt }
-        : { ...unconfirmed(current), receipt, dueAt };
-    }
+  if (result === 'failed') return tryAgain(current, reason, now);
+  if (result === 'accepted') return awaitReport({ ...current, accepted: true, receipt }, now);
+  return {
+    ...current,
+    state: 'sent',
+    channel: result,
+    failReason: null,
+    trouble: isTrouble(reason) ? reason : null,
+    dueAt: null,
+    receipt,
+  };
+}
+
+function tryAgain(current: Progress, reason: string | null, now: Date): Progress {
+  const failed = { ...giveUp(current, reason), attempt: current.attempt + 1 };
+  if (!isTrouble(reason)) {
+    const dueAt = current.retried ? null : after(now, RETRY_AFTER);
+    return { ...failed, trouble: null, retried: true, dueAt };
   }
+  const pause =
+    reason === 'gateway_unavailable'
+      ? Math.min(2 ** (current.attempt - 1) * SECOND, LONGEST_PAUSE.gateway)
+      : LONGEST_PAUSE.account;
+  // The next in line may have a template that Kakao accepts.
+  return { ...failed, holdsLine: !closesOnlyKakao(reason), dueAt: after(now, pause) };
 }
 
 /** It reached nobody, and will not go by itself. */
 export const giveUp = (current: Progress, reason: string | null): Progress => ({
-  ...current,
-  status: 'failed',
+  ...putBack(current),
+  state: 'failed',
   failReason: reason,
-  trouble: isTrouble(reason) ? reason : null,
+  trouble: isTrouble(reason) ? reason : current.trouble,
   dueAt: null,
+  holdsLine: false,
+});
+
+/** The gateway was not called after all, so it returns to its place in line. */
+export const putBack = (current: Progress): Progress => ({
+  ...current,
+  dueAt: AT_ONCE,
   leftAt: null,
+  calledAt: null,
+  accepted: false,
+  holdsLine: true,
   receipt: null,
 });
 
 /** It may have arrived, so it is never sent under another reference. */
 export const unconfirmed = (current: Progress): Progress => ({
   ...current,
-  status: 'failed',
+  state: 'failed',
   failReason: 'unconfirmed',
   dueAt: null,
+  holdsLine: false,
 });
 
-/** Most reports come within seconds and a few take days, so the pauses grow with the wait. */
-function pauseBeforeLookup(age: number): number {
-  const longest = age < UNCONFIRMED_AFTER ? Math.min(30 * SECOND, UNCONFIRMED_AFTER - age) : HOUR;
-  return Math.max(SECOND, Math.min(age / 2, longest));
+/** It has left, or may have. Nothing remains but to ask what became of it. */
+export function awaitReport(current: Progress, now: Date): Progress {
+  const age = ageOf(current, now);
+  if (age >= LAST_REPORT) return unconfirmed(current);
+  if (age >= UNCONFIRMED_AFTER) {
+    return { ...unconfirmed(current), dueAt: nextLookup(current, now, LONGEST_PAUSE.lateReport) };
+  }
+  const dueAt = nextLookup(current, now, Math.min(LONGEST_PAUSE.report, UNCONFIRMED_AFTER - age));
+  return { ...current, state: 'queued', failReason: null, holdsLine: false, dueAt };
 }
+
+/** The gateway is not known to have it, and cannot take it now. It is repeated once that is safe. */
+export const awaitGateway = (current: Progress, trouble: Trouble, now: Date): Progress => ({
+  ...current,
+  state: 'failed',
+  failReason: trouble,
+  trouble,
+  holdsLine: true,
+  dueAt: nextLookup(current, now, LONGEST_PAUSE.gateway),
+});
+
+// Either way, so that an attempt stamped by a clock far ahead does not stay new until that day.
+const ageOf = ({ leftAt }: Progress, now: Date): number =>
+  Math.abs(now.getTime() - millisOf(leftAt ?? now));
+
+/** Most reports come within seconds and a few take days, so the pauses grow with the wait. */
+const nextLookup = (current: Progress, now: Date, longest: number): string =>
+  after(now, Math.max(SECOND, Math.min(ageOf(current, now) / 2, longest)));

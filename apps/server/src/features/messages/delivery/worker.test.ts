@@ -1,10 +1,11 @@
 import type { Outcome } from '@pickup/core/dispatcher';
-import { HOUR, millisOf, MINUTE } from '@pickup/core/seoul-time';
+import { DAY, HOUR, millisOf, MINUTE } from '@pickup/core/seoul-time';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { serverWithScriptedGateway } from '../../../../test/scripted-gateway.ts';
-import { claimDue, recordProgress } from './claims.ts';
 import { queueMessages } from '../outbox.ts';
+import { claimDue } from './claims.ts';
 import { LEASE } from './progress.ts';
+import { recordProgress } from './record.ts';
 
 const { server, dispatcher, send, lookup, sent, stored, becomes, board } =
   await serverWithScriptedGateway();
@@ -126,12 +127,18 @@ test('a worker that has lost its lease can no longer write', async () => {
   const { notice } = await board();
   await becomes(notice, { receipt: 'R1' });
   const soon = new Date(clock.now().getTime() + MINUTE);
-  const [stalled] = await claimDue(db, 1, { now: soon, leavesAtOnce: true });
+  const [stalled] = await claimDue(db, {
+    now: soon,
+    limit: 1,
+    hasRoom: true,
+    hasRoomForReports: true,
+    leavesAtOnce: true,
+  });
 
   lookup.mockResolvedValue({ result: 'kakao' });
   clock.advance(MINUTE + LEASE);
   await becomes(notice, { status: 'sent_kakao' });
-  await recordProgress(db, [{ ...stalled!, status: 'failed' }], clock.now());
+  await recordProgress(db, [{ ...stalled!, state: 'failed' }], clock.now());
   expect(await stored(notice)).toMatchObject({ id: stalled!.id, status: 'sent_kakao' });
 });
 
@@ -160,7 +167,7 @@ test('nothing goes to a removed guardian, a replaced number or a deleted student
   expect(send).toHaveBeenCalledTimes(3);
 });
 
-test('a transaction that fails leaves neither a message nor a job', async () => {
+test('a transaction that fails leaves no message', async () => {
   const { academy, notice } = await board();
   const draft = { ...(await stored(notice)), occurredAt: clock.now() };
   let id = '';
@@ -170,7 +177,36 @@ test('a transaction that fails leaves neither a message nor a job', async () => 
   });
   await expect(failing).rejects.toBe(LOST);
   await expect(stored({ id })).rejects.toThrow('no result');
-  const jobsFor = (messageId: string) =>
-    server.services.jobs.findJobs('deliver', { data: { messageIds: [messageId] } });
-  expect([await jobsFor(notice.id), await jobsFor(id)]).toMatchObject([[{}], []]);
+});
+
+test('a message that another transaction has locked holds up no other, and is recorded later', async () => {
+  const answer = Promise.withResolvers<Outcome>();
+  send.mockReturnValueOnce(answer.promise);
+  const { notice } = await board();
+  await expect.poll(sent).toHaveLength(1);
+
+  await db.transaction().execute(async (stuck) => {
+    await stuck
+      .selectFrom('message')
+      .select('id')
+      .where('id', '=', notice.id)
+      .forUpdate()
+      .execute();
+    answer.resolve({ result: 'sms' });
+    await becomes((await board()).notice, { status: 'sent_kakao' });
+  });
+  await becomes(notice, { status: 'sent_sms' });
+});
+
+test.for([
+  ['two minutes', 2 * MINUTE],
+  ['a year', 365 * DAY],
+] as const)('a report is still fetched after the clock steps back %s', async ([, step]) => {
+  clock.advance(step);
+  send.mockResolvedValue({ result: 'accepted', receipt: 'R1' });
+  const { notice } = await board();
+  await becomes(notice, { receipt: 'R1' });
+  clock.advance(-step);
+  lookup.mockResolvedValue({ result: 'kakao' });
+  await becomes(notice, { status: 'sent_kakao' });
 });

@@ -1,0 +1,89 @@
+import { millisOf } from '@pickup/core/seoul-time';
+import { Counter } from 'prom-client';
+import type { Services } from '../../../services.ts';
+import { claimDue, type Claim } from './claims.ts';
+import { after, LEASE } from './progress.ts';
+import { recordProgress } from './record.ts';
+import { takeTurns, type Settle } from './take-turns.ts';
+import { renewLeases } from './upkeep.ts';
+
+const BATCH_SIZE = 200;
+/** Bounds memory and sockets. Reports may fill only half, so they never crowd out new messages. */
+const MAX_IN_HAND = 2000;
+
+/** The messages that one process has leased, from their claim until their progress is stored. */
+export interface Hand {
+  /** Renews its leases, then claims a batch and sets it going. True if more may be due. */
+  takeMore: () => Promise<boolean>;
+  /** Stores what the gateway has answered. What cannot be stored now is kept for the next time. */
+  record: () => Promise<void>;
+  /** Resolves when the gateway has answered for all that is now in hand. */
+  answered: () => Promise<unknown>;
+}
+
+/** Calls `onAnswer` whenever there is something to record. */
+export function createHand(services: Services, onAnswer: () => void): Hand {
+  const { database, dispatcher, changes, metrics, now } = services;
+  const db = database.acrossAcademies;
+  const leased = new Map<string, Claim>();
+  const settled = new Map<string, Claim>();
+  const batches = new Set<Promise<unknown>>();
+  const statusChanges = new Counter({
+    name: 'pickup_message_outcomes_total',
+    help: 'Messages that delivery moved to a status',
+    labelNames: ['status'],
+    registers: [metrics],
+  });
+
+  // A process whose lease has run out can claim the same message again, under a later turn.
+  const keyOf = ({ id, turn }: Claim): string => `${id} ${turn}`;
+
+  const settle: Settle = (claim, progress) => {
+    settled.set(keyOf(claim), { ...claim, ...progress });
+    onAnswer();
+  };
+
+  // Either way, since the clock may have stepped back.
+  const withAgeingLease = (present: Date): Claim[] =>
+    [...leased.values()].filter(
+      ({ dueAt }) => Math.abs(present.getTime() + LEASE - millisOf(dueAt ?? 0)) > LEASE / 2,
+    );
+
+  return {
+    async takeMore() {
+      const present = now();
+      const ageing = withAgeingLease(present);
+      if (ageing.length > 0) await renewLeases(db, ageing, present);
+      for (const claim of ageing) claim.dueAt = after(present, LEASE);
+
+      const claims = await claimDue(db, {
+        now: present,
+        limit: BATCH_SIZE,
+        hasRoom: leased.size < MAX_IN_HAND,
+        hasRoomForReports: leased.size < MAX_IN_HAND / 2,
+        leavesAtOnce: !dispatcher.prepare,
+      });
+      for (const claim of claims) leased.set(keyOf(claim), claim);
+      const batch = takeTurns(services, claims, settle).finally(() => batches.delete(batch));
+      batches.add(batch);
+      return claims.length === BATCH_SIZE;
+    },
+
+    async record() {
+      const claims = [...settled.values()];
+      if (claims.length === 0) return;
+      const recorded = new Map((await recordProgress(db, claims, now())).map((it) => [it.id, it]));
+      for (const claim of claims) {
+        const { busy, newStatus } = recorded.get(claim.id) ?? {};
+        if (busy) continue;
+        settled.delete(keyOf(claim));
+        leased.delete(keyOf(claim));
+        if (!newStatus) continue;
+        statusChanges.inc({ status: newStatus });
+        changes.announce({ academyId: claim.academyId, routeId: claim.routeId ?? undefined });
+      }
+    },
+
+    answered: () => Promise.all(batches),
+  };
+}

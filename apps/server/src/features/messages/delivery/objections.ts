@@ -1,0 +1,16 @@
+import type { FailReason } from '@pickup/core/messages/fail-reasons';
+import { supersedes } from '@pickup/core/messages/supersedes';
+import { isTooLate } from '@pickup/core/messages/too-late';
+import type { Services } from '../../../services.ts';
+import type { Claim } from './claims.ts';
+import { dailyCap } from './daily-cap.ts';
+
+/** Why a message must not be sent now or later, or null if it may. */
+export function objectionTo({ settings, now }: Services, claim: Claim): FailReason | null {
+  if (claim.recipientRemoved) return 'recipient_removed';
+  if (claim.overtakers.some((later) => supersedes(later, claim))) return 'superseded';
+  if (isTooLate(claim, now())) return 'too_late';
+  // Without these two a false message would stand. Each follows another, so they cannot run away.
+  const takesBack = claim.type === 'correction' || claim.type === 'absence_undone';
+  return !takesBack && claim.nthToday > dailyCap(settings) ? 'daily_cap' : null;
+}

@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import type { MessageType } from '../contract/notice.ts';
+import { supersedes } from './supersedes.ts';
+
+const MONDAY = '3월 8일(월)';
+const TUESDAY = '3월 9일(화)';
+const message = (type: MessageType, days?: string) => ({
+  type,
+  occurredAt: '2027-03-08T15:00:00+09:00',
+  variables: { academy: '한빛영어', student: '김민준', days },
+});
+
+test.for([
+  [message('alighting'), message('boarding'), true],
+  [message('alighting'), message('correction'), true],
+  [message('alighting'), message('approach'), true],
+  [message('approach'), message('boarding'), false],
+  [message('correction'), message('correction'), false],
+  [message('absence', TUESDAY), message('boarding'), false],
+  [message('absence_undone', TUESDAY), message('absence', `${MONDAY}, ${TUESDAY}`), true],
+  [message('absence_undone', TUESDAY), message('absence', MONDAY), false],
+  [message('boarding'), message('absence', MONDAY), true],
+  [message('boarding'), message('absence', TUESDAY), false],
+] as const)('$0.type supersedes $1.type: $2 (%#)', ([later, earlier, expected]) => {
+  expect(supersedes(later, earlier)).toBe(expected);
+});

@@ -1,0 +1,19 @@
+import { NOTICE_TYPES } from '../boarding/rules.ts';
+import type { MessageType } from '../contract/notice.ts';
+import { koreanDay } from '../guardian/korean-day.ts';
+import { seoulDay } from '../seoul-time.ts';
+import type { MessageFacts } from './compose.ts';
+
+const isNotice = (type: MessageType): boolean => NOTICE_TYPES.some((it) => it === type);
+const isAboutDays = (type: MessageType): boolean => type === 'absence' || type === 'absence_undone';
+const daysOf = ({ variables }: MessageFacts): string[] => variables.days?.split(', ') ?? [];
+
+/** Whether `earlier` would mislead someone who has read `later`. Both are about the same child. */
+export function supersedes(later: MessageFacts, earlier: MessageFacts): boolean {
+  // A notice says where the child is, which settles whatever was said or taken back before it.
+  if (!isAboutDays(earlier.type)) return isNotice(later.type);
+
+  const days = daysOf(earlier);
+  if (isAboutDays(later.type)) return daysOf(later).some((day) => days.includes(day));
+  return later.type === 'boarding' && days.includes(koreanDay(seoulDay(later.occurredAt)));
+}
