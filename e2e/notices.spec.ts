@@ -3,10 +3,10 @@ import { createFakeDispatcher } from '../apps/server/dev/fake-dispatcher.ts';
 import { DESKTOP, expect, expectAccessible, PHONE, test } from './support/test.ts';
 
 const phones = createFakeDispatcher();
-let paid = true;
+let trouble: string | undefined;
 const dispatcher: MessageDispatcher = {
   send: (message) =>
-    paid ? phones.send(message) : Promise.resolve({ result: 'failed', reason: 'balance_empty' }),
+    trouble ? Promise.resolve({ result: 'failed', reason: trouble }) : phones.send(message),
 };
 test.use({ serverOptions: { dispatcher }, locale: 'ko-KR' });
 
@@ -51,11 +51,13 @@ test('a chaperone sees what failed, and the director finds it and sends it again
   await page.getByRole('button', { name: /^노선.*전체/ }).click();
   await page.getByRole('button', { name: '1호차' }).click();
 
-  paid = false;
+  trouble = 'gateway_unavailable';
   await van.tap('alighting', [van.students[0]]);
+  await expect(page.getByTestId('gateway-banner')).toContainText('순서대로 보냅니다');
+  trouble = 'balance_empty';
   await expect(page.getByTestId('gateway-banner')).toContainText('잔액이 부족합니다');
   await expectAccessible(page);
-  paid = true;
+  trouble = undefined;
   await page.getByRole('button', { name: '김민준 알림 다시 보내기' }).click();
   await expect(page.getByTestId('gateway-banner')).toBeHidden();
 
