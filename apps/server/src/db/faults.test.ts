@@ -1,22 +1,26 @@
-// These wait for real time limits, so they all run at once.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { SECOND } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { pino } from 'pino';
-import { test } from 'vitest';
+import { test, vi } from 'vitest';
 import { addAcademy, type TestVan } from '../../test/academy.ts';
 import { startDatabaseProxy } from '../../test/database-proxy.ts';
 import { freshDatabase } from '../../test/postgres.ts';
 import { startTestServer, type TestServer } from '../../test/server.ts';
+import { DUTIES } from '../vitals.ts';
 import { checkDatabase } from './check-database.ts';
 import { FOR_REQUESTS, openDatabase } from './database.ts';
 import { EVERYDAY, FROZEN_SERVER } from './time-limits.ts';
 
+// These wait for real time limits, so they all run at once.
+vi.setConfig({ maxConcurrency: 10 });
+
 const log = pino({ level: 'silent' });
 const UNAVAILABLE = { status: 503, code: 'database_unavailable' };
 const MORE_THAN_THE_POOL = { length: 2 * FOR_REQUESTS.withAcademy };
+const TO_RECONNECT = { timeout: 30 * SECOND, interval: 250 };
 
 async function serve(stack: AsyncDisposableStack, databaseUrl?: string) {
   const server = stack.adopt(await startTestServer({ databaseUrl, log }), (it) => it.close());
@@ -49,6 +53,34 @@ test.concurrent(
     await expect.poll(() => healthOf(server)).toEqual({ status: 'ready' });
     await van.tap('boarding', van.students, { localId });
     await expect.poll(() => server.sent).toHaveLength(1);
+  },
+);
+
+test.concurrent('connections that go silent are replaced', async ({ expect }) => {
+  await using stack = new AsyncDisposableStack();
+  const { proxy, server, academy, van } = await serveThroughProxy(stack);
+  await Promise.all(Array.from(MORE_THAN_THE_POOL, van.board));
+  const changes: unknown[] = [];
+  server.services.changes.subscribe(academy.id, (change) => changes.push(change));
+  const localId = randomUUID();
+
+  proxy.silence();
+  await Promise.all([
+    expect.poll(() => van.tap('boarding', van.students, { localId }), TO_RECONNECT).toHaveLength(1),
+    expect.poll(() => server.sent, TO_RECONNECT).toHaveLength(1),
+    expect.poll(() => changes, TO_RECONNECT).not.toEqual([]),
+  ]);
+});
+
+test.concurrent.for(['silence', 'freeze'] as const)(
+  'a server stops after a %s',
+  async (fault, { expect }) => {
+    await using stack = new AsyncDisposableStack();
+    const { proxy, server, van } = await serveThroughProxy(stack);
+    await van.tap('boarding', van.students);
+    proxy[fault]();
+    await healthOf(server);
+    await expect(server.close()).resolves.toBeUndefined();
   },
 );
 
@@ -124,6 +156,23 @@ test.concurrent(
     ]);
   },
 );
+
+test.concurrent('the workers go on while requests hold every connection', async ({ expect }) => {
+  await using stack = new AsyncDisposableStack();
+  const { server } = await serve(stack, await freshDatabase());
+  for (let held = 0; held < FOR_REQUESTS.acrossAcademies; held++) {
+    stack.adopt(await server.db.startTransaction().execute(), (it) => it.rollback().execute());
+  }
+
+  const beats = { watchdog: 0, delivery: 0 };
+  for (const duty of DUTIES) server.services.vitals.onBeat(duty, () => beats[duty]++);
+  await expect
+    .poll(() => {
+      server.clock.advance(10 * SECOND);
+      return Math.min(beats.watchdog, beats.delivery);
+    })
+    .toBeGreaterThan(1);
+});
 
 test.concurrent('long work finishes, and a runaway statement does not', async ({ expect }) => {
   await using stack = new AsyncDisposableStack();
