@@ -5,7 +5,12 @@ import { openPosition } from '../crypto/position-cipher.ts';
 import { askDatabase } from '../db/check-database.ts';
 import { answeredWithin } from '../db/unavailable.ts';
 import { loadDispatcher } from '../features/messages/delivery/load-dispatcher.ts';
-import { proveStorage, waitingMessages } from '../features/operations/index.ts';
+import {
+  deliveryLag,
+  MAX_DELIVERY_LAG,
+  proveStorage,
+  waitingMessages,
+} from '../features/operations/index.ts';
 import { MAX_WATCHDOG_LAG, watchdogLag } from '../features/watchdog/index.ts';
 import { readCertificate, requireEncryptedTraffic } from '../http/tls.ts';
 import { CHANNEL_CONNECTION } from '../live/channel.ts';
@@ -145,8 +150,13 @@ async function watchdog({ databaseUrl, database: { acrossAcademies } }: Site): P
 }
 
 async function messages({ database: { acrossAcademies } }: Site): Promise<Result> {
-  const { count, longestWait } = await waitingMessages(acrossAcademies, new Date());
+  const now = new Date();
+  const lag = await deliveryLag(acrossAcademies, now);
+  if (lag > MAX_DELIVERY_LAG) {
+    return fault(`one has been due for ${Math.round(lag / SECOND)} s, and no server has taken it`);
+  }
+  const { count, longestWait } = await waitingMessages(acrossAcademies, now);
   return longestWait > 15 * MINUTE
-    ? fault(`one has waited ${Math.round(longestWait / MINUTE)} minutes; is a server running?`)
+    ? warning(`one has waited ${Math.round(longestWait / MINUTE)} minutes for the gateway`)
     : ok(`${count} waiting`);
 }

@@ -6,10 +6,12 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
+import { testClock } from '../../../test/clock.ts';
 import { emptyDataDir } from '../../../test/command.ts';
 import { freshDatabase } from '../../../test/postgres.ts';
 import { startTestServer, type TestServerOptions } from '../../../test/server.ts';
 import { examine } from '../../cli/examine.ts';
+import { askDatabase } from '../../db/check-database.ts';
 import { openConnection } from '../../db/connection.ts';
 import { DUTIES } from '../../vitals.ts';
 
@@ -102,6 +104,22 @@ test('doctor finds a watchdog that is behind, and a van that no server watches',
   await tap();
   await server.close();
   await expect.poll(doctorsFaults).toMatch('no server is running, and a van is on the road');
+});
+
+test('a gateway’s outage is no fault, but a message that no server takes is', async () => {
+  const send = vi.fn(() => Promise.reject(new Error('The gateway is away')));
+  const { server, tap, health, doctorsFaults } = await serve({
+    dispatcher: { send },
+    clock: testClock(),
+  });
+  await tap();
+  await expect.poll(() => send).toHaveBeenCalled();
+  await expect.poll(health).toEqual(READY);
+  expect(await doctorsFaults()).not.toMatch('has been due');
+
+  await server.close();
+  await askDatabase(server.databaseUrl, `update message set due_at = now() - interval '1 min'`);
+  expect(await doctorsFaults()).toMatch('has been due');
 });
 
 test('each good sweep calls HEARTBEAT_URL, though the monitor never answers', async () => {

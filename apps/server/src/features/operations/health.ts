@@ -5,12 +5,16 @@ import { answeredWithin, DatabaseUnreachable } from '../../db/unavailable.ts';
 import type { Services } from '../../services.ts';
 import { DUTIES, type Duty } from '../../vitals.ts';
 import { MAX_WATCHDOG_LAG } from '../watchdog/index.ts';
+import { MAX_DELIVERY_LAG } from './delivery-lag.ts';
 import { proveStorage } from './prove-storage.ts';
 
 type Status = 'ready' | 'database_unreachable' | 'database_unwritable' | `${Duty}_stalled`;
 
 /** Each leaves time to replace a silent connection and try again. */
-const STALLED_AFTER: Record<Duty, number> = { watchdog: MAX_WATCHDOG_LAG, delivery: 30 * SECOND };
+const STALLED_AFTER: Record<Duty, number> = {
+  watchdog: MAX_WATCHDOG_LAG,
+  delivery: MAX_DELIVERY_LAG,
+};
 
 // Together they keep the answer within 3 seconds.
 const STORAGE_WAIT = 2.2 * SECOND;

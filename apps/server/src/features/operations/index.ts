@@ -4,6 +4,7 @@ import { serveHealth } from './health.ts';
 import { serveMetrics } from './metrics.ts';
 import { site } from './site.ts';
 
+export { deliveryLag, MAX_DELIVERY_LAG } from './delivery-lag.ts';
 export { startHeartbeat } from './heartbeat.ts';
 export { proveStorage } from './prove-storage.ts';
 export { waitingMessages } from './waiting-messages.ts';
