@@ -62,7 +62,7 @@ keysCommand
       );
     }
     await using site = await openSiteWithoutKeys(settings);
-    await replaceLostKeys(file, site.database.acrossAcademies);
+    await replaceLostKeys(file, site.database.forLongWork);
     console.log("The stored positions are gone, and all sign-ins and guardians' links have ended.");
     console.log(`${file} is new. Copy it to your other servers, and make a backup.`);
   });
