@@ -1,6 +1,6 @@
 import { NOTICE_TYPES } from '../runs/taps.ts';
 import type { MessageType } from '../contract/notice.ts';
-import { koreanDay } from '../guardian/korean-day.ts';
+import { koreanDay } from '../families/korean-day.ts';
 import { seoulDay } from '../seoul-time.ts';
 import type { MessageFacts } from './compose.ts';
 
