@@ -45,7 +45,7 @@ create view standing_exception with (security_invoker) as
 grant select on standing_event, standing_exception to pickup_academy;
 `;
 
-const RIDES_ON_TRIPS = `
+const BOARDINGS = `
 -- A row is now one boarding on one trip. A child who is carried over to another trip keeps their
 -- boarding, where 0.1.0 wrote a copy of it.
 alter table trip_student add route_id uuid, add boarding_id uuid;
@@ -58,8 +58,9 @@ update trip_student set route_id = trip.route_id, boarding_id = (
 from trip where trip.id = trip_id;
 
 delete from event where id in (
-  select copy.id from standing_event copy join trip_student using (trip_id, student_id)
-  where type = 'boarding' and occurred_at = boarded_at and copy.id <> boarding_id
+  select copy.id
+  from standing_event copy join standing_event original using (student_id, route_id, type, occurred_at)
+  where type = 'boarding' and copy.seq > original.seq and copy.trip_id <> original.trip_id
     and not exists (select from message where event_id = copy.id));
 
 alter table trip_student
@@ -80,7 +81,7 @@ alter table trip
   -- Who ended it by moving its children to another van.
   add moved_by_name text,
   add continues_trip_id uuid,
-  -- It ended with nothing to its name, as when its only boarding was withdrawn.
+  -- It made no run, as when its only boarding was withdrawn.
   add void boolean not null default false,
   add foreign key (academy_id, continues_trip_id) references trip (academy_id, id);
 create index on trip (academy_id, ended_at);
@@ -89,7 +90,7 @@ create index on alert (trip_id, raised_at);
 
 update trip set vehicle_name = name, plate = vehicle.plate from vehicle where vehicle.id = vehicle_id;
 update trip set void = true
-where ended_at is not null and not exists (select from trip_student where trip_id = trip.id);
+where ended_at is not null and not exists (select from standing_event where trip_id = trip.id);
 
 -- The runs that a trip has carried, under the names that their routes had then.
 create table trip_run (
@@ -122,4 +123,5 @@ create table departure (
 call keep_within_academy('departure', 'select, insert');
 `;
 
-export default EVENTS + RIDES_ON_TRIPS + TRIPS;
+// Trips are judged void while the copies of boardings are still there to count.
+export default EVENTS + TRIPS + BOARDINGS;

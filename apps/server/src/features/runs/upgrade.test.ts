@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getBoard } from '@pickup/core/contract/board';
 import { updateRoute } from '@pickup/core/contract/routes';
-import { createSend } from '@pickup/core/contract/sends';
+import { createSend, withdrawEvent } from '@pickup/core/contract/sends';
+import { listTrips } from '@pickup/core/contract/trips';
 import { DAY, millisOf, SECOND, seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { pino } from 'pino';
@@ -27,8 +28,11 @@ const NOW = millisOf(MONDAY_AFTERNOON);
 const START = NOW - 120 * SECOND;
 const stopName = '푸른아파트 정문';
 
-/** As 0.1.0 stored them: three past trips home, and a fourth with its child aboard and a link sent. */
-async function storeReleasedTrips(databaseUrl: string) {
+/**
+ * As 0.1.0 stored them: three past trips home, and a fourth with its child aboard and a link sent.
+ * Corrections may have carried that boarding over from earlier trips, leaving a copy on each.
+ */
+async function storeReleasedTrips(databaseUrl: string, corrections: number) {
   const { acrossAcademies, close } = openDatabase(databaseUrl, pino());
   const insert = (table: string, row: object) =>
     acrossAcademies
@@ -63,16 +67,10 @@ async function storeReleasedTrips(databaseUrl: string) {
     const leftAt = daysAgo > 0 ? new Date(taps.at(-1)!.at) : null;
     const day = seoulDay(boardedAt);
     const crew = { chaperoneId: author.createdBy, chaperoneName: '정미경', startedBy: tripId };
-    await insert('trip', {
-      id: tripId,
-      routeId,
-      day,
-      startedAt: boardedAt,
-      endedAt: leftAt,
-      recorded: true,
-      pointCount: 1,
-      ...crew,
-    });
+    const trip = { ...crew, routeId, day, startedAt: boardedAt, recorded: true };
+    const earlierIds = Array.from({ length: leftAt ? 0 : corrections }, () => randomUUID());
+    for (const id of earlierIds) await insert('trip', { ...trip, id, endedAt: boardedAt });
+    await insert('trip', { ...trip, id: tripId, endedAt: leftAt, pointCount: 1 });
     await insert('tripStudent', {
       tripId,
       studentId,
@@ -81,7 +79,10 @@ async function storeReleasedTrips(databaseUrl: string) {
       status: leftAt ? 'alighted' : 'aboard',
     });
     const event = { studentId, routeId, tripId, day, stopName, ...author };
-    await insert('event', { ...event, id: eventId, type: 'boarding', occurredAt: boardedAt });
+    const boarding = { ...event, type: 'boarding', occurredAt: boardedAt };
+    for (const [copy, id] of [...earlierIds, tripId].entries()) {
+      await insert('event', { ...boarding, id: copy ? randomUUID() : eventId, tripId: id });
+    }
     if (leftAt)
       await insert('event', { ...event, id: randomUUID(), type: 'alighting', occurredAt: leftAt });
     else {
@@ -109,15 +110,21 @@ async function storeReleasedTrips(databaseUrl: string) {
   await close();
 }
 
-test('a trip that 0.1.0 left under way goes on, with its link and learned times, through a renaming too', async () => {
+async function upgrade({ corrections = 0 } = {}) {
   const databaseUrl = await blankDatabase();
   await migrate(databaseUrl, '008-guardian-links');
-  await storeReleasedTrips(databaseUrl);
+  await storeReleasedTrips(databaseUrl, corrections);
 
   const server = await startTestServer({ databaseUrl, keyring });
   onTestFinished(server.close);
   const { call } = await addUser(server, { academyId, role: 'admin' });
-  const params = { id: routeId };
+  return { server, call };
+}
+
+const params = { id: routeId };
+
+test('a trip that 0.1.0 left under way goes on, with its link and learned times, through a renaming too', async () => {
+  const { server, call } = await upgrade();
   await call(updateRoute, {
     params,
     body: { renamedStops: [{ from: stopName, to: '푸른 1단지' }] },
@@ -137,4 +144,15 @@ test('a trip that 0.1.0 left under way goes on, with its link and learned times,
     trip: { state: 'ended', studentCount: 1 },
   });
   expect((await link.view()).ride).toMatchObject({ to: '푸른 1단지', end: { type: 'alighting' } });
+});
+
+test('a boarding that 0.1.0 carried over twice is one boarding, and its trips stay on record', async () => {
+  const { server, call } = await upgrade({ corrections: 2 });
+  const { ride } = await linkClient(linkFor(server.services, messageId)).view();
+  expect.soft(ride.end).toBeNull();
+  expect.soft(await call(listTrips, { query: {} })).toHaveLength(3);
+
+  const { students } = await call(getBoard, { params });
+  await call(withdrawEvent, { params: students[0]!.statusEvent! });
+  expect((await call(getBoard, { params })).students).toMatchObject([{ status: 'waiting' }]);
 });
