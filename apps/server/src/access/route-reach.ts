@@ -16,12 +16,21 @@ const isAssigned = ({ id }: Person, today: Day): RawBuilder<boolean> => sql`exis
       where trip.academy_id = route.academy_id and ended_at is null and trip_run.route_id = route.id
         and chaperone_id = assignment.user_id and trip.day = assignment.day)))`;
 
-/** In the usual crew of the route's vehicle, or of the one that has taken over today's run. */
+/**
+ * In the usual crew of the route's vehicle, or of any other that makes today's run. So a crew keeps
+ * a run that it has set out on, whatever happens to the route or the vehicle meanwhile.
+ */
 const isInCrew = ({ id }: Person, today: Day, duty: Duty): RawBuilder<boolean> => sql`exists (
   select from crew_member
-  where user_id = ${id} and duty = ${duty} and vehicle_id in (route.vehicle_id, (
-    select vehicle_id from run_exception
-    where academy_id = route.academy_id and day = ${today} and route_id = route.id)))`;
+  where user_id = ${id} and duty = ${duty} and (
+    vehicle_id in (route.vehicle_id, (
+      select vehicle_id from run_exception
+      where academy_id = route.academy_id and day = ${today} and route_id = route.id))
+    or exists (
+      select from trip
+      where academy_id = route.academy_id and vehicle_id = crew_member.vehicle_id
+        and (ended_at is null or day = ${today})
+        and (select true from trip_run where trip_id = trip.id and route_id = route.id))))`;
 
 /** Whether the caller may work the row `route`: an administrator, or one of its chaperones. */
 export const withinReach = (caller: Person, today: Day): RawBuilder<boolean> =>

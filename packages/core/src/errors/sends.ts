@@ -63,6 +63,11 @@ export const sendErrors = {
     en: 'Withdraw this child’s later record first.',
     ko: '이 학생의 이후 기록부터 정정해 주세요.',
   },
+  boarding_withdrawn: {
+    status: 409,
+    en: 'This child’s boarding was withdrawn. If they are in the van, send a boarding notice again.',
+    ko: '승차 기록이 이미 취소되었습니다. 학생이 차에 있다면 승차 알림을 다시 보내 주세요.',
+  },
   too_old_to_withdraw: {
     status: 409,
     en: 'This record is too old to withdraw. Call the guardian instead.',

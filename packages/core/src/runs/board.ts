@@ -22,13 +22,16 @@ export function tripOfRun(
   return own.find(isActive) ?? own.findLast((trip) => trip.day === day);
 }
 
+const madeBy = (van: string, trips: readonly TripFacts[]): TripFacts[] =>
+  trips.filter((trip) => vanOf(trip) === van);
+
 /** The trips of the van that makes a run. While the run is on the road, that is its trip's van. */
 export function tripsOfVan(run: RunPlan, trips: readonly TripFacts[]): TripFacts[] {
   const own = tripOfRun(run, trips);
   const van = vanOf(
     own && isActive(own) ? own : { vehicleId: run.vehicleId, routeId: run.route.id },
   );
-  return trips.filter((trip) => vanOf(trip) === van);
+  return madeBy(van, trips);
 }
 
 function vanStateOf(run: RunPlan, trips: readonly TripFacts[], now: Moment): VanState {
@@ -36,13 +39,15 @@ function vanStateOf(run: RunPlan, trips: readonly TripFacts[], now: Moment): Van
   const aboard = vanTrips.flatMap((trip) => trip.aboard);
   const here = aboard.filter(({ routeId }) => routeId === run.route.id);
   const headCount = new Set(aboard.map(({ studentId }) => studentId)).size;
-  // After a change of van, the one that was left behind must be checked too.
-  const leftBehind = trips.filter(({ id }) => id === tripOfRun(run, trips)?.continuesTripId);
+  // A van that this run has left behind must be checked too.
+  const ownUnchecked = trips
+    .filter(({ routeIds }) => routeIds.includes(run.route.id))
+    .find((trip) => trip === uncheckedTrip(madeBy(vanOf(trip), trips), now));
   return {
     headCount,
     aboardOtherRuns: headCount - here.length,
     activeTrips: vanTrips.filter(isActive),
-    uncheckedTrip: uncheckedTrip(leftBehind, now) ?? uncheckedTrip(vanTrips, now) ?? null,
+    uncheckedTrip: ownUnchecked ?? uncheckedTrip(vanTrips, now) ?? null,
   };
 }
 

@@ -21,9 +21,14 @@ export function carriedRide(
 ): CarriedRide | null {
   if (riderOf(child, run, now).expectedToday && !wish.visitId) return null;
 
-  const wanted = wish.direction ?? run.route.direction;
+  // Carrying a child again replaces the first time, so it starts from their day without that.
+  const earlier = child.exceptions.find(
+    ({ carried, routeId }) => carried && routeId === run.route.id,
+  );
+  const uncarried = { ...child, exceptions: child.exceptions.filter((it) => it !== earlier) };
+  const wanted = wish.direction ?? earlier?.direction ?? run.route.direction;
   const sameWay = ownRuns
-    .map((own) => ({ routeId: own.route.id, rider: riderOf(child, own, now) }))
+    .map((own) => ({ routeId: own.route.id, rider: riderOf(uncarried, own, now) }))
     .filter(
       ({ rider }) =>
         (rider.expectedToday || rider.rides.length > 0) && (!wanted || rider.direction === wanted),

@@ -27,9 +27,9 @@ export interface ChildEvent {
 /** All that is known of a child on a day. */
 export interface ChildFacts extends Student {
   exceptions: DayException[];
-  /** On any route, in commit order: the day's events, and the boarding of any ride under way. */
+  /** On any route, in commit order: the day's events, and any earlier boarding that has not ended. */
   events: ChildEvent[];
-  /** Their rides on trips that have not ended. */
+  /** Their boardings on trips that have not ended. */
   onTrips: { routeId: string; boardingId: string; aboard: boolean }[];
 }
 
@@ -42,7 +42,7 @@ function latestOf(stamps: (string | null)[]): string | null {
   return moments.length > 0 ? new Date(Math.max(...moments)).toISOString() : null;
 }
 
-/** The end of a ride that ran past midnight shows for as long as it can be corrected. */
+/** A tap after midnight on yesterday's run shows for as long as it can be corrected. */
 const showsOn = ({ day }: RunPlan, event: ChildEvent, now: Moment): boolean =>
   event.runDay === day ||
   (event.day === day && millisOf(now) - millisOf(event.occurredAt) < MAX_TAP_AGE);
@@ -105,6 +105,11 @@ export function riderOf(child: ChildFacts, run: RunPlan, now: Moment): Rider {
     ? events.find(({ id }) => id === onTrip.boardingId)
     : events.findLast((it) => isHere(it) && showsOn(run, it, now));
   const expectation = withPlaceOf(event, expectationOf(child, run), run);
+  // Of yesterday's runs, all that matters is whether the child is still aboard.
+  const current = events.filter(
+    ({ id, runDay }) =>
+      runDay >= run.day || onTrips.some(({ aboard, boardingId }) => aboard && boardingId === id),
+  );
 
   return {
     ...student,
@@ -117,7 +122,7 @@ export function riderOf(child: ChildFacts, run: RunPlan, now: Moment): Rider {
       : null,
     onActiveTrip: onTrip !== undefined,
     aboardElsewhere: onTrips.some((it) => it.aboard && !isHere(it)),
-    elsewhere: elsewhereOf(events, run, expectation, event),
+    elsewhere: elsewhereOf(current, run, expectation, event),
     lastEventAt: latestOf(events.filter(locatesChild).map(({ occurredAt }) => occurredAt)),
     correctedAt: latestOf(
       allEvents.filter((it) => isHere(it) && locatesChild(it)).map((it) => it.withdrawnAt),

@@ -1,5 +1,5 @@
 import type { Board, Rider, Standing } from '../contract/board.ts';
-import { HOUR, millisOf, seoulMoment, type Moment } from '../seoul-time.ts';
+import { HOUR, millisOf, seoulDay, seoulMoment, type Moment } from '../seoul-time.ts';
 
 /** A run that has not begun this long after its time will not be made. */
 const GIVEN_UP_AFTER = 2 * HOUR;
@@ -16,8 +16,12 @@ export const isAwaited = (rider: Rider): boolean =>
 type RunState = Pick<Board, 'day' | 'departureTime' | 'trip'>;
 
 /** Whether the child has already been seen on a run that comes after this one. */
-export function hasGoneOn({ direction, elsewhere }: Rider, { departureTime }: RunState): boolean {
+export function hasGoneOn(
+  { direction, elsewhere }: Rider,
+  { day, departureTime }: Omit<RunState, 'trip'>,
+): boolean {
   if (!elsewhere || elsewhere.type === 'no_show' || elsewhere.type === 'did_not_ride') return false;
+  if (seoulDay(elsewhere.occurredAt) < day) return false;
   if (departureTime && elsewhere.departureTime) return elsewhere.departureTime > departureTime;
   return direction === 'to_academy' && elsewhere.direction === 'from_academy';
 }

@@ -16,11 +16,9 @@ export interface TripFacts extends Trip {
   aboard: { studentId: string; routeId: string; direction: Direction | null }[];
   /** Its latest standing event, or else its start. */
   lastTapAt: string;
-  /** It has a standing event. */
-  tapped: boolean;
   /** Something has been tapped at a stop. */
   underWay: boolean;
-  /** When a child last got off at the academy. */
+  /** When the van was last seen back at the academy: a child got off, or its next class got on. */
   returnedAt: string | null;
 }
 
@@ -63,7 +61,8 @@ export function tripToJoin(
 export function isOver(trip: TripFacts, runs: readonly Board[], now: Moment): boolean {
   if (trip.aboard.length > 0) return false;
   if (trip.returnedAt || isIdle(trip, now)) return true;
-  if (!trip.tapped) return !trip.departedAt && !trip.continuesTripId;
+  const hasBegun = trip.studentCount > 0 || trip.underWay;
+  if (!hasBegun) return !trip.departedAt;
   return !runs.some((run) => hasChildrenToCollect(run, run.students));
 }
 

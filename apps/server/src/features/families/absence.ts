@@ -93,7 +93,11 @@ export async function changeAbsence(
       db,
       services,
       guardians.map(({ id, phone }) => ({
-        ...{ academyId, studentId, guardianId: id, recipient: phone, occurredAt: now },
+        academyId,
+        studentId,
+        guardianId: id,
+        recipient: phone,
+        occurredAt: now,
         type: absent ? 'absence' : 'absence_undone',
         variables: {
           academy: link.academyName,

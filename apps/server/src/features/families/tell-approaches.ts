@@ -49,15 +49,15 @@ interface Request {
   leg: Leg;
 }
 
-/** Notes that a guardian is told of this ride. False if they already were. */
+/** Notes that a guardian is told on this occasion, a day or a trip. False if they already were. */
 async function isFirstTelling(
   db: Db,
   guardianId: string,
   routeId: string,
-  ride: string,
+  occasion: string,
 ): Promise<boolean> {
   const { numAffectedRows } = await sql`
-    insert into approach_told (guardian_id, route_id, ride) values (${guardianId}, ${routeId}, ${ride})
+    insert into approach_told (guardian_id, route_id, ride) values (${guardianId}, ${routeId}, ${occasion})
     on conflict (guardian_id, route_id) do update set ride = excluded.ride
     where approach_told.ride <> excluded.ride`.execute(db);
   return Boolean(numAffectedRows);
@@ -92,8 +92,8 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
     if (!rider || !minutes) continue;
     const { routeId, name, stopName } = rider;
     // A child waits for a route once a day, however many trips it makes meanwhile.
-    if (!(await isFirstTelling(db, guardian.guardianId, routeId, leg === 'pick_up' ? day : tripId)))
-      continue;
+    const occasion = leg === 'pick_up' ? day : tripId;
+    if (!(await isFirstTelling(db, guardian.guardianId, routeId, occasion))) continue;
     const variables = {
       academy: academyName,
       student: name,
@@ -113,7 +113,7 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
   await queueMessages(db, services, drafts);
 }
 
-/** Sends "about 5 minutes away" to each guardian who asked, once per ride. */
+/** Sends "about 5 minutes away" to each guardian who asked, once for each pick-up or drop-off. */
 export async function tellApproaches(services: Services): Promise<void> {
   const { database, log } = services;
   const vans = (await claimMovedVans(database.acrossAcademies)).values();

@@ -7,7 +7,7 @@ import type { Services } from '../../services.ts';
 import { loadRideDays } from './absence.ts';
 import { loadWishes } from './approach-wishes.ts';
 import type { Link } from './open-link.ts';
-import { describeRide, loadRide, sightVan } from './ride.ts';
+import { describeBoarding, loadBoarding, sightVan } from './boarding.ts';
 
 /** A page that refreshes itself counts as one viewing for this long. */
 const ONE_VIEWING = 10 * MINUTE;
@@ -22,12 +22,12 @@ export async function viewLink(
 ): Promise<LinkView> {
   const now = services.now();
   const { TILE_URL: url, TILE_ATTRIBUTION: attribution } = services.settings;
-  const [ride, approach, days] = await Promise.all([
-    loadRide(db, link),
+  const [boarding, approach, days] = await Promise.all([
+    loadBoarding(db, link),
     loadWishes(db, link),
     loadRideDays(db, link, seoulDay(now)),
   ]);
-  const van = await sightVan(db, services, link, ride);
+  const van = await sightVan(db, services, link, boarding);
 
   const detail = typeof van === 'string' ? '' : 'position';
   const viewing = link.messageId + detail;
@@ -37,7 +37,7 @@ export async function viewLink(
     await recordAudit(db, {
       action: 'link_viewed',
       actor,
-      subjectId: ride.tripId,
+      subjectId: boarding.tripId,
       detail,
       at: now,
     });
@@ -45,12 +45,14 @@ export async function viewLink(
   }
 
   return {
-    ...{ van, approach, days },
+    van,
+    approach,
+    days,
     now: now.toISOString(),
     trial: services.messageViewerUrl !== null,
     academy: { name: link.academyName, phone: link.academyPhone },
     student: link.studentName,
-    ride: describeRide(ride, link),
+    ride: describeBoarding(boarding, link),
     tiles: url ? { url, attribution } : null,
   };
 }

@@ -8,7 +8,14 @@ import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
 import type { Tables } from '../../db/tables/index.ts';
-import { removeExceptionsOf, removeRidesOf, setRides, timetableIdOn } from '../timetable/index.ts';
+import {
+  removeExceptionsOf,
+  removeRidesOf,
+  selectRides,
+  setRides,
+  timetableIdOn,
+  withKnownDetails,
+} from '../timetable/index.ts';
 import { recordLinkConsent, type Author } from './link-consent.ts';
 import { refuseStaleStudent } from './stale-saves.ts';
 
@@ -107,7 +114,9 @@ export async function saveStudent(
   await lockRoster(db);
   await refuseStaleStudent(db, seoulDay(author.at), id, input);
   await changeStudent(db, id, columnsOf(input));
-  await setGuardiansAndRides(db, id, input, author);
+  const { rows: knownRides } = await selectRides(sql`student_id = ${id}`).execute(db);
+  const rides = input.rides.map((ride) => withKnownDetails(ride, knownRides));
+  await setGuardiansAndRides(db, id, { ...input, rides }, author);
 }
 
 /** The row stays for its past notices, until it is anonymised. */

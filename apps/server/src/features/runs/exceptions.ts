@@ -120,7 +120,12 @@ async function record(act: Act, input: NewException): Promise<DayException> {
   );
   const child = found(children[0]);
   if (caller.role !== 'admin') {
-    found((await routesInReach(db, caller, today, [...routesListing(child)]))[0]);
+    // A child who is only a guest today must not become this crew's on other days.
+    const needsOwnChild = input.kind === 'other_ride' && input.day > today;
+    const routeIds = needsOwnChild
+      ? child.rides.map(({ routeId }) => routeId)
+      : [...routesListing(child)];
+    found((await routesInReach(db, caller, today, routeIds))[0]);
   }
   const draft =
     input.kind === 'other_ride' ? await otherRideDraft(db, child, input) : { ...NO_RIDE, ...input };

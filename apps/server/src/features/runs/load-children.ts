@@ -1,7 +1,8 @@
-import type { Guardian, Student } from '@pickup/core/contract/roster-entities';
+import type { Guardian, Route, Student } from '@pickup/core/contract/roster-entities';
 import type { ChildEvent, ChildFacts } from '@pickup/core/runs/rider';
-import type { Day } from '@pickup/core/seoul-time';
+import { weekdayOf, type Day } from '@pickup/core/seoul-time';
 import type { CalendarDay } from '@pickup/core/timetable/calendar';
+import { departureOn } from '@pickup/core/timetable/times';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
@@ -45,11 +46,12 @@ export async function loadChildren(
       from guardian where ${theirs} and removed_at is null order by position`,
     rides: selectRides(theirs),
     exceptions: selectExceptions(day, theirs),
-    events: sql<Owned<ChildEvent>>`
+    events: sql<Owned<ChildEvent> & Pick<Route, 'weekdayTimes'>>`
       select student_id, id, type, route_id, day, run_day, occurred_at, direction, visit_id,
         stop_name, place,
         (select name from route where id = route_id) as route_name,
         (select departure_time from route where id = route_id),
+        (select weekday_times from route where id = route_id),
         (select created_at from withdrawal where event_id = event.id) as withdrawn_at
       from (
         select * from event where ${theirs} and day >= ${day}
@@ -69,7 +71,12 @@ export async function loadChildren(
   const guardiansOf = byStudent(rows.guardians);
   const ridesOf = byStudent(rows.rides);
   const exceptionsOf = byStudent(rows.exceptions);
-  const eventsOf = byStudent(rows.events);
+  const eventsOf = byStudent(
+    rows.events.map((event) => ({
+      ...event,
+      departureTime: departureOn(event, weekdayOf(event.runDay)),
+    })),
+  );
   const tripsOf = byStudent(rows.onTrips);
   const children = rows.students.map((student) => ({
     ...student,

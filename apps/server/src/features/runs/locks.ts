@@ -30,7 +30,7 @@ export async function lockRuns(
     select academy_id from route
     where id = any(${routeIds}) and exists (select from route where id = any(${routeIds}) and ${mayLock})
     order by id for no key update`;
-  // The last two give the other routes that show what they lock.
+  // Locking a van or a child also lists the other routes whose boards show them.
   const vans = sql<{ routeId: string }>`
     with van as materialized (
       select vehicle_id, pg_advisory_xact_lock(hashtextextended(current_academy() || ' ' || vehicle_id, 0))

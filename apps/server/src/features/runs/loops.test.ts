@@ -25,6 +25,8 @@ beforeEach(async () => {
 
 const trips = () => academy.admin.call(listTrips, { query: {} });
 const stateOf = async (loop: TestVan) => (await loop.board()).trip?.state;
+const depart = ({ chaperone, route }: TestVan) =>
+  chaperone.call(startTrip, { body: { localId: randomUUID(), routeId: route.id } });
 
 async function alertsAfter(minutes: number) {
   clock.advance(minutes * MINUTE);
@@ -166,7 +168,7 @@ test('withdrawing a trip’s only boarding leaves no run, and asks for no check'
   expect(await alertsAfter(10)).toEqual([]);
 });
 
-test('all children move to another van in one step, and their rides go on', async () => {
+test('all children move to another van in one step, and nobody is told that they got off', async () => {
   const spare = await addVehicle(academy, '2호차');
   const loop = await vehicle.addLoop([goingHome('김민준', '공원'), goingHome('이서연', '도서관')]);
   const [boarding] = await loop.tap('boarding', loop.students);
@@ -216,4 +218,37 @@ test('a child with a handover rule stays out of a bulk alighting, and their rece
     receivedBy: '할머니',
     place: 'stop',
   });
+});
+
+test('once the next class has boarded, the last loop names no stop and waits for nobody', async () => {
+  const first = await vehicle.addLoop([
+    goingHome('김민준', '공원'),
+    goingHome('박서준', '푸른초'),
+    comingIn('최지우', '도서관'),
+  ]);
+  const second = await vehicle.addLoop([goingHome('이서연', '공원')]);
+  const [minjun, seojun] = first.students;
+  await first.tap('boarding', [minjun, seojun]);
+  await first.tap('alighting', [minjun]);
+  await second.tap('boarding', second.students);
+  await first.tap('alighting', [seojun]);
+  expect((await toldOf(server, seojun)).at(-1)).toBe('차량에서 하차했습니다.');
+  expect(await stateOf(first)).toBe('ended');
+});
+
+test('출발 on the next loop does not join the last one’s trip', async () => {
+  const first = await vehicle.addLoop([comingIn('김민준', '공원')]);
+  const second = await vehicle.addLoop([goingHome('이서연', '공원')]);
+  await first.tap('boarding', first.students);
+  await depart(second);
+  await second.tap('boarding', second.students);
+  await first.tap('arrival', first.students);
+  expect([await stateOf(first), await stateOf(second)]).toEqual(['ended', 'active']);
+});
+
+test('a no-show at the door does not undo 출발', async () => {
+  const loop = await vehicle.addLoop([goingHome('김민준', '공원'), goingHome('이서연', '공원')]);
+  const { id } = await depart(loop);
+  await loop.tap('no_show', loop.students.slice(0, 1));
+  expect(await loop.tap('boarding', loop.students.slice(1))).toMatchObject([{ tripId: id }]);
 });

@@ -1,6 +1,7 @@
 import { updateVehicle } from '@pickup/core/contract/academy';
-import { carryChild, getBoard, listRuns } from '@pickup/core/contract/board';
+import { carryChild, getBoard, listRuns, type Carrying } from '@pickup/core/contract/board';
 import { createException, deleteException } from '@pickup/core/contract/exceptions';
+import { updateRoute } from '@pickup/core/contract/routes';
 import { getStudent } from '@pickup/core/contract/students';
 import { getToday } from '@pickup/core/contract/today';
 import { DAY } from '@pickup/core/seoul-time';
@@ -118,4 +119,86 @@ test('a vehicle’s usual chaperone works its routes, and its driver only reads 
   });
   await loop.tap('boarding', loop.students, { by: chaperone });
   expect(await loop.statuses()).toEqual(['aboard']);
+});
+
+const carryOn = ({ chaperone, route }: TestVan, body: Carrying) =>
+  chaperone.call(carryChild, { params: route, body });
+
+test('runs are put in order by the day’s own times', async () => {
+  const { pickUp, home, child } = await bothWays();
+  const leaveOnMondays = ({ route }: TestVan, departureTime: string) =>
+    academy.admin.call(updateRoute, {
+      params: route,
+      body: { weekdayTimes: [{ weekday: 1, departureTime }] },
+    });
+  await leaveOnMondays(pickUp, '13:00');
+  await leaveOnMondays(home, '14:20');
+  await pickUp.tap('boarding', [child]);
+  await pickUp.tap('arrival', [child]);
+  expect(await onToday(home)).toMatchObject([{ standing: 'waiting' }]);
+});
+
+test('last night’s trip home does not make today’s pick-up missed', async () => {
+  const { pickUp, home, child } = await bothWays();
+  server.clock.set('2027-03-08T23:50:00+09:00');
+  await home.tap('boarding', [child]);
+  server.clock.set('2027-03-09T00:10:00+09:00');
+  expect(await onToday(pickUp)).toMatchObject([{ standing: 'waiting' }]);
+  await home.tap('alighting', [child]);
+  expect(await onToday(pickUp)).toMatchObject([{ standing: 'waiting' }]);
+});
+
+test('a no-show alarms no guardian whose child has come on another van', async () => {
+  const { pickUp, child } = await bothWays();
+  const other = await academy.addVan([], { direction: 'to_academy' });
+  await carryOn(other, { name: child.name });
+  await other.tap('boarding', [child]);
+  await other.tap('arrival', [child]);
+  await pickUp.tap('no_show', [child]);
+  expect((await toldOf(server, child)).at(-1)).toBe('학원에 도착했습니다.');
+});
+
+test('a no-show alarms no guardian whose child has been taken home since', async () => {
+  const { pickUp, home, child } = await bothWays();
+  await home.tap('boarding', [child]);
+  await home.tap('alighting', [child]);
+  expect(await pickUp.tap('no_show', [child])).toMatchObject([{ status: 'muted' }]);
+});
+
+test('a guardian is told when a child who came does not turn up to go home', async () => {
+  const { pickUp, home, child } = await bothWays();
+  await pickUp.tap('boarding', [child]);
+  await expect(home.tap('no_show', [child])).rejects.toMatchObject({ code: 'aboard_a_van' });
+  await pickUp.tap('arrival', [child]);
+  expect(await home.tap('no_show', [child])).toMatchObject([{ status: 'queued' }]);
+});
+
+test('choosing a carried child’s stop afterwards still accounts for them on their own run', async () => {
+  const { home, child } = await bothWays();
+  const other = await academy.addVan([], { stops: STOPS });
+  await carryOn(other, { name: child.name, direction: 'from_academy' });
+  await other.tap('boarding', [child]);
+  await carryOn(other, { name: child.name, visitId: (await other.board()).visits[2]!.id });
+  expect(await onToday(home)).toMatchObject([{ standing: 'moved' }]);
+  expect((await other.board()).students).toMatchObject([
+    { direction: 'from_academy', stopName: '도서관' },
+  ]);
+});
+
+test('a carried child is not said to board at a stop that the van does not visit', async () => {
+  const { child } = await bothWays();
+  const other = await academy.addVan([], { direction: 'to_academy', stops: ['도서관'] });
+  await carryOn(other, { name: child.name });
+  await other.tap('boarding', [child]);
+  expect(await toldOf(server, child)).toEqual(['차량에 승차했습니다.']);
+});
+
+test('a crew cannot give itself a carried child for another day', async () => {
+  const { child } = await bothWays();
+  const other = await academy.addVan();
+  await carryOn(other, { name: child.name });
+  const ride = { studentId: child.id, routeId: other.route.id, day: '2027-03-09', stopName: '' };
+  await expect(
+    other.chaperone.call(createException, { body: { ...ride, kind: 'other_ride' } }),
+  ).rejects.toMatchObject({ code: 'not_found' });
 });

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError, found } from '@pickup/core/api-error';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import type { RouteChange } from '@pickup/core/contract/routes';
@@ -72,7 +73,11 @@ export async function changeRoute(
 
   const changed = await holdRoute(db, id);
   const known = shiftVisits(changed.visits, route.departureTime, changed.departureTime);
-  await setVisits(db, { id, visits: known }, visits ?? (stops ? visitsNamed(known, stops) : known));
+  // A route that was read, edited and sent back has both lists, and the edited one holds.
+  const onlyStopsEdited =
+    isDeepStrictEqual(visits, route.visits) && !isDeepStrictEqual(stops, route.stops);
+  const order = stops && (!visits || onlyStopsEdited) ? visitsNamed(known, stops) : visits;
+  await setVisits(db, { id, visits: known }, order ?? known);
   return holdRoute(db, id);
 }
 

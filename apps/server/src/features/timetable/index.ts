@@ -19,7 +19,7 @@ export {
   undoGuardianAbsences,
   type ExceptionDraft,
 } from './exceptions.ts';
-export { removeRidesOf, selectRides, setRides } from './rides.ts';
+export { removeRidesOf, selectRides, setRides, withKnownDetails } from './rides.ts';
 export { inTimetableOf, routesOn, selectRoutes } from './select-routes.ts';
 export { forgetStopsOf } from './stops.ts';
 export { timetableIdOn } from './timetables.ts';

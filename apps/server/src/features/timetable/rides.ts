@@ -2,7 +2,7 @@ import { found } from '@pickup/core/api-error';
 import type { Ride, Route } from '@pickup/core/contract/roster-entities';
 import type { RideInput } from '@pickup/core/contract/students';
 import { findVisit } from '@pickup/core/timetable/visits';
-import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
+import { EVERY_DAY, shareADay } from '@pickup/core/timetable/weekdays';
 import { sql, type RawBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
@@ -61,6 +61,19 @@ function visitFinder(routes: readonly Route[]): {
   }
 
   return { visitIdOf, added };
+}
+
+/** What a form leaves out of a ride that the child already has stays as it was. */
+export function withKnownDetails(ride: RideInput, knownRides: readonly Ride[]): RideInput {
+  const onRoute = knownRides.filter(({ routeId }) => routeId === ride.routeId);
+  const atStop = onRoute.filter(({ stopName }) => stopName === ride.stopName);
+  const likely = atStop.length > 0 ? atStop : onRoute;
+  const known =
+    likely.find(({ weekdays }) => shareADay(weekdays, ride.weekdays ?? EVERY_DAY)) ?? likely[0];
+  if (!known) return ride;
+  const { direction, visitId, weekdaysStated } = known;
+  const turnsRound = ride.direction !== undefined && ride.direction !== direction;
+  return { direction, visitId: turnsRound ? null : visitId, weekdaysStated, ...ride };
 }
 
 /** Replaces these children's rides in one timetable. Hold the roster's lock. */

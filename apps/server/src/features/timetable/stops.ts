@@ -29,8 +29,9 @@ export async function renameOwnStop(
 }
 
 /**
- * A stop may be named after a child's home, so erasing children also removes the visits that nobody
- * rides and that either they used or nobody chose. It works across academies, and names its own.
+ * A stop may be named after a child's home. So erasing children also removes each visit with no
+ * rides left, if they were tapped there or no person put it on its route. `db` may be one that sees
+ * every academy.
  */
 export async function forgetStopsOf(
   db: Db,

@@ -6,6 +6,7 @@ import {
   VehicleInput,
   type Vehicle,
 } from '@pickup/core/contract/academy';
+import { seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import type { Db } from '../../db/database.ts';
@@ -47,6 +48,23 @@ async function saveVehicle(
   return requireVehicle(db, id);
 }
 
+/** The row stays for its trips, and so does its crew, who may still be on one. */
+async function retireVehicle(db: Db, id: string, now: Date): Promise<void> {
+  await lockRoster(db);
+  await requireVehicle(db, id);
+  // Locked by id, as a trip's routes are, so that the two cannot deadlock.
+  await sql`
+    update route set vehicle_id = null
+    where id = any(array(select id from route where vehicle_id = ${id} order by id for no key update))
+  `.execute(db);
+  await db
+    .deleteFrom('runException')
+    .where('vehicleId', '=', id)
+    .where('day', '>=', seoulDay(now))
+    .execute();
+  await db.updateTable('vehicle').set({ deletedAt: now }).where('id', '=', id).execute();
+}
+
 export function serveVehicles(api: Api): void {
   api.serve(createVehicle, ({ body, now, inAcademy }) =>
     inAcademy(async (db) => {
@@ -68,12 +86,6 @@ export function serveVehicles(api: Api): void {
   );
 
   api.serve(deleteVehicle, ({ params: { id }, now, inAcademy }) =>
-    inAcademy(async (db) => {
-      await lockRoster(db);
-      await requireVehicle(db, id);
-      await db.updateTable('route').set({ vehicleId: null }).where('vehicleId', '=', id).execute();
-      await db.deleteFrom('crewMember').where('vehicleId', '=', id).execute();
-      await db.updateTable('vehicle').set({ deletedAt: now }).where('id', '=', id).execute();
-    }),
+    inAcademy((db) => retireVehicle(db, id, now)),
   );
 }

@@ -65,7 +65,7 @@ export async function commitSend(act: Act, send: Send & { reason?: string }): Pr
     type,
     rider,
     reason,
-    place: knownPlaceOf(type, rider, trip?.returnedAt ?? null),
+    place: knownPlaceOf(type, rider, trip),
     receivedBy: type === 'alighting' ? send.receivedBy : undefined,
   }));
   const eventIds = events.map(({ id }) => id);
@@ -74,17 +74,17 @@ export async function commitSend(act: Act, send: Send & { reason?: string }): Pr
     return { notices: [], skipped };
   }
 
-  const setting =
+  const start =
     type === 'boarding' ? setOut(act, { run, trips, boarding: accepted, localId, at }) : null;
-  const tripId = setting?.tripId ?? (type === 'walking_departure' ? null : (trip?.id ?? null));
+  const tripId = start?.tripId ?? (type === 'walking_departure' ? null : (trip?.id ?? null));
   const occasion = { routeId, tripId, day, runDay, occurredAt: at };
-  const told = { ...occasion, type, localId, academyName: route.academyName };
+  const told = { ...occasion, run, type, localId, academyName: route.academyName };
   const leavingIds = getsOff(type) ? accepted.map(({ id }) => id) : [];
   const [, , , , , notices] = await inOrder(
     () => keepSend(db, { ...send, skipped, eventIds }, now),
-    () => setting?.write(),
+    () => start?.write(),
     () => insertEvents(act, occasion, events),
-    () => setting && putAboard(db, setting.tripId, eventIds),
+    () => start && putAboard(db, start.tripId, eventIds),
     () => trip && getsOff(type) && takeOff(db, trip.id, { routeIds, studentIds: leavingIds }, at),
     () =>
       queueMessages(
@@ -93,6 +93,6 @@ export async function commitSend(act: Act, send: Send & { reason?: string }): Pr
         events.flatMap((event) => noticesOf(act, told, event)),
       ),
   );
-  if (!setting && trip?.aboard.length === leavingIds.length) await endTripIfOver(db, trip, at);
+  if (!start && trip?.aboard.length === leavingIds.length) await endTripIfOver(db, trip, at);
   return { notices, skipped };
 }

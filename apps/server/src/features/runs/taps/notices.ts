@@ -1,13 +1,23 @@
+import type { Rider } from '@pickup/core/contract/board';
+import type { RunPlan } from '@pickup/core/contract/plan';
 import { hasMovedOn } from '@pickup/core/runs/place';
+import { hasGoneOn } from '@pickup/core/runs/standing';
 import type { NoticeType } from '@pickup/core/runs/taps';
 import type { MessageDraft } from '../../messages/index.ts';
 import type { Act } from '../act.ts';
 import type { EventDraft, Occasion } from '../events.ts';
 
 interface Told extends Occasion {
+  run: RunPlan;
   type: NoticeType;
   localId: string;
   academyName: string;
+}
+
+/** The guardians have had newer word from another van, so this tap only puts the record right. */
+function isOldNews({ type, run }: Told, rider: Rider): boolean {
+  if (type !== 'no_show') return hasMovedOn(rider);
+  return rider.elsewhere?.carried === true || hasGoneOn(rider, run);
 }
 
 /** What each guardian is told of a tap's event. */
@@ -27,8 +37,7 @@ export function noticesOf({ caller }: Act, told: Told, event: EventDraft): Messa
     studentId: rider.id,
     guardianId: guardian.id,
     recipient: guardian.phone,
-    // Taking a child off a van that they have since left for another only puts the record right.
-    muted: hasMovedOn(rider) || guardian.mutedTypes.some((muted) => muted === type),
+    muted: isOldNews(told, rider) || guardian.mutedTypes.some((muted) => muted === type),
     variables: { academy: academyName, student: rider.name, stop },
   }));
 }

@@ -18,7 +18,7 @@ afterAll(server.close);
 
 const sends = fc.record({
   type: fc.constantFrom('boarding', ...NOTICE_TYPES),
-  seats: fc.subarray([0, 1, 2], { minLength: 1 }),
+  indexes: fc.subarray([0, 1, 2], { minLength: 1 }),
   ageMs: fc.constantFrom(0, 3 * SECOND, 30 * SECOND, 90 * SECOND),
 });
 const steps = fc.record({
@@ -53,8 +53,8 @@ test('random sends from two phones end as the rules say, in one order or the oth
       now += wait;
       const taps = [van.chaperone, academy.admin].flatMap((by, phone) => {
         if (!phones[phone]) return [];
-        const { type, seats, ageMs } = phones[phone];
-        const children = seats.map((seat) => van.students[seat]!);
+        const { type, indexes, ageMs } = phones[phone];
+        const children = indexes.map((index) => van.students[index]!);
         const options = { by, ageMs, localId: randomUUID() };
         const send = () =>
           van.tap(type, children, options).then(

@@ -9,9 +9,9 @@ import type { Tables } from '../../../db/tables/index.ts';
 import { withdrawNotices } from '../../messages/index.ts';
 import type { Act } from '../act.ts';
 import { lockOwnRuns } from '../locks.ts';
-import { forgetBoarding, putAboard } from '../trips/aboard.ts';
+import { putAboard } from '../trips/aboard.ts';
 import { requireTrip, selectTripFacts } from '../trips/select-trips.ts';
-import { endTripIfOver, joinTrip, reopenTrip } from '../trips/trip-life.ts';
+import { endTripIfOver, forgetBoarding, joinTrip, reopenTrip } from '../trips/trip-life.ts';
 
 type Event = Selectable<Tables['event']>;
 
@@ -48,6 +48,7 @@ export async function withdraw(act: Act, eventId: string): Promise<void> {
   );
   if (withdrawn) return;
   if (student?.deletedAt) throw new ApiError('not_found');
+  if (event.type === 'did_not_ride') throw new ApiError('boarding_withdrawn');
   // No later event rests on a no-show.
   if (latest?.id !== eventId && event.type !== 'no_show') throw new ApiError('not_latest_event');
   const trip = activeTrips.find(({ routeIds }) => routeIds.includes(routeId));

@@ -30,7 +30,12 @@ export async function takeOff(
   return rows.map(({ boardingId }) => boardingId);
 }
 
-/** For a boarding that is withdrawn. */
-export async function forgetBoarding(db: Db, boardingId: string): Promise<void> {
-  await db.deleteFrom('tripStudent').where('boardingId', '=', boardingId).execute();
+/** Removes a boarding from every trip that has carried it, and gives their ids. */
+export async function removeBoarding(db: Db, boardingId: string): Promise<string[]> {
+  const rows = await db
+    .deleteFrom('tripStudent')
+    .where('boardingId', '=', boardingId)
+    .returning('tripId')
+    .execute();
+  return rows.map(({ tripId }) => tripId);
 }

@@ -10,7 +10,7 @@ import { putAboard, takeOff } from './aboard.ts';
 import { requireTrip, selectTripFacts } from './select-trips.ts';
 import { endTrip, insertTrip, joinTrip } from './trip-life.ts';
 
-/** The children's rides go on, so no guardian is told that they got off. A repeat changes nothing. */
+/** The children stay aboard, so no guardian is told that they got off. A repeat changes nothing. */
 export async function moveToVan(
   act: Act,
   tripId: string,

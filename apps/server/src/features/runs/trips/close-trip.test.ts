@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { closeTrip } from '@pickup/core/contract/sends';
+import { closeTrip, withdrawEvent } from '@pickup/core/contract/sends';
 import { getTrip } from '@pickup/core/contract/trips';
 import { DAY, seoulDay } from '@pickup/core/seoul-time';
 import { afterAll, expect, test } from 'vitest';
@@ -75,4 +75,16 @@ test('a child who never boarded did not ride, on the board and the link, and is 
   const { ride } = await linkAmong(server, notices, child!.guardians[0]!).view();
   expect(ride.end).toEqual({ type: 'did_not_ride', at: null });
   expect((await toldOf(server, child)).at(-1)).toContain('승차 알림은 잘못 보낸 것입니다');
+});
+
+test('“did not ride” cannot be withdrawn, since that would put nobody back aboard', async () => {
+  const van = await (await addAcademy(server)).addVan(['김민준']);
+  const [boarding] = await van.tap('boarding', van.students);
+  const children = [{ studentId: van.students[0]!.id, reason: '타지 않았음' }];
+  await van.chaperone.call(closeTrip, { params: { id: boarding!.tripId! }, body: { children } });
+  const { trip, students } = await van.board();
+  expect(trip).toBeNull();
+  await expect(
+    van.chaperone.call(withdrawEvent, { params: students[0]!.statusEvent! }),
+  ).rejects.toMatchObject({ code: 'boarding_withdrawn' });
 });

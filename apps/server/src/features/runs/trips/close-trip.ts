@@ -11,9 +11,9 @@ import { insertEvents, type EventDraft } from '../events.ts';
 import { loadBoardsById } from '../load-boards.ts';
 import { lockOwnRuns } from '../locks.ts';
 import { takeBack } from '../taps/withdraw.ts';
-import { forgetBoarding, takeOff } from './aboard.ts';
+import { takeOff } from './aboard.ts';
 import { requireTrip } from './select-trips.ts';
-import { endTrip } from './trip-life.ts';
+import { endTrip, forgetBoarding } from './trip-life.ts';
 
 type Reasons = ReadonlyMap<string, string>;
 

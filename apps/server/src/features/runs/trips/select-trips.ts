@@ -1,7 +1,7 @@
 import { found } from '@pickup/core/api-error';
 import type { Trip } from '@pickup/core/contract/trips';
 import type { TripFacts } from '@pickup/core/runs/trip-rules';
-import type { Day } from '@pickup/core/seoul-time';
+import { seoulMoment, type Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../../db/database.ts';
 import type { Tables } from '../../../db/tables/index.ts';
@@ -41,15 +41,22 @@ export function selectTrips(db: Db): SelectQueryBuilder<Tables, 'trip', Trip> {
     ]);
 }
 
-type Progress = Pick<TripFacts, 'lastTapAt' | 'tapped' | 'underWay' | 'returnedAt'>;
+type Progress = Pick<TripFacts, 'lastTapAt' | 'underWay' | 'returnedAt'>;
 
 /** Trips on record as the rules need them, the oldest first. An ended trip's events are not read. */
 export function selectTripFacts(db: Db): SelectQueryBuilder<Tables, 'trip', TripFacts> {
+  const nextClassBoardedAt = sql`(
+    select max(occurred_at) from standing_event
+    where type = 'boarding' and place = 'academy' and trip_id = any(array(
+      select id from trip later
+      where trip.ended_at is null and later.academy_id = trip.academy_id and later.day >= trip.day
+        and later.vehicle_id = trip.vehicle_id and later.started_at > trip.started_at)))`;
   const progress = sql<Progress>`(
     select greatest(max(occurred_at), trip.started_at, trip.departed_at) as last_tap_at,
-      count(*) > 0 as tapped,
-      trip.continues_trip_id is not null or bool_or(place = 'stop') is true as under_way,
-      max(occurred_at) filter (where place = 'academy' and type in ('alighting', 'arrival')) as returned_at
+      trip.continues_trip_id is not null
+        or bool_or(place = 'stop' or direction = 'to_academy') is true as under_way,
+      greatest(${nextClassBoardedAt},
+        max(occurred_at) filter (where place = 'academy' and type in ('alighting', 'arrival'))) as returned_at
     from standing_event where trip_id = trip.id and trip.ended_at is null)`;
   const aboard = sql<TripFacts['aboard']>`(
     select coalesce(json_agg(it), '[]') from (
@@ -57,7 +64,7 @@ export function selectTripFacts(db: Db): SelectQueryBuilder<Tables, 'trip', Trip
       from trip_student where trip_id = trip.id and status = 'aboard' and trip.ended_at is null) it)`;
   return selectTrips(db)
     .crossJoinLateral(progress.as('progress'))
-    .select(['lastTapAt', 'tapped', 'underWay', 'returnedAt', aboard.as('aboard')])
+    .select(['lastTapAt', 'underWay', 'returnedAt', aboard.as('aboard')])
     .where(isOnRecord)
     .orderBy('startedAt');
 }
@@ -69,13 +76,16 @@ export const requireTrip = async (db: Db, id: string): Promise<Trip> =>
 export const carriesAnyOf = (routeIds: readonly string[]): RawBuilder<boolean> =>
   sql`array(select route_id from trip_run where trip_id = trip.id) && ${routeIds}::uuid[]`;
 
-/** Every vehicle that may be making one of these routes' runs: the usual, the day's, or the trip's. */
+/** Every vehicle with a part in these routes' runs: the usual, the day's, and their trips'. */
 export const vehiclesOf = (routeIds: readonly string[], day: Day): RawBuilder<unknown> => sql`
   select vehicle_id from route where id = any(${routeIds})
   union
   select vehicle_id from run_exception where day = ${day} and route_id = any(${routeIds})
   union
-  select vehicle_id from trip where ended_at is null and ${carriesAnyOf(routeIds)}`;
+  select vehicle_id from trip where ended_at is null and ${carriesAnyOf(routeIds)}
+  union
+  select (select vehicle_id from trip where id = trip_id) from trip_run
+  where route_id = any(${routeIds}) and joined_at >= ${seoulMoment(day)}`;
 
 /** The trips of these routes and of their vans: those under way, and any that ended since a moment. */
 export function loadVanTrips(

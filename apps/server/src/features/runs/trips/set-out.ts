@@ -3,14 +3,14 @@ import type { Rider } from '@pickup/core/contract/board';
 import type { RunPlan } from '@pickup/core/contract/plan';
 import type { Departure, Trip } from '@pickup/core/contract/trips';
 import { tripOfRun, tripsOfVan } from '@pickup/core/runs/board';
+import { isAwaited } from '@pickup/core/runs/standing';
 import { MAX_TAP_AGE } from '@pickup/core/runs/taps';
 import { hasLapsed, isLeftOpen, tripToJoin, type TripFacts } from '@pickup/core/runs/trip-rules';
 import { seoulDay } from '@pickup/core/seoul-time';
-import { planRun } from '@pickup/core/timetable/plan';
 import { v7 as newId } from 'uuid';
 import { inOrder } from '../../../db/in-order.ts';
-import { loadCalendar, selectRoutes } from '../../timetable/index.ts';
 import type { Act } from '../act.ts';
+import { loadBoardsById } from '../load-boards.ts';
 import { lockOwnRuns } from '../locks.ts';
 import { loadVanTrips, requireTrip } from './select-trips.ts';
 import { endTrip, insertTrip, joinTrip } from './trip-life.ts';
@@ -19,6 +19,7 @@ interface FirstStep {
   run: RunPlan;
   /** The active trips of the run and of its van. */
   trips: readonly TripFacts[];
+  /** The children who board now or, at 출발, are about to. */
   boarding: readonly Rider[];
   localId: string;
   at: Date;
@@ -54,21 +55,21 @@ export async function depart(act: Act, { localId, routeId, ageMs }: Departure): 
   const { db, now } = act;
   const at = new Date(now.getTime() - Math.min(ageMs, MAX_TAP_AGE));
   const day = seoulDay(at);
-  const [, first, route, calendar, trips] = await inOrder(
+  const [, first, [board], trips] = await inOrder(
     () => lockOwnRuns(act, { routeIds: [routeId] }),
     () => db.selectFrom('departure').selectAll().where('localId', '=', localId).executeTakeFirst(),
-    () => selectRoutes(db).where('id', '=', routeId).executeTakeFirst(),
-    () => loadCalendar(db, day),
+    () => loadBoardsById(db, [routeId], day, at),
     () => loadVanTrips(db, [routeId], day),
   );
   if (first && first.routeId !== routeId) throw new ApiError('local_id_reused');
   if (first) return requireTrip(db, first.tripId);
   if (ageMs > MAX_TAP_AGE) throw new ApiError('tap_too_old');
 
-  const run = planRun(found(route), calendar);
+  const run = found(board);
   const own = tripOfRun(run, trips);
   if (own && isLeftOpen(own, at) && !hasLapsed(own, at)) throw new ApiError('trip_left_open');
-  const { tripId, write } = setOut(act, { run, trips, boarding: [], localId, at });
+  const boarding = run.students.filter(isAwaited);
+  const { tripId, write } = setOut(act, { run, trips, boarding, localId, at });
   await inOrder(
     write,
     () => db.insertInto('departure').values({ localId, routeId, tripId }).execute(),

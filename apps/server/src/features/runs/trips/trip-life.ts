@@ -6,6 +6,7 @@ import type { Db } from '../../../db/database.ts';
 import { inOrder } from '../../../db/in-order.ts';
 import type { Act } from '../act.ts';
 import { loadBoardsById } from '../load-boards.ts';
+import { removeBoarding } from './aboard.ts';
 import { selectTripFacts } from './select-trips.ts';
 
 export interface NewTrip {
@@ -44,6 +45,10 @@ export async function joinTrip(
     on conflict do nothing`.execute(db);
 }
 
+/** Whether the row `trip` neither carried a child nor looked for one at a stop. */
+const madeNoRun = sql<boolean>`(not exists (select from trip_student where trip_id = trip.id)
+  and not exists (select from standing_event where trip_id = trip.id and place = 'stop'))`;
+
 /** The last alighting may arrive late, so points recorded after it are dropped here too. */
 export async function endTrip(db: Db, tripId: string, at: Date | string): Promise<void> {
   // A statement of its own, so that the next sees the points of any upload that it had to wait for.
@@ -60,8 +65,7 @@ export async function endTrip(db: Db, tripId: string, at: Date | string): Promis
       delete from location_point using ending where trip_id = ${tripId} and recorded_at > ended_at
     )
     update trip set ended_at = ending.ended_at,
-      void = not exists (select from trip_student where trip_id = trip.id)
-        and not exists (select from standing_event where trip_id = trip.id and place = 'stop'),
+      void = ${madeNoRun},
       (point_count, last_point_at) = (
         select count(*), max(recorded_at) from location_point
         where trip_id = trip.id and recorded_at <= ending.ended_at)
@@ -72,7 +76,7 @@ export async function endTrip(db: Db, tripId: string, at: Date | string): Promis
   );
 }
 
-/** Call it after whatever may have left a van empty, or with nobody more to collect. */
+/** Call it after a tap or correction that may have left a van empty, or with nobody more to collect. */
 export async function endTripIfOver(
   db: Db,
   { id, routeIds, day }: Pick<Trip, 'id' | 'routeIds' | 'day'>,
@@ -83,6 +87,14 @@ export async function endTripIfOver(
     loadBoardsById(db, routeIds, day, at),
   ]);
   if (trip && isOver(trip, runs, at)) await endTrip(db, id, at);
+}
+
+/** For a boarding that is withdrawn. An ended trip that carried nobody else leaves the record. */
+export async function forgetBoarding(db: Db, boardingId: string): Promise<void> {
+  const tripIds = await removeBoarding(db, boardingId);
+  await sql`
+    update trip set void = true
+    where id = any(${tripIds}) and ended_at is not null and ${madeNoRun}`.execute(db);
 }
 
 /** The van was not empty after all, so that confirmation goes too. */

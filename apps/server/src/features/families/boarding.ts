@@ -16,7 +16,7 @@ import type { Link } from './open-link.ts';
 const LONGEST_WATCH = 90 * MINUTE;
 
 /** A boarding, and the child's next event on that route. */
-export interface RideRecord {
+export interface Boarding {
   /** The last trip to carry it: a correction or a change of van can carry it to another. */
   tripId: string;
   direction: Direction | null;
@@ -29,8 +29,8 @@ export interface RideRecord {
   endStopName: string | null;
 }
 
-export async function loadRide(db: Db, { eventId }: Link): Promise<RideRecord> {
-  const { rows } = await sql<RideRecord>`
+export async function loadBoarding(db: Db, { eventId }: Link): Promise<Boarding> {
+  const { rows } = await sql<Boarding>`
     select boarding.direction, boarding.occurred_at as boarded_at, boarding.place, boarding.stop_name,
       ending.type as end_type, ending.occurred_at as ended_at, ending.place as end_place,
       ending.stop_name as end_stop_name,
@@ -46,16 +46,16 @@ export async function loadRide(db: Db, { eventId }: Link): Promise<RideRecord> {
   return found(rows[0]);
 }
 
-export function describeRide(ride: RideRecord, { academyName }: Link): LinkedRide {
-  const { boardedAt, endType, endedAt } = ride;
+export function describeBoarding(boarding: Boarding, { academyName }: Link): LinkedRide {
+  const { boardedAt, endType, endedAt } = boarding;
   const nameOf = (place: Place | null, stopName: string): string | null =>
     place && ({ academy: academyName, stop: stopName }[place] || null);
   return {
     boardedAt,
-    from: nameOf(ride.place, ride.stopName),
+    from: nameOf(boarding.place, boarding.stopName),
     to: nameOf(
-      endType ? ride.endPlace : placeOf('alighting', ride),
-      ride.endStopName ?? ride.stopName,
+      endType ? boarding.endPlace : placeOf('alighting', boarding),
+      boarding.endStopName ?? boarding.stopName,
     ),
     end: endType && { type: endType, at: getsOff(endType) ? endedAt : null },
   };
@@ -65,19 +65,19 @@ export async function sightVan(
   db: Db,
   services: Services,
   { studentId }: Link,
-  ride: RideRecord,
+  boarding: Boarding,
 ): Promise<VanPosition | Unseen> {
   const now = services.now();
-  if (ride.endType) return 'ride_over';
-  if (millisOf(now) - millisOf(ride.boardedAt) > LONGEST_WATCH) return 'too_long';
-  const trip = found(await selectTrips(db).where('id', '=', ride.tripId).executeTakeFirst());
+  if (boarding.endType) return 'ride_over';
+  if (millisOf(now) - millisOf(boarding.boardedAt) > LONGEST_WATCH) return 'too_long';
+  const trip = found(await selectTrips(db).where('id', '=', boarding.tripId).executeTakeFirst());
   if (!trip.recorded) return 'not_recorded';
 
   const riders = await loadRidersOf(db, trip, now);
   const { lastFix, nextStops } = await forecast(db, services, trip, riders);
   // An earlier fix could show where another child got on.
   const earliest =
-    millisOf(ride.boardedAt) <= millisOf(trip.startedAt) ? 0 : millisOf(ride.boardedAt);
+    millisOf(boarding.boardedAt) <= millisOf(trip.startedAt) ? 0 : millisOf(boarding.boardedAt);
   if (!lastFix || millisOf(lastFix.recordedAt) < earliest) return 'no_fix_yet';
   const { estimate, place } = found(nextStops.get(studentId));
   const recordedAt = new Date(lastFix.recordedAt).toISOString();
