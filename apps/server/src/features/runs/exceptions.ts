@@ -137,7 +137,10 @@ async function record(act: Act, input: NewException): Promise<DayException> {
 async function undo(act: Act, id: string): Promise<void> {
   const { db, caller, now } = act;
   const removed = await removeException(db, caller, seoulDay(now), id);
-  if (removed) return announceException(act, removed);
+  if (removed) {
+    announceException(act, removed);
+    return;
+  }
   const noShow = await db
     .selectFrom('standingException')
     .select('id')

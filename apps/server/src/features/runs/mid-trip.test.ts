@@ -121,9 +121,12 @@ test('routes of one van that tap at once share one trip, and end it', async () =
   for (const name of ['김민준', '이서연', '박서준', '최지우']) {
     loops.push(await vehicle.addLoop([goingHome(name, '공원')]));
   }
-  await Promise.all(loops.map(({ tap, students }) => tap('boarding', students)));
-  await Promise.all(loops.map(({ tap, students }) => tap('alighting', students)));
-  expect(await academy.admin.call(listTrips, { query: {} })).toMatchObject([
-    { state: 'ended', studentCount: 4 },
-  ]);
+  // In the first round the requests may only queue for their connections.
+  const rounds = [1, 2, 3];
+  for (const round of rounds) {
+    await Promise.all(loops.map(({ tap, students }) => tap('boarding', students)));
+    await Promise.all(loops.map(({ tap, students }) => tap('alighting', students)));
+    const trips = await academy.admin.call(listTrips, { query: {} });
+    expect(trips).toMatchObject(Array(round).fill({ state: 'ended', studentCount: 4 }));
+  }
 });
