@@ -8,7 +8,7 @@ import { initialsOf } from '@pickup/core/search';
 import type { Insertable } from 'kysely';
 import { signAccessToken } from '../src/access/access-token.ts';
 import { unusedLinkCode } from '../src/access/codes.ts';
-import type { Tables } from '../src/db/tables/index.ts';
+import type { Tables } from '../src/db/tables.ts';
 import { setRides, timetableIdOn } from '../src/features/timetable/index.ts';
 import { apiClient } from '../src/http/client.ts';
 import type { TestServer } from './server.ts';

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import type { Query } from './connection.ts';
 import { KEPT_PLANS, openPool, type Pool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
-import type { Tables } from './tables/index.ts';
+import type { Tables } from './tables.ts';
 import { EVERYDAY, LONG_WORK, PROMPT_ANSWER } from './time-limits.ts';
 import { takingTurns } from './turns.ts';
 import { isUnavailable } from './unavailable.ts';

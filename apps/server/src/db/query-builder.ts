@@ -7,7 +7,7 @@ import type {
 } from 'kysely';
 import type pg from 'pg';
 import type { Lease } from './pool.ts';
-import type { Tables } from './tables/index.ts';
+import type { Tables } from './tables.ts';
 
 // Bounded, since each connection keeps a plan for every name it has seen.
 const MAX_PREPARED_STATEMENTS = 500;

@@ -42,4 +42,31 @@ create index on message (student_id, seq);
 create index on message (academy_id, seq) where status = 'failed';
 
 alter table message_tally add lms int not null default 0;
+
+comment on column message.seq is
+  'The order in which messages were queued, whatever any clock said.';
+comment on column message.channel is
+  'How it arrived; null until it has.';
+comment on column message.status is
+  'State and channel in one word, as the API and the exports show them.';
+comment on column message.due_at is
+  'When any worker may next take it up; null once nothing is left to do.';
+comment on column message.unfinished is
+  'It has a dueAt. The queue''s index holds these rows alone.';
+comment on column message.turn is
+  'Rises whenever it changes hands. A worker''s writes count only under its own turn.';
+comment on column message.attempt is
+  'Rises after each certain failure, which gives the next attempt a new reference.';
+comment on column message.retried is
+  'The one retry for a recipient who could not be reached is spent.';
+comment on column message.left_at is
+  'Written before the gateway is called. While it is null, the message has reached nobody.';
+comment on column message.called_at is
+  'Like leftAt, but a repeat moves it on.';
+comment on column message.accepted is
+  'The gateway has said that it has this attempt.';
+comment on column message.holds_line is
+  'While it is unfinished, later messages about this child to this number must wait.';
+comment on column message.trouble is
+  'A fault of the gateway or the account that this message met, even if it then went by SMS.';
 `;

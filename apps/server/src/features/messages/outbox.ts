@@ -5,7 +5,7 @@ import { seoulDay } from '@pickup/core/seoul-time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { afterCommit, type Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
 import { AT_ONCE } from './delivery/progress.ts';
 

@@ -2,7 +2,7 @@ import { NOTICE_TYPES, type NoticeType } from '@pickup/core/runs/taps';
 import { seoulTime } from '@pickup/core/seoul-time';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
 import { queueMessages, type MessageDraft } from './outbox.ts';
 

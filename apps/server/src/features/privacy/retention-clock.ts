@@ -1,7 +1,7 @@
 import { DAY } from '@pickup/core/seoul-time';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 
 type Clock = Selectable<Tables['retentionClock']>;
 

@@ -4,7 +4,7 @@ import { daysOf, firstDayOf, lastDayOf, type Quarter } from '@pickup/core/quarte
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 import { isOnRecord, selectTrips } from '../runs/index.ts';
 
 type Vehicle = Selectable<Tables['vehicle']>;

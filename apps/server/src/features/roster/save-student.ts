@@ -7,7 +7,7 @@ import { sql, type Insertable, type Updateable } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 import {
   removeExceptionsOf,
   removeRidesOf,

@@ -4,7 +4,7 @@ import type { EventType } from '@pickup/core/runs/taps';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { Act } from './act.ts';
 
 /** What the events of one tap share. */

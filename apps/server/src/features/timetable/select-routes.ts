@@ -5,7 +5,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 
 const ownVisits = sql`visit join stop on stop.id = stop_id where route_id = route.id order by position`;
 

@@ -8,7 +8,7 @@ import type { WatchedTrip } from '@pickup/core/watchdog/watched-trip';
 import { sql, type Selectable } from 'kysely';
 import { openPosition } from '../../crypto/position-cipher.ts';
 import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables/index.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
 import { uncheckedTripIds } from '../runs/index.ts';
 

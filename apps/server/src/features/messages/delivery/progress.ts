@@ -2,7 +2,7 @@ import type { Outcome } from '@pickup/core/dispatcher';
 import { closesOnlyKakao, isTrouble, type Trouble } from '@pickup/core/messages/fail-reasons';
 import { HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { Selectable } from 'kysely';
-import type { Tables } from '../../../db/tables/index.ts';
+import type { Tables } from '../../../db/tables.ts';
 
 /** How long a message stays with a worker that shows no sign of life. */
 export const LEASE = 15 * SECOND;

@@ -5,7 +5,7 @@ import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../../db/database.ts';
 import { inOrder } from '../../../db/in-order.ts';
-import type { Tables } from '../../../db/tables/index.ts';
+import type { Tables } from '../../../db/tables.ts';
 import { withdrawNotices } from '../../messages/index.ts';
 import type { Act } from '../act.ts';
 import { lockOwnRuns } from '../locks.ts';

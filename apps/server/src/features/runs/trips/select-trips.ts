@@ -4,7 +4,7 @@ import type { TripFacts } from '@pickup/core/runs/trip-rules';
 import { seoulMoment, type Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../../db/database.ts';
-import type { Tables } from '../../../db/tables/index.ts';
+import type { Tables } from '../../../db/tables.ts';
 
 /** A void trip made no run: it is in no list, on no board and in no record. */
 export const isOnRecord = sql<boolean>`not trip.void`;
