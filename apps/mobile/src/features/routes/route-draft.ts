@@ -49,10 +49,11 @@ function renamedStopsOf(
   visits: z.output<typeof VisitDraft>[],
   savedNames: string[],
 ): { from: string; to: string }[] {
+  const kept = visits.filter(({ savedName }) => savedName !== null);
   return [...new Set(savedNames)].flatMap((from) => {
-    const to = visits.find(({ savedName }) => savedName === from)?.stopName;
+    const to = kept.find(({ savedName }) => savedName === from)?.stopName;
     if (to === undefined || savedNames.includes(to)) return [];
-    const alone = visits.every((visit) => (visit.savedName === from) === (visit.stopName === to));
+    const alone = kept.every((visit) => (visit.savedName === from) === (visit.stopName === to));
     return alone ? { from, to } : [];
   });
 }
