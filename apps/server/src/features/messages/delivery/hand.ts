@@ -1,3 +1,4 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import { millisOf } from '@pickup/core/seoul-time';
 import { Counter } from 'prom-client';
 import type { Services } from '../../../services.ts';
@@ -10,6 +11,11 @@ import { renewLeases } from './upkeep.ts';
 const BATCH_SIZE = 200;
 /** Bounds memory and sockets. Reports may fill only half, so they never crowd out new messages. */
 const MAX_IN_HAND = 2000;
+/**
+ * A gateway limits requests, and a batch takes as many whatever its size. So when this many are
+ * waiting for it, new messages are left to gather in the queue, and then go as one batch.
+ */
+export const MAX_BATCHES_PREPARING = 6;
 
 /** The messages that one process has leased, from their claim until their progress is stored. */
 export interface Hand {
@@ -28,6 +34,7 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
   const leased = new Map<string, Claim>();
   const settled = new Map<string, Claim>();
   const batches = new Set<Promise<unknown>>();
+  let preparing = 0;
   const statusChanges = new Counter({
     name: 'pickup_message_outcomes_total',
     help: 'Messages that delivery moved to a status',
@@ -49,6 +56,13 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
       ({ dueAt }) => Math.abs(present.getTime() + LEASE - millisOf(dueAt ?? 0)) > LEASE / 2,
     );
 
+  function startBatch(claims: Claim[]): void {
+    preparing++;
+    const turns = takeTurns(services, claims, settle, () => preparing--);
+    const batch = turns.finally(() => batches.delete(batch));
+    batches.add(batch);
+  }
+
   return {
     async takeMore() {
       const present = now();
@@ -59,13 +73,19 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
       const claims = await claimDue(db, {
         now: present,
         limit: BATCH_SIZE,
-        hasRoom: leased.size < MAX_IN_HAND,
+        hasRoom: leased.size < MAX_IN_HAND && preparing < MAX_BATCHES_PREPARING,
         hasRoomForReports: leased.size < MAX_IN_HAND / 2,
         leavesAtOnce: !dispatcher.prepare,
       });
       for (const claim of claims) leased.set(keyOf(claim), claim);
-      const batch = takeTurns(services, claims, settle).finally(() => batches.delete(batch));
-      batches.add(batch);
+
+      // A batch leaves when all of it is prepared, so alerts get one of their own.
+      const alerts = claims.filter(({ type }) => type === 'staff_alert');
+      if (alerts.length > 0) {
+        startBatch(alerts);
+        await nextLoopTurn();
+      }
+      startBatch(claims.filter(({ type }) => type !== 'staff_alert'));
       return claims.length === BATCH_SIZE;
     },
 

@@ -10,35 +10,46 @@ export type Settle = (claim: Claim, progress: Progress) => void;
 /**
  * Moves each claimed message one step on: sends it, or learns what became of it. The calls of each
  * step are made in one turn of the event loop, so that an adapter can join them in one request.
- * Each message is settled as soon as its own answer comes.
+ * Each message is settled as soon as its own answer comes. `onPrepared` is called once, when none
+ * of them waits to be prepared any more.
  */
 export async function takeTurns(
   services: Services,
   claims: readonly Claim[],
   settle: Settle,
+  onPrepared: () => void,
 ): Promise<void> {
   const unsent = claims.filter(({ mayHaveLeft }) => !mayHaveLeft);
   const unanswered = claims.filter(({ mayHaveLeft, accepted }) => mayHaveLeft && !accepted);
   const unreported = claims.filter(({ accepted }) => accepted);
   await Promise.all([
-    attempt(services, unsent, settle),
+    attempt(services, unsent, settle, onPrepared),
     // Apart, so that no repeat waits for a slow report.
     followUp(services, unanswered, settle),
     followUp(services, unreported, settle),
   ]);
 }
 
-async function attempt(services: Services, claims: Claim[], settle: Settle): Promise<void> {
+async function attempt(
+  services: Services,
+  claims: Claim[],
+  settle: Settle,
+  onPrepared: () => void,
+): Promise<void> {
+  const leaving = await readyToLeave(services, claims, settle).finally(onPrepared);
+  await Promise.all(leaving.map(async (claim) => settle(claim, await send(services, claim))));
+}
+
+/** Gives the claims that may be sent now, and settles the rest. */
+async function readyToLeave(services: Services, claims: Claim[], settle: Settle): Promise<Claim[]> {
   const wanted: Claim[] = [];
   for (const claim of claims) {
     const objection = objectionTo(services, claim);
     if (objection) settle(claim, giveUp(claim, objection));
     else wanted.push(claim);
   }
-  const leaving = services.dispatcher.prepare
-    ? await clearToLeave(services, await prepareAll(services, wanted, settle), settle)
-    : wanted;
-  await Promise.all(leaving.map(async (claim) => settle(claim, await send(services, claim))));
+  if (!services.dispatcher.prepare) return wanted;
+  return clearToLeave(services, await prepareAll(services, wanted, settle), settle);
 }
 
 /** Gives the claims with their receipts, and settles those that the gateway refused. */
