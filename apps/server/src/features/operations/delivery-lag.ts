@@ -10,10 +10,11 @@ export const MAX_DELIVERY_LAG = 30 * SECOND;
  * of each line counts, since the others may be waiting for it.
  */
 export async function deliveryLag(acrossAcademies: Db, now: Date): Promise<number> {
-  const { rows } = await sql<{ dueAt: string }>`
-    select due_at from (
-      select distinct on (student_id, recipient) due_at from message
+  // A new message is due by any clock, so its `due_at` does not say since when.
+  const { rows } = await sql<{ since: string }>`
+    select since from (
+      select distinct on (student_id, recipient) greatest(due_at, updated_at) as since from message
       where unfinished order by student_id, recipient, seq) first_in_line
-    where due_at < ${now} order by due_at limit 1`.execute(acrossAcademies);
-  return rows[0] ? now.getTime() - millisOf(rows[0].dueAt) : 0;
+    where since < ${now} order by since limit 1`.execute(acrossAcademies);
+  return rows[0] ? now.getTime() - millisOf(rows[0].since) : 0;
 }

@@ -14,6 +14,8 @@ import { examine } from '../../cli/examine.ts';
 import { askDatabase } from '../../db/check-database.ts';
 import { openConnection } from '../../db/connection.ts';
 import { DUTIES } from '../../vitals.ts';
+import { queueMessages } from '../messages/index.ts';
+import { deliveryLag } from './delivery-lag.ts';
 
 const READY = [200, { status: 'ready' }];
 
@@ -118,23 +120,57 @@ test('a gateway’s outage is no fault, but a message that no server takes is', 
   expect(await doctorsFaults()).not.toMatch('has been due');
 
   await server.close();
-  await askDatabase(server.databaseUrl, `update message set due_at = now() - interval '1 min'`);
+  await askDatabase(
+    server.databaseUrl,
+    `update message set due_at = now() - interval '1 min', updated_at = now() - interval '2 min'`,
+  );
   expect(await doctorsFaults()).toMatch('has been due');
 });
 
-test('each good sweep calls HEARTBEAT_URL, though the monitor never answers', async () => {
+test('a new message has been due only since it was queued', async () => {
+  const now = new Date();
+  const { server } = await serve({ now: () => now });
+  const { id, name, admin } = await addAcademy(server);
+  // One transaction, so that the server's own worker does not take it.
+  await server.db.transaction().execute(async (db) => {
+    const variables = { academy: name, student: '김민준' };
+    await queueMessages(db, server.services, [
+      { academyId: id, type: 'boarding', recipient: admin.phone, occurredAt: now, variables },
+    ]);
+    expect(await deliveryLag(db, new Date(now.getTime() + MINUTE))).toBe(MINUTE);
+  });
+});
+
+/** A server that has called its monitor once. The monitor never answers. */
+async function serveMonitored() {
   const calls: unknown[] = [];
   const monitor = createServer(({ url }) => calls.push(url));
   await once(monitor.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => monitor.close().closeAllConnections());
   const { port } = monitor.address() as AddressInfo;
   let now = Date.now();
-  await serve({
+  const { server } = await serve({
     env: { HEARTBEAT_URL: `http://127.0.0.1:${port}/ping` },
     now: () => new Date(now),
   });
-
   await expect.poll(() => calls).toEqual(['/ping']);
-  now += MINUTE;
+  return { server, calls, bringNextSweep: () => (now += MINUTE) };
+}
+
+test('each good sweep calls HEARTBEAT_URL, though the monitor never answers', async () => {
+  const { calls, bringNextSweep } = await serveMonitored();
+  bringNextSweep();
   await expect.poll(() => calls).toEqual(['/ping', '/ping']);
+});
+
+test('the heartbeat stops while the disk is full, though sweeps go on', async () => {
+  const { server, calls, bringNextSweep } = await serveMonitored();
+  const warn = vi.spyOn(server.services.log, 'warn');
+  const wasWithheld = () => warn.mock.calls.some(([, text]) => text === 'no heartbeat was sent');
+  await using operator = await openConnection(server.databaseUrl);
+  await operator.query(FILL_DISK);
+
+  bringNextSweep();
+  await expect.poll(() => wasWithheld() || calls.length > 1).toBe(true);
+  expect(calls).toEqual(['/ping']);
 });

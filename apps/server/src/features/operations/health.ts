@@ -20,7 +20,7 @@ const STALLED_AFTER: Record<Duty, number> = {
 const STORAGE_WAIT = 2.2 * SECOND;
 const REST_BETWEEN_CHECKS = 200;
 
-async function statusOf({ database, vitals, log }: Services): Promise<Status> {
+export async function statusOf({ database, vitals, log }: Services): Promise<Status> {
   try {
     await answeredWithin(STORAGE_WAIT, proveStorage(database));
   } catch (err) {

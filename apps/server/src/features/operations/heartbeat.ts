@@ -1,14 +1,24 @@
 import { SECOND } from '@pickup/core/seoul-time';
 import ky from 'ky';
 import type { Worker } from '../../workers.ts';
+import { statusOf } from './health.ts';
 
 const TIMEOUT = 5 * SECOND;
 
-/** Calls `HEARTBEAT_URL` after each good sweep, so that a monitor notices when the calls stop. */
-export const startHeartbeat: Worker = ({ settings: { HEARTBEAT_URL }, vitals, log }) => {
+/**
+ * Calls `HEARTBEAT_URL` after each good sweep, unless `/healthz` would fail, so that a monitor
+ * notices when the calls stop.
+ */
+export const startHeartbeat: Worker = (services) => {
+  const { settings, vitals, log } = services;
   const stopping = new AbortController();
 
   async function call(url: string): Promise<void> {
+    const status = await statusOf(services);
+    if (status !== 'ready') {
+      log.warn({ status }, 'no heartbeat was sent');
+      return;
+    }
     try {
       const response = await ky(url, { retry: 0, timeout: TIMEOUT, signal: stopping.signal });
       await response.body?.cancel();
@@ -18,7 +28,7 @@ export const startHeartbeat: Worker = ({ settings: { HEARTBEAT_URL }, vitals, lo
   }
 
   const stopListening = vitals.onBeat('watchdog', () => {
-    if (HEARTBEAT_URL) void call(HEARTBEAT_URL);
+    if (settings.HEARTBEAT_URL) void call(settings.HEARTBEAT_URL);
   });
   return () => {
     stopListening();
