@@ -1,5 +1,5 @@
 import type { AlertKind } from '../contract/alerts.ts';
-import { millisOf, MINUTE, type Moment } from '../seoul-time.ts';
+import { HOUR, millisOf, MINUTE, type Moment } from '../seoul-time.ts';
 import { causesForAlarm, type Cause } from './causes.ts';
 import type { WatchedTrip } from './watched-trip.ts';
 
@@ -7,12 +7,18 @@ import type { WatchedTrip } from './watched-trip.ts';
 export type Step =
   ({ action: 'raise' | 'revise' | 'escalate' } & Cause) | { action: 'clear'; kind: AlertKind };
 
+/** An alert stamped further ahead than this was raised by a clock that has since been put right. */
+const LONGEST_CLOCK_LAG = HOUR;
+
+/** A server whose clock lags must not clear what another has just raised. */
+function presentFor({ openAlerts }: WatchedTrip, clock: number): number {
+  const raisings = openAlerts.map(({ raisedAt }) => millisOf(raisedAt));
+  return Math.max(clock, ...raisings.filter((at) => at - clock <= LONGEST_CLOCK_LAG));
+}
+
 /** What brings a trip's open alerts into line with its causes. A trip has at most one of a kind. */
 export function nextSteps(trip: WatchedTrip, clock: Moment): Step[] {
-  // A server whose clock lags must not clear what another has just raised.
-  const now = Math.max(
-    ...[clock, ...trip.openAlerts.map(({ raisedAt }) => raisedAt)].map(millisOf),
-  );
+  const now = presentFor(trip, millisOf(clock));
   const causes = causesForAlarm(trip, now);
   const cleared = trip.openAlerts
     .filter((alert) => !causes.some(({ kind }) => kind === alert.kind))
@@ -21,7 +27,7 @@ export function nextSteps(trip: WatchedTrip, clock: Moment): Step[] {
   const advanced = causes.flatMap((cause): Step | [] => {
     const alert = trip.openAlerts.find(({ kind }) => kind === cause.kind);
     if (!alert) return { action: 'raise', ...cause };
-    const overdue = millisOf(now) - millisOf(alert.raisedAt) >= trip.times.escalation * MINUTE;
+    const overdue = Math.abs(now - millisOf(alert.raisedAt)) >= trip.times.escalation * MINUTE;
     if (overdue && alert.escalatedAt === null) return { action: 'escalate', ...cause };
     return alert.studentIds.join() === cause.studentIds.join()
       ? []

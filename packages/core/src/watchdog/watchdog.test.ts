@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DEFAULT_ALERT_TIMES } from '../contract/alerts.ts';
 import { offsetBy } from '../geo.ts';
-import { HOUR, MINUTE, seoulMoment } from '../seoul-time.ts';
+import { DAY, HOUR, MINUTE, seoulMoment } from '../seoul-time.ts';
 import { causesForAlarm } from './causes.ts';
 import { nextSteps } from './steps.ts';
 import type { WatchedTrip } from './watched-trip.ts';
@@ -184,6 +184,14 @@ test('no alert about a child clears by the clock alone, forwards or backwards', 
       expect(steps.map(({ action }) => action)).not.toContain('clear');
     }),
   );
+});
+
+test('an alert raised by a clock that was a year ahead still escalates, and ends by a sighting', () => {
+  const alerted = afterSweep(tripWith({}), START + 365 * DAY);
+  expect(nextSteps(alerted, at(5))).toMatchObject([{ action: 'escalate', kind: 'no_tap' }]);
+
+  const aboard = alerted.aboard.map((child) => ({ ...child, seenAt: at(5) }));
+  expect(nextSteps({ ...alerted, aboard }, at(5))).toEqual([{ action: 'clear', kind: 'no_tap' }]);
 });
 
 test('neither movement, other taps nor longer times take a child out of an alert', async () => {
