@@ -9,6 +9,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { apiClient } from '../../src/http/client.ts';
 import { createLog } from '../../src/log.ts';
 import { addAcademy } from '../academy.ts';
+import { believeClock } from '../believe-clock.ts';
 import { startMailbox } from '../mailbox.ts';
 import { startTestServer } from '../server.ts';
 
@@ -135,10 +136,12 @@ test('7.3.1, 7.3.2: a sign-in ends after 30 idle days, and after 180 in any case
   let busy = await logIn(idle.email);
   for (let days = 20; days <= 180; days += 20) {
     server.clock.advance(20 * DAY);
+    await believeClock(server);
     busy = await refresh(busy);
     if (days === 40) await refused('unauthenticated', refresh(idle));
   }
   server.clock.advance(DAY);
+  await believeClock(server);
   await refused('unauthenticated', refresh(busy));
 });
 

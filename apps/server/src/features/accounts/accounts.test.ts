@@ -10,6 +10,7 @@ import { countAppEvent } from '@pickup/core/contract/monitoring';
 import { DAY } from '@pickup/core/seoul-time';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
+import { believeClock } from '../../../test/believe-clock.ts';
 import { startMailbox } from '../../../test/mailbox.ts';
 import { startTestServer } from '../../../test/server.ts';
 import { sweepSignIns } from './index.ts';
@@ -73,11 +74,22 @@ test('a sign-in runs out at four in the morning, not during a run', async () => 
   server.clock.set('2027-04-01T15:00:00+09:00');
   const [first, second] = await Promise.all([join(), join()]);
   server.clock.set('2027-05-02T03:59:00+09:00');
+  await believeClock(server);
   await server.call(refreshSession, { body: first });
   server.clock.set('2027-05-02T04:01:00+09:00');
   await expect(server.call(refreshSession, { body: second })).rejects.toMatchObject({
     status: 401,
   });
+});
+
+test('a clock that jumps a year ahead signs nobody out', async () => {
+  const signedIn = await join();
+  await believeClock(server);
+  server.clock.advance(365 * DAY);
+  const renewing = server.call(refreshSession, { body: signedIn });
+  const renewed = await renewing.finally(() => server.clock.advance(-365 * DAY));
+  const { user } = await server.call(refreshSession, { body: renewed });
+  expect(user.id).toBe(signedIn.user.id);
 });
 
 test('the sweep takes what has run out, and nothing else', async () => {

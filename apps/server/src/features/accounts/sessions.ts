@@ -6,6 +6,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { sql, type RawBuilder } from 'kysely';
 import { signAccessToken } from '../../access/access-token.ts';
 import { keyedDigest } from '../../access/digest.ts';
+import { believedTime } from '../../db/believed-time.ts';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 
@@ -77,14 +78,20 @@ export async function renewSession(services: Services, refreshToken: string): Pr
     .selectAll('appUser')
     .where('session.id', '=', sub)
     .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
-  const { numUpdatedRows } = await db
-    .updateTable('session')
-    .set({ usedGeneration: generation, refreshedAt: now })
-    .where('id', '=', sub)
-    .where('usedGeneration', '<=', generation)
-    .where((eb) => eb.not(hasRunOut(now)))
-    .executeTakeFirst();
-  if (numUpdatedRows > 0) return tokensFor(services, user, { sub, generation: generation + 1 });
+
+  async function renewAt(time: Date): Promise<boolean> {
+    const { numUpdatedRows } = await db
+      .updateTable('session')
+      .set({ usedGeneration: generation, refreshedAt: time })
+      .where('id', '=', sub)
+      .where('usedGeneration', '<=', generation)
+      .where((eb) => eb.not(hasRunOut(time)))
+      .executeTakeFirst();
+    return numUpdatedRows > 0;
+  }
+  // A clock that has jumped ahead must not sign out the crews on the road.
+  const renewed = (await renewAt(now)) || (await renewAt(await believedTime(db, now)));
+  if (renewed) return tokensFor(services, user, { sub, generation: generation + 1 });
 
   await endSession(services, user, sub);
   throw new ApiError('unauthenticated');

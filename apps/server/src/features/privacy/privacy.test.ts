@@ -6,6 +6,7 @@ import { DAY } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy, addUser, type TestAcademy } from '../../../test/academy.ts';
+import { believeClock } from '../../../test/believe-clock.ts';
 import { downloadSheets } from '../../../test/download.ts';
 import { startDriving } from '../../../test/driving.ts';
 import { startTestServer } from '../../../test/server.ts';
@@ -43,7 +44,7 @@ async function rowsOf({ id }: TestAcademy) {
 /** Days pass as they do for a running server, with no jump of the clock. */
 async function pass(days: number) {
   clock.advance(days * DAY);
-  await db.updateTable('retentionClock').set({ believed: clock.now().toISOString() }).execute();
+  await believeClock({ db, clock });
 }
 
 async function sweepAfter(days: number) {

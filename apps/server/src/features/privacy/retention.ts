@@ -5,7 +5,7 @@ import type { Services } from '../../services.ts';
 import { repeating, type StopWorker } from '../../workers.ts';
 import { sweepSignIns } from '../accounts/index.ts';
 import { anonymiseGuardians, anonymiseStudents } from './anonymise.ts';
-import { believedTime } from './retention-clock.ts';
+import { believedTime } from '../../db/believed-time.ts';
 
 const POINTS_PER_BATCH = 5000;
 const THE_SERVER = { id: null, name: '' };

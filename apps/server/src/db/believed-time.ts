@@ -1,7 +1,7 @@
 import { DAY } from '@pickup/core/seoul-time';
 import type { Selectable } from 'kysely';
-import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables.ts';
+import type { Db } from './database.ts';
+import type { Tables } from './tables.ts';
 
 type Clock = Selectable<Tables['retentionClock']>;
 
