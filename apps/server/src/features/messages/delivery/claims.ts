@@ -28,47 +28,30 @@ export interface Claim extends Progress, MessageFacts, Perishable {
 
 export interface ClaimTerms {
   now: Date;
-  limit: number;
-  /** Whether the worker can take more. There is always room for an alert. */
-  hasRoom: boolean;
-  hasRoomForReports: boolean;
   /** With nothing to prepare, the claim itself notes that the message is leaving. */
   leavesAtOnce: boolean;
 }
 
 /**
- * Leases the messages whose time has come: alerts first, then what has yet to reach the gateway,
- * then what only awaits its report. Within each of those, academies take turns.
+ * Leases those of these messages that are still due, and that no other worker is taking.
  * Waiting for the gateway or the account uses up none of the daily cap.
  */
-export async function claimDue(db: Db, terms: ClaimTerms): Promise<Claim[]> {
-  const { now, limit, hasRoom, hasRoomForReports, leavesAtOnce } = terms;
+export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promise<Claim[]> {
+  const { now, leavesAtOnce } = terms;
   const { rows } = await sql<Claim>`
-    with due as materialized (
-      select id, academy_id, student_id, recipient, seq, due_at, left_at, accepted,
-        type = 'staff_alert' as urgent
-      from message
-      where unfinished and due_at <= ${now}
-        and (type = 'staff_alert' or ${hasRoom} and (not accepted or ${hasRoomForReports}))
-    ), ranked as materialized (
-      select * from due
-      order by urgent desc, accepted,
-        row_number() over (partition by academy_id, urgent, accepted order by due_at, seq), due_at
-    ), chosen as materialized (
+    with chosen as materialized (
       select id, left_at is not null as may_have_left,
         left_at is null and ${leavesAtOnce} as leaving,
         left_at is null and (trouble is null or state = 'queued') as counts
       from message
-      where due_at <= ${now} and id = any(array(
-        select id from ranked message
-        where left_at is not null or not ${mustWait(now)} limit ${limit}))
+      where id = any(${ids}) and due_at <= ${now} and (left_at is not null or not ${mustWait(now)})
       for no key update skip locked
     ), claimed as (
       update message set turn = turn + 1, due_at = ${after(now, LEASE)},
         left_at = case when leaving then ${now} else left_at end,
         called_at = case when leaving then ${now} else called_at end,
         holds_line = not (leaving or accepted or withdrawn)
-      from chosen where message.id = chosen.id and message.id = any(array(select id from chosen))
+      from chosen where message.id = chosen.id and message.id = any(${ids})
       returning message.*, may_have_left, counts, type = 'staff_alert' as to_staff,
         ${carriesLink} as carries_link, ${overtakers} as overtakers
     ), counted as (

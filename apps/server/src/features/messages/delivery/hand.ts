@@ -2,18 +2,21 @@ import { millisOf } from '@pickup/core/seoul-time';
 import { Counter } from 'prom-client';
 import type { Services } from '../../../services.ts';
 import { claimDue, type Claim } from './claims.ts';
+import { findDue } from './find-due.ts';
 import { after, LEASE } from './progress.ts';
 import { recordProgress } from './record.ts';
 import { takeTurns, type Settle } from './take-turns.ts';
 import { renewLeases } from './upkeep.ts';
 
+/** Finding what is due reads the whole queue, so one search serves several batches. */
+const SEARCH_SIZE = 2000;
 const BATCH_SIZE = 200;
 /** Bounds memory and sockets. Reports may fill only half, so they never crowd out new messages. */
-const MAX_IN_HAND = 2000;
+const MAX_IN_HAND = 4000;
 
 /** The messages that one process has leased, from their claim until their progress is stored. */
 export interface Hand {
-  /** Renews its leases, then claims a batch and sets it going. True if more may be due. */
+  /** Renews its leases, then claims what is due and sets it going. True if more may be due. */
   takeMore: () => Promise<boolean>;
   /** Stores what the gateway has answered. What cannot be stored now is kept for the next time. */
   record: () => Promise<void>;
@@ -49,6 +52,13 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
       ({ dueAt }) => Math.abs(present.getTime() + LEASE - millisOf(dueAt ?? 0)) > LEASE / 2,
     );
 
+  async function takeBatch(ids: string[]): Promise<void> {
+    const claims = await claimDue(db, ids, { now: now(), leavesAtOnce: !dispatcher.prepare });
+    for (const claim of claims) leased.set(keyOf(claim), claim);
+    const batch = takeTurns(services, claims, settle).finally(() => batches.delete(batch));
+    batches.add(batch);
+  }
+
   return {
     async takeMore() {
       const present = now();
@@ -56,17 +66,16 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
       if (ageing.length > 0) await renewLeases(db, ageing, present);
       for (const claim of ageing) claim.dueAt = after(present, LEASE);
 
-      const claims = await claimDue(db, {
-        now: present,
-        limit: BATCH_SIZE,
-        hasRoom: leased.size < MAX_IN_HAND,
-        hasRoomForReports: leased.size < MAX_IN_HAND / 2,
-        leavesAtOnce: !dispatcher.prepare,
-      });
-      for (const claim of claims) leased.set(keyOf(claim), claim);
-      const batch = takeTurns(services, claims, settle).finally(() => batches.delete(batch));
-      batches.add(batch);
-      return claims.length === BATCH_SIZE;
+      const room = {
+        limit: SEARCH_SIZE,
+        forMessages: leased.size < MAX_IN_HAND,
+        forReports: leased.size < MAX_IN_HAND / 2,
+      };
+      const ids = await findDue(db, room, present);
+      for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+        await takeBatch(ids.slice(start, start + BATCH_SIZE));
+      }
+      return ids.length === SEARCH_SIZE;
     },
 
     async record() {

@@ -4,6 +4,7 @@ import { addAcademy, type TestAcademy } from '../../../../test/academy.ts';
 import { startTestServer } from '../../../../test/server.ts';
 import { queueMessages } from '../outbox.ts';
 import { claimDue } from './claims.ts';
+import { findDue } from './find-due.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -27,8 +28,9 @@ test('alerts are claimed first, even with no room, and then academies take turns
     ]);
     const claim = async (hasRoom: boolean) => {
       const now = server.clock.now();
-      const terms = { now, limit: 3, hasRoom, hasRoomForReports: hasRoom, leavesAtOnce: true };
-      return (await claimDue(db, terms)).map(({ variables }) => variables.student);
+      const ids = await findDue(db, { limit: 3, forMessages: hasRoom, forReports: hasRoom }, now);
+      const claims = await claimDue(db, ids, { now, leavesAtOnce: true });
+      return claims.map(({ variables }) => variables.student);
     };
     expect(await claim(true)).toEqual(['alert', 'busy 1', 'quiet']);
 
