@@ -3,14 +3,17 @@ import { millisOf } from '@pickup/core/seoul-time';
 import { Counter } from 'prom-client';
 import type { Services } from '../../../services.ts';
 import { claimDue, type Claim } from './claims.ts';
+import { findDue } from './find-due.ts';
 import { after, LEASE } from './progress.ts';
 import { recordProgress } from './record.ts';
 import { takeTurns, type Settle } from './take-turns.ts';
 import { renewLeases } from './upkeep.ts';
 
+/** Finding what is due reads the whole queue, so one search serves several batches. */
+const SEARCH_SIZE = 2000;
 const BATCH_SIZE = 200;
 /** Bounds memory and sockets. Reports may fill only half, so they never crowd out new messages. */
-const MAX_IN_HAND = 2000;
+const MAX_IN_HAND = 4000;
 /**
  * A gateway limits requests, and a batch takes as many whatever its size. So when this many are
  * waiting for it, new messages are left to gather in the queue, and then go as one batch.
@@ -19,7 +22,7 @@ export const MAX_BATCHES_PREPARING = 6;
 
 /** The messages that one process has leased, from their claim until their progress is stored. */
 export interface Hand {
-  /** Renews its leases, then claims a batch and sets it going. True if more may be due. */
+  /** Renews its leases, then claims what is due and sets it going. True if more may be due. */
   takeMore: () => Promise<boolean>;
   /** Stores what the gateway has answered. What cannot be stored now is kept for the next time. */
   record: () => Promise<void>;
@@ -63,6 +66,19 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
     batches.add(batch);
   }
 
+  async function takeBatch(ids: string[]): Promise<void> {
+    const claims = await claimDue(db, ids, { now: now(), leavesAtOnce: !dispatcher.prepare });
+    for (const claim of claims) leased.set(keyOf(claim), claim);
+
+    // A batch leaves when all of it is prepared, so alerts get one of their own.
+    const alerts = claims.filter(({ type }) => type === 'staff_alert');
+    if (alerts.length > 0) {
+      startBatch(alerts);
+      await nextLoopTurn();
+    }
+    startBatch(claims.filter(({ type }) => type !== 'staff_alert'));
+  }
+
   return {
     async takeMore() {
       const present = now();
@@ -70,23 +86,16 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
       if (ageing.length > 0) await renewLeases(db, ageing, present);
       for (const claim of ageing) claim.dueAt = after(present, LEASE);
 
-      const claims = await claimDue(db, {
-        now: present,
-        limit: BATCH_SIZE,
-        hasRoom: leased.size < MAX_IN_HAND && preparing < MAX_BATCHES_PREPARING,
-        hasRoomForReports: leased.size < MAX_IN_HAND / 2,
-        leavesAtOnce: !dispatcher.prepare,
-      });
-      for (const claim of claims) leased.set(keyOf(claim), claim);
-
-      // A batch leaves when all of it is prepared, so alerts get one of their own.
-      const alerts = claims.filter(({ type }) => type === 'staff_alert');
-      if (alerts.length > 0) {
-        startBatch(alerts);
-        await nextLoopTurn();
+      const room = {
+        limit: SEARCH_SIZE,
+        forMessages: leased.size < MAX_IN_HAND && preparing < MAX_BATCHES_PREPARING,
+        forReports: leased.size < MAX_IN_HAND / 2,
+      };
+      const ids = await findDue(db, room, present);
+      for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+        await takeBatch(ids.slice(start, start + BATCH_SIZE));
       }
-      startBatch(claims.filter(({ type }) => type !== 'staff_alert'));
-      return claims.length === BATCH_SIZE;
+      return ids.length === SEARCH_SIZE;
     },
 
     async record() {
