@@ -1,4 +1,5 @@
 import type { Board } from '@pickup/core/contract/board';
+import { isAboard } from '@pickup/core/runs/standing';
 import { needsHandover, type NoticeType } from '@pickup/core/runs/taps';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -55,11 +56,11 @@ export function ChaperoneBoard(props: ChaperoneBoardProps): ReactNode {
   if (!onTrip && sheet?.kind === 'closeTrip') setSheet(null);
 
   function tap(type: NoticeType, cards: readonly Card[], receivedBy?: string): void {
-    const toHandOver = type === 'alighting' && !receivedBy && cards.find(needsHandover);
+    const lacksReceiver = type === 'alighting' && !receivedBy;
+    const toHandOver = lacksReceiver && cards.filter(isAboard).find(needsHandover);
     if (view.leftOpen) setSheet({ kind: 'closeTrip' });
-    else if (toHandOver && toHandOver.status === 'aboard') {
-      setSheet({ kind: 'handover', studentId: toHandOver.id });
-    } else taps.send(type, cards, receivedBy);
+    else if (toHandOver) setSheet({ kind: 'handover', studentId: toHandOver.id });
+    else taps.send(type, cards, receivedBy);
   }
 
   const controls: BoardControls = {

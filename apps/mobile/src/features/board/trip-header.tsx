@@ -1,3 +1,4 @@
+import type { Trip } from '@pickup/core/contract/trips';
 import { isAwaited } from '@pickup/core/runs/standing';
 import { HOUR, millisOf, SECOND, seoulTime } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
@@ -16,12 +17,24 @@ const LOOKS = {
   idle: { ...TONES.neutral, ink: 'ink', icon: 'clock' },
   active: { ...TONES.aboard, icon: 'van' },
   ended: { ...TONES.done, icon: 'check' },
+  leftOpen: { ...TONES.danger, icon: 'alert' },
 } as const;
 
 function Elapsed({ since }: { since: string }): ReactNode {
   const millis = Math.max(0, useNow(SECOND) - millisOf(since));
   const hours = millis >= HOUR ? `${Math.floor(millis / HOUR)}:` : '';
   return hours + new Date(millis).toISOString().slice(14, 19);
+}
+
+function TripFigures({ trip }: { trip: Trip }): ReactNode {
+  const t = useText(boardText);
+  const points = trip.recorded || trip.pointCount > 0 ? `· ${t.points(trip.pointCount)} ` : '';
+  if (trip.state === 'ended') return points;
+  return (
+    <>
+      <Elapsed since={trip.startedAt} /> {points}· <LastFix trip={trip} />
+    </>
+  );
 }
 
 /** The next visit and its time. Where there is none, how the run stands. */
@@ -38,7 +51,7 @@ function useSign({ board, cards, next, leftOpen }: RunView): { above: string; he
   if (trip?.endedAt) {
     return {
       above: `${seoulTime(trip.startedAt)} – ${seoulTime(trip.endedAt)}`,
-      headline: awaited > 0 ? t.toAccountFor(awaited) : t.allOff,
+      headline: awaited > 0 ? t.toAccountFor(awaited) : t.finished,
     };
   }
   return {
@@ -66,7 +79,7 @@ export function TripHeader({ view, onPress }: { view: RunView; onPress: () => vo
   const { above, headline } = useSign(view);
   const { trip } = view.board;
   const state = trip?.state ?? 'idle';
-  const { ink, fill, icon } = LOOKS[state];
+  const { ink, fill, icon } = LOOKS[view.leftOpen ? 'leftOpen' : state];
   return (
     <Pressable
       role="button"
@@ -95,12 +108,7 @@ export function TripHeader({ view, onPress }: { view: RunView; onPress: () => vo
           {t.tripState[state]}
         </Text>
         <Text variant="small" color="inkSoft" numberOfLines={1} style={styles.rest}>
-          {trip?.state === 'active' && (
-            <>
-              <Elapsed since={trip.startedAt} /> · <LastFix trip={trip} />{' '}
-            </>
-          )}
-          {trip && (trip.recorded || trip.pointCount > 0) && `· ${t.points(trip.pointCount)}`}
+          {trip && <TripFigures trip={trip} />}
         </Text>
       </View>
     </Pressable>

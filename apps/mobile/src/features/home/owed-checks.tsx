@@ -5,12 +5,13 @@ import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { homeText } from './text';
 
+export const owesCheck = ({ duty, van }: Run): boolean =>
+  duty === 'chaperone' && van.uncheckedTrip !== null;
+
 /** Each van's empty-van check that is still owed, once however many runs the van makes. */
 export function OwedChecks({ runs }: { runs: readonly Run[] }): ReactNode {
   const t = useText(homeText);
-  const vans = new Map(
-    runs.filter(({ duty }) => duty === 'chaperone').map(({ van }) => [van.uncheckedTrip?.id, van]),
-  );
+  const vans = new Map(runs.filter(owesCheck).map(({ van }) => [van.uncheckedTrip?.id, van]));
   return Array.from(vans.values(), (van) => {
     const trip = van.uncheckedTrip;
     return (

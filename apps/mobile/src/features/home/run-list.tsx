@@ -7,6 +7,7 @@ import { useText } from '@/text';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
 import { isToDo, orderRuns, type StagedRun } from './order-runs';
+import { owesCheck } from './owed-checks';
 import { RunRow } from './run-row';
 import { homeText } from './text';
 
@@ -17,7 +18,8 @@ export function RunList({ runs }: { runs: readonly Run[] }): ReactNode {
   const unsent = useSends().filter(needsAttention);
   const toDo = ordered.filter(isToDo);
   const rest = ordered.slice(toDo.length);
-  const next = toDo.find(({ stage }) => stage !== 'untapped');
+  // The empty-van check comes before any run.
+  const next = runs.some(owesCheck) ? undefined : toDo.find(({ stage }) => stage !== 'untapped');
   const row = (run: StagedRun): ReactNode => (
     <RunRow
       key={run.route.id}

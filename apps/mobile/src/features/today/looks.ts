@@ -1,21 +1,11 @@
-import type { Standing } from '@pickup/core/contract/board';
 import type { TodayRider, TodayRun } from '@pickup/core/contract/today';
 import { commonText, textNow } from '@/text';
 import type { ChipProps } from '@/ui/chip';
-import { STATUS_LOOKS } from '@/ui/status-looks';
+import { STANDING_LOOKS } from '@/ui/status-looks';
 import { stateOf, type RunState } from './model/van-days';
 import { todayText } from './text';
 
 type Look = Omit<ChipProps, 'label'>;
-
-const STANDING_LOOKS: Record<Standing, Look> = {
-  ...STATUS_LOOKS,
-  absent: { icon: 'calendar' },
-  moved: { icon: 'swap' },
-  no_show: { tone: 'danger', icon: 'alert' },
-  did_not_ride: { tone: 'danger', icon: 'alert' },
-  missed: { tone: 'danger', icon: 'alert' },
-};
 
 export function standingChip({ standing, stated, seenSince }: TodayRider): ChipProps {
   const t = textNow(todayText);

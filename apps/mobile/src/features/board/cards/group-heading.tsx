@@ -1,12 +1,11 @@
 import { hasWork, RETURN, type LineVisit } from '@pickup/core/runs/route-line';
-import { isAwaited } from '@pickup/core/runs/standing';
+import { isAboard, isAwaited } from '@pickup/core/runs/standing';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonText, useText } from '@/text';
 import { Text } from '@/ui/text';
 import { TARGET, useColors } from '@/ui/theme';
 import type { BoardControls } from '../controls';
-import type { Card } from '../model/cards';
 import type { Group, VisitGroup } from '../model/groups';
 import { hintOf } from '../model/hints';
 import { stepOf } from '../model/steps';
@@ -30,20 +29,21 @@ function progressOf(visit: LineVisit, next: boolean): Progress {
 }
 
 /** The roll at the academy's door. Those who are not coming are struck out and keep their place. */
-function Roll({ cards }: { cards: Card[] }): ReactNode {
+function Roll({ visit, side }: Pick<VisitGroup, 'visit' | 'side'>): ReactNode {
   const t = useText(boardText);
   const common = useText(commonText);
   const colors = useColors();
+  const isDue = side === 'gettingOn' ? isAwaited : isAboard;
   return (
-    <Text testID="roll" style={styles.roll}>
-      {cards.map((card, index) => {
-        const hint = hintOf(card);
+    <Text style={styles.roll}>
+      {visit[side].map((card, index) => {
+        const hint = side === 'gettingOn' && hintOf(card);
         const rides = isAwaited(card) || card.status === 'aboard' || card.status === 'alighted';
         return (
           <Text key={card.id}>
             {index > 0 && ', '}
             <Text
-              color={isAwaited(card) ? 'ink' : 'inkSoft'}
+              color={isDue(card) ? 'ink' : 'inkSoft'}
               style={[!rides && styles.struck, hint && { backgroundColor: colors.accentSoft }]}
             >
               {hint ? t.withHint(card.label, common.event[hint.type]) : card.label}
@@ -65,23 +65,24 @@ function VisitHeading(props: GroupHeadingProps<VisitGroup>): ReactNode {
   const step = onStep && stepOf(visit, side);
   // One child's alighting has its button on their card.
   const offered = step && (step.type !== 'alighting' || step.cards.length > 1);
-  const rule = { borderTopWidth: first ? 0 : 1, borderColor: colors[opensVisit ? 'ink' : 'line'] };
   return (
-    <View testID={`visit-${name}`}>
-      <View style={styles.row}>
+    <View>
+      <View style={[styles.row, styles.band, opensVisit && { backgroundColor: colors.sunken }]}>
         <RouteLine
           progress={opensVisit ? progressOf(visit, next) : undefined}
           above={!first}
           below={visit.key !== RETURN}
         />
-        <View style={[styles.content, rule]}>
+        <View
+          style={[styles.content, !opensVisit && { borderTopWidth: 1, borderColor: colors.line }]}
+        >
           <View style={[styles.words, { flexBasis: 120 * fontScale }]}>
             {opensVisit && (
-              <Text role="heading" aria-level={2} variant="strong">
+              <Text role="heading" aria-level={2} variant="strong" style={styles.name}>
                 {visit.plannedTime ? `${visit.plannedTime} ${name}` : name}
               </Text>
             )}
-            <Text variant="small" color="inkSoft">
+            <Text variant={opensVisit ? 'small' : 'label'} color="inkSoft" style={styles.side}>
               {opensVisit && visit.guessed ? `${t.side[side]} · ${t.guessed}` : t.side[side]}
             </Text>
           </View>
@@ -101,7 +102,7 @@ function VisitHeading(props: GroupHeadingProps<VisitGroup>): ReactNode {
       {visit.place === 'academy' && (
         <View style={styles.row}>
           <RouteLine above={visit.key !== RETURN} below={visit.key !== RETURN} />
-          <Roll cards={visit[side]} />
+          <Roll visit={visit} side={side} />
         </View>
       )}
     </View>
@@ -120,6 +121,7 @@ export const GroupHeading = memo(function GroupHeading(props: GroupHeadingProps)
 });
 
 const styles = StyleSheet.create({
+  band: { marginHorizontal: -12, paddingHorizontal: 12 },
   row: { flexDirection: 'row' },
   content: {
     flex: 1,
@@ -128,9 +130,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
+  name: { lineHeight: 22 },
+  side: { lineHeight: 19 },
   action: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'center' },
-  roll: { flex: 1, paddingBottom: 8 },
+  roll: { flex: 1, paddingVertical: 8 },
   struck: { textDecorationLine: 'line-through' },
   offLine: { paddingTop: 24, paddingBottom: 8 },
 });

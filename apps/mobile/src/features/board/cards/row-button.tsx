@@ -7,7 +7,7 @@ import { RADIUS, TARGET, useColors, type Color } from '@/ui/theme';
 const LOOKS = {
   loud: { ink: 'ground', fill: 'aboard', edge: 'aboard' },
   ready: { ink: 'aboard', edge: 'aboard' },
-  outlined: { ink: 'ink', edge: 'outline' },
+  outlined: { ink: 'ink', fill: 'ground', edge: 'outline' },
   quiet: { ink: 'inkSoft' },
 } as const;
 

@@ -46,7 +46,9 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
   const status: ChipProps = card.sending
     ? { icon: 'message', tone: 'caution', label: t.sending }
     : { ...STANDING_LOOKS[standing], label: words[standing] };
-  const { ink } = TONES[status.tone ?? 'neutral'];
+  // Where nobody has said that the child rides today, having no tap is no cause for red.
+  const isGuess = standing === 'missed' && !card.stated;
+  const { ink } = TONES[isGuess ? 'neutral' : (status.tone ?? 'neutral')];
   return (
     <View
       testID={`card-${label}`}
@@ -136,7 +138,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingVertical: 6,
+    paddingVertical: 3,
   },
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },

@@ -12,7 +12,7 @@ import { sendQueue } from '../sends/use-sends';
 import { boardText } from '../text';
 import { keepSlots } from './slots';
 
-const FOOT_HEIGHT = 84;
+const FOOT_HEIGHT = 80;
 const SLOT_HEIGHT = 60;
 
 /** Cancel is on the left and above the foot, since every button that sends is right or below. */

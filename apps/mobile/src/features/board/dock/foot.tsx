@@ -18,7 +18,7 @@ export function FootButton(props: ButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  foot: { gap: 8, paddingHorizontal: 12, paddingTop: 6, paddingBottom: 8 },
+  foot: { gap: 8, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 6 },
   buttons: { flexDirection: 'row', gap: 8 },
-  share: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8, paddingVertical: 4 },
+  share: { flexGrow: 1, flexShrink: 1, width: '100%', paddingHorizontal: 8, paddingVertical: 4 },
 });

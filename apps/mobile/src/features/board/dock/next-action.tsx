@@ -1,3 +1,4 @@
+import { isAwaited } from '@pickup/core/runs/standing';
 import type { ReactNode } from 'react';
 import { useText } from '@/text';
 import { IconButton } from '@/ui/button';
@@ -59,7 +60,8 @@ export function NextAction({ view, ticks, controls }: NextActionProps): ReactNod
       </Foot>
     );
   }
-  if (board.trip?.state === 'ended') {
+  const isDone = board.trip ? board.trip.state === 'ended' : !board.students.some(isAwaited);
+  if (isDone) {
     return (
       <Foot>
         <FollowingRunButton board={board} />

@@ -29,10 +29,10 @@ export function RoadActions({ view, controls }: RoadActionsProps): ReactNode {
     onSuccess: () => toast(t.beltsConfirmed),
   });
 
-  // Until the server has a tap, it is not known what that makes of the trip.
+  // A button takes its place at the tap, so that the server's answer puts nothing under a finger.
   const settled = !cards.some(({ sending }) => sending);
-  const departureDue = settled && mayDepart(board, next);
-  const beltsDue = trip !== null && heads > 0 && !trip.beltsConfirmedAt;
+  const departureDue = mayDepart(board, next);
+  const beltsDue = heads > 0 && !trip?.beltsConfirmedAt;
 
   const stepButton = (step: Step): ButtonProps => ({
     label: stepLabel(step, { named: true }),
@@ -44,19 +44,29 @@ export function RoadActions({ view, controls }: RoadActionsProps): ReactNode {
 
   function tripButton(): ButtonProps | undefined {
     if (beltsDue) {
-      const onPress = (): void => belts.mutate(trip.id);
-      return { kind: 'primary', label: t.confirmBelts, busy: belts.isPending, onPress };
+      return {
+        kind: 'primary',
+        label: t.confirmBelts,
+        disabled: !trip,
+        busy: belts.isPending,
+        onPress: () => trip && belts.mutate(trip.id),
+      };
     }
     if (departureDue) {
       return {
         kind: trip ? 'secondary' : 'primary',
         label: t.depart,
+        disabled: !settled,
         busy: departure.isPending,
         onPress: () => gate.pass(() => departure.mutate()),
       };
     }
-    if (settled && trip && heads === 0) {
-      return { label: t.endTrip, onPress: () => controls.open({ kind: 'closeTrip' }) };
+    if (trip && heads === 0 && (next || settled)) {
+      return {
+        label: t.endTrip,
+        disabled: !settled,
+        onPress: () => controls.open({ kind: 'closeTrip' }),
+      };
     }
     const arrival = arrivalAfter(line, next);
     return arrival && stepButton(arrival);

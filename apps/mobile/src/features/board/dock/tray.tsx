@@ -64,6 +64,6 @@ export function Tray({ view, blocked, staleSince, controls }: TrayProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '34%' },
+  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '34%', marginTop: 4 },
   content: { gap: 4, paddingHorizontal: 12 },
 });

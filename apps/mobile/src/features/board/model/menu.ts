@@ -1,9 +1,9 @@
-import { isAwaited } from '@pickup/core/runs/standing';
+import { isAboard, isAwaited } from '@pickup/core/runs/standing';
 import { skipReason, type NoticeType, type SkipReason } from '@pickup/core/runs/taps';
 import type { Card } from './cards';
 
 export interface MenuTap {
-  type: Extract<NoticeType, 'no_show' | 'arrival' | 'walking_departure'>;
+  type: Exclude<NoticeType, 'boarding'>;
   /** It is what a ride in this direction can lead to. Any other asks before it sends. */
   fits: boolean;
   refusal: SkipReason | null;
@@ -20,5 +20,7 @@ export function menuTaps(card: Card, now: number): MenuTap[] {
     offer('arrival', card.direction !== 'from_academy'),
     offer('walking_departure', card.direction !== 'to_academy'),
   ];
-  return isAwaited(card) ? [offer('no_show', true), ...taps] : taps;
+  if (isAwaited(card)) taps.unshift(offer('no_show', true));
+  if (isAboard(card) && card.direction === 'from_academy') taps.unshift(offer('alighting', true));
+  return taps;
 }

@@ -17,7 +17,12 @@ import { useCrewActions } from '../use-crew-actions';
 import type { ChildSheet } from './open-sheet';
 import { sheetText } from './text';
 
-const TAP_ICONS = { no_show: 'alert', arrival: 'school', walking_departure: 'walk' } as const;
+const TAP_ICONS = {
+  no_show: 'alert',
+  alighting: 'check',
+  arrival: 'school',
+  walking_departure: 'walk',
+} as const;
 const EXCEPTIONS = ['absence', 'other_ride', 'note'] as const;
 
 const comesFirst = ({ fits, refusal }: MenuTap): boolean => fits && !refusal;
