@@ -49,24 +49,27 @@ test('a run to the academy, from the first stop to the empty van', async ({
     await expect(board.countdowns).toHaveCount(0);
   });
 
-  await test.step('a no-show offers a call to every guardian', async () => {
-    await board.choose('박서준', '미탑승');
-    await board.sheet.getByRole('button', { name: /미탑승/ }).click();
+  await test.step('every guardian can be called about a no-show', async () => {
+    await board.noShow('박서준');
+    await board.expectStatus('박서준', 'no_show');
+    await board.call('박서준');
     await expect(board.sheet.getByRole('button', { name: /엄마|할머니/ })).toHaveCount(2);
     await page.keyboard.press('Escape');
-    await expect(board.card('박서준')).toContainText('미탑승');
   });
 
-  await test.step('ticks survive a search, which also finds a child of another day', async () => {
+  await test.step('ticks survive a search and a Cancel, and a send ends the search', async () => {
     await board.search.fill('ㄱㅁㅈ');
     await expect(board.cards).toHaveCount(2);
     await board.checkbox('김민준 (초5)').check();
     await board.search.fill('쵷');
     await expect(board.cards).toHaveCount(1);
     await board.checkbox('최하은').press('Space');
-    await board.button('승차 알림 보내기 (2명)').click();
-    await board.passCountdown();
-    await board.search.fill('민준');
+    await board.whileStill(async () => {
+      await board.button('승차 알림 보내기 (2명)').click();
+      await board.cancel('김민준');
+    });
+    await expect(board.search).toHaveValue('');
+    await board.step('승차 알림 보내기 (2명)');
     await board.expectStatus('김민준 (초5)', 'aboard');
   });
 
@@ -76,18 +79,24 @@ test('a run to the academy, from the first stop to the empty van', async ({
   });
 
   await board.allArrived(3);
-  await board.button('차량에 남은 학생 없음').click();
+  await board.foot('차량에 남은 학생 없음').click();
   await expect
     .poll(async () => (await van.board()).trip)
     .toMatchObject({ beltsConfirmedAt: expect.any(String), emptyConfirmedAt: expect.any(String) });
   expect(await recorded(server)).toEqual([
-    ...['김민준 boarding', '이서연 boarding', '최하은 boarding'],
-    ...['김민준 arrival', '이서연 arrival', '최하은 arrival'],
+    '김민준 boarding',
+    '이서연 boarding',
+    '박서준 no_show',
+    '최하은 boarding',
+    '김민준 arrival',
+    '이서연 arrival',
+    '최하은 arrival',
   ]);
 
-  await test.step('leaving the board sends a walking departure at once', async () => {
+  await test.step('what does not fit the ride asks first, and leaving sends it at once', async () => {
     await page.clock.pauseAt(server.clock.now().getTime() + MINUTE);
     await board.choose('김민준 (초3)', '도보 하원');
+    await board.button('도보 하원 알림 보내기').click();
     await board.button('뒤로').click();
     await expect.poll(() => recorded(server)).toContain('김민준 walking_departure');
   });
@@ -170,17 +179,23 @@ test('a run home with quick taps, a bad signal and a forgotten child', async ({
     await van.tap('alighting', van.students.slice(0, 2));
   });
 
-  await test.step('the next morning asks about those left aboard, then starts afresh', async () => {
+  await test.step('the next morning nothing can be tapped until the old trip is closed', async () => {
     await clock.set('2027-03-09T08:00:00+09:00');
     await expect(board.sheet).toContainText('끝나지 않은 운행');
-    for (const reason of await board.sheet.getByRole('radio', { name: /하차를 누르지/ }).all()) {
-      await reason.click();
-    }
+    await board.button('닫기').click();
+    await board.tapAlighting('최하은');
+    await expect(board.countdowns).toHaveCount(0);
+    await board.sheet
+      .getByRole('radio', { name: /하차를 누르지/ })
+      .first()
+      .click();
+    await board.sheet.getByRole('radio', { name: '타지 않았음' }).last().click();
     await board.sheet.getByRole('button', { name: '운행 마감' }).click();
     for (const name of ['강도윤', '최하은', '한시우']) await board.expectStatus(name, 'waiting');
+    await expect(board.trip).toContainText('운행 전');
     expect((await recorded(server)).slice(-2)).toEqual([
       '최하은 accounted_for',
-      '한시우 accounted_for',
+      '한시우 did_not_ride',
     ]);
   });
 

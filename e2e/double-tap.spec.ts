@@ -59,7 +59,7 @@ test('a double tap is one action', async ({ page, academy, signIn }) => {
   });
 
   await test.step('on what closes a sheet', async () => {
-    await board.button('모두 도착 (4명)').click();
+    await board.button('학원 모두 도착 (4명)').click();
     await doubleTap(board.button('4명 모두 내렸습니다'));
     await board.passCountdown();
     await expect(board.trip).toContainText('운행 종료');

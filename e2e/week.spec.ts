@@ -118,10 +118,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
 
     await van.button('푸른초 모두 승차 (1명)').click();
     await van.passCountdown();
-    await van.choose('박똠', '미탑승');
-    await van.button('미탑승으로 표시').click();
-    await expect(van.sheet).toContainText('010-0000-9004');
-    await van.button('닫기').click();
+    await van.noShow('박똠');
     await van.allArrived(1);
     await expectTold('1 김민준 학생이 푸른초에서 승차', '1 김민준 학생이 학원에 도착');
   });
