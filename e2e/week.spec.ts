@@ -116,8 +116,8 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await office.button('닫기').click();
     await expect(van.card('이서연')).toContainText('감기');
 
-    await van.button('푸른초 모두 승차 (1명)').click();
-    await van.passCountdown();
+    await van.button('푸른초 1명 승차').click();
+    await van.untilSent();
     await van.noShow('박똠');
     await van.allArrived(1);
     await expectTold('1 김민준 학생이 푸른초에서 승차', '1 김민준 학생이 학원에 도착');

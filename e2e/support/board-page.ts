@@ -116,7 +116,11 @@ export function boardPage(page: Page) {
     },
     /** Answers the head count, and sends everyone's arrival. */
     async allArrived(heads: number) {
-      await foot(`모두 도착 (${heads}명)`).click();
+      // The foot's, or else the academy's own.
+      await page
+        .getByRole('button', { name: `모두 도착 (${heads}명)` })
+        .last()
+        .click();
       await button(`${heads}명 모두 내렸습니다`).click();
       await passCountdown();
       await expect(page.getByTestId('trip-header')).toContainText('운행 종료');
