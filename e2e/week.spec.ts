@@ -120,7 +120,11 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await van.untilSent();
     await van.noShow('박똠');
     await van.allArrived(1);
-    await expectTold('1 김민준 학생이 푸른초에서 승차', '1 김민준 학생이 학원에 도착');
+    await expectTold(
+      '1 김민준 학생이 푸른초에서 승차',
+      '1 김민준 학생이 학원에 도착',
+      '4 박똠 학생이 중앙공원에서 타지 않았습니다',
+    );
   });
 
   await test.step('Wednesday: the wrong 김민준 is corrected', async () => {
