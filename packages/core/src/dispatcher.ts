@@ -34,16 +34,17 @@ export interface Attempt {
 export interface Outcome {
   /**
    * `lms` is a text too long for one SMS, which costs more.
+   * `call` was put through, perhaps to voicemail; in `call_answered` the listener pressed a key.
    * `accepted` means that the gateway has the message and will report later.
    */
-  result: 'kakao' | 'sms' | 'lms' | 'failed' | 'accepted';
+  result: 'kakao' | 'sms' | 'lms' | 'call' | 'call_answered' | 'push' | 'failed' | 'accepted';
   /** Why it failed or, with a text, why KakaoTalk did. People read a `FailReason` in words. */
   reason?: string;
   receipt?: string;
 }
 
 /** `failed` means that the message certainly reached nobody. When in doubt, throw. */
-export interface MessageDispatcher {
+export interface Carrier {
   /**
    * For a gateway that issues its own send-once key. This messages nobody, and answers `accepted`
    * with the key as receipt, or `failed`. The receipt is stored before `send` is called.
@@ -52,4 +53,10 @@ export interface MessageDispatcher {
   send(message: OutgoingMessage, handover?: Handover): Promise<Outcome>;
   /** null only when sending it again cannot reach the guardian twice. */
   lookup?(attempt: Attempt): Promise<Outcome | null>;
+}
+
+/** A gateway. It carries written messages, and perhaps calls. */
+export interface MessageDispatcher extends Carrier {
+  /** Rings the recipient and speaks the `text`. Without it, alerts repeat messages instead. */
+  voice?: Carrier;
 }

@@ -23,6 +23,9 @@ export function assertFitsText(text: string, type: 'SMS' | 'LMS'): void {
 
 export type Content = Pick<Delivery, 'text' | 'shown'>;
 
+/** What a message would say by each channel that it may take. */
+export type Texts = Partial<Record<Delivery['channel'], Content>>;
+
 /** What Kakao would show, from the template as `templates` has it registered. */
 export function renderTalk(code: TemplateCode, values: Record<string, string>): Required<Content> {
   const { kakao, plain } = TEMPLATES[code];
@@ -35,24 +38,30 @@ export function renderTalk(code: TemplateCode, values: Record<string, string>): 
 /** What the gateway knows of a message that it has sent, and from when it will say so. */
 export interface Fate {
   channel: Delivery['channel'] | null;
+  pressedKey: boolean;
   sentAt: number;
   listedAt: number;
   reportedAt: number;
 }
 
-/** Numbers whose last four digits begin with 8 are not on KakaoTalk; with 9, nothing reaches them. */
+/**
+ * Numbers whose last four digits begin with 8 are not on KakaoTalk, and leave calls to voicemail.
+ * With 9, nothing reaches them.
+ */
 export function ringPhone(
   { conditions, ledger }: World,
   number: string,
-  texts: { kakao?: Content; sms?: Content },
+  texts: Texts,
 ): Fate {
   const digit = conditions.reportCode ? '9' : number.at(-4);
-  const channel = texts.kakao && digit !== '8' ? 'kakao' : 'sms';
+  const written = texts.kakao && digit !== '8' ? 'kakao' : 'sms';
+  const channel = texts.voice ? 'voice' : written;
   const content = digit === '9' ? undefined : texts[channel];
   if (content) ledger.push({ recipient: `+82${number.slice(1)}`, channel, ...content });
   const sentAt = conditions.now();
   return {
     channel: content ? channel : null,
+    pressedKey: channel === 'voice' && digit !== '8' && digit !== '9',
     sentAt,
     listedAt: sentAt + conditions.listingLag(),
     reportedAt: sentAt + conditions.reportDelay(),

@@ -9,7 +9,7 @@ export interface Delivery {
   recipient: string;
   /** What it said, in the plain wording. */
   text: string;
-  channel: 'kakao' | 'sms';
+  channel: 'kakao' | 'sms' | 'voice';
   /** All that the phone showed, where that was Kakao's longer wording. */
   shown?: string;
 }

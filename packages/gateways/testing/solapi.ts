@@ -4,7 +4,7 @@ import { isTemplateCode, TEMPLATES } from '@pickup/core/messages/templates';
 import { MINUTE } from '@pickup/core/seoul-time';
 import * as z from 'zod';
 import { assertFitsText, NationalMobile, REGISTERED_SENDER } from './phones.ts';
-import { renderTalk, ringPhone, type Content, type Fate } from './phones.ts';
+import { renderTalk, ringPhone, type Fate, type Texts } from './phones.ts';
 import { simulate, type Reply, type Simulator, type Vendor, type World } from './simulator.ts';
 
 const PF_ID = 'KA01PF0000000000';
@@ -29,13 +29,22 @@ const Message = z.discriminatedUnion('type', [
       disableSms: z.boolean().optional(),
     }),
   }),
+  Envelope.extend({
+    type: z.literal('VOICE'),
+    text: z.string().min(1).max(490),
+    voiceOptions: z.strictObject({
+      voiceType: z.enum(['FEMALE', 'MALE']),
+      headerMessage: z.string().max(135).optional(),
+      replyRange: z.int().min(1).max(9).optional(),
+    }),
+  }),
 ]);
 type Message = z.infer<typeof Message>;
 
 interface Entry {
   message: Message;
   /** Or the code with which it was refused: it then stays in its group, and is never sent. */
-  texts: { kakao?: Content; sms?: Content } | string;
+  texts: Texts | string;
   fate?: Fate;
 }
 
@@ -91,6 +100,9 @@ function solapi(world: World): Vendor {
 
   function textsOf(message: Message): Entry['texts'] {
     if (message.from !== REGISTERED_SENDER) return '1062';
+    if (message.type === 'VOICE') {
+      return { voice: { text: message.voiceOptions.headerMessage ?? message.text } };
+    }
     if (message.type !== 'ATA') {
       assertFitsText(message.text, message.type);
       return { sms: { text: message.text } };
@@ -151,7 +163,8 @@ function solapi(world: World): Vendor {
     }
     const statusCode = conditions.reportCode ?? (fate.channel ? '4000' : '3043');
     const replacement = Number(type === 'ATA' && fate.channel !== 'kakao');
-    return { ...known, status: 'COMPLETE', statusCode, replacement };
+    const voiceReplied = Number(fate.pressedKey);
+    return { ...known, status: 'COMPLETE', statusCode, replacement, voiceReplied };
   }
 
   function list(query: URLSearchParams): object {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { MessageDispatcher, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
+import type { Carrier, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
 import { MINUTE } from '@pickup/core/seoul-time';
 import { gather, share } from '../gather.ts';
 import { accepted, SEND_WITHIN, startLeaving, turnedAway, UNAVAILABLE } from '../http.ts';
@@ -25,7 +25,7 @@ interface Leaving {
 export function createDispatcher(
   environment: object,
   now = (): Date => new Date(),
-): Required<MessageDispatcher> {
+): Required<Carrier> {
   const settings = NhnSettings.parse(environment);
   const talk = alimTalk(settings);
   const text = texts(settings);

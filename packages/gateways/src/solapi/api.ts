@@ -24,11 +24,14 @@ const AddedList = z.object({ resultList: z.array(Added) });
 
 const AllRemoved = z.object({ errorCount: z.literal([0, '0']) });
 
+const Flag = z.union([z.boolean(), z.number()]).nullish();
+
 const Report = z.object({
   status: z.string().nullish(),
   statusCode: z.string().nullish(),
   type: z.string().nullish(),
-  replacement: z.union([z.boolean(), z.number()]).nullish(),
+  replacement: Flag,
+  voiceReplied: Flag,
 });
 export type Report = z.infer<typeof Report>;
 

@@ -4,18 +4,15 @@ import { nationalDigits } from '@pickup/core/phone';
 import type { Batch } from '../gather.ts';
 import { accepted } from '../http.ts';
 import { urgencyOf } from '../pacer.ts';
-import { fitsOneSms, toSmsText } from '../sms-text.ts';
-import { templateValues } from '../template-values.ts';
 import type { Added, SolapiApi } from './api.ts';
+import { asText, type Draft } from './drafts.ts';
 import { ADDED, reasonFor } from './outcomes.ts';
 import type { Receipt } from './receipt.ts';
-import type { SolapiSettings } from './settings.ts';
 
-interface Draft {
-  message: OutgoingMessage;
-  content: object;
-  /** Why it goes as a plain text. */
-  reason?: string;
+export interface Sender {
+  api: SolapiApi;
+  from: string;
+  draft: (message: OutgoingMessage) => Draft;
 }
 
 /** Without an id, the draft was refused for `reason`. */
@@ -30,25 +27,6 @@ export interface FilledGroup {
   messageIds: string[];
   /** One for each message, in their order. */
   outcomes: Outcome[];
-}
-
-function asText(message: OutgoingMessage, reason?: string): Draft {
-  const text = toSmsText(message.text);
-  return { message, reason, content: { type: fitsOneSms(text) ? 'SMS' : 'LMS', text } };
-}
-
-function firstDraft(settings: SolapiSettings, message: OutgoingMessage): Draft {
-  const { SOLAPI_PF_ID: pfId, SOLAPI_TEMPLATE_IDS } = settings;
-  if (!pfId) return asText(message);
-  const templateId = SOLAPI_TEMPLATE_IDS.get(message.template_code);
-  if (!templateId) return asText(message, 'template_rejected');
-
-  // SOLAPI makes the substitute text from these same values, so they must suit an SMS already.
-  const variables = Object.fromEntries(
-    templateValues(message).map(([name, value]) => [`#{${name}}`, toSmsText(value)]),
-  );
-  const kakaoOptions = { pfId, templateId, variables, disableSms: false };
-  return { message, content: { type: 'ATA', kakaoOptions } };
 }
 
 /** Results are matched by their reference, or by their place where SOLAPI does not repeat it. */
@@ -69,8 +47,7 @@ function place(drafts: Draft[], results: Added[]): Placed[] {
 
 /** Makes one group that holds these messages, unsent. */
 export async function fillGroup(
-  api: SolapiApi,
-  settings: SolapiSettings,
+  { api, from, draft }: Sender,
   messages: Batch<OutgoingMessage>,
 ): Promise<FilledGroup> {
   const { groupId } = await api.openGroup(urgencyOf(messages[0], 'open'));
@@ -80,13 +57,13 @@ export async function fillGroup(
     const addressed = drafts.map(({ message: { recipient, reference }, content }) => ({
       ...content,
       to: nationalDigits(recipient),
-      from: settings.SENDER_NUMBER,
+      from,
       customFields: { reference },
     }));
     return place(drafts, await api.add(groupId, addressed, urgencyOf(messages[0], 'fill')));
   }
 
-  const first = await add(messages.map((message) => firstDraft(settings, message)));
+  const first = await add(messages.map(draft));
   const shutOut = first.filter(({ messageId, reason }) => !messageId && closesOnlyKakao(reason));
   const texts = await add(shutOut.map(({ message, reason }) => asText(message, reason)));
   const placed = first.map((it) => texts.find(({ message }) => message === it.message) ?? it);

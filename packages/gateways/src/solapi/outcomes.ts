@@ -39,7 +39,8 @@ export const ADDED = '2000';
 const DELIVERED = '4000';
 const UNDECIDED = [ADDED, '3000', '3014'];
 
-function channelOf({ type, replacement }: Report): Outcome['result'] {
+function channelOf({ type, replacement, voiceReplied }: Report): Outcome['result'] {
+  if (type === 'VOICE') return voiceReplied ? 'call_answered' : 'call';
   if (type === 'SMS') return 'sms';
   // A replacement has Kakao's wording, which never fits one SMS.
   return type === 'ATA' && !replacement ? 'kakao' : 'lms';

@@ -14,7 +14,7 @@ const storable = (maxLength: number): z.ZodType<string | undefined> =>
 
 const Answer = z
   .object({
-    result: z.enum(['kakao', 'sms', 'lms', 'failed', 'accepted']),
+    result: z.enum(['kakao', 'sms', 'lms', 'call', 'call_answered', 'push', 'failed', 'accepted']),
     reason: storable(200).optional(),
     receipt: storable(2000).optional(),
   })

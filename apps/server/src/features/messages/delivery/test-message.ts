@@ -59,6 +59,10 @@ export function explainOutcome({ result, reason }: Outcome): string {
       return isTrouble(reason)
         ? `Delivered by ${result.toUpperCase()}, not by KakaoTalk. ${explainFailure(reason, 'en')}`
         : `Delivered by ${result.toUpperCase()}. If this phone has KakaoTalk, check the channel and its templates.`;
+    case 'call':
+    case 'call_answered':
+    case 'push':
+      return 'Delivered.';
     case 'failed':
       return `Not delivered. ${explainFailure(reason, 'en')}`;
     case 'accepted':
