@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { MessageDispatcher } from '@pickup/core/dispatcher';
+import type { Pusher } from '@pickup/core/pusher';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
 import type { Keyring } from './crypto/keyring.ts';
@@ -24,6 +25,8 @@ export interface ServerParts {
   databaseUrl: string;
   keyring: Keyring;
   dispatcher: MessageDispatcher;
+  /** Without one, nothing is pushed. */
+  pusher?: Pusher;
   log: Logger;
   now?: () => Date;
   messageViewerUrl?: string;
@@ -63,6 +66,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     changes,
     keyring,
     dispatcher,
+    pusher: parts.pusher ?? null,
     vitals: createVitals(),
     publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
     now: parts.now ?? (() => new Date()),

@@ -1,5 +1,6 @@
 import type { EventEmitter } from 'node:events';
 import type { MessageDispatcher } from '@pickup/core/dispatcher';
+import type { Pusher } from '@pickup/core/pusher';
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
 import type { Keyring } from './crypto/keyring.ts';
@@ -24,6 +25,7 @@ export interface Services {
   changes: Changes;
   keyring: Keyring;
   dispatcher: MessageDispatcher;
+  pusher: Pusher | null;
   /** Where messages go instead of to phones, when the dispatcher is not a real one. */
   messageViewerUrl: string | null;
 }

@@ -59,6 +59,7 @@ const Settings = z.object({
   SECRETS_FILE: Path.optional(),
   DATABASE_URL: DatabaseUrl.optional(),
   DISPATCHER: z.string().optional(),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   TILE_URL: TileTemplate.default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
   SMTP_URL: z

@@ -48,11 +48,7 @@ export interface Fate {
  * Numbers whose last four digits begin with 8 are not on KakaoTalk, and leave calls to voicemail.
  * With 9, nothing reaches them.
  */
-export function ringPhone(
-  { conditions, ledger }: World,
-  number: string,
-  texts: Texts,
-): Fate {
+export function ringPhone({ conditions, ledger }: World, number: string, texts: Texts): Fate {
   const digit = conditions.reportCode ? '9' : number.at(-4);
   const written = texts.kakao && digit !== '8' ? 'kakao' : 'sms';
   const channel = texts.voice ? 'voice' : written;

@@ -1,6 +1,7 @@
 /** Columns that hold less than their SQL type allows. Null and defaults come from the database. */
 export const NARROWED_COLUMNS: Record<string, string> = {
   'alert.kind': 'AlertKind',
+  'alert_setting.rungs': 'JSONColumnType<Partial<LadderSettings>>',
   'alert_setting.times': 'JSONColumnType<Partial<AlertTimes>>',
   'app_user.role': 'Role',
   'approach_request.leg': 'Leg',
@@ -13,12 +14,15 @@ export const NARROWED_COLUMNS: Record<string, string> = {
   'event.place': 'Place',
   'event.type': 'EventType',
   'guardian.muted_types': 'MutableType[]',
+  'incident.ladder': 'Ladder',
   'message.channel': "Exclude<Outcome['result'], 'failed' | 'accepted'>",
+  'message.medium': 'Medium',
   'message.state': "'queued' | 'sent' | 'failed' | 'muted' | 'withdrawn'",
   'message.status': 'GeneratedAlways<NoticeStatus>',
   'message.trouble': 'Trouble',
   'message.type': 'MessageType',
   'message.variables': 'MessageVariables',
+  'push_address.address': 'Address',
   'ride.direction': 'Direction',
   'route.direction': 'Direction',
   'route.weekday_times': 'JSONColumnType<WeekdayTime[]>',
@@ -29,6 +33,7 @@ export const NARROWED_COLUMNS: Record<string, string> = {
 };
 
 export const TYPE_SOURCES: Record<string, string> = {
+  Address: '@pickup/core/contract/push#PushAddress',
   AlertKind: '@pickup/core/contract/alerts',
   AlertTimes: '@pickup/core/contract/alerts',
   AuditAction: '@pickup/core/contract/audit',
@@ -37,7 +42,10 @@ export const TYPE_SOURCES: Record<string, string> = {
   EventType: '@pickup/core/runs/taps',
   Exception: '@pickup/core/contract/roster-entities#DayException',
   GeneratedAlways: 'kysely',
+  Ladder: '@pickup/core/watchdog/ladder',
+  LadderSettings: '@pickup/core/contract/ladder',
   Leg: '@pickup/core/contract/guardian-link',
+  Medium: '@pickup/core/contract/ladder',
   MessageType: '@pickup/core/contract/notice',
   MessageVariables: '@pickup/core/messages/compose',
   MutableType: '@pickup/core/runs/taps',

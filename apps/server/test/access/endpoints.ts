@@ -55,6 +55,8 @@ export function endpointsAimedAt(it: Things) {
       'GET /live': null,
       'POST /monitoring': null,
       'GET /plan': null,
+      'GET /push/key': null,
+      'PUT /me/push-address': null,
       'GET /runs': null,
       'GET /routes': null,
       'GET /routes/:id/board': at(it.route),

@@ -16,4 +16,9 @@ export const safetyErrors = {
     en: 'This trip ended too long ago for its check to be recorded.',
     ko: '운행이 끝난 지 오래되어 확인을 기록할 수 없습니다.',
   },
+  too_many_drills: {
+    status: 429,
+    en: 'Today’s three drills have been used. Try again tomorrow.',
+    ko: '훈련은 하루에 세 번까지 할 수 있습니다. 내일 다시 해 주세요.',
+  },
 } satisfies ErrorCatalogue;

@@ -33,6 +33,10 @@ test('every template is used, with none of its variables empty, and only one has
       ),
     ),
   );
+  for (const wording of ['van_unreachable', 'no_calls', 'drill'] as const) {
+    const variables = { ...names, ...details, wording };
+    wordings.push(composeMessage({ type: 'staff_alert', occurredAt, variables }));
+  }
   const used = new Set(wordings.map(({ template_code }) => template_code));
   expect(used).toEqual(new Set(Object.keys(TEMPLATES)));
   for (const { template_code, variables, text } of wordings) {

@@ -17,6 +17,10 @@ export interface MessageVariables {
   /** For a staff alert. */
   kind?: AlertKind;
   route?: string;
+  /** What it says in place of its kind's own words. */
+  wording?: keyof typeof WORDING_TEMPLATES;
+  /** Its recipient's name, for the incident's record. */
+  to?: string;
   /** For an approach. */
   minutes?: string;
   /** For an absence or its undoing: when, such as `3월 8일(월)`, and on whose word. */
@@ -49,6 +53,12 @@ const ALERT_TEMPLATES: Record<AlertKind, TemplateCode> = {
   empty_check_missing: 'alert_empty_check',
 };
 
+const WORDING_TEMPLATES = {
+  van_unreachable: 'alert_unreachable',
+  no_calls: 'alert_no_calls',
+  drill: 'alert_drill',
+} satisfies Record<string, TemplateCode>;
+
 /** A message in Korean. Only a boarding carries the guardian's `link`. */
 export function composeMessage(facts: MessageFacts, link?: string): Wording {
   const { academy, student } = facts.variables;
@@ -80,8 +90,10 @@ function templateFor(
       return [type];
     case 'correction':
       return [type, corrects && { notice: NOTICE_NAMES[corrects.type], time: corrects.time }];
-    case 'staff_alert':
-      return [ALERT_TEMPLATES[kind], { route }];
+    case 'staff_alert': {
+      const { wording } = variables;
+      return [wording ? WORDING_TEMPLATES[wording] : ALERT_TEMPLATES[kind], { route }];
+    }
     case 'approach':
       return [type, { minutes, stop }];
     case 'absence':

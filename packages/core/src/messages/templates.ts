@@ -71,6 +71,15 @@ export const TEMPLATES = {
   alert_empty_check: safetyAlert(
     '#{route} 운행이 끝났지만 빈 차 확인 기록이 없습니다. 남은 학생이 없는지 차 안을 확인해 주세요.',
   ),
+  alert_unreachable: safetyAlert(
+    '#{route} 차량과 연락이 닿지 않습니다. #{student} 학생이 아직 탑승 중입니다. 지금 차량을 찾아 확인해 주세요.',
+  ),
+  alert_no_calls: safetyAlert(
+    '#{route} #{student} 학생이 아직 확인되지 않았습니다. 전화를 걸 수 없어 메시지로 다시 알립니다. 지금 확인해 주세요.',
+  ),
+  alert_drill: toStaff(
+    '훈련입니다. #{time} 차량 안전 알림이 잘 닿는지 확인하고 있습니다. 실제 상황이 아닙니다.',
+  ),
 };
 export type TemplateCode = keyof typeof TEMPLATES;
 

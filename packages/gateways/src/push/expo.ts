@@ -65,9 +65,13 @@ export function expoSender(accessToken: string | undefined, agent: Agent | undef
       try {
         const [ticket] = await expo.sendPushNotificationsAsync([alarmFor(address, push)]);
         if (!ticket) return UNAVAILABLE;
-        return ticket.status === 'ok' ? { result: 'accepted', receipt: ticket.id } : failure(ticket);
+        return ticket.status === 'ok'
+          ? { result: 'accepted', receipt: ticket.id }
+          : failure(ticket);
       } catch (error) {
-        return isUnauthorised(error) ? { result: 'failed', reason: 'bad_credentials' } : UNAVAILABLE;
+        return isUnauthorised(error)
+          ? { result: 'failed', reason: 'bad_credentials' }
+          : UNAVAILABLE;
       }
     },
     lookUp: (ticketId) => receipts.load(ticketId),

@@ -13,6 +13,7 @@ export const serveCommand = new Command('serve')
   .action(async () => {
     // Most of the code, which other commands need not load.
     const { loadDispatcher } = await import('../../features/messages/delivery/load-dispatcher.ts');
+    const { loadPusher } = await import('../../features/messages/delivery/load-pusher.ts');
     const { startServer } = await import('../../server.ts');
     const settings = readSettings(process.env);
     requireEncryptedTraffic(settings);
@@ -20,7 +21,8 @@ export const serveCommand = new Command('serve')
 
     await using site = await openSite(settings);
     const stopped = untilStopped();
-    const server = await startServer({ ...site, dispatcher });
+    const pusher = await loadPusher(settings, site.keyring);
+    const server = await startServer({ ...site, dispatcher, pusher });
     await stopped;
     site.log.info('stopping');
     setTimeout(() => {

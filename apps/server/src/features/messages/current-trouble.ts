@@ -21,13 +21,14 @@ export async function currentTrouble(db: Db, now: Date): Promise<GatewayState['t
     from (
       select * from message
       where trouble is not null and updated_at between ${after(now, -REMEMBERED_FOR)} and ${tomorrow}
+        and medium = 'text'
         and (trouble <> 'gateway_unavailable' or unfinished and fail_reason = trouble)
       order by updated_at desc limit 1
     ) latest
     where not exists (
       select from message
       where day >= latest.day and left_at > latest.updated_at and left_at < ${tomorrow}
-      and case latest.trouble
+      and medium = 'text' and case latest.trouble
         when 'template_rejected' then status = 'sent_kakao' and type = latest.type
         when 'channel_rejected' then status = 'sent_kakao'
         when 'sender_unregistered' then status = 'sent_sms'

@@ -10,11 +10,13 @@ import type { Feature } from '../../http/feature.ts';
 import { countMessages } from './counts.ts';
 import { currentTrouble } from './current-trouble.ts';
 import { readLog } from './log.ts';
+import { servePushAddresses } from './push-addresses.ts';
 import { resend } from './resend.ts';
 import { todaysNotices } from './todays-notices.ts';
 
 export { startDelivery } from './delivery/worker.ts';
 export { noticesOfEvents, queueMessages, type MessageDraft } from './outbox.ts';
+export { reachesOfIncident } from './reaches.ts';
 export { withdrawNotices } from './withdraw.ts';
 
 export const messages: Feature = (api, services) => {
@@ -37,4 +39,6 @@ export const messages: Feature = (api, services) => {
   api.serve(getGatewayState, async ({ now, inAcademy }) => ({
     trouble: await inAcademy((db) => currentTrouble(db, now)),
   }));
+
+  servePushAddresses(api, services);
 };

@@ -1,4 +1,5 @@
 import { NOTICE_TYPES } from '@pickup/core/runs/taps';
+import type { Medium } from '@pickup/core/contract/ladder';
 import type { Notice } from '@pickup/core/contract/notice';
 import type { MessageFacts } from '@pickup/core/messages/compose';
 import { seoulDay } from '@pickup/core/seoul-time';
@@ -24,6 +25,11 @@ export interface MessageDraft extends MessageFacts {
   /** The alert that it tells of. The message is wanted for as long as that is open. */
   alertId?: string | null;
   createdBy?: string | null;
+  incidentId?: string | null;
+  /** A text, unless it says otherwise. */
+  medium?: Medium;
+  /** For a push: the sign-in of the device that it is for. */
+  sessionId?: string | null;
 }
 
 /** Queues messages in the order given, in the caller's transaction and in one round trip. */
@@ -47,6 +53,9 @@ export async function queueMessages(
     guardianId: draft.guardianId ?? null,
     alertId: draft.alertId ?? null,
     createdBy: draft.createdBy ?? null,
+    incidentId: draft.incidentId ?? null,
+    medium: draft.medium ?? 'text',
+    sessionId: draft.sessionId ?? null,
     recipient: draft.recipient,
     variables: draft.variables,
     status: draft.muted ? ('muted' as const) : ('queued' as const),
@@ -56,13 +65,14 @@ export async function queueMessages(
 
   await sql`
     insert into message (id, academy_id, type, route_id, trip_id, event_id, local_id, student_id,
-      guardian_id, alert_id, created_by, recipient, variables, state, day, occurred_at,
-      created_at, updated_at, due_at)
+      guardian_id, alert_id, created_by, incident_id, medium, session_id, recipient, variables,
+      state, day, occurred_at, created_at, updated_at, due_at)
     select *, ${createdAt}, ${createdAt},
       case status when 'queued' then ${AT_ONCE}::timestamptz end
     from json_to_recordset(${JSON.stringify(rows)}) as draft (
       id uuid, "academyId" uuid, type text, "routeId" uuid, "tripId" uuid, "eventId" uuid,
       "localId" uuid, "studentId" uuid, "guardianId" uuid, "alertId" uuid, "createdBy" uuid,
+      "incidentId" uuid, medium text, "sessionId" uuid,
       recipient text, variables jsonb, status text, day date, "occurredAt" timestamptz)`.execute(
     db,
   );
@@ -85,10 +95,11 @@ export function wakeDelivery(db: Db, { outbox }: Services): void {
   afterCommit(db, () => outbox.emit('queued'));
 }
 
-/** Messages as the contract shows them. */
+/** Texts as the contract shows them. Calls and pushes are shown with their incident. */
 export function selectNotices(db: Db): SelectQueryBuilder<Tables, 'message', Notice> {
   return db
     .selectFrom('message')
+    .where('medium', '=', 'text')
     .select(['id', 'academyId', 'routeId', 'tripId', 'eventId', 'localId', 'studentId'])
     .select(['recipient', 'type', 'status', 'failReason', 'withdrawn'])
     .select(['occurredAt', 'createdBy', 'createdAt', 'updatedAt'])

@@ -12,6 +12,7 @@ export async function waitingMessages(
     .selectFrom('message')
     .select([sql<number>`count(*)`.as('count'), sql<string | null>`min(updated_at)`.as('since')])
     .where(sql<boolean>`unfinished and (state = 'queued' or fail_reason = any(${TROUBLES}))`)
+    .where('medium', '<>', 'push')
     .executeTakeFirstOrThrow();
   return { count, longestWait: since ? now.getTime() - millisOf(since) : 0 };
 }

@@ -5,18 +5,21 @@ import { millisOf } from '@pickup/core/seoul-time';
 import { linkFor } from '../../../access/guardian-link.ts';
 import type { Services } from '../../../services.ts';
 import { askGateway } from './ask-gateway.ts';
+import { carrierOf } from './carriers.ts';
 import type { Claim } from './claims.ts';
 import { HEAD_START } from './line.ts';
 import { objectionTo } from './objections.ts';
 import { advance, awaitGateway, awaitReport, putBack, unconfirmed } from './progress.ts';
 import type { Progress } from './progress.ts';
 
-// The dispatcher's three calls for one message, and what each answer or silence means for it.
+// A carrier's three calls for one message, and what each answer or silence means for it.
 
 /** It messages nobody, so no answer is a certain failure. */
 export async function prepare(services: Services, claim: Claim): Promise<Outcome> {
-  const { dispatcher, log } = services;
-  const outcome = await askGateway(log, () => dispatcher.prepare?.(outgoing(services, claim)));
+  const carrier = carrierOf(services, claim);
+  const outcome = await askGateway(services.log, () =>
+    carrier.prepare?.(outgoing(services, claim)),
+  );
   return outcome ?? { result: 'failed', reason: 'gateway_unavailable' };
 }
 
@@ -31,16 +34,17 @@ const inDoubt = (claim: Claim, now: Date): Progress => ({
 });
 
 export async function send(services: Services, claim: Claim): Promise<Progress> {
-  const { dispatcher, log, now } = services;
+  const { log, now } = services;
+  const carrier = carrierOf(services, claim);
   // This process or its database stood still, and the next in line may have gone meanwhile.
   const stalled = now().getTime() - millisOf(claim.calledAt ?? 0) > HEAD_START / 3;
   if (stalled) return notCalled(claim, now());
 
   const handover = { receipt: claim.receipt ?? undefined, repeat: claim.mayHaveLeft || undefined };
-  const outcome = await askGateway(log, () => dispatcher.send(outgoing(services, claim), handover));
+  const outcome = await askGateway(log, () => carrier.send(outgoing(services, claim), handover));
   if (claim.mayHaveLeft) return afterRepeat(claim, outcome, now());
   if (outcome) return advance(claim, outcome, now());
-  return dispatcher.lookup ? inDoubt(claim, now()) : unconfirmed(claim);
+  return carrier.lookup ? inDoubt(claim, now()) : unconfirmed(claim);
 }
 
 function afterRepeat(claim: Claim, outcome: Outcome | null | undefined, now: Date): Progress {
@@ -54,9 +58,10 @@ function afterRepeat(claim: Claim, outcome: Outcome | null | undefined, now: Dat
 }
 
 export async function lookUp(services: Services, claim: Claim): Promise<Progress | 'repeat'> {
-  const { dispatcher, log, now } = services;
+  const { log, now } = services;
+  const carrier = carrierOf(services, claim);
   const found = await askGateway(log, () =>
-    dispatcher.lookup?.({
+    carrier.lookup?.({
       reference: referenceOf(claim),
       recipient: claim.recipient,
       sentAt: new Date(claim.leftAt ?? claim.occurredAt),
@@ -74,7 +79,7 @@ export async function lookUp(services: Services, claim: Claim): Promise<Progress
   }
   if (objection || claim.withdrawn) return unknown;
   if (found === null) return 'repeat';
-  const gatewayIsAway = dispatcher.lookup && !claim.accepted;
+  const gatewayIsAway = carrier.lookup && !claim.accepted;
   return gatewayIsAway ? awaitGateway(claim, 'gateway_unavailable', now()) : unknown;
 }
 

@@ -1,3 +1,5 @@
+import type { Medium } from '@pickup/core/contract/ladder';
+import type { PushAddress } from '@pickup/core/contract/push';
 import type { MessageFacts } from '@pickup/core/messages/compose';
 import type { Perishable } from '@pickup/core/messages/too-late';
 import { seoulDay } from '@pickup/core/seoul-time';
@@ -15,7 +17,11 @@ export interface Claim extends Progress, MessageFacts, Perishable {
   turn: number;
   academyId: string;
   routeId: string | null;
+  incidentId: string | null;
+  medium: Medium;
   recipient: string;
+  /** For a push, while that device is signed in to the message's academy. */
+  pushAddress: PushAddress | null;
   withdrawn: boolean;
   /** An earlier turn may have handed this attempt to the gateway. */
   mayHaveLeft: boolean;
@@ -28,20 +34,42 @@ export interface Claim extends Progress, MessageFacts, Perishable {
 
 export interface ClaimTerms {
   now: Date;
-  /** With nothing to prepare, the claim itself notes that the message is leaving. */
-  leavesAtOnce: boolean;
+  /** For any other medium, the claim itself notes that the message is leaving. */
+  mediaToPrepare: Medium[];
 }
+
+const ownAlertIsOpen = sql`(select cleared_at is null from alert
+  where (alert.academy_id, alert.id) = (claimed.academy_id, alert_id))`;
+
+/**
+ * Whether the row `claimed` still has an alert to tell of; null if it never had. After an outage
+ * each person gets only the latest round, and nobody is called about what someone is now checking.
+ */
+const alertIsOpen = sql`case when incident_id is null then ${ownAlertIsOpen} else
+  coalesce(${ownAlertIsOpen}, (select closed_at is null from incident where id = incident_id))
+  and not exists (
+    select from message later
+    where later.incident_id = claimed.incident_id and later.seq > claimed.seq
+      and (later.recipient, later.medium) = (claimed.recipient, claimed.medium)
+      and later.session_id is not distinct from claimed.session_id)
+  and not (medium = 'call' and alert_id is not null and exists (
+    select from acknowledgement
+    where incident_id = claimed.incident_id and created_at >= claimed.occurred_at)) end`;
+
+const pushAddress = sql`case when medium = 'push' then (
+  select address from push_address join app_user on app_user.id = user_id
+  where session_id = claimed.session_id and app_user.academy_id = claimed.academy_id) end`;
 
 /**
  * Leases those of these messages that are still due, and that no other worker is taking.
  * Waiting for the gateway or the account uses up none of the daily cap.
  */
 export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promise<Claim[]> {
-  const { now, leavesAtOnce } = terms;
+  const { now, mediaToPrepare } = terms;
   const { rows } = await sql<Claim>`
     with chosen as materialized (
       select id, left_at is not null as may_have_left,
-        left_at is null and ${leavesAtOnce} as leaving,
+        left_at is null and medium <> all(${mediaToPrepare}) as leaving,
         left_at is null and (trouble is null or state = 'queued') as counts
       from message
       where id = any(${ids}) and due_at <= ${now} and (left_at is not null or not ${mustWait(now)})
@@ -65,8 +93,7 @@ export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promis
     select id, turn, academy_id, route_id, type, recipient, variables, occurred_at, withdrawn,
       resent_at, state, channel, fail_reason, trouble, due_at, attempt, retried, left_at, called_at,
       accepted, holds_line, receipt, may_have_left, carries_link, overtakers,
-      (select cleared_at is null from alert
-        where (alert.academy_id, alert.id) = (claimed.academy_id, alert_id)) as alert_is_open,
+      incident_id, medium, ${pushAddress} as push_address, ${alertIsOpen} as alert_is_open,
       coalesce((
         select removed_at is not null or deleted_at is not null or phone <> recipient
         from guardian join student on student.id = guardian.student_id

@@ -1,7 +1,9 @@
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { Medium } from '@pickup/core/contract/ladder';
 import { millisOf } from '@pickup/core/seoul-time';
 import { Counter } from 'prom-client';
 import type { Services } from '../../../services.ts';
+import { gatewayFor } from './carriers.ts';
 import { claimDue, type Claim } from './claims.ts';
 import { findDue } from './find-due.ts';
 import { after, LEASE } from './progress.ts';
@@ -32,7 +34,7 @@ export interface Hand {
 
 /** Calls `onAnswer` whenever there is something to record. */
 export function createHand(services: Services, onAnswer: () => void): Hand {
-  const { database, dispatcher, changes, metrics, now } = services;
+  const { database, changes, metrics, now } = services;
   const db = database.acrossAcademies;
   const leased = new Map<string, Claim>();
   const settled = new Map<string, Claim>();
@@ -67,13 +69,16 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
   }
 
   async function takeBatch(ids: string[]): Promise<void> {
-    const claims = await claimDue(db, ids, { now: now(), leavesAtOnce: !dispatcher.prepare });
+    const mediaToPrepare = Medium.options.filter(
+      (it) => gatewayFor(services, it)?.prepare !== undefined,
+    );
+    const claims = await claimDue(db, ids, { now: now(), mediaToPrepare });
     for (const claim of claims) leased.set(keyOf(claim), claim);
 
-    // A batch leaves when all of it is prepared, so alerts get one of their own.
+    // A batch leaves when all of it is prepared, so alerts get their own, one for each medium.
     const alerts = claims.filter(({ type }) => type === 'staff_alert');
-    if (alerts.length > 0) {
-      startBatch(alerts);
+    for (const batch of Map.groupBy(alerts, ({ medium }) => medium).values()) {
+      startBatch(batch);
       await nextLoopTurn();
     }
     startBatch(claims.filter(({ type }) => type !== 'staff_alert'));

@@ -7,7 +7,8 @@ import { dailyCap } from './daily-cap.ts';
 
 /** Why a message must not be sent now or later, or null if it may. */
 export function objectionTo({ settings, now }: Services, claim: Claim): FailReason | null {
-  if (claim.recipientRemoved) return 'recipient_removed';
+  const deviceIsGone = claim.medium === 'push' && !claim.pushAddress;
+  if (claim.recipientRemoved || deviceIsGone) return 'recipient_removed';
   if (claim.overtakers.some((later) => supersedes(later, claim))) return 'superseded';
   if (isTooLate(claim, now())) return 'too_late';
   // Without these two a false message would stand. Each follows another, so they cannot run away.

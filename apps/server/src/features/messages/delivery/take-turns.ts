@@ -1,5 +1,6 @@
 import type { Services } from '../../../services.ts';
 import { lookUp, notCalled, prepare, send } from './calls.ts';
+import { carrierOf } from './carriers.ts';
 import { noteLeaving, type Claim } from './claims.ts';
 import { objectionTo } from './objections.ts';
 import { advance, giveUp, type Progress } from './progress.ts';
@@ -11,7 +12,7 @@ export type Settle = (claim: Claim, progress: Progress) => void;
  * Moves each claimed message one step on: sends it, or learns what became of it. The calls of each
  * step are made in one turn of the event loop, so that an adapter can join them in one request.
  * Each message is settled as soon as its own answer comes. `onPrepared` is called once, when none
- * of them waits to be prepared any more.
+ * of them waits to be prepared any more. They are all of one medium.
  */
 export async function takeTurns(
   services: Services,
@@ -48,7 +49,7 @@ async function readyToLeave(services: Services, claims: Claim[], settle: Settle)
     if (objection) settle(claim, giveUp(claim, objection));
     else wanted.push(claim);
   }
-  if (!services.dispatcher.prepare) return wanted;
+  if (wanted.every((claim) => !carrierOf(services, claim).prepare)) return wanted;
   return clearToLeave(services, await prepareAll(services, wanted, settle), settle);
 }
 

@@ -127,7 +127,7 @@ test('a worker that has lost its lease can no longer write', async () => {
   const { notice } = await board();
   await becomes(notice, { receipt: 'R1' });
   const soon = new Date(clock.now().getTime() + MINUTE);
-  const [stalled] = await claimDue(db, [notice.id], { now: soon, leavesAtOnce: true });
+  const [stalled] = await claimDue(db, [notice.id], { now: soon, mediaToPrepare: [] });
 
   lookup.mockResolvedValue({ result: 'kakao' });
   clock.advance(MINUTE + LEASE);

@@ -87,6 +87,7 @@ export async function noticeSheets(db: Db, request: Request): Promise<Sheet[]> {
         .select(['occurredAt', 'routeId', 'type', 'recipient', 'status', 'failReason'])
         .select(sql<string>`variables ->> 'student'`.as('studentName'))
         .where('day', '=', day)
+        .where('medium', '=', 'text')
         .orderBy('occurredAt')
         .orderBy('id')
         .execute(),
