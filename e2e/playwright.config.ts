@@ -19,6 +19,8 @@ export default defineConfig({
     viewport: PHONE,
     permissions: ['geolocation'],
     geolocation: { latitude: 37.4996, longitude: 127.0628, accuracy: 8 },
+    // A worker would fetch the whole app again in every test. Those that need one allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

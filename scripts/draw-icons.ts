@@ -1,4 +1,4 @@
-// Redraws the pictures in apps/mobile/assets: `node scripts/draw-icons.ts`.
+// Redraws the app's icons: `node scripts/draw-icons.ts`.
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { executablePath } from '../e2e/support/chromium.ts';
@@ -16,9 +16,12 @@ const mark = (ink: string): string => `
 
 // `span` is the picture's width on that grid. Android may crop the mark to its middle 61%.
 const PICTURES = [
-  { name: 'icon', pixels: 1024, span: 150, ink: '#16181B', ground: '#FFC400' },
-  { name: 'mark', pixels: 1024, span: 210, ink: '#16181B', ground: 'none' },
-  { name: 'status-icon', pixels: 96, span: 104, ink: '#FFFFFF', ground: 'none' },
+  { name: 'assets/icon', pixels: 1024, span: 150, ink: '#16181B', ground: '#FFC400' },
+  { name: 'assets/mark', pixels: 1024, span: 210, ink: '#16181B', ground: 'none' },
+  { name: 'assets/status-icon', pixels: 96, span: 104, ink: '#FFFFFF', ground: 'none' },
+  { name: 'public/icons/192', pixels: 192, span: 150, ink: '#16181B', ground: '#FFC400' },
+  { name: 'public/icons/512', pixels: 512, span: 150, ink: '#16181B', ground: '#FFC400' },
+  { name: 'public/icons/maskable', pixels: 512, span: 180, ink: '#16181B', ground: '#FFC400' },
 ];
 
 await using browser = await chromium.launch({ executablePath });
@@ -28,6 +31,6 @@ for (const { name, pixels, span, ink, ground } of PICTURES) {
     <body style="margin: 0; background: ${ground}">
       <svg viewBox="${-span / 2} ${-span / 2} ${span} ${span}">${mark(ink)}</svg>
     </body>`);
-  const path = join(import.meta.dirname, '../apps/mobile/assets', `${name}.png`);
+  const path = join(import.meta.dirname, '../apps/mobile', `${name}.png`);
   await page.screenshot({ path, omitBackground: ground === 'none' });
 }

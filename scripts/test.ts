@@ -24,7 +24,10 @@ const CHECKS: (Task & { line: string })[] = [
     line: 'cd apps/mobile && expo export -p android -p ios --no-bytecode --no-minify --output-dir .cache/phones',
   },
   { name: 'lint', line: 'eslint --max-warnings 0' },
-  { name: 'types', line: 'tsc -p tsconfig.source.json && tsc -p apps/mobile/tsconfig.source.json' },
+  {
+    name: 'types',
+    line: 'tsc -p tsconfig.source.json && tsc -p apps/mobile/tsconfig.source.json && tsc -p apps/mobile/service-worker',
+  },
   { name: 'format', line: 'prettier --check --cache .' },
 ];
 

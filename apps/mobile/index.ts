@@ -3,3 +3,6 @@ import './src/api/configure-zod';
 // over a location, and unregisters a task that is not defined by then.
 import './src/recording/start';
 import 'expo-router/entry';
+import { startServiceWorker } from './src/platform/service-worker';
+
+startServiceWorker();

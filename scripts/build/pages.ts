@@ -5,16 +5,22 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { announce } from '../../launcher/install.js';
 import { ROOT, shellOrThrow } from '../project.ts';
+import { buildServiceWorker } from './service-worker.ts';
 import { whenStale } from './when-stale.ts';
 
 const SHARED = ['package-lock.json', 'packages/core/src/**', 'scripts/build/pages.ts'];
-const WEB_APP = ['apps/mobile/{src,assets,public}/**', 'apps/mobile/*.{ts,js,cjs,json}'];
+const WEB_APP = [
+  'apps/mobile/{src,assets,public,service-worker}/**',
+  'apps/mobile/*.{ts,js,cjs,json}',
+  'scripts/build/service-worker.ts',
+];
 
 /** Builds what the server sends to browsers: the web app and the guardian's page. */
 export async function buildPages(): Promise<void> {
   await whenStale('apps/mobile/dist', [...SHARED, ...WEB_APP], async () => {
     announce('Building the web app, which takes about a minute');
     await shellOrThrow('cd apps/mobile && expo export --platform web');
+    await buildServiceWorker(join(ROOT, 'apps/mobile/dist'));
     const texts = globSync('apps/mobile/dist/**/*.{js,css,html}', { cwd: ROOT });
     await Promise.all(texts.map((file) => compress(join(ROOT, file))));
   });
