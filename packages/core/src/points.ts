@@ -1,7 +1,9 @@
 import type { Point } from './contract/trips.ts';
-import { millisOf, SECOND, type Moment } from './seoul-time.ts';
+import { HOUR, millisOf, SECOND, type Moment } from './seoul-time.ts';
 
 export const POINT_INTERVAL = 30 * SECOND;
+/** So that a forgotten trip does not follow a chaperone home all night. */
+export const MAX_RECORDING = 4 * HOUR;
 /** A difference between two clocks this small may be only the request's time on the way. */
 const CLOCK_TOLERANCE = 15 * SECOND;
 

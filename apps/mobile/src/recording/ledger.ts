@@ -1,9 +1,9 @@
 import { Point } from '@pickup/core/contract/trips';
-import { plausiblePoints, POINT_INTERVAL } from '@pickup/core/points';
+import { MAX_RECORDING, plausiblePoints, POINT_INTERVAL } from '@pickup/core/points';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import * as z from 'zod';
 import type { Fix } from '@/platform/location-types';
-import { MAX_RECORDING, Recording, step, wantsFixes, type TripEvent } from './trip-machine';
+import { Recording, step, wantsFixes, type TripEvent } from './trip-machine';
 
 export const MAX_QUEUED_POINTS = 480;
 /** A silence this long means that something keeps the phone from reporting. */

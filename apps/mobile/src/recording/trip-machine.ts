@@ -1,10 +1,6 @@
 import type { Trip } from '@pickup/core/contract/trips';
-import { HOUR } from '@pickup/core/seoul-time';
 import { assign, setup, transition } from 'xstate';
 import * as z from 'zod';
-
-/** So that a forgotten trip does not follow a chaperone home all night. */
-export const MAX_RECORDING = 4 * HOUR;
 
 /** A tap, and the trip that it turns out to have started. */
 export const Recording = z.object({

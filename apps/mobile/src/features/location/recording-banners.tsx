@@ -1,8 +1,9 @@
 import type { Trip } from '@pickup/core/contract/trips';
+import { MAX_RECORDING } from '@pickup/core/points';
 import { millisOf, MINUTE } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { MAX_RECORDING, recorder } from '@/recording';
+import { recorder } from '@/recording';
 import { useUser } from '@/session';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';

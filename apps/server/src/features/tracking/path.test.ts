@@ -1,5 +1,5 @@
 import { getTrip, uploadPoints, type Point } from '@pickup/core/contract/trips';
-import { MINUTE } from '@pickup/core/seoul-time';
+import { HOUR, MINUTE } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
@@ -81,6 +81,16 @@ test('a path ends where its trip did, whichever of the two arrives late', async 
     pointCount: 2,
     lastPointAt: during.recordedAt,
   });
+});
+
+test('a forgotten trip’s path stops after four hours, whatever its phone sends', async () => {
+  const trip = await tripBegunTenMinutesAgo();
+  server.clock.advance(4 * HOUR);
+  const [inTime, late, now] = [point(11), point(9), point(0)];
+  expect(await trip.upload([inTime, late, now])).toMatchObject({ stored: 1, dropped: 2 });
+  await trip.van.tap('alighting', trip.van.students);
+  expect(await trip.upload([late])).toEqual({ stored: 0, dropped: 1, state: 'ended' });
+  expect(await trip.read()).toMatchObject({ points: [inTime], lastPointAt: inTime.recordedAt });
 });
 
 test('only the person who started a trip records it, and only with their consent', async () => {

@@ -1,6 +1,6 @@
 import { found } from '@pickup/core/api-error';
 import type { Point, TripState } from '@pickup/core/contract/trips';
-import { plausiblePoints, type Upload } from '@pickup/core/points';
+import { MAX_RECORDING, plausiblePoints, type Upload } from '@pickup/core/points';
 import { sql, type RawBuilder } from 'kysely';
 import { openPosition, sealPosition } from '../../crypto/position-cipher.ts';
 import { batched } from '../../db/batched.ts';
@@ -29,8 +29,9 @@ type ExtendPath = (sender: StaffContext, tripId: string, upload: Upload) => Prom
 
 /** Uploads are most of a server's requests, so those that arrive together share a commit. */
 export function pathExtender({ database, keyring, now }: Services): ExtendPath {
+  const maxRecording = `${MAX_RECORDING} ms`;
   const storing = (uploads: readonly object[]): RawBuilder<Extension> =>
-    sql`select * from store_uploads(${JSON.stringify(uploads)}, ${now()})`;
+    sql`select * from store_uploads(${JSON.stringify(uploads)}, ${now()}, ${maxRecording})`;
 
   // It gives up quickly on a locked trip, which would hold up every other academy's upload in it.
   const storeTogether = batched(async (uploads: readonly object[]) => {
