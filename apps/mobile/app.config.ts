@@ -47,6 +47,8 @@ export default {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    // TLS and the store's AES both come from the system.
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -91,6 +93,10 @@ export default {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: YELLOW },
     ],
+    './plugins/background-launch.ts',
+    './plugins/connection-pings.ts',
+    './plugins/finish-sending.ts',
+    './plugins/no-background-fetch.ts',
   ],
   extra: { eas: { projectId: settings.EAS_PROJECT_ID } },
 } satisfies ExpoConfig;

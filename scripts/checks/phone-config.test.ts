@@ -1,25 +1,47 @@
 import { execFile } from 'node:child_process';
-import { createRequire } from 'node:module';
+import { globSync, readFileSync } from 'node:fs';
+import { cp, mkdtempDisposable, symlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
+import { ROOT } from '../project.ts';
 
-const app = new URL('../../apps/mobile/', import.meta.url);
-const expo = createRequire(app).resolve('expo/bin/cli');
+const APP = join(ROOT, 'apps/mobile');
 
-/** Runs every config plugin as a build would, with no platform SDK. */
-async function generate(serverUrl: string) {
+/** Runs every config plugin as a release build would, with no platform SDK. */
+async function expo(line: string, { cwd = APP, serverUrl = 'https://vans.example' } = {}) {
   const env = {
     ...process.env,
+    CI: '1',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EAS_BUILD_PROFILE: 'production',
     EXPO_PUBLIC_SERVER_URL: serverUrl,
   };
-  const line = [expo, 'config', '--type', 'introspect', '--json'];
-  return JSON.parse((await promisify(execFile)(process.execPath, line, { cwd: app, env })).stdout);
+  const words = [join(ROOT, 'node_modules/expo/bin/cli'), ...line.split(' ')];
+  return (await promisify(execFile)(process.execPath, words, { cwd, env })).stdout;
 }
 
-const config = await generate('https://vans.example');
+/** The generated Swift and Kotlin by file name. Icons are left out, since they take ten seconds. */
+async function nativeSources(plugins: unknown[]) {
+  await using copy = await mkdtempDisposable(join(tmpdir(), 'pickup-prebuild-'));
+  const app = {
+    android: { package: 'org.example.app' },
+    ios: { bundleIdentifier: 'org.example.app' },
+    plugins: plugins.filter((plugin) => typeof plugin === 'string'),
+  };
+  await writeFile(join(copy.path, 'app.json'), JSON.stringify({ expo: app }));
+  for (const name of ['package.json', 'plugins']) {
+    await cp(join(APP, name), join(copy.path, name), { recursive: true });
+  }
+  await symlink(join(ROOT, 'node_modules'), join(copy.path, 'node_modules'));
+  await expo('prebuild --no-install', { cwd: copy.path });
+  const files = globSync(join(copy.path, '{android,ios}/**/*.{kt,swift}'));
+  return Object.fromEntries(files.map((file) => [basename(file), readFileSync(file, 'utf8')]));
+}
+
+const config = JSON.parse(await expo('config --type introspect --json'));
 const { android, ios } = config._internal.modResults;
 
 test('Android may record in the background, and asks for nothing else', () => {
@@ -37,6 +59,7 @@ test('Android may record in the background, and asks for nothing else', () => {
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'WAKE_LOCK',
   ]);
 });
 
@@ -48,7 +71,7 @@ test('a release allows neither plain HTTP nor a backup of its data', () => {
 });
 
 test('iOS may record in the background, and explains each permission in both languages', () => {
-  expect(ios.infoPlist.UIBackgroundModes).toContain('location');
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
   // The development launcher takes its own permission out of a release.
   const { NSLocalNetworkUsageDescription, ...released } = ios.infoPlist;
   const purposes = Object.keys(released).filter((key) => key.endsWith('UsageDescription'));
@@ -59,6 +82,30 @@ test('iOS may record in the background, and explains each permission in both lan
   }
 });
 
+test('the App Store is told that only the system’s own encryption is used', () => {
+  expect(ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+});
+
+test('the native projects get our additions, each before the code that depends on it', async () => {
+  const sources = await nativeSources(config.plugins);
+  expect(sources['MainApplication.kt']).toMatch(/onCreate.*pingInterval.*loadReactNative\(this/s);
+  expect(sources['MainActivity.kt']).toMatch(
+    /class FinishSendingService.*"finish-sending".*class MainActivity.*onPause.*startService/s,
+  );
+  expect(android.manifest.manifest.application[0].service).toContainEqual({
+    $: { 'android:name': '.FinishSendingService', 'android:exported': 'false' },
+  });
+
+  const [launch] = /reactNativeFactory = factory.*?return super/s.exec(
+    sources['AppDelegate.swift']!,
+  )!;
+  expect(launch).toContain('initializeReactHost');
+  expect(launch).toContain('#selector(finishSending)');
+  expect(sources['AppDelegate.swift']).toMatch(/func finishSending.*beginBackgroundTask/s);
+});
+
 test('a release build refuses a server without https', async () => {
-  await expect(generate('http://vans.example')).rejects.toThrow('starting with https://');
+  await expect(expo('config', { serverUrl: 'http://vans.example' })).rejects.toThrow(
+    'starting with https://',
+  );
 });
