@@ -98,6 +98,27 @@ export default defineConfig(
     files: ['packages/core/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*'] }] },
   },
+  {
+    // Hermes lacks these, and apps/mobile/hermes.d.ts cannot leave them out.
+    files: ['apps/mobile/src/**', 'packages/core/src/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'AsyncDisposableStack',
+        'Atomics',
+        'DisposableStack',
+        'Float16Array',
+        'SharedArrayBuffer',
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+        },
+      ],
+    },
+  },
   { files: ['apps/mobile/src/**'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['apps/mobile/src/**'],
