@@ -62,6 +62,8 @@ const Settings = z.object({
   EXPO_ACCESS_TOKEN: z.string().optional(),
   TILE_URL: TileTemplate.default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@host' })
     .optional(),

@@ -7,6 +7,8 @@ export const Site = z.object({
   tileAttribution: z.string(),
   /** Where messages go instead of to phones. Set only when no real message is sent. */
   messageViewerUrl: z.string().nullable(),
+  /** Who runs this server, and how to reach them. Where null, the app names the academy. */
+  operator: z.object({ name: z.string().nullable(), contact: z.string().nullable() }),
   /** For the privacy notice. */
   retentionDays: z.object({ paths: z.int(), deletedStudents: z.int() }),
 });

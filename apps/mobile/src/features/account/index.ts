@@ -1,3 +1,4 @@
+export { DeleteAccountScreen } from './delete-account-screen';
 export { LoginScreen } from './login-screen';
 export { PendingScreen } from './pending-screen';
 export { PrivacyScreen } from './privacy-screen';

@@ -7,6 +7,7 @@ import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { OperatorSection } from './operator-section';
 import { accountText } from './text';
 
 /** Paragraphs by heading. The periods are this server's own settings. */
@@ -30,7 +31,7 @@ const notice = defineText<(days: Site['retentionDays']) => Record<string, string
     ],
     '내 권리': [
       '설정에서 언제든 위치정보 동의를 철회하고, 내 정보를 고치거나 내려받고, 계정을 삭제할 수 있습니다. 동의하지 않아도 알림은 보낼 수 있습니다.',
-      '학생 정보의 열람과 삭제, 그 밖의 문의는 학원에 요청해 주세요.',
+      '학생 정보의 열람과 삭제는 학원에 요청해 주세요.',
     ],
   }),
   en: (days) => ({
@@ -52,7 +53,7 @@ const notice = defineText<(days: Site['retentionDays']) => Record<string, string
     ],
     'Your rights': [
       'In Settings you can withdraw location consent, correct or download your data, and delete your account. You can send notices without consenting.',
-      'To see or erase a student’s data, or for anything else, ask the academy.',
+      'To see or erase a student’s data, ask the academy.',
     ],
   }),
 });
@@ -74,6 +75,7 @@ export function PrivacyScreen(): ReactNode {
           ))
         }
       </Loaded>
+      <OperatorSection />
     </Screen>
   );
 }

@@ -90,7 +90,11 @@ export function DeletionSheet({ onClose }: Props): ReactNode {
   const form = useForm(
     deleteAccount.body,
     { currentPassword: '' },
-    (body) => call(deleteAccount, { body }).then(() => keepSession(null)),
+    async (body) => {
+      await call(deleteAccount, { body });
+      await keepSession(null);
+      toast(t.deleted);
+    },
     { wrong_password: 'currentPassword' },
   );
   return (

@@ -48,6 +48,7 @@ export const accountText = defineText({
     logOutEffect:
       '이 기기에 저장된 명단과 보내지 못한 알림이 지워집니다. 운행 중이라면 위치 기록도 멈춥니다.',
     deleteAccount: '계정 삭제',
+    deleted: '계정을 삭제했습니다',
     deleteEffect:
       '계정과 연락처가 지워지며 되돌릴 수 없습니다. 지난 운행 기록과 접근 기록의 이름은 학원에 남습니다.',
   },
@@ -97,6 +98,7 @@ export const accountText = defineText({
     logOutEffect:
       'Student lists and unsent notices are erased from this device. A trip under way stops being recorded.',
     deleteAccount: 'Delete account',
+    deleted: 'Account deleted',
     deleteEffect:
       'Your account and contact details are erased for good. Your name stays in the academy’s past trips and access log.',
   },

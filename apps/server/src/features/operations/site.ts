@@ -6,6 +6,7 @@ export const site: Feature = (api, { settings, messageViewerUrl }) => {
     tileUrl: settings.TILE_URL || null,
     tileAttribution: settings.TILE_ATTRIBUTION,
     messageViewerUrl,
+    operator: { name: settings.OPERATOR_NAME ?? null, contact: settings.OPERATOR_CONTACT ?? null },
     retentionDays: {
       paths: settings.PATH_RETENTION_DAYS,
       deletedStudents: settings.DELETED_STUDENT_RETENTION_DAYS,
