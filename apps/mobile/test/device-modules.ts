@@ -11,9 +11,13 @@ const native =
   (...args: Args) =>
     new Promise<Result>((resolve) => resolve(work(...args)));
 
+/** With Location Services off, an iPhone reports every app's permission as denied. */
+const permissionsHidden = () => ios && !handset.locationOn;
+
 const foreground = () => ({
-  granted: handset.foreground === 'granted',
-  canAskAgain: handset.foreground !== 'denied',
+  granted: handset.foreground === 'granted' && !permissionsHidden(),
+  // Expo takes a dismissed prompt for a lasting refusal, though Android would show it again.
+  canAskAgain: ['granted', 'undetermined'].includes(handset.foreground) && !permissionsHidden(),
   ...(ios
     ? { ios: { accuracy: handset.precise ? 'full' : 'reduced' } }
     : { android: { accuracy: handset.precise ? 'fine' : 'coarse' } }),
@@ -22,12 +26,14 @@ const foreground = () => ({
 export const location = {
   getForegroundPermissionsAsync: native(foreground),
   getBackgroundPermissionsAsync: native(() => ({
-    granted: handset.background,
+    granted: handset.background && !permissionsHidden(),
     canAskAgain: false,
   })),
   requestForegroundPermissionsAsync: native(() => {
-    handset.prompts++;
-    handset.foreground = handset.answer;
+    if (['undetermined', 'dismissed'].includes(handset.foreground) && !permissionsHidden()) {
+      handset.prompts++;
+      handset.foreground = handset.answer;
+    }
     return foreground();
   }),
   hasServicesEnabledAsync: native(() => handset.locationOn),

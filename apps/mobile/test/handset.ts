@@ -1,10 +1,13 @@
 import type { LocationTaskOptions } from 'expo-location';
 
+/** Only Android's prompt can be dismissed. */
+type Answer = 'granted' | 'denied' | 'dismissed';
+
 const factorySettings = () => ({
   inFront: true,
-  foreground: 'granted' as 'granted' | 'undetermined' | 'denied',
+  foreground: 'granted' as Answer | 'undetermined',
   /** What the person answers when the system asks for location. */
-  answer: 'granted' as 'granted' | 'denied',
+  answer: 'granted' as Answer,
   prompts: 0,
   background: true,
   precise: true,

@@ -1,5 +1,6 @@
 import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
-import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { Platform } from 'react-native';
 import {
   board,
   MINJUN,
@@ -11,7 +12,9 @@ import {
 } from '../../../e2e/acceptance/steps';
 import { handset } from './handset';
 import { network } from './network';
-import { inNewProcess, phone, reportFixIfDue, stage } from './phone-driver';
+import { inNewProcess, phone, reportFixes, reportFixIfDue, stage } from './phone-driver';
+
+const onAndroid = Platform.OS === 'android';
 
 let van: Awaited<ReturnType<typeof openBoard>>;
 
@@ -103,6 +106,28 @@ describe('a locked phone', () => {
     });
   });
 
+  test('ends a fix’s job within a second, and its upload goes on', async () => {
+    await board(phone, MINJUN);
+    await untilPoints(1);
+    await phone.lock();
+    jest.setSystemTime(await stage.advance(30 * SECOND));
+    const signal = Promise.withResolvers<null>();
+    const hold = jest.fn(() => signal.promise);
+    network.hold = hold;
+
+    const jobEnded = jest.fn();
+    void reportFixes([{ timestamp: Date.now() }]).then(jobEnded);
+    await phone.eventually(() =>
+      expect(hold).toHaveBeenCalledWith(expect.stringMatching(/points$/)),
+    );
+    // Timers do run while a job is open.
+    await jest.advanceTimersByTimeAsync(SECOND);
+    const endedInTime = jobEnded.mock.calls.length > 0;
+    signal.resolve(null);
+    expect(endedInTime).toBe(true);
+    await untilPoints(2);
+  });
+
   test('keeps its queue, sealed, through a kill', async () => {
     await board(phone, MINJUN);
     await untilPoints(1);
@@ -113,6 +138,67 @@ describe('a locked phone', () => {
 
     await phone.setAirplaneMode(false);
     await inNewProcess(() => untilPoints(3));
+  });
+});
+
+describe('the stored path', () => {
+  beforeEach(async () => {
+    await board(phone, MINJUN);
+    await untilPoints(1);
+    await phone.lock();
+  });
+
+  /** Moves both clocks with no fix, and returns the time. */
+  async function skip(millis: number) {
+    jest.setSystemTime(await stage.advance(millis));
+    return Date.now();
+  }
+
+  async function pointsSince(start: number) {
+    const { points } = await van.trip();
+    return points.filter(({ recordedAt }) => millisOf(recordedAt) >= start);
+  }
+
+  /** After a silence, reports a fix at each offset, newest first. Returns the offsets stored. */
+  async function thin(offsets: number[]) {
+    const start = await skip(MINUTE);
+    await skip(offsets.at(-1)!);
+    await reportFixes(offsets.map((offset) => ({ timestamp: start + offset })).reverse());
+    return (await pointsSince(start)).map(({ recordedAt }) => millisOf(recordedAt) - start);
+  }
+
+  const every = (apart: number, length: number) => Array.from({ length }, (_, at) => at * apart);
+
+  test('has a point every 30 seconds in one spot, however often fixes come', async () => {
+    expect(await thin(every(SECOND, 300))).toHaveLength(11);
+    expect(await thin(every(29_900, 10))).toEqual(every(29_900, 10));
+    expect(await thin(every(30 * SECOND, 10))).toEqual(every(30 * SECOND, 10));
+
+    // The pauses grow from nothing to over a minute.
+    const uneven = every(1, 70).map((at) => at * at * 500);
+    const kept = await thin(uneven);
+    // A fix after a silence counts as 10 s late, and any other may be 5 s early.
+    kept.forEach((offset, at) => expect(offset).toBeGreaterThanOrEqual((at * 30 - 15) * SECOND));
+    for (const offset of uneven) {
+      expect(offset - kept.findLast((each) => each <= offset)!).toBeLessThan(30 * SECOND);
+    }
+  });
+
+  test('has no unusable fix, and none takes a good one’s place', async () => {
+    const now = await skip(MINUTE);
+    await reportFixes([
+      { timestamp: NaN },
+      { timestamp: now - HOUR },
+      { timestamp: now + HOUR },
+      { timestamp: now, latitude: 999 },
+      { timestamp: now, longitude: NaN },
+      { timestamp: now, latitude: 0, longitude: 0 },
+    ]);
+    // An error event carries no data.
+    await handset.task!({ data: null });
+    await reportFixes([{ timestamp: now }, { timestamp: now }]);
+    expect(await pointsSince(now)).toMatchObject([{ lat: 37.4996, lng: 127.0628 }]);
+    expect(await pointCount()).toBe(2);
   });
 });
 
@@ -153,10 +239,41 @@ describe('consent and permission', () => {
     await untilPoints(1);
   });
 
+  test('the prompt that blocks a boarding offers to withdraw consent, and then sends it', async () => {
+    await inSystemSettings({ foreground: 'denied' });
+    await tapFirstBoarding();
+    await phone.tap({ button: 'Withdraw consent and go on' });
+    await phone.see({ id: 'countdown' });
+    await phone.pass(CANCEL_WINDOW);
+    await seeStatus(phone, MINJUN, 'aboard');
+    await phone.seeNo('The boarding notice was not sent.');
+    expect(await stage.ask(van.chaperone, 'GET /me')).toMatchObject({ locationConsent: false });
+    expect(handset.updates).toBeNull();
+  });
+
+  if (onAndroid) {
+    test('a dismissed prompt comes again at the next boarding', async () => {
+      await inSystemSettings({ foreground: 'undetermined', answer: 'dismissed' });
+      await tapFirstBoarding();
+      await phone.see('The boarding notice was not sent.');
+      await phone.tap({ button: 'Close' });
+
+      handset.answer = 'granted';
+      await phone.tap({ id: 'send-boarding' });
+      await phone.see({ id: 'countdown' });
+      expect(handset.prompts).toBe(2);
+      await phone.pass(CANCEL_WINDOW);
+      await untilPoints(1);
+    });
+  }
+
   test('location switched off delays no notice, and recording starts once it is on', async () => {
     await inSystemSettings({ locationOn: false, precise: false });
     await board(phone, MINJUN);
     await phone.see('The phone’s location is off');
+    // An iPhone lets no app open the page that has the switch.
+    await phone.see(onAndroid ? { button: 'Open settings' } : /Location Services/);
+    if (!onAndroid) await phone.seeNo({ button: 'Open settings' });
     handset.locationOn = true;
     await phone.pass(15 * SECOND);
     await phone.see('Only an approximate path is recorded');

@@ -65,13 +65,27 @@ async function setInFront(inFront: boolean) {
   );
 }
 
+interface Fix {
+  timestamp: number;
+  latitude?: number;
+  longitude?: number;
+}
+
+/** One event of the background task. On Android it is a job, which lasts until this resolves. */
+export function reportFixes(fixes: Fix[]) {
+  const locations = fixes.map(({ timestamp, latitude = 37.4996, longitude = 127.0628 }) => ({
+    timestamp,
+    coords: { latitude, longitude, accuracy: 8 },
+  }));
+  return handset.task!({ data: { locations } });
+}
+
 /** An iPhone ignores the interval that was asked for, and reports every second. */
 export async function reportFixIfDue() {
-  const { updates, task } = handset;
+  const { updates } = handset;
   if (!updates || updates.dueAt > Date.now()) return;
   updates.dueAt = Date.now() + (Platform.OS === 'ios' ? SECOND : updates.options.timeInterval!);
-  const coords = { latitude: 37.4996, longitude: 127.0628, accuracy: 8 };
-  await task!({ data: { locations: [{ timestamp: Date.now(), coords }] } });
+  await reportFixes([{ timestamp: Date.now() }]);
 }
 
 export const phone: PhoneDriver & { unlock: () => Promise<void> } = {

@@ -6,8 +6,11 @@ export interface Fix {
   accuracy: number | null;
 }
 
-/** `askable`: the system would show its prompt. `denied`: only its settings can change this. */
-export type Permission = 'granted' | 'askable' | 'denied';
+/**
+ * `askable`: the system would show its prompt. `denied`: it says that it would not, which Android
+ * also says of a prompt that was only dismissed. `hidden`: an iPhone has location switched off.
+ */
+export type Permission = 'granted' | 'askable' | 'denied' | 'hidden';
 
 export interface LocationAccess {
   foreground: Permission;
@@ -23,7 +26,9 @@ export interface DeviceLocation {
   askForeground: () => Promise<void>;
   askBackground: () => Promise<void>;
   /** null in a browser, which lets no page open its settings. */
-  openSettings: ((page: 'app' | 'location') => Promise<void>) | null;
+  openSettings: (() => Promise<void>) | null;
+  /** The page with the device's own location switch, which only Android lets an app open. */
+  openSwitch: (() => Promise<void>) | null;
   /** Call once, while the entry file loads: the system may wake the app with no screen. */
   onFixes: (receive: (fixes: Fix[]) => Promise<void>) => void;
   /** Both can be repeated. Android shows the notification for as long as updates run. */

@@ -26,9 +26,11 @@ export const deviceLocation: DeviceLocation = {
       Location.getBackgroundPermissionsAsync(),
       Location.hasServicesEnabledAsync(),
     ]);
+    // With the switch off, an iPhone reports every permission as denied, whatever was granted.
+    const hidden = Platform.OS === 'ios' && !switchedOn;
     return {
-      foreground: permissionOf(foreground),
-      background: permissionOf(background),
+      foreground: hidden ? 'hidden' : permissionOf(foreground),
+      background: hidden ? 'hidden' : permissionOf(background),
       precise: foreground.android?.accuracy !== 'coarse' && foreground.ios?.accuracy !== 'reduced',
       switchedOn,
     };
@@ -46,10 +48,11 @@ export const deviceLocation: DeviceLocation = {
     await Location.requestBackgroundPermissionsAsync();
   },
 
-  openSettings: (page) =>
-    page === 'location' && Platform.OS === 'android'
-      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
-      : Linking.openSettings(),
+  openSettings: () => Linking.openSettings(),
+  openSwitch:
+    Platform.OS === 'android'
+      ? () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : null,
 
   onFixes(receive) {
     // An error event carries no data.

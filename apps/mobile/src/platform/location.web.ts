@@ -49,6 +49,7 @@ export const deviceLocation: DeviceLocation = {
   askBackground: () => Promise.resolve(),
 
   openSettings: null,
+  openSwitch: null,
 
   onFixes(receiver) {
     receive = receiver;

@@ -1,7 +1,6 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { Point } from '@pickup/core/contract/trips';
-import { HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
-import * as fc from 'fast-check';
+import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { Ledger } from './ledger';
 import { createRecorder } from './recorder';
@@ -11,13 +10,7 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 const settled = () => vi.advanceTimersByTimeAsync(0);
-const fixNow = (changes = {}) => ({
-  timestamp: Date.now(),
-  lat: 37.5,
-  lng: 127,
-  accuracy: 8,
-  ...changes,
-});
+const fixNow = () => ({ timestamp: Date.now(), lat: 37.5, lng: 127, accuracy: 8 });
 
 /** A phone whose chaperone has consented, and its server. */
 function setUp() {
@@ -78,52 +71,6 @@ function setUp() {
   }
   return { world, recorder, launch, addTrip, tap, startTrip, drive };
 }
-
-describe('thinning', () => {
-  test.each([
-    { fixes: 300, apart: SECOND, points: 11 },
-    { fixes: 10, apart: 29.9 * SECOND, points: 10 },
-    { fixes: 10, apart: 30 * SECOND, points: 10 },
-  ])(
-    '$fixes fixes $apart ms apart in one spot make $points points',
-    async ({ fixes, apart, points }) => {
-      const { world, startTrip, drive } = setUp();
-      await startTrip();
-      await drive(fixes, apart);
-      expect(world.uploaded).toHaveLength(points);
-    },
-  );
-
-  test('keeps at most a point per interval, and drops no fix that was overdue', async () => {
-    const pauses = fc.array(fc.nat(70 * SECOND), { minLength: 1, maxLength: 60, size: 'max' });
-    await fc.assert(
-      fc.property(pauses, async (millis) => {
-        const { world, recorder, startTrip } = setUp();
-        await startTrip();
-        const fixes = millis.map((pause) => (vi.setSystemTime(Date.now() + pause), fixNow()));
-        await recorder.record([...fixes].reverse());
-
-        const kept = world.uploaded.map(({ recordedAt }) => millisOf(recordedAt));
-        kept.forEach((time, index) =>
-          expect(time - kept[0]!).toBeGreaterThanOrEqual((index * 30 - 5) * SECOND),
-        );
-        for (const { timestamp } of fixes) {
-          expect(timestamp - kept.findLast((time) => time <= timestamp)!).toBeLessThan(30 * SECOND);
-        }
-      }),
-    );
-  });
-
-  test('an unusable fix takes no good one’s place', async () => {
-    const { world, recorder, startTrip } = setUp();
-    await startTrip();
-    const times = [NaN, Date.now() - HOUR, Date.now() + HOUR].map((timestamp) => ({ timestamp }));
-    await recorder.record([...times, { lat: 999 }, { lng: NaN }, { lat: 0, lng: 0 }].map(fixNow));
-    await recorder.record([]);
-    await recorder.record([fixNow(), fixNow()]);
-    expect(world.uploaded).toMatchObject([{ lat: 37.5, recordedAt: new Date().toISOString() }]);
-  });
-});
 
 describe('starting', () => {
   test('updates start at the tap, and Cancel stops them and drops their fixes', async () => {

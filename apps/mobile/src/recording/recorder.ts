@@ -1,4 +1,5 @@
 import { POINT_INTERVAL } from '@pickup/core/points';
+import { SECOND } from '@pickup/core/seoul-time';
 import type { Fix } from '@/platform/location-types';
 import { durable, type Shelf } from './durable';
 import {
@@ -15,6 +16,15 @@ import {
 import { oneAtATime } from './one-at-a-time';
 import { checkRoute, uploadOwed, type TripServer } from './server-sync';
 import type { SeenTrip, TripEvent } from './trip-machine';
+
+/**
+ * Android hands over each fix in a job, and from version 16 it stops doing so once the jobs' time
+ * passes a daily quota. But the phone may sleep when a job ends, so a quick upload is waited for.
+ */
+const UPLOAD_WAIT = SECOND;
+
+const pause = (millis: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, millis));
 
 export interface RecorderPorts {
   shelf: Shelf<Ledger>;
@@ -36,7 +46,7 @@ export interface Recorder {
   tripSeen: (routeId: string, trip: SeenTrip | null) => void;
   setConsent: (granted: boolean) => void;
   setPaused: (paused: boolean) => void;
-  /** Resolves once the fixes are stored and one upload has been tried. */
+  /** Resolves once the fixes are stored. A slow upload goes on after that. */
   record: (fixes: Fix[]) => Promise<void>;
   /** Starts afresh what a kill, a reboot or a system setting may have stopped. */
   reconcile: () => Promise<void>;
@@ -122,7 +132,7 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
         inOrder.reduce((sofar, fix) => addFix(sofar, fix, now), expire(each, now)),
       );
       await settle();
-      if (ledger.get() !== before) await sync();
+      if (ledger.get() !== before) await Promise.race([sync(), pause(UPLOAD_WAIT)]);
     },
     async reconcile() {
       updatesAre = 'unknown';

@@ -2,7 +2,7 @@ import { SECOND } from '@pickup/core/seoul-time';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '@/api/queries';
 import { deviceLocation } from '@/platform/location';
-import type { LocationAccess } from '@/platform/location-types';
+import type { LocationAccess, Permission } from '@/platform/location-types';
 import { recorder } from '@/recording';
 
 const canRecord = ({ foreground, switchedOn }: LocationAccess): boolean =>
@@ -23,12 +23,12 @@ const accessQuery = queryOptions({
 
 export const useLocationAccess = (): LocationAccess | undefined => useQuery(accessQuery).data;
 
-/** Shows the system's prompt if it has one to show, and tells whether the permission is granted. */
-export async function ask(permission: 'foreground' | 'background'): Promise<boolean> {
-  if ((await queryClient.query(accessQuery))[permission] === 'askable') {
-    await (permission === 'foreground'
-      ? deviceLocation.askForeground()
-      : deviceLocation.askBackground());
-  }
-  return (await queryClient.query(accessQuery))[permission] === 'granted';
+/** Shows the system's prompt, if it still has one to show, and tells how the permission stands. */
+export async function ask(permission: 'foreground' | 'background'): Promise<Permission> {
+  const before = (await queryClient.query(accessQuery))[permission];
+  if (before === 'granted') return before;
+  await (permission === 'foreground'
+    ? deviceLocation.askForeground()
+    : deviceLocation.askBackground());
+  return (await queryClient.query(accessQuery))[permission];
 }

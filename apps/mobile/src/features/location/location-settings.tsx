@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import type { Permission } from '@/platform/location-types';
 import { recorder } from '@/recording';
 import { useUser } from '@/session';
 import { useText } from '@/text';
@@ -29,9 +30,11 @@ export function LocationSettings(): ReactNode {
   const [sheet, setSheet] = useState<'consent' | 'withdraw'>();
   const close = (): void => setSheet(undefined);
 
-  const permissionRow = (title: string, on: boolean): ReactNode => (
-    <StatusRow title={title} on={on} label={on ? t.allowed : t.notAllowed} />
-  );
+  function permissionRow(title: string, permission?: Permission): ReactNode {
+    if (!permission || permission === 'hidden') return null;
+    const on = permission === 'granted';
+    return <StatusRow title={title} on={on} label={on ? t.allowed : t.notAllowed} />;
+  }
   const whileConsented = paused ? t.paused : t.agreed;
 
   return (
@@ -42,8 +45,8 @@ export function LocationSettings(): ReactNode {
           on={consented && !paused}
           label={consented ? whileConsented : t.notAgreed}
         />
-        {access && permissionRow(t.foreground, access.foreground === 'granted')}
-        {access && permissionRow(t.background, access.background === 'granted')}
+        {permissionRow(t.foreground, access?.foreground)}
+        {permissionRow(t.background, access?.background)}
       </Column>
 
       {consented ? (

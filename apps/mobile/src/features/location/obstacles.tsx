@@ -12,7 +12,6 @@ export type Obstacle = 'foreground' | 'switchedOff' | 'approximate' | 'backgroun
 /** What the phone's settings do to a recording, gravest first. */
 export function obstaclesIn(access?: LocationAccess): Obstacle[] {
   if (!access) return [];
-  // An iPhone with location switched off also reports the permission as denied.
   if (!access.switchedOn) return ['switchedOff'];
   if (access.foreground !== 'granted') return ['foreground'];
   const obstacles: Obstacle[] = [];
@@ -29,20 +28,26 @@ interface ObstacleBannerProps {
 export function ObstacleBanner({ obstacle, access }: ObstacleBannerProps): ReactNode {
   const t = useText(locationText);
   const { title, remedy } = t.obstacles[obstacle];
-  const { openSettings } = deviceLocation;
+  const { openSettings, openSwitch } = deviceLocation;
   if (!openSettings) return <Banner icon="pin" title={title} />;
 
-  const isPermission = obstacle === 'foreground' || obstacle === 'background';
+  if (obstacle === 'foreground' || obstacle === 'background') {
+    const allow = async (): Promise<void> => {
+      const wasDenied = access?.[obstacle] === 'denied';
+      const permission = await ask(obstacle);
+      if (wasDenied && permission === 'denied') await openSettings();
+    };
+    return (
+      <Banner icon="pin" title={title} message={remedy}>
+        <Button label={t.allow} onPress={allow} />
+      </Banner>
+    );
+  }
+
+  const open = obstacle === 'switchedOff' ? openSwitch : openSettings;
   return (
-    <Banner icon="pin" title={title} message={remedy}>
-      {isPermission && access?.[obstacle] === 'askable' ? (
-        <Button label={t.allow} onPress={() => ask(obstacle)} />
-      ) : (
-        <Button
-          label={t.openSettings}
-          onPress={() => openSettings(obstacle === 'switchedOff' ? 'location' : 'app')}
-        />
-      )}
+    <Banner icon="pin" title={title} message={open ? remedy : t.switchOnIphone}>
+      {open && <Button label={t.openSettings} onPress={open} />}
     </Banner>
   );
 }

@@ -30,6 +30,9 @@ export const locationText = defineText({
       },
       onPhone: '휴대폰 설정에서 위치 권한을 허용한 뒤 다시 눌러 주세요.',
       inBrowser: '주소창 옆의 사이트 설정에서 위치를 허용한 뒤 다시 눌러 주세요.',
+      withoutConsent:
+        '위치 기록 동의를 철회하면 권한 없이 계속할 수 있습니다. 운행 경로는 남지 않습니다.',
+      withdraw: '동의 철회하고 계속하기',
     },
     obstacles: {
       foreground: {
@@ -70,6 +73,7 @@ export const locationText = defineText({
     },
     allow: '허용하기',
     openSettings: '설정 열기',
+    switchOnIphone: '설정 › 개인정보 보호 및 보안 › 위치 서비스를 켜면 다시 기록합니다.',
     paused: '위치 기록을 일시 중지했습니다',
     resume: '다시 기록',
     stoppedAfterFourHours: '4시간이 지나 위치 기록을 멈췄습니다',
@@ -108,6 +112,9 @@ export const locationText = defineText({
       },
       onPhone: 'Allow location in the phone’s settings, then try again.',
       inBrowser: 'Allow location in the site settings beside the address bar, then try again.',
+      withoutConsent:
+        'If you withdraw your consent to recording, no permission is needed and no path is kept.',
+      withdraw: 'Withdraw consent and go on',
     },
     obstacles: {
       foreground: {
@@ -151,6 +158,8 @@ export const locationText = defineText({
     },
     allow: 'Allow',
     openSettings: 'Open settings',
+    switchOnIphone:
+      'To go on recording, turn on Settings › Privacy & Security › Location Services.',
     paused: 'Recording is paused',
     resume: 'Resume',
     stoppedAfterFourHours: 'Recording stopped after four hours',
