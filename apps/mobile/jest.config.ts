@@ -6,7 +6,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 /** Packages that ship only ES modules or uncompiled source. */
 const COMPILED = [
   '@?react-native',
-  '@?expo',
+  // The router is the largest of these, and its build is CommonJS already.
+  '@?expo(?!-router/build/)',
   'standard-navigation',
   'ky/',
   '@shopify/flash-list',

@@ -1,5 +1,5 @@
 import '@shopify/flash-list/jestSetup';
-import { AppState, Linking, PermissionsAndroid } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import * as mockDevice from './device-modules';
 import { handset as mockHandset } from './handset';
 
@@ -18,8 +18,14 @@ jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 // The map runs in a web view, which the browser tests cover.
 jest.mock('@/map/hosted-map', () => ({ HostedMap: () => null }));
+// The app uses neither, but the router's test tools would load and compile all of both.
+jest.mock('react-native-gesture-handler/jestSetup', () => ({}));
+jest.mock('react-native-reanimated', () => ({}));
 // Tests mount the screens themselves, or leave them unmounted as the system may.
 jest.mock('expo-router/entry', () => ({}));
+
+// Babel fills this in, but not in the router, which is not compiled.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
 
 Object.defineProperty(AppState, 'currentState', {
   get: () => (mockHandset.inFront ? 'active' : 'background'),
