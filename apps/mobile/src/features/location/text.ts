@@ -29,7 +29,7 @@ export const locationText = defineText({
         departure: '운행을 시작하지 않았습니다.',
       },
       onPhone: '휴대폰 설정에서 위치 권한을 허용한 뒤 다시 눌러 주세요.',
-      inBrowser: '주소창 옆의 사이트 설정에서 위치를 허용한 뒤 다시 눌러 주세요.',
+      inBrowser: '브라우저의 사이트 설정에서 위치를 허용한 뒤 다시 눌러 주세요.',
       withoutConsent:
         '위치 기록 동의를 철회하면 권한 없이 계속할 수 있습니다. 운행 경로는 남지 않습니다.',
       withdraw: '동의 철회하고 계속하기',
@@ -111,7 +111,7 @@ export const locationText = defineText({
         departure: 'The trip was not started.',
       },
       onPhone: 'Allow location in the phone’s settings, then try again.',
-      inBrowser: 'Allow location in the site settings beside the address bar, then try again.',
+      inBrowser: 'Allow location in the browser’s site settings, then try again.',
       withoutConsent:
         'If you withdraw your consent to recording, no permission is needed and no path is kept.',
       withdraw: 'Withdraw consent and go on',
