@@ -1,6 +1,7 @@
 import { createVehicle } from '@pickup/core/contract/academy';
 import { createException } from '@pickup/core/contract/exceptions';
 import { addSubstitute } from '@pickup/core/contract/routes';
+import { createClass } from '@pickup/core/contract/timetables';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { addDays, seoulDay } from '@pickup/core/seoul-time';
 import { unzipSync } from 'fflate';
@@ -39,9 +40,15 @@ export async function addBusyAcademy(server: TestServer, mark = '우리') {
     params: van.route,
     body: { userId: colleague.id, day: tomorrow },
   });
+  const lesson = await admin.call(createClass, {
+    params: { id: academy.timetableId },
+    body: { name: mark, startTime: '14:00', endTime: '15:00' },
+  });
 
   const ids = {
     timetable: [academy.timetableId],
+    class: [lesson.id],
+    stop: (await van.board()).visits.map(({ stopId }) => stopId),
     route: [van.route.id],
     student: van.students.map(({ id }) => id),
     guardian: van.students.map(({ guardians }) => guardians[0]!.id),

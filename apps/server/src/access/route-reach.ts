@@ -32,15 +32,22 @@ const isInCrew = ({ id }: Person, today: Day, duty: Duty): RawBuilder<boolean> =
         and (ended_at is null or day = ${today})
         and (select true from trip_run where trip_id = trip.id and route_id = route.id))))`;
 
+/** A crew keeps a route for a day after its timetable, for late taps, and until its trip has ended. */
+const isCurrent = (today: Day): RawBuilder<boolean> => sql`(
+  route.last_day is null or route.last_day + 1 >= ${today} or exists (
+    select from trip join trip_run on trip_id = trip.id
+    where trip.academy_id = route.academy_id and ended_at is null and trip_run.route_id = route.id))`;
+
 /** Whether the caller may work the row `route`: an administrator, or one of its chaperones. */
 export const withinReach = (caller: Person, today: Day): RawBuilder<boolean> =>
   sql`(route.deleted_at is null and (
-    ${caller.role} = 'admin' or ${isAssigned(caller, today)} or ${isInCrew(caller, today, 'chaperone')}))`;
+    ${caller.role} = 'admin'
+    or ${isCurrent(today)} and (${isAssigned(caller, today)} or ${isInCrew(caller, today, 'chaperone')})))`;
 
 /** Whether the caller may read the row `route`: its driver may too. */
 export const withinSight = (caller: Person, today: Day): RawBuilder<boolean> =>
   sql`(${withinReach(caller, today)}
-    or route.deleted_at is null and ${isInCrew(caller, today, 'driver')})`;
+    or route.deleted_at is null and ${isCurrent(today)} and ${isInCrew(caller, today, 'driver')})`;
 
 /** Whether the caller may work one of the runs that the row `trip` carries. */
 export const tripWithinReach = (caller: Person, today: Day): RawBuilder<boolean> => sql`exists (

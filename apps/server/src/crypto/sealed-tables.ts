@@ -1,3 +1,4 @@
+import { pinBinding } from './pin-cipher.ts';
 import { pointBinding } from './position-cipher.ts';
 
 /** A table whose columns `key_id`, `iv` and `cipher` hold a position, sealed with the keyring. */
@@ -18,4 +19,5 @@ export const SEALED_TABLES: SealedTable[] = [
     boundTo: pointBinding,
     outlivesPosition: false,
   },
+  { name: 'stop', primaryKey: ['id'], boundTo: pinBinding, outlivesPosition: true },
 ];

@@ -14,6 +14,7 @@ import sightings from './migrations/010-sightings.ts';
 import retentionClock from './migrations/012-retention-clock.ts';
 import timetables from './migrations/013-timetables.ts';
 import vanTrips from './migrations/014-van-trips.ts';
+import datedPlans from './migrations/015-dated-plans.ts';
 import recordingLimit from './migrations/018-recording-limit.ts';
 import incidents from './migrations/021-incidents.ts';
 import { openPool } from './pool.ts';
@@ -42,6 +43,7 @@ const MIGRATIONS = {
   '012-retention-clock': script(retentionClock),
   '013-timetables': script(timetables),
   '014-van-trips': script(vanTrips),
+  '015-dated-plans': script(datedPlans),
   '018-recording-limit': script(recordingLimit),
   '021-incidents': script(incidents),
 };

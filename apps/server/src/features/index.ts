@@ -9,7 +9,7 @@ import { privacy, startRetention } from './privacy/index.ts';
 import { review } from './review/index.ts';
 import { roster } from './roster/index.ts';
 import { runs, startEndingIdleTrips } from './runs/index.ts';
-import { timetable } from './timetable/index.ts';
+import { startBearingOutOrders, timetable } from './timetable/index.ts';
 import { tracking } from './tracking/index.ts';
 import { startWatchdog, watchdog } from './watchdog/index.ts';
 
@@ -33,6 +33,7 @@ export const WORKERS: Worker[] = [
   startWatchdog,
   startEndingIdleTrips,
   startApproaches,
+  startBearingOutOrders,
   startRetention,
   startHeartbeat,
 ];

@@ -16,6 +16,7 @@ export interface Aim {
 export function endpointsAimedAt(it: Things) {
   const at = (id: string, body?: object): Aim => ({ params: { id }, body });
   const student = { name: '학생', guardians: [{ name: '보호자', phone: '010-0000-1234' }] };
+  const lesson = { name: '1부', startTime: '14:00', endTime: '15:00' };
   const record = { query: { quarter: '2027-Q1', vehicleId: it.vehicle } };
   const api = (endpoints: Record<string, Aim | null>) =>
     Object.fromEntries(
@@ -53,6 +54,7 @@ export function endpointsAimedAt(it: Things) {
       'GET /academy': null,
       'GET /alerts': null,
       'GET /live': null,
+      'GET /me/substitutions': null,
       'POST /monitoring': null,
       'GET /plan': null,
       'GET /push/key': null,
@@ -91,13 +93,18 @@ export function endpointsAimedAt(it: Things) {
       'PUT /academy/alert-times': null,
       'POST /academy/closure-days': null,
       'DELETE /academy/closure-days': null,
+      'GET /academy/holidays': null,
       'GET /academy/link-settings': null,
       'PUT /academy/link-settings': null,
       'GET /academy/setup': null,
       'GET /access-log': null,
       'GET /alerts/watchdog': null,
+      'PUT /classes/:id': at(it.class, lesson),
+      'DELETE /classes/:id': at(it.class),
       'GET /exceptions': null,
       'PUT /guardians/link-consent': { body: { guardianIds: [it.guardian], granted: false } },
+      'GET /missed-edits': null,
+      'POST /missed-edits/dismissal': null,
       'GET /notices/counts': null,
       'GET /notices/export': null,
       'GET /notices/gateway': null,
@@ -106,6 +113,7 @@ export function endpointsAimedAt(it: Things) {
       'POST /routes': { body: { name: '노선', chaperoneIds: [it.user] } },
       'PATCH /routes/:id': at(it.route, { name: '노선' }),
       'DELETE /routes/:id': at(it.route),
+      'GET /routes/:id/habits': at(it.route),
       'POST /routes/:id/substitutes': at(it.route, { userId: it.user, day: it.day }),
       'DELETE /routes/:id/substitutes/:userId/:day': {
         params: { id: it.route, userId: it.user, day: it.day },
@@ -120,6 +128,9 @@ export function endpointsAimedAt(it: Things) {
       'DELETE /staff/:id': at(it.user),
       'PUT /staff/:id/role': at(it.user, { role: 'admin' }),
       'DELETE /staff/:id/sessions': at(it.user),
+      'GET /stops': null,
+      'POST /stops': null,
+      'PATCH /stops/:id': at(it.stop, { pin: { lat: 37.5, lng: 127 } }),
       'POST /students': { body: { ...student, rides: [{ routeId: it.route }] } },
       'GET /students/deleted': null,
       'GET /students/export': null,
@@ -131,13 +142,13 @@ export function endpointsAimedAt(it: Things) {
       'GET /students/:id/personal-data': at(it.student),
       'DELETE /students/:id/personal-data': at(it.student),
       'GET /substitutes': null,
+      'POST /substitutes': { body: { absentId: it.user, userId: it.user, day: it.day } },
+      'DELETE /substitutes/:userId/:day': { params: { userId: it.user, day: it.day } },
       'GET /timetables': null,
-      'POST /timetables': null,
-      'POST /timetables/:id/classes': at(it.timetable, {
-        name: '1부',
-        startTime: '14:00',
-        endTime: '15:00',
-      }),
+      'POST /timetables': { body: { name: '방학', fromDay: it.day, copyOf: it.timetable } },
+      'PATCH /timetables/:id': at(it.timetable, { name: '1학기' }),
+      'DELETE /timetables/:id': at(it.timetable),
+      'POST /timetables/:id/classes': at(it.timetable, lesson),
       'GET /today': null,
       'GET /today/students/:id': at(it.student),
       'GET /today/vans': null,

@@ -82,6 +82,17 @@ export const updateAcademy = endpoint({
   response: Academy,
 });
 
+export const Holiday = z.object({ day: Day, name: z.string() });
+export type Holiday = z.infer<typeof Holiday>;
+
+export const listHolidays = endpoint({
+  method: 'GET',
+  path: '/academy/holidays',
+  access: 'admin',
+  summary: 'Korea’s public holidays from today, as far as they have been announced',
+  response: z.array(Holiday),
+});
+
 export const addClosure = endpoint({
   method: 'POST',
   path: '/academy/closure-days',

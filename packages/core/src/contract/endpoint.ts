@@ -28,10 +28,19 @@ export const endpoint = <const E extends Endpoint>(definition: E): E => definiti
 type Part = 'params' | 'query' | 'body';
 type Upload<E> = E extends { upload: object } ? { file: Uint8Array<ArrayBuffer> } : unknown;
 
+type Parts<E> = { [P in Part & keyof E]: z.input<E[P]> };
+
+/** `'query'` where none of a query's fields is required. */
+type Omissible<E> = E extends { query: infer Query }
+  ? Partial<z.input<Query>> extends z.input<Query>
+    ? 'query'
+    : never
+  : never;
+
 /** What a client passes. */
-export type CallInput<E extends Endpoint> = Upload<E> & {
-  [P in Part & keyof E]: z.input<E[P]>;
-};
+export type CallInput<E extends Endpoint> = Upload<E> &
+  Omit<Parts<E>, Omissible<E>> &
+  Partial<Parts<E>>;
 
 /** What a handler receives, validated and normalised. */
 export type ParsedInput<E extends Endpoint> = Upload<E> & {
@@ -41,7 +50,9 @@ export type ParsedInput<E extends Endpoint> = Upload<E> & {
 /** The input as an argument list, empty for an endpoint that takes nothing. */
 export type CallArguments<E extends Endpoint> = keyof CallInput<E> extends never
   ? []
-  : [input: CallInput<E>];
+  : Partial<CallInput<E>> extends CallInput<E>
+    ? [input?: CallInput<E>]
+    : [input: CallInput<E>];
 
 export type Answer<E extends Endpoint> = E extends { response: z.ZodType }
   ? z.output<E['response']>

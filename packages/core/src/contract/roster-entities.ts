@@ -64,6 +64,9 @@ export const Ride = z.object({
   weekdays: z.array(Weekday),
   /** False while the weekdays are only the default of all seven. */
   weekdaysStated: z.boolean(),
+  /** Set where the child's week changes on a day within the timetable. */
+  fromDay: Day.nullish(),
+  toDay: Day.nullish(),
 });
 export type Ride = z.infer<typeof Ride>;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { OnDay } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Name, TimeOfDay } from './fields.ts';
 import { Direction, Route, WeekdayTime } from './roster-entities.ts';
@@ -16,7 +17,8 @@ export const VisitInput = z.object({
 });
 export type VisitInput = z.infer<typeof VisitInput>;
 
-const RouteFields = z.object({
+/** All that can be set of a route, but for its visits. */
+export const RouteDetails = z.object({
   name: Name,
   chaperoneIds: z.array(Id).max(100),
   active: z.boolean(),
@@ -27,6 +29,14 @@ const RouteFields = z.object({
   bringsClassId: Id.nullable(),
   takesHomeClassId: Id.nullable(),
   ridersConfirmed: z.boolean(),
+});
+
+const FromDay = Day.describe(
+  'A later day from which this holds. It is done in a timetable that begins then, which is copied if there is none, and whose routes have ids of their own.',
+);
+
+const RouteFields = RouteDetails.extend({
+  fromDay: FromDay,
   /** In driving order. A visit that a child uses stays, even if it is left out here. */
   visits: z.array(VisitInput).max(MAX_STOPS),
   /** The same by names alone. A name given twice is a stop visited twice. */
@@ -50,14 +60,34 @@ export type RouteChange = z.infer<typeof RouteChange>;
 
 const VersionedRoute = Route.extend({ version: Version });
 
+/** Where a route's latest runs differ from its plan. */
+export const RouteHabits = z.object({
+  /** The visits to which the van usually comes at another time than the planned one, if any is. */
+  usualTimes: z.array(z.object({ visitId: Id, time: TimeOfDay })),
+  /** The ids of its visits as they are driven; null if that is as planned, or not known. */
+  usualOrder: z.array(Id).nullable(),
+});
+export type RouteHabits = z.infer<typeof RouteHabits>;
+
 export const Substitute = z.object({ routeId: Id, userId: Id, userName: z.string(), day: Day });
 export type Substitute = z.infer<typeof Substitute>;
+
+/** A run that someone has been given as a substitute. */
+export const Substitution = z.object({
+  day: Day,
+  routeId: Id,
+  routeName: z.string(),
+  departureTime: TimeOfDay.nullable(),
+  vehicleId: Id.nullable(),
+});
+export type Substitution = z.infer<typeof Substitution>;
 
 export const listRoutes = endpoint({
   method: 'GET',
   path: '/routes',
   access: 'staff',
-  summary: 'The caller’s routes in today’s timetable, in the order of the day',
+  summary: 'The caller’s routes in the timetable of a day, today by default, by departure',
+  query: OnDay,
   response: z.array(VersionedRoute),
 });
 
@@ -86,6 +116,17 @@ export const deleteRoute = endpoint({
   access: 'admin',
   summary: 'Delete a route that is not on a trip; its students and past trips stay',
   params: ById,
+  query: z.object({ fromDay: FromDay.optional() }),
+});
+
+export const getRouteHabits = endpoint({
+  method: 'GET',
+  path: '/routes/:id/habits',
+  access: 'admin',
+  summary:
+    'The times and the order that a route’s latest runs show, where they differ from its plan',
+  params: ById,
+  response: RouteHabits,
 });
 
 export const listSubstitutes = endpoint({
@@ -103,6 +144,31 @@ export const addSubstitute = endpoint({
   summary: 'Give a member of staff a route for one day',
   params: ById,
   body: z.object({ userId: Id, day: Day }),
+});
+
+export const coverDay = endpoint({
+  method: 'POST',
+  path: '/substitutes',
+  access: 'admin',
+  summary: 'Give a member of staff every route that an absent chaperone has on one day',
+  body: z.object({ absentId: Id, userId: Id, day: Day }),
+  response: z.object({ routeIds: z.array(Id) }),
+});
+
+export const uncoverDay = endpoint({
+  method: 'DELETE',
+  path: '/substitutes/:userId/:day',
+  access: 'admin',
+  summary: 'Take back every route that a substitute has on one day',
+  params: z.object({ userId: Id, day: Day }),
+});
+
+export const listOwnSubstitutions = endpoint({
+  method: 'GET',
+  path: '/me/substitutions',
+  access: 'staff',
+  summary: 'The runs that the caller has as a substitute after today, without their children',
+  response: z.array(Substitution),
 });
 
 export const removeSubstitute = endpoint({

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { MUTABLE_TYPES } from '../runs/taps.ts';
 import { EVERY_DAY, inWeekOrder, shareADay } from '../timetable/weekdays.ts';
+import { OnDay } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Id, line, Name, TypedMobile, Weekday } from './fields.ts';
+import { ById, Day, Id, line, Name, TypedMobile, Weekday } from './fields.ts';
 import { Direction, Student } from './roster-entities.ts';
 import { Version } from './version.ts';
 
@@ -83,19 +84,31 @@ export const StudentInput = z.object({
       ),
     )
     .default([]),
+  day: Day.optional().describe('The day whose rides were read and edited; today by default'),
+  fromDay: Day.optional().describe(
+    'The day from which the change of rides holds; `day` by default. All else changes at once.',
+  ),
 });
 export type StudentInput = z.output<typeof StudentInput>;
 
 export const StudentChange = StudentInput.extend({ version: Version.optional() });
 export type StudentChange = z.output<typeof StudentChange>;
 
-const VersionedStudent = Student.extend({ version: Version });
+/** With the rides that hold on one day. */
+export const StudentOnDay = Student.extend({
+  /** The next day on which their week changes within that day's timetable. */
+  ridesChangeOn: Day.nullable(),
+});
+export type StudentOnDay = z.infer<typeof StudentOnDay>;
+
+const VersionedStudent = StudentOnDay.extend({ version: Version });
 
 export const listStudents = endpoint({
   method: 'GET',
   path: '/students',
   access: 'staff',
   summary: 'The academy’s students by name; for a chaperone, those of their routes',
+  query: OnDay,
   response: z.array(VersionedStudent),
 });
 
@@ -113,6 +126,7 @@ export const getStudent = endpoint({
   access: 'staff',
   summary: 'One student',
   params: ById,
+  query: OnDay,
   response: VersionedStudent,
 });
 

@@ -21,6 +21,26 @@ export const rosterErrors = {
     en: 'There is already a timetable for these dates. Change that one instead.',
     ko: '같은 기간의 시간표가 이미 있습니다. 그 시간표를 고쳐 주세요.',
   },
+  first_timetable: {
+    status: 409,
+    en: 'The first timetable holds whenever no other does, so it has no dates and cannot be deleted.',
+    ko: '첫 시간표는 다른 시간표가 없는 날에 쓰이므로, 기간을 정하거나 삭제할 수 없습니다.',
+  },
+  too_many_timetables: {
+    status: 409,
+    en: 'There are 30 timetables ahead already. Delete one, or use one of their first days.',
+    ko: '예정된 시간표가 이미 30개입니다. 하나를 삭제하거나, 이미 있는 시간표의 첫날을 골라 주세요.',
+  },
+  differs_on_that_day: {
+    status: 409,
+    en: 'That day’s timetable lacks this route, or has it otherwise. Open that timetable and make the change there.',
+    ko: '그날의 시간표에는 이 노선이 없거나 내용이 다릅니다. 그 시간표를 열어서 고쳐 주세요.',
+  },
+  nothing_to_cover: {
+    status: 409,
+    en: 'They have no route on that day.',
+    ko: '그날 맡은 노선이 없습니다.',
+  },
   day_passed: {
     status: 400,
     en: 'That day has passed. Choose today or a later day.',

@@ -1,7 +1,7 @@
 import type { Attendance, RunPlan } from '../contract/plan.ts';
 import type { DayException, Direction, Ride, Route } from '../contract/roster-entities.ts';
 import { weekdayOf } from '../seoul-time.ts';
-import { timetableOn, type CalendarDay } from './calendar.ts';
+import { covers, timetableOn, type CalendarDay } from './calendar.ts';
 import { departureOn, shiftVisits } from './times.ts';
 import { findVisit } from './visits.ts';
 
@@ -46,7 +46,7 @@ export function planRun(route: Route, calendar: CalendarDay): RunPlan {
 export function expectationOf(child: Schedule, run: RunPlan): Expectation {
   const { route, day } = run;
   const exceptions = child.exceptions.filter((exception) => bearsOn(exception, run));
-  const rides = child.rides.filter(({ routeId }) => routeId === route.id);
+  const rides = child.rides.filter((ride) => ride.routeId === route.id && covers(ride, day));
   const usualRide = rides.find(({ weekdays }) => weekdays.includes(weekdayOf(day)));
   const otherRide = exceptions.findLast(
     ({ kind, routeId }) => kind === 'other_ride' && routeId === route.id,

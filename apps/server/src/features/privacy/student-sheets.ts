@@ -23,7 +23,10 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
         join.onRef('visit.id', '=', 'visitId').onRef('visit.routeId', '=', 'route.id'),
       )
       .leftJoin('stop', 'stop.id', 'stopId')
+      .innerJoin('timetable', 'timetable.id', 'timetableId')
       .select(['route.name', 'stop.name as stopName', 'weekdays'])
+      .select(({ fn }) => fn.coalesce('ride.fromDay', 'timetable.fromDay').as('fromDay'))
+      .select(({ fn }) => fn.coalesce('ride.toDay', 'timetable.toDay').as('toDay'))
       .where('studentId', '=', id)
       .execute(),
     db
@@ -66,6 +69,8 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       노선: ({ name }) => name,
       '승하차 장소': ({ stopName }) => stopName,
       요일: ({ weekdays }) => formatWeekdays(weekdays, 'ko'),
+      첫날: ({ fromDay }) => fromDay,
+      '마지막 날': ({ toDay }) => toDay,
     }),
     sheetOf('결석과 메모', exceptions, {
       구분: ({ kind }) => EXCEPTIONS[kind],

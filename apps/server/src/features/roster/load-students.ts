@@ -1,17 +1,20 @@
 import type { Student } from '@pickup/core/contract/roster-entities';
+import type { StudentOnDay } from '@pickup/core/contract/students';
 import type { GuardianRecord } from '@pickup/core/roster/merge-student';
 import type { Day } from '@pickup/core/seoul-time';
+import { turningDays } from '@pickup/core/timetable/calendar';
+import { ridesOn } from '@pickup/core/timetable/carry/rides';
 import { sql, type RawBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
 import { routesOfDay, studentIdsInSight } from '../runs/index.ts';
-import { inTimetableOf, loadCalendar, selectRides } from '../timetable/index.ts';
+import { inTimetableOf, loadCalendar, routesOn, selectRides } from '../timetable/index.ts';
 
 type Owned<Part> = Part & { studentId: string };
-type WholeStudent = Omit<Student, 'guardians'> & { guardians: GuardianRecord[] };
+export type WholeStudent = Omit<StudentOnDay, 'guardians'> & { guardians: GuardianRecord[] };
 
 /**
- * These students, or all, with deleted ones, removed guardians, and their rides in a day's timetable.
+ * These students, or all, with deleted ones, removed guardians, and their rides as they are on a day.
  * The three tables are joined here, since just after a large import PostgreSQL's statistics would plan a slow join.
  */
 export async function loadWholeStudents(
@@ -40,41 +43,52 @@ export async function loadWholeStudents(
   ]);
   const guardiansOf = Map.groupBy(guardians.rows, ({ studentId }) => studentId);
   const ridesOf = Map.groupBy(rides.rows, ({ studentId }) => studentId);
-  return students.rows.map((student) => ({
-    ...student,
-    guardians: guardiansOf.get(student.id) ?? [],
-    rides: ridesOf.get(student.id) ?? [],
-  }));
+  return students.rows.map((student) => {
+    const inTimetable = ridesOf.get(student.id) ?? [];
+    return {
+      ...student,
+      guardians: guardiansOf.get(student.id) ?? [],
+      rides: ridesOn(inTimetable, day),
+      ridesChangeOn: turningDays(inTimetable, day)[0] ?? null,
+    };
+  });
 }
 
-export const asShown = (student: WholeStudent): Student => ({
+export const asShown = (student: WholeStudent): StudentOnDay => ({
   ...student,
   guardians: student.guardians.filter(({ removed }) => !removed),
 });
 
-const loadShown = async (db: Db, day: Day, ids?: readonly string[]): Promise<Student[]> =>
+const loadShown = async (db: Db, day: Day, ids?: readonly string[]): Promise<StudentOnDay[]> =>
   (await loadWholeStudents(db, day, ids)).map(asShown);
 
 /**
  * The students whom the caller may see, or just the one with `id`. A chaperone sees the children
- * on their own boards, and only the rides on their own routes.
+ * on their own boards today, and only the rides on their own routes.
  */
 export async function loadStudents(
   db: Db,
   caller: Staff,
   today: Day,
   id?: string,
-): Promise<Student[]> {
+  day = today,
+): Promise<StudentOnDay[]> {
   const only = id ? [id] : undefined;
   if (caller.role === 'admin')
-    return (await loadShown(db, today, only)).filter(({ deleted }) => !deleted);
+    return (await loadShown(db, day, only)).filter(({ deleted }) => !deleted);
 
   const routes = await routesOfDay(db, caller, await loadCalendar(db, today));
-  const own = routes.map((route) => route.id);
-  const inSight = await studentIdsInSight(db, own, today);
+  const inSight = await studentIdsInSight(
+    db,
+    routes.map((route) => route.id),
+    today,
+  );
+  const routesThen =
+    day === today ? routes : await routesOn(db, caller, today, await loadCalendar(db, day));
+  const own = routesThen.map((route) => route.id);
   const students = await loadShown(
     db,
-    today,
+    day,
     inSight.filter((it) => !id || it === id),
   );
   return students.map((student) => ({

@@ -9,14 +9,13 @@ import type { Db } from '../../db/database.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
 import type { Tables } from '../../db/tables.ts';
 import {
+  changeRides,
   removeExceptionsOf,
   removeRidesOf,
-  selectRides,
-  setRides,
-  timetableIdOn,
   withKnownDetails,
 } from '../timetable/index.ts';
 import { recordLinkConsent, type Author } from './link-consent.ts';
+import { loadWholeStudents } from './load-students.ts';
 import { refuseStaleStudent } from './stale-saves.ts';
 
 const columnsOf = ({
@@ -81,7 +80,8 @@ async function setGuardiansAndRides(
   author: Author,
 ): Promise<void> {
   await setGuardians(db, id, input, author);
-  await setRides(db, await timetableIdOn(db, seoulDay(author.at)), [{ id, rides: input.rides }]);
+  const { day, fromDay, rides } = input;
+  await changeRides(db, { today: seoulDay(author.at), day, fromDay }, [{ id, rides }]);
 }
 
 export async function addStudent(db: Db, input: StudentInput, author: Author): Promise<string> {
@@ -112,10 +112,11 @@ export async function saveStudent(
   author: Author,
 ): Promise<void> {
   await lockRoster(db);
-  await refuseStaleStudent(db, seoulDay(author.at), id, input);
+  const students = await loadWholeStudents(db, input.day ?? seoulDay(author.at), [id]);
+  const student = found(students.find(({ deleted }) => !deleted));
+  refuseStaleStudent(student, input);
   await changeStudent(db, id, columnsOf(input));
-  const { rows: knownRides } = await selectRides(sql`student_id = ${id}`).execute(db);
-  const rides = input.rides.map((ride) => withKnownDetails(ride, knownRides));
+  const rides = input.rides.map((ride) => withKnownDetails(ride, student.rides));
   await setGuardiansAndRides(db, id, { ...input, rides }, author);
 }
 

@@ -1,4 +1,4 @@
-import { ApiError, found } from '@pickup/core/api-error';
+import { ApiError } from '@pickup/core/api-error';
 import { Student } from '@pickup/core/contract/roster-entities';
 import type { StudentChange } from '@pickup/core/contract/students';
 import type { GuardianRecord } from '@pickup/core/roster/merge-student';
@@ -6,7 +6,7 @@ import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { requireVersion, versionOf } from '../../http/version.ts';
-import { asShown, loadWholeStudents } from './load-students.ts';
+import { asShown, loadWholeStudents, type WholeStudent } from './load-students.ts';
 
 function bringsBack(
   { phone, linkConsent }: StudentChange['guardians'][number],
@@ -19,13 +19,10 @@ function bringsBack(
 }
 
 /** A save with no version may be of any age, so it cannot undo a withdrawal or a removal. */
-export async function refuseStaleStudent(
-  db: Db,
-  day: Day,
-  id: string,
+export function refuseStaleStudent(
+  student: WholeStudent,
   { version, guardians }: StudentChange,
-): Promise<void> {
-  const student = found((await loadWholeStudents(db, day, [id])).find(({ deleted }) => !deleted));
+): void {
   requireVersion(Student, asShown(student), version);
   if (version === undefined && guardians.some((sent) => bringsBack(sent, student.guardians))) {
     throw new ApiError(

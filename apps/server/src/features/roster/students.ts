@@ -8,6 +8,7 @@ import {
   listStudents,
   setLinkConsent,
   updateStudent,
+  type StudentOnDay,
 } from '@pickup/core/contract/students';
 import type { Versioned } from '@pickup/core/contract/version';
 import type { Day } from '@pickup/core/seoul-time';
@@ -26,14 +27,18 @@ async function showStudent(
   caller: Staff,
   today: Day,
   id: string,
-): Promise<Versioned<Student>> {
-  const [student] = await loadStudents(db, caller, today, id);
+  day?: Day,
+): Promise<Versioned<StudentOnDay>> {
+  const [student] = await loadStudents(db, caller, today, id, day);
   return withVersion(Student, found(student));
 }
 
 export const students: Feature = (api) => {
-  api.serve(listStudents, async ({ caller, today, inAcademy }) => {
-    const listed = await inAcademy((db) => loadStudents(db, caller, today), 'snapshot');
+  api.serve(listStudents, async ({ query, caller, today, inAcademy }) => {
+    const listed = await inAcademy(
+      (db) => loadStudents(db, caller, today, undefined, query.day || today),
+      'snapshot',
+    );
     return listed.map((student) => withVersion(Student, student));
   });
 
@@ -41,21 +46,21 @@ export const students: Feature = (api) => {
     inAcademy((db) => loadDeletedStudents(db, today), 'snapshot'),
   );
 
-  api.serve(getStudent, ({ params, caller, today, inAcademy }) =>
-    inAcademy((db) => showStudent(db, caller, today, params.id), 'snapshot'),
+  api.serve(getStudent, ({ params, query, caller, today, inAcademy }) =>
+    inAcademy((db) => showStudent(db, caller, today, params.id, query.day || today), 'snapshot'),
   );
 
   api.serve(createStudent, ({ body, caller, now, today, inAcademy }) =>
     inAcademy(async (db) => {
       const id = await addStudent(db, body, { actor: caller, at: now });
-      return showStudent(db, caller, today, id);
+      return showStudent(db, caller, today, id, body.day);
     }),
   );
 
   api.serve(updateStudent, ({ params: { id }, body, caller, now, today, inAcademy }) =>
     inAcademy(async (db) => {
       await saveStudent(db, id, body, { actor: caller, at: now });
-      return showStudent(db, caller, today, id);
+      return showStudent(db, caller, today, id, body.day);
     }),
   );
 

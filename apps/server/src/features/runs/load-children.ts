@@ -6,13 +6,19 @@ import { departureOn } from '@pickup/core/timetable/times';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
-import { calendarOf, calendarSelects, selectExceptions, selectRides } from '../timetable/index.ts';
+import {
+  calendarOf,
+  calendarSelects,
+  notEndedBy,
+  selectExceptions,
+  selectRides,
+} from '../timetable/index.ts';
 
 type Owned<Part> = Part & { studentId: string };
 
 /** The ids of the children whom these routes' boards may list on a day. */
 export const listedOn = (routeIds: readonly string[], day: Day): RawBuilder<string[]> => sql`array(
-  select student_id from ride where route_id = any(${routeIds})
+  select student_id from ride where route_id = any(${routeIds}) and ${notEndedBy(day)}
   union
   select student_id from day_exception
   where route_id = any(${routeIds}) and kind = 'other_ride' and to_day = ${day}
@@ -44,7 +50,7 @@ export async function loadChildren(
     guardians: sql<Owned<Guardian>>`
       select student_id, id, name, phone, muted_types, link_consent_at is not null as link_consent
       from guardian where ${theirs} and removed_at is null order by position`,
-    rides: selectRides(theirs),
+    rides: selectRides(sql`${theirs} and ${notEndedBy(day)}`),
     exceptions: selectExceptions(day, theirs),
     events: sql<Owned<ChildEvent> & Pick<Route, 'weekdayTimes'>>`
       select student_id, id, type, route_id, day, run_day, occurred_at, direction, visit_id,

@@ -4,6 +4,7 @@ import {
   deleteVehicle,
   getAcademy,
   getSetup,
+  listHolidays,
   removeClosure,
   updateAcademy,
   updateVehicle,
@@ -37,6 +38,16 @@ test('nobody is expected on a closure day', async () => {
   await admin.call(removeClosure, { query: { fromDay: '2027-03-08', toDay: '2027-03-09' } });
   expect(await admin.call(listRuns)).toMatchObject({ closed: false, runs: [{ expected: 1 }] });
   expect(await admin.call(getAcademy)).toMatchObject({ closureDays: ['2027-03-10'] });
+});
+
+test('the coming public holidays are offered, with the days that stand in for a weekend’s', async () => {
+  const { admin } = await addAcademy(server);
+  const holidays = (await admin.call(listHolidays)).filter(({ day }) => day < '2028');
+  expect(holidays[0]).toEqual({ day: '2027-05-01', name: '노동절' });
+  const standIns = holidays.filter(({ name }) => name.startsWith('대체공휴일'));
+  expect(standIns.map(({ day }) => day.slice(5)).join(' ')).toBe(
+    '05-03 07-19 08-16 10-04 10-11 12-27',
+  );
 });
 
 test('a deleted vehicle leaves its routes without one', async () => {

@@ -4,6 +4,7 @@ import {
   addClosure,
   getAcademy,
   getSetup,
+  listHolidays,
   removeClosure,
   updateAcademy,
   type Academy,
@@ -14,6 +15,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { requireVersion, withVersion } from '../../http/version.ts';
+import { holidaysFrom } from './holidays.ts';
 import { loadVehicles } from './vehicles.ts';
 
 async function loadAcademy(db: Db, today: Day): Promise<Academy> {
@@ -32,7 +34,7 @@ async function loadAcademy(db: Db, today: Day): Promise<Academy> {
 export function serveAcademy(api: Api): void {
   api.serve(getAcademy, ({ today, inAcademy }) => inAcademy((db) => loadAcademy(db, today)));
 
-  api.serve(getSetup, async ({ inAcademy }) => {
+  api.serve(getSetup, async ({ today, inAcademy }) => {
     const { rows } = await inAcademy((db) =>
       sql<Answer<typeof getSetup>>`
         select exists (select from student) as roster,
@@ -41,7 +43,7 @@ export function serveAcademy(api: Api): void {
           (select max(day) is not null from trip) or (
             select every(exists (select from assignment where route_id = route.id)
               or exists (select from crew_member where vehicle_id = route.vehicle_id and duty = 'chaperone')) is true
-            from route where deleted_at is null and active
+            from route where deleted_at is null and active and (last_day is null or last_day >= ${today})
           ) as routes`.execute(db),
     );
     return found(rows[0]);
@@ -59,6 +61,8 @@ export function serveAcademy(api: Api): void {
       return loadAcademy(db, today);
     }),
   );
+
+  api.serve(listHolidays, ({ today }) => holidaysFrom(today));
 
   api.serve(addClosure, ({ body: { fromDay, toDay }, inAcademy }) =>
     inAcademy((db) =>

@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { inOrder } from '../../db/in-order.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
+import { classCounterpart } from './copy.ts';
 import { setChaperones } from './crews.ts';
 import { selectRoutes } from './select-routes.ts';
 import { requireVehicle } from './vehicles.ts';
@@ -45,9 +46,12 @@ async function refuseOnTrip(db: Db, routeId: string): Promise<void> {
   if (trip) throw new ApiError('route_on_trip');
 }
 
-async function requireClass(db: Db, { timetableId }: Route, id: string): Promise<void> {
-  const classes = db.selectFrom('class').select('id').where('timetableId', '=', timetableId);
-  found(await classes.where('id', '=', id).executeTakeFirst());
+async function noteRetiming(db: Db, before: Route, after: Route): Promise<void> {
+  const timesOf = (route: Route): unknown => [route.departureTime, route.weekdayTimes];
+  if (isDeepStrictEqual(timesOf(before), timesOf(after))) return;
+  await sql`
+    update route set retimed_after = (select max(day) from event where route_id = route.id)
+    where id = ${after.id}`.execute(db);
 }
 
 /** Changes a route that `holdRoute` holds. */
@@ -60,8 +64,9 @@ export async function changeRoute(
   const { chaperoneIds, visits, stops, renamedStops, weekdayTimes, ...fields } = change;
   if (fields.active === false) await refuseOnTrip(db, id);
   if (fields.vehicleId) await requireVehicle(db, fields.vehicleId);
-  if (fields.bringsClassId) await requireClass(db, route, fields.bringsClassId);
-  if (fields.takesHomeClassId) await requireClass(db, route, fields.takesHomeClassId);
+  for (const field of ['bringsClassId', 'takesHomeClassId'] as const) {
+    fields[field] &&= found(await classCounterpart(db, fields[field], route.timetableId));
+  }
   if (chaperoneIds) await setChaperones(db, id, chaperoneIds);
   if (renamedStops)
     await renameStops(db, route, new Map(renamedStops.map((it) => [it.from, it.to])));
@@ -72,6 +77,7 @@ export async function changeRoute(
     .execute();
 
   const changed = await holdRoute(db, id);
+  await noteRetiming(db, route, changed);
   const known = shiftVisits(changed.visits, route.departureTime, changed.departureTime);
   // A route that was read, edited and sent back has both lists, and the edited one holds.
   const onlyStopsEdited =

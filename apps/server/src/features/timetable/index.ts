@@ -1,12 +1,17 @@
 import type { Feature } from '../../http/feature.ts';
 import { serveAcademy } from './academy.ts';
+import { serveClasses } from './classes.ts';
+import { serveHabits } from './habits.ts';
+import { serveMissedEdits } from './missed-edits.ts';
 import { servePlan } from './plan.ts';
 import { serveRoutes } from './routes.ts';
+import { serveStops } from './stop-pins.ts';
 import { serveSubstitutes } from './substitutes.ts';
-import { serveTimetables } from './timetables.ts';
+import { serveTimetables } from './timetable-endpoints.ts';
 import { serveVehicles } from './vehicles.ts';
 
 export { calendarOf, calendarSelects, loadCalendar } from './calendar.ts';
+export { changeRides } from './change-rides.ts';
 export { addRoutes } from './change-route.ts';
 export { dismissFromCrews } from './crews.ts';
 export {
@@ -19,17 +24,23 @@ export {
   undoGuardianAbsences,
   type ExceptionDraft,
 } from './exceptions.ts';
-export { removeRidesOf, selectRides, setRides, withKnownDetails } from './rides.ts';
-export { inTimetableOf, routesOn, selectRoutes } from './select-routes.ts';
+export { startBearingOutOrders } from './habits.ts';
+export { notEndedBy, removeRidesOf, selectRides, setRides, withKnownDetails } from './rides.ts';
+export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
+export { pinnedPositions } from './stop-pins.ts';
 export { forgetStopsOf } from './stops.ts';
-export { timetableIdOn } from './timetables.ts';
+export { copyTimetable, removeTimetable, requireRoomAhead, timetableIdOn } from './timetables.ts';
 export { requireVehicle } from './vehicles.ts';
 
-export const timetable: Feature = (api) => {
+export const timetable: Feature = (api, services) => {
   serveAcademy(api);
   serveVehicles(api);
   serveTimetables(api);
+  serveClasses(api);
+  serveMissedEdits(api);
   serveRoutes(api);
+  serveHabits(api);
+  serveStops(api, services);
   serveSubstitutes(api);
   servePlan(api);
 };

@@ -1,21 +1,36 @@
 import { found } from '@pickup/core/api-error';
 import type { Ride, Route } from '@pickup/core/contract/roster-entities';
 import type { RideInput } from '@pickup/core/contract/students';
+import type { Day } from '@pickup/core/seoul-time';
+import { joinWeekdays } from '@pickup/core/timetable/carry/week';
 import { findVisit } from '@pickup/core/timetable/visits';
 import { EVERY_DAY, shareADay } from '@pickup/core/timetable/weekdays';
 import { sql, type RawBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import { inOrder } from '../../db/in-order.ts';
+import { forgetMissedEdits } from './missed-edits.ts';
 import { selectRoutes } from './select-routes.ts';
 import { writeVisits, type VisitDraft } from './visits.ts';
 
-/** The rows of `ride` that meet a condition, each with its stop's name. */
+export interface ChildRides<Known = RideInput> {
+  id: string;
+  rides: readonly Known[];
+}
+
+/** Whether the row `ride` holds on a day, or will later. */
+export const notEndedBy = (day: Day): RawBuilder<boolean> =>
+  sql`(ride.to_day is null or ride.to_day >= ${day})`;
+
+/**
+ * The rows of `ride` that meet a condition, each with its stop's name. They may be of several
+ * weeks of one child: `ridesOn` picks those of a day.
+ */
 export const selectRides = (
   condition: RawBuilder<unknown>,
 ): RawBuilder<Ride & { studentId: string }> => sql`
   select student_id, route_id, visit_id, direction, to_json(weekdays) as weekdays, weekdays_stated,
-    coalesce((
+    from_day, to_day, coalesce((
       select name from visit join stop on stop.id = stop_id
       where route_id = ride.route_id and visit.id = visit_id), stop_name) as stop_name
   from ride where ${condition}`;
@@ -76,45 +91,68 @@ export function withKnownDetails(ride: RideInput, knownRides: readonly Ride[]): 
   return { direction, visitId: turnsRound ? null : visitId, weekdaysStated, ...ride };
 }
 
-/** Replaces these children's rides in one timetable. Hold the roster's lock. */
+/** Finds each ride's visit on its route, and adds the visits that are new. */
+export async function placeRides(
+  db: Db,
+  routes: readonly Route[],
+  children: readonly ChildRides[],
+): Promise<{ id: string; rides: Ride[] }[]> {
+  const { visitIdOf, added } = visitFinder(routes);
+  const place = (ride: RideInput): Ride => ({
+    routeId: ride.routeId,
+    visitId: visitIdOf(ride),
+    stopName: ride.stopName,
+    direction: ride.direction ?? null,
+    weekdays: ride.weekdays ?? [...EVERY_DAY],
+    weekdaysStated: areWeekdaysStated(ride),
+  });
+  // Two rides can turn out to be one, as when only one of them names its visit.
+  const placed = children.map(({ id, rides }) => ({ id, rides: joinWeekdays(rides.map(place)) }));
+  await writeVisits(db, added);
+  return placed;
+}
+
+/** Replaces these children's rides in these timetables. */
+export async function writeRides(
+  db: Db,
+  timetableIds: readonly string[],
+  children: readonly ChildRides<Ride>[],
+): Promise<void> {
+  const rows = children.flatMap(({ id, rides }) =>
+    rides.map((ride) => ({ ...ride, id, weekdaysStated: areWeekdaysStated(ride) })),
+  );
+  const remove = sql`
+    delete from ride
+    where student_id in (select unnest(${children.map(({ id }) => id)}::uuid[]))
+      and (select timetable_id from route where id = route_id) = any(${timetableIds})`;
+  const add = sql`
+    insert into ride (stop_name, student_id, route_id, visit_id, direction, weekdays,
+      weekdays_stated, from_day, to_day)
+    select case when "visitId" is null then "stopName" else '' end, id, "routeId", "visitId",
+      direction, weekdays, "weekdaysStated", "fromDay", "toDay"
+    from json_to_recordset(${JSON.stringify(rows)}) as ("stopName" text, id uuid, "routeId" uuid,
+      "visitId" uuid, direction text, weekdays smallint[], "weekdaysStated" boolean,
+      "fromDay" date, "toDay" date)`;
+  await inOrder(
+    () => remove.execute(db),
+    () => add.execute(db),
+  );
+}
+
+/**
+ * Replaces all that these children have in one timetable, whatever its dates, and tells no other
+ * timetable. For an edit, use `changeRides`. Hold the roster's lock.
+ */
 export async function setRides(
   db: Db,
   timetableId: string,
-  children: readonly { id: string; rides: readonly RideInput[] }[],
+  children: readonly ChildRides[],
 ): Promise<void> {
   const routes = await selectRoutes(db)
     .where('timetableId', '=', timetableId)
     .where('deletedAt', 'is', null)
     .execute();
-  const { visitIdOf, added } = visitFinder(routes);
-  const rows = children.flatMap(({ id, rides }) =>
-    rides.map((ride) => ({
-      student: id,
-      route: ride.routeId,
-      visit: visitIdOf(ride),
-      direction: ride.direction,
-      weekdays: ride.weekdays ?? EVERY_DAY,
-      stated: areWeekdaysStated(ride),
-    })),
-  );
-
-  await writeVisits(db, added);
-  const remove = sql`
-    delete from ride
-    where student_id in (select unnest(${children.map(({ id }) => id)}::uuid[]))
-      and (select timetable_id from route where id = route_id) = ${timetableId}`;
-  // Two rides can turn out to be one, as when only one of them names its visit.
-  const add = sql`
-    insert into ride (student_id, route_id, visit_id, direction, weekdays, weekdays_stated)
-    select student, route, visit, direction, array_agg(distinct day order by day), every(stated)
-    from json_to_recordset(${JSON.stringify(rows)}) as (
-      student uuid, route uuid, visit uuid, direction text, weekdays smallint[], stated boolean),
-      unnest(weekdays) as day
-    group by student, route, visit, direction`;
-  await inOrder(
-    () => remove.execute(db),
-    () => add.execute(db),
-  );
+  await writeRides(db, [timetableId], await placeRides(db, routes, children));
 }
 
 /** Fewer than seven days are always somebody's word. All seven may be the default, sent back. */
@@ -123,4 +161,10 @@ const areWeekdaysStated = ({ weekdays, weekdaysStated = true }: RideInput): bool
 
 export async function removeRidesOf(db: Db, studentId: string): Promise<void> {
   await db.deleteFrom('ride').where('studentId', '=', studentId).execute();
+  await forgetMissedEdits(db, sql`student_id = ${studentId}`);
+}
+
+/** They would keep their visits on the route. */
+export async function removeEndedRides(db: Db, routeId: string, today: Day): Promise<void> {
+  await db.deleteFrom('ride').where('routeId', '=', routeId).where('toDay', '<', today).execute();
 }

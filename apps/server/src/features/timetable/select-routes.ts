@@ -1,6 +1,8 @@
+import { ApiError } from '@pickup/core/api-error';
 import type { Route, Visit } from '@pickup/core/contract/roster-entities';
 import type { Day } from '@pickup/core/seoul-time';
 import { timetableOn, type CalendarDay } from '@pickup/core/timetable/calendar';
+import { counterpartFinder, type CounterpartFinder } from '@pickup/core/timetable/carry/followers';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
@@ -50,3 +52,34 @@ export const routesOn = (
   calendar: CalendarDay,
 ): Promise<Route[]> =>
   selectRoutes(db).where(inTimetableOf(calendar)).where(withinSight(caller, today)).execute();
+
+/** Selects the ids of these routes and of their counterparts in every timetable, deleted or not. */
+export const withCounterparts = (routeIds: readonly string[]): RawBuilder<{ id: string }> => sql`
+  select id from route
+  where lineage_id = any(array(select lineage_id from route where id = any(${routeIds})))`;
+
+/** Gives the way to find the counterparts of the routes that these name. */
+export async function loadCounterparts(
+  db: Db,
+  naming: readonly { routeId: string; insteadOfRouteId?: string | null }[],
+): Promise<CounterpartFinder<{ id: string }>> {
+  const routeIds = naming.flatMap((it) => [it.routeId, it.insteadOfRouteId ?? it.routeId]);
+  const routes = await db
+    .selectFrom('route')
+    .select(['id', 'timetableId', 'lineageId'])
+    .where(sql<boolean>`id in (${withCounterparts(routeIds)})`)
+    .where('deletedAt', 'is', null)
+    .execute();
+  return counterpartFinder(routes);
+}
+
+export async function requireCounterpart(
+  db: Db,
+  routeId: string,
+  timetableId: string,
+): Promise<string> {
+  const counterpartOf = await loadCounterparts(db, [{ routeId }]);
+  const counterpart = counterpartOf(routeId, timetableId);
+  if (!counterpart) throw new ApiError('differs_on_that_day');
+  return counterpart.id;
+}

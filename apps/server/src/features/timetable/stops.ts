@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { withCounterparts } from './select-routes.ts';
 
 /** The academy's stops of these names, by name. Those that it lacks are made. */
 export async function stopsNamed(db: Db, names: readonly string[]): Promise<Map<string, string>> {
@@ -13,7 +14,7 @@ export async function stopsNamed(db: Db, names: readonly string[]): Promise<Map<
   return new Map(rows.map(({ id, name }) => [name, id]));
 }
 
-/** Renames a stop that no other route visits. Returns whether it was one. */
+/** Renames a stop that only one route and its counterparts visit. Returns whether it was one. */
 export async function renameOwnStop(
   db: Db,
   routeId: string,
@@ -23,7 +24,8 @@ export async function renameOwnStop(
   const { numAffectedRows } = await sql`
     update stop set name = ${name}
     where id = ${stopId}
-      and not exists (select from visit where stop_id = stop.id and route_id <> ${routeId})
+      and not exists (
+        select from visit where stop_id = stop.id and route_id not in (${withCounterparts([routeId])}))
       and not exists (select from stop namesake where namesake.name = ${name})`.execute(db);
   return Boolean(numAffectedRows);
 }

@@ -1,63 +1,117 @@
 import { ApiError, found } from '@pickup/core/api-error';
-import { createClass, createTimetable, listTimetables } from '@pickup/core/contract/timetables';
-import type { Day } from '@pickup/core/seoul-time';
+import type { Timetable, TimetableChange } from '@pickup/core/contract/timetables';
+import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { timetableOn } from '@pickup/core/timetable/calendar';
 import type { Db } from '../../db/database.ts';
-import { lockRoster } from '../../db/roster-lock.ts';
-import type { Api } from '../../http/api.ts';
+import { FIRST_DAY, loadTimetables } from './calendar.ts';
+import { retireRoute } from './change-route.ts';
+import { copyContents } from './copy.ts';
+import { followCalendar } from './follow-calendar.ts';
 
-/** The timetable in force on a day. An academy's first is made here, so hold the roster's lock. */
+// Hold the roster's lock for all that is here.
+
+/** Timetables that have yet to end. An edit is carried through each of them. */
+const MAX_TIMETABLES_AHEAD = 30;
+
+type NewTimetable = Omit<Timetable, 'id'> & { fromDay: Day };
+
+/** The timetable in force on a day. An academy's first is made here. */
 export async function timetableIdOn(db: Db, day: Day): Promise<string> {
-  const inForce = timetableOn(await db.selectFrom('timetable').selectAll().execute(), day);
+  const inForce = timetableOn(await loadTimetables(db), day);
   if (inForce) return inForce.id;
   const first = await db.insertInto('timetable').defaultValues().returning('id').executeTakeFirst();
   return found(first).id;
 }
 
-export async function requireTimetable(db: Db, id: string): Promise<string> {
-  return found(
-    await db.selectFrom('timetable').select('id').where('id', '=', id).executeTakeFirst(),
-  ).id;
+const firstTimetableId = (db: Db): Promise<string> => timetableIdOn(db, FIRST_DAY);
+
+export const requireTimetable = async (db: Db, id: string): Promise<Timetable> =>
+  found((await loadTimetables(db)).find((timetable) => timetable.id === id));
+
+/** Call it before adding a timetable that begins on `fromDay`. */
+export async function requireRoomAhead(db: Db, fromDay: Day, today: Day): Promise<void> {
+  if (fromDay < today) throw new ApiError('day_passed');
+  const ahead = (await loadTimetables(db)).filter((it) => (it.toDay ?? it.fromDay ?? '') >= today);
+  if (ahead.length >= MAX_TIMETABLES_AHEAD) throw new ApiError('too_many_timetables');
 }
 
-export function serveTimetables(api: Api): void {
-  api.serve(listTimetables, ({ inAcademy }) =>
-    inAcademy(async (db) => {
-      const [timetables, classes] = await Promise.all([
-        db
-          .selectFrom('timetable')
-          .selectAll()
-          .orderBy('fromDay', (order) => order.nullsFirst())
-          .execute(),
-        db.selectFrom('class').selectAll().orderBy('startTime').execute(),
-      ]);
-      return timetables.map((timetable) => ({
-        ...timetable,
-        classes: classes.filter(({ timetableId }) => timetableId === timetable.id),
-      }));
-    }),
-  );
+/**
+ * Adds a timetable with another's classes, routes, crews and rides, or with none if `fromId` is
+ * null. Exceptions and substitutes of its days move to its routes.
+ */
+export async function copyTimetable(
+  db: Db,
+  fromId: string | null,
+  { name, fromDay, toDay }: NewTimetable,
+): Promise<Timetable> {
+  await firstTimetableId(db);
+  const copy = await db
+    .insertInto('timetable')
+    .values({ name, fromDay, toDay })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new ApiError('timetable_exists'));
+  if (fromId) await copyContents(db, fromId, { id: copy.id, fromDay });
+  await followCalendar(db, await loadTimetables(db), fromDay);
+  return copy;
+}
 
-  api.serve(createTimetable, ({ body, today, inAcademy }) =>
-    inAcademy(async (db) => {
-      if (body.fromDay < today) throw new ApiError('day_passed');
-      await lockRoster(db);
-      return db
-        .insertInto('timetable')
-        .values(body)
-        .onConflict((conflict) => conflict.doNothing())
-        .returningAll()
-        .executeTakeFirstOrThrow(() => new ApiError('timetable_exists'));
-    }),
-  );
+/** The timetable to edit for a change from a later day: one that begins then, copied if need be. */
+export async function timetableIdFrom(db: Db, fromDay: Day, today: Day): Promise<string> {
+  const inForce = await requireTimetable(db, await timetableIdOn(db, fromDay));
+  if (inForce.fromDay === fromDay) return inForce.id;
+  await requireRoomAhead(db, fromDay, today);
+  return (await copyTimetable(db, inForce.id, { ...inForce, fromDay })).id;
+}
 
-  api.serve(createClass, ({ params, body, inAcademy }) =>
-    inAcademy(async (db) =>
-      db
-        .insertInto('class')
-        .values({ ...body, timetableId: await requireTimetable(db, params.id) })
-        .returningAll()
-        .executeTakeFirstOrThrow(),
-    ),
-  );
+function refuseNewDates(was: Timetable, { fromDay, toDay }: Timetable, today: Day): void {
+  if (was.fromDay === null || fromDay === null) throw new ApiError('first_timetable');
+  const moved = [
+    ...(fromDay === was.fromDay ? [] : [fromDay, was.fromDay]),
+    ...(toDay === was.toDay ? [] : [toDay, was.toDay]),
+  ];
+  if (moved.some((day) => day !== null && day < today)) throw new ApiError('day_passed');
+  if (toDay && toDay < fromDay) throw new ApiError('bad_input', 'toDay must not be before fromDay');
+}
+
+export async function changeTimetable(
+  db: Db,
+  id: string,
+  change: TimetableChange,
+  today: Day,
+): Promise<Timetable> {
+  const timetables = await loadTimetables(db);
+  const was = found(timetables.find((timetable) => timetable.id === id));
+  const changed = { ...was, ...change };
+  const { name, fromDay, toDay } = changed;
+  const holder = timetables.find((it) => it.fromDay === fromDay && it.toDay === toDay);
+  if (holder !== was) refuseNewDates(was, changed, today);
+  if (holder && holder !== was) throw new ApiError('timetable_exists');
+
+  await db.updateTable('timetable').set({ name, fromDay, toDay }).where('id', '=', id).execute();
+  if (!holder) await followCalendar(db, await loadTimetables(db), today);
+  return changed;
+}
+
+/** Its exceptions and substitutes move to the timetables that take its days. */
+export async function removeTimetable(db: Db, id: string, now: Date): Promise<void> {
+  const { fromDay } = await requireTimetable(db, id);
+  if (fromDay === null) throw new ApiError('first_timetable');
+  const timetableId = await firstTimetableId(db);
+  const others = (await loadTimetables(db)).filter((timetable) => timetable.id !== id);
+  await followCalendar(db, others, seoulDay(now));
+
+  const routes = await db
+    .selectFrom('route')
+    .select('id')
+    .where('timetableId', '=', id)
+    .where('deletedAt', 'is', null)
+    // The order in which a send locks them.
+    .orderBy('id')
+    .execute();
+  for (const route of routes) await retireRoute(db, route.id, now);
+  // Deleted routes stay for their past trips, in the one timetable that never goes.
+  await db.updateTable('route').set({ timetableId }).where('timetableId', '=', id).execute();
+  await db.deleteFrom('class').where('timetableId', '=', id).execute();
+  await db.deleteFrom('timetable').where('id', '=', id).execute();
 }

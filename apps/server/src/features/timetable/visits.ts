@@ -82,9 +82,9 @@ export async function setVisits(
 async function mergeVisit(db: Db, routeId: string, fromId: string, intoId: string): Promise<void> {
   await sql`
     with moved as (delete from ride where route_id = ${routeId} and visit_id = ${fromId} returning *)
-    insert into ride (student_id, route_id, visit_id, direction, weekdays, weekdays_stated)
-    select student_id, route_id, ${intoId}, direction, weekdays, weekdays_stated from moved
-    on conflict (student_id, route_id, visit_id, stop_name, direction) do update
+    insert into ride (student_id, route_id, visit_id, direction, weekdays, weekdays_stated, from_day, to_day)
+    select student_id, route_id, ${intoId}, direction, weekdays, weekdays_stated, from_day, to_day
+    from moved on conflict on constraint one_ride_to_a_place do update
     set weekdays = array(select distinct unnest(ride.weekdays || excluded.weekdays) order by 1)
   `.execute(db);
   await db.deleteFrom('visit').where('routeId', '=', routeId).where('id', '=', fromId).execute();

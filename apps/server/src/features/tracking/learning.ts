@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
+import { withCounterparts } from '../timetable/index.ts';
 import { readPath } from './path.ts';
 
 export async function readCourse(db: Db, services: Services, tripId: string): Promise<Course> {
@@ -47,14 +48,17 @@ const learnedRoutes = new LRUCache<string, LearnedRoute>({
   ttlAutopurge: true,
 });
 
-/** What these routes' latest recorded trips teach. It comes from their encrypted paths, and is never stored. */
+/**
+ * What these routes' latest recorded trips teach, under whichever timetable they were made. It comes
+ * from their encrypted paths, and is never stored.
+ */
 export async function learnFromPaths(
   db: Db,
   services: Services,
   routeIds: readonly string[],
 ): Promise<LearnedRoute> {
   const { rows: latestFirst } = await sql<{ id: string }>`
-    select distinct past.* from unnest(${routeIds}::uuid[]) as route (id), lateral (
+    select distinct past.* from (${withCounterparts(routeIds)}) as route, lateral (
       select trip.id, ended_at from trip_run join trip on trip.id = trip_id
       where trip_run.route_id = route.id and ended_at is not null and point_count > 0 and not void
         and (select true from location_point where trip_id = trip.id limit 1)
