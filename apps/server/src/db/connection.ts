@@ -9,6 +9,11 @@ const PING_AFTER = 2 * SECOND;
 /** `patience` is how long PostgreSQL may say nothing once this query's turn has come. */
 export type Query = (query: string | pg.QueryConfig, patience?: number) => Promise<pg.QueryResult>;
 
+/** An error can come with the connection's very first answer. Unheard, it would end the process. */
+export function hearErrors(client: pg.ClientBase): void {
+  client.on('error', () => undefined);
+}
+
 /**
  * Watches over an open connection, and returns the way to query it. One that goes silent is
  * dropped. One that is unused is pinged, which finds a dead connection before a tap does, and shows
@@ -80,6 +85,7 @@ export async function openConnection(url: string, name?: string): Promise<Connec
     connectionTimeoutMillis: CONNECTION_WAIT,
     pipeline: true,
   });
+  hearErrors(client);
   await client.connect().catch((error: unknown) => {
     throw new DatabaseUnreachable(error);
   });

@@ -2,7 +2,7 @@ import { Socket } from 'node:net';
 import { SECOND } from '@pickup/core/seoul-time';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { supervise, type Query } from './connection.ts';
+import { hearErrors, supervise, type Query } from './connection.ts';
 import { CONNECTION_WAIT, FROZEN_SERVER, PROMPT_ANSWER, type TimeLimits } from './time-limits.ts';
 import { DatabaseUnreachable } from './unavailable.ts';
 
@@ -83,6 +83,7 @@ export function openPool(connectionString: string, options: PoolOptions): Pool {
     idleTimeoutMillis: 600_000,
   });
   pool.on('error', (err) => log?.warn({ err }, 'lost an idle database connection'));
+  pool.on('connect', hearErrors);
   const ready = new WeakMap<pg.PoolClient, Query>();
 
   async function setUp(client: pg.PoolClient): Promise<Query> {

@@ -7,10 +7,11 @@ import {
   resendNotice,
   type NoticeFilter,
 } from '@pickup/core/contract/notices';
-import { withdrawEvent } from '@pickup/core/contract/sends';
+import { closeTrip, withdrawEvent } from '@pickup/core/contract/sends';
 import { updateStudent } from '@pickup/core/contract/students';
 import { DAY, HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { expect, test } from 'vitest';
+import type { TestVan } from '../../../test/academy.ts';
 import type { TestUser } from '../../../test/academy.ts';
 import { serverWithScriptedGateway } from '../../../test/scripted-gateway.ts';
 import { queueMessages } from './outbox.ts';
@@ -30,10 +31,17 @@ async function allBecome(notices: Notice[], status: string) {
   for (const notice of notices) await becomes(notice, { status });
 }
 
+/** The next day, once the trip that was left open has been closed. */
+async function beginNextDay(van: TestVan) {
+  clock.advance(DAY);
+  const children = van.students.map(({ id }) => ({ studentId: id, reason: '보호자에게 확인함' }));
+  await van.chaperone.call(closeTrip, { params: (await van.board()).trip!, body: { children } });
+}
+
 test('a chaperone lists today’s notices of their own routes alone', async () => {
   const { academy, admin, van } = await board();
-  clock.advance(DAY);
-  const today = await van.tap('alighting', van.students);
+  await beginNextDay(van);
+  const today = await van.tap('boarding', van.students);
   const other = await academy.addVan(['이서연']);
   const others = await other.tap('boarding', other.students);
   const stranger = await board();
@@ -79,27 +87,27 @@ test('`since` misses no change across midnight', async () => {
 test('the academy’s log filters, and pages without a gap', async () => {
   const { academy, admin, van, notice: late } = await board(['김민준'], 2 * HOUR);
   await becomes(late, { status: 'failed' });
-  clock.advance(DAY);
-  const [alighting] = await van.tap('alighting', van.students);
+  await beginNextDay(van);
+  const [walking] = await van.tap('walking_departure', van.students);
   const guardians = Array.from({ length: 6 }, () => ({}));
   const full = await academy.addVan(Array.from({ length: 9 }, () => ({ name: '학생', guardians })));
   const many = await full.tap('boarding', full.students);
-  await allBecome([alighting!, ...many], 'sent_kakao');
+  await allBecome([walking!, ...many], 'sent_kakao');
   const log = async (query: NoticeFilter) => (await admin.call(getNoticeLog, { query })).notices;
 
   const first = await admin.call(getNoticeLog, { query: {} });
   const second = await admin.call(getNoticeLog, { query: { before: first.next! } });
   expect([first.notices.length, second.next]).toEqual([50, null]);
   expect(idsOf([...first.notices, ...second.notices]).reverse()).toEqual(
-    idsOf([alighting!, ...many]),
+    idsOf([walking!, ...many]),
   );
   expect(await log({ status: 'failed' })).toMatchObject([
     { routeName: '1호차', guardianName: '보호자', text: expect.stringContaining('13:00') },
   ]);
   expect(await log({ status: 'failed', date: '2027-03-09' })).toEqual([]);
-  expect(idsOf(await log({ studentId: late.studentId! }))).toEqual([alighting!.id, late.id]);
-  expect(idsOf(await log({ routeId: van.route.id }))).toEqual([alighting!.id]);
-  expect(idsOf(await log({ type: 'alighting' }))).toEqual([alighting!.id]);
+  expect(idsOf(await log({ studentId: late.studentId! }))).toEqual([walking!.id, late.id]);
+  expect(idsOf(await log({ routeId: van.route.id }))).toEqual([walking!.id]);
+  expect(idsOf(await log({ type: 'walking_departure' }))).toEqual([walking!.id]);
 });
 
 test('a resend goes once, to the corrected number, and still states the tap’s time', async () => {
@@ -189,7 +197,7 @@ test('the daily cap stops one academy’s notices until midnight, but not its al
   await allBecome([...alerts, (await board()).notice], 'sent_kakao');
   expect(await troubleOf(admin)).toBe('daily_cap');
 
-  clock.advance(DAY);
+  await beginNextDay(van);
   expect(await troubleOf(admin)).toBeUndefined();
   await allBecome(await van.tap('boarding', van.students), 'sent_kakao');
 });
