@@ -163,10 +163,10 @@ test('on a PC, a director corrects an import, records consent, and exports', asy
   await button('2명 가져오기').click();
 
   await button('위치 링크 동의').click();
-  await tick('모두 선택 (3명)');
+  await tick('모두 선택 (2명)');
   await tick(/^=1\+1/);
   await expectAccessible(page, 'consent');
-  await button('동의 기록 (2명)').click();
+  await button('동의 기록 (1명)').click();
   await expect(page.getByText('동의 없음')).toHaveCount(1);
 
   await open('학원 설정');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createVehicle } from '@pickup/core/contract/academy';
 import { createException } from '@pickup/core/contract/exceptions';
 import { addSubstitute } from '@pickup/core/contract/routes';
@@ -45,7 +46,18 @@ export async function addBusyAcademy(server: TestServer, mark = '우리') {
     body: { name: mark, startTime: '14:00', endTime: '15:00' },
   });
 
+  const idleImport = {
+    id: randomUUID(),
+    academyId: academy.id,
+    madeTimetable: false,
+    created: 0,
+    updated: 0,
+    createdAt: now,
+  };
+  await server.db.insertInto('rosterImport').values(idleImport).execute();
+
   const ids = {
+    import: [idleImport.id],
     timetable: [academy.timetableId],
     class: [lesson.id],
     stop: (await van.board()).visits.map(({ stopId }) => stopId),

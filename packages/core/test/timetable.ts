@@ -29,6 +29,7 @@ export const aRoute = (fields: Partial<Route> = {}): Route => ({
   vehicleId: null,
   bringsClassId: null,
   takesHomeClassId: null,
+  departureStated: true,
   ridersConfirmed: true,
   visits: [],
   stops: [],

@@ -15,6 +15,7 @@ import retentionClock from './migrations/012-retention-clock.ts';
 import timetables from './migrations/013-timetables.ts';
 import vanTrips from './migrations/014-van-trips.ts';
 import datedPlans from './migrations/015-dated-plans.ts';
+import imports from './migrations/016-imports.ts';
 import recordingLimit from './migrations/018-recording-limit.ts';
 import incidents from './migrations/021-incidents.ts';
 import { openPool } from './pool.ts';
@@ -44,6 +45,7 @@ const MIGRATIONS = {
   '013-timetables': script(timetables),
   '014-van-trips': script(vanTrips),
   '015-dated-plans': script(datedPlans),
+  '016-imports': script(imports),
   '018-recording-limit': script(recordingLimit),
   '021-incidents': script(incidents),
 };

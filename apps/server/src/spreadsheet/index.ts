@@ -1,13 +1,13 @@
 import { extname } from 'node:path';
 import { ApiError } from '@pickup/core/api-error';
 import { MEGABYTE } from '@pickup/core/contract/spreadsheet';
+import type { TextSheet } from '@pickup/core/roster/sheet/lay-out';
 import type { FastifyReply } from 'fastify';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import type { Reading, TextSheet } from './read-workbook.ts';
+import type { Reading } from './read-workbook.ts';
 import type { Sheet } from './write-workbook.ts';
 
-export type { TextSheet };
 export type { Cell, Sheet } from './write-workbook.ts';
 
 // Spreadsheets are read and made on threads of their own, so that a large one delays no send.

@@ -1,14 +1,10 @@
 import { read, utils, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { ApiError, type ErrorCode } from '@pickup/core/api-error';
 import { FILE_LIMITS, MEGABYTE } from '@pickup/core/contract/spreadsheet';
-import { unzipSync, zipSync } from 'fflate';
+import type { TextSheet } from '@pickup/core/roster/sheet/lay-out';
+import { unzipSync, zipSync, type Unzipped } from 'fflate';
+import { markReader } from './cell-marks.ts';
 import { decodeText } from './decode-text.ts';
-
-export interface TextSheet {
-  name: string;
-  /** Each row's cells joined by tabs: one string crosses between threads much faster than many. */
-  lines: string[];
-}
 
 /** An error loses its class between threads, so a refusal is returned. */
 export type Reading = { sheets: TextSheet[] } | { refusal: ErrorCode };
@@ -49,8 +45,7 @@ function refuseTooManyValues(parts: Uint8Array[]): void {
   }
 }
 
-/** SheetJS would unpack without limit, so it is handed an archive that needs no unpacking. */
-function unpacked(archive: Uint8Array): Uint8Array {
+function unpack(archive: Uint8Array): Unzipped {
   const spend = spending(MAX_UNPACKED_BYTES);
   const parts = unzipSync(archive, {
     filter({ size, originalSize }) {
@@ -59,7 +54,7 @@ function unpacked(archive: Uint8Array): Uint8Array {
     },
   });
   refuseTooManyValues(Object.values(parts));
-  return zipSync(parts, { level: 0 });
+  return parts;
 }
 
 /**
@@ -69,13 +64,16 @@ function unpacked(archive: Uint8Array): Uint8Array {
 const unmistakable = (text: string): string =>
   /^(?:"|sep=)|<(?:\w+:)?table[\s>]/i.test(text) ? text : `\u00a0${text}`;
 
-function open(bytes: Uint8Array): WorkBook {
+/** `parts` are the files inside an xlsx. */
+function open(bytes: Uint8Array): { book: WorkBook; parts?: Unzipped } {
   const text = decodeText(bytes);
-  if (text !== null) return read(unmistakable(text), { ...OPTIONS, type: 'string' });
+  if (text !== null) return { book: read(unmistakable(text), { ...OPTIONS, type: 'string' }) };
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
-  if (signature === ZIP) return read(withoutCopying(unpacked(bytes)), OPTIONS);
-  if (signature === COMPOUND_FILE) return read(withoutCopying(bytes), OPTIONS);
-  throw new ApiError('file_unreadable');
+  if (signature === COMPOUND_FILE) return { book: read(withoutCopying(bytes), OPTIONS) };
+  if (signature !== ZIP) throw new ApiError('file_unreadable');
+  // SheetJS would unpack without limit, so it is handed an archive that needs no unpacking.
+  const parts = unpack(bytes);
+  return { book: read(withoutCopying(zipSync(parts, { level: 0 })), OPTIONS), parts };
 }
 
 function textOf(cell: CellObject | undefined): string {
@@ -131,13 +129,16 @@ function linesOf(sheet: WorkSheet, spendCells: Spend, spendCharacters: Spend): s
 /** The visible sheets of xlsx, xls, HTML or delimited text, told apart by content. */
 export function readWorkbook(bytes: Uint8Array): Reading {
   try {
-    const { SheetNames, Sheets, Workbook } = open(bytes);
+    const { book, parts = {} } = open(bytes);
+    const { SheetNames, Sheets, Workbook } = book;
+    const marksOf = markReader(book, parts);
     const spendCells = spending(FILE_LIMITS.filledCells);
     const spendCharacters = spending(MAX_CHARACTERS);
     const sheets = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden)
       .map((name) => ({
         name,
         lines: linesOf(Sheets[name] ?? utils.sheet_new(), spendCells, spendCharacters),
+        ...marksOf(SheetNames.indexOf(name)),
       }))
       .filter(({ lines }) => lines.length > 0);
     return { sheets };

@@ -1,6 +1,6 @@
 import type { EventType } from '@pickup/core/runs/taps';
 import type { MessageType, NoticeStatus } from '@pickup/core/contract/notice';
-import { NOTICE_NAMES } from '@pickup/core/roster/cells';
+import { NOTICE_NAMES } from '@pickup/core/roster/sheet/cells';
 import { seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import type { Cell } from './write-workbook.ts';
 

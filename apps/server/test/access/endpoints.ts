@@ -105,6 +105,8 @@ export function endpointsAimedAt(it: Things) {
       'PUT /guardians/link-consent': { body: { guardianIds: [it.guardian], granted: false } },
       'GET /missed-edits': null,
       'POST /missed-edits/dismissal': null,
+      'GET /imports': null,
+      'POST /imports/:id/undo': at(it.import),
       'GET /notices/counts': null,
       'GET /notices/export': null,
       'GET /notices/gateway': null,

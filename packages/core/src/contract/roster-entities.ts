@@ -30,6 +30,8 @@ export const Route = z.object({
   /** The default of its rides. A loop has rides both ways. */
   direction: Direction.nullable(),
   departureTime: TimeOfDay.nullable(),
+  /** False while its departure time is only an import's estimate. */
+  departureStated: z.boolean(),
   /** The weekdays on which it leaves at another time. Its visits move with it. */
   weekdayTimes: z.array(WeekdayTime),
   vehicleId: Id.nullable(),

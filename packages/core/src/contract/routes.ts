@@ -24,6 +24,8 @@ export const RouteDetails = z.object({
   active: z.boolean(),
   direction: Direction.nullable(),
   departureTime: TimeOfDay.nullable(),
+  /** Confirms an estimated departure time as it stands. Changing the time does so too. */
+  departureStated: z.boolean(),
   weekdayTimes: z.array(WeekdayTime).max(7),
   vehicleId: Id.nullable(),
   bringsClassId: Id.nullable(),

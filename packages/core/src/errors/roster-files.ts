@@ -29,6 +29,11 @@ export const importErrors = {
     en: `A sheet may have ${rows} rows and ${columns} columns. Split it, and import each part.`,
     ko: `시트는 ${rows}행, ${columns}열까지 읽을 수 있습니다. 나누어서 가져와 주세요.`,
   },
+  later_import: {
+    status: 409,
+    en: 'Another file has been imported since. Undo that one first.',
+    ko: '그 뒤에 가져온 파일이 있습니다. 나중에 가져온 것부터 되돌려 주세요.',
+  },
   export_too_large: {
     status: 413,
     en: `An export may have ${exportedRows} rows. Choose fewer days.`,

@@ -1,109 +1,112 @@
-import type { Guardian, Ride } from '../contract/roster-entities.ts';
+import type { Direction } from '../contract/roster-entities.ts';
+import type { Side } from '../contract/roster-files.ts';
 import { MAX_GUARDIANS, MAX_RIDES } from '../contract/students.ts';
-import { formatMobile } from '../phone.ts';
-import { keyOf } from './cells.ts';
-import { mergeRides, sameRides, type StatedRide } from './merge-rides.ts';
+import { mergeGuardians } from './merge-guardians.ts';
+import type { Places } from './merge-rides.ts';
 import { Fault } from './problems.ts';
-import type { Entry, GuardianEntry } from './read-row.ts';
+import { Referee } from './referee.ts';
+import { settleRides } from './settle-rides.ts';
+import { keyOf } from './sheet/cells.ts';
+import type { Entry } from './sheet/entry.ts';
+import { currentGuardians, type StudentRecord } from './student-record.ts';
 
-export interface GuardianRecord extends Guardian {
-  removed: boolean;
-  linkConsentWithdrawn: boolean;
+/** One student's rows, and the directions in which they list all that student's rides. */
+export interface Listing {
+  student: StudentRecord;
+  isNew: boolean;
+  entries: readonly Entry[];
+  covered: ReadonlySet<Direction | null>;
 }
 
-/** A student together with what people removed, which an import must not bring back. */
-export interface StudentRecord {
-  id: string;
-  name: string;
-  grade: string;
-  deleted: boolean;
-  guardians: GuardianRecord[];
-  rides: Ride[];
-}
-
-/** One student, as the rows read so far leave them. What they do not change keeps its identity. */
-export interface Draft {
-  /** The first row about them. */
-  row: number;
-  before: StudentRecord | null;
+interface Merged {
   after: StudentRecord;
-  statedRides: StatedRide[];
+  remarks: Fault[];
 }
 
-const NEW_GUARDIAN = {
-  mutedTypes: [],
-  linkConsent: false,
-  linkConsentWithdrawn: false,
-  removed: false,
-};
+/** Lays a student's rows over what is known of them. */
+function mergeStudent(
+  places: Places,
+  { student, entries, covered }: Listing,
+  referee: Referee,
+): Merged {
+  const { memory } = student;
+  const phoneCells = entries.flatMap((entry) => entry.phoneCells);
+  const statedRides = entries.flatMap((entry) => entry.rides ?? []);
+  if (Math.max(entries.length, statedRides.length) > MAX_RIDES)
+    throw new Fault('too_many', student.name);
 
-const restated = (known: string, stated: string): string =>
-  stated && keyOf(stated) !== keyOf(known) ? stated : known;
+  const { guardians, remembered, remarks } = mergeGuardians(
+    student,
+    phoneCells,
+    referee,
+    places.draft.newId,
+  );
 
-function mergeGuardian(known: GuardianRecord, stated: GuardianEntry): GuardianRecord {
+  const speaksOfRides = entries.some((entry) => entry.rides);
+  if (!speaksOfRides && student.rides.some((ride) => covered.has(places.draft.directionOf(ride))))
+    remarks.push(new Fault('rides_kept', student.name));
+  const settled = speaksOfRides
+    ? settleRides(places, student, { rides: statedRides, covered }, referee, remarks)
+    : { rides: student.rides, remembered: memory.rides };
+
+  const grade = entries.findLast((entry) => entry.grade)?.grade;
+  const keepsGrade = !grade || referee.keeps(keyOf(student.grade), keyOf(grade), memory.grade);
+  // A blank cell clears only a note that a file wrote.
+  const isCleared =
+    entries.some((entry) => entry.note === '') && memory.note === keyOf(student.note);
+  const note = entries.findLast((entry) => entry.note)?.note ?? (isCleared ? '' : null);
+  const keepsNote = note === null || referee.keeps(keyOf(student.note), keyOf(note), memory.note);
+
+  const after: StudentRecord = {
+    ...student,
+    deleted: false,
+    grade: keepsGrade ? student.grade : grade,
+    note: keepsNote ? student.note : note,
+    guardians,
+    rides: settled.rides,
+    memory: {
+      names: [...new Set([...(memory.names ?? []), ...entries.map(({ name }) => name)])],
+      grade: grade ? keyOf(grade) : memory.grade,
+      note: note === null ? memory.note : keyOf(note),
+      guardians: remembered,
+      rides: settled.remembered,
+    },
+  };
+  if (currentGuardians(after).length > MAX_GUARDIANS || after.rides.length > MAX_RIDES)
+    throw new Fault('too_many', student.name);
+  return { after, remarks };
+}
+
+export const withoutRides = (student: StudentRecord): StudentRecord => ({
+  ...student,
+  rides: [],
+  memory: { ...student.memory, rides: [] },
+});
+
+/** A student as the app and as the file would have them, and which of the two holds. */
+export type Conflict = Record<Side, StudentRecord> & { holds: Side };
+
+/** As `mergeStudent`, and where the app and the file disagree, it shows both outcomes. */
+export function settleStudent(
+  places: Places,
+  listing: Listing,
+  chosen: Side | undefined,
+): Merged & { conflict?: Conflict } {
+  const { student } = listing;
+  const referee = new Referee(chosen);
+  const { after, remarks } = mergeStudent(places, listing, referee);
+  if (referee.rulings.size === 0) return { after, remarks };
+
+  const outcome = (side: Side): StudentRecord =>
+    mergeStudent(places, listing, new Referee(side)).after;
+  const holds = referee.rulings.has('file') ? 'file' : 'app';
+  const remark = new Fault(
+    holds === 'app' ? 'app_change_kept' : 'app_change_replaced',
+    student.name,
+  );
   return {
-    ...known,
-    name: restated(known.name, stated.name),
-    mutedTypes: stated.mutedTypes ?? known.mutedTypes,
-    linkConsent: known.linkConsent || (stated.linkConsent === true && !known.linkConsentWithdrawn),
+    after,
+    remarks: [...remarks, remark],
+    conflict: { holds, app: outcome('app'), file: outcome('file') },
   };
 }
-
-const guardianKey = ({ id, name, mutedTypes, linkConsent }: Guardian): string =>
-  [id, name, linkConsent, ...new Set(mutedTypes.toSorted())].join('\n');
-
-/** Lays one row over a student. It adds and changes, and never removes or blanks. */
-export function mergeStudent(
-  draft: Draft,
-  entry: Entry,
-  rides: readonly StatedRide[],
-  newId: () => string,
-): { draft: Draft; remarks: Fault[] } {
-  const { before, after } = draft;
-  const remarks: Fault[] = [];
-  const guardians = new Map(after.guardians.map((guardian) => [guardian.id, guardian]));
-
-  for (const stated of entry.guardians) {
-    const { phone, relation, linkConsent } = stated;
-    const matches = [...guardians.values()].filter((guardian) => guardian.phone === phone);
-    const current = matches.find(({ removed }) => !removed);
-    if (!current && matches.length > 0) {
-      remarks.push(new Fault('guardian_removed', formatMobile(phone)));
-      continue;
-    }
-    const merged = mergeGuardian(
-      current ?? { ...NEW_GUARDIAN, id: newId(), name: relation, phone },
-      stated,
-    );
-    guardians.set(merged.id, merged);
-    if (linkConsent === !merged.linkConsent)
-      remarks.push(new Fault('consent_kept', formatMobile(phone)));
-  }
-
-  const statedRides = [...draft.statedRides, ...rides];
-  const mergedRides = mergeRides(before?.rides ?? [], statedRides);
-  const merged: StudentRecord = {
-    ...after,
-    grade: restated(after.grade, entry.grade),
-    guardians: [...guardians.values()].map(
-      (guardian) =>
-        before?.guardians.find((known) => guardianKey(known) === guardianKey(guardian)) ?? guardian,
-    ),
-    rides: before && sameRides(before.rides, mergedRides) ? before.rides : mergedRides,
-  };
-  if (
-    merged.guardians.filter(({ removed }) => !removed).length > MAX_GUARDIANS ||
-    Math.max(statedRides.length, mergedRides.length) > MAX_RIDES
-  ) {
-    throw new Fault('too_many', entry.name);
-  }
-  return { draft: { ...draft, after: merged, statedRides }, remarks };
-}
-
-export const changedGuardians = ({ before, after }: Draft): GuardianRecord[] =>
-  after.guardians.filter((guardian) => !before?.guardians.includes(guardian));
-
-export const isChanged = (draft: Draft): boolean =>
-  draft.before?.grade !== draft.after.grade ||
-  draft.before.rides !== draft.after.rides ||
-  changedGuardians(draft).length > 0;

@@ -1,68 +1,76 @@
-import type { NamedRoute, Problem } from '../contract/roster-files.ts';
-import { keyOf, saysNothing } from './cells.ts';
-import type { Column } from './find-header.ts';
-import type { StatedRide } from './merge-rides.ts';
-import { isChanged, mergeStudent, type Draft, type StudentRecord } from './merge-student.ts';
+import {
+  inSheetOrder,
+  type ImportOptions,
+  type ImportResult,
+  type Problem,
+  type RowPlace,
+} from '../contract/roster-files.ts';
+import { directionsCovered, namesVan, withImpliedVan } from './file-scope.ts';
+import { identify, nameKeysOf, type Answers, type Identified, type Question } from './identify.ts';
+import { mergeListings, type MergedListings } from './merge-listings.ts';
+import { withoutRides } from './merge-student.ts';
 import { Fault } from './problems.ts';
-import { rowReader, type Entry } from './read-row.ts';
-import { routeFinder } from './route-finder.ts';
+import { suggestClassMinutes } from './routes/classes.ts';
+import { TimetableDraft } from './routes/draft.ts';
+import { placeRides } from './routes/place-rides.ts';
+import { byId, type TimetableRecord } from './routes/records.ts';
+import { tidy } from './routes/tidy.ts';
+import { keyOf } from './sheet/cells.ts';
+import { problemAt, type Entry } from './sheet/entry.ts';
+import type { StoredMemory } from './stored-memory.ts';
+import type { StudentChange, StudentRecord } from './student-record.ts';
+
+const USUAL_SEATS = 15;
 
 export interface Roster {
   students: readonly StudentRecord[];
-  routes: readonly NamedRoute[];
+  /** The ids of students who were deleted only by undoing the import that added them. */
+  revivable: ReadonlySet<string>;
+  timetable: TimetableRecord;
+  /** What is remembered of each student in all timetables. */
+  memories: ReadonlyMap<string, StoredMemory>;
 }
 
-export interface RosterFile {
-  columns: readonly Column[];
-  /** The rows below the header, each with its number in the sheet. */
-  rows: Iterable<[row: number, cells: readonly string[]]>;
-  /** The administrator's word on rows that wait: `new`, or the id of the student meant. */
-  answers: ReadonlyMap<number, string>;
+export interface Choices extends Pick<
+  ImportOptions,
+  'conflicts' | 'missing' | 'classMinutes' | 'seats'
+> {
+  answers: Answers;
+  isDated: boolean;
 }
 
-export interface ImportPlan {
-  /** The students to create or change. */
-  drafts: Draft[];
-  unchanged: number;
-  newRoutes: NamedRoute[];
+export interface ImportPlan extends Omit<MergedListings, 'refused'> {
+  /** Students whose rides end because they are marked as gone or, if so chosen, are left out. */
+  ended: (StudentChange & Partial<RowPlace>)[];
+  missing: StudentRecord[];
+  /** Everyone, and the timetable, as the import leaves them. */
+  students: StudentRecord[];
+  timetable: TimetableRecord;
   problems: Problem[];
-  remarks: Problem[];
-  questions: { row: number; phones: string[]; namesakes: StudentRecord[] }[];
+  questions: Question[];
+  lacks: ImportResult['lacks'];
 }
 
-export const problemAt = (row: number, { code, message, value }: Fault): Problem => ({
-  row,
-  code,
-  message,
-  value,
-});
+export interface Planned {
+  roster: Roster;
+  plan: ImportPlan;
+}
 
-const NO_ROUTE = [{ routeId: '' }];
-const MAX_NAMESAKES_OFFERED = 10;
-
-type Named<Parts> = Parts & { name: string };
-
-const phoneKeys = ({ name, guardians }: Named<{ guardians: { phone: string }[] }>): string[] =>
-  guardians.map(({ phone }) => `${phone} ${keyOf(name)}`);
-
-const routeKeys = ({ name, rides }: Named<{ rides: { routeId: string }[] }>): string[] =>
-  (rides.length > 0 ? rides : NO_ROUTE).map(({ routeId }) => `${routeId} ${keyOf(name)}`);
-
-/** Students, each under any number of keys. */
-class StudentIndex {
-  readonly #byKey = new Map<string, Set<StudentRecord>>();
-
-  add(student: StudentRecord, keys: string[]): void {
-    for (const key of keys)
-      this.#byKey.set(key, (this.#byKey.get(key) ?? new Set<StudentRecord>()).add(student));
+/** Takes the rows of children who have left out of `listed`, and returns those who have no other. */
+function setGoneAside({ listed, refused }: Identified): Map<StudentRecord, RowPlace> {
+  const gone = new Map<StudentRecord, RowPlace>();
+  for (const entry of [...refused.keys(), ...[...listed.values()].flat()]) {
+    const isSkipped = refused.get(entry)?.code === 'skipped';
+    if (entry.gone && !isSkipped) refused.set(entry, new Fault('not_enrolled', entry.name));
   }
-
-  find(keys: string[]): StudentRecord[] {
-    const some = (key: string): StudentRecord[] => [
-      ...(this.#byKey.get(key)?.values().take(MAX_NAMESAKES_OFFERED) ?? []),
-    ];
-    return [...new Set(keys.flatMap(some))];
+  for (const [student, entries] of listed) {
+    const [first] = entries;
+    const present = entries.filter((entry) => !entry.gone).sort(inSheetOrder);
+    if (present.length > 0) listed.set(student, present);
+    else if (first && listed.delete(student))
+      gone.set(student, { sheet: first.sheet, row: first.row });
   }
+  return gone;
 }
 
 /**
@@ -71,120 +79,85 @@ class StudentIndex {
  */
 export function* planImport(
   roster: Roster,
-  file: RosterFile,
+  entries: readonly Entry[],
+  choices: Choices,
   newId: () => string,
 ): Generator<void, ImportPlan> {
-  const problems: Problem[] = [];
-  const remarks: Problem[] = [];
-  const questions: ImportPlan['questions'] = [];
-  const routes = routeFinder(roster.routes, newId);
-  const drafts = new Map<StudentRecord, Draft>();
-  const byPhone = new StudentIndex();
-  // Only students from before the import: within one file, two phones are two children.
-  const byRoute = new StudentIndex();
-
-  function attempt(row: number, work: () => void): void {
-    try {
-      work();
-    } catch (error) {
-      if (!(error instanceof Fault)) throw error;
-      problems.push(problemAt(row, error));
-    }
+  const draft = new TimetableDraft(roster.timetable, newId);
+  const identified = yield* identify(roster, draft, entries, choices.answers);
+  const gone = setGoneAside(identified);
+  const { listed, refused, questions } = identified;
+  const fileNamesVans = entries.some(namesVan);
+  for (const [student, own] of listed) {
+    if (!own.some(namesVan))
+      listed.set(
+        student,
+        own.map((entry) => withImpliedVan(draft, student, entry, fileNamesVans)),
+      );
   }
 
-  const ridesOf = (entry: Entry, student?: StudentRecord): StatedRide[] =>
-    entry.rides.flatMap((ride) => {
-      const route = routes.find(ride, student?.rides ?? []);
-      return route ? { routeId: route.id, stopName: ride.stopName, weekdays: ride.weekdays } : [];
-    });
+  // A child whose row could not be read is neither left out nor fully listed.
+  const unread = new Set(
+    refused
+      .entries()
+      .flatMap(([entry, { code }]) => (code === 'not_enrolled' ? [] : [keyOf(entry.name)])),
+  );
+  const hasUnreadRow = (student: StudentRecord): boolean =>
+    nameKeysOf(student).some((it) => unread.has(it));
+  const unlisted = roster.students.filter((it) => !it.deleted && !listed.has(it));
+  const missing =
+    entries.length > 0 ? unlisted.filter((it) => !gone.has(it) && !hasUnreadRow(it)) : [];
+  const ending = new Set([...gone.keys(), ...(choices.missing === 'end' ? missing : [])]);
+  const ended = [...ending]
+    .filter(({ rides }) => rides.length > 0)
+    .map((before) => ({ ...gone.get(before), before, after: withoutRides(before) }));
 
-  const draftOf = (row: number, student: StudentRecord): Draft =>
-    drafts.get(student) ?? { row, before: student, after: student, statedRides: [] };
+  const rides = {
+    stated: [...listed.values()].flat().flatMap((entry) => entry.rides ?? []),
+    known: roster.students.flatMap((student) => student.rides),
+    leftOut: unlisted.flatMap((student) => (ending.has(student) ? [] : student.rides)),
+  };
+  const covered = directionsCovered(draft, entries);
+  const classMinutes =
+    choices.classMinutes ?? suggestClassMinutes(rides.stated, roster.timetable.classes);
+  const places = { draft, ...(yield* placeRides(draft, rides, classMinutes)) };
 
-  /** The student whom a row means, or undefined for a new one. */
-  function identify(row: number, entry: Entry): StudentRecord | undefined {
-    const matches = byPhone.find(phoneKeys(entry));
-    const phones = entry.guardians.map(({ phone }) => phone);
-    const listed = matches.filter(({ deleted }) => !deleted);
-    // A number once typed for the wrong namesake, and since removed, points to the other one.
-    const rightful = listed.filter(({ guardians }) =>
-      guardians.every(({ phone, removed }) => !removed || !phones.includes(phone)),
-    );
-    const current = rightful.length > 0 ? rightful : listed;
-    if (current.length === 1) return current[0];
-    if (current.length > 1) {
-      const fits = (student: StudentRecord): boolean =>
-        !isChanged(
-          mergeStudent(
-            { ...draftOf(row, student), statedRides: [] },
-            entry,
-            ridesOf(entry, student),
-            newId,
-          ).draft,
-        );
-      return current.find(fits) ?? current[0];
-    }
-    if (matches.length > 0) throw new Fault('student_deleted', entry.name);
+  const known = new Set(roster.students);
+  const listings = Array.from(listed, ([student, own]) => ({
+    student,
+    isNew: !known.has(student),
+    entries: own,
+    covered: hasUnreadRow(student) ? new Set<null>() : covered,
+  }));
+  const merged = yield* mergeListings(places, listings, choices);
 
-    const namesakes = byRoute.find(routeKeys({ name: entry.name, rides: ridesOf(entry) }));
-    const answer = file.answers.get(row);
-    const meant = namesakes.find(({ id }) => id === answer);
-    if (meant || answer === 'new' || namesakes.length === 0) return meant;
-    questions.push({ row, phones, namesakes });
-    throw new Fault('same_name', entry.name);
-  }
+  const changed = [...merged.listed, ...ended].map(({ after }) => after);
+  const students = [...byId([...roster.students, ...changed]).values()];
+  const timetable = tidy(
+    { timetable: roster.timetable, rides: rides.known },
+    { timetable: draft.timetable, rides: students.flatMap((student) => student.rides) },
+    choices.isDated,
+  );
+  const newVehicles = timetable.vehicles.slice(roster.timetable.vehicles.length);
+  for (const vehicle of newVehicles) vehicle.seats = choices.seats ?? null;
+  const seats =
+    choices.seats ?? roster.timetable.vehicles.findLast((it) => it.seats)?.seats ?? USUAL_SEATS;
 
-  function apply(row: number, entry: Entry): void {
-    const known = identify(row, entry);
-    const student = known ?? {
-      id: newId(),
-      name: entry.name,
-      grade: '',
-      deleted: false,
-      guardians: [],
-      rides: [],
-    };
-    const draft = known ? draftOf(row, known) : { ...draftOf(row, student), before: null };
-    const rides = ridesOf(entry, student);
-    const merged = mergeStudent(draft, entry, rides, newId);
-    drafts.set(student, merged.draft);
-    byPhone.add(student, phoneKeys(entry));
-
-    const stop = entry.rides.find(({ stopName }) => !saysNothing(stopName))?.stopName;
-    if (stop && rides.length === 0) merged.remarks.push(new Fault('no_route', stop));
-    remarks.push(...merged.remarks.map((remark) => problemAt(row, remark)));
-  }
-
-  for (const student of roster.students) {
-    byPhone.add(student, phoneKeys(student));
-    if (!student.deleted) byRoute.add(student, routeKeys(student));
-    yield;
-  }
-
-  const readRow = rowReader(file.columns);
-  const entries = new Map<number, Entry>();
-  for (const [row, cells] of file.rows) {
-    attempt(row, () => {
-      const entry = readRow(cells);
-      if (entry) entries.set(row, entry);
-      entry?.rides.forEach(routes.notice);
-    });
-    yield;
-  }
-  for (const [row, entry] of entries) {
-    attempt(row, () => apply(row, entry));
-    yield;
-  }
-
-  const changed = [...drafts.values()].filter(isChanged);
-  // A route is made only for a row that is imported.
-  const ridden = new Set(changed.flatMap(({ after }) => after.rides.map(({ routeId }) => routeId)));
   return {
-    drafts: changed,
-    unchanged: drafts.size - changed.length,
-    newRoutes: routes.made.filter(({ id }) => ridden.has(id)),
-    problems: problems.sort((a, b) => a.row - b.row),
-    remarks,
+    listed: merged.listed.sort(inSheetOrder),
+    ended,
+    missing,
+    students,
+    timetable,
+    problems: Array.from([...refused, ...merged.refused], ([entry, fault]) =>
+      problemAt(entry, fault),
+    ).sort(inSheetOrder),
+    remarks: merged.remarks.sort(inSheetOrder),
     questions,
+    conflicts: merged.conflicts,
+    lacks: {
+      classMinutes: places.lacksClassLength ? classMinutes : null,
+      seats: newVehicles.length > 0 ? seats : null,
+    },
   };
 }

@@ -1,47 +1,55 @@
-import { ColumnField, type ImportResult } from '@pickup/core/contract/roster-files';
-import { COLUMN_NAMES, PER_GUARDIAN } from '@pickup/core/roster/column-names';
+import { ColumnField } from '@pickup/core/contract/roster-files';
+import { COLUMN_NAMES } from '@pickup/core/roster/column-names';
 import { isAboutSheet, PROBLEMS } from '@pickup/core/roster/problems';
+import { withField } from '@pickup/core/roster/sheet/columns';
 import type { ReactNode } from 'react';
 import { useLanguage, useText } from '@/text';
 import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
 import { Inline, Section } from '@/ui/layout';
 import { Select } from '@/ui/select';
 import { useIsWide } from '@/ui/theme';
 import { importText } from './text';
+import { NO_ROW_ANSWERS, type PreviewProps } from './use-import';
 
-interface ColumnChoicesProps {
-  result: ImportResult;
-  /** The administrator's, once they have corrected the server's guess. */
-  fields?: ColumnField[];
-  onChange: (fields: ColumnField[]) => void;
-}
-
-export function ColumnChoices({ result, fields: chosen, onChange }: ColumnChoicesProps): ReactNode {
+export function ColumnChoices({ result, choices, choose }: PreviewProps): ReactNode {
   const t = useText(importText);
   const language = useLanguage();
   const size = useIsWide() ? { width: 176 } : { flexGrow: 1, flexBasis: 136 };
-  const fields = chosen ?? result.columns.map(({ field }) => field);
+  const fields = choices.fields ?? result.columns.map(({ field }) => field);
   const options = ColumnField.options.map((value) => ({
     value,
     label: COLUMN_NAMES[value][language],
   }));
 
-  /** A field that cannot repeat moves from the column that had it. */
   function assign(place: number, field: ColumnField): void {
-    const freed = fields.map((other) =>
-      other === field && !PER_GUARDIAN.includes(field) ? 'ignore' : other,
-    );
-    onChange(freed.with(place, field));
+    const columns = result.columns.map((it, index) => ({
+      ...it,
+      field: fields[index] ?? it.field,
+    }));
+    choose({ ...NO_ROW_ANSWERS, fields: withField(columns, place, field) });
   }
+
+  // Sheets of one layout have the same things to say.
+  const told = new Map(
+    [...result.problems, ...result.remarks].filter(isAboutSheet).map((it) => [it.message, it]),
+  );
 
   return (
     <Section title={t.columns}>
-      {result.problems.filter(isAboutSheet).map(({ code, value }) => (
-        <Banner
-          key={code + value}
-          title={[value, PROBLEMS[code][language]].filter(Boolean).join(': ')}
-        />
-      ))}
+      {[...told.values()].map(({ code, value, message }) => {
+        const place = result.columns.findIndex(({ header }) => header === value);
+        return (
+          <Banner
+            key={message}
+            title={[value, PROBLEMS[code][language]].filter(Boolean).join(': ')}
+          >
+            {code === 'whose_phone' && place >= 0 && (
+              <Button label={t.guardiansPhones} onPress={() => assign(place, 'guardianPhone')} />
+            )}
+          </Banner>
+        );
+      })}
       <Inline gap={12} style={{ alignItems: 'flex-start' }}>
         {result.columns.map(({ header, sample }, place) => (
           <Select

@@ -1,10 +1,12 @@
 import { ApiError } from '@pickup/core/api-error';
 import { getRosterTemplate, importStudents } from '@pickup/core/contract/roster-files';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { create } from 'zustand';
 import { download } from '@/api/download';
 import { pickFile, type NamedFile } from '@/platform/files';
+import { onForget } from '@/session';
 import { useLanguage, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -12,13 +14,21 @@ import { Column, Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { LastImport } from './last-import';
 import { PreviewScreen } from './preview-screen';
 import { importText } from './text';
+
+// Pasted cells outlast a look at another screen.
+const usePasted = create(() => ({ pasted: '' }));
+const setPasted = (pasted: string): void => usePasted.setState({ pasted });
+onForget(() => setPasted(''));
 
 export function ImportScreen(): ReactNode {
   const t = useText(importText);
   const language = useLanguage();
-  const [pasted, setPasted] = useState('');
+  const { pasted } = usePasted();
+  // Only reloading or closing the page would lose them, and for those the browser asks.
+  usePreventRemove(pasted !== '', ({ repeat }) => repeat());
   const [file, setFile] = useState<NamedFile | null>(null);
   const template = useMutation({
     mutationFn: () => download(t.templateFile, getRosterTemplate, { query: { language } }),
@@ -72,6 +82,7 @@ export function ImportScreen(): ReactNode {
           />
         )}
       </Section>
+      <LastImport />
       <Section title={t.templateTitle}>
         <Button
           icon="download"

@@ -1,4 +1,4 @@
-import { MAX_ANSWERS } from '@pickup/core/contract/roster-files';
+import { inSheetOrder, MAX_ANSWERS, rowKey } from '@pickup/core/contract/roster-files';
 import { formatMobile } from '@pickup/core/phone';
 import type { ReactNode } from 'react';
 import { useStudentWords } from '@/features/students';
@@ -6,20 +6,20 @@ import { useText } from '@/text';
 import { Choice } from '@/ui/choice';
 import { Section } from '@/ui/layout';
 import { importText } from './text';
-import type { Question } from './use-import';
+import type { PreviewProps, Question } from './use-import';
 
-interface QuestionsProps {
-  open: Question[];
-  answered: Question[];
-  onChange: (answered: Question[]) => void;
-}
+/** A row may name several children, each with a question. */
+const keyOf = (question: Question): string =>
+  [rowKey(question), question.namesakes[0]?.name].join();
 
 /** Rows that wait for the administrator's word. An answered one stays, so that it can be changed. */
-export function Questions({ open, answered, onChange }: QuestionsProps): ReactNode {
+export function Questions({ result, choices: { answered }, choose }: PreviewProps): ReactNode {
   const t = useText(importText);
   const { contact } = useStudentWords();
-  const byRow = new Map([...open, ...answered].map((question) => [question.row, question]));
-  const questions = [...byRow.values()].sort((a, b) => a.row - b.row).slice(0, MAX_ANSWERS);
+  const byKey = new Map<string, Question>(
+    [...result.questions, ...answered].map((it) => [keyOf(it), it]),
+  );
+  const questions = [...byKey.values()].sort(inSheetOrder).slice(0, MAX_ANSWERS);
   if (questions.length === 0) return null;
 
   return (
@@ -30,15 +30,14 @@ export function Questions({ open, answered, onChange }: QuestionsProps): ReactNo
           value: id,
           label: t.same([grade, ...guardians.map(contact)].filter(Boolean).join(', ')),
         }));
+        const others = answered.filter((other) => keyOf(other) !== keyOf(question));
         return (
           <Choice
-            key={row}
-            label={t.question(row, namesakes[0]?.name ?? '', phones.map(formatMobile).join(', '))}
-            options={[...known, { value: 'new', label: t.different }]}
+            key={keyOf(question)}
+            label={[t.rowNumber(row), namesakes[0]?.name, ...phones.map(formatMobile)].join(' ')}
+            options={phones.length > 0 ? [...known, { value: 'new', label: t.different }] : known}
             value={question.answer}
-            onChange={(answer) =>
-              onChange([...answered.filter((other) => other.row !== row), { ...question, answer }])
-            }
+            onChange={(answer) => choose({ answered: [...others, { ...question, answer }] })}
           />
         );
       })}

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { recordAudit, type AuditEntry } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
+import { forgetImportedGuardians, forgetImportedStudents } from '../roster/index.ts';
 import { forgetStopsOf } from '../timetable/index.ts';
 
 /** How Korean records write a withheld name. */
@@ -39,6 +40,7 @@ export function anonymiseStudents(
       and trip_id in (select trip_id from event where ${theirs})`;
 
     await forgetStopsOf(db, academyId, erasedIds);
+    await forgetImportedStudents(db, erasedIds);
     await db
       .updateTable('event')
       .set({ stopName: '', visitId: null, reason: null, receivedBy: null })
@@ -63,6 +65,7 @@ export async function anonymiseGuardians(
   now: Date,
 ): Promise<void> {
   const chosen = sql`academy_id = ${academyId} and ${which}`;
+  await forgetImportedGuardians(db, chosen);
   await sql`
     update day_exception set created_by_name = ${NO_NAME}
     where source = 'guardian'

@@ -4,6 +4,7 @@ import { formatWeekdays } from '@pickup/core/timetable/weekdays';
 import type { Db } from '../../db/database.ts';
 import type { Sheet } from '../../spreadsheet/index.ts';
 import { clock, STATUSES, TYPES } from '../../spreadsheet/words.ts';
+import { importRecordsOf } from '../roster/index.ts';
 import { selectEvents } from '../runs/index.ts';
 import { sheetOf } from './sheet-of.ts';
 
@@ -92,6 +93,10 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       구분: ({ type }) => TYPES[type].ko,
       '받는 번호': ({ recipient }) => formatMobile(recipient),
       결과: ({ status }) => STATUSES[status].ko,
+    }),
+    sheetOf('가져오기 기록', await importRecordsOf(db, id), {
+      시각: ({ at }) => clock(at),
+      내용: ({ record }) => record,
     }),
   ];
 }

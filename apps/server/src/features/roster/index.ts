@@ -2,6 +2,12 @@ import type { Feature } from '../../http/feature.ts';
 import { rosterFiles } from './files/index.ts';
 import { students } from './students.ts';
 
+export {
+  forgetImportedGuardians,
+  forgetImportedStudents,
+  forgetOldImports,
+  importRecordsOf,
+} from './files/forget.ts';
 export { loadStudents } from './load-students.ts';
 export { removeStudent } from './save-student.ts';
 

@@ -1,6 +1,6 @@
 import type { Student } from '@pickup/core/contract/roster-entities';
 import type { StudentOnDay } from '@pickup/core/contract/students';
-import type { GuardianRecord } from '@pickup/core/roster/merge-student';
+import type { GuardianRecord } from '@pickup/core/roster/student-record';
 import type { Day } from '@pickup/core/seoul-time';
 import { turningDays } from '@pickup/core/timetable/calendar';
 import { ridesOn } from '@pickup/core/timetable/carry/rides';

@@ -1,7 +1,7 @@
 import { ApiError } from '@pickup/core/api-error';
 import { Student } from '@pickup/core/contract/roster-entities';
 import type { StudentChange } from '@pickup/core/contract/students';
-import type { GuardianRecord } from '@pickup/core/roster/merge-student';
+import type { GuardianRecord } from '@pickup/core/roster/student-record';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';

@@ -70,6 +70,8 @@ export async function changeRoute(
   if (chaperoneIds) await setChaperones(db, id, chaperoneIds);
   if (renamedStops)
     await renameStops(db, route, new Map(renamedStops.map((it) => [it.from, it.to])));
+  if ((fields.departureTime ?? route.departureTime) !== route.departureTime)
+    fields.departureStated = true;
   await db
     .updateTable('route')
     .set({ ...fields, weekdayTimes: JSON.stringify(weekdayTimes ?? route.weekdayTimes) })
@@ -78,7 +80,9 @@ export async function changeRoute(
 
   const changed = await holdRoute(db, id);
   await noteRetiming(db, route, changed);
-  const known = shiftVisits(changed.visits, route.departureTime, changed.departureTime);
+  // Correcting an estimated departure does not move the times that a sheet stated.
+  const formerDeparture = route.departureStated ? route.departureTime : null;
+  const known = shiftVisits(changed.visits, formerDeparture, changed.departureTime);
   // A route that was read, edited and sent back has both lists, and the edited one holds.
   const onlyStopsEdited =
     isDeepStrictEqual(visits, route.visits) && !isDeepStrictEqual(stops, route.stops);

@@ -10,7 +10,7 @@ import { serveSubstitutes } from './substitutes.ts';
 import { serveTimetables } from './timetable-endpoints.ts';
 import { serveVehicles } from './vehicles.ts';
 
-export { calendarOf, calendarSelects, loadCalendar } from './calendar.ts';
+export { calendarOf, calendarSelects, loadCalendar, loadTimetables } from './calendar.ts';
 export { changeRides } from './change-rides.ts';
 export { addRoutes } from './change-route.ts';
 export { dismissFromCrews } from './crews.ts';
@@ -25,6 +25,15 @@ export {
   type ExceptionDraft,
 } from './exceptions.ts';
 export { startBearingOutOrders } from './habits.ts';
+export {
+  beginRevision,
+  finishRevision,
+  loadRidesIn,
+  loadTimetableRecord,
+  removeUnusedVehicles,
+  reviseRides,
+  type Revision,
+} from './imported.ts';
 export { notEndedBy, removeRidesOf, selectRides, setRides, withKnownDetails } from './rides.ts';
 export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
 export { pinnedPositions } from './stop-pins.ts';

@@ -23,6 +23,7 @@ export function selectRoutes(db: Db): SelectQueryBuilder<Tables, 'route', Route>
       'active',
       'direction',
       'departureTime',
+      'departureStated',
       'weekdayTimes',
       'vehicleId',
       'bringsClassId',

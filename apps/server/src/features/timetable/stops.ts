@@ -43,7 +43,8 @@ export async function forgetStopsOf(
   await sql`
     delete from visit
     where academy_id = ${academyId}
-      and (not order_stated or id in (select visit_id from event where student_id = any(${studentIds})))
+      and (not order_stated or imported_time is not null
+        or id in (select visit_id from event where student_id = any(${studentIds})))
       and not exists (
         select from ride where (academy_id, route_id, visit_id) = (visit.academy_id, visit.route_id, visit.id))
   `.execute(db);

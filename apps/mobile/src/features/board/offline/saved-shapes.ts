@@ -26,6 +26,7 @@ const FirstRoute = Route.pick({
   weekdayTimes: [],
   bringsClassId: null,
   takesHomeClassId: null,
+  departureStated: true,
   ridersConfirmed: false,
   visits: route.stops.map((name) => ({
     id: name,

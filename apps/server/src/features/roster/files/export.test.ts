@@ -7,10 +7,11 @@ import {
   getRosterTemplate,
   importStudents,
 } from '@pickup/core/contract/roster-files';
-import { createRoute } from '@pickup/core/contract/routes';
+import { createRoute, listRoutes } from '@pickup/core/contract/routes';
 import { createStudent, listStudents } from '@pickup/core/contract/students';
+import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { addAcademy, type TestUser } from '../../../../test/academy.ts';
+import { addAcademy, nextPhone, type TestUser } from '../../../../test/academy.ts';
 import { startTestServer, type TestServer } from '../../../../test/server.ts';
 
 let server: TestServer;
@@ -76,6 +77,71 @@ test.each(['ko', 'en'])(
   },
 );
 
+test(
+  'export then import changes nothing, whatever was typed in the app',
+  { timeout: 120_000 },
+  async () => {
+    const word = fc.constantFrom(
+      '1호차',
+      '공원',
+      '도보',
+      '-',
+      '상동',
+      '14:35',
+      '1',
+      '도서관(월)',
+      '김민준, 김서아',
+      '퇴원',
+      '합계',
+    );
+    const direction = fc.constantFrom(null, 'to_academy', 'from_academy');
+    const ride = fc.record({
+      stopName: fc.oneof(word, fc.constant('')),
+      direction,
+      weekdays: fc
+        .constantFrom(undefined, [1, 3], [1, 2, 3, 4, 5, 6, 7])
+        .map((days) => days && [...days]),
+    });
+    const child = fc.record({
+      name: word,
+      note: fc.oneof(word, fc.constant('')),
+      rides: fc.array(ride, { maxLength: 3 }),
+    });
+    const routes = fc.array(fc.record({ name: word, direction }), { minLength: 3, maxLength: 3 });
+    const children = fc.array(child, { minLength: 1, maxLength: 4 });
+
+    const changesNothing = fc.property(
+      routes,
+      children,
+      fc.constantFrom('ko', 'en'),
+      async (routes, children, language) => {
+        const { admin } = await addAcademy(server);
+        const made = await Promise.all(routes.map((body) => admin.call(createRoute, { body })));
+        for (const { rides, ...details } of children) {
+          const guardians = [{ name: '보호자', phone: nextPhone() }];
+          const placed = rides.map((it, index) => ({ ...it, routeId: made[index]!.id }));
+          await admin.call(createStudent, { body: { ...details, guardians, rides: placed } });
+        }
+        const everything = async () => [
+          await admin.call(listStudents),
+          new Set(await admin.call(listRoutes)),
+        ];
+        const before = await everything();
+        const file = await download(admin, exportStudents, { language });
+        expect(await admin.call(importStudents, { file, query: { missing: 'end' } })).toMatchObject(
+          {
+            unchanged: children.length,
+            problems: [],
+            remarks: [],
+          },
+        );
+        expect(await everything()).toEqual(before);
+      },
+    );
+    await fc.assert(changesNothing, { numRuns: Number(process.env.IMPORTS ?? 8) });
+  },
+);
+
 test.each(['ko', 'en'])(
   'every column of the %s template is recognised, and it holds no child',
   async (language) => {
@@ -83,7 +149,7 @@ test.each(['ko', 'en'])(
     const file = await download(admin, getRosterTemplate, { language });
     const { created, problems, columns } = await admin.call(importStudents, { file, query: {} });
     expect([created, problems]).toEqual([0, []]);
-    expect(columns.filter(({ field }) => field !== 'ignore')).toHaveLength(16);
+    expect(columns.filter(({ field }) => field !== 'ignore')).toHaveLength(17);
   },
 );
 

@@ -1,65 +1,85 @@
-import { setImmediate } from 'node:timers/promises';
-import type { ImportResult, importStudents, Particulars } from '@pickup/core/contract/roster-files';
-import type { StudentRecord } from '@pickup/core/roster/merge-student';
-import { planImport } from '@pickup/core/roster/plan-import';
+import type { ImportResult, importStudents } from '@pickup/core/contract/roster-files';
+import { resultOf } from '@pickup/core/roster/import-result';
+import { importTarget, type ImportTarget } from '@pickup/core/roster/import-target';
+import { planImport, type Planned } from '@pickup/core/roster/plan-import';
+import { readAnswers, readFile } from '@pickup/core/roster/read-file';
+import { layOut } from '@pickup/core/roster/sheet/lay-out';
+import { recalled } from '@pickup/core/roster/stored-memory';
+import type { Day } from '@pickup/core/seoul-time';
 import { v7 as newId } from 'uuid';
+import type { Db } from '../../../db/database.ts';
 import { lockRoster } from '../../../db/roster-lock.ts';
 import type { Context } from '../../../http/api.ts';
 import { readWorkbook } from '../../../spreadsheet/index.ts';
-import { loadCalendar, routesOn } from '../../timetable/index.ts';
-import { loadWholeStudents } from '../load-students.ts';
-import { applyPlan } from './apply-plan.ts';
-import { layOut } from './lay-out.ts';
-
-const STEPS_PER_TURN = 100;
-
-/** Runs long work a few milliseconds at a time, so that sends are served in between. */
-async function inSlices<Result>(work: Generator<void, Result>): Promise<Result> {
-  for (let steps = 1; ; steps++) {
-    const step = work.next();
-    if (step.done) return step.value;
-    if (steps % STEPS_PER_TURN === 0) await setImmediate();
-  }
-}
-
-const particularsOf = (student: StudentRecord): Particulars => ({
-  ...student,
-  guardians: student.guardians.filter(({ removed }) => !removed),
-});
+import {
+  copyTimetable,
+  loadTimetables,
+  requireRoomAhead,
+  timetableIdOn,
+} from '../../timetable/index.ts';
+import { inSlices } from './in-slices.ts';
+import { loadRoster } from './load-roster.ts';
+import { loadChosenColumns, saveChosenColumns } from './memory.ts';
+import { saveImport } from './save-import.ts';
 
 export async function importRoster(context: Context<typeof importStudents>): Promise<ImportResult> {
   const { file, query, caller, now, today, inAcademy } = context;
   const sheets = await readWorkbook(file);
-  const layout = layOut(sheets, query);
 
-  const { drafts, ...plan } = await inAcademy(async (db) => {
+  return inAcademy(async (db) => {
     await lockRoster(db);
-    const [students, routes] = await Promise.all([
-      loadWholeStudents(db, today),
-      loadCalendar(db, today).then((calendar) => routesOn(db, caller, today, calendar)),
+    const [chosenColumns, timetables] = await Promise.all([
+      loadChosenColumns(db),
+      loadTimetables(db),
     ]);
-    const planned = await inSlices(planImport({ students, routes }, layout, newId));
-    if (!query.preview) await applyPlan(db, planned, { actor: caller, at: now });
-    return planned;
-  });
+    const layout = layOut(sheets, query, chosenColumns);
+    const target = importTarget(timetables, query, layout.main.title, today);
+    const choices = {
+      ...query,
+      answers: readAnswers(query.answers, layout),
+      isDated: target.isDated,
+    };
 
-  const updated = drafts.filter(({ before }) => before).length;
-  return {
-    ...plan,
-    created: drafts.length - updated,
-    updated,
-    problems: [...layout.problems, ...plan.problems],
-    questions: plan.questions.map((question) => ({
-      ...question,
-      namesakes: question.namesakes.map(particularsOf),
-    })),
-    changes: (query.preview ? drafts : []).map(({ row, before, after }) => ({
-      row,
-      before: before && particularsOf(before),
-      after: particularsOf(after),
-    })),
-    sheets: sheets.map(({ name }) => name),
-    sheet: layout.sheet,
-    columns: layout.columns,
-  };
+    async function planFor(timetableId: string | null): Promise<Planned> {
+      const roster = await loadRoster(
+        db,
+        { timetableId, day: target.firstDay ?? today },
+        today,
+        (stored) => recalled(stored, target),
+      );
+      const entries = await inSlices(readFile(layout, roster, today));
+      return { roster, plan: await inSlices(planImport(roster, entries, choices, newId)) };
+    }
+
+    // A timetable that is still to be made will start as a copy, so its original shows what would happen.
+    let planned = await planFor(target.id ?? target.originalId);
+    const answer = (importId: string | null): ImportResult => ({
+      ...resultOf(planned, layout, target, query.preview),
+      sheets: sheets.map(({ name }) => name),
+      importId,
+    });
+    if (query.preview) return answer(null);
+
+    const takesNobody = planned.plan.listed.length + planned.plan.ended.length === 0;
+    const timetableId = target.id ?? (takesNobody ? null : await makeTimetable(db, target, today));
+    const isCopy = timetableId !== target.id && target.originalId !== null;
+    if (isCopy) planned = await planFor(timetableId);
+
+    if (!takesNobody) await saveChosenColumns(db, layout.main, now);
+    const madeTimetable = target.isDated && timetableId !== target.id;
+    // A new vacation's rides are meant for that time alone.
+    const carriedFrom = madeTimetable && target.toDay ? null : target.firstDay;
+    const where = { timetableId, madeTimetable, carriedFrom };
+    return answer(await saveImport(db, planned, where, { actor: caller, at: now }));
+  });
+}
+
+async function makeTimetable(
+  db: Db,
+  { name, fromDay, toDay, originalId }: ImportTarget,
+  today: Day,
+): Promise<string> {
+  if (!fromDay) return timetableIdOn(db, today);
+  await requireRoomAhead(db, fromDay, today);
+  return (await copyTimetable(db, originalId, { name, fromDay, toDay })).id;
 }

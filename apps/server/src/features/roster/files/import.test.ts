@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
 import { utils, write, type BookType } from '@e965/xlsx';
-import { importStudents } from '@pickup/core/contract/roster-files';
 import { createRoute, listRoutes } from '@pickup/core/contract/routes';
 import { FILE_LIMITS, MEGABYTE } from '@pickup/core/contract/spreadsheet';
 import {
@@ -9,19 +7,17 @@ import {
   setLinkConsent,
   updateStudent,
 } from '@pickup/core/contract/students';
-import { formatWeekdays } from '@pickup/core/timetable/weekdays';
 import { zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { addAcademy } from '../../../../test/academy.ts';
+import { addImporter, causes, sample } from '../../../../test/importer.ts';
 import { startTestServer, type TestServer } from '../../../../test/server.ts';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const fixture = (name: string) =>
-  readFileSync(new URL(`../../../../test/rosters/${name}`, import.meta.url));
+const fixture = (name: string) => sample(`rosters/${name}`);
 
 function workbook(sheets: Record<string, unknown[][]>, bookType: BookType = 'xlsx'): Buffer {
   const book = utils.book_new();
@@ -30,34 +26,7 @@ function workbook(sheets: Record<string, unknown[][]>, bookType: BookType = 'xls
   return write(book, { type: 'buffer', bookType });
 }
 
-async function director() {
-  const { admin } = await addAcademy(server);
-  const send = (file: string | Uint8Array, query = {}) =>
-    admin.call(importStudents, { file: Buffer.from(file), query });
-  /** Each student as one line: name, grade, guardians and rides. */
-  async function roster() {
-    const routes = await admin.call(listRoutes);
-    return (await admin.call(listStudents)).map(({ name, grade, guardians, rides }) =>
-      [
-        `${name} ${grade}`.trim(),
-        ...guardians.map(
-          (it) => `${it.name} ${it.phone.replace('+82100000', '')}${it.linkConsent ? ' link' : ''}`,
-        ),
-        ...rides.map(({ routeId, stopName, weekdays }) =>
-          [
-            routes.find(({ id }) => id === routeId)!.name,
-            stopName,
-            formatWeekdays(weekdays, 'ko'),
-          ].join('/'),
-        ),
-      ].join(' | '),
-    );
-  }
-  return { admin, send, roster };
-}
-
-const causes = (problems: { row: number; code: string }[]) =>
-  problems.map(({ row, code }) => `${row} ${code}`);
+const director = () => addImporter(server);
 
 const CLEAN = [
   '김민준 초3 | 박지영 1001 | 1호차/푸른초 정문/매일',
@@ -192,7 +161,7 @@ describe('importing over a roster', () => {
     expect([await roster(), await admin.call(listRoutes)]).toEqual([[], []]);
   });
 
-  test('it adds and changes, and never blanks or deletes', async () => {
+  test('it moves a listed child, and leaves alone what a row does not speak of', async () => {
     const { send, roster } = await director();
     await send(fixture('clean.csv'));
     const result = await send(
@@ -202,7 +171,7 @@ describe('importing over a roster', () => {
     expect(await roster()).toEqual(
       CLEAN.with(0, '김민준 초4 | 박지영 1001 | 보호자 2001 | 1호차/도서관/매일').with(
         3,
-        `${CLEAN[3]} | 3호차//매일`,
+        '박똠 7세 | 박성민 1004 | 3호차/중앙공원/매일',
       ),
     );
   });
@@ -241,9 +210,7 @@ describe('importing over a roster', () => {
 
     const answers = `2:${questions[0]!.namesakes[0]!.id},3:new`;
     expect(await send(file, { answers })).toMatchObject({ created: 1, updated: 1, problems: [] });
-    expect(await roster()).toContain(
-      '김서아 초1 | 박지영 1001 | 아빠 3001 | 1호차/푸른초 정문/매일',
-    );
+    expect(await roster()).toContain('김서아 초1 | 아빠 3001 | 1호차/푸른초 정문/매일');
     expect(await send(file)).toMatchObject({ unchanged: 2, problems: [] });
   });
 

@@ -4,6 +4,8 @@ import {
   exportTrips,
   getRosterTemplate,
   importStudents,
+  listImports,
+  undoImport,
 } from '@pickup/core/contract/roster-files';
 import { rosterSheet, templateSheets } from '@pickup/core/roster/write-roster';
 import pLimit from 'p-limit';
@@ -17,6 +19,7 @@ import { loadCalendar, routesOn } from '../../timetable/index.ts';
 import { loadStudents } from '../load-students.ts';
 import { noticeSheets, tripSheets } from './history-sheets.ts';
 import { importRoster } from './import-roster.ts';
+import { undoableImports, undoRosterImport } from './undo-import.ts';
 
 const FILES_PER_MINUTE = 300;
 // Each holds a database connection for long, and sends need the others.
@@ -56,6 +59,15 @@ export const rosterFiles: Feature = (api, { settings }) => {
   }
 
   api.serve(importStudents, (context) => inTurn(context, () => importRoster(context)));
+
+  api.serve(listImports, ({ now, inAcademy }) => inAcademy((db) => undoableImports(db, now)));
+
+  api.serve(undoImport, (context) => {
+    const { params, caller, now, inAcademy } = context;
+    return inTurn(context, () =>
+      inAcademy((db) => undoRosterImport(db, params.id, { actor: caller, at: now })),
+    );
+  });
 
   api.serve(getRosterTemplate, (context) =>
     inTurn(context, () =>

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ColumnField } from '../contract/roster-files.ts';
+import { ColumnField } from '../../contract/roster-files.ts';
 import { readPhones } from './cells.ts';
-import { COLUMN_NAMES } from './column-names.ts';
+import { COLUMN_NAMES } from '../column-names.ts';
 import { fieldOf } from './headers.ts';
-import { EVERY_DAY, formatWeekdays, parseWeekdays } from '../timetable/weekdays.ts';
+import { EVERY_DAY, formatWeekdays, parseWeekdays } from '../../timetable/weekdays.ts';
 
 test.each([
   [
@@ -81,7 +81,7 @@ test('a cell gives exactly its numbers, however they are typed and labelled', as
         const cell = phones.map(
           ({ start, gap, last, label }) => [start, '0000', last].join(gap) + label,
         );
-        expect(readPhones(cell.join(between))).toEqual(
+        expect(readPhones(cell.join(between)).phones).toEqual(
           phones.map(({ last }) => `+82100000${last}`),
         );
       },
@@ -95,7 +95,6 @@ test.each([
   ['010-000-1007', 'phone_too_short'],
   ['010-0000-10077', 'bad_phone'],
   ['02-000-1234', 'bad_phone'],
-  ['010-0000-1001, 1002', 'bad_phone'],
   ['엄마', 'bad_phone'],
 ])('%s is refused as %s', (cell, code) => {
   expect(() => readPhones(cell)).toThrow(expect.objectContaining({ code }));
@@ -118,7 +117,6 @@ test.each([
       '번호',
       '동의',
       '차량 번호',
-      '탑승 여부',
       'Phone',
     ],
   ],
@@ -126,10 +124,11 @@ test.each([
   expect(headers.map(fieldOf)).toEqual(headers.map(() => field));
 });
 
-test.each(ColumnField.options)('the names of %s are its headers', (field) => {
+// An `onDays` column is headed by its weekday.
+test.each(ColumnField.exclude(['onDays']).options)('the names of %s are its headers', (field) => {
   expect(Object.values(COLUMN_NAMES[field]).map(fieldOf)).toEqual([field, field]);
 });
 
 test.each(['1000001001.0', '1,000,001,001'])('%s is a phone that became a number', (cell) => {
-  expect(readPhones(cell)).toEqual(['+821000001001']);
+  expect(readPhones(cell).phones).toEqual(['+821000001001']);
 });

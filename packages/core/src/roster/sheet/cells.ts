@@ -1,15 +1,27 @@
 import type * as z from 'zod';
-import { MUTABLE_TYPES, type MutableType } from '../runs/taps.ts';
-import { parseMobile } from '../phone.ts';
-import { Fault } from './problems.ts';
-import { parseWeekdays } from '../timetable/weekdays.ts';
+import { MUTABLE_TYPES, type MutableType } from '../../runs/taps.ts';
+import { parseMobile } from '../../phone.ts';
+import { Fault } from '../problems.ts';
+import { parseWeekdays } from '../../timetable/weekdays.ts';
 
 /** Spacing and case do not make another child, route or stop. */
 export const keyOf = (text: string): string => text.replace(/[\s\u200b]/g, '').toLowerCase();
 
-const NOTHING = /^(?:[\p{Pd}.x×]*|없음|해당없음|n\/a|none|null)$/u;
+const NOTHING = /^(?:[\p{Pd}.x×✕✗❌]*|없음|해당없음|n\/a|none|null)$/u;
 
 export const saysNothing = (cell: string): boolean => NOTHING.test(keyOf(cell));
+
+export const saysYes = (cell: string): boolean =>
+  /^(?:[예네유oㅇ○◯●◎⭕v√✓✔☑✅y1]\ufe0f?|yes|true)$/.test(keyOf(cell));
+
+export const saysNo = (cell: string): boolean =>
+  cell !== '' && (saysNothing(cell) || /^(?:아니[오요]|무|no?|false|0)$/.test(keyOf(cell)));
+
+const NO_VAN =
+  /^(?:(?:도보|자가용?|자차|개별|직접|부모님?)(?:등원|하원|등하원|귀가|픽업)?|미이용|미탑승|안탐|(?:이용)?안함|walks?)$/;
+
+/** 도보, 자차 and the like: the child comes or goes some other way. */
+export const saysNoVan = (cell: string): boolean => NO_VAN.test(keyOf(cell));
 
 export function readText(rule: z.ZodString, cell: string): string {
   const { data } = rule.safeParse(cell.replace(/ ?\n ?/g, ' '));
@@ -34,16 +46,15 @@ const plainDigits = (cell: string): string =>
 
 export const holdsMobile = (cell: string): boolean => plainDigits(cell).search(MOBILES) >= 0;
 
-/** The mobile numbers in a cell, whatever words are around them. Any other digit is a fault. */
-export function readPhones(cell: string): string[] {
-  if (saysNothing(cell)) return [];
+/** The mobile numbers in a cell, and whatever else it says. A cell with words and no number is a fault. */
+export function readPhones(cell: string): { phones: string[]; rest: string } {
+  if (saysNothing(cell)) return { phones: [], rest: '' };
   const text = plainDigits(cell);
   if (ROUNDED.test(text)) throw new Fault('phone_rounded', cell);
 
-  const typed = text.match(MOBILES) ?? [];
-  const phones = typed.flatMap((number) => parseMobile(number) ?? []);
-  const strayDigits = /\d/.test(text.replace(MOBILES, ''));
-  if (phones.length > 0 && phones.length === typed.length && !strayDigits) return phones;
+  const phones = (text.match(MOBILES) ?? []).flatMap((number) => parseMobile(number) ?? []);
+  const rest = text.replace(MOBILES, (number) => (parseMobile(number) ? ' ' : number));
+  if (phones.length > 0) return { phones, rest };
   const short = /^0?10\d{1,7}$/.test(text.replace(/\D/g, ''));
   throw new Fault(short ? 'phone_too_short' : 'bad_phone', cell);
 }
@@ -58,9 +69,8 @@ export function readWeekdays(cell: string): number[] | null {
 export function readConsent(cell: string): boolean | null {
   const word = keyOf(cell);
   if (word === '') return null;
-  if (/^(?:동의함?|완료|[예네oㅇ○◯⭕v✓✔y1]|yes|true)$/.test(word)) return true;
-  if (/^(?:[미비]동의|동의안함|거부|아니[오요]|no?|false|0)$/.test(word)) return false;
-  if (saysNothing(cell)) return false;
+  if (saysYes(cell) || /^(?:동의함?|완료)$/.test(word)) return true;
+  if (saysNo(cell) || /^(?:[미비]동의|동의안함|거부)$/.test(word)) return false;
   throw new Fault('bad_consent', cell);
 }
 

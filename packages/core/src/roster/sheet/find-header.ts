@@ -1,10 +1,6 @@
-import type { ImportResult } from '../contract/roster-files.ts';
 import { holdsMobile } from './cells.ts';
-import { PER_GUARDIAN } from './column-names.ts';
+import { columnsOf, roleOf, type Column, type Row } from './columns.ts';
 import { fieldOf } from './headers.ts';
-
-export type Column = ImportResult['columns'][number];
-type Row = readonly string[];
 
 /** How much of a sheet is looked at for its header and for samples. */
 export const TOP_ROWS = 100;
@@ -12,13 +8,19 @@ export const TOP_ROWS = 100;
 export interface Header {
   /** The index of the first row below it; 0 where cells were pasted without one. */
   firstRow: number;
+  /** How many rows stand above it. */
+  titleRows: number;
   columns: Column[];
   /** How many different fields it names. */
   recognised: number;
 }
 
-const countFields = (headers: Row): number =>
-  new Set(headers.map(fieldOf).filter((field) => field !== 'ignore')).size;
+function countFields(headers: Row): number {
+  const named = headers
+    .map((header) => ({ header, field: fieldOf(header) }))
+    .filter(({ field }) => field !== 'ignore');
+  return new Set(named.map(roleOf)).size;
+}
 
 /** A header of two rows as one: 보호자 above 이름 and 연락처 belongs to both. */
 function stacked(upper: Row, lower: Row): Row {
@@ -32,19 +34,6 @@ function stacked(upper: Row, lower: Row): Row {
   });
 }
 
-function columnsOf(headers: Row, below: readonly Row[]): Column[] {
-  const length = Math.max(headers.length, ...below.map((row) => row.length));
-  const fields = headers.map(fieldOf);
-  return Array.from({ length }, (_, index) => {
-    const sample = below.find((row) => row[index])?.[index] ?? '';
-    let field = fields[index] ?? 'ignore';
-    // Under a bare 어머니 some write her name, and some her number.
-    if (field === 'guardianName' && holdsMobile(sample)) field = 'guardianPhone';
-    if (!PER_GUARDIAN.includes(field) && fields.indexOf(field) < index) field = 'ignore';
-    return { header: headers[index] ?? '', field, sample };
-  });
-}
-
 /** Finds the header among a sheet's top rows, below any title, and guesses what each column holds. */
 export function findHeader(top: readonly Row[]): Header {
   // Where no word is recognised, the header is whatever stands above the first phone number.
@@ -52,15 +41,24 @@ export function findHeader(top: readonly Row[]): Header {
     0,
     top.findIndex((row) => row.some(holdsMobile)),
   );
-  let best = { firstRow, headers: top[firstRow - 1] ?? [], recognised: 0 };
+  let best = {
+    firstRow,
+    titleRows: Math.max(0, firstRow - 1),
+    headers: top[firstRow - 1] ?? [],
+    recognised: 0,
+  };
 
   for (const [index, row] of top.entries()) {
     if (row.some(holdsMobile)) continue;
+    // Cells such as 1호차 and 월수금 read like headers, so the search ends below one that names children.
+    if (index > best.firstRow && best.recognised > 1 && best.headers.map(fieldOf).includes('name'))
+      break;
     for (const headers of [row, stacked(top[index - 1] ?? [], row)]) {
       const recognised = countFields(headers);
       // Among the children, one word such as 엄마 is a guardian's name.
       const enough = index > firstRow ? Math.max(best.recognised, 1) : best.recognised;
-      if (recognised > enough) best = { firstRow: index + 1, headers, recognised };
+      const titleRows = headers === row ? index : index - 1;
+      if (recognised > enough) best = { firstRow: index + 1, titleRows, headers, recognised };
     }
   }
   const { headers, ...found } = best;

@@ -1,0 +1,97 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { getPlan } from '@pickup/core/contract/plan';
+import { importStudents } from '@pickup/core/contract/roster-files';
+import { listStudents, updateStudent } from '@pickup/core/contract/students';
+import { rosterPage } from './support/roster-page.ts';
+import { DESKTOP, expect, expectAccessible, test } from './support/test.ts';
+
+const fixture = (name: string) =>
+  fileURLToPath(new URL(`../apps/server/test/timetables/${name}`, import.meta.url));
+
+test('a vacation is loaded for its dates in at most 8 actions', async ({
+  page,
+  academy,
+  signIn,
+}) => {
+  const { admin } = academy;
+  const { button, chooseFile, field, open, tick } = rosterPage(page);
+  await admin.call(importStudents, {
+    file: readFileSync(fixture('term.csv')),
+    query: { seats: 15 },
+  });
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, admin);
+
+  await open('학생');
+  await button('명단 가져오기').click();
+  await chooseFile(fixture('vacation.csv'));
+  await expect(button('날짜를 정해 주세요')).toBeDisabled();
+  await field('첫날').fill('2027-07-26');
+  await field('마지막 날').fill('2027-08-22');
+  await tick('이 기간에는 10명을 차량에서 빼기');
+  await expect(page.getByText(/^월\s104명/)).toBeVisible();
+  await expect(
+    page.getByRole('row').filter({ hasText: '좌석 부족' }).getByText('17').first(),
+  ).toBeVisible();
+  await expectAccessible(page, 'preview of a vacation');
+  await button(/명 가져오기$/).click();
+  await expect(page).toHaveURL(/students/);
+
+  const childrenOn = async (day: string) => {
+    const { runs } = await admin.call(getPlan, { query: { day } });
+    return new Set(runs.flatMap(({ riders }) => riders.map(({ studentId }) => studentId))).size;
+  };
+  expect(await Promise.all(['2027-07-19', '2027-07-26', '2027-08-23'].map(childrenOn))).toEqual([
+    108, 104, 108,
+  ]);
+});
+
+test('on a phone, a director answers, skips a row, settles a conflict and undoes it', async ({
+  page,
+  academy,
+  signIn,
+}) => {
+  const { admin } = academy;
+  const { button, chooseFile, open, pick, tick } = rosterPage(page);
+  const stops = async () => (await admin.call(listStudents)).map(({ rides }) => rides[0]!.stopName);
+  await signIn(page, admin, '/admin/import');
+  await chooseFile(fixture('sheet-per-van.xlsx'));
+  await button('보호자 번호가 맞습니다').click();
+  await button('4명 가져오기').click();
+  await button('명단 가져오기').click();
+
+  const [child] = await admin.call(listStudents);
+  const rides = child!.rides.map((ride) => ({ ...ride, stopName: '도서관' }));
+  await admin.call(updateStudent, { params: child!, body: { ...child!, rides } });
+  const before = await stops();
+
+  const pasted = '이름\t장소\n노하람\t놀이터\n문서하\t놀이터';
+  await page.getByRole('textbox').fill(pasted);
+  await open('학생');
+  await button('명단 가져오기').click();
+  await expect(page.getByRole('textbox')).toHaveValue(pasted);
+  const asked = page
+    .waitForEvent('dialog')
+    .then((dialog) => dialog.dismiss().then(() => dialog.type()));
+  await page.evaluate(() => location.reload());
+  expect(await asked).toBe('beforeunload');
+
+  await button('미리 보기').click();
+  await pick(/^앱대로: .*도서관/);
+  await expect(button('1명 가져오기')).toBeEnabled();
+  await pick(/^파일대로: .*놀이터/);
+  await expect(button('2명 가져오기')).toBeEnabled();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText(/3행\s+문서하/)).toBeVisible();
+  await tick('건너뛰기');
+  await expect(button('1명 가져오기')).toBeEnabled();
+  await button('1명 가져오기').click();
+  await button('명단 가져오기').click();
+  expect(await stops()).toEqual(before.with(0, '놀이터'));
+
+  await button('되돌리기').click();
+  await page.getByRole('dialog').getByRole('button', { name: '되돌리기' }).click();
+  await expect(page.getByText('가져오기를 되돌렸습니다')).toBeVisible();
+  expect(await stops()).toEqual(before);
+});
