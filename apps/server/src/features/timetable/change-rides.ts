@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { loadTimetables } from './calendar.ts';
 import { forgetMissedEdits, recordMissedEdits } from './missed-edits.ts';
-import { placeRides, selectRides, writeRides, type ChildRides } from './rides.ts';
+import { isOfChildren, placeRides, selectRides, writeRides, type ChildRides } from './rides.ts';
 import { selectRoutes } from './select-routes.ts';
 import { timetableIdOn } from './timetables.ts';
 import { writeVisits, type VisitDraft } from './visits.ts';
@@ -66,7 +66,7 @@ export async function changeRides(
   const wanted = await placeRides(db, await concerned.execute(), children);
   const [routes, { rows: stored }] = await Promise.all([
     concerned.execute(),
-    selectRides(sql`student_id = any(${children.map(({ id }) => id)})`).execute(db),
+    selectRides(isOfChildren(children)).execute(db),
   ]);
   const storedOf = Map.groupBy(stored, ({ studentId }) => studentId);
   const readRouteIds = new Set(routes.flatMap((it) => (it.timetableId === readId ? it.id : [])));

@@ -112,6 +112,13 @@ export async function placeRides(
   return placed;
 }
 
+/**
+ * Whether the row `ride` is one of these children's. `is true` has PostgreSQL hash the ids. As a join,
+ * it would go through them for every ride of an academy that its statistics still take for empty.
+ */
+export const isOfChildren = (children: readonly { id: string }[]): RawBuilder<boolean> =>
+  sql`(student_id in (select unnest(${children.map(({ id }) => id)}::uuid[]))) is true`;
+
 /** Replaces these children's rides in these timetables. */
 export async function writeRides(
   db: Db,
@@ -123,7 +130,7 @@ export async function writeRides(
   );
   const remove = sql`
     delete from ride
-    where student_id in (select unnest(${children.map(({ id }) => id)}::uuid[]))
+    where ${isOfChildren(children)}
       and (select timetable_id from route where id = route_id) = any(${timetableIds})`;
   const add = sql`
     insert into ride (stop_name, student_id, route_id, visit_id, direction, weekdays,
