@@ -44,6 +44,11 @@ test('an account, from sign-up to deletion', async ({
   await test.step('sign up, with each fault beside its field', async () => {
     await page.goto('/');
     await press(page, '회원가입');
+    await fill(page, { 이름: '정미' });
+    await press(page, '뒤로');
+    await press(page, '버리기');
+    await page.waitForURL('/login');
+    await press(page, '회원가입');
     await fill(page, {
       이름: '정미경',
       '휴대폰 번호': '02-000-1234',
@@ -60,6 +65,7 @@ test('an account, from sign-up to deletion', async ({
     await fill(page, { 비밀번호: 'yellow van 27', '비밀번호 확인': 'yellow van 27' });
     await press(page, '가입하기');
     await see(page, '원장님께 이 코드를 알려 주세요');
+    await see(page, '서버 운영자에게 알려 주세요');
   });
 
   await test.step('Pending leaves by itself once the code is entered', async () => {
@@ -83,6 +89,8 @@ test('an account, from sign-up to deletion', async ({
     await fill(page, { 이메일: 'mi@example.com' });
     await press(page, '코드 받기');
     await expect.poll(() => mailbox.codes).toHaveLength(1);
+    await see(page, '코드를 보냈습니다');
+    await page.reload();
     await fill(page, {
       '재설정 코드': mailbox.codes[0]!,
       '새 비밀번호': 'blue van 28',

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { commonText, useText } from '@/text';
 import { Button } from './button';
-import { ConfirmSheet } from './confirm-sheet';
+import { DiscardQuestion } from './discard-question';
 import { FormError } from './form-error';
 import { Sheet, type SheetProps } from './sheet';
 import type { Submission } from './use-form';
@@ -40,15 +40,7 @@ export function FormSheet({
   return (
     <Sheet title={title} footer={footer} onClose={form.dirty ? () => setAsking(true) : onClose}>
       {children}
-      {asking && (
-        <ConfirmSheet
-          danger
-          title={t.discardQuestion}
-          confirmLabel={t.discard}
-          onConfirm={onClose}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <DiscardQuestion onDiscard={onClose} onClose={() => setAsking(false)} />}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { useAnswer } from '@/api/queries';
 import { copyText } from '@/platform/clipboard';
 import { useUser } from '@/session';
 import { commonText, useText } from '@/text';
-import { ErrorBanner } from '@/ui/banner';
+import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -64,6 +64,7 @@ export function PendingScreen(): ReactNode {
         </Text>
       </View>
       <Text color="inkSoft">{t.leavesByItself}</Text>
+      <Banner tone="neutral" icon="school" title={t.forDirectors} message={t.directorsStep} />
       <ErrorBanner error={me.error} />
       <Inline>
         <Button icon="copy" label={t.copy} style={styles.grow} onPress={copy} />

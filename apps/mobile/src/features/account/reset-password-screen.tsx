@@ -1,5 +1,5 @@
 import { requestPasswordReset, resetPassword } from '@pickup/core/contract/accounts';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
@@ -9,6 +9,7 @@ import { Text } from '@/ui/text';
 import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useForm } from '@/ui/use-form';
+import { awaitedReset, awaitReset, forgetReset } from './awaited-reset';
 import { EMAIL_INPUT, PasswordField, withConfirmation } from './fields';
 import { enter } from './sign-in';
 import { accountText } from './text';
@@ -23,6 +24,7 @@ function CodeForm({ email, onStartOver }: { email: string; onStartOver: () => vo
     async (body) => {
       await enter(await call(resetPassword, { body }));
       toast(t.passwordChanged);
+      await forgetReset();
     },
     { wrong_reset_code: 'code', common_password: 'password' },
   );
@@ -61,19 +63,31 @@ function CodeForm({ email, onStartOver }: { email: string; onStartOver: () => vo
 
 export function ResetPasswordScreen(): ReactNode {
   const t = useText(accountText);
-  const [asked, setAsked] = useState<{ email: string; serverSendsMail: boolean }>();
-  const form = useForm(requestPasswordReset.body, { email: '' }, async (body) =>
-    setAsked({ ...body, ...(await call(requestPasswordReset, { body })) }),
-  );
+  const [sentTo, setSentTo] = useState<string>();
+  const [noMail, setNoMail] = useState(false);
+  const form = useForm(requestPasswordReset.body, { email: '' }, async (body) => {
+    const { serverSendsMail } = await call(requestPasswordReset, { body });
+    setNoMail(!serverSendsMail);
+    if (!serverSendsMail) return;
+    await awaitReset(body.email);
+    setSentTo(body.email);
+  });
+  useEffect(() => void awaitedReset().then(setSentTo), []);
+
+  function startOver(email: string): void {
+    form.setValue('email', email);
+    setSentTo(undefined);
+  }
+
   return (
     <Screen title={t.reset} back="/login" width="form">
-      {asked?.serverSendsMail ? (
-        <CodeForm email={asked.email} onStartOver={() => setAsked(undefined)} />
+      {sentTo ? (
+        <CodeForm email={sentTo} onStartOver={() => startOver(sentTo)} />
       ) : (
         <>
           <Text>{t.resetHow}</Text>
           <FormField form={form} name="email" label={t.email} {...EMAIL_INPUT} />
-          {asked && <Banner tone="danger" title={t.noMail} />}
+          {noMail && <Banner tone="danger" title={t.noMail} />}
           <ErrorBanner error={form.error} />
           <Button kind="primary" large label={t.sendCode} busy={form.busy} onPress={form.submit} />
         </>

@@ -5,6 +5,7 @@ import { call } from '@/api/client';
 import { useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { LeavingGuard } from '@/ui/discard-question';
 import { Screen } from '@/ui/screen';
 import { FormField } from '@/ui/text-field';
 import { useForm } from '@/ui/use-form';
@@ -32,6 +33,7 @@ export function SignUpScreen(): ReactNode {
       <ErrorBanner error={form.error} />
       <Button kind="primary" large label={t.createAccount} busy={form.busy} onPress={form.submit} />
       <Button kind="plain" label={t.privacy} onPress={() => router.push('/privacy')} />
+      <LeavingGuard typed={form.dirty && !form.busy && !form.formState.isSubmitSuccessful} />
     </Screen>
   );
 }

@@ -32,7 +32,10 @@ export const accountText = defineText({
     othersEnd: '다른 기기에서는 모두 로그아웃됩니다.',
     passwordChanged: '비밀번호를 바꿨습니다',
     pending: '학원 연결 대기',
-    giveCode: '원장님께 이 코드를 알려 주세요.',
+    giveCode: '선생님과 기사님은 원장님께 이 코드를 알려 주세요.',
+    forDirectors: '학원을 새로 여는 원장님이신가요?',
+    directorsStep:
+      '이 코드를 서버 운영자에게 알려 주세요. 운영자가 학원을 만들면 관리자로 연결됩니다.',
     linkCode: '연결 코드',
     leavesByItself: '연결되면 자동으로 다음 화면으로 넘어갑니다.',
     copy: '코드 복사',
@@ -83,6 +86,9 @@ export const accountText = defineText({
     passwordChanged: 'Password changed',
     pending: 'Pending link',
     giveCode: 'Give this code to your administrator.',
+    forDirectors: 'Are you the director of a new academy?',
+    directorsStep:
+      'Give the code to whoever runs this server. They create the academy, with you as its administrator.',
     linkCode: 'Link code',
     leavesByItself: 'This screen moves on by itself once you are linked.',
     copy: 'Copy code',

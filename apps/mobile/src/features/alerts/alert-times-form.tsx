@@ -1,12 +1,12 @@
 import { AlertTimes, getAlertTimes, setAlertTimes } from '@pickup/core/contract/alerts';
 import type { Versioned } from '@pickup/core/contract/version';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { call } from '@/api/client';
 import { change, useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
-import { FormError } from '@/ui/form-error';
+import { FormSheet } from '@/ui/form-sheet';
 import { Inline, Section } from '@/ui/layout';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -15,7 +15,13 @@ import { toast } from '@/ui/toast';
 import { useEditForm } from '@/ui/use-edit-form';
 import { alertText } from './text';
 
-function Fields({ times }: { times: Versioned<AlertTimes> }): ReactNode {
+function TimesSheet({
+  times,
+  onClose,
+}: {
+  times: Versioned<AlertTimes>;
+  onClose: () => void;
+}): ReactNode {
   const t = useText(alertText);
   const { saved } = useText(commonText);
   const form = useEditForm(AlertTimes, {
@@ -23,10 +29,13 @@ function Fields({ times }: { times: Versioned<AlertTimes> }): ReactNode {
     draftOf: ({ version, ...minutes }) => minutes,
     reload: () => call(getAlertTimes),
     save: (body) => change(setAlertTimes, { body }),
-    onSaved: () => toast(saved),
+    onSaved() {
+      onClose();
+      toast(saved);
+    },
   });
   return (
-    <>
+    <FormSheet title={t.times} form={form} submitLabel={t.saveTimes} onClose={onClose}>
       <Inline gap={12} style={{ alignItems: 'flex-start' }}>
         {AlertTimes.keyof().options.map((name) => (
           <Controller
@@ -48,23 +57,42 @@ function Fields({ times }: { times: Versioned<AlertTimes> }): ReactNode {
           />
         ))}
       </Inline>
-      <FormError error={form.error} />
-      <Inline>
-        <Button label={t.saveTimes} busy={form.busy} onPress={form.submit} />
-      </Inline>
-    </>
+    </FormSheet>
   );
 }
 
 /** A whole section, with its title. */
 export function AlertTimesForm(): ReactNode {
   const t = useText(alertText);
+  const { edit } = useText(commonText);
+  const query = useAnswer(getAlertTimes);
+  const [editing, setEditing] = useState(false);
   return (
-    <Section title={t.times}>
+    <Section
+      title={t.times}
+      action={
+        <Button
+          icon="edit"
+          label={edit}
+          aria-label={`${edit}: ${t.times}`}
+          onPress={() => setEditing(true)}
+        />
+      }
+    >
       <Text variant="small" color="inkSoft">
         {t.timesAbout}
       </Text>
-      <Loaded query={useAnswer(getAlertTimes)}>{(times) => <Fields times={times} />}</Loaded>
+      <Loaded query={query}>
+        {(times) =>
+          AlertTimes.keyof().options.map((name) => (
+            <Inline key={name}>
+              <Text style={{ flex: 1 }}>{t.time[name]}</Text>
+              <Text variant="strong">{times[name]}</Text>
+            </Inline>
+          ))
+        }
+      </Loaded>
+      {editing && query.data && <TimesSheet times={query.data} onClose={() => setEditing(false)} />}
     </Section>
   );
 }
