@@ -112,6 +112,8 @@ export function endpointsAimedAt(it: Things) {
       'GET /notices/gateway': null,
       'GET /notices/log': { query: { studentId: it.student }, filter: true },
       'POST /notices/:id/resend': at(it.notice),
+      'GET /plan/sheets': { query: { vehicleId: it.vehicle } },
+      'GET /plan/week': null,
       'POST /routes': { body: { name: '노선', chaperoneIds: [it.user] } },
       'PATCH /routes/:id': at(it.route, { name: '노선' }),
       'DELETE /routes/:id': at(it.route),

@@ -13,6 +13,18 @@ export function addMinutes(time: string, minutes: number): string {
   return `${twoDigits(Math.floor(total / 60))}:${twoDigits(total % 60)}`;
 }
 
+/** How long after one time another comes, by the nearer way round the clock: negative if before. */
+export function minutesAfter(earlier: string, later: string): number {
+  const ahead = minutesOf(addMinutes(later, -minutesOf(earlier)));
+  return ahead < MINUTES_PER_DAY / 2 ? ahead : ahead - MINUTES_PER_DAY;
+}
+
+type Departing = Pick<Route, 'departureTime'>;
+
+/** The order of the day. What has no time comes last. */
+export const byDeparture = (a: Departing, b: Departing): number =>
+  minutesOf(a.departureTime ?? '24:00') - minutesOf(b.departureTime ?? '24:00');
+
 export const departureOn = (
   route: Pick<Route, 'departureTime' | 'weekdayTimes'>,
   weekday: number,
@@ -27,6 +39,7 @@ export function shiftVisits(
 ): Visit[] {
   const shift =
     fromDeparture && toDeparture ? minutesOf(toDeparture) - minutesOf(fromDeparture) : 0;
+  if (shift === 0) return [...visits];
   return visits.map((visit) => ({
     ...visit,
     plannedTime: visit.plannedTime && addMinutes(visit.plannedTime, shift),

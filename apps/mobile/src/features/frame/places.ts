@@ -19,6 +19,7 @@ export const MAIN_PLACES: Place[] = [
 ];
 
 export const OTHER_PLACES: Place[] = [
+  { name: 'week', href: '/admin/week', icon: 'calendar' },
   { name: 'home', href: '/home', icon: 'check' },
   { name: 'notices', href: '/admin/notices', icon: 'message' },
   { name: 'safety', href: '/admin/safety', icon: 'shield' },

@@ -7,6 +7,7 @@ export const frameText = defineText({
     menu: '메뉴',
     places: {
       today: '오늘',
+      week: '주간 운행표',
       students: '학생',
       routes: '노선',
       staff: '직원',
@@ -25,6 +26,7 @@ export const frameText = defineText({
     menu: 'Menu',
     places: {
       today: 'Today',
+      week: 'Week',
       students: 'Students',
       routes: 'Routes',
       staff: 'Staff',

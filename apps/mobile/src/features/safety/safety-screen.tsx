@@ -10,11 +10,9 @@ import { HOUR, seoulDay } from '@pickup/core/seoul-time';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { fetchBytes } from '@/api/client';
-import { download } from '@/api/download';
+import { download, print } from '@/api/download';
 import { useAnswer } from '@/api/queries';
 import { tripText } from '@/features/trips';
-import { printPage } from '@/platform/print';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -40,10 +38,7 @@ function Outputs({ record: { quarter, vehicle, lines } }: { record: SafetyRecord
   const save = useMutation({
     mutationFn: () => download(`${name}.xlsx`, exportSafetyRecord, input),
   });
-  const print = useMutation({
-    mutationFn: async () =>
-      printPage(new TextDecoder().decode(await fetchBytes(printSafetyRecord, input))),
-  });
+  const printing = useMutation({ mutationFn: () => print(printSafetyRecord, input) });
   const trips = lines.flatMap(({ trip }) => trip ?? []);
   const made = (check: 'belts' | 'emptyVan'): number => trips.filter((trip) => trip[check]).length;
   return (
@@ -62,11 +57,11 @@ function Outputs({ record: { quarter, vehicle, lines } }: { record: SafetyRecord
         <Button
           icon="print"
           label={t.print}
-          busy={print.isPending}
-          onPress={() => print.mutate()}
+          busy={printing.isPending}
+          onPress={() => printing.mutate()}
         />
       </Inline>
-      <ErrorBanner error={save.error ?? print.error} />
+      <ErrorBanner error={save.error ?? printing.error} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../../http/feature.ts';
+import { serveRunSheets } from './run-sheets.ts';
 import { serveSafetyRecord } from './safety-record.ts';
 import { serveToday } from './today.ts';
 import { serveTrips } from './trips.ts';
@@ -8,4 +9,5 @@ export const review: Feature = (api, services) => {
   serveToday(api);
   serveTrips(api, services);
   serveSafetyRecord(api);
+  serveRunSheets(api);
 };

@@ -1,8 +1,8 @@
 import type { Confirmation, SafetyRecord } from '@pickup/core/contract/safety';
 import { firstDayOf, lastDayOf, partsOf } from '@pickup/core/quarter';
 import { seoulDay, seoulTime, weekdayOf } from '@pickup/core/seoul-time';
-import escapeHtml from 'escape-html';
 import type { Sheet } from '../../spreadsheet/index.ts';
+import { element } from './html.ts';
 
 const TITLE = '어린이통학버스 안전운행기록';
 const FOOTNOTE =
@@ -83,9 +83,6 @@ const STYLE = `
   td:first-child { white-space: nowrap }
   tr, footer { break-inside: avoid }
   footer p:last-child { margin-top: 10mm; text-align: right; font-size: 11pt }`;
-
-const element = (tag: string, text: string | number = ''): string =>
-  `<${tag}>${escapeHtml(String(text))}</${tag}>`;
 
 export function recordPage(record: SafetyRecord): string {
   const terms = particulars(record).map(

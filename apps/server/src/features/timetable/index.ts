@@ -34,6 +34,7 @@ export {
   reviseRides,
   type Revision,
 } from './imported.ts';
+export { loadFleet, type FleetVehicle } from './plan-facts.ts';
 export { notEndedBy, removeRidesOf, selectRides, setRides, withKnownDetails } from './rides.ts';
 export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
 export { pinnedPositions } from './stop-pins.ts';

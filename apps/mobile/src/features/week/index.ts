@@ -1,0 +1,2 @@
+export { VanGrid } from './van-grid';
+export { WeekScreen } from './week-screen';

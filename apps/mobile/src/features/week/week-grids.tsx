@@ -1,0 +1,91 @@
+import { listTimetables } from '@pickup/core/contract/timetables';
+import { Guess, type Week } from '@pickup/core/contract/week';
+import { weekdayOf, type Day } from '@pickup/core/seoul-time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAnswer } from '@/api/queries';
+import { commonText, useText } from '@/text';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { Column, Inline } from '@/ui/layout';
+import { Empty } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { weekText } from './text';
+import { VanGrid } from './van-grid';
+import { WarningList } from './warning-list';
+
+const FRIDAY = 5;
+
+function Summary({ week: { days, vans } }: { week: Week }): ReactNode {
+  const t = useText(weekText);
+  const common = useText(commonText);
+  const { data: timetables = [] } = useAnswer(listTimetables);
+  const inForce = timetables.filter(
+    ({ id, name }) => name !== '' && days.some(({ timetableId }) => timetableId === id),
+  );
+  const counts = days
+    .filter(({ children }) => children > 0)
+    .map(({ day, children }) => t.children(common.weekday(weekdayOf(day)), children));
+  const runs = vans.flatMap(({ routes }) => routes.flatMap((route) => route.runs));
+  const guessed = Guess.options
+    .filter((guess) => runs.some(({ guesses }) => guesses.includes(guess)))
+    .map((guess) => t.guess[guess]);
+
+  return (
+    <Column gap={4}>
+      <Inline style={{ columnGap: 16, rowGap: 0 }}>
+        {inForce.map(({ id, name }) => (
+          <Chip key={id} icon="calendar" label={name} />
+        ))}
+        {counts.map((count) => (
+          <Text key={count} variant="strong">
+            {count}
+          </Text>
+        ))}
+      </Inline>
+      <Text variant="small" color="inkSoft">
+        {t.legend} {guessed.length > 0 && t.guessLegend(t.unconfirmed(guessed.join(', ')))}
+      </Text>
+    </Column>
+  );
+}
+
+interface WeekGridsProps {
+  week: Week;
+  onPrint: (day: Day, vehicleId: string) => void;
+}
+
+export function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
+  const t = useText(weekText);
+  if (week.vans.length === 0) {
+    return (
+      <Empty icon="calendar" title={t.none} message={t.noneAdvice}>
+        <Button icon="upload" label={t.import} onPress={() => router.push('/admin/import')} />
+      </Empty>
+    );
+  }
+
+  const days = week.days.filter(({ day, children }) => weekdayOf(day) <= FRIDAY || children > 0);
+  const openStudents = (routeId: string, day: Day): void =>
+    router.push({ pathname: '/admin/students', params: { routeId, day } });
+
+  return (
+    <Column gap={24}>
+      <WarningList week={week} />
+      <Summary week={week} />
+      {week.vans.map((van) => {
+        const vehicleId = van.vehicle?.id;
+        return (
+          <VanGrid
+            key={vehicleId ?? ''}
+            van={van}
+            days={days}
+            warnings={week.warnings}
+            onOpen={openStudents}
+            onPrint={vehicleId ? (day) => onPrint(day, vehicleId) : undefined}
+          />
+        );
+      })}
+    </Column>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Vehicle } from '@pickup/core/contract/academy';
+import type { DaySpan } from '@pickup/core/contract/day-span';
+import type { DayException } from '@pickup/core/contract/roster-entities';
+import type { Crews } from '@pickup/core/timetable/crew';
+import type { Schedules } from '@pickup/core/timetable/expected-riders';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { readTogether } from '../../db/read-together.ts';
+
+/** The rides on these routes, and the exceptions of these days. */
+export async function loadSchedules(
+  db: Db,
+  routeIds: readonly string[],
+  { fromDay, toDay }: DaySpan,
+): Promise<Schedules> {
+  const [rides, { exceptions }] = await Promise.all([
+    // A run knows its visits' names, so thousands of rides are spared looking theirs up.
+    sql<Schedules['rides'][number]>`
+      select student_id, route_id, visit_id, stop_name, direction, to_json(weekdays) as weekdays,
+        weekdays_stated, from_day, to_day
+      from ride where route_id = any(${routeIds})`.execute(db),
+    readTogether(db, {
+      exceptions: sql<DayException>`
+        select * from standing_exception where to_day >= ${fromDay} and from_day <= ${toDay}
+        order by created_at`,
+    }),
+  ]);
+  return { rides: rides.rows, exceptions };
+}
+
+export type FleetVehicle = Omit<Vehicle, 'version' | 'driverId'>;
+
+export interface Fleet extends Crews {
+  vehicles: FleetVehicle[];
+}
+
+/** 2호차 comes before 10호차. */
+const byNumber = new Intl.Collator('ko', { numeric: true });
+
+/** Every vehicle, since a past run may name a removed one, and these days' substitutes. */
+export async function loadFleet(db: Db, { fromDay, toDay }: DaySpan): Promise<Fleet> {
+  const { vehicles, substitutes } = await readTogether(db, {
+    vehicles: sql<FleetVehicle>`
+      select id, name, plate, driver_name, seats, array(
+        select user_id from crew_member where vehicle_id = vehicle.id and duty = 'chaperone'
+      ) as chaperone_ids
+      from vehicle`,
+    substitutes: sql<Crews['substitutes'][number]>`
+      select route_id, user_id, day from assignment where day between ${fromDay} and ${toDay}`,
+  });
+  return { vehicles: vehicles.sort((a, b) => byNumber.compare(a.name, b.name)), substitutes };
+}

@@ -1,0 +1,40 @@
+import type { PlanWarning, Week } from '@pickup/core/contract/week';
+import { addDays, type Day } from '@pickup/core/seoul-time';
+import { timetableOn } from '@pickup/core/timetable/calendar';
+import { planWeek } from '@pickup/core/timetable/week';
+import { daysOfWeek, mondayOf } from '@pickup/core/timetable/week-days';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { loadCalendar } from './calendar.ts';
+import { loadFleet, loadSchedules } from './plan-facts.ts';
+import { selectRoutes } from './select-routes.ts';
+
+async function withNames(db: Db, warnings: PlanWarning[]): Promise<Week['warnings']> {
+  if (warnings.length === 0) return [];
+  const ids = [...new Set(warnings.map(({ subjectId }) => subjectId))];
+  const { rows } = await sql<{ id: string; name: string }>`
+    select id, name from student where id = any(${ids})
+    union all select id, name from vehicle where id = any(${ids})
+    union all select id, name from app_user where id = any(${ids})`.execute(db);
+  const names = new Map(rows.map(({ id, name }) => [id, name]));
+  return warnings.map((it) => ({ ...it, subjectName: names.get(it.subjectId) ?? '' }));
+}
+
+/** The week that holds a day. More than one timetable may be in force in it. */
+export async function loadWeek(db: Db, day: Day): Promise<Week> {
+  const span = { fromDay: mondayOf(day), toDay: addDays(mondayOf(day), 6) };
+  const [fleet, ...calendars] = await Promise.all([
+    loadFleet(db, span),
+    ...daysOfWeek(day).map((each) => loadCalendar(db, each)),
+  ]);
+  const timetableIds = calendars.flatMap((it) => timetableOn(it.timetables, it.day)?.id ?? []);
+  const routes = await selectRoutes(db)
+    .where(sql<boolean>`timetable_id = any(${timetableIds})`)
+    .where('deletedAt', 'is', null)
+    .execute();
+  const routeIds = routes.map(({ id }) => id);
+  const schedules = await loadSchedules(db, routeIds, span);
+
+  const week = planWeek({ ...fleet, ...schedules, calendars, routes });
+  return { ...week, warnings: await withNames(db, week.warnings) };
+}

@@ -1,0 +1,121 @@
+import type { RunPlan } from '../contract/plan.ts';
+import type { PlanWarning } from '../contract/week.ts';
+import type { Day } from '../seoul-time.ts';
+import type { ExpectedRider } from './expected-riders.ts';
+import { minutesAfter, minutesOf } from './times.ts';
+
+export interface CrewedRun {
+  plan: RunPlan;
+  riders: readonly ExpectedRider[];
+  chaperoneIds: readonly string[];
+}
+
+/** A run's stated riders, and the minutes of the day in which it is known to be on the road. */
+interface KnownRun extends CrewedRun {
+  start: number;
+  end: number;
+  /** By visit. */
+  times: Map<string | null, number>;
+}
+
+/** What is left of a run without its guesses; nothing if it is not known when, or that, it leaves. */
+function withoutGuesses({ plan, riders: expected, chaperoneIds }: CrewedRun): KnownRun[] {
+  const { departureTime, visits } = plan;
+  const riders = expected.filter(({ stated }) => stated);
+  if (departureTime === null || riders.length === 0) return [];
+
+  const start = minutesOf(departureTime);
+  const used = new Set(riders.map(({ visitId }) => visitId));
+  const times = new Map<string | null, number>();
+  for (const { id, plannedTime, orderStated } of visits) {
+    if (plannedTime && orderStated && used.has(id)) {
+      times.set(id, start + minutesAfter(departureTime, plannedTime));
+    }
+  }
+  return [{ plan, riders, chaperoneIds, start, end: Math.max(start, ...times.values()), times }];
+}
+
+const overlap = (a: KnownRun, b: KnownRun): boolean =>
+  a.start === b.start || (a.start < b.end && b.start < a.end);
+
+const onlyGoes = ({ riders }: KnownRun, way: ExpectedRider['direction']): boolean =>
+  riders.every(({ direction }) => direction === way);
+
+/** A ride home and a pick-up that leave together are one loop, kept as two routes. */
+const makeALoop = (out: KnownRun, back: KnownRun): boolean =>
+  out.start === back.start && onlyGoes(out, 'from_academy') && onlyGoes(back, 'to_academy');
+
+const vanClashes = (a: KnownRun, b: KnownRun): boolean => !makeALoop(a, b) && !makeALoop(b, a);
+
+/** Where both runs have someone else too, the chaperones can share them out. */
+function chaperoneClashes(a: KnownRun, b: KnownRun): boolean {
+  const sameVan = a.plan.vehicleId !== null && a.plan.vehicleId === b.plan.vehicleId;
+  return !sameVan && (a.chaperoneIds.length === 1 || b.chaperoneIds.length === 1);
+}
+
+/** One run may let a child off before the other collects them. */
+function childClashes(a: KnownRun, b: KnownRun, studentId: string): boolean {
+  const rides = [a, b].flatMap(({ riders, times }) =>
+    riders
+      .filter((rider) => rider.studentId === studentId)
+      .map(({ direction, visitId }) => ({ direction, time: times.get(visitId) })),
+  );
+  const off = rides.find(({ direction }) => direction === 'from_academy');
+  const on = rides.find(({ direction }) => direction === 'to_academy');
+  if (!off || !on) return true;
+  return on.time !== undefined && off.time !== undefined && on.time < off.time;
+}
+
+interface Rule {
+  kind: PlanWarning['kind'];
+  subjectsOf: (run: KnownRun) => readonly string[];
+  /** Asked of two runs that share the subject and are on the road together. */
+  clashes: (a: KnownRun, b: KnownRun, subjectId: string) => boolean;
+}
+
+const RULES: Rule[] = [
+  {
+    kind: 'van_twice',
+    subjectsOf: ({ plan }) => (plan.vehicleId ? [plan.vehicleId] : []),
+    clashes: vanClashes,
+  },
+  {
+    kind: 'chaperone_twice',
+    subjectsOf: ({ chaperoneIds }) => chaperoneIds,
+    clashes: chaperoneClashes,
+  },
+  {
+    kind: 'child_twice',
+    subjectsOf: ({ riders }) => riders.map(({ studentId }) => studentId),
+    clashes: childClashes,
+  },
+];
+
+function runsBySubject(runs: readonly KnownRun[], { subjectsOf }: Rule): Map<string, KnownRun[]> {
+  const runsOf = new Map<string, KnownRun[]>();
+  for (const run of runs) {
+    for (const subjectId of subjectsOf(run)) {
+      const earlier = runsOf.get(subjectId);
+      if (earlier) earlier.push(run);
+      else runsOf.set(subjectId, [run]);
+    }
+  }
+  return runsOf;
+}
+
+/** Each van, chaperone and child that one day's runs put in two places at once. */
+export function clashesOn(day: Day, runs: readonly CrewedRun[]): PlanWarning[] {
+  const known = runs.flatMap(withoutGuesses);
+  const warnings: PlanWarning[] = [];
+  for (const rule of RULES) {
+    for (const [subjectId, own] of runsBySubject(known, rule)) {
+      const clashing = own.filter((a) =>
+        own.some((b) => a !== b && overlap(a, b) && rule.clashes(a, b, subjectId)),
+      );
+      if (clashing.length === 0) continue;
+      const routeIds = clashing.map(({ plan }) => plan.route.id);
+      warnings.push({ kind: rule.kind, day, subjectId, routeIds });
+    }
+  }
+  return warnings;
+}
