@@ -16,6 +16,7 @@ import timetables from './migrations/013-timetables.ts';
 import vanTrips from './migrations/014-van-trips.ts';
 import datedPlans from './migrations/015-dated-plans.ts';
 import imports from './migrations/016-imports.ts';
+import restoration from './migrations/017-restoration.ts';
 import recordingLimit from './migrations/018-recording-limit.ts';
 import incidents from './migrations/021-incidents.ts';
 import { openPool } from './pool.ts';
@@ -46,6 +47,7 @@ const MIGRATIONS = {
   '014-van-trips': script(vanTrips),
   '015-dated-plans': script(datedPlans),
   '016-imports': script(imports),
+  '017-restoration': script(restoration),
   '018-recording-limit': script(recordingLimit),
   '021-incidents': script(incidents),
 };

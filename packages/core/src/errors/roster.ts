@@ -6,6 +6,26 @@ export const rosterErrors = {
     en: 'This student is aboard a van. Send alighting first.',
     ko: '차량에 탑승 중인 학생입니다. 하차 알림을 먼저 보내 주세요.',
   },
+  student_exists: {
+    status: 409,
+    en: 'A student with this name and guardian is already on the roster. Edit that one instead.',
+    ko: '이름과 보호자 번호가 같은 학생이 이미 명단에 있습니다. 그 학생을 고쳐 주세요.',
+  },
+  already_on_route: {
+    status: 409,
+    en: 'One of these students already rides that route on the same weekday. Nobody was moved.',
+    ko: '같은 요일에 이미 그 노선을 타는 학생이 있어 아무도 옮기지 않았습니다.',
+  },
+  no_rides_for_class: {
+    status: 409,
+    en: 'No routes take this student to that class and home that day. Change each ride instead.',
+    ko: '그날 그 수업에 맞는 노선이 없습니다. 다른 차·장소에서 하나씩 바꿔 주세요.',
+  },
+  absent_that_day: {
+    status: 409,
+    en: 'This student is recorded as absent that day. Undo the absence first.',
+    ko: '그날 결석으로 되어 있는 학생입니다. 결석을 먼저 되돌려 주세요.',
+  },
   route_on_trip: {
     status: 409,
     en: 'This route is on a trip. Try again once every child is off.',

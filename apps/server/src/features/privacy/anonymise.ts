@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { recordAudit, type AuditEntry } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import { forgetImportedGuardians, forgetImportedStudents } from '../roster/index.ts';
-import { forgetStopsOf } from '../timetable/index.ts';
+import { forgetFormerRides, forgetStopsOf } from '../timetable/index.ts';
 
 /** How Korean records write a withheld name. */
 export const NO_NAME = '○○○';
@@ -39,6 +39,7 @@ export function anonymiseStudents(
     const aboutTheirVans = sql`type = 'staff_alert'
       and trip_id in (select trip_id from event where ${theirs})`;
 
+    await forgetFormerRides(db, erasedIds);
     await forgetStopsOf(db, academyId, erasedIds);
     await forgetImportedStudents(db, erasedIds);
     await db

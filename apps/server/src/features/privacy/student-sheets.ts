@@ -51,6 +51,12 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       .orderBy('occurredAt')
       .execute(),
   ]);
+  const formerRides = await db
+    .selectFrom('formerRide')
+    .innerJoin('route', 'route.id', 'routeId')
+    .select(['name', 'stopName', 'weekdays', 'fromDay', 'toDay'])
+    .where('studentId', '=', id)
+    .execute();
   return [
     sheetOf('학생', [student], {
       이름: ({ name }) => name,
@@ -66,7 +72,7 @@ export async function studentSheets(db: Db, id: string): Promise<Sheet[]> {
       '위치 링크 동의': ({ linkConsentAt }) => clock(linkConsentAt),
       삭제: ({ removedAt }) => clock(removedAt),
     }),
-    sheetOf('노선', rides, {
+    sheetOf('노선', [...rides, ...formerRides], {
       노선: ({ name }) => name,
       '승하차 장소': ({ stopName }) => stopName,
       요일: ({ weekdays }) => formatWeekdays(weekdays, 'ko'),

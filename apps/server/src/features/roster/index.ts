@@ -1,4 +1,5 @@
 import type { Feature } from '../../http/feature.ts';
+import { serveDeletion } from './deletion.ts';
 import { rosterFiles } from './files/index.ts';
 import { students } from './students.ts';
 
@@ -13,5 +14,6 @@ export { removeStudent } from './save-student.ts';
 
 export const roster: Feature = (api, services) => {
   students(api, services);
+  serveDeletion(api);
   rosterFiles(api, services);
 };

@@ -11,7 +11,7 @@ import type { Tables } from '../../db/tables.ts';
 import {
   changeRides,
   removeExceptionsOf,
-  removeRidesOf,
+  shelveRidesOf,
   withKnownDetails,
 } from '../timetable/index.ts';
 import { recordLinkConsent, type Author } from './link-consent.ts';
@@ -131,7 +131,7 @@ export async function removeStudent(db: Db, id: string, now: Date): Promise<void
       .where('studentId', '=', id)
       .where('status', '=', sql.lit('aboard'))
       .executeTakeFirst(),
-    removeRidesOf(db, id),
+    shelveRidesOf(db, id),
     removeExceptionsOf(db, id),
   ]);
   if (aboard) throw new ApiError('student_aboard');

@@ -6,6 +6,7 @@ import {
   type NewException,
 } from '@pickup/core/contract/exceptions';
 import type { DayException } from '@pickup/core/contract/roster-entities';
+import { createAbsences } from '@pickup/core/contract/student-batches';
 import { routesListing } from '@pickup/core/runs/board';
 import type { ChildFacts } from '@pickup/core/runs/rider';
 import { seoulDay } from '@pickup/core/seoul-time';
@@ -134,11 +135,29 @@ async function record(act: Act, input: NewException): Promise<DayException> {
   return exception;
 }
 
+/**
+ * Undoing a change gives the child back their usual route. If another change has put them on that
+ * loop the other way, it must go too, or they would be left with no ride home.
+ */
+async function changeInTheWayOf(db: Db, undone: DayException): Promise<{ id: string } | undefined> {
+  const { studentId, toDay, insteadOfRouteId, direction, carried } = undone;
+  if (!insteadOfRouteId || carried) return undefined;
+  return db
+    .selectFrom('dayException')
+    .select('id')
+    .where((row) => row.and({ studentId, toDay, routeId: insteadOfRouteId, carried: false }))
+    .where('insteadOfRouteId', 'is not', null)
+    .where('direction', 'is distinct from', direction)
+    .executeTakeFirst();
+}
+
 async function undo(act: Act, id: string): Promise<void> {
   const { db, caller, now } = act;
   const removed = await removeException(db, caller, seoulDay(now), id);
   if (removed) {
     announceException(act, removed);
+    const inTheWay = await changeInTheWayOf(db, removed);
+    if (inTheWay) await undo(act, inTheWay.id);
     return;
   }
   const noShow = await db
@@ -164,6 +183,15 @@ export const serveExceptions: Feature = (api, services) => {
   );
 
   api.serve(createException, (call) => perform(services, call, (act) => record(act, call.body)));
+
+  api.serve(createAbsences, (call) =>
+    perform(services, call, async (act) => {
+      const { studentIds, fromDay, toDay, note } = call.body;
+      for (const studentId of studentIds) {
+        await record(act, { kind: 'absence', studentId, routeId: null, fromDay, toDay, note });
+      }
+    }),
+  );
 
   api.serve(deleteException, (call) => perform(services, call, (act) => undo(act, call.params.id)));
 };

@@ -1,6 +1,7 @@
 import type { Feature } from '../../http/feature.ts';
 import { serveBoards } from './board.ts';
 import { serveCarrying } from './carry.ts';
+import { serveClassChanges } from './class-change.ts';
 import { serveExceptions } from './exceptions.ts';
 import { serveTaps } from './taps/endpoints.ts';
 import { serveTrips } from './trips/endpoints.ts';
@@ -17,5 +18,6 @@ export const runs: Feature = (api, services) => {
   serveTaps(api, services);
   serveTrips(api, services);
   serveExceptions(api, services);
+  serveClassChanges(api, services);
   serveCarrying(api, services);
 };

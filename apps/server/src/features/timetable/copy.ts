@@ -77,11 +77,14 @@ export async function copyContents(
   const routeIds = routes.map((route) => route.id);
   await copyClasses(db, sql`timetable_id = ${fromId}`, id);
   await copyRoutes(db, routeIds, id);
-  await copyRows(
-    'ride',
-    { ...ON_COUNTERPART, from_day: sql`case when from_day > ${fromDay} then from_day end` },
-    sql`${onRoutes(routeIds, id)} where to_day is null or to_day >= ${fromDay}`,
-  ).execute(db);
+  // A deleted student's too, so that restoring them does not end at this timetable.
+  for (const table of ['ride', 'former_ride']) {
+    await copyRows(
+      table,
+      { ...ON_COUNTERPART, from_day: sql`case when from_day > ${fromDay} then from_day end` },
+      sql`${onRoutes(routeIds, id)} where to_day is null or to_day >= ${fromDay}`,
+    ).execute(db);
+  }
 }
 
 /** A class's counterpart in a timetable; null if it has none there. */

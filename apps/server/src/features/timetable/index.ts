@@ -8,6 +8,7 @@ import { serveRoutes } from './routes.ts';
 import { serveStops } from './stop-pins.ts';
 import { serveSubstitutes } from './substitutes.ts';
 import { serveTimetables } from './timetable-endpoints.ts';
+import { serveTransfers } from './transfers.ts';
 import { serveVehicles } from './vehicles.ts';
 
 export { calendarOf, calendarSelects, loadCalendar, loadTimetables } from './calendar.ts';
@@ -24,6 +25,7 @@ export {
   undoGuardianAbsences,
   type ExceptionDraft,
 } from './exceptions.ts';
+export { forgetFormerRides, restoreRidesOf, shelveRidesOf } from './former-rides.ts';
 export { startBearingOutOrders } from './habits.ts';
 export {
   beginRevision,
@@ -35,7 +37,7 @@ export {
   type Revision,
 } from './imported.ts';
 export { loadFleet, type FleetVehicle } from './plan-facts.ts';
-export { notEndedBy, removeRidesOf, selectRides, setRides, withKnownDetails } from './rides.ts';
+export { notEndedBy, selectRides, setRides, withKnownDetails } from './rides.ts';
 export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
 export { pinnedPositions } from './stop-pins.ts';
 export { forgetStopsOf } from './stops.ts';
@@ -53,4 +55,5 @@ export const timetable: Feature = (api, services) => {
   serveStops(api, services);
   serveSubstitutes(api);
   servePlan(api);
+  serveTransfers(api);
 };
