@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Pressable } from './pressable';
 import { useGutter } from './screen';
 import { Text } from './text';
@@ -10,6 +10,8 @@ export interface TableColumn<Item> {
   title: string;
   /** Its share of the width; 1 by default. */
   flex?: number;
+  /** A fixed width instead. */
+  width?: number;
   cell: (item: Item) => ReactNode;
 }
 
@@ -17,6 +19,8 @@ interface TableRowProps<Item> {
   columns: readonly TableColumn<Item>[];
   /** Opens a row. The keyboard reaches it at the first cell, which must hold no button. */
   onOpen?: (item: Item) => void;
+  /** A checkbox before the first column. */
+  tick?: (item: Item) => ReactElement;
 }
 
 interface TableProps<Item> extends TableRowProps<Item> {
@@ -29,16 +33,20 @@ interface TableProps<Item> extends TableRowProps<Item> {
   onEndReached?: () => void;
 }
 
+const sizeOf = ({ flex = 1, width }: { flex?: number; width?: number }): ViewStyle =>
+  width === undefined ? { flex } : { width };
+
 function TableRow<Item>({
   item,
   columns,
+  tick,
   onOpen,
 }: TableRowProps<Item> & { item: Item }): ReactNode {
   const colors = useColors();
   const [hovered, setHovered] = useState(false);
   const open = onOpen && (() => onOpen(item));
-  const cells = columns.map(({ cell, flex = 1 }, index) => {
-    const value = cell(item);
+  const cells = columns.map((column, index) => {
+    const value = column.cell(item);
     const content =
       typeof value === 'object' ? (
         value
@@ -46,15 +54,21 @@ function TableRow<Item>({
         <Text variant={index === 0 ? 'strong' : 'small'}>{value}</Text>
       );
     return open && index === 0 ? (
-      <Pressable key={index} role="button" onPress={open} style={[styles.cell, { flex }]}>
+      <Pressable key={index} role="button" onPress={open} style={[styles.cell, sizeOf(column)]}>
         {content}
       </Pressable>
     ) : (
-      <View key={index} style={[styles.cell, { flex }]}>
+      <View key={index} style={[styles.cell, sizeOf(column)]}>
         {content}
       </View>
     );
   });
+  if (tick)
+    cells.unshift(
+      <View key="tick" style={styles.tick}>
+        {tick(item)}
+      </View>,
+    );
   const style = [styles.row, { borderColor: colors.line }];
   if (!open) return <View style={style}>{cells}</View>;
   return (
@@ -73,16 +87,19 @@ function TableRow<Item>({
 
 /** A list of any length, for a `Screen` that does not scroll: columns on a wide window. */
 export function Table<Item extends { id: string | number }>(props: TableProps<Item>): ReactNode {
-  const { items, columns, narrow, onOpen, header, footer, empty, onEndReached } = props;
+  const { items, columns, narrow, tick, onOpen, header, footer, empty, onEndReached } = props;
   const colors = useColors();
   const wide = useIsWide();
   const gutter = useGutter();
   const titles = wide && items.length > 0 && (
     <View style={[styles.row, { backgroundColor: colors.sunken, borderColor: colors.line }]}>
-      {columns.map(({ title, flex = 1 }, index) => (
-        <Text key={index} variant="label" color="inkSoft" style={{ flex, paddingVertical: 4 }}>
-          {title}
-        </Text>
+      {tick && <View style={styles.tick} />}
+      {columns.map((column, index) => (
+        <View key={index} style={[sizeOf(column), styles.title]}>
+          <Text variant="label" color="inkSoft">
+            {column.title}
+          </Text>
+        </View>
       ))}
     </View>
   );
@@ -90,7 +107,9 @@ export function Table<Item extends { id: string | number }>(props: TableProps<It
     <FlashList
       data={items}
       keyExtractor={({ id }) => String(id)}
-      renderItem={({ item }) => (wide ? <TableRow {...{ item, columns, onOpen }} /> : narrow(item))}
+      renderItem={({ item }) =>
+        wide ? <TableRow item={item} columns={columns} tick={tick} onOpen={onOpen} /> : narrow(item)
+      }
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
@@ -117,5 +136,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderBottomWidth: 1,
   },
+  title: { paddingVertical: 4 },
+  tick: { width: TARGET, marginRight: -16, justifyContent: 'center' },
   cell: { minHeight: TARGET, justifyContent: 'center', alignItems: 'flex-start' },
 });

@@ -1,9 +1,12 @@
 import type { NewException } from '@pickup/core/contract/exceptions';
 import type { Route, Student } from '@pickup/core/contract/roster-entities';
+import type { Day } from '@pickup/core/seoul-time';
 
 export interface ExceptionFormProps {
   title: string;
   student: Pick<Student, 'id' | 'name' | 'rides'>;
+  /** The day that is offered first, whose rides the student has. */
+  day: Day;
   /** The route whose board it was opened from, if any. */
   route?: Route;
   /** All of the user's routes. */

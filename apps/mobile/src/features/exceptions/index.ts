@@ -1,3 +1,4 @@
+export { ClassChangeButton } from './class-change-button';
 export { ExceptionList } from './exception-list';
 export { ExceptionSheet } from './exception-sheet';
 export { EXCEPTION_ICONS, exceptionsText, useExceptionText } from './text';

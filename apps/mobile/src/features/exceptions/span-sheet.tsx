@@ -1,5 +1,4 @@
 import { NewAbsence, NewNote } from '@pickup/core/contract/exceptions';
-import { seoulDay } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
@@ -18,17 +17,16 @@ const Spanning = z.discriminatedUnion('kind', [NewAbsence, NewNote]);
 
 /** An absence or a note, for one day or several. */
 export function SpanSheet(props: ExceptionFormProps & { kind: 'absence' | 'note' }): ReactNode {
-  const { kind, title, student, route, save, onClose } = props;
+  const { kind, title, student, day, route, save, onClose } = props;
   const t = useText(exceptionsText);
   const isAdmin = useUser().role === 'admin';
-  const today = seoulDay(new Date());
   const form = useForm(
     Spanning,
     {
       kind,
       studentId: student.id,
-      fromDay: today,
-      toDay: today,
+      fromDay: day,
+      toDay: day,
       note: '',
       routeId: isAdmin ? null : route?.id,
     },

@@ -1,12 +1,10 @@
 import { Direction, type Route } from '@pickup/core/contract/roster-entities';
-import { listRoutes } from '@pickup/core/contract/routes';
 import { MAX_RIDES } from '@pickup/core/contract/students';
 import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
 import { nameSearch } from '@pickup/core/search';
 import { findVisit } from '@pickup/core/timetable/visits';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
@@ -19,6 +17,7 @@ import { FormField } from '@/ui/text-field';
 import { useField } from '@/ui/use-field';
 import { FormPart, type FieldsProps } from './form-part';
 import { studentsText } from './text';
+import { useRosterRoutes } from './use-roster-day';
 
 const MAX_STOPS_OFFERED = 6;
 
@@ -101,7 +100,7 @@ function Ride({
 
 export function RideFields({ form }: FieldsProps): ReactNode {
   const t = useText(studentsText);
-  const { data: routes = [] } = useAnswer(listRoutes);
+  const routes = useRosterRoutes();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rides' });
 
   function addRide(): void {

@@ -34,7 +34,7 @@ export function StudentActions({ student }: { student: Student }): ReactNode {
   const saving = useMutation({
     mutationFn: () => download('personal-data.xlsx', exportStudentData, { params }),
   });
-  const actions: Action[] = student.deleted ? ['erase'] : ['revoke', 'delete', 'erase'];
+  const actions: Action[] = student.deleted ? ['erase'] : ['revoke', 'delete'];
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Student } from '@pickup/core/contract/roster-entities';
 import { createStudent, getStudent, updateStudent } from '@pickup/core/contract/students';
 import type { Versioned } from '@pickup/core/contract/version';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
 import { change } from '@/api/queries';
 import { commonText, useText } from '@/text';
@@ -11,11 +11,13 @@ import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useEditForm } from '@/ui/use-edit-form';
 import { FormPart } from './form-part';
+import { FromDayField } from './from-day-field';
 import { GuardianFields } from './guardian-fields';
 import { HandoverFields } from './handover-fields';
 import { RideFields } from './ride-fields';
 import { draftOfStudent, StudentDraft } from './student-draft';
 import { studentsText } from './text';
+import { useRosterDay } from './use-roster-day';
 
 export function StudentForm({
   student,
@@ -26,14 +28,18 @@ export function StudentForm({
 }): ReactNode {
   const t = useText(studentsText);
   const { saved } = useText(commonText);
+  const { day } = useRosterDay();
+  const [fromDay, setFromDay] = useState<string>();
   const form = useEditForm(StudentDraft, {
     saved: student,
     draftOf: draftOfStudent,
-    reload: ({ id }) => call(getStudent, { params: { id } }),
-    save: (body) =>
-      student
+    reload: ({ id }) => call(getStudent, { params: { id }, query: { day } }),
+    save(values) {
+      const body = { ...values, day, fromDay };
+      return student
         ? change(updateStudent, { params: { id: student.id }, body })
-        : change(createStudent, { body }),
+        : change(createStudent, { body });
+    },
     onSaved() {
       onClose();
       toast(saved);
@@ -48,6 +54,7 @@ export function StudentForm({
       </FieldRow>
       <GuardianFields form={form} />
       <RideFields form={form} />
+      <FromDayField value={fromDay ?? day} onChange={setFromDay} />
       <FormPart title={t.forTheCrew}>
         <FormField form={form} name="note" label={t.note} hint={t.noteHint} />
         <HandoverFields form={form} />

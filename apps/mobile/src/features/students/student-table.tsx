@@ -1,35 +1,44 @@
-import type { DayException, Student } from '@pickup/core/contract/roster-entities';
-import { seoulDay } from '@pickup/core/seoul-time';
-import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
-import { NextSetupStep, SetupGuide } from '@/features/academy';
+import type { DayException } from '@pickup/core/contract/roster-entities';
+import type { StudentOnDay } from '@pickup/core/contract/students';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { EXCEPTION_ICONS, useExceptionText } from '@/features/exceptions';
-import { useText } from '@/text';
-import { Button } from '@/ui/button';
+import { commonText, useText } from '@/text';
+import { Checkbox } from '@/ui/checkbox';
 import { Chip } from '@/ui/chip';
-import { Column, Inline } from '@/ui/layout';
+import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/row';
-import { SearchField } from '@/ui/search-field';
-import { Empty } from '@/ui/states';
 import { Table, type TableColumn } from '@/ui/table';
 import { Text } from '@/ui/text';
+import { weekdaysShown, weekRidesOf, type WeekRide } from './child-week';
 import { studentsText } from './text';
-import { useStudentSearch } from './use-student-search';
+import { useRosterDay, useRosterRoutes } from './use-roster-day';
+import type { Selection } from './use-selection';
 import { useStudentWords } from './use-student-words';
+import { DayTimes, WeekStrip } from './week-cells';
+
+const DAY_WIDTH = 54;
 
 interface StudentTableProps {
-  /** In the order of their names. */
-  students: readonly Student[];
+  /** All of them, in the order of their names. */
+  students: readonly StudentOnDay[];
+  found: readonly StudentOnDay[];
   exceptions: readonly DayException[];
-  onOpen: (student: Student) => void;
+  selection: Selection<StudentOnDay>;
+  onOpen: (student: StudentOnDay) => void;
+  header: ReactElement;
+  empty: ReactElement;
+  footer: ReactElement;
 }
 
-export function StudentTable({ students, exceptions, onOpen }: StudentTableProps): ReactNode {
+export function StudentTable(props: StudentTableProps): ReactNode {
+  const { students, found, exceptions, selection, onOpen, ...parts } = props;
   const t = useText(studentsText);
-  const words = useStudentWords();
+  const common = useText(commonText);
+  const { contact } = useStudentWords();
   const describe = useExceptionText();
-  const [typed, setTyped] = useState('');
-  const found = useStudentSearch(students, typed);
+  const { day } = useRosterDay();
+  const routes = useRosterRoutes();
+  const weekdays = useMemo(() => weekdaysShown(students.flatMap(({ rides }) => rides)), [students]);
   const sharedNames = useMemo(
     () =>
       new Set(
@@ -37,106 +46,76 @@ export function StudentTable({ students, exceptions, onOpen }: StudentTableProps
       ),
     [students],
   );
-  const today = seoulDay(new Date());
 
-  const ridesOf = ({ rides }: Student): string => rides.map(words.ride).join('\n') || t.noRoute;
-  const namesakeMark = ({ name }: Student): ReactNode =>
-    sharedNames.has(name) && <Chip icon="people" tone="caution" label={t.sameName} />;
-  const marksOfToday = (student: Student): ReactNode =>
-    exceptions
-      .filter(({ studentId, fromDay }) => studentId === student.id && fromDay <= today)
-      .map((exception) => (
-        <Chip
-          key={exception.id}
-          icon={EXCEPTION_ICONS[exception.kind]}
-          label={describe(exception)}
-        />
-      ));
+  const weekOf = ({ rides }: StudentOnDay): WeekRide[] => weekRidesOf(rides, routes);
 
-  const columns: TableColumn<Student>[] = [
+  function stopsOf(student: StudentOnDay): string {
+    if (student.rides.length === 0) return t.noRoute;
+    return [...new Set(weekOf(student).map((it) => it.stopName || it.route.name))].join(' · ');
+  }
+
+  const marksOf = ({ id, name, ridesChangeOn }: StudentOnDay): ReactNode => (
+    <>
+      {sharedNames.has(name) && <Chip icon="people" tone="caution" label={t.sameName} />}
+      {ridesChangeOn && <Chip icon="clock" label={t.changesOn(common.day(ridesChangeOn))} />}
+      {exceptions
+        .filter((it) => it.studentId === id && it.fromDay <= day && day <= it.toDay)
+        .map((it) => (
+          <Chip key={it.id} icon={EXCEPTION_ICONS[it.kind]} label={describe(it)} />
+        ))}
+    </>
+  );
+
+  const tickOf = (student: StudentOnDay): ReactElement => (
+    <Checkbox
+      hideLabel
+      label={`${student.name} ${student.grade}`.trim()}
+      checked={selection.has(student)}
+      onChange={(ticked) => selection.set([student], ticked)}
+    />
+  );
+
+  const columns: TableColumn<StudentOnDay>[] = [
     {
       title: t.name,
-      flex: 3,
+      flex: 4,
       cell: (student) => (
-        <Inline style={{ maxWidth: '100%' }}>
+        <Inline style={{ maxWidth: '100%', rowGap: 4 }}>
           <Text variant="strong">{student.name}</Text>
-          {namesakeMark(student)}
+          <Text variant="small" color="inkSoft">
+            {student.grade}
+          </Text>
+          {marksOf(student)}
         </Inline>
       ),
     },
-    { title: t.grade, cell: ({ grade }) => grade },
-    { title: t.rides, flex: 5, cell: ridesOf },
-    {
-      title: t.guardians,
-      flex: 3,
-      cell: ({ guardians }) => guardians.map(words.contact).join('\n'),
-    },
-    {
-      title: t.today,
-      flex: 2.5,
-      cell: (student) => (
-        <Inline gap={4} style={{ maxWidth: '100%' }}>
-          {marksOfToday(student)}
-        </Inline>
-      ),
-    },
+    ...weekdays.map((weekday) => ({
+      title: common.weekday(weekday),
+      width: DAY_WIDTH,
+      cell: (student: StudentOnDay) => <DayTimes rides={weekOf(student)} weekday={weekday} />,
+    })),
+    { title: t.stop, flex: 4, cell: stopsOf },
+    { title: t.guardians, flex: 4, cell: ({ guardians }) => guardians.map(contact).join('\n') },
   ];
-
-  const header = (
-    <Column>
-      {students.length > 0 ? <NextSetupStep /> : <SetupGuide />}
-      {students.length > 0 && (
-        <Column gap={0}>
-          <SearchField label={t.search} value={typed} onChange={setTyped} />
-          <Inline>
-            <Text variant="label" color="inkSoft" role="status" style={{ flexGrow: 1 }}>
-              {t.count(found.length)}
-            </Text>
-            <Button
-              kind="plain"
-              icon="link"
-              label={t.consentTitle}
-              onPress={() => router.push('/admin/students/consent')}
-            />
-          </Inline>
-        </Column>
-      )}
-    </Column>
-  );
 
   return (
     <Table
-      columns={columns}
-      header={header}
-      onOpen={onOpen}
+      {...parts}
       items={found}
+      columns={columns}
+      tick={tickOf}
+      onOpen={onOpen}
       narrow={(student) => (
         <Row
           title={`${student.name}  ${student.grade}`}
-          detail={ridesOf(student)}
+          detail={stopsOf(student)}
+          end={tickOf(student)}
           onPress={() => onOpen(student)}
         >
-          <Inline gap={4}>
-            {namesakeMark(student)}
-            {marksOfToday(student)}
-          </Inline>
+          {student.rides.length > 0 && <WeekStrip rides={weekOf(student)} />}
+          <Inline gap={4}>{marksOf(student)}</Inline>
         </Row>
       )}
-      empty={
-        students.length > 0 ? (
-          <Empty icon="search" title={t.noMatch} />
-        ) : (
-          <Empty icon="people" title={t.none} message={t.noneAdvice} />
-        )
-      }
-      footer={
-        <Button
-          kind="plain"
-          label={t.deletedTitle}
-          style={{ alignSelf: 'center', marginTop: 8 }}
-          onPress={() => router.push('/admin/students/deleted')}
-        />
-      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import { listExceptions } from '@pickup/core/contract/exceptions';
 import { listStudents } from '@pickup/core/contract/students';
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
@@ -9,15 +10,20 @@ import { Inline } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { useIsWide } from '@/ui/theme';
+import { BatchBar } from './batch-bar';
 import { StudentForm } from './student-form';
+import { StudentList } from './student-list';
 import { StudentSheet } from './student-sheet';
-import { StudentTable } from './student-table';
 import { studentsText } from './text';
+import { useRosterDay } from './use-roster-day';
+import { useSelection } from './use-selection';
 
 export function StudentsScreen(): ReactNode {
   const t = useText(studentsText);
   const wide = useIsWide();
-  const query = useAnswer(listStudents);
+  const { day } = useRosterDay();
+  const query = useAnswer(listStudents, { query: { day } }, { placeholderData: keepPreviousData });
+  const selection = useSelection(query.data ?? []);
   const { data: exceptions = [] } = useAnswer(listExceptions);
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
@@ -48,11 +54,12 @@ export function StudentsScreen(): ReactNode {
       width="full"
       scroll={false}
       actions={wide && buttons}
-      footer={!wide && buttons}
+      footer={selection.chosen.length > 0 ? <BatchBar selection={selection} /> : !wide && buttons}
     >
       <Loaded query={query}>
         {(students) => (
-          <StudentTable
+          <StudentList
+            selection={selection}
             students={students}
             exceptions={exceptions}
             onOpen={({ id }) => setOpenId(id)}

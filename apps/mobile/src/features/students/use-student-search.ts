@@ -1,16 +1,15 @@
 import type { Student } from '@pickup/core/contract/roster-entities';
-import { listRoutes } from '@pickup/core/contract/routes';
 import { nationalDigits } from '@pickup/core/phone';
 import { nameSearch } from '@pickup/core/search';
 import { useMemo } from 'react';
-import { useAnswer } from '@/api/queries';
+import { useRosterRoutes } from './use-roster-day';
 
-/** Finds students by name; failing that, by part of a guardian's phone or of a route's name. */
+/** Finds students by name; failing that, by part of a guardian's phone, a route or a stop. */
 export function useStudentSearch<Listed extends Student>(
   students: readonly Listed[],
   typed: string,
 ): Listed[] {
-  const routes = useAnswer(listRoutes).data;
+  const routes = useRosterRoutes();
   const byName = useMemo(() => nameSearch(students), [students]);
 
   return useMemo(() => {
@@ -22,7 +21,13 @@ export function useStudentSearch<Listed extends Student>(
         guardians.some(({ phone }) => nationalDigits(phone).includes(digits)),
       );
     }
-    const routeIds = nameSearch(routes ?? [])(typed).map(({ id }) => id);
-    return students.filter(({ rides }) => rides.some(({ routeId }) => routeIds.includes(routeId)));
+    const routeIds = nameSearch(routes)(typed).map(({ id }) => id);
+    const stops = [...new Set(routes.flatMap((route) => route.stops))].map((name) => ({ name }));
+    const stopNames = nameSearch(stops)(typed).map(({ name }) => name);
+    return students.filter(({ rides }) =>
+      rides.some(
+        ({ routeId, stopName }) => routeIds.includes(routeId) || stopNames.includes(stopName),
+      ),
+    );
   }, [byName, students, routes, typed]);
 }

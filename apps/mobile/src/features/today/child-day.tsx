@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { CallSheet } from '@/features/calls';
-import { ExceptionList, ExceptionSheet } from '@/features/exceptions';
+import { ClassChangeButton, ExceptionList, ExceptionSheet } from '@/features/exceptions';
 import { useText } from '@/text';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
@@ -66,15 +66,16 @@ export function ChildDay({
           </>
         )}
       </Loaded>
-      {unexplained && (
-        <Inline>
+      <Inline>
+        {unexplained && (
           <Button
             icon="calendar"
             label={t.recordAbsence}
             onPress={() => setExcusing(unexplained.run.route)}
           />
-        </Inline>
-      )}
+        )}
+        <ClassChangeButton student={child} day={today.day} />
+      </Inline>
       {excusing && (
         <ExceptionSheet
           kind="absence"

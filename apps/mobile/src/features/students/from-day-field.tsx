@@ -1,0 +1,44 @@
+import type { Day } from '@pickup/core/seoul-time';
+import { nextMonday } from '@pickup/core/timetable/calendar';
+import { useState, type ReactNode } from 'react';
+import { commonText, useText } from '@/text';
+import { Choice } from '@/ui/choice';
+import { DayField } from '@/ui/day-field';
+import { studentsText } from './text';
+import { useRosterDay } from './use-roster-day';
+
+/** The day from which a change of rides holds: the one in view, the Monday after, or any other. */
+export function FromDayField({
+  value,
+  onChange,
+}: {
+  value: Day;
+  onChange: (day: Day) => void;
+}): ReactNode {
+  const t = useText(studentsText);
+  const common = useText(commonText);
+  const { day, today } = useRosterDay();
+  const [typing, setTyping] = useState(false);
+  const monday = nextMonday(day);
+
+  function choose(chosen: Day | null): void {
+    setTyping(chosen === null);
+    if (chosen) onChange(chosen);
+  }
+
+  return (
+    <>
+      <Choice
+        label={t.holdsFrom}
+        options={[
+          { value: day, label: day === today ? t.fromToday : t.from(common.day(day)) },
+          { value: monday, label: day === today ? t.fromNextMonday : t.from(common.day(monday)) },
+          { value: null, label: t.fromAnotherDay },
+        ]}
+        value={typing ? null : value}
+        onChange={choose}
+      />
+      {typing && <DayField label={t.firstDay} value={value} onChange={onChange} />}
+    </>
+  );
+}
