@@ -1,1 +1,3 @@
-export { AcademyScreen as default } from '@/features/academy';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('AcademyScreen');

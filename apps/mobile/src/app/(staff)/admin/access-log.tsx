@@ -1,1 +1,3 @@
-export { AccessLogScreen as default } from '@/features/access-log';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('AccessLogScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/import';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { AcademyLogScreen as default } from '@/features/notices';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('AcademyLogScreen');

@@ -1,1 +1,3 @@
-export { RoutesScreen as default } from '@/features/routes';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('RoutesScreen');

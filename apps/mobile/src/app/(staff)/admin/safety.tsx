@@ -1,1 +1,3 @@
-export { SafetyScreen as default } from '@/features/safety';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('SafetyScreen');

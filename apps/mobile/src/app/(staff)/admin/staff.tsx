@@ -1,1 +1,3 @@
-export { StaffScreen as default } from '@/features/staff';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('StaffScreen');

@@ -1,1 +1,3 @@
-export { TodayScreen as default } from '@/features/today';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('TodayScreen');

@@ -1,1 +1,3 @@
-export { WeekScreen as default } from '@/features/week';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('WeekScreen');

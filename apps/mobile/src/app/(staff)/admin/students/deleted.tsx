@@ -1,1 +1,3 @@
-export { DeletedScreen as default } from '@/features/students';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('DeletedScreen');

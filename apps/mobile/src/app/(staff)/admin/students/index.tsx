@@ -1,1 +1,3 @@
-export { StudentsScreen as default } from '@/features/students';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('StudentsScreen');

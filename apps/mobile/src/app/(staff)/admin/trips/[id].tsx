@@ -1,1 +1,3 @@
-export { TripScreen as default } from '@/features/trips';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('TripScreen');

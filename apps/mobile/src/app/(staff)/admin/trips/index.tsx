@@ -1,1 +1,3 @@
-export { TripsScreen as default } from '@/features/trips';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('TripsScreen');

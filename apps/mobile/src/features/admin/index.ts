@@ -1,0 +1,1 @@
+export { adminScreen } from './admin-screen';

@@ -1,0 +1,11 @@
+export { AcademyScreen } from '@/features/academy';
+export { AccessLogScreen } from '@/features/access-log';
+export { ImportScreen } from '@/features/import';
+export { AcademyLogScreen } from '@/features/notices';
+export { RoutesScreen } from '@/features/routes';
+export { SafetyScreen } from '@/features/safety';
+export { StaffScreen } from '@/features/staff';
+export { ConsentScreen, DeletedScreen, StudentsScreen } from '@/features/students';
+export { TodayScreen } from '@/features/today';
+export { TripScreen, TripsScreen } from '@/features/trips';
+export { WeekScreen } from '@/features/week';
