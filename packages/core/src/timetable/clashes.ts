@@ -1,5 +1,6 @@
 import type { RunPlan } from '../contract/plan.ts';
 import type { PlanWarning } from '../contract/week.ts';
+import { getOrAdd } from '../get-or-add.ts';
 import type { Day } from '../seoul-time.ts';
 import type { ExpectedRider } from './expected-riders.ts';
 import { minutesAfter, minutesOf } from './times.ts';
@@ -94,11 +95,7 @@ const RULES: Rule[] = [
 function runsBySubject(runs: readonly KnownRun[], { subjectsOf }: Rule): Map<string, KnownRun[]> {
   const runsOf = new Map<string, KnownRun[]>();
   for (const run of runs) {
-    for (const subjectId of subjectsOf(run)) {
-      const earlier = runsOf.get(subjectId);
-      if (earlier) earlier.push(run);
-      else runsOf.set(subjectId, [run]);
-    }
+    for (const subjectId of subjectsOf(run)) getOrAdd(runsOf, subjectId, () => []).push(run);
   }
   return runsOf;
 }

@@ -1,6 +1,8 @@
 import type { RunPlan } from '../contract/plan.ts';
 import type { DayException, Ride } from '../contract/roster-entities.ts';
+import { getOrAdd } from '../get-or-add.ts';
 import { weekdayOf } from '../seoul-time.ts';
+import { covers } from './calendar.ts';
 import { expectationOf, type Expectation, type Schedule } from './plan.ts';
 
 export interface ExpectedRider extends Omit<Expectation, 'attendance' | 'exceptions'> {
@@ -13,33 +15,76 @@ export interface Schedules {
   exceptions: readonly DayException[];
 }
 
-/** Returns the way to list whom a run expects, which asks only about children who might be. */
-export function riderLister({ rides, exceptions }: Schedules): (run: RunPlan) => ExpectedRider[] {
-  const ridesOf = Map.groupBy(rides, ({ studentId }) => studentId);
-  const exceptionsOf = Map.groupBy(exceptions, ({ studentId }) => studentId);
-  const ridesOn = Map.groupBy(rides, ({ routeId }) => routeId);
-  const exceptionsOn = Map.groupBy(exceptions, ({ routeId }) => routeId);
+interface Child extends Schedule {
+  id: string;
+  rides: Ride[];
+}
 
-  const scheduleOf = (studentId: string): Schedule => ({
-    rides: ridesOf.get(studentId) ?? [],
-    exceptions: exceptionsOf.get(studentId) ?? [],
-  });
+/** A child's only ride on a route, where they have no exception, and its last run's answer. */
+interface UsualRide {
+  child: Child;
+  ride: Ride;
+  last: { departureTime: string | null; rider: ExpectedRider | undefined } | undefined;
+}
 
-  function candidatesFor({ route, day }: RunPlan): Set<string> {
-    const weekday = weekdayOf(day);
-    const usual = ridesOn.get(route.id)?.filter(({ weekdays }) => weekdays.includes(weekday));
-    const mentions = [...(usual ?? []), ...(exceptionsOn.get(route.id) ?? [])];
-    return new Set(mentions.map(({ studentId }) => studentId));
+function riderOn(run: RunPlan, child: Child): ExpectedRider | undefined {
+  const { attendance, direction, visitId, stopName, plannedTime, stated } = expectationOf(
+    child,
+    run,
+  );
+  if (attendance !== 'expected') return undefined;
+  return { studentId: child.id, direction, visitId, stopName, plannedTime, stated };
+}
+
+/** A usual ride is the same on each of its days, unless the route then leaves at another time. */
+function usualRiderOn(run: RunPlan, usual: UsualRide): ExpectedRider | undefined {
+  if (usual.last?.departureTime !== run.departureTime) {
+    usual.last = { departureTime: run.departureTime, rider: riderOn(run, usual.child) };
   }
+  return usual.last.rider;
+}
 
-  return (run) => {
-    const riders: ExpectedRider[] = [];
-    for (const studentId of candidatesFor(run)) {
-      const expectation = expectationOf(scheduleOf(studentId), run);
-      if (expectation.attendance !== 'expected') continue;
-      const { direction, visitId, stopName, plannedTime, stated } = expectation;
-      riders.push({ studentId, direction, visitId, stopName, plannedTime, stated });
+/** Whom a route might expect. */
+interface Candidates {
+  usual: UsualRide[];
+  exceptional: Set<Child>;
+}
+
+function candidatesByRoute({ rides, exceptions }: Schedules): Map<string, Candidates> {
+  const exceptionsOf = Map.groupBy(exceptions, ({ studentId }) => studentId);
+  const children = new Map<string, Child>();
+  const byRoute = new Map<string, Candidates>();
+  const childOf = (id: string): Child =>
+    getOrAdd(children, id, () => ({ id, rides: [], exceptions: exceptionsOf.get(id) ?? [] }));
+  const candidatesOf = (routeId: string): Candidates =>
+    getOrAdd(byRoute, routeId, () => ({ usual: [], exceptional: new Set<Child>() }));
+
+  for (const ride of rides) childOf(ride.studentId).rides.push(ride);
+  for (const child of children.values()) {
+    for (const ride of child.rides) {
+      const { usual, exceptional } = candidatesOf(ride.routeId);
+      const hasAnother = child.rides.some((it) => it !== ride && it.routeId === ride.routeId);
+      if (hasAnother || child.exceptions.length > 0) exceptional.add(child);
+      else usual.push({ child, ride, last: undefined });
     }
-    return riders;
+  }
+  for (const { studentId, routeId } of exceptions) {
+    if (routeId) candidatesOf(routeId).exceptional.add(childOf(studentId));
+  }
+  return byRoute;
+}
+
+/** Returns the way to list whom a run expects, for many runs and thousands of children. */
+export function riderLister(schedules: Schedules): (run: RunPlan) => ExpectedRider[] {
+  const byRoute = candidatesByRoute(schedules);
+  return (run) => {
+    const candidates = byRoute.get(run.route.id);
+    if (!candidates || !run.scheduled) return [];
+    const weekday = weekdayOf(run.day);
+    const usual = candidates.usual
+      .filter(({ ride }) => ride.weekdays.includes(weekday) && covers(ride, run.day))
+      .map((ride) => usualRiderOn(run, ride));
+    const exceptional = Array.from(candidates.exceptional, (child) => riderOn(run, child));
+    return [...usual, ...exceptional].filter((rider) => rider !== undefined);
   };
 }

@@ -6,57 +6,59 @@ type Seated = Pick<Expectation, 'direction' | 'visitId' | 'stated'>;
 
 export type Load = Omit<WeekRun, 'day' | 'departureTime'>;
 
-/**
- * The most children aboard at once. `placeOf` numbers the stops in driving order, from 0. At a stop
- * children get off first, and a ride with no direction keeps its seat all the way.
- */
-function mostAboard(riders: readonly Seated[], placeOf: (rider: Seated) => number): number {
-  const changeAt: (number | undefined)[] = [];
-  let aboard = 0;
-  for (const rider of riders) {
-    if (rider.direction !== 'to_academy') aboard += 1;
-    if (rider.direction === null) continue;
-    const place = placeOf(rider);
-    changeAt[place] = (changeAt[place] ?? 0) + (rider.direction === 'to_academy' ? 1 : -1);
+/** Where along a run each rider gets on or off, with its stops numbered in driving order. */
+class Tally {
+  private fromTheStart = 0;
+  private readonly changeAt: number[];
+
+  constructor(places: number) {
+    this.changeAt = new Array<number>(places).fill(0);
   }
-  let most = aboard;
-  for (const change of changeAt) {
-    aboard += change ?? 0;
-    most = Math.max(most, aboard);
+
+  /** A ride with no direction keeps its seat all the way. */
+  add({ direction }: Seated, place: number): void {
+    if (direction !== 'to_academy') this.fromTheStart += 1;
+    if (direction === null) return;
+    this.changeAt[place] = (this.changeAt[place] ?? 0) + (direction === 'to_academy' ? 1 : -1);
   }
-  return most;
+
+  /** At a stop, children get off before others get on. */
+  mostAboard(): number {
+    let aboard = this.fromTheStart;
+    let most = aboard;
+    for (const change of this.changeAt) {
+      aboard += change;
+      most = Math.max(most, aboard);
+    }
+    return most;
+  }
 }
 
 /** How full a run is with the riders whom it expects, and what of that is a guess. */
 export function loadOf({ visits }: RunPlan, riders: readonly Seated[]): Load {
   const [first, last] = [0, visits.length + 1];
-  const places = new Map<string | null, { place: number; orderStated: boolean }>(
-    visits.map(({ id, orderStated }, index) => [id, { place: index + 1, orderStated }]),
-  );
-  const isPlaced = ({ visitId }: Seated): boolean => places.get(visitId)?.orderStated === true;
-  const listedPlace = ({ visitId }: Seated): number => places.get(visitId)?.place ?? last;
+  const places = new Map<string | null, number>(visits.map(({ id }, index) => [id, index + 1]));
+  const asListed = new Tally(last + 1);
+  const atBest = new Tally(last + 1);
+  const guesses = new Set<Guess>();
 
-  /** At best, a stop whose place is a guess frees its seats first and fills them last. */
-  function bestPlace(rider: Seated): number {
-    if (isPlaced(rider)) return listedPlace(rider);
-    return rider.direction === 'to_academy' ? last : first;
+  for (const rider of riders) {
+    const place = places.get(rider.visitId) ?? last;
+    const placeStated = visits[place - 1]?.orderStated === true;
+    // At best, a stop whose place is a guess frees its seats first and fills them last.
+    const bestPlace = rider.direction === 'to_academy' ? last : first;
+    asListed.add(rider, place);
+    if (rider.stated) atBest.add(rider, placeStated ? place : bestPlace);
+    else guesses.add('weekdays');
+    if (!placeStated && visits.length > 0) guesses.add('order');
   }
-
-  const stated = riders.filter((rider) => rider.stated);
-  const seatsUsed = mostAboard(riders, listedPlace);
-  const seatsCertain = mostAboard(stated, bestPlace);
-  const guesses: Guess[] = [];
-  if (visits.length > 1 && !riders.every(isPlaced)) guesses.push('order');
-  if (stated.length < riders.length) guesses.push('weekdays');
-  // Stops that the route does not list have no order either.
-  if (guesses.length === 0 && seatsCertain < seatsUsed) guesses.push('order');
 
   return {
     toAcademy: riders.filter(({ direction }) => direction === 'to_academy').length,
     fromAcademy: riders.filter(({ direction }) => direction === 'from_academy').length,
-    seatsUsed,
-    seatsCertain,
-    guesses,
+    seatsUsed: asListed.mostAboard(),
+    seatsCertain: atBest.mostAboard(),
+    guesses: [...guesses].sort(),
   };
 }
 

@@ -15,7 +15,7 @@ export function addMinutes(time: string, minutes: number): string {
 
 /** How long after one time another comes, by the nearer way round the clock: negative if before. */
 export function minutesAfter(earlier: string, later: string): number {
-  const ahead = minutesOf(addMinutes(later, -minutesOf(earlier)));
+  const ahead = (minutesOf(later) - minutesOf(earlier) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   return ahead < MINUTES_PER_DAY / 2 ? ahead : ahead - MINUTES_PER_DAY;
 }
 

@@ -15,8 +15,8 @@ export function findVisit<Known extends Pick<Visit, 'id' | 'stopName'>>(
   { visitId, stopName }: NamedVisit,
   direction: Direction | null,
 ): Known | undefined {
+  const byId = visits.find(({ id }) => id === visitId);
+  if (byId) return byId;
   const sameName = visits.filter((visit) => visit.stopName === stopName);
-  return (
-    visits.find(({ id }) => id === visitId) ?? sameName.at(direction === 'to_academy' ? -1 : 0)
-  );
+  return sameName.at(direction === 'to_academy' ? -1 : 0);
 }

@@ -3,14 +3,14 @@ import type { DaySpan } from '@pickup/core/contract/day-span';
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import type { Crews } from '@pickup/core/timetable/crew';
 import type { Schedules } from '@pickup/core/timetable/expected-riders';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
 
-/** The rides on these routes, and the exceptions of these days. */
+/** The rides on the routes that meet a condition, and the exceptions of these days. */
 export async function loadSchedules(
   db: Db,
-  routeIds: readonly string[],
+  whichRoutes: Expression<boolean>,
   { fromDay, toDay }: DaySpan,
 ): Promise<Schedules> {
   const [rides, { exceptions }] = await Promise.all([
@@ -18,7 +18,7 @@ export async function loadSchedules(
     sql<Schedules['rides'][number]>`
       select student_id, route_id, visit_id, stop_name, direction, to_json(weekdays) as weekdays,
         weekdays_stated, from_day, to_day
-      from ride where route_id = any(${routeIds})`.execute(db),
+      from ride where route_id = any(array(select id from route where ${whichRoutes}))`.execute(db),
     readTogether(db, {
       exceptions: sql<DayException>`
         select * from standing_exception where to_day >= ${fromDay} and from_day <= ${toDay}

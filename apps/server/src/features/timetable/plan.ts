@@ -3,19 +3,26 @@ import { getWeek } from '@pickup/core/contract/week';
 import type { Day } from '@pickup/core/seoul-time';
 import { riderLister } from '@pickup/core/timetable/expected-riders';
 import { planRun } from '@pickup/core/timetable/plan';
+import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
+import { withinSight } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { loadCalendar } from './calendar.ts';
 import { loadSchedules } from './plan-facts.ts';
-import { routesOn } from './select-routes.ts';
+import { inTimetableOf, routesOn } from './select-routes.ts';
 import { loadWeek } from './week.ts';
 
 async function loadPlan(db: Db, caller: Staff, today: Day, day: Day): Promise<Plan> {
   const calendar = await loadCalendar(db, day);
-  const routes = await routesOn(db, caller, today, calendar);
-  const routeIds = routes.map(({ id }) => id);
-  const ridersOf = riderLister(await loadSchedules(db, routeIds, { fromDay: day, toDay: day }));
+  const [routes, schedules] = await Promise.all([
+    routesOn(db, caller, today, calendar),
+    loadSchedules(db, sql`${inTimetableOf(calendar)} and ${withinSight(caller, today)}`, {
+      fromDay: day,
+      toDay: day,
+    }),
+  ]);
+  const ridersOf = riderLister(schedules);
 
   const runs = routes
     .map((route) => planRun(route, calendar))

@@ -28,12 +28,11 @@ export async function loadWeek(db: Db, day: Day): Promise<Week> {
     ...daysOfWeek(day).map((each) => loadCalendar(db, each)),
   ]);
   const timetableIds = calendars.flatMap((it) => timetableOn(it.timetables, it.day)?.id ?? []);
-  const routes = await selectRoutes(db)
-    .where(sql<boolean>`timetable_id = any(${timetableIds})`)
-    .where('deletedAt', 'is', null)
-    .execute();
-  const routeIds = routes.map(({ id }) => id);
-  const schedules = await loadSchedules(db, routeIds, span);
+  const inForce = sql<boolean>`timetable_id = any(${timetableIds}) and deleted_at is null`;
+  const [routes, schedules] = await Promise.all([
+    selectRoutes(db).where(inForce).execute(),
+    loadSchedules(db, inForce, span),
+  ]);
 
   const week = planWeek({ ...fleet, ...schedules, calendars, routes });
   return { ...week, warnings: await withNames(db, week.warnings) };
