@@ -1,9 +1,8 @@
 import type { Day } from '@pickup/core/seoul-time';
 import { nextMonday } from '@pickup/core/timetable/calendar';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { commonText, useText } from '@/text';
-import { Choice } from '@/ui/choice';
-import { DayField } from '@/ui/day-field';
+import { DayChoice } from '@/ui/day-choice';
 import { studentsText } from './text';
 import { useRosterDay } from './use-roster-day';
 
@@ -18,27 +17,17 @@ export function FromDayField({
   const t = useText(studentsText);
   const common = useText(commonText);
   const { day, today } = useRosterDay();
-  const [typing, setTyping] = useState(false);
   const monday = nextMonday(day);
 
-  function choose(chosen: Day | null): void {
-    setTyping(chosen === null);
-    if (chosen) onChange(chosen);
-  }
-
   return (
-    <>
-      <Choice
-        label={t.holdsFrom}
-        options={[
-          { value: day, label: day === today ? t.fromToday : t.from(common.day(day)) },
-          { value: monday, label: day === today ? t.fromNextMonday : t.from(common.day(monday)) },
-          { value: null, label: t.fromAnotherDay },
-        ]}
-        value={typing ? null : value}
-        onChange={choose}
-      />
-      {typing && <DayField label={t.firstDay} value={value} onChange={onChange} />}
-    </>
+    <DayChoice
+      label={t.holdsFrom}
+      options={[
+        { value: day, label: day === today ? t.fromToday : t.from(common.day(day)) },
+        { value: monday, label: day === today ? t.fromNextMonday : t.from(common.day(monday)) },
+      ]}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

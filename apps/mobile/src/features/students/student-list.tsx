@@ -1,7 +1,7 @@
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import type { StudentOnDay } from '@pickup/core/contract/students';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { NextSetupStep, SetupGuide } from '@/features/academy';
 import { useText } from '@/text';
@@ -12,10 +12,11 @@ import { SearchField } from '@/ui/search-field';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { useSearchText } from '@/ui/use-search-text';
+import type { Selection } from '@/ui/use-selection';
 import { RosterFilters, useRouteInView } from './roster-filters';
 import { StudentTable } from './student-table';
 import { studentsText } from './text';
-import type { Selection } from './use-selection';
 import { useStudentSearch } from './use-student-search';
 
 interface StudentListProps {
@@ -32,7 +33,7 @@ export function StudentList(props: StudentListProps): ReactNode {
   const t = useText(studentsText);
   const wide = useIsWide();
   const route = useRouteInView();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useSearchText();
   const matching = useStudentSearch(students, typed);
   const found = route
     ? matching.filter(({ rides }) => rides.some(({ routeId }) => routeId === route.id))
@@ -61,15 +62,14 @@ export function StudentList(props: StudentListProps): ReactNode {
           </Text>
           <Button
             kind="plain"
-            icon="link"
+            icon={wide ? 'link' : undefined}
             label={t.consentTitle}
             onPress={() => router.push('/admin/students/consent')}
           />
           <Button
             kind="plain"
-            icon="trash"
-            label={wide ? t.deletedTitle : ''}
-            aria-label={t.deletedTitle}
+            icon={wide ? 'trash' : undefined}
+            label={t.deletedTitle}
             onPress={openDeleted}
           />
         </Inline>

@@ -1,6 +1,7 @@
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import type { StudentOnDay } from '@pickup/core/contract/students';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { EXCEPTION_ICONS, useExceptionText } from '@/features/exceptions';
 import { commonText, useText } from '@/text';
 import { Checkbox } from '@/ui/checkbox';
@@ -9,10 +10,10 @@ import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Table, type TableColumn } from '@/ui/table';
 import { Text } from '@/ui/text';
+import type { Selection } from '@/ui/use-selection';
 import { weekdaysShown, weekRidesOf, type WeekRide } from './child-week';
 import { studentsText } from './text';
 import { useRosterDay, useRosterRoutes } from './use-roster-day';
-import type { Selection } from './use-selection';
 import { useStudentWords } from './use-student-words';
 import { DayTimes, WeekStrip } from './week-cells';
 
@@ -106,15 +107,19 @@ export function StudentTable(props: StudentTableProps): ReactNode {
       tick={tickOf}
       onOpen={onOpen}
       narrow={(student) => (
-        <Row
-          title={`${student.name}  ${student.grade}`}
-          detail={stopsOf(student)}
-          end={tickOf(student)}
-          onPress={() => onOpen(student)}
-        >
-          {student.rides.length > 0 && <WeekStrip rides={weekOf(student)} />}
-          <Inline gap={4}>{marksOf(student)}</Inline>
-        </Row>
+        <View style={{ flexDirection: 'row', alignItems: 'flex-start' }}>
+          {tickOf(student)}
+          <View style={{ flex: 1 }}>
+            <Row
+              title={`${student.name}  ${student.grade}`}
+              detail={stopsOf(student)}
+              onPress={() => onOpen(student)}
+            >
+              {student.rides.length > 0 && <WeekStrip rides={weekOf(student)} />}
+              <Inline gap={4}>{marksOf(student)}</Inline>
+            </Row>
+          </View>
+        </View>
       )}
     />
   );

@@ -10,13 +10,13 @@ import { Inline } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { useIsWide } from '@/ui/theme';
+import { useSelection } from '@/ui/use-selection';
 import { BatchBar } from './batch-bar';
 import { StudentForm } from './student-form';
 import { StudentList } from './student-list';
 import { StudentSheet } from './student-sheet';
 import { studentsText } from './text';
 import { useRosterDay } from './use-roster-day';
-import { useSelection } from './use-selection';
 
 export function StudentsScreen(): ReactNode {
   const t = useText(studentsText);

@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
   stripDay: { minWidth: '20%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 8, borderBottomWidth: 1 },
   ride: { width: '100%' },
-  day: { flex: 1 },
+  // With no basis, the days would squeeze in beside the ride instead of wrapping.
+  day: { flexGrow: 1, flexBasis: 1 },
 });

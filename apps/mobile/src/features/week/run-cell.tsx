@@ -1,8 +1,8 @@
 import type { PlanWarning, WeekRun } from '@pickup/core/contract/week';
 import { formatSeats } from '@pickup/core/timetable/seats';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { commonText, useText } from '@/text';
+import { StyleSheet, View } from 'react-native';
+import { useText } from '@/text';
 import { Icon } from '@/ui/icon';
 import { Inline } from '@/ui/layout';
 import { Pressable } from '@/ui/pressable';
@@ -11,16 +11,14 @@ import { RADIUS, TARGET, useColors, useIsWide } from '@/ui/theme';
 import { weekText } from './text';
 
 interface RunCellProps {
-  routeName: string;
   run: WeekRun;
   seats: number | null;
   warnings: readonly PlanWarning['kind'][];
   onPress?: () => void;
 }
 
-export function RunCell({ routeName, run, seats, warnings, onPress }: RunCellProps): ReactNode {
+export function RunCell({ run, seats, warnings, onPress }: RunCellProps): ReactNode {
   const t = useText(weekText);
-  const common = useText(commonText);
   const colors = useColors();
   const wide = useIsWide();
   const warned = warnings.length > 0;
@@ -28,32 +26,28 @@ export function RunCell({ routeName, run, seats, warnings, onPress }: RunCellPro
     run.fromAcademy > 0 && `${t.home} ${run.fromAcademy}`,
     run.toAcademy > 0 && `${t.in} ${run.toAcademy}`,
   ].filter(Boolean);
-  const spoken = [
-    routeName,
-    common.day(run.day),
-    run.departureTime,
-    t.seatsUsed(formatSeats(run)),
-    ...warnings.map((kind) => t.warning[kind]),
-    ...run.guesses.map((guess) => t.unconfirmed(t.guess[guess])),
-  ];
+  const warningWords = warnings.map((kind) => t.warning[kind]).join('\n');
+  const guessed = run.guesses.map((guess) => t.guess[guess]).join(', ');
 
   return (
     <Pressable
-      role={onPress ? 'button' : 'group'}
-      aria-label={spoken.filter(Boolean).join(', ')}
+      role={onPress && 'button'}
       tabIndex={onPress ? 0 : -1}
       onPress={onPress}
       style={({ pressed }) => [
         styles.cell,
         wide ? styles.wide : styles.narrow,
         { backgroundColor: warned ? colors.dangerSoft : colors.sunken },
-        run.guesses.length > 0 && { borderStyle: 'dashed', borderColor: colors.outline },
+        guessed !== '' && { borderStyle: 'dashed', borderColor: colors.outline },
         pressed && onPress && styles.pressed,
       ]}
     >
       <Inline gap={0} style={wide ? styles.figures : styles.stacked}>
         {run.departureTime !== null && <Text variant="small">{run.departureTime}</Text>}
-        <Text variant={wide ? 'strong' : 'label'} color={warned ? 'danger' : 'ink'}>
+        <Text
+          variant={wide ? 'strong' : 'label'}
+          color={warnings.includes('too_few_seats') ? 'danger' : 'ink'}
+        >
           {formatSeats(run)}
           {wide && seats !== null && <Text variant="small" color="inkSoft">{`/${seats}`}</Text>}
         </Text>
@@ -64,15 +58,16 @@ export function RunCell({ routeName, run, seats, warnings, onPress }: RunCellPro
         </Text>
       )}
       {warned && (
-        <Inline gap={4}>
+        <Inline gap={4} role="img" aria-label={warningWords}>
           <Icon name="alert" color="danger" size={16} />
           {wide && (
             <Text variant="label" color="danger">
-              {warnings.map((kind) => t.warning[kind]).join('\n')}
+              {warningWords}
             </Text>
           )}
         </Inline>
       )}
+      {guessed !== '' && <View role="img" aria-label={t.unconfirmed(guessed)} />}
     </Pressable>
   );
 }
@@ -81,7 +76,6 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     minHeight: TARGET,
-    justifyContent: 'center',
     paddingVertical: 4,
     borderWidth: 1,
     borderColor: 'transparent',

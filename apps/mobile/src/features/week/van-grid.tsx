@@ -32,24 +32,22 @@ function DayHead({ vanName, day, closed, onPrint }: DayHeadProps): ReactNode {
   const t = useText(weekText);
   const common = useText(commonText);
   const look = [styles.dayHead, useIsWide() && styles.beside];
-  const date = (
-    <Text variant="label">{`${common.weekday(weekdayOf(day))} ${Number(day.slice(8))}`}</Text>
-  );
+  const date = `${common.weekday(weekdayOf(day))} ${Number(day.slice(8))}`;
   return (
     <View role="columnheader" style={styles.day}>
       {onPrint ? (
         <Pressable
           role="button"
-          aria-label={t.printOne(vanName, common.day(day))}
+          aria-label={t.printOne(vanName, date)}
           onPress={() => onPrint(day)}
           style={({ pressed }) => [look, pressed && styles.pressed]}
         >
-          {date}
+          <Text variant="label">{date}</Text>
           <Icon name="print" color="inkSoft" size={16} />
         </Pressable>
       ) : (
         <View style={look}>
-          {date}
+          <Text variant="label">{date}</Text>
           {closed && <Text variant="small">{t.closed}</Text>}
         </View>
       )}
@@ -67,13 +65,12 @@ export function VanGrid({ van, days, warnings, onOpen, onPrint }: VanGridProps):
   const vanName = vehicle?.name ?? t.noVehicle;
   const driven = new Set(routes.flatMap(({ runs }) => runs.map(({ day }) => day)));
 
-  function cellOf({ id, name, runs }: VanWeek['routes'][number], day: Day): ReactNode {
+  function cellOf({ id, runs }: VanWeek['routes'][number], day: Day): ReactNode {
     const run = runs.find((it) => it.day === day);
     if (!run) return null;
     const own = warnings.filter((it) => it.day === day && it.routeIds.includes(id));
     return (
       <RunCell
-        routeName={name}
         run={run}
         seats={vehicle?.seats ?? null}
         warnings={[...new Set(own.map(({ kind }) => kind))]}
@@ -132,7 +129,8 @@ const styles = StyleSheet.create({
   head: { paddingVertical: 0, borderBottomWidth: 2 },
   routeBeside: { width: 200, justifyContent: 'center', paddingRight: 8 },
   routeAbove: { width: '100%', paddingVertical: 4 },
-  day: { flex: 1, paddingHorizontal: 2 },
+  // With no basis, a phone's days would squeeze in beside the route instead of wrapping.
+  day: { flexGrow: 1, flexBasis: 1, paddingHorizontal: 2 },
   dayHead: { minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
   beside: { flexDirection: 'row', gap: 8 },
   pressed: { opacity: 0.5 },

@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useLanguage, useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
 import { weekText } from './text';
 
 const PROBLEMS_AT_FIRST = 3;
@@ -59,13 +58,14 @@ export function WarningList({ week }: { week: Week }): ReactNode {
   }
 
   return (
-    <Column gap={8}>
-      {shown.map((it) => (
-        <Banner key={it.key} tone="danger" title={titleOf(it)} message={whenAndWhere(it)} />
-      ))}
+    <Banner
+      tone="danger"
+      title={t.problems(problems.length)}
+      message={shown.map((it) => `${titleOf(it)} (${whenAndWhere(it)})`).join('\n')}
+    >
       {shown.length < problems.length && (
-        <Button label={t.showAll(problems.length)} onPress={() => setShowsAll(true)} />
+        <Button label={t.showAll} onPress={() => setShowsAll(true)} />
       )}
-    </Column>
+    </Banner>
   );
 }

@@ -16,7 +16,7 @@ import { WarningList } from './warning-list';
 
 const FRIDAY = 5;
 
-function Summary({ week: { days, vans } }: { week: Week }): ReactNode {
+function Summary({ week: { days } }: { week: Week }): ReactNode {
   const t = useText(weekText);
   const common = useText(commonText);
   const { data: timetables = [] } = useAnswer(listTimetables);
@@ -26,27 +26,31 @@ function Summary({ week: { days, vans } }: { week: Week }): ReactNode {
   const counts = days
     .filter(({ children }) => children > 0)
     .map(({ day, children }) => t.children(common.weekday(weekdayOf(day)), children));
+
+  return (
+    <Inline style={{ columnGap: 12, rowGap: 0 }}>
+      {inForce.map(({ id, name }) => (
+        <Chip key={id} icon="calendar" label={name} />
+      ))}
+      {counts.map((count) => (
+        <Text key={count} variant="label">
+          {count}
+        </Text>
+      ))}
+    </Inline>
+  );
+}
+
+function Legend({ week: { vans } }: { week: Week }): ReactNode {
+  const t = useText(weekText);
   const runs = vans.flatMap(({ routes }) => routes.flatMap((route) => route.runs));
   const guessed = Guess.options
     .filter((guess) => runs.some(({ guesses }) => guesses.includes(guess)))
     .map((guess) => t.guess[guess]);
-
   return (
-    <Column gap={4}>
-      <Inline style={{ columnGap: 16, rowGap: 0 }}>
-        {inForce.map(({ id, name }) => (
-          <Chip key={id} icon="calendar" label={name} />
-        ))}
-        {counts.map((count) => (
-          <Text key={count} variant="strong">
-            {count}
-          </Text>
-        ))}
-      </Inline>
-      <Text variant="small" color="inkSoft">
-        {t.legend} {guessed.length > 0 && t.guessLegend(t.unconfirmed(guessed.join(', ')))}
-      </Text>
-    </Column>
+    <Text variant="small" color="inkSoft">
+      {t.legend} {guessed.length > 0 && t.guessLegend(t.unconfirmed(guessed.join(', ')))}
+    </Text>
   );
 }
 
@@ -70,7 +74,7 @@ export function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
     router.push({ pathname: '/admin/students', params: { routeId, day } });
 
   return (
-    <Column gap={24}>
+    <Column gap={16}>
       <WarningList week={week} />
       <Summary week={week} />
       {week.vans.map((van) => {
@@ -86,6 +90,7 @@ export function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
           />
         );
       })}
+      <Legend week={week} />
     </Column>
   );
 }

@@ -61,7 +61,7 @@ export function WeekScreen(): ReactNode {
       actions={wide && printAll}
       footer={wide ? failure : footer}
     >
-      <Inline style={{ alignItems: 'flex-end' }}>
+      <Inline>
         <IconButton
           repeats
           kind="secondary"
@@ -69,7 +69,7 @@ export function WeekScreen(): ReactNode {
           label={t.previous}
           onPress={() => setDay(addDays(mondayOf(day), -7))}
         />
-        <DayField label={t.day} value={day} onChange={setDay} />
+        <DayField hideLabel label={t.day} value={day} onChange={setDay} />
         <IconButton
           repeats
           kind="secondary"
