@@ -29,7 +29,7 @@ export interface RunSheets {
   vans: VanSheet[];
 }
 
-const COLUMN_WIDTHS = ['14mm', '38mm', '13mm', '29mm', '31mm', 'auto', '10mm', '10mm'];
+const COLUMN_WIDTHS = ['17mm', '37mm', '13mm', '27mm', '31mm', 'auto', '10mm', '10mm'];
 
 const STYLE = `
   @page { size: A4; margin: 12mm 12mm 14mm;
@@ -49,6 +49,7 @@ const STYLE = `
   h2 { font-size: 13pt; margin: 0 }
   mark { margin-left: 2mm; padding: 0 1.5mm; border: 1.5pt solid #000; background: none }
   tbody { border-top: 0.5pt solid #555; border-bottom: 0.5pt solid #555 }
+  tr + tr td { border-top: 0.25pt solid #ccc }
   .box::before { content: ""; display: block; width: 3.4mm; height: 3.4mm; margin: 0.3mm 0 0 0.6mm;
     border: 0.75pt solid #000 }`;
 
