@@ -29,7 +29,7 @@ const anyException = fc
   })
   .map(anException);
 
-test('listing a week’s riders gives the same as asking about every child on every run', () => {
+test('listing a week’s riders gives the same as asking about every child on every run', async () => {
   const anySchedules = fc.record({
     rides: fc.array(anyRide, { maxLength: 6 }),
     exceptions: fc.array(anyException, { maxLength: 2 }),
@@ -40,7 +40,7 @@ test('listing a week’s riders gives the same as asking about every child on ev
       aRun({ id, visits, departureTime: '15:00', weekdayTimes }, { day, closed: day === DAYS[3] }),
     ),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(anySchedules, ({ rides, exceptions }) => {
       const ridersOf = riderLister({ rides, exceptions });
       for (const run of runs) {

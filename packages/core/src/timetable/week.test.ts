@@ -39,8 +39,8 @@ describe('seats', () => {
     return Math.max(...counts);
   }
 
-  test('are the most heads counted along the route', () => {
-    fc.assert(
+  test('are the most heads counted along the route', async () => {
+    await fc.assert(
       fc.property(anyRiders, (some) => {
         const riders = some.map((rider) => ({ ...rider, stated: true }));
         const heads = drive(visits, riders);
@@ -53,10 +53,10 @@ describe('seats', () => {
     );
   });
 
-  test('are called certain only if they are needed however the guesses turn out', () => {
+  test('are called certain only if they are needed however the guesses turn out', async () => {
     const guessed = visits.map((visit) => ({ ...visit, orderStated: false }));
     const anyOrder = fc.shuffledSubarray(visits, { minLength: visits.length });
-    fc.assert(
+    await fc.assert(
       fc.property(anyRiders, anyOrder, (riders, realOrder) => {
         const { seatsCertain, seatsUsed, guesses } = loadOf(aRun({ visits: guessed }), riders);
         const sure = riders.filter(({ stated }) => stated);
@@ -112,9 +112,9 @@ describe('warnings', () => {
     expect(warningsOf(routes, { rides, exceptions })).toEqual([]);
   });
 
-  test('a van is in two places exactly when two of its runs share a minute on the road', () => {
+  test('a van is in two places exactly when two of its runs share a minute on the road', async () => {
     const anySpan = fc.record({ from: fc.nat(60), minutes: fc.integer({ min: 1, max: 30 }) });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(anySpan, { maxLength: 3 }), (spans) => {
         // The later ones pass midnight.
         const routes = spans.map(({ from, minutes }, index) =>

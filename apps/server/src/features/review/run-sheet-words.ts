@@ -2,19 +2,19 @@ const ko = {
   title: '운행표',
   noVehicle: '차량 미지정',
   noRuns: '이날은 운행이 없습니다.',
-  driver: (name: string) => `기사 ${name}`,
-  chaperones: (names: string) => `동승 ${names}`,
+  driver: (name: string): string => `기사 ${name}`,
+  chaperones: (names: string): string => `동승 ${names}`,
   headings: ['시각', '장소', '구분', '학생', '보호자', '메모', '승차', '하차'],
   direction: { to_academy: '등원', from_academy: '하원' },
-  seats: (used: string) => `좌석 ${used}`,
+  seats: (used: string): string => `좌석 ${used}`,
   tooFewSeats: '좌석 부족',
   guess: { order: '장소 순서 미확인', weekdays: '요일 미확인' },
   away: { absent: '결석', no_show: '미탑승', moved: '다른 차' },
   onlyToday: '이날만',
   alone: '혼자 하차',
-  handTo: (names: string) => `${names}에게 인계`,
+  handTo: (names: string): string => `${names}에게 인계`,
   guessNote: '? 표시는 아직 확인하지 않은 순서나 시각입니다.',
-  footnote: (printed: string) =>
+  footnote: (printed: string): string =>
     `${printed} 인쇄. 그 뒤의 결석과 변경은 앱에서 확인하세요. 개인정보가 있으니 쓰고 나면 파기해 주세요.`,
 };
 
