@@ -2,6 +2,7 @@ import type { Ride } from '@pickup/core/contract/roster-entities';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { inOrder } from '../../db/in-order.ts';
 import { placeRides, removeRidesOf, selectRides, writeRides } from './rides.ts';
 import { selectRoutes } from './select-routes.ts';
 
@@ -9,11 +10,15 @@ import { selectRoutes } from './select-routes.ts';
 export async function shelveRidesOf(db: Db, studentId: string): Promise<void> {
   const columns = sql`student_id, route_id, visit_id, stop_name, direction, weekdays_stated,
     from_day, to_day`;
-  await sql`
+  const shelve = sql`
     insert into former_ride (${columns}, weekdays)
     select ${columns}, array(select json_array_elements_text(weekdays)::smallint)
-    from (${selectRides(sql`student_id = ${studentId}`)}) theirs`.execute(db);
-  await removeRidesOf(db, studentId);
+    from (${selectRides(sql`student_id = ${studentId}`)}) theirs`;
+  await inOrder(
+    () => forgetFormerRides(db, [studentId]),
+    () => shelve.execute(db),
+    () => removeRidesOf(db, studentId),
+  );
 }
 
 /** A stop that has been renamed is followed, and one that has left its route rejoins it. */
