@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useLanguage, useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { useIsWide } from '@/ui/theme';
 import { weekText } from './text';
 
 const PROBLEMS_AT_FIRST = 3;
@@ -39,6 +40,7 @@ function problemsOf(warnings: Week['warnings']): Problem[] {
 export function WarningList({ week }: { week: Week }): ReactNode {
   const t = useText(weekText);
   const language = useLanguage();
+  const wide = useIsWide();
   const [showsAll, setShowsAll] = useState(false);
   const problems = problemsOf(week.warnings);
   if (problems.length === 0) return null;
@@ -64,7 +66,11 @@ export function WarningList({ week }: { week: Week }): ReactNode {
       message={shown.map((it) => `${titleOf(it)} (${whenAndWhere(it)})`).join('\n')}
     >
       {shown.length < problems.length && (
-        <Button label={t.showAll} onPress={() => setShowsAll(true)} />
+        <Button
+          style={!wide && { width: '100%' }}
+          label={t.showAll}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </Banner>
   );
