@@ -9,7 +9,9 @@ import { withinSight } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 
-const ownVisits = sql`visit join stop on stop.id = stop_id where route_id = route.id order by position`;
+const ownVisits = sql`visit where route_id = route.id order by position`;
+// As a join it would go through every stop for each route, until a new academy has statistics.
+const stopName = sql`(select name from stop where stop.id = stop_id)`;
 
 /** Every route, whoever may see it, in the order of the day. */
 export function selectRoutes(db: Db): SelectQueryBuilder<Tables, 'route', Route> {
@@ -33,9 +35,9 @@ export function selectRoutes(db: Db): SelectQueryBuilder<Tables, 'route', Route>
         select user_id from assignment where route_id = route.id and day is null order by user_id
       )`.as('chaperoneIds'),
       sql<Visit[]>`(select coalesce(json_agg(it), '[]') from (
-        select visit.id, stop_id, stop.name as stop_name, planned_time, order_stated from ${ownVisits}
+        select visit.id, stop_id, ${stopName} as stop_name, planned_time, order_stated from ${ownVisits}
       ) it)`.as('visits'),
-      sql<string[]>`array(select stop.name from ${ownVisits})`.as('stops'),
+      sql<string[]>`array(select ${stopName} from ${ownVisits})`.as('stops'),
     ])
     .orderBy('departureTime')
     .orderBy('name');
