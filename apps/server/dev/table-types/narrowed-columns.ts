@@ -13,7 +13,6 @@ export const NARROWED_COLUMNS: Record<string, string> = {
   'event.direction': 'Direction',
   'event.place': 'Place',
   'event.type': 'EventType',
-  'former_ride.direction': 'Direction',
   'guardian.muted_types': 'MutableType[]',
   'incident.ladder': 'Ladder',
   'message.channel': "Exclude<Outcome['result'], 'failed' | 'accepted'>",

@@ -37,6 +37,8 @@ export const Plan = z.object({
           visitId: Id.nullable(),
           stopName: z.string(),
           plannedTime: TimeOfDay.nullable(),
+          /** Somebody has said that they ride on this day. Otherwise it is only the default. */
+          stated: z.boolean(),
         }),
       ),
     }),

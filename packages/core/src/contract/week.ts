@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { Day, filter, Id, TimeOfDay } from './fields.ts';
 
-/** What nobody has stated about a run: the order of its stops, or the weekdays of some riders. */
-export const Guess = z.enum(['order', 'weekdays']);
+/** What nobody has stated about a run: its departure, its stops' order, or some weekdays. */
+export const Guess = z.enum(['departure', 'order', 'weekdays']);
 export type Guess = z.infer<typeof Guess>;
 
 /** The first and the last week reach a little past the days that can be asked for. */

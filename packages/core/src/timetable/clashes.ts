@@ -21,9 +21,9 @@ interface KnownRun extends CrewedRun {
 
 /** What is left of a run without its guesses; nothing if it is not known when, or that, it leaves. */
 function withoutGuesses({ plan, riders: expected, chaperoneIds }: CrewedRun): KnownRun[] {
-  const { departureTime, visits } = plan;
+  const { route, departureTime, visits } = plan;
   const riders = expected.filter(({ stated }) => stated);
-  if (departureTime === null || riders.length === 0) return [];
+  if (departureTime === null || !route.departureStated || riders.length === 0) return [];
 
   const start = minutesOf(departureTime);
   const used = new Set(riders.map(({ visitId }) => visitId));

@@ -35,12 +35,13 @@ class Tally {
 }
 
 /** How full a run is with the riders whom it expects, and what of that is a guess. */
-export function loadOf({ visits }: RunPlan, riders: readonly Seated[]): Load {
+export function loadOf({ route, visits }: RunPlan, riders: readonly Seated[]): Load {
   const [first, last] = [0, visits.length + 1];
   const places = new Map<string | null, number>(visits.map(({ id }, index) => [id, index + 1]));
   const asListed = new Tally(last + 1);
   const atBest = new Tally(last + 1);
   const guesses = new Set<Guess>();
+  if (route.departureTime && !route.departureStated) guesses.add('departure');
 
   for (const rider of riders) {
     const place = places.get(rider.visitId) ?? last;

@@ -155,7 +155,7 @@ describe('warnings', () => {
     expect(warningsOf([home(20), pickUp], { rides })).toEqual([]);
   });
 
-  test('neither guessed weekdays nor a guessed visit raise one', () => {
+  test('no guess raises one, be it of weekdays, a visit or a departure', () => {
     const routes = ['15:00', '15:10'].map((time) => run(time, time, { vehicleId: 'yellow' }));
     const rides = routes.flatMap(({ id }) =>
       Array.from({ length: 16 }, (_, child) => ride(`${child}`, id, { weekdaysStated: false })),
@@ -168,5 +168,6 @@ describe('warnings', () => {
     }));
     expect(warningsOf(routes)).toEqual(['van_twice yellow']);
     expect(warningsOf(unordered)).toEqual([]);
+    expect(warningsOf(routes.map((route) => ({ ...route, departureStated: false })))).toEqual([]);
   });
 });

@@ -46,7 +46,10 @@ function weekOfVan(vehicle: Van | null, runs: readonly LoadedRun[]): VanWeek {
         .filter(({ riders }) => riders.length > 0)
         .map(({ plan, load }) => ({ day: plan.day, departureTime: plan.departureTime, ...load })),
     }));
-  return { vehicle, routes };
+  return {
+    vehicle: vehicle && { id: vehicle.id, name: vehicle.name, seats: vehicle.seats },
+    routes,
+  };
 }
 
 function countChildren(runs: readonly LoadedRun[]): number {

@@ -32,6 +32,6 @@ export function timeOn({ route, visitId, weekdaysStated }: WeekRide, weekday: nu
   if (visit?.plannedTime) {
     return visit.plannedTime + (visit.orderStated && weekdaysStated ? '' : '?');
   }
-  if (departure) return departure + (weekdaysStated ? '~' : '?');
+  if (departure) return departure + (route.departureStated && weekdaysStated ? '~' : '?');
   return weekdaysStated ? '●' : '?';
 }

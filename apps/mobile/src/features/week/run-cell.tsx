@@ -43,7 +43,12 @@ export function RunCell({ run, seats, warnings, onPress }: RunCellProps): ReactN
       ]}
     >
       <Inline gap={0} style={wide ? styles.figures : styles.stacked}>
-        {run.departureTime !== null && <Text variant="small">{run.departureTime}</Text>}
+        {run.departureTime !== null && (
+          <Text variant="small">
+            {run.departureTime}
+            {run.guesses.includes('departure') && '?'}
+          </Text>
+        )}
         <Text
           variant={wide ? 'strong' : 'label'}
           color={warnings.includes('too_few_seats') ? 'danger' : 'ink'}

@@ -32,7 +32,7 @@ export const weekText = defineText({
     andMore: (names: string, more: number) => `${names} 외 ${more}명`,
     problems: (count: number) => `고칠 곳 ${count}건`,
     showAll: '모두 보기',
-    guess: { order: '장소 순서', weekdays: '타는 요일' },
+    guess: { departure: '출발 시각', order: '장소 순서', weekdays: '타는 요일' },
     unconfirmed: (what: string) => `${what} 미확인`,
     legend: '굵은 숫자는 한 번에 가장 많이 타는 인원입니다. 칸을 누르면 그 노선의 학생이 나옵니다.',
     guessLegend: (what: string) =>
@@ -73,7 +73,7 @@ export const weekText = defineText({
     andMore: (names, more) => `${names} and ${more} more`,
     problems: (count) => (count === 1 ? '1 thing to fix' : `${count} things to fix`),
     showAll: 'Show all',
-    guess: { order: 'order of stops', weekdays: 'weekdays' },
+    guess: { departure: 'departure', order: 'order of stops', weekdays: 'weekdays' },
     unconfirmed: (what) => `${what} unconfirmed`,
     legend: 'The bold figure is the most children aboard at once. Press a run to see its students.',
     guessLegend: (what) => `A dashed run rests on a guess (${what}). No guess raises a warning.`,

@@ -116,7 +116,8 @@ function runTable(run: SheetRun, { vehicle }: VanSheet, date: string, t: SheetWo
   const { plan, riders, chaperones } = run;
   const expected = riders.filter(({ expectedToday }) => expectedToday);
   const load = loadOf(plan, expected);
-  const title = element('h2', `${plan.departureTime ?? ''} ${plan.route.name}`);
+  const doubt = load.guesses.includes('departure') ? '?' : '';
+  const title = element('h2', `${plan.departureTime ?? ''}${doubt} ${plan.route.name}`);
   const facts = dotted(
     load.fromAcademy > 0 && `${t.direction.from_academy} ${load.fromAcademy}`,
     load.toAcademy > 0 && `${t.direction.to_academy} ${load.toAcademy}`,

@@ -3,6 +3,7 @@ import { getWeek } from '@pickup/core/contract/week';
 import type { Day } from '@pickup/core/seoul-time';
 import { riderLister } from '@pickup/core/timetable/expected-riders';
 import { planRun } from '@pickup/core/timetable/plan';
+import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
@@ -36,12 +37,23 @@ async function loadPlan(db: Db, caller: Staff, today: Day, day: Day): Promise<Pl
   return { day, closed: calendar.closed, runs };
 }
 
-export function servePlan(api: Api): void {
-  api.serve(getPlan, ({ query, caller, today, inAcademy }) =>
-    inAcademy((db) => loadPlan(db, caller, today, query.day || today), 'snapshot'),
-  );
+/** These answers hold the contract's fields alone, and are too long to check again on the way out. */
+const sendAsBuilt = (reply: FastifyReply): FastifyReply =>
+  reply.type('application/json; charset=utf-8').serializer(JSON.stringify);
 
-  api.serve(getWeek, ({ query, today, inAcademy }) =>
-    inAcademy((db) => loadWeek(db, query.day || today), 'snapshot'),
-  );
+export function servePlan(api: Api): void {
+  api.serve(getPlan, async ({ query, caller, today, reply, inAcademy }) => {
+    const plan = await inAcademy(
+      (db) => loadPlan(db, caller, today, query.day || today),
+      'snapshot',
+    );
+    sendAsBuilt(reply);
+    return plan;
+  });
+
+  api.serve(getWeek, async ({ query, today, reply, inAcademy }) => {
+    const week = await inAcademy((db) => loadWeek(db, query.day || today), 'snapshot');
+    sendAsBuilt(reply);
+    return week;
+  });
 }

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { addClosure, updateVehicle } from '@pickup/core/contract/academy';
 import { getAccessLog } from '@pickup/core/contract/audit';
 import { requestFor, type CallInput } from '@pickup/core/contract/endpoint';
 import { createException } from '@pickup/core/contract/exceptions';
+import { getPlan } from '@pickup/core/contract/plan';
+import { importStudents } from '@pickup/core/contract/roster-files';
 import { updateRoute } from '@pickup/core/contract/routes';
 import { createTimetable } from '@pickup/core/contract/timetables';
 import { getWeek, printRunSheets } from '@pickup/core/contract/week';
@@ -75,6 +78,41 @@ test('a warning names the child or the chaperone who is wanted twice', async () 
     { kind: 'child_twice', subjectName: '오태윤' },
   ]);
 });
+
+test('an academy’s own sheets raise no warning in term, and flag the vacation’s large classes', async () => {
+  const { admin } = await addAcademy(server);
+  const sheet = (name: string) =>
+    readFileSync(new URL(`../../../test/timetables/${name}`, import.meta.url));
+  await admin.call(importStudents, { file: sheet('term.csv'), query: { seats: 15 } });
+  await admin.call(importStudents, {
+    file: sheet('vacation.csv'),
+    query: { fromDay: '2027-07-26', toDay: '2027-08-22', missing: 'end' },
+  });
+
+  const term = await admin.call(getWeek, { query: {} });
+  expect(term.days.map(({ children }) => children)).toEqual([108, 122, 108, 122, 77, 0, 0]);
+  expect(term.warnings).toEqual([]);
+
+  const { vans, warnings } = await admin.call(getWeek, { query: { day: '2027-07-26' } });
+  const flagged = vans
+    .flatMap(({ routes }) => routes)
+    .filter(({ id }) => warnings.some(({ routeIds }) => routeIds.includes(id)));
+  expect(new Set(warnings.map(({ kind }) => kind))).toEqual(new Set(['too_few_seats']));
+  // Each van has a class of 16 and one of 17, which fill the loops before and after them.
+  expect(flagged.map(({ runs }) => Math.max(...runs.map((run) => run.seatsCertain)))).toEqual([
+    17, 17, 16, 16, 16, 17, 17,
+  ]);
+});
+
+test.each([getPlan, getWeek])(
+  '$path answers with its contract’s fields and no others',
+  async (it) => {
+    const { admin } = await tightLoop();
+    const { path, options } = requestFor(it, {}, await admin.token());
+    const sent = await ky(server.url + path, options).json();
+    expect(it.response.parse(sent)).toEqual(sent);
+  },
+);
 
 test('the first and the last week that can be asked for are answered', async () => {
   const { admin } = await tightLoop();
