@@ -1,13 +1,46 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { getAcademy } from '@pickup/core/contract/academy';
 import { getPlan } from '@pickup/core/contract/plan';
 import { importStudents } from '@pickup/core/contract/roster-files';
 import { listStudents, updateStudent } from '@pickup/core/contract/students';
+import { countActions } from './support/actions.ts';
+import { printedBy } from './support/printing.ts';
 import { rosterPage } from './support/roster-page.ts';
 import { DESKTOP, expect, expectAccessible, test } from './support/test.ts';
 
 const fixture = (name: string) =>
   fileURLToPath(new URL(`../apps/server/test/timetables/${name}`, import.meta.url));
+
+test('an empty academy gets to both vans’ printed sheets in at most 25 actions', async ({
+  page,
+  academy,
+  signIn,
+}) => {
+  const { button, chooseFile, field, open } = rosterPage(page);
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, academy.admin);
+  const actions = await countActions(page);
+
+  await open('학생');
+  await button('명단 가져오기').click();
+  await chooseFile(fixture('term.csv'));
+  await field('수업 길이(분)').fill('55');
+  await field('새 차량의 좌석 수').fill('14');
+  await expect(page.getByText('수업 14:00~14:55, 15:20~16:15')).toBeVisible();
+  await expect(page.getByRole('table', { name: '2호차' }).getByRole('rowheader')).toHaveCount(6);
+  await button('140명 가져오기').click();
+  await expect(page).toHaveURL(/students/);
+  await open('주간 운행표');
+  const paper = await printedBy(page, () => button('3월 8일 (월) 운행표 인쇄').click());
+
+  expect(await actions()).toBeLessThanOrEqual(25);
+  expect(paper).toMatch(/1호차 운행표.*오도윤.*2호차 운행표.*최서연/s);
+  expect((await academy.admin.call(getAcademy)).vehicles).toMatchObject([
+    { seats: 14 },
+    { seats: 14 },
+  ]);
+});
 
 test('a vacation is loaded for its dates in at most 8 actions', async ({
   page,
@@ -22,6 +55,7 @@ test('a vacation is loaded for its dates in at most 8 actions', async ({
   });
   await page.setViewportSize(DESKTOP);
   await signIn(page, admin);
+  const actions = await countActions(page);
 
   await open('학생');
   await button('명단 가져오기').click();
@@ -37,6 +71,7 @@ test('a vacation is loaded for its dates in at most 8 actions', async ({
   await expectAccessible(page, 'preview of a vacation');
   await button(/명 가져오기$/).click();
   await expect(page).toHaveURL(/students/);
+  expect(await actions()).toBeLessThanOrEqual(8);
 
   const childrenOn = async (day: string) => {
     const { runs } = await admin.call(getPlan, { query: { day } });
