@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatMobile, parseMobile } from './phone.ts';
+import { formatMobile, formatPhone, parseMobile } from './phone.ts';
 
 const fourDigits = fc.stringMatching(/^[0-9]{4}$/);
 
@@ -30,4 +30,17 @@ test.each([
   ['empty', ''],
 ])('refuses what is %s', (_, typed) => {
   expect(parseMobile(typed)).toBeNull();
+});
+
+test.each([
+  ['020001234', '02-000-1234'],
+  ['+82 2 0000 1234', '02-0000-1234'],
+  ['(031) 000.1234', '031-000-1234'],
+  ['01000001234', '010-0000-1234'],
+  ['050700001234', '0507-0000-1234'],
+  ['15880000', '1588-0000'],
+  ['+1 202 555 0100', '+1 202 555 0100'],
+  ['', ''],
+])('an academy’s number typed as %j is shown as %j', (typed, shown) => {
+  expect(formatPhone(typed)).toBe(shown);
 });

@@ -4,11 +4,13 @@ export interface Pin extends Position {
   /** Shown beside it. A pin without one is a plain ring. */
   label?: string;
   detail?: string;
-  look: 'stop' | 'start' | 'van' | 'stale' | 'alarm';
+  look: 'stop' | 'chosen' | 'start' | 'van' | 'stale' | 'alarm';
 }
 
 export interface Drawing {
   /** Unbroken stretches of a path. Nothing is drawn between two of them. */
   stretches: Position[][];
   pins: Pin[];
+  /** Where a map on which a place is picked opens, while there is nothing to show. */
+  near?: Position;
 }

@@ -1,4 +1,5 @@
 import { getSite } from '@pickup/core/contract/site';
+import type { Position } from '@pickup/core/geo';
 import { Component, Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnswer } from '@/api/queries';
@@ -36,9 +37,11 @@ interface MapViewProps {
   style: StyleProp<ViewStyle>;
   /** Shown if the map cannot load. Missing tiles are no failure: it draws without them. */
   fallback?: ReactNode;
+  /** Called with each place that is pressed. */
+  onPick?: (position: Position) => void;
 }
 
-export function MapView({ drawing, style, fallback }: MapViewProps): ReactNode {
+export function MapView({ drawing, style, fallback, onPick }: MapViewProps): ReactNode {
   const { failed, labels } = useText(mapText);
   const colors = useColors();
   const dark = useColorScheme() === 'dark';
@@ -59,7 +62,13 @@ export function MapView({ drawing, style, fallback }: MapViewProps): ReactNode {
       <Boundary onFail={fail}>
         <Suspense fallback={<Loading />}>
           <HostedMap
-            {...{ drawing, tileUrl, tileAttribution, colors, dark, labels }}
+            drawing={drawing}
+            tileUrl={tileUrl}
+            tileAttribution={tileAttribution}
+            colors={colors}
+            dark={dark}
+            labels={labels}
+            onPick={onPick}
             dom={{
               useExpoDOMWebView: false,
               scrollEnabled: false,

@@ -2,6 +2,7 @@
 
 import 'leaflet/dist/leaflet.css';
 import './map.css';
+import type { Position } from '@pickup/core/geo';
 import type { DOMProps } from 'expo/dom';
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
@@ -14,8 +15,11 @@ export interface LeafletMapProps {
   colors: Record<string, string>;
   dark: boolean;
   labels: Record<'map' | keyof typeof ICONS, string>;
+  onPick?: (position: Position) => void;
   dom?: DOMProps;
 }
+
+const SEOUL = { lat: 37.5665, lng: 126.978 };
 
 const ICONS = {
   zoomIn: 'M12 5v14M5 12h14',
@@ -64,7 +68,7 @@ function stackLabels(map: L.Map): void {
 
 /** Runs in the page in a browser, and in a web view on a phone. */
 export default function LeafletMap(props: LeafletMapProps): ReactNode {
-  const { drawing, tileUrl, tileAttribution, colors, dark, labels } = props;
+  const { drawing, tileUrl, tileAttribution, colors, dark, labels, onPick } = props;
   const element = useRef<HTMLDivElement>(null);
   const map = useRef<L.Map>(null);
   /** The view follows the drawing until the user moves it. */
@@ -74,10 +78,14 @@ export default function LeafletMap(props: LeafletMapProps): ReactNode {
     following.current = true;
     const bounds = L.latLngBounds([...drawing.stretches.flat(), ...drawing.pins]);
     const margins: L.FitBoundsOptions = { paddingTopLeft: [56, 64], paddingBottomRight: [96, 48] };
-    if (bounds.isValid())
+    if (bounds.isValid()) {
       map.current?.fitBounds(bounds, { ...margins, maxZoom: 16, animate: false });
+    } else if (onPick) {
+      map.current?.setView(drawing.near ?? SEOUL, drawing.near ? 15 : 10);
+    }
   }
   const follow = useEffectEvent(() => following.current && showAll());
+  const pick = useEffectEvent(({ lat, lng }: Position) => onPick?.({ lat, lng }));
 
   useEffect(() => {
     if (!element.current) return;
@@ -86,6 +94,7 @@ export default function LeafletMap(props: LeafletMapProps): ReactNode {
     L.control.scale({ imperial: false }).addTo(created);
     if (tileUrl) L.tileLayer(tileUrl, { attribution: tileAttribution }).addTo(created);
     created.on('moveend', () => stackLabels(created));
+    created.on('click', ({ latlng }) => pick(latlng.wrap()));
     const resizing = new ResizeObserver(() => {
       created.invalidateSize();
       follow();

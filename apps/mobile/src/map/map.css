@@ -89,7 +89,8 @@
   bottom: auto;
 }
 
-.map .pin.van {
+.map .pin.van,
+.map .pin.chosen {
   --text: var(--onAccent);
   background: var(--accent);
 }

@@ -55,6 +55,8 @@ export interface Spell<Table extends Dated = Dated> {
   timetable: Table;
   fromDay: Day;
   toDay: Day | null;
+  /** Its timetable has had an earlier spell. */
+  resumes: boolean;
 }
 
 /** Which timetable holds when, from a day on. One that a vacation interrupts has two spells. */
@@ -68,7 +70,8 @@ export function spellsFrom<Table extends Dated>(
     const running = spells.find(({ toDay }) => toDay === null);
     if (running?.timetable === timetable) continue;
     if (running) running.toDay = addDays(fromDay, -1);
-    if (timetable) spells.push({ timetable, fromDay, toDay: null });
+    const resumes = spells.some((spell) => spell.timetable === timetable);
+    if (timetable) spells.push({ timetable, fromDay, toDay: null, resumes });
   }
   return spells;
 }

@@ -1,15 +1,17 @@
-import { addClosure, removeClosure } from '@pickup/core/contract/academy';
+import { addClosure, listHolidays, removeClosure } from '@pickup/core/contract/academy';
 import type { DaySpan } from '@pickup/core/contract/day-span';
 import { addDays, type Day } from '@pickup/core/seoul-time';
+import { covers } from '@pickup/core/timetable/calendar';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { change, useCall } from '@/api/queries';
+import { change, useAnswer, useCall } from '@/api/queries';
 import { commonText, useText } from '@/text';
-import { ErrorBanner } from '@/ui/banner';
+import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
+import { HolidaysSheet } from './holidays-sheet';
 import { SpanForm } from './span-form';
 import { academyText } from './text';
 
@@ -27,12 +29,28 @@ export function Closures({ days }: { days: readonly Day[] }): ReactNode {
   const t = useText(academyText);
   const common = useText(commonText);
   const [adding, setAdding] = useState(false);
+  const [choosing, setChoosing] = useState(false);
   const removal = useCall(removeClosure);
+  const { data: holidays = [] } = useAnswer(listHolidays);
+  const stillOpen = holidays.filter(({ day }) => !days.includes(day));
+  const [next] = stillOpen;
+  const holidaysIn = (span: DaySpan): string =>
+    holidays.flatMap(({ day, name }) => (covers(span, day) ? name : [])).join(', ');
+
   return (
     <Section
       title={t.closures}
       action={<Button icon="plus" label={t.addClosure} onPress={() => setAdding(true)} />}
     >
+      {next && (
+        <Banner
+          tone="neutral"
+          icon="calendar"
+          title={t.openOnHoliday(common.day(next.day), next.name)}
+        >
+          <Button label={t.holidays} onPress={() => setChoosing(true)} />
+        </Banner>
+      )}
       <View>
         {days.length === 0 && <Text color="inkSoft">{t.noClosures}</Text>}
         {spansOf(days).map((query) => {
@@ -44,10 +62,19 @@ export function Closures({ days }: { days: readonly Day[] }): ReactNode {
               onPress={() => removal.mutate({ query })}
             />
           );
-          return <Row key={query.fromDay} icon="calendar" title={title} end={remove} />;
+          return (
+            <Row
+              key={query.fromDay}
+              icon="calendar"
+              title={title}
+              detail={holidaysIn(query)}
+              end={remove}
+            />
+          );
         })}
       </View>
       <ErrorBanner error={removal.error} />
+      {choosing && <HolidaysSheet holidays={stillOpen} onClose={() => setChoosing(false)} />}
       {adding && (
         <SpanForm
           title={t.addClosure}

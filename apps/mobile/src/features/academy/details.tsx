@@ -4,6 +4,7 @@ import {
   updateAcademy,
   type Academy,
 } from '@pickup/core/contract/academy';
+import { formatPhone } from '@pickup/core/phone';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
 import { change } from '@/api/queries';
@@ -20,7 +21,7 @@ function DetailsForm({ academy, onClose }: { academy: Academy; onClose: () => vo
   const t = useText(academyText);
   const form = useEditForm(AcademyDetails, {
     saved: academy,
-    draftOf: ({ closureDays, vehicles, ...details }) => details,
+    draftOf: ({ name, phone }) => ({ name, phone: formatPhone(phone) }),
     reload: () => call(getAcademy),
     save: (body) => change(updateAcademy, { body }),
     onSaved: onClose,
@@ -49,7 +50,7 @@ export function Details({ academy }: { academy: Academy }): ReactNode {
         />
       }
     >
-      <Row icon="school" title={academy.name} detail={academy.phone || t.noPhone} />
+      <Row icon="school" title={academy.name} detail={formatPhone(academy.phone) || t.noPhone} />
       {editing && <DetailsForm academy={academy} onClose={() => setEditing(false)} />}
     </Section>
   );

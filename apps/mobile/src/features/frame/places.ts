@@ -23,6 +23,7 @@ export const OTHER_PLACES: Place[] = [
   { name: 'home', href: '/home', icon: 'check' },
   { name: 'notices', href: '/admin/notices', icon: 'message' },
   { name: 'safety', href: '/admin/safety', icon: 'shield' },
+  { name: 'timetables', href: '/admin/timetables', icon: 'clock' },
   { name: 'academy', href: '/admin/academy', icon: 'school' },
   { name: 'accessLog', href: '/admin/access-log', icon: 'lock' },
   { name: 'settings', href: '/settings', icon: 'settings' },

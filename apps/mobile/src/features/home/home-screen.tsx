@@ -1,5 +1,8 @@
+import { listOwnSubstitutions } from '@pickup/core/contract/routes';
+import { MINUTE } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAnswer } from '@/api/queries';
 import { RouteAlerts } from '@/features/alerts';
 import { StaleBanner, useRuns } from '@/features/board';
 import { useUser } from '@/session';
@@ -9,6 +12,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { ComingSubstitutions } from './coming-substitutions';
 import { OwedChecks } from './owed-checks';
 import { RunList } from './run-list';
 import { homeText } from './text';
@@ -18,11 +22,15 @@ export function HomeScreen(): ReactNode {
   const common = useText(commonText);
   const user = useUser();
   const answer = useRuns();
+  // The stream tells only of routes that are the user's already.
+  const coming = useAnswer(listOwnSubstitutions, undefined, { refetchInterval: MINUTE });
+  const substitutions = coming.data ?? [];
+  const refresh = (): Promise<unknown> => Promise.all([answer.refetch(), coming.refetch()]);
   return (
     <Screen
       title={t.title}
       back={user.role === 'admin' ? '/admin/today' : undefined}
-      onRefresh={answer.refetch}
+      onRefresh={refresh}
       actions={
         <IconButton
           icon="settings"
@@ -37,13 +45,14 @@ export function HomeScreen(): ReactNode {
           <>
             <Text color="inkSoft">{`${common.day(day)} · ${user.name}`}</Text>
             {closed && <Banner icon="calendar" title={t.closed} />}
-            {runs.length === 0 && (
+            {runs.length === 0 && substitutions.length === 0 && (
               <Empty icon="route" title={t.noRoute} message={t.noRouteAdvice}>
-                <Button icon="refresh" label={common.refresh} onPress={answer.refetch} />
+                <Button icon="refresh" label={common.refresh} onPress={refresh} />
               </Empty>
             )}
             <OwedChecks runs={runs} />
             <RunList runs={runs} />
+            <ComingSubstitutions runs={substitutions} />
             <StaleBanner since={answer.staleSince} />
           </>
         )}

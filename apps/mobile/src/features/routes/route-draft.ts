@@ -1,19 +1,11 @@
-import { Name, TimeOfDay, Weekday } from '@pickup/core/contract/fields';
+import { Day, Name, Weekday } from '@pickup/core/contract/fields';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { NewRoute } from '@pickup/core/contract/routes';
 import { addMinutes, minutesOf } from '@pickup/core/timetable/times';
 import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
 import * as z from 'zod';
+import { TypedTime } from '@/ui/typed-time';
 import type { Form } from '@/ui/use-form';
-
-/** A number pad has no colon, so 930 and 9:30 are both 09:30. */
-const TypedTime = z
-  .string()
-  .trim()
-  .transform((typed) =>
-    typed ? typed.replace(/^(\d\d?)[:. ]?(\d\d)$/, '$1:$2').padStart(5, '0') : null,
-  )
-  .pipe(TimeOfDay.nullable());
 
 /** null while it is not a time. */
 export const timeTyped = (typed: string): string | null => TypedTime.safeParse(typed).data ?? null;
@@ -33,13 +25,25 @@ const VisitDraft = z.object({
   savedAs: z.object({ id: z.string() }).nullable(),
 });
 
-export const NEW_VISIT: z.input<typeof VisitDraft> = {
+export type TypedVisit = z.input<typeof VisitDraft>;
+
+export const NEW_VISIT: TypedVisit = {
   stopName: '',
   plannedTime: '',
   orderStated: true,
   savedName: null,
   savedAs: null,
 };
+
+/** The same times, given out again from the earliest on; null if they are in order already. */
+export function withTimesInOrder(visits: readonly TypedVisit[]): TypedVisit[] | null {
+  const times = visits.flatMap(({ plannedTime }) => timeTyped(plannedTime) ?? []);
+  const queue = [...times].sort();
+  if (queue.every((time, index) => time === times[index])) return null;
+  return visits.map((visit) =>
+    timeTyped(visit.plannedTime) ? { ...visit, plannedTime: queue.shift() ?? '' } : visit,
+  );
+}
 
 /**
  * A stop is renamed, and keeps what was learned of it, when all its visits are given one name that
@@ -72,9 +76,12 @@ export const RouteDraft = NewRoute.required()
     active: true,
     direction: true,
     vehicleId: true,
+    bringsClassId: true,
+    takesHomeClassId: true,
     ridersConfirmed: true,
   })
   .extend({
+    fromDay: Day.nullable(),
     departureTime: TypedTime,
     /** The last whole departure time, by which the visits are timed. */
     timedFrom: z.string().nullable(),
@@ -85,6 +92,7 @@ export const RouteDraft = NewRoute.required()
   .transform((draft) => ({
     route: NewRoute.parse({
       ...draft,
+      fromDay: draft.fromDay ?? undefined,
       weekdayTimes: draft.weekdayTimes.filter(({ departureTime }) => departureTime),
     }),
     renamedStops: renamedStopsOf(draft.visits, draft.savedNames),
@@ -100,6 +108,9 @@ export function draftOfRoute(route?: Route): z.input<typeof RouteDraft> {
     active: route?.active ?? true,
     direction: route?.direction ?? null,
     vehicleId: route?.vehicleId ?? null,
+    bringsClassId: route?.bringsClassId ?? null,
+    takesHomeClassId: route?.takesHomeClassId ?? null,
+    fromDay: null,
     ridersConfirmed: route?.ridersConfirmed ?? true,
     departureTime: departureTime ?? '',
     timedFrom: departureTime,

@@ -1,12 +1,13 @@
-import { deleteRoute } from '@pickup/core/contract/routes';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { change } from '@/api/queries';
 import { useText } from '@/text';
-import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
+import { useDayInView } from '@/ui/use-day-in-view';
+import { DeleteSheet } from './delete-sheet';
+import { StopsSheet } from './stops/stops-sheet';
+import { stopsText } from './stops/text';
 import { SubstituteSheet, type SubstituteSheetProps } from './substitute-sheet';
 import { routesText } from './text';
 
@@ -16,7 +17,9 @@ export function RouteMenu({
 }: SubstituteSheetProps & { riders: number }): ReactNode {
   const { route, onClose } = props;
   const t = useText(routesText);
-  const [chosen, setChosen] = useState<'substitute' | 'delete'>();
+  const stops = useText(stopsText);
+  const { day, today } = useDayInView();
+  const [chosen, setChosen] = useState<'stops' | 'substitute' | 'delete'>();
 
   function openBoard(): void {
     onClose();
@@ -24,22 +27,14 @@ export function RouteMenu({
   }
 
   if (chosen === 'substitute') return <SubstituteSheet {...props} />;
-  if (chosen === 'delete') {
-    return (
-      <ConfirmSheet
-        danger
-        title={`${route.name} · ${t.delete}`}
-        message={t.deleteAdvice(riders)}
-        confirmLabel={t.delete}
-        onConfirm={() => change(deleteRoute, { params: { id: route.id } })}
-        onClose={onClose}
-      />
-    );
-  }
+  if (chosen === 'stops') return <StopsSheet routeId={route.id} onClose={onClose} />;
+  if (chosen === 'delete')
+    return <DeleteSheet routes={[route]} riders={riders} onClose={onClose} />;
   return (
     <Sheet title={route.name} onClose={onClose}>
       <View>
-        <Row icon="van" title={t.openBoard} onPress={openBoard} />
+        {day === today && <Row icon="van" title={t.openBoard} onPress={openBoard} />}
+        <Row icon="pin" title={stops.title} onPress={() => setChosen('stops')} />
         <Row icon="swap" title={t.substitute} onPress={() => setChosen('substitute')} />
         <Row icon="trash" title={t.delete} onPress={() => setChosen('delete')} />
       </View>

@@ -1,145 +1,158 @@
 import { getAcademy } from '@pickup/core/contract/academy';
-import { Direction, type Ride, type Route } from '@pickup/core/contract/roster-entities';
-import { listRoutes, listSubstitutes, type Substitute } from '@pickup/core/contract/routes';
+import { listRoutes, listSubstitutes } from '@pickup/core/contract/routes';
 import { listStaff } from '@pickup/core/contract/staff';
 import { listStudents } from '@pickup/core/contract/students';
-import type { Versioned } from '@pickup/core/contract/version';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { NextSetupStep } from '@/features/academy';
+import { MissedEditsBanner, TimetableSwitch } from '@/features/timetables';
 import { commonText, useText } from '@/text';
+import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { Inline } from '@/ui/layout';
-import { Row } from '@/ui/row';
+import { Checkbox } from '@/ui/checkbox';
+import { Column, Inline } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
 import { Empty, Loaded } from '@/ui/states';
-import { Table, type TableColumn } from '@/ui/table';
-import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { useDayInView } from '@/ui/use-day-in-view';
+import { useSearchText } from '@/ui/use-search-text';
+import { useSelection } from '@/ui/use-selection';
+import { ConfirmRiders } from './confirm-riders';
+import { DeleteSheet } from './delete-sheet';
+import { ManyRoutesForm } from './many-routes-form';
 import { RouteForm } from './route-form';
 import { RouteMenu } from './route-menu';
+import { riderCount, rowsOf, searchRoutes, type RouteRow } from './route-rows';
+import { RouteTable } from './route-table';
 import { routesText } from './text';
+
+type OpenSheet =
+  | { name: 'form'; route?: RouteRow }
+  | { name: 'menu'; route: RouteRow }
+  | { name: 'editChosen' | 'deleteChosen' };
 
 export function RoutesScreen(): ReactNode {
   const t = useText(routesText);
   const common = useText(commonText);
   const wide = useIsWide();
-  const query = useAnswer(listRoutes);
+  const onDay = { query: { day: useDayInView().day } };
+  const query = useAnswer(listRoutes, onDay, { placeholderData: keepPreviousData });
+  const { data: students = [] } = useAnswer(listStudents, onDay);
   const { data: staff = [] } = useAnswer(listStaff);
-  const { data: students = [] } = useAnswer(listStudents);
   const { data: substitutes = [] } = useAnswer(listSubstitutes);
   const vehicles = useAnswer(getAcademy).data?.vehicles ?? [];
-  const [editing, setEditing] = useState<{ route?: Versioned<Route> }>();
-  const [menuOf, setMenuOf] = useState<Route>();
+  const [typed, setTyped] = useSearchText();
+  const [sheet, open] = useState<OpenSheet>();
+  const close = (): void => open(undefined);
 
-  const ridesOf = (route?: Route): Ride[] =>
-    students.flatMap(({ rides }) => rides.filter(({ routeId }) => routeId === route?.id));
-  const ridersOf = ({ id }: Route): number =>
-    students.filter(({ rides }) => rides.some(({ routeId }) => routeId === id)).length;
-  const substitutesOf = ({ id }: Route): Substitute[] =>
-    substitutes.filter(({ routeId }) => routeId === id);
-  function directionOf(route: Route): string {
-    const ways = [route, ...ridesOf(route)].map(({ direction }) => direction);
-    return Direction.options
-      .filter((direction) => ways.includes(direction))
-      .map((direction) => common.direction[direction])
-      .join(' · ');
+  const routes = rowsOf(query.data ?? [], { staff, vehicles, students, substitutes });
+  const found = searchRoutes(routes, typed);
+  const selection = useSelection(routes);
+  const { chosen } = selection;
+
+  function finishWithChosen(): void {
+    close();
+    selection.clear();
   }
-  const vehicleOf = ({ vehicleId }: Route): string =>
-    vehicles.find(({ id }) => id === vehicleId)?.name ?? '';
-  const menuButton = (route: Route): ReactNode => (
-    <IconButton icon="more" label={t.more(route.name)} onPress={() => setMenuOf(route)} />
-  );
 
-  const chaperoneIdsOf = ({ chaperoneIds, vehicleId }: Route): string[] => [
-    ...chaperoneIds,
-    ...(vehicles.find(({ id }) => id === vehicleId)?.chaperoneIds ?? []),
-  ];
-  const crewOf = (route: Route): ReactNode => (
-    <Inline gap={4} style={{ maxWidth: '100%' }}>
-      {chaperoneIdsOf(route).length === 0 ? (
-        <Chip tone="caution" icon="person" label={t.unassigned} />
-      ) : (
-        <Text variant="small">
-          {staff
-            .flatMap(({ id, name }) => (chaperoneIdsOf(route).includes(id) ? name : []))
-            .join(', ')}
-        </Text>
+  const header = (
+    <Column gap={12}>
+      <NextSetupStep />
+      <MissedEditsBanner />
+      <ConfirmRiders routes={routes} />
+      <TimetableSwitch />
+      {routes.length > 0 && (
+        <Inline style={wide ? styles.tickFirst : styles.tickLast}>
+          <Checkbox
+            hideLabel
+            label={t.chooseAll(found.length)}
+            disabled={found.length === 0}
+            checked={found.length > 0 && found.every(selection.has)}
+            onChange={(ticked) => selection.set(found, ticked)}
+          />
+          <SearchField label={t.search} value={typed} onChange={setTyped} style={{ flex: 1 }} />
+        </Inline>
       )}
-      {substitutesOf(route).map(({ userId, userName, day }) => (
-        <Chip
-          key={userId + day}
-          icon="swap"
-          label={`${common.day(day)} ${t.substituteShort} ${userName}`}
-        />
-      ))}
-      {route.visits.some(({ orderStated }) => !orderStated) && (
-        <Chip icon="route" label={t.guessed} />
-      )}
-      {!route.ridersConfirmed && <Chip icon="people" label={t.ridersUnconfirmed} />}
-      {!route.active && <Chip icon="offline" label={t.paused} />}
-    </Inline>
+    </Column>
   );
-
-  const columns: TableColumn<Versioned<Route>>[] = [
-    { title: t.name, flex: 2.5, cell: ({ name }) => name },
-    {
-      title: t.time,
-      flex: 1.2,
-      cell: ({ departureTime }) => <Text variant="name">{departureTime ?? '–'}</Text>,
-    },
-    { title: t.direction, cell: directionOf },
-    { title: t.vehicle, cell: vehicleOf },
-    { title: t.students, cell: ridersOf },
-    { title: t.chaperones, flex: 3, cell: crewOf },
-    { title: '', flex: 0.7, cell: menuButton },
-  ];
-  const add = <Button kind="primary" icon="plus" label={t.add} onPress={() => setEditing({})} />;
+  const empty =
+    routes.length > 0 ? (
+      <Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />
+    ) : (
+      <Empty icon="route" title={t.none} message={t.noneAdvice} />
+    );
+  const add = (
+    <Button kind="primary" icon="plus" label={t.add} onPress={() => open({ name: 'form' })} />
+  );
+  const chosenBar = (
+    <Banner icon="check" title={t.routeCount(chosen.length)}>
+      <Inline>
+        <Button label={t.editTogether} onPress={() => open({ name: 'editChosen' })} />
+        <Button label={common.delete} onPress={() => open({ name: 'deleteChosen' })} />
+        <IconButton icon="close" label={t.chooseNone} onPress={selection.clear} />
+      </Inline>
+    </Banner>
+  );
 
   return (
-    <Screen title={t.title} width="full" scroll={false} actions={wide && add} footer={!wide && add}>
+    <Screen
+      title={t.title}
+      width="full"
+      scroll={false}
+      actions={wide && add}
+      footer={chosen.length > 0 ? chosenBar : !wide && add}
+    >
       <Loaded query={query}>
-        {(routes) => (
-          <Table
-            items={routes}
-            columns={columns}
-            header={<NextSetupStep />}
-            narrow={(route) => (
-              <Row
-                title={[route.departureTime, route.name].filter(Boolean).join('  ')}
-                detail={[directionOf(route), vehicleOf(route), t.count(ridersOf(route))]
-                  .filter(Boolean)
-                  .join(' · ')}
-                end={menuButton(route)}
-                onPress={() => setEditing({ route })}
-              >
-                {crewOf(route)}
-              </Row>
-            )}
-            empty={<Empty icon="route" title={t.none} message={t.noneAdvice} />}
-            onOpen={(route) => setEditing({ route })}
+        {() => (
+          <RouteTable
+            routes={found}
+            selection={selection}
+            header={header}
+            empty={empty}
+            onOpen={(route) => open({ name: 'form', route })}
+            onMenu={(route) => open({ name: 'menu', route })}
           />
         )}
       </Loaded>
-      {editing && (
+      {sheet?.name === 'form' && (
         <RouteForm
-          route={editing.route}
+          route={sheet.route}
           staff={staff}
           vehicles={vehicles}
-          rides={ridesOf(editing.route)}
-          onClose={() => setEditing(undefined)}
+          rides={sheet.route?.rides ?? []}
+          onClose={close}
         />
       )}
-      {menuOf && (
+      {sheet?.name === 'menu' && (
         <RouteMenu
-          route={menuOf}
+          route={sheet.route}
           staff={staff}
-          riders={ridersOf(menuOf)}
-          substitutes={substitutesOf(menuOf)}
-          onClose={() => setMenuOf(undefined)}
+          riders={riderCount([sheet.route])}
+          substitutes={sheet.route.substitutes}
+          onClose={close}
         />
+      )}
+      {sheet?.name === 'editChosen' && (
+        <ManyRoutesForm
+          routes={chosen}
+          staff={staff}
+          vehicles={vehicles}
+          onSaved={finishWithChosen}
+          onClose={close}
+        />
+      )}
+      {sheet?.name === 'deleteChosen' && (
+        <DeleteSheet routes={chosen} riders={riderCount(chosen)} onClose={close} />
       )}
     </Screen>
   );
 }
+
+// In line with the rows' ticks.
+const styles = StyleSheet.create({
+  tickFirst: { gap: 0, paddingLeft: 12 },
+  tickLast: { flexDirection: 'row-reverse', gap: 12, marginRight: -16 },
+});

@@ -1,7 +1,6 @@
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { addSubstitute, removeSubstitute, type Substitute } from '@pickup/core/contract/routes';
 import type { User } from '@pickup/core/contract/user';
-import { seoulDay } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { change, useCall } from '@/api/queries';
 import { commonText, useText } from '@/text';
@@ -11,6 +10,7 @@ import { Choice } from '@/ui/choice';
 import { DayField } from '@/ui/day-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { Row } from '@/ui/row';
+import { useDayInView } from '@/ui/use-day-in-view';
 import { useField } from '@/ui/use-field';
 import { useForm } from '@/ui/use-form';
 import { routesText } from './text';
@@ -33,7 +33,7 @@ export function SubstituteSheet({
   const removal = useCall(removeSubstitute);
   const form = useForm(
     addSubstitute.body,
-    { userId: '', day: seoulDay(new Date()) },
+    { userId: '', day: useDayInView().day },
     async (body) => {
       await change(addSubstitute, { params: { id: route.id }, body });
       onClose();

@@ -1,4 +1,4 @@
-import { listRoutes } from '@pickup/core/contract/routes';
+import { getAcademy } from '@pickup/core/contract/academy';
 import { linkStaff, listStaff } from '@pickup/core/contract/staff';
 import type { User } from '@pickup/core/contract/user';
 import { formatMobile } from '@pickup/core/phone';
@@ -11,7 +11,6 @@ import { useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { Icon } from '@/ui/icon';
 import { Column, Inline } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -20,9 +19,15 @@ import { Table } from '@/ui/table';
 import { FormField } from '@/ui/text-field';
 import { TYPE } from '@/ui/theme';
 import { toast } from '@/ui/toast';
+import { useDayInView } from '@/ui/use-day-in-view';
 import { useForm } from '@/ui/use-form';
+import { CoverSheet } from './cover-sheet';
+import { CoveredDays } from './covered-days';
 import { MemberSheet } from './member-sheet';
 import { staffText } from './text';
+import { useDuties } from './use-duties';
+
+const MOST_ROUTES_NAMED = 2;
 
 function LinkForm(): ReactNode {
   const t = useText(staffText);
@@ -75,7 +80,10 @@ export function StaffScreen(): ReactNode {
   const t = useText(staffText);
   const me = useUser();
   const staff = useAnswer(listStaff);
-  const routes = useAnswer(listRoutes).data;
+  const vehicles = useAnswer(getAcademy).data?.vehicles ?? [];
+  const { today } = useDayInView();
+  const dutiesOf = useDuties(today);
+  const [absent, setAbsent] = useState<User>();
   const [opened, open] = useState<User | null>(null);
 
   const nameOf = ({ id, name }: User): string => (id === me.id ? t.you(name) : name);
@@ -83,9 +91,22 @@ export function StaffScreen(): ReactNode {
     <Chip label={t.roles[role]} icon={role === 'admin' ? 'shield' : 'person'} />
   );
   function routesOf({ id }: User): string | undefined {
-    const names = routes?.filter((it) => it.chaperoneIds.includes(id)).map((it) => it.name);
-    return names && (names.join(', ') || t.noRoute);
+    const names = dutiesOf?.(id).map(({ name }) => name);
+    if (!names) return undefined;
+    const named = names.slice(0, MOST_ROUTES_NAMED).join(', ') || t.noRoute;
+    return names.length > MOST_ROUTES_NAMED
+      ? t.andMore(named, names.length - MOST_ROUTES_NAMED)
+      : named;
   }
+  const drives = ({ id }: User): boolean => vehicles.some(({ driverId }) => driverId === id);
+  const coverButton = (member: User): ReactNode =>
+    dutiesOf?.(member.id).length ? (
+      <Button
+        label={t.cover}
+        aria-label={`${t.cover}: ${member.name}`}
+        onPress={() => setAbsent(member)}
+      />
+    ) : null;
 
   return (
     <Screen title={t.title} width="full" scroll={false}>
@@ -94,6 +115,7 @@ export function StaffScreen(): ReactNode {
           <Table
             items={members}
             header={<LinkForm />}
+            footer={<CoveredDays />}
             onOpen={open}
             columns={[
               { title: t.name, cell: nameOf },
@@ -101,19 +123,28 @@ export function StaffScreen(): ReactNode {
               { title: t.phone, cell: ({ phone }) => formatMobile(phone) },
               { title: t.email, flex: 1.6, cell: ({ email }) => email },
               { title: t.routes, flex: 1.8, cell: routesOf },
+              { title: '', cell: coverButton },
             ]}
             narrow={(member) => (
               <Row
                 icon={member.role === 'admin' ? 'shield' : 'person'}
                 title={nameOf(member)}
                 detail={member.role === 'admin' ? t.roles.admin : routesOf(member)}
-                end={<Icon name="forward" color="inkSoft" />}
+                end={coverButton(member)}
                 onPress={() => open(member)}
               />
             )}
           />
         )}
       </Loaded>
+      {absent && (
+        <CoverSheet
+          absent={absent}
+          colleagues={staff.data?.filter((it) => it.id !== absent.id && !drives(it)) ?? []}
+          today={today}
+          onClose={() => setAbsent(undefined)}
+        />
+      )}
       {opened && <MemberSheet member={opened} onClose={() => open(null)} />}
     </Screen>
   );

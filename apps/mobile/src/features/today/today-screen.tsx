@@ -6,6 +6,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { SetupGuide } from '@/features/academy';
+import { MissedEditsBanner } from '@/features/timetables';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Screen, useGutter } from '@/ui/screen';
@@ -84,6 +85,7 @@ function Overview({ today, outOfDate }: OverviewProps): ReactNode {
           {hasStudents && (
             <Attention today={today} names={names} outOfDate={outOfDate} onFind={find} />
           )}
+          {!matches && <MissedEditsBanner />}
           {hasStudents && !matches && <Runs today={today} names={names} />}
           {!wide && <VanMap today={today} onlyTripIds={theirTrips} style={styles.mapBelow} />}
         </ScrollView>

@@ -1,6 +1,6 @@
 import type { ApiError } from '@pickup/core/api-error';
 import { createException, listExceptions } from '@pickup/core/contract/exceptions';
-import { addSubstitute, listOwnSubstitutions } from '@pickup/core/contract/routes';
+import { addSubstitute, listOwnSubstitutions, updateRoute } from '@pickup/core/contract/routes';
 import {
   createTimetable,
   deleteTimetable,
@@ -96,6 +96,15 @@ test('an exception whose route a new timetable lacks is kept, and the director i
   await expect(call(createException, { body })).rejects.toMatchObject({
     code: 'differs_on_that_day',
   });
+});
+
+test('a vacation that a dated edit has cut in two still ends as one', async () => {
+  const { call, copy, routesOn, brings } = await addPlannedAcademy(server);
+  await copy(VACATION);
+  const body = { departureTime: '10:00', fromDay: '2027-03-24' };
+  const { timetableId: id } = await call(updateRoute, { params: brings, body });
+  await call(updateTimetable, { params: { id }, body: { toDay: '2027-03-25' } });
+  expect((await routesOn('2027-03-26'))[0]).toEqual(brings);
 });
 
 test('dates that have passed stay, and so does the first timetable', async () => {

@@ -1,7 +1,7 @@
 import { ApiError, found } from '@pickup/core/api-error';
 import type { Timetable, TimetableChange } from '@pickup/core/contract/timetables';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
-import { timetableOn } from '@pickup/core/timetable/calendar';
+import { laterOf, timetableOn } from '@pickup/core/timetable/calendar';
 import type { Db } from '../../db/database.ts';
 import { FIRST_DAY, loadTimetables } from './calendar.ts';
 import { retireRoute } from './change-route.ts';
@@ -74,22 +74,35 @@ function refuseNewDates(was: Timetable, { fromDay, toDay }: Timetable, today: Da
   if (toDay && toDay < fromDay) throw new ApiError('bad_input', 'toDay must not be before fromDay');
 }
 
+/** An edit from a day within a vacation cuts it into parts, which have one name and one end. */
+const arePartsOfOne = (a: Timetable, b: Timetable): boolean =>
+  a.toDay !== null && a.toDay === b.toDay && a.name === b.name;
+
+const datesOf = ({ fromDay, toDay }: Timetable): string => [fromDay, toDay].join();
+
 export async function changeTimetable(
   db: Db,
   id: string,
   change: TimetableChange,
   today: Day,
 ): Promise<Timetable> {
-  const timetables = await loadTimetables(db);
-  const was = found(timetables.find((timetable) => timetable.id === id));
+  const before = await loadTimetables(db);
+  const was = found(before.find((timetable) => timetable.id === id));
   const changed = { ...was, ...change };
-  const { name, fromDay, toDay } = changed;
-  const holder = timetables.find((it) => it.fromDay === fromDay && it.toDay === toDay);
-  if (holder !== was) refuseNewDates(was, changed, today);
-  if (holder && holder !== was) throw new ApiError('timetable_exists');
+  const moved = datesOf(changed) !== datesOf(was);
+  if (moved) refuseNewDates(was, changed, today);
 
-  await db.updateTable('timetable').set({ name, fromDay, toDay }).where('id', '=', id).execute();
-  if (!holder) await followCalendar(db, await loadTimetables(db), today);
+  const { name, toDay } = changed;
+  const after = before.map((it) => {
+    if (it === was) return changed;
+    const beginsInTime = toDay === null || laterOf(toDay, it.fromDay) === toDay;
+    return arePartsOfOne(it, was) && beginsInTime ? { ...it, name, toDay } : it;
+  });
+  if (new Set(after.map(datesOf)).size < after.length) throw new ApiError('timetable_exists');
+  for (const timetable of after.filter((it) => !before.includes(it))) {
+    await db.updateTable('timetable').set(timetable).where('id', '=', timetable.id).execute();
+  }
+  if (moved) await followCalendar(db, after, today);
   return changed;
 }
 

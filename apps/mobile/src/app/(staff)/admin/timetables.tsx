@@ -1,0 +1,1 @@
+export { TimetablesScreen as default } from '@/features/timetables';
