@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
+import { Checkbox } from '@/ui/checkbox';
 import { Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { FormField } from '@/ui/text-field';
@@ -9,15 +10,17 @@ import { useField } from '@/ui/use-field';
 import { shiftTyped, timeTyped, type RouteFormState } from './route-draft';
 import { routesText } from './text';
 
-/** The visits' times move with it as it is typed. */
+/** The visits' times move with it as it is typed, unless it was only an estimate made from them. */
 export function DepartureField({ form }: { form: RouteFormState }): ReactNode {
   const t = useText(routesText);
   const departure = useField(form, 'departureTime');
+  const stated = useField(form, 'departureStated');
+  const wasEstimated = form.formState.defaultValues?.departureStated === false;
 
   function change(typed: string): void {
     departure.onChange(typed);
     const time = timeTyped(typed);
-    if (!time) return;
+    if (!time || wasEstimated) return;
     const { timedFrom, visits } = form.getValues();
     form.setValue('timedFrom', time);
     if (!timedFrom) return;
@@ -27,14 +30,19 @@ export function DepartureField({ form }: { form: RouteFormState }): ReactNode {
   }
 
   return (
-    <FormField
-      form={form}
-      name="departureTime"
-      label={t.time}
-      hint={t.timeHint}
-      inputMode="numeric"
-      onChangeText={change}
-    />
+    <>
+      <FormField
+        form={form}
+        name="departureTime"
+        label={t.time}
+        hint={t.timeHint}
+        inputMode="numeric"
+        onChangeText={change}
+      />
+      {wasEstimated && (
+        <Checkbox label={t.confirmDeparture} checked={stated.value} onChange={stated.onChange} />
+      )}
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { Day } from '@pickup/core/contract/fields';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { updateRoute, type RouteChange } from '@pickup/core/contract/routes';
 import type { User } from '@pickup/core/contract/user';
+import { shiftVisits } from '@pickup/core/timetable/times';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { changeEach } from '@/api/change-each';
@@ -29,7 +30,7 @@ const ManyRoutesDraft = z.object({
 });
 
 function timesMoved(
-  { departureTime, weekdayTimes }: Route,
+  { departureTime, weekdayTimes, departureStated, visits }: Route,
   from: string,
   to: string | null,
 ): RouteChange {
@@ -37,6 +38,8 @@ function timesMoved(
   const moved = (time: string): string => shiftTyped(time, from, to);
   return {
     departureTime: moved(departureTime),
+    // The server moves visits only with a stated departure.
+    visits: departureStated ? undefined : shiftVisits(visits, from, to),
     weekdayTimes: weekdayTimes.map((it) => ({ ...it, departureTime: moved(it.departureTime) })),
   };
 }

@@ -75,6 +75,7 @@ export const RouteDraft = NewRoute.required()
     chaperoneIds: true,
     active: true,
     direction: true,
+    departureStated: true,
     vehicleId: true,
     bringsClassId: true,
     takesHomeClassId: true,
@@ -113,6 +114,7 @@ export function draftOfRoute(route?: Route): z.input<typeof RouteDraft> {
     fromDay: null,
     ridersConfirmed: route?.ridersConfirmed ?? true,
     departureTime: departureTime ?? '',
+    departureStated: route?.departureStated ?? true,
     timedFrom: departureTime,
     weekdayTimes: EVERY_DAY.map((weekday) => ({
       weekday,

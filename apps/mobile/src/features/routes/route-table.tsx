@@ -33,6 +33,7 @@ function CrewAndMarks({ route }: { route: RouteRow }): ReactNode {
       {route.visits.some(({ orderStated }) => !orderStated) && (
         <Chip icon="route" label={t.guessed} />
       )}
+      {!route.departureStated && <Chip icon="clock" label={t.departureEstimated} />}
       {!route.ridersConfirmed && <Chip icon="people" label={t.ridersUnconfirmed} />}
       {!route.active && <Chip icon="offline" label={t.paused} />}
     </Inline>
