@@ -6,6 +6,7 @@ export { RoutesScreen } from '@/features/routes';
 export { SafetyScreen } from '@/features/safety';
 export { StaffScreen } from '@/features/staff';
 export { ConsentScreen, DeletedScreen, StudentsScreen } from '@/features/students';
+export { TimetablesScreen } from '@/features/timetables';
 export { TodayScreen } from '@/features/today';
 export { TripScreen, TripsScreen } from '@/features/trips';
 export { WeekScreen } from '@/features/week';

@@ -1,1 +1,3 @@
-export { TimetablesScreen as default } from '@/features/timetables';
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('TimetablesScreen');
