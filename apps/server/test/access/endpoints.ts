@@ -62,6 +62,7 @@ export function endpointsAimedAt(it: Things) {
       'GET /runs': null,
       'GET /routes': null,
       'GET /routes/:id/board': at(it.route),
+      'GET /routes/:id/watch': at(it.route),
       'POST /routes/:id/carried-children': at(it.route, { name: '우리3' }),
       'GET /routes/:id/students': at(it.route),
       'GET /students': null,

@@ -127,7 +127,7 @@ export const SCENARIOS: Record<string, (drive: Drive) => Script> = {
   'a child left at the academy'(drive) {
     const end = drive.stops.at(-1)!;
     const fixes = fixesUntil(end + 4 * MINUTE, (time) => drive.positionAt(Math.min(time, end)));
-    return abandoned({ taps: toAcademy(drive, 1).taps, fixes }, 'left_at_academy', 3);
+    return abandoned({ taps: toAcademy(drive, 1).taps, fixes }, 'left_at_academy', 1);
   },
 
   'an 11-minute standstill': (drive) => ({

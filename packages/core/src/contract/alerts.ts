@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { AlertKind } from './alert-kind.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Id, Instant } from './fields.ts';
+import { ById, Id, Instant, TimeOfDay } from './fields.ts';
 import { Send } from './sends.ts';
 import { Version } from './version.ts';
 
@@ -12,11 +12,15 @@ const Children = z.array(z.object({ id: Id, name: z.string() }));
 export const Alert = z.object({
   id: Id,
   kind: AlertKind,
-  tripId: Id,
+  /** null for a run that has not started. */
+  tripId: Id.nullable(),
+  /** Its vehicle, or the route if that has none. */
+  vanId: Id,
   routeId: Id,
   routeName: z.string(),
   /** The children it concerns now; none for a missing empty-van check. */
   students: Children,
+  /** Empty for a run that has not started and has no chaperone. */
   chaperoneName: z.string(),
   /** null once that person has left the academy. */
   chaperonePhone: z.string().nullable(),
@@ -82,12 +86,18 @@ export const MAX_ALERT_MINUTES = 60;
 export const MAX_RIDE_MINUTES = 120;
 const Minutes = z.int().min(1).max(MAX_ALERT_MINUTES);
 
-/** How many minutes the watchdog waits. */
+/** Within how many minutes the watchdog raises each alert. */
 export const AlertTimes = z.object({
   leftAtAcademy: Minutes,
+  passedStop: Minutes,
+  /** From when a child was due off the van. */
+  overdue: Minutes,
   standingStill: Minutes,
   noTap: Minutes,
+  /** The longest ride, whatever is planned. */
   aboardTooLong: z.int().min(1).max(MAX_RIDE_MINUTES),
+  notCollected: Minutes,
+  runNotStarted: Minutes,
   emptyCheckMissing: Minutes,
   /** From telling the chaperone to telling the administrators. */
   escalation: Minutes,
@@ -95,10 +105,14 @@ export const AlertTimes = z.object({
 export type AlertTimes = z.infer<typeof AlertTimes>;
 
 export const DEFAULT_ALERT_TIMES: AlertTimes = {
-  leftAtAcademy: 3,
+  leftAtAcademy: 1,
+  passedStop: 2,
+  overdue: 5,
   standingStill: 10,
   noTap: 20,
   aboardTooLong: 70,
+  notCollected: 2,
+  runNotStarted: 10,
   emptyCheckMissing: 5,
   escalation: 3,
 };
@@ -118,6 +132,32 @@ export const setAlertTimes = endpoint({
   path: '/academy/alert-times',
   access: 'admin',
   summary: 'Change how long the watchdog waits; a time that is left out stays as it is',
-  body: VersionedAlertTimes.partial({ aboardTooLong: true, version: true }),
+  body: VersionedAlertTimes.partial({
+    passedStop: true,
+    overdue: true,
+    aboardTooLong: true,
+    notCollected: true,
+    runNotStarted: true,
+    version: true,
+  }),
   response: VersionedAlertTimes,
+});
+
+/** What the watchdog knows of a run beyond its board, so that a phone can set its own alarm. */
+export const RunWatch = z.object({
+  times: AlertTimes,
+  /** When the class that it brings begins. */
+  classStart: TimeOfDay.nullable(),
+  /** For each recent trip, each visit's first and last tap, in milliseconds from its start. */
+  pastTaps: z.array(z.record(z.string(), z.object({ first: z.number(), last: z.number() }))),
+});
+export type RunWatch = z.infer<typeof RunWatch>;
+
+export const getRunWatch = endpoint({
+  method: 'GET',
+  path: '/routes/:id/watch',
+  access: 'staff',
+  summary: 'The alert times and usual pace by which a route’s children are due off the van',
+  params: ById,
+  response: RunWatch,
 });

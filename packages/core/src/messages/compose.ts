@@ -46,11 +46,14 @@ const NOTICE_NAMES: Record<NoticeType, string> = {
 
 const ALERT_TEMPLATES: Record<AlertKind, TemplateCode> = {
   left_at_academy: 'alert_left',
+  passed_stop: 'alert_passed_stop',
   standing_still: 'alert_still',
   no_tap: 'alert_no_tap',
   aboard_too_long: 'alert_too_long',
   two_vans: 'alert_two_vans',
+  not_collected: 'alert_not_collected',
   empty_check_missing: 'alert_empty_check',
+  run_not_started: 'alert_not_started',
 };
 
 const WORDING_TEMPLATES = {

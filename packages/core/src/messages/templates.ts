@@ -56,6 +56,9 @@ export const TEMPLATES = {
   alert_left: safetyAlert(
     '#{route} 차량이 학원에 도착했지만 #{student} 학생이 아직 탑승 중입니다. 지금 차 안을 확인해 주세요.',
   ),
+  alert_passed_stop: safetyAlert(
+    '#{route} 차량이 내릴 곳을 지났지만 #{student} 학생이 아직 탑승 중입니다. 지금 차 안을 확인해 주세요.',
+  ),
   alert_still: safetyAlert(
     '#{student} 학생이 탑승 중인 #{route} 차량이 오래 멈춰 있습니다. 지금 차 안을 확인해 주세요.',
   ),
@@ -63,10 +66,16 @@ export const TEMPLATES = {
     '#{student} 학생이 탑승 중인 #{route} 차량에 한동안 승하차 기록이 없습니다. 지금 차 안을 확인해 주세요.',
   ),
   alert_too_long: safetyAlert(
-    '#{student} 학생이 #{route} 차량에 너무 오래 탑승 중입니다. 지금 차 안을 확인해 주세요.',
+    '#{student} 학생이 내릴 시간이 지났는데 아직 #{route} 차량에 탑승 중입니다. 지금 차 안을 확인해 주세요.',
   ),
   alert_two_vans: safetyAlert(
     '#{student} 학생이 #{route} 차량과 다른 차량에 함께 탑승 중으로 되어 있습니다. 어느 차에 있는지 확인해 주세요.',
+  ),
+  alert_not_collected: safetyAlert(
+    '#{route} 운행이 끝났지만 #{student} 학생의 승차 기록이 없습니다. 학생이 어디에 있는지 확인해 주세요.',
+  ),
+  alert_not_started: safetyAlert(
+    '#{route} 운행이 예정 시간이 지나도 시작되지 않았습니다. 기다리는 학생이 있으니 확인해 주세요.',
   ),
   alert_empty_check: safetyAlert(
     '#{route} 운행이 끝났지만 빈 차 확인 기록이 없습니다. 남은 학생이 없는지 차 안을 확인해 주세요.',

@@ -1,6 +1,7 @@
 import type { Board, Rider } from '../contract/board.ts';
+import type { RunPlan } from '../contract/plan.ts';
 import { addDays, millisOf, MINUTE, seoulMoment, type Moment } from '../seoul-time.ts';
-import { reachedIndex, routeLine } from './route-line.ts';
+import { DEPARTURE, reachedIndex, routeLine, type LineVisit } from './route-line.ts';
 import { isAboard, standingOf } from './standing.ts';
 
 const LATE_AFTER_MINUTES = 5;
@@ -8,32 +9,54 @@ const LATE_AFTER_MINUTES = 5;
 /** A van may leave with no tap, so a run that has only a departure time gets this long to a stop. */
 const FIRST_TAP_WITHIN_MINUTES = 20;
 
-function minutesPast({ day, departureTime }: Board, time: string, now: Moment): number {
+/** The moment that one of a run's times means, which may be after midnight. */
+export function momentOfRun({ day, departureTime }: RunPlan, time: string): number {
   const afterMidnight = departureTime !== null && time < departureTime;
-  const due = seoulMoment(afterMidnight ? addDays(day, 1) : day, time);
-  return Math.floor((millisOf(now) - millisOf(due)) / MINUTE);
+  return millisOf(seoulMoment(afterMidnight ? addDays(day, 1) : day, time));
+}
+
+const statedDepartureOf = ({ departureTime }: RunPlan): string | null => departureTime;
+
+/** A visit's time, unless that is a guess. */
+export function statedTimeOf(
+  { key, guessed, plannedTime }: LineVisit,
+  run: RunPlan,
+): string | null {
+  if (key === DEPARTURE) return statedDepartureOf(run);
+  return guessed ? null : plannedTime;
+}
+
+export interface NextTap {
+  dueAt: number;
+  /** For so long after `dueAt`, a run with no tap may still be on time. */
+  leewayMinutes: number;
 }
 
 /**
- * How far a run's taps are behind its timetable; null if it is not known to be late. Neither a
- * guessed visit nor a child whose weekdays are a guess can make it so.
+ * When the timetable expects a run's next tap; null if it does not say. Neither a guessed time nor
+ * a child whose weekdays are a guess makes a tap due.
  */
-export function minutesLate(run: Board, now: Moment): number | null {
+export function nextTapOf(run: Board, now: Moment): NextTap | null {
   const isDue = (rider: Rider): boolean =>
     rider.stated && standingOf(rider, run, now) === 'waiting';
-  const behind = (time: string | null, allowed: number): number | null => {
-    const minutes = time ? minutesPast(run, time, now) : 0;
-    return minutes >= allowed ? minutes : null;
-  };
 
   const line = routeLine(run, run.students);
-  const timedVisit = line
+  const [time] = line
     .slice(reachedIndex(line) + 1)
-    .filter(({ guessed, plannedTime }) => !guessed && plannedTime)
-    .find(({ gettingOff, gettingOn }) => gettingOff.some(isAboard) || gettingOn.some(isDue));
-  if (timedVisit) return behind(timedVisit.plannedTime, LATE_AFTER_MINUTES);
+    .filter(({ gettingOff, gettingOn }) => gettingOff.some(isAboard) || gettingOn.some(isDue))
+    .flatMap((visit) => statedTimeOf(visit, run) ?? []);
+  if (time) return { dueAt: momentOfRun(run, time), leewayMinutes: 0 };
 
+  const departure = statedDepartureOf(run);
   const hasBegun = run.trip !== null;
-  if (hasBegun || !run.students.some(isDue)) return null;
-  return behind(run.departureTime, FIRST_TAP_WITHIN_MINUTES);
+  if (!departure || hasBegun || !run.students.some(isDue)) return null;
+  return { dueAt: momentOfRun(run, departure), leewayMinutes: FIRST_TAP_WITHIN_MINUTES };
+}
+
+/** How far a run's taps are behind its timetable; null if it is not known to be late. */
+export function minutesLate(run: Board, now: Moment): number | null {
+  const next = nextTapOf(run, now);
+  if (!next) return null;
+  const minutes = Math.floor((millisOf(now) - next.dueAt) / MINUTE);
+  return minutes >= Math.max(LATE_AFTER_MINUTES, next.leewayMinutes) ? minutes : null;
 }

@@ -2,7 +2,7 @@ import type { Board, Rider, Standing } from '../contract/board.ts';
 import { HOUR, millisOf, seoulDay, seoulMoment, type Moment } from '../seoul-time.ts';
 
 /** A run that has not begun this long after its time will not be made. */
-const GIVEN_UP_AFTER = 2 * HOUR;
+export const GIVEN_UP_AFTER = 2 * HOUR;
 
 export const isAboard = ({ status }: Pick<Rider, 'status'>): boolean => status === 'aboard';
 

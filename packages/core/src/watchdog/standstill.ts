@@ -12,6 +12,10 @@ export interface Span {
   until: number;
 }
 
+export interface Standstill extends Span {
+  spot: Position;
+}
+
 /** Where the fixes of one half-minute put the van, whether there was one of them or thirty. */
 interface Sample extends Position, Span {
   accuracy: number;
@@ -68,7 +72,7 @@ function scatterOf(samples: readonly Sample[]): number {
  * Finds the spot where a path spent most of its last `lookBack` milliseconds, and gives the longest
  * span in which the van was there most of the time. The rest of that span is taken for strays.
  */
-export function lastStandstill(path: readonly MeasuredFix[], lookBack: number): Span | null {
+export function lastStandstill(path: readonly MeasuredFix[], lookBack: number): Standstill | null {
   const samples = samplesOf(path);
   const end = samples.at(-1)?.until ?? 0;
   const latest = samples.filter(({ until }) => end - until <= lookBack);
@@ -85,5 +89,5 @@ export function lastStandstill(path: readonly MeasuredFix[], lookBack: number): 
     return shareThere > 0.5;
   });
   // A fix speaks only until the next is due: silence is no proof of standing still.
-  return { from: (first ?? last).from + ROLLING_IN, until: last.until + POINT_INTERVAL };
+  return { spot, from: (first ?? last).from + ROLLING_IN, until: last.until + POINT_INTERVAL };
 }

@@ -1,37 +1,40 @@
-import type { AlertKind } from '../contract/alerts.ts';
-import { HOUR, millisOf, MINUTE, type Moment } from '../seoul-time.ts';
-import { causesForAlarm, type Cause } from './causes.ts';
-import type { WatchedTrip } from './watched-trip.ts';
+import { AlertKind } from '../contract/alerts.ts';
+import { HOUR, millisOf, type Moment } from '../seoul-time.ts';
+import type { Cause } from './deadline.ts';
+import type { OpenAlert } from './watched-trip.ts';
 
-/** `revise` changes which children an open alert names, and messages nobody. */
 export type Step =
-  ({ action: 'raise' | 'revise' | 'escalate' } & Cause) | { action: 'clear'; kind: AlertKind };
+  | { action: 'raise'; kind: AlertKind; since: number; studentIds: string[] }
+  | { action: 'revise'; alertId: string; studentIds: string[] }
+  | { action: 'clear'; alertId: string };
 
 /** An alert stamped further ahead than this was raised by a clock that has since been put right. */
 const LONGEST_CLOCK_LAG = HOUR;
 
 /** A server whose clock lags must not clear what another has just raised. */
-function presentFor({ openAlerts }: WatchedTrip, clock: number): number {
+function presentFor(openAlerts: readonly OpenAlert[], clock: number): number {
   const raisings = openAlerts.map(({ raisedAt }) => millisOf(raisedAt));
   return Math.max(clock, ...raisings.filter((at) => at - clock <= LONGEST_CLOCK_LAG));
 }
 
-/** What brings a trip's open alerts into line with its causes. A trip has at most one of a kind. */
-export function nextSteps(trip: WatchedTrip, clock: Moment): Step[] {
-  const now = presentFor(trip, millisOf(clock));
-  const causes = causesForAlarm(trip, now);
-  const cleared = trip.openAlerts
-    .filter((alert) => !causes.some(({ kind }) => kind === alert.kind))
-    .map(({ kind }): Step => ({ action: 'clear', kind }));
+/** What brings a trip's or a run's open alerts into line with its causes: one of each kind at most. */
+export function nextSteps(
+  openAlerts: readonly OpenAlert[],
+  causesAt: (now: number) => readonly Cause[],
+  clock: Moment,
+): Step[] {
+  const now = presentFor(openAlerts, millisOf(clock));
+  const due = causesAt(now).filter(({ dueAt }) => dueAt <= now);
 
-  const advanced = causes.flatMap((cause): Step | [] => {
-    const alert = trip.openAlerts.find(({ kind }) => kind === cause.kind);
-    if (!alert) return { action: 'raise', ...cause };
-    const overdue = Math.abs(now - millisOf(alert.raisedAt)) >= trip.times.escalation * MINUTE;
-    if (overdue && alert.escalatedAt === null) return { action: 'escalate', ...cause };
-    return alert.studentIds.join() === cause.studentIds.join()
-      ? []
-      : { action: 'revise', ...cause };
+  return AlertKind.options.flatMap((kind): Step | [] => {
+    const alert = openAlerts.find((it) => it.kind === kind);
+    const causes = due.filter((it) => it.kind === kind);
+    if (causes.length === 0) return alert ? { action: 'clear', alertId: alert.id } : [];
+
+    const studentIds = causes.flatMap((cause) => cause.studentIds).sort();
+    const since = Math.min(...causes.map((cause) => cause.since));
+    if (!alert) return { action: 'raise', kind, since, studentIds };
+    const isSame = alert.studentIds.join() === studentIds.join();
+    return isSame ? [] : { action: 'revise', alertId: alert.id, studentIds };
   });
-  return [...cleared, ...advanced];
 }

@@ -1,6 +1,11 @@
 import type { AlertKind, AlertTimes } from '../contract/alerts.ts';
+import type { Place } from '../contract/trips.ts';
+import type { Landmark } from '../forecast/landmarks.ts';
+import type { PastTaps } from '../forecast/usual-leg.ts';
+import type { EventType } from '../runs/taps.ts';
 import type { Moment } from '../seoul-time.ts';
 import type { MeasuredFix } from './standstill.ts';
+import type { WatchedVisit } from './visits.ts';
 
 export interface ChildAboard {
   id: string;
@@ -11,12 +16,19 @@ export interface ChildAboard {
   boardedElsewhereAt: Moment | null;
 }
 
+export interface WatchedTap {
+  studentId: string;
+  type: EventType;
+  place: Place | null;
+  at: number;
+}
+
 export interface OpenAlert {
+  id: string;
   kind: AlertKind;
   studentIds: readonly string[];
   since: Moment;
   raisedAt: Moment;
-  escalatedAt: Moment | null;
 }
 
 /** All that the watchdog knows of a trip. */
@@ -25,13 +37,19 @@ export interface WatchedTrip {
   /** The route's, as `HH:MM` in Seoul. */
   departureTime: string | null;
   startedAt: Moment;
+  departedAt: Moment | null;
   endedAt: Moment | null;
+  /** A correction counts too: it shows that somebody is minding the board. */
   lastTapAt: Moment;
-  /** When children were tapped as having reached the academy. */
-  arrivals: readonly Moment[];
-  anyoneAlighted: boolean;
+  /** Those that stand, in time order. */
+  taps: readonly WatchedTap[];
   aboard: readonly ChildAboard[];
-  /** The latest fixes in time order; needed only when `mayBeStandingStill`. */
+  /** Those of all its runs, each run's in driving order. */
+  visits: readonly WatchedVisit[];
+  pastTaps: PastTaps;
+  /** Where visits are, pinned or learned, by their keys. */
+  landmarks: ReadonlyMap<string, Landmark>;
+  /** The fixes since shortly before the last tap, in time order. */
   path: readonly MeasuredFix[];
   /** Its crew owes the empty-van check now. */
   awaitsEmptyCheck: boolean;

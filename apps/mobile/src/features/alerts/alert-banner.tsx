@@ -1,4 +1,5 @@
-import { listAlerts, type Alert, type AlertKind } from '@pickup/core/contract/alerts';
+import { isAboardKind } from '@pickup/core/contract/alert-kind';
+import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
 import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,9 +13,6 @@ import { useNow } from '@/ui/use-now';
 import { namesOf } from './names';
 import { SightingButton } from './sighting-button';
 import { alertText } from './text';
-
-/** Seeing a child does not answer these: the record must be put right. */
-const ABOUT_THE_RECORD: readonly AlertKind[] = ['two_vans', 'empty_check_missing'];
 
 interface AlertBannerProps {
   alert: Alert;
@@ -56,7 +54,9 @@ export function AlertBanner({ alert, onBoard, children }: AlertBannerProps): Rea
 export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
   return useAnswer(listAlerts).data?.map((alert) => (
     <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId}>
-      {!ABOUT_THE_RECORD.includes(alert.kind) && <SightingButton alert={alert} />}
+      {alert.tripId && isAboardKind(alert.kind) && (
+        <SightingButton tripId={alert.tripId} alert={alert} />
+      )}
     </AlertBanner>
   ));
 }

@@ -36,7 +36,7 @@ export function VanMap({ today, onlyTripIds, style }: VanMapProps): ReactNode {
       lng: position.lng,
       label: trips.get(tripId)?.vehicleName || routeName,
       detail: age,
-      look: alerts.some((alert) => vanOn(alert.tripId) === van) ? 'alarm' : calmLook,
+      look: alerts.some(({ vanId }) => vanId === van) ? 'alarm' : calmLook,
     });
   }
   return (

@@ -35,9 +35,10 @@ export function anonymiseStudents(
       .execute();
     const erasedIds = students.map(({ id }) => id);
     const theirs = sql<boolean>`student_id = any(${erasedIds})`;
-    // An alert to staff names whoever was aboard.
+    // An alert to staff names whoever was aboard, or should have been.
     const aboutTheirVans = sql`type = 'staff_alert'
-      and trip_id in (select trip_id from event where ${theirs})`;
+      and (trip_id in (select trip_id from event where ${theirs})
+        or alert_id in (select id from alert where named_ids && ${erasedIds}::uuid[]))`;
 
     await forgetFormerRides(db, erasedIds);
     await forgetStopsOf(db, academyId, erasedIds);

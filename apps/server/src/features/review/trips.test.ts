@@ -50,7 +50,7 @@ test('a trip tells who did each thing, with its alerts and its change of van', a
       { place: 'academy', createdByName: '정미경' },
       { place: 'stop', createdByName: '오수진', receivedBy: '할머니' },
     ],
-    alerts: [{ kind: 'no_tap', studentNames, clearedAt: expect.any(String) }],
+    alerts: [{ kind: 'aboard_too_long', studentNames, clearedAt: expect.any(String) }],
     sightings: [{ byName: '정미경', studentNames }],
     vanChanges,
   });

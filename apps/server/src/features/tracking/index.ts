@@ -5,6 +5,8 @@ import { pathExtender } from './path.ts';
 import { locateVans } from './vans.ts';
 
 export { forecast, loadRidersOf } from './forecast.ts';
+export { learnFromPaths } from './learning.ts';
+export { loadPastTaps } from './past-taps.ts';
 export { readPath } from './path.ts';
 
 export const tracking: Feature = (api, services) => {

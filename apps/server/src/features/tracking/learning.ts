@@ -14,7 +14,11 @@ import type { Services } from '../../services.ts';
 import { withCounterparts } from '../timetable/index.ts';
 import { readPath } from './path.ts';
 
-export async function readCourse(db: Db, services: Services, tripId: string): Promise<Course> {
+export async function readCourse(
+  db: Db,
+  services: Pick<Services, 'keyring'>,
+  tripId: string,
+): Promise<Course> {
   const [fixes, events] = await Promise.all([
     readPath(db, services, tripId),
     db
@@ -54,7 +58,7 @@ const learnedRoutes = new LRUCache<string, LearnedRoute>({
  */
 export async function learnFromPaths(
   db: Db,
-  services: Services,
+  services: Pick<Services, 'keyring'>,
   routeIds: readonly string[],
 ): Promise<LearnedRoute> {
   const { rows: latestFirst } = await sql<{ id: string }>`

@@ -9,7 +9,11 @@ import { hasCode, LOCK_NOT_AVAILABLE } from '../../db/unavailable.ts';
 import type { StaffContext } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 
-export async function readPath(db: Db, { keyring }: Services, tripId: string): Promise<Point[]> {
+export async function readPath(
+  db: Db,
+  { keyring }: Pick<Services, 'keyring'>,
+  tripId: string,
+): Promise<Point[]> {
   const rows = await db
     .selectFrom('locationPoint')
     .select(['academyId', 'tripId', 'recordedAt', 'keyId', 'iv', 'cipher'])

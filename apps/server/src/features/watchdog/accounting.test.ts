@@ -97,10 +97,10 @@ test('a sighting counts from its press, once, and for the children it names', as
   await van.sight(sighting);
   expect(await van.alerts()).toEqual(['no_tap: 이서연']);
 
-  await sweepAfter(15 * MINUTE - SECOND);
+  await sweepAfter(15 * MINUTE - 15 * SECOND);
   await van.sight(sighting);
   expect(await van.alerts()).toEqual(['no_tap: 이서연']);
-  await sweepAfter(SECOND);
+  await sweepAfter(5 * SECOND);
   expect(await van.alerts()).toEqual(['no_tap: 김민준 이서연']);
 });
 

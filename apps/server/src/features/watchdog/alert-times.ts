@@ -5,21 +5,24 @@ import {
   setAlertTimes,
 } from '@pickup/core/contract/alerts';
 import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { requireVersion, withVersion } from '../../http/version.ts';
 
-const withDefaults = (times?: Partial<AlertTimes>): AlertTimes => ({
+export const withDefaults = (times?: Partial<AlertTimes> | null): AlertTimes => ({
   ...DEFAULT_ALERT_TIMES,
   ...times,
 });
 
+export async function loadAlertTimes(db: Db): Promise<AlertTimes> {
+  const setting = await db.selectFrom('alertSetting').select('times').executeTakeFirst();
+  return withDefaults(setting?.times);
+}
+
 export function serveAlertTimes(api: Api): void {
-  api.serve(getAlertTimes, async ({ inAcademy }) => {
-    const setting = await inAcademy((db) =>
-      db.selectFrom('alertSetting').select('times').executeTakeFirst(),
-    );
-    return withVersion(AlertTimes, withDefaults(setting?.times));
-  });
+  api.serve(getAlertTimes, async ({ inAcademy }) =>
+    withVersion(AlertTimes, await inAcademy(loadAlertTimes)),
+  );
 
   api.serve(setAlertTimes, ({ body: { version, ...change }, inAcademy }) =>
     inAcademy(async (db) => {

@@ -44,9 +44,9 @@ test('an alert names the children left, follows them as they are tapped, and cle
   const [minjun, seoyeon, seojun] = van.students;
   await van.tap('arrival', [seoyeon]);
 
-  await sweepAfter(3 * MINUTE - SECOND);
+  await sweepAfter(40 * SECOND);
   expect(await kindsOn(van)).toEqual([]);
-  await sweepAfter(SECOND);
+  await sweepAfter(10 * SECOND);
   expect(await academy.admin.call(listAlerts)).toMatchObject([
     {
       kind: 'left_at_academy',

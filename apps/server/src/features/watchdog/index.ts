@@ -1,17 +1,15 @@
 import {
-  AlertKind,
   createSighting,
   getWatchdogState,
   listAlerts,
   listRepeatedSightings,
-  type Alert,
 } from '@pickup/core/contract/alerts';
-import { sql } from 'kysely';
-import { tripWithinReach } from '../../access/route-reach.ts';
 import type { Feature } from '../../http/feature.ts';
 import { serveAlertTimes } from './alert-times.ts';
+import { openAlerts } from './open-alerts.ts';
 import { recordSighting, repeatedSightings } from './sightings.ts';
 import { attend } from './sweep.ts';
+import { serveRunWatch } from './trip-plans.ts';
 import { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
 
 export { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
@@ -19,22 +17,7 @@ export { startWatchdog } from './watchdog.ts';
 
 export const watchdog: Feature = (api, services) => {
   api.serve(listAlerts, ({ caller, today, inAcademy }) =>
-    inAcademy(async (db) => {
-      const { rows } = await sql<Alert>`
-        select alert.id, kind, trip_id, since, raised_at, escalated_at,
-          route.id as route_id, route.name as route_name, chaperone_name,
-          (select phone from app_user where id = chaperone_id) as chaperone_phone,
-          (select coalesce(json_agg(it), '[]') from (
-            select id, name from student where id = any(student_ids) order by name) it
-          ) as students
-        from alert join trip on trip.id = trip_id join route on route.id = coalesce((
-          select route_id from trip_student
-          where trip_id = trip.id and student_id = any(student_ids) and left_at is null limit 1
-        ), trip.route_id)
-        where cleared_at is null and ${tripWithinReach(caller, today)}
-        order by array_position(${AlertKind.options}::text[], kind), since`.execute(db);
-      return rows;
-    }),
+    inAcademy((db) => openAlerts(db, caller, today)),
   );
 
   api.serve(createSighting, async ({ params, body, caller, now, inAcademy }) => {
@@ -56,4 +39,5 @@ export const watchdog: Feature = (api, services) => {
   });
 
   serveAlertTimes(api);
+  serveRunWatch(api);
 };

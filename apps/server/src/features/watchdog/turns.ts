@@ -1,8 +1,10 @@
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { SWEEP_INTERVAL } from '@pickup/core/watchdog/deadline';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 
-export const SWEEP_INTERVAL = 10 * SECOND;
+export { SWEEP_INTERVAL };
+
 /** With no good sweep for longer than this, the watchdog is behind. */
 export const MAX_WATCHDOG_LAG = MINUTE;
 

@@ -1,0 +1,61 @@
+import type { RunWatch } from '@pickup/core/contract/alerts';
+import type { Route } from '@pickup/core/contract/roster-entities';
+import type { Trip } from '@pickup/core/contract/trips';
+import { TRIPS_TO_LEARN_FROM } from '@pickup/core/forecast/learn';
+import { stopOfTap } from '@pickup/core/forecast/stops';
+import type { ChildEvent } from '@pickup/core/runs/rider';
+import { DEPARTURE } from '@pickup/core/runs/route-line';
+import { millisOf, weekdayOf } from '@pickup/core/seoul-time';
+import { departureOn } from '@pickup/core/timetable/times';
+import { earliestDeparture } from '@pickup/core/watchdog/foresight';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+
+type Tap = Pick<
+  ChildEvent,
+  'id' | 'type' | 'place' | 'occurredAt' | 'direction' | 'visitId' | 'stopName'
+>;
+
+interface PastTrip
+  extends
+    Pick<Trip, 'day' | 'startedAt' | 'departedAt'>,
+    Pick<Route, 'departureTime' | 'weekdayTimes'> {
+  taps: Tap[];
+}
+
+type StopTimes = RunWatch['pastTaps'][number];
+
+function stopTimesOf(trip: PastTrip): StopTimes {
+  const departureTime = departureOn(trip, weekdayOf(trip.day));
+  const departure = earliestDeparture({ ...trip, departureTime });
+  const times = new Map<string, StopTimes[string]>();
+  for (const tap of trip.taps) {
+    const stop = stopOfTap(tap.type, tap.place, tap);
+    if (!stop) continue;
+    const moment = Math.max(millisOf(tap.occurredAt), stop === DEPARTURE ? departure : 0);
+    const last = moment - millisOf(trip.startedAt);
+    times.set(stop, { first: times.get(stop)?.first ?? last, last });
+  }
+  return Object.fromEntries(times);
+}
+
+/** When these routes' latest trips were at each visit. It goes by taps alone, and reads no path. */
+export async function loadPastTaps(db: Db, routeIds: readonly string[]): Promise<StopTimes[]> {
+  const { rows } = await sql<PastTrip>`
+    select day, started_at, departed_at, departure_time, weekday_times,
+      (select coalesce(json_agg(it), '[]') from (
+        select student_id as id, type, place, occurred_at, direction, visit_id, stop_name
+        from standing_event
+        where trip_id = trip.id and type in ('boarding', 'alighting', 'arrival')
+          and (place = 'academy' or place = 'stop' and visit_id is not null)
+        order by occurred_at) it
+      ) as taps
+    from trip join route on route.id = route_id
+    where trip.id = any(array(
+      select past.id from unnest(${routeIds}::uuid[]) as wanted (id), lateral (
+        select trip.id from trip_run join trip on trip.id = trip_id
+        where trip_run.route_id = wanted.id and ended_at is not null and not void
+        order by joined_at desc limit ${TRIPS_TO_LEARN_FROM}) past))
+    order by ended_at desc limit ${TRIPS_TO_LEARN_FROM}`.execute(db);
+  return rows.map(stopTimesOf);
+}

@@ -1,0 +1,32 @@
+import { RUN_KINDS } from '@pickup/core/contract/alert-kind';
+import { AlertKind, type Alert } from '@pickup/core/contract/alerts';
+import type { Day } from '@pickup/core/seoul-time';
+import { sql } from 'kysely';
+import type { Staff } from '../../access/caller.ts';
+import { tripWithinReach, withinReach } from '../../access/route-reach.ts';
+import type { Db } from '../../db/database.ts';
+
+/** The open alerts on the caller's routes, the gravest first. */
+export async function openAlerts(db: Db, caller: Staff, today: Day): Promise<Alert[]> {
+  const worksTheRoute = withinReach({ id: sql`app_user.id`, role: 'chaperone' }, today);
+  const { rows } = await sql<Alert>`
+    select alert.id, kind, trip_id, van_id, since, raised_at, escalated_at,
+      route.id as route_id, route.name as route_name,
+      coalesce(chaperone_name, chaperone.name, '') as chaperone_name,
+      chaperone.phone as chaperone_phone,
+      (select coalesce(json_agg(it), '[]') from (
+        select id, name from student where id = any(student_ids) order by name) it
+      ) as students
+    from alert
+    left join trip on trip.id = trip_id
+    join route on route.id = coalesce((
+      select route_id from trip_student
+      where trip_id = trip.id and student_id = any(student_ids) and left_at is null limit 1
+    ), alert.route_id)
+    left join app_user chaperone on chaperone.id = coalesce(
+      chaperone_id, (select id from app_user where ${worksTheRoute} order by name limit 1))
+    where cleared_at is null and case when kind = any(${RUN_KINDS})
+      then ${withinReach(caller, today)} else ${tripWithinReach(caller, today)} end
+    order by array_position(${AlertKind.options}::text[], kind), since`.execute(db);
+  return rows;
+}

@@ -1,0 +1,224 @@
+import { randomUUID } from 'node:crypto';
+import { getRunWatch, listAlerts } from '@pickup/core/contract/alerts';
+import { updateRoute, type RouteChange } from '@pickup/core/contract/routes';
+import { confirmEmptyVan } from '@pickup/core/contract/safety';
+import { withdrawEvent } from '@pickup/core/contract/sends';
+import { getToday } from '@pickup/core/contract/today';
+import { startTrip } from '@pickup/core/contract/trips';
+import { DAY, MINUTE, SECOND, seoulDay, seoulMoment } from '@pickup/core/seoul-time';
+import { ownAlarmAt } from '@pickup/core/watchdog/own-alarm';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { addAcademy, type StudentPlan } from '../../../test/academy.ts';
+import { addVehicle, comingIn, goingHome } from '../../../test/loops.ts';
+import { startWatchedServer } from '../../../test/watched-server.ts';
+import { sweep } from './sweep.ts';
+import { SWEEP_INTERVAL } from './turns.ts';
+
+const server = await startWatchedServer();
+afterAll(server.close);
+const { clock, sweepAfter } = server;
+
+const today = (time: string) => seoulMoment(seoulDay(clock.now()), time);
+const startNextDay = () => clock.set(new Date(today('15:00').getTime() + DAY));
+beforeEach(startNextDay);
+
+/** The last sweep that is sure to come before this time. */
+function sweepBy(time: string) {
+  clock.set(today(time));
+  return sweepAfter(-SWEEP_INTERVAL);
+}
+
+const VISITS = [
+  { stopName: '공원', plannedTime: '15:05' },
+  { stopName: '푸른초', plannedTime: '15:10' },
+  { stopName: '도서관', plannedTime: '15:35' },
+];
+const GUESSED = { visits: VISITS.map((visit) => ({ ...visit, orderStated: false })) };
+const HOMEWARD = [goingHome('김민준', '푸른초'), goingHome('이서연', '도서관')];
+const INBOUND = [comingIn('김민준', '공원'), comingIn('이서연', '푸른초')];
+
+async function addRun(plans: StudentPlan[], change: RouteChange = {}) {
+  const academy = await addAcademy(server);
+  const vehicle = await addVehicle(academy);
+  const van = await vehicle.addLoop(plans);
+  const body = { departureTime: '15:00', visits: VISITS, ...change };
+  const { visits } = await van.board();
+  body.visits = body.visits.map((visit, index) => ({ ...visit, id: visits[index]!.id }));
+  await academy.admin.call(updateRoute, { params: van.route, body });
+  const stateWeekdays = (weekdaysStated: boolean) =>
+    server.db
+      .updateTable('ride')
+      .set({ weekdaysStated })
+      .where('routeId', '=', van.route.id)
+      .execute();
+  await stateWeekdays(true);
+  return {
+    ...van,
+    academy,
+    vehicle,
+    stateWeekdays,
+    tapAt(time: string, ...tap: Parameters<typeof van.tap>) {
+      clock.set(today(time));
+      return van.tap(...tap);
+    },
+    checkVan: async () =>
+      van.chaperone.call(confirmEmptyVan, { params: (await van.board()).trip! }),
+    alerts: async () =>
+      (await van.chaperone.call(listAlerts)).map(
+        ({ kind, students }) => `${kind}: ${students.map(({ name }) => name).join(' ')}`,
+      ),
+  };
+}
+
+test('a child carried past their stop has one alert, however many rules come to see it', async () => {
+  const van = await addRun([goingHome('김민준', '공원'), comingIn('이서연', '푸른초')]);
+  const [minjun, seoyeon] = van.students;
+  await van.tapAt('15:00', 'boarding', [minjun]);
+  await van.tapAt('15:06', 'boarding', [seoyeon]);
+  await sweepBy('15:07');
+  expect(await van.alerts()).toEqual([]);
+  await sweepBy('15:08');
+  expect(await van.alerts()).toEqual(['passed_stop: 김민준']);
+
+  await van.tapAt('15:20', 'arrival', [seoyeon]);
+  await sweepBy('17:00');
+  expect(await van.alerts()).toEqual(['passed_stop: 김민준']);
+});
+
+test('a child is due off as foreseen at the last tap, even for a server that has just started', async () => {
+  const van = await addRun(HOMEWARD);
+  await van.tapAt('15:15', 'boarding', van.students);
+  await van.tapAt('15:26', 'alighting', [van.students[0]]);
+  await sweepBy('15:55');
+  expect(await van.alerts()).toEqual([]);
+
+  clock.advance(MINUTE);
+  await sweep({ ...server.services });
+  expect(await van.alerts()).toEqual(['aboard_too_long: 이서연']);
+});
+
+test('a guessed order and its times raise nothing, so silence is all that counts', async () => {
+  const van = await addRun(HOMEWARD, GUESSED);
+  await van.tapAt('15:00', 'boarding', van.students);
+  await van.tapAt('15:16', 'alighting', [van.students[1]]);
+  await sweepBy('15:35');
+  expect(await van.alerts()).toEqual([]);
+  await sweepBy('15:36');
+  expect(await van.alerts()).toEqual(['no_tap: 김민준']);
+});
+
+test('three trips with no positions teach the server and the phone when a child is due', async () => {
+  const van = await addRun(HOMEWARD, GUESSED);
+  const [minjun, seoyeon] = van.students;
+  for (const time of ['15:13', '15:14', '15:19']) {
+    await van.tapAt('14:50', 'boarding', van.students);
+    await van.tapAt('15:10', 'alighting', [minjun]);
+    await van.tapAt(time, 'alighting', [seoyeon]);
+    startNextDay();
+  }
+  const watch = await van.chaperone.call(getRunWatch, { params: van.route });
+  await van.tapAt('14:58', 'boarding', van.students);
+  expect(ownAlarmAt(await van.board(), watch)).toBe(today('15:15').getTime() - 12 * SECOND);
+
+  await van.tapAt('15:12', 'alighting', [minjun]);
+  await sweepBy('15:20');
+  expect(await van.alerts()).toEqual([]);
+  await sweepBy('15:21');
+  expect(await van.alerts()).toEqual(['aboard_too_long: 이서연']);
+});
+
+test('times that are stated during the trip count from the next sweep', async () => {
+  const van = await addRun(HOMEWARD, GUESSED);
+  await van.tapAt('15:00', 'boarding', van.students);
+  await sweepBy('15:14');
+  const visits = (await van.board()).visits.map((visit) => ({ ...visit, orderStated: true }));
+  await van.academy.admin.call(updateRoute, { params: van.route, body: { visits } });
+  await sweepBy('15:15');
+  expect(await van.alerts()).toEqual(['aboard_too_long: 김민준']);
+});
+
+test('children on their way in are due off when their class starts', async () => {
+  const van = await addRun(INBOUND);
+  const { id: academyId, timetableId, admin } = van.academy;
+  const { id: bringsClassId } = await server.db
+    .insertInto('class')
+    .values({ academyId, timetableId, name: '2부', startTime: '15:20', endTime: '16:10' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await admin.call(updateRoute, { params: van.route, body: { bringsClassId } });
+  await van.tapAt('15:05', 'boarding', [van.students[0]]);
+  await van.tapAt('15:10', 'boarding', [van.students[1]]);
+  await sweepBy('15:24');
+  expect(await van.alerts()).toEqual([]);
+  await sweepBy('15:25');
+  expect(await van.alerts()).toEqual(['aboard_too_long: 김민준 이서연']);
+});
+
+test('a child who was never collected is raised after the run, until somebody explains it', async () => {
+  const van = await addRun(INBOUND);
+  const [minjun, seoyeon] = van.students;
+  await van.tapAt('15:05', 'boarding', [minjun]);
+  await van.tapAt('15:20', 'arrival', [minjun]);
+  await van.checkVan();
+  await sweepBy('15:21');
+  expect(await van.alerts()).toEqual([]);
+  await sweepBy('15:22');
+  expect(await van.alerts()).toEqual(['not_collected: 이서연']);
+
+  const [noShow] = await van.tap('no_show', [seoyeon]);
+  await sweepAfter(SWEEP_INTERVAL);
+  await sweepAfter(SWEEP_INTERVAL);
+  expect(await van.alerts()).toEqual([]);
+  await van.chaperone.call(withdrawEvent, { params: { id: noShow!.eventId! } });
+  await sweepAfter(SWEEP_INTERVAL);
+  expect(await van.alerts()).toEqual(['not_collected: 이서연']);
+  await sweepAfter(18 * 60 * MINUTE);
+  expect(await van.alerts()).toEqual([]);
+});
+
+test('a run that has not started is raised ten minutes after its first visit, and shows late', async () => {
+  const van = await addRun(INBOUND);
+  await sweepBy('15:14');
+  expect(await van.alerts()).toEqual([]);
+  await sweepBy('15:15');
+  const { admin } = van.academy;
+  expect(await admin.call(listAlerts)).toMatchObject([
+    {
+      kind: 'run_not_started',
+      tripId: null,
+      vanId: van.vehicle.id,
+      chaperonePhone: van.chaperone.phone,
+    },
+  ]);
+  expect((await admin.call(getToday)).runs).toMatchObject([{ minutesLate: 9 }]);
+  expect(await (await van.academy.addVan()).chaperone.call(listAlerts)).toEqual([]);
+
+  await van.chaperone.call(startTrip, { body: { localId: randomUUID(), routeId: van.route.id } });
+  await sweepAfter(SWEEP_INTERVAL);
+  expect(await van.alerts()).toEqual([]);
+});
+
+test('a late run’s alert comes after midnight too, and expires', async () => {
+  const visits = VISITS.map((visit) => ({ ...visit, plannedTime: '23:55' }));
+  const van = await addRun(INBOUND, { departureTime: '23:50', visits });
+  startNextDay();
+  await sweepBy('00:05');
+  expect(await van.alerts()).toEqual(['run_not_started: 김민준 이서연']);
+  await sweepBy('02:00');
+  expect(await van.alerts()).toEqual([]);
+});
+
+test('nobody is missed whose weekdays are a guess, or whose route awaits confirming', async () => {
+  const guessedDays = await addRun(INBOUND);
+  await guessedDays.stateWeekdays(false);
+  const vans = [guessedDays, await addRun(INBOUND, { ridersConfirmed: false })];
+  await sweepBy('15:30');
+  for (const van of vans) {
+    expect(await van.alerts()).toEqual([]);
+    await van.tap('boarding', [van.students[0]]);
+    await van.tap('arrival', [van.students[0]]);
+    await van.checkVan();
+  }
+  await sweepBy('15:40');
+  for (const van of vans) expect(await van.alerts()).toEqual([]);
+});

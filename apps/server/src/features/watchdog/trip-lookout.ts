@@ -1,0 +1,141 @@
+import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { causesOfTrip } from '@pickup/core/watchdog/causes';
+import type { Db } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+import { uncheckedTripIds } from '../runs/index.ts';
+import { loadPastTaps } from '../tracking/index.ts';
+import { extendPaths } from './trip-paths.ts';
+import { loadLandmarks, loadVisits } from './trip-plans.ts';
+import { glanceAtTrips, loadTripRecords, type Glance, type TripRecord } from './trip-records.ts';
+import { stepsFor, unstudied, type TripUnderWatch } from './watched-trips.ts';
+
+/** For the rare edit that no stamp shows, such as a child's ride changed while they are aboard. */
+const PLAN_KEPT_FOR = 15 * MINUTE;
+/** After a restart every route must be learned again, and alerts must not wait for all of that. */
+const STUDY_TIME = 3 * SECOND;
+
+interface Memory {
+  trip: TripUnderWatch;
+  glance?: Glance;
+  plannedAt?: number;
+  knowsPace?: boolean;
+  knowsPlaces?: boolean;
+  /** When its first alert falls due. It is dropped whenever anything is learned of the trip. */
+  dueAt?: number;
+}
+
+/**
+ * Remembers each trip from sweep to sweep, so that only what has changed is read and worked out.
+ * It only points out trips: they are judged afresh before any alert changes.
+ */
+export function tripLookout(
+  services: Pick<Services, 'database' | 'keyring' | 'log'>,
+): (now: Date) => Promise<TripRecord[]> {
+  const { acrossAcademies, withAcademy } = services.database;
+  const memories = new Map<string, Memory>();
+
+  function remember(record: TripRecord): void {
+    const memory = memories.get(record.id) ?? { trip: unstudied(record) };
+    const known = memory.trip;
+    const isNewcomer = ({ id }: { id: string }): boolean =>
+      !known.aboard.some((child) => child.id === id) &&
+      !known.visits.some(({ gettingOff }) => gettingOff.includes(id));
+    const hasNewcomer = known.visits.length > 0 && record.aboard.some(isNewcomer);
+    const plannedAt =
+      hasNewcomer || known.planStamp !== record.planStamp ? undefined : memory.plannedAt;
+    memories.set(record.id, {
+      ...memory,
+      trip: { ...known, ...record },
+      plannedAt,
+      dueAt: undefined,
+    });
+  }
+
+  async function catchUp(now: Date): Promise<void> {
+    const glances = await glanceAtTrips(acrossAcademies, now);
+    const idsOf = (wanted: (glance: Glance) => boolean): string[] =>
+      glances.filter(wanted).map(({ id }) => id);
+    const changedIds = idsOf(({ id, digest }) => memories.get(id)?.glance?.digest !== digest);
+    const endedIds = idsOf(({ hasEnded }) => hasEnded);
+    (await loadTripRecords(acrossAcademies, changedIds)).forEach(remember);
+    const unchecked = await uncheckedTripIds(acrossAcademies, endedIds, now);
+
+    const glanceOf = new Map(glances.map((glance) => [glance.id, glance]));
+    const moved: TripUnderWatch[] = [];
+    for (const [id, memory] of memories) {
+      const { trip } = memory;
+      const glance = glanceOf.get(id);
+      if (!glance) {
+        memories.delete(id);
+        continue;
+      }
+      const hasMoved = glance.pointCount !== (memory.glance?.pointCount ?? 0) && !glance.hasEnded;
+      if (hasMoved) moved.push(trip);
+      if (hasMoved || trip.awaitsEmptyCheck !== unchecked.has(id)) memory.dueAt = undefined;
+      trip.awaitsEmptyCheck = unchecked.has(id);
+      memory.glance = glance;
+    }
+    await extendPaths(acrossAcademies, services, moved);
+  }
+
+  async function readPlan(db: Db, memory: Memory, now: Date): Promise<void> {
+    const { trip } = memory;
+    [trip.visits, trip.pastTaps] = await Promise.all([
+      loadVisits(db, trip, now),
+      memory.knowsPace ? trip.pastTaps : loadPastTaps(db, trip.routeIds),
+    ]);
+    memory.plannedAt = millisOf(now);
+    memory.knowsPace = true;
+  }
+
+  async function readPlaces(db: Db, memory: Memory): Promise<void> {
+    memory.trip.landmarks = await loadLandmarks(db, services, memory.trip);
+    memory.knowsPlaces = true;
+  }
+
+  /** Plans before places, and the vans that have been silent longest first. */
+  async function study(now: Date): Promise<void> {
+    const stopAt = performance.now() + STUDY_TIME;
+    const carrying = [...memories.values()].filter(({ trip }) => trip.aboard.length > 0);
+
+    async function readEach(wanted: Memory[], read: typeof readPlan): Promise<void> {
+      wanted.sort((a, b) => millisOf(a.trip.lastTapAt) - millisOf(b.trip.lastTapAt));
+      for (const memory of wanted) {
+        if (performance.now() > stopAt) return;
+        const { id: tripId, academyId } = memory.trip;
+        await withAcademy(academyId, (db) => read(db, memory, now)).catch((err: unknown) =>
+          services.log.error({ err, tripId }, 'the watchdog could not read a plan'),
+        );
+        memory.dueAt = undefined;
+      }
+    }
+
+    const lacksPlan = ({ plannedAt = 0 }: Memory): boolean =>
+      Math.abs(millisOf(now) - plannedAt) > PLAN_KEPT_FOR;
+    const lacksPlaces = ({ knowsPlaces, trip }: Memory): boolean =>
+      !knowsPlaces && trip.visits.length > 0 && trip.path.length > 0;
+    await readEach(carrying.filter(lacksPlan), readPlan);
+    await readEach(carrying.filter(lacksPlaces), readPlaces);
+  }
+
+  function needsAttention(memory: Memory, now: Date): boolean {
+    const { trip } = memory;
+    try {
+      if (trip.openAlerts.length > 0) return stepsFor(trip, now).length > 0;
+      memory.dueAt ??= Math.min(...causesOfTrip(trip, now.getTime()).map(({ dueAt }) => dueAt));
+      return memory.dueAt <= now.getTime();
+    } catch {
+      // The sweep judges it again and reports the fault, while the other academies go ahead.
+      return true;
+    }
+  }
+
+  return async (now) => {
+    await catchUp(now);
+    await study(now);
+    const due = [...memories.values()].filter((memory) => needsAttention(memory, now));
+    // If a fresh look finds nothing to do, it was this memory that was out of date.
+    for (const { trip } of due) memories.delete(trip.id);
+    return due.map(({ trip }) => trip);
+  };
+}

@@ -1,0 +1,63 @@
+import { getRunWatch } from '@pickup/core/contract/alerts';
+import { landmarksOf, type Landmark } from '@pickup/core/forecast/landmarks';
+import { watchedVisits, type WatchedVisit } from '@pickup/core/watchdog/visits';
+import { sql } from 'kysely';
+import { requireRoute } from '../../access/route-reach.ts';
+import type { Db } from '../../db/database.ts';
+import type { Api } from '../../http/api.ts';
+import { loadBoardsById } from '../runs/index.ts';
+import { learnFromPaths, loadPastTaps } from '../tracking/index.ts';
+import { loadAlertTimes } from './alert-times.ts';
+import type { PathOpener } from './trip-paths.ts';
+import type { TripRecord } from './trip-records.ts';
+
+/** When the class that each route brings begins. */
+async function loadClassStarts(db: Db, routeIds: readonly string[]): Promise<Map<string, string>> {
+  const rows = await db
+    .selectFrom('route')
+    .innerJoin('class', 'class.id', 'bringsClassId')
+    .select(['route.id', 'startTime'])
+    .where(sql<boolean>`route.id = any(${routeIds})`)
+    .execute();
+  return new Map(rows.map(({ id, startTime }) => [id, startTime]));
+}
+
+export async function loadVisits(
+  db: Db,
+  { routeIds, day }: TripRecord,
+  now: Date,
+): Promise<WatchedVisit[]> {
+  const [boards, classStarts] = await Promise.all([
+    loadBoardsById(db, routeIds, day, now),
+    loadClassStarts(db, routeIds),
+  ]);
+  return boards.flatMap((board) => watchedVisits(board, classStarts.get(board.route.id)));
+}
+
+/** Where a trip's stops are. Positions that will not open leave the van watched by its taps. */
+export async function loadLandmarks(
+  db: Db,
+  services: PathOpener,
+  { id: tripId, routeIds }: TripRecord,
+): Promise<Map<string, Landmark>> {
+  try {
+    return landmarksOf(await learnFromPaths(db, services, routeIds));
+  } catch (err) {
+    services.log.error({ err, tripId }, 'the watchdog could not learn where the stops are');
+    return new Map();
+  }
+}
+
+export function serveRunWatch(api: Api): void {
+  api.serve(getRunWatch, ({ params: { id }, caller, today, inAcademy }) =>
+    inAcademy(async (db) => {
+      const [, times, classStarts, pastTaps] = await Promise.all([
+        requireRoute(db, caller, today, id),
+        loadAlertTimes(db),
+        loadClassStarts(db, [id]),
+        loadPastTaps(db, [id]),
+      ]);
+      return { times, classStart: classStarts.get(id) ?? null, pastTaps };
+    }),
+  );
+}

@@ -1,0 +1,69 @@
+import { DEFAULT_ALERT_TIMES, type RunWatch } from '../contract/alerts.ts';
+import type { Board } from '../contract/board.ts';
+import { isAboard } from '../runs/standing.ts';
+import { isActive } from '../runs/trip-rules.ts';
+import { millisOf, type Moment } from '../seoul-time.ts';
+import { firstCauseFor, situationOf, type Situation } from './child-aboard.ts';
+import { hasPickUp, visitsToMake } from './foresight.ts';
+import { watchedVisits } from './visits.ts';
+import { LONGEST_WAIT, type Wait } from './waiting.ts';
+import type { WatchedTap, WatchedTrip } from './watched-trip.ts';
+
+/** What a phone knows beyond the board: the answer of `getRunWatch`, if it has had one. */
+export interface OwnKnowledge extends Partial<RunWatch> {
+  /** When the crew last said that it is with the children. */
+  seenAt?: Moment | null;
+}
+
+function tripOf(board: Board, known: OwnKnowledge): WatchedTrip {
+  const { times = DEFAULT_ALERT_TIMES, pastTaps = [], classStart = null, seenAt = null } = known;
+  const taps = board.students
+    .flatMap(({ id, statusEvent }): WatchedTap | [] => {
+      if (!statusEvent) return [];
+      const { type, place, occurredAt } = statusEvent;
+      return { studentId: id, type, place, at: millisOf(occurredAt) };
+    })
+    .sort((a, b) => a.at - b.at);
+  const trip = board.trip && isActive(board.trip) ? board.trip : null;
+  return {
+    times,
+    departureTime: board.departureTime,
+    startedAt: trip?.startedAt ?? taps[0]?.at ?? 0,
+    departedAt: trip?.departedAt ?? null,
+    endedAt: null,
+    lastTapAt: taps.at(-1)?.at ?? 0,
+    taps,
+    aboard: board.students.filter(isAboard).map(({ id, statusEvent }) => ({
+      id,
+      boardedAt: statusEvent?.occurredAt ?? 0,
+      seenAt,
+      boardedElsewhereAt: null,
+    })),
+    visits: watchedVisits(board, classStart),
+    pastTaps,
+    landmarks: new Map(),
+    path: [],
+    awaitsEmptyCheck: false,
+    openAlerts: [],
+  };
+}
+
+/** An alarm that is set beforehand cannot see the van waiting, so it allows for a wait. */
+function possibleWait({ trip, progress, quietSince, nextTapDue }: Situation): Wait | null {
+  const visit = visitsToMake(trip, progress).find(
+    (it) => it.place === 'stop' && hasPickUp(trip, it),
+  );
+  return visit ? { visit, until: (nextTapDue ?? quietSince) + LONGEST_WAIT } : null;
+}
+
+/**
+ * When the crew's phone should ring by itself, by the server's rules as far as they need no
+ * position; null while nobody is aboard. Give it the board with the unsent taps applied.
+ */
+export function ownAlarmAt(board: Board, known: OwnKnowledge = {}): number | null {
+  const trip = tripOf(board, known);
+  if (trip.aboard.length === 0) return null;
+  const seen = situationOf(trip);
+  const situation = { ...seen, wait: possibleWait(seen) };
+  return Math.min(...trip.aboard.map((child) => firstCauseFor(situation, child).dueAt));
+}
