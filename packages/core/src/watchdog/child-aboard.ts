@@ -75,7 +75,12 @@ function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
 
   return [
     { kind: 'left_at_academy', minutes: times.leftAtAcademy, from: arrival?.at },
-    { kind: 'passed_stop', minutes: times.passedStop, from: visit && passedAt(trip, ride, visit) },
+    {
+      kind: 'passed_stop',
+      minutes: times.passedStop,
+      from: visit && passedAt(trip, ride, visit),
+      excusedUntil: waitsUntil,
+    },
     {
       kind: 'standing_still',
       minutes: times.standingStill,

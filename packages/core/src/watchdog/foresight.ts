@@ -9,7 +9,7 @@ import type { WatchedTap, WatchedTrip } from './watched-trip.ts';
 const LONGEST_WAIT_FOR_THE_CLOCK = 30 * MINUTE;
 
 /** A crew with its hands full taps this long after the van has moved on. */
-export const LATEST_TAP = MINUTE;
+const LATEST_TAP = MINUTE;
 
 /** The van was at this visit then, as a tap shows. */
 export interface Presence {
@@ -51,6 +51,17 @@ export function foresee(
   const isNear =
     plannedAt && plannedAt >= latest && plannedAt - latest <= LONGEST_WAIT_FOR_THE_CLOCK;
   return isNear ? plannedAt : null;
+}
+
+/** The soonest that the van could be at a visit: in half the time foreseen, after a late tap. */
+export function earliestAt(
+  trip: WatchedTrip,
+  progress: readonly Presence[],
+  visit: WatchedVisit,
+): number {
+  const last = progress.at(-1);
+  if (!last || last.visit === visit) return 0;
+  return (last.at + (foresee(trip, progress, visit) ?? last.at)) / 2 - LATEST_TAP;
 }
 
 const visitOf = ({ visits }: WatchedTrip, tap: WatchedTap): WatchedVisit | undefined =>

@@ -10,7 +10,7 @@ import {
   trackOf,
 } from '../forecast/track.ts';
 import { SECOND } from '../seoul-time.ts';
-import { foresee, hasDropOff, LATEST_TAP, visitsToMake, type Presence } from './foresight.ts';
+import { earliestAt, foresee, hasDropOff, visitsToMake, type Presence } from './foresight.ts';
 import type { MeasuredFix } from './standstill.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';
 import type { WatchedTrip } from './watched-trip.ts';
@@ -53,17 +53,15 @@ function byPosition(
   progress: readonly Presence[],
   visit: WatchedVisit,
 ): number | null {
-  const last = progress.at(-1);
   const place = trip.landmarks.get(visit.key) ?? placeOfTap(trip, progress, visit);
-  if (!last || !place) return null;
+  if (progress.length === 0 || !place) return null;
   // A road may lead past a stop long before that stop's turn.
   const before = visitsToMake(trip, progress).filter((other) => comesBefore(other, visit));
   if (before.some((other) => hasDropOff(trip, other))) return null;
   const due = foresee(trip, progress, visit);
   if (due === null && (visit.guessed || before.length > 0)) return null;
 
-  const halfway = (last.at + (due ?? last.at)) / 2;
-  const left = leftAt(trip.path, place, halfway - LATEST_TAP);
+  const left = leftAt(trip.path, place, earliestAt(trip, progress, visit));
   return left && left - LANDMARK_LAG;
 }
 

@@ -1,7 +1,7 @@
 import type { Board, Rider } from '../contract/board.ts';
 import type { Place } from '../contract/trips.ts';
 import { momentOfRun, statedTimeOf } from '../runs/lateness.ts';
-import { RETURN, routeLine } from '../runs/route-line.ts';
+import { RETURN, routeLine, type LineVisit } from '../runs/route-line.ts';
 import { isAwaited } from '../runs/standing.ts';
 import { MINUTE } from '../seoul-time.ts';
 
@@ -26,9 +26,20 @@ const LONGEST_WAY_BACK = 40 * MINUTE;
 
 const idsOf = (riders: readonly Rider[]): string[] => riders.map(({ id }) => id);
 
+/** Children who have no stop are listed together, but each gets on or off at a place of their own. */
+function placesOf(visit: LineVisit): LineVisit[] {
+  const { place, stopName, gettingOff, gettingOn } = visit;
+  if (place === 'academy' || stopName) return [visit];
+  return [
+    ...gettingOff.map((rider) => ({ ...visit, key: rider.id, gettingOff: [rider], gettingOn: [] })),
+    ...gettingOn.map((rider) => ({ ...visit, key: rider.id, gettingOff: [], gettingOn: [rider] })),
+  ];
+}
+
 /** A van is due back at the academy by `classStart`, when the class that it brings begins. */
 export function watchedVisits(run: Board, classStart: string | null = null): WatchedVisit[] {
-  const visits = routeLine(run, run.students).map((visit, index) => {
+  const line = routeLine(run, run.students).flatMap(placesOf);
+  const visits = line.map((visit, index) => {
     const time = statedTimeOf(visit, run);
     return {
       routeId: run.route.id,

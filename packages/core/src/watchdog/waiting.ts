@@ -1,6 +1,6 @@
-import { metresBetween } from '../geo.ts';
+import { LONGEST_SILENCE, metresBetween } from '../geo.ts';
 import { MINUTE } from '../seoul-time.ts';
-import { hasPickUp, LATEST_TAP, visitsToMake, type Presence } from './foresight.ts';
+import { earliestAt, hasPickUp, visitsToMake, type Presence } from './foresight.ts';
 import { lastStandstill } from './standstill.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';
 import type { WatchedTrip } from './watched-trip.ts';
@@ -12,8 +12,6 @@ export const LONGEST_WAIT = 16 * MINUTE;
 const SHORTEST_WAIT = 2 * MINUTE;
 /** Long enough to find the wait again while the van drives off and the tap is still to come. */
 const LOOK_BACK = 6 * MINUTE;
-/** Metres. A van waits where it can park, and late taps teach a place further down the road. */
-const AT_THE_STOP = 250;
 
 export interface Wait {
   visit: WatchedVisit;
@@ -33,8 +31,10 @@ export function waitAtPickUp(trip: WatchedTrip, progress: readonly Presence[]): 
     !toMake.some((other) => other !== progress.at(-1)?.visit && comesBefore(other, visit));
   const visit = pickUps.find((pickUp) => {
     const place = trip.landmarks.get(pickUp.key) ?? placeOfTap(trip, progress, pickUp);
-    return place ? metresBetween(place, still.spot) <= AT_THE_STOP : mayBeNext(pickUp);
+    if (place) return metresBetween(place, still.spot) <= place.radius;
+    return mayBeNext(pickUp) && still.from >= earliestAt(trip, progress, pickUp);
   });
   if (!visit) return null;
-  return { visit, until: Math.min(still.from + LONGEST_WAIT, still.until + LATEST_TAP) };
+  // A few fixes may jump or go missing, and the tap may come after the van has driven off.
+  return { visit, until: Math.min(still.from + LONGEST_WAIT, still.until + LONGEST_SILENCE) };
 }

@@ -1,4 +1,4 @@
-import type { Landmark } from '../forecast/landmarks.ts';
+import { landmarkAt, type Landmark } from '../forecast/landmarks.ts';
 import { metresBetween } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
 import { millisOf } from '../seoul-time.ts';
@@ -38,5 +38,5 @@ export function placeOfTap(
   const fix = steadyFixes(path).findLast(
     ({ recordedAt }) => Math.abs(millisOf(recordedAt) - tap.at) <= POINT_INTERVAL,
   );
-  return fix ? { lat: fix.lat, lng: fix.lng, heading: null } : null;
+  return fix ? landmarkAt(fix) : null;
 }

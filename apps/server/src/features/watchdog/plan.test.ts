@@ -107,6 +107,14 @@ test('a guessed order and its times raise nothing, so silence is all that counts
   expect(await van.alerts()).toEqual(['no_tap: 김민준']);
 });
 
+test('children who have no stop are not due off together', async () => {
+  const van = await addRun([goingHome('김민준', ''), goingHome('이서연', '')]);
+  await van.tapAt('15:00', 'boarding', van.students);
+  await van.tapAt('15:05', 'alighting', [van.students[0]]);
+  await sweepBy('15:20');
+  expect(await van.alerts()).toEqual([]);
+});
+
 test('three trips with no positions teach the server and the phone when a child is due', async () => {
   const van = await addRun(HOMEWARD, GUESSED);
   const [minjun, seoyeon] = van.students;
