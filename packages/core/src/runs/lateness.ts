@@ -15,7 +15,8 @@ export function momentOfRun({ day, departureTime }: RunPlan, time: string): numb
   return millisOf(seoulMoment(afterMidnight ? addDays(day, 1) : day, time));
 }
 
-const statedDepartureOf = ({ departureTime }: RunPlan): string | null => departureTime;
+const statedDepartureOf = ({ route, departureTime }: RunPlan): string | null =>
+  route.departureStated ? departureTime : null;
 
 /** A visit's time, unless that is a guess. */
 export function statedTimeOf(

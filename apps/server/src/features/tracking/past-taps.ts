@@ -10,6 +10,7 @@ import { departureOn } from '@pickup/core/timetable/times';
 import { earliestDeparture } from '@pickup/core/watchdog/foresight';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { withCounterparts } from '../timetable/index.ts';
 
 type Tap = Pick<
   ChildEvent,
@@ -52,10 +53,11 @@ export async function loadPastTaps(db: Db, routeIds: readonly string[]): Promise
       ) as taps
     from trip join route on route.id = route_id
     where trip.id = any(array(
-      select past.id from unnest(${routeIds}::uuid[]) as wanted (id), lateral (
+      select past.id from (${withCounterparts(routeIds)}) as wanted, lateral (
         select trip.id from trip_run join trip on trip.id = trip_id
         where trip_run.route_id = wanted.id and ended_at is not null and not void
         order by joined_at desc limit ${TRIPS_TO_LEARN_FROM}) past))
+      and (retimed_after is null or day > retimed_after)
     order by ended_at desc limit ${TRIPS_TO_LEARN_FROM}`.execute(db);
   return rows.map(stopTimesOf);
 }

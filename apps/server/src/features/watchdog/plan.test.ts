@@ -3,8 +3,10 @@ import { getRunWatch, listAlerts } from '@pickup/core/contract/alerts';
 import { updateRoute, type RouteChange } from '@pickup/core/contract/routes';
 import { confirmEmptyVan } from '@pickup/core/contract/safety';
 import { withdrawEvent } from '@pickup/core/contract/sends';
+import { updateStop } from '@pickup/core/contract/stops';
 import { getToday } from '@pickup/core/contract/today';
-import { startTrip } from '@pickup/core/contract/trips';
+import { startTrip, uploadPoints } from '@pickup/core/contract/trips';
+import { offsetBy } from '@pickup/core/geo';
 import { DAY, MINUTE, SECOND, seoulDay, seoulMoment } from '@pickup/core/seoul-time';
 import { ownAlarmAt } from '@pickup/core/watchdog/own-alarm';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -105,6 +107,25 @@ test('a guessed order and its times raise nothing, so silence is all that counts
   expect(await van.alerts()).toEqual([]);
   await sweepBy('15:36');
   expect(await van.alerts()).toEqual(['no_tap: 김민준']);
+});
+
+test('a van that drives past a pinned stop is raised with no tap at all', async () => {
+  const van = await addRun([goingHome('김민준', '공원')]);
+  const northBy = (metres: number) => offsetBy({ lat: 37.5, lng: 127 }, metres, 0);
+  const [notice] = await van.tapAt('15:00', 'boarding', van.students);
+  const { stopId: id } = (await van.board()).visits[0]!;
+  await van.academy.admin.call(updateStop, { params: { id }, body: { pin: northBy(1500) } });
+
+  for (let minute = 0.5; minute <= 7; minute += 0.5) {
+    await sweepAfter(30 * SECOND);
+    expect(await van.alerts()).toEqual(minute > 6 ? ['passed_stop: 김민준'] : []);
+    const sentAt = clock.now().toISOString();
+    const points = [{ ...northBy(300 * minute), recordedAt: sentAt }];
+    await van.chaperone.call(uploadPoints, {
+      params: { id: notice!.tripId! },
+      body: { sentAt, points },
+    });
+  }
 });
 
 test('children who have no stop are not due off together', async () => {
@@ -214,6 +235,18 @@ test('a late run’s alert comes after midnight too, and expires', async () => {
   expect(await van.alerts()).toEqual(['run_not_started: 김민준 이서연']);
   await sweepBy('02:00');
   expect(await van.alerts()).toEqual([]);
+});
+
+test('a departure time that an import only estimated makes no run late', async () => {
+  const van = await addRun(HOMEWARD, GUESSED);
+  await server.db
+    .updateTable('route')
+    .set({ departureStated: false })
+    .where('id', '=', van.route.id)
+    .execute();
+  await sweepBy('15:40');
+  expect(await van.alerts()).toEqual([]);
+  expect((await van.academy.admin.call(getToday)).runs).toMatchObject([{ minutesLate: null }]);
 });
 
 test('nobody is missed whose weekdays are a guess, or whose route awaits confirming', async () => {

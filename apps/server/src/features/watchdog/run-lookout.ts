@@ -48,7 +48,7 @@ async function glanceAtRuns(acrossAcademies: Db, now: Date): Promise<RunGlance[]
           (select min(planned_time) from visit where route_id = route.id)
         )::time) at time zone 'Asia/Seoul' as leaves_at offset 0) departure
       where active and riders_confirmed and deleted_at is null
-        and leaves_at between ${unstartedSince} and ${now}
+        and (last_day is null or day <= last_day) and leaves_at between ${unstartedSince} and ${now}
         and (
           select true from trip_run join trip on trip.id = trip_id
           where trip_run.route_id = route.id and joined_at > leaves_at - interval '1 day'

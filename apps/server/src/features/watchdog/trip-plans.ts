@@ -1,11 +1,12 @@
 import { getRunWatch } from '@pickup/core/contract/alerts';
-import { landmarksOf, type Landmark } from '@pickup/core/forecast/landmarks';
+import { landmarkAt, landmarksOf, type Landmark } from '@pickup/core/forecast/landmarks';
 import { watchedVisits, type WatchedVisit } from '@pickup/core/watchdog/visits';
 import { sql } from 'kysely';
 import { requireRoute } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { loadBoardsById } from '../runs/index.ts';
+import { pinnedPositions } from '../timetable/index.ts';
 import { learnFromPaths, loadPastTaps } from '../tracking/index.ts';
 import { loadAlertTimes } from './alert-times.ts';
 import type { PathOpener } from './trip-paths.ts';
@@ -34,14 +35,33 @@ export async function loadVisits(
   return boards.flatMap((board) => watchedVisits(board, classStarts.get(board.route.id)));
 }
 
-/** Where a trip's stops are. Positions that will not open leave the van watched by its taps. */
+/**
+ * Where a trip's stops are pinned, or else were learned to be. Positions that will not open leave
+ * the van watched by its taps.
+ */
 export async function loadLandmarks(
   db: Db,
   services: PathOpener,
   { id: tripId, routeIds }: TripRecord,
 ): Promise<Map<string, Landmark>> {
   try {
-    return landmarksOf(await learnFromPaths(db, services, routeIds));
+    const [learned, visits] = await Promise.all([
+      learnFromPaths(db, services, routeIds),
+      db
+        .selectFrom('visit')
+        .select(['id', 'stopId'])
+        .where(sql<boolean>`route_id = any(${routeIds})`)
+        .execute(),
+    ]);
+    const stopIds = visits.map(({ stopId }) => stopId);
+    const pins = await pinnedPositions(db, services.keyring, stopIds);
+    const landmarks = landmarksOf(learned);
+    for (const { id, stopId } of visits) {
+      const pin = pins.get(stopId);
+      if (pin)
+        landmarks.set(id, { ...landmarkAt(pin), heading: landmarks.get(id)?.heading ?? null });
+    }
+    return landmarks;
   } catch (err) {
     services.log.error({ err, tripId }, 'the watchdog could not learn where the stops are');
     return new Map();
