@@ -7,9 +7,10 @@ import { millisOf, seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import { html, type TemplateResult } from 'lit-html';
 
 const NO_TIME: Record<NoEstimate | Unseen, [what: string, why: string]> = {
-  learning: ['도착 시각은 아직 알 수 없습니다', '운행 기록이 몇 차례 쌓이면 알려 드립니다.'],
+  learning: ['도착 시각은 아직 알 수 없습니다', '운행 기록이 생기면 알려 드립니다.'],
   stale: ['차량 위치가 들어오지 않습니다', '위치를 다시 받으면 도착 시각을 알려 드립니다.'],
   off_course: ['도착 시각을 예상하기 어렵습니다', '평소와 다른 길이나 순서로 운행하고 있습니다.'],
+  passed: ['차량이 내릴 곳을 지났습니다', '아직 하차 기록이 없습니다. 학원에 전화해 주세요.'],
   no_fix_yet: ['차량 위치를 기다리고 있습니다', '위치를 받으면 이 화면에 바로 보여 드립니다.'],
   not_recorded: ['위치를 기록하지 않는 운행입니다', '승하차 시각은 이 화면에서 볼 수 있습니다.'],
   too_long: [

@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { Instant } from './fields.ts';
 
 /**
- * `learning`: too few past trips show this stop. `stale`: the van's last fix is old, or missing.
- * `off_course`: past trips never came this way to the stop, as when the van has gone by it.
+ * `learning`: no past trip and no stated time tell of this stop. `stale`: the van's last fix is old,
+ * or missing. `off_course`: past trips never came this way to the stop. `passed`: the van has gone by
+ * it, and the child has not got on or off.
  */
-export const NoEstimate = z.enum(['learning', 'stale', 'off_course']);
+export const NoEstimate = z.enum(['learning', 'stale', 'off_course', 'passed']);
 export type NoEstimate = z.infer<typeof NoEstimate>;
 
 /** When the van should reach a stop, or why that cannot be said. */

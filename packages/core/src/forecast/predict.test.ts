@@ -48,11 +48,12 @@ test('a trip like the past ones is predicted to within 30 s all along', () => {
   }
 });
 
-test('it takes three trips to learn a stop', () => {
+test('one trip is enough to learn a stop, and its time errs on the early side', () => {
   const today = simulateTrip(LINE, START);
   expect(ask([], today, 60, 'c').state).toBe('learning');
-  expect(ask(daily(LINE, 2), today, 60, 'c').state).toBe('learning');
-  expect(ask(daily(LINE, 3), today, 60, 'c').state).toBe('expected');
+  const afterOne = ask(daily(LINE, 1), today, 60, 'c');
+  expect(afterOne.error).toBeLessThan(120);
+  expect(afterOne.toGo).toBeLessThan(ask(daily(LINE), today, 60, 'c').toGo);
   expect(ask(daily(LINE), today, 60, 'a new stop').state).toBe('learning');
 });
 
@@ -63,13 +64,18 @@ test('a stale fix gives no time', () => {
   expect(ask(daily(LINE), silentAfterAMinute, 170, 'c').state).toBe('stale');
 });
 
-test('a van on an unknown road, going the wrong way or past the stop gives no time', () => {
+test('a van on an unknown road or going the wrong way gives no time', () => {
   const astray = simulateTrip([at('academy', 0), at('c', 0, 4000)], START);
   const backwards = simulateTrip([{ east: 4000, north: 0 }, at('academy', 0)], START);
   expect(ask(daily(LINE), astray, 180, 'c').state).toBe('off_course');
   expect(ask(daily(LINE), backwards, 180, 'c').state).toBe('off_course');
-  const goneBy = simulateTrip(without(LINE, 'a'), START);
-  expect(ask(daily(LINE), goneBy, 330, 'a').state).toBe('off_course');
+});
+
+test('a van has passed a stop that it drove by, and not one that it never came near', () => {
+  const straightOn = simulateTrip(without(LINE, 'a'), START);
+  expect(ask(daily(LINE), straightOn, 330, 'a').state).toBe('passed');
+  const upASideRoad = LINE.with(1, at('a', 1500, 1500));
+  expect(ask(daily(upASideRoad), straightOn, 540, 'a').state).toBe('off_course');
 });
 
 test('a van that passes a stop on its way out is still a long way from it, with no tap to say so', () => {

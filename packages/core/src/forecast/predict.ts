@@ -12,6 +12,7 @@ import {
 import { matchMoment, type Match } from './match.ts';
 import { meanBetween } from './statistics.ts';
 import {
+  cameWithin,
   clamp,
   departureOf,
   distance,
@@ -22,10 +23,13 @@ import {
   type Track,
 } from './track.ts';
 
+/** A way is a usual one if this many past trips took it, or all of them where there are fewer. */
 export const FEWEST_TRIPS = 3;
 
 /** The quicker trips, bar the freaks: a guardian had better wait for the van than the van for them. */
 const QUANTILES = [0.1, 0.5] as const;
+/** One trip cannot show how much quicker another may be, so this share is taken off its times. */
+const LONE_TRIP_MARGIN = 0.08;
 /** Today's pace is judged as if so many seconds at the usual pace had gone before it. */
 const PACE_INERTIA = 1800;
 /** Seconds by which a tap and the van's position can disagree about when it was at a stop. */
@@ -127,15 +131,21 @@ export function predictArrivals(
 
   function estimate(stop: string): ArrivalEstimate {
     const known = route.trips.filter(({ visits }) => visits.get(stop)?.tapped);
-    if (known.length < FEWEST_TRIPS) return { state: 'learning' };
+    const place = route.stops.get(stop)?.place;
+    if (!place) return { state: 'learning' };
     if (!fresh) return { state: 'stale' };
     const samples = precedents.flatMap((from) => {
       const visit = from.trip.visits.get(stop);
       return visit ? { value: timeToGo(route, today, from, visit.t), weight: from.weight } : [];
     });
+    if (samples.length < clamp(known.length, 1, FEWEST_TRIPS)) return { state: 'off_course' };
     const seconds = meanBetween(samples, ...QUANTILES);
-    if (samples.length < FEWEST_TRIPS || seconds < -LEEWAY) return { state: 'off_course' };
-    const at = Math.max(millisOf(now), fixedAt + seconds * SECOND);
+    if (seconds < -LEEWAY) {
+      // A van that never came near may only be taking its stops in another order.
+      return { state: cameWithin(track, 2 * SAME_PLACE, place) ? 'passed' : 'off_course' };
+    }
+    const margin = LONE_TRIP_MARGIN / samples.length ** 2;
+    const at = Math.max(millisOf(now), fixedAt + (1 - margin) * seconds * SECOND);
     return { state: 'expected', at: new Date(at).toISOString() };
   }
 

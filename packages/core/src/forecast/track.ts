@@ -107,3 +107,20 @@ export function departureOf(track: Track): number | null {
   }
   return null;
 }
+
+/** The moment at which a van left the place where its trip began; null while it is still there. */
+export function setOutAt(path: readonly Fix[]): number | null {
+  if (!path[0]) return null;
+  const track = trackOf(path, path[0]);
+  const departure = departureOf(track);
+  return departure === null ? null : track.startedAt + departure * SECOND;
+}
+
+/** Whether the van has been within so many metres of a spot. */
+export function cameWithin(track: Track, metres: number, spot: Spot): boolean {
+  for (let index = 1; index < track.length; index++) {
+    const nearest = nearestBetween(fixOf(track, index - 1), fixOf(track, index), spot);
+    if (distance(nearest, spot) <= metres) return true;
+  }
+  return false;
+}

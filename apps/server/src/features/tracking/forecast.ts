@@ -1,9 +1,12 @@
+import { estimateByTimetable } from '@pickup/core/forecast/by-timetable';
 import { predictArrivals } from '@pickup/core/forecast/predict';
 import { stopsAhead } from '@pickup/core/forecast/stops';
+import { setOutAt } from '@pickup/core/forecast/track';
 import type { ArrivalEstimate } from '@pickup/core/contract/arrival-estimate';
 import type { Rider } from '@pickup/core/contract/board';
 import type { Trip } from '@pickup/core/contract/trips';
 import { offsetBy, withoutSpikes, type Fix, type Position } from '@pickup/core/geo';
+import { seoulDay } from '@pickup/core/seoul-time';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { loadBoardsById } from '../runs/index.ts';
@@ -16,6 +19,8 @@ export interface NextStop {
 
 export interface Forecast {
   lastFix: Fix | undefined;
+  /** The van has been seen to leave the place where its trip began. */
+  underWay: boolean;
   /** By student, for each child who is aboard or still expected. */
   nextStops: Map<string, NextStop>;
 }
@@ -40,13 +45,24 @@ export async function forecast(
     learnFromPaths(db, services, trip.routeIds),
     readCourse(db, services, trip.id),
   ]);
+  const now = services.now();
   const plans = riders.map((child) => ({ child, stops: stopsAhead(child) }));
   const ahead = new Set(plans.flatMap(({ stops }) => stops));
-  const estimates = predictArrivals(learned, course, ahead, services.now());
+  const estimates = predictArrivals(learned, course, ahead, now);
+
+  const isUnlearned = (stop: string | null): boolean =>
+    stop !== null && estimates.get(stop)?.state === 'learning';
+  if (riders.some(({ visitId }) => isUnlearned(visitId))) {
+    for (const run of await loadBoardsById(db, trip.routeIds, seoulDay(now), now)) {
+      for (const [visitId, estimate] of estimateByTimetable(run, course, now)) {
+        if (isUnlearned(visitId)) estimates.set(visitId, estimate);
+      }
+    }
+  }
 
   function describe(stop: string): NextStop {
     const estimate = estimates.get(stop) ?? { state: 'learning' };
-    const spot = estimate.state !== 'learning' && learned.stops.get(stop)?.place;
+    const spot = learned.stops.get(stop)?.place;
     return { estimate, place: spot ? offsetBy(learned.origin, spot.y, spot.x) : null };
   }
 
@@ -59,5 +75,6 @@ export async function forecast(
       options[0];
     if (best) nextStops.set(child.id, best);
   }
-  return { lastFix: withoutSpikes(course.fixes).at(-1), nextStops };
+  const underWay = setOutAt(course.fixes) !== null;
+  return { lastFix: withoutSpikes(course.fixes).at(-1), underWay, nextStops };
 }
