@@ -13,6 +13,8 @@ export const NARROWED_COLUMNS: Record<string, string> = {
   'event.direction': 'Direction',
   'event.place': 'Place',
   'event.type': 'EventType',
+  'family_pass.type': "'family_code' | 'family_invitation'",
+  'family_request.state': "'waiting' | 'accepted' | 'refused'",
   'guardian.muted_types': 'MutableType[]',
   'incident.ladder': 'Ladder',
   'message.channel': "Exclude<Outcome['result'], 'failed' | 'accepted'>",

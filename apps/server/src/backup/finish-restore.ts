@@ -12,6 +12,6 @@ export function finishRestore(acrossAcademies: Db, now: Date): Promise<void> {
     if (!numDeletedRows) return;
     await abandonUnfinished(db, now);
     await db.deleteFrom('session').execute();
-    await db.deleteFrom('approachRequest').execute();
+    await db.deleteFrom('familySignIn').execute();
   });
 }

@@ -20,6 +20,7 @@ import restoration from './migrations/017-restoration.ts';
 import recordingLimit from './migrations/018-recording-limit.ts';
 import plannedAlerts from './migrations/020-planned-alerts.ts';
 import incidents from './migrations/021-incidents.ts';
+import families from './migrations/022-families.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
 import { LONG_WORK } from './time-limits.ts';
@@ -52,6 +53,7 @@ const MIGRATIONS = {
   '018-recording-limit': script(recordingLimit),
   '020-planned-alerts': script(plannedAlerts),
   '021-incidents': script(incidents),
+  '022-families': script(families),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

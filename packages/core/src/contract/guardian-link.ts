@@ -21,6 +21,8 @@ export type AbsenceChange = z.infer<typeof AbsenceChange>;
 export const LinkSettings = z.object({
   /** Guardians may ask for the "about 5 minutes away" message, which the academy pays for. */
   approachMessages: z.boolean(),
+  /** It also goes to those who have not chosen. */
+  approachByDefault: z.boolean(),
 });
 export type LinkSettings = z.infer<typeof LinkSettings>;
 
@@ -28,7 +30,7 @@ export const getLinkSettings = endpoint({
   method: 'GET',
   path: '/academy/link-settings',
   access: 'admin',
-  summary: 'What guardians may ask for from their link',
+  summary: 'Whether the academy offers the five-minute message, and its default',
   response: LinkSettings,
 });
 
@@ -36,8 +38,8 @@ export const putLinkSettings = endpoint({
   method: 'PUT',
   path: '/academy/link-settings',
   access: 'admin',
-  summary: 'Change what guardians may ask for from their link',
-  body: LinkSettings,
+  summary: 'Offer the five-minute message or not, and set its default',
+  body: LinkSettings.partial({ approachByDefault: true }),
   response: LinkSettings,
 });
 

@@ -5,21 +5,21 @@ import type { Api } from '../../http/api.ts';
 export function serveAdminEndpoints(api: Api): void {
   api.serve(getLinkSettings, async ({ inAcademy }) => {
     const chosen = await inAcademy((db) =>
-      db.selectFrom('linkSetting').select('approachMessages').executeTakeFirst(),
+      db.selectFrom('linkSetting').selectAll().executeTakeFirst(),
     );
-    return chosen ?? { approachMessages: false };
+    return chosen ?? { approachMessages: false, approachByDefault: false };
   });
 
-  api.serve(putLinkSettings, async ({ body, inAcademy }) => {
-    await inAcademy((db) =>
+  api.serve(putLinkSettings, ({ body, inAcademy }) =>
+    inAcademy((db) =>
       db
         .insertInto('linkSetting')
         .values(body)
         .onConflict((conflict) => conflict.column('academyId').doUpdateSet(body))
-        .execute(),
-    );
-    return body;
-  });
+        .returningAll()
+        .executeTakeFirstOrThrow(),
+    ),
+  );
 
   api.serve(revokeLinks, ({ params, now, inAcademy }) =>
     inAcademy(async (db) => {

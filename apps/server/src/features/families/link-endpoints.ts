@@ -52,7 +52,7 @@ export function serveLinkEndpoints(app: FastifyInstance, services: Services): vo
     { ...guarded, schema: { body: ApproachWish } },
     async (request) => {
       const link = linkOf(request);
-      await withAcademy(link.academyId, (db) => changeWish(db, link, request.body));
+      await withAcademy(link.academyId, (db) => changeWish(db, link.guardianId, request.body));
       return view(link);
     },
   );

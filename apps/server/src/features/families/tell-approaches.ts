@@ -6,7 +6,7 @@ import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
 import { loadBoardsById } from '../runs/index.ts';
-import { requestStands } from './approach-wishes.ts';
+import { wantedLegs } from './approach-wishes.ts';
 import { forecast } from '../tracking/index.ts';
 
 /** Few enough to leave most of the pool's connections to requests. */
@@ -27,7 +27,8 @@ async function claimMovedVans(db: Db): Promise<Van[]> {
       insert into approach_look (academy_id, route_id, last_point_at)
       select academy_id, route_id, last_point_at from trip join link_setting using (academy_id)
       where ended_at is null and approach_messages
-        and exists (select from approach_request where academy_id = trip.academy_id)
+        and (approach_by_default
+          or exists (select from approach_request where academy_id = trip.academy_id and wanted))
         and last_point_at > coalesce(
           (select last_point_at from approach_look where route_id = trip.route_id), '-infinity')
       order by route_id
@@ -71,9 +72,8 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
     students.map((rider) => ({ ...rider, routeId: route.id })),
   );
   const { rows: requests } = await sql<Request>`
-    select guardian_id, student_id, phone as recipient, leg
-    from approach_request join guardian on guardian.id = guardian_id
-    where student_id = any(${riders.map(({ id }) => id)}) and ${requestStands}
+    select id as guardian_id, student_id, phone as recipient, unnest(${wantedLegs}) as leg
+    from guardian where student_id = any(${riders.map(({ id }) => id)})
     order by guardian_id`.execute(db);
   if (requests.length === 0) return;
 

@@ -24,7 +24,7 @@ export async function viewLink(
   const { TILE_URL: url, TILE_ATTRIBUTION: attribution } = services.settings;
   const [boarding, approach, days] = await Promise.all([
     loadBoarding(db, link),
-    loadWishes(db, link),
+    loadWishes(db, link.guardianId),
     loadRideDays(db, link, seoulDay(now)),
   ]);
   const van = await sightVan(db, services, link, boarding);
