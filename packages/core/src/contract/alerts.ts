@@ -30,9 +30,7 @@ export const Alert = z.object({
   /** When the administrators were messaged. */
   escalatedAt: Instant.nullable(),
 });
-export type ListedAlert = z.infer<typeof Alert>;
-/** One that has a trip. */
-export type Alert = ListedAlert & { tripId: string };
+export type Alert = z.infer<typeof Alert>;
 
 export const listAlerts = endpoint({
   method: 'GET',

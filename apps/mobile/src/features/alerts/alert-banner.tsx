@@ -1,5 +1,5 @@
 import { isAboardKind } from '@pickup/core/contract/alert-kind';
-import { listAlerts, type ListedAlert } from '@pickup/core/contract/alerts';
+import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
 import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { SightingButton } from './sighting-button';
 import { alertText } from './text';
 
 interface AlertBannerProps {
-  alert: ListedAlert;
+  alert: Alert;
   /** It is shown on its own route's board. */
   onBoard?: boolean;
   /** Buttons beside the one that opens its board. */
@@ -55,7 +55,7 @@ export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
   return useAnswer(listAlerts).data?.map((alert) => (
     <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId}>
       {alert.tripId && isAboardKind(alert.kind) && (
-        <SightingButton alert={{ ...alert, tripId: alert.tripId }} />
+        <SightingButton tripId={alert.tripId} alert={alert} />
       )}
     </AlertBanner>
   ));

@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 import { alertText } from './text';
 
 /** "I can see them aboard", for the children whom the alert names and no others. */
-export function SightingButton({ alert }: { alert: Alert }): ReactNode {
+export function SightingButton({ tripId, alert }: { tripId: string; alert: Alert }): ReactNode {
   const t = useText(alertText);
   const sighting = useCall(createSighting);
   // A press whose answer was lost must not count twice when it is tried again.
@@ -16,10 +16,7 @@ export function SightingButton({ alert }: { alert: Alert }): ReactNode {
 
   function press(): void {
     const body = { localId, studentIds: alert.students.map(({ id }) => id) };
-    sighting.mutate(
-      { params: { id: alert.tripId }, body },
-      { onSuccess: () => setLocalId(newId()) },
-    );
+    sighting.mutate({ params: { id: tripId }, body }, { onSuccess: () => setLocalId(newId()) });
   }
 
   return (

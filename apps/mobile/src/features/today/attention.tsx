@@ -1,4 +1,4 @@
-import { listAlerts, type ListedAlert } from '@pickup/core/contract/alerts';
+import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
 import { useState, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { AlertBanner, RepeatedSightings, WatchdogBanner } from '@/features/alerts';
@@ -12,7 +12,7 @@ import { Concerns, type ConcernsProps } from './concerns';
 import { isAsPlanned } from './model/children';
 import { todayText } from './text';
 
-function CallChaperone({ chaperoneName: name, chaperonePhone: phone }: ListedAlert): ReactNode {
+function CallChaperone({ chaperoneName: name, chaperonePhone: phone }: Alert): ReactNode {
   const title = useText(todayText).call(name);
   const [calling, setCalling] = useState(false);
   if (!phone) return null;

@@ -1,5 +1,5 @@
 import { RUN_KINDS } from '@pickup/core/contract/alert-kind';
-import { AlertKind, type ListedAlert } from '@pickup/core/contract/alerts';
+import { AlertKind, type Alert } from '@pickup/core/contract/alerts';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
@@ -7,9 +7,9 @@ import { tripWithinReach, withinReach } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 
 /** The open alerts on the caller's routes, the gravest first. */
-export async function openAlerts(db: Db, caller: Staff, today: Day): Promise<ListedAlert[]> {
+export async function openAlerts(db: Db, caller: Staff, today: Day): Promise<Alert[]> {
   const worksTheRoute = withinReach({ id: sql`app_user.id`, role: 'chaperone' }, today);
-  const { rows } = await sql<ListedAlert>`
+  const { rows } = await sql<Alert>`
     select alert.id, kind, trip_id, van_id, since, raised_at, escalated_at,
       route.id as route_id, route.name as route_name,
       coalesce(chaperone_name, chaperone.name, '') as chaperone_name,
