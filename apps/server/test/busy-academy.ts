@@ -34,6 +34,21 @@ export async function addBusyAcademy(server: TestServer, mark = '우리') {
   const exception = await admin.call(createException, {
     body: { kind: 'no_show', studentId: van.students[1]!.id, routeId: van.route.id, note: mark },
   });
+  const alert = await server.db
+    .insertInto('alert')
+    .values({
+      academyId: academy.id,
+      kind: 'no_tap',
+      tripId: notice.tripId,
+      routeId: van.route.id,
+      vanId: vehicle.id,
+      day: seoulDay(now),
+      studentIds: [notice.studentId!],
+      since: now,
+      raisedAt: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
   /** Has this route tomorrow, and so no right to it today. */
   const colleague = await academy.addStaff();
   const tomorrow = addDays(seoulDay(now), 1);
@@ -71,6 +86,7 @@ export async function addBusyAcademy(server: TestServer, mark = '우리') {
     event: [notice.eventId!],
     send: [notice.localId!],
     notice: [notice.id],
+    alert: [alert.id],
   };
   return { ...academy, van, colleague, tomorrow, ids };
 }

@@ -1,6 +1,6 @@
 import { sweep } from '../src/features/watchdog/sweep.ts';
 import type { TestClock } from './clock.ts';
-import { MONDAY_AFTERNOON, startTestServer } from './server.ts';
+import { MONDAY_AFTERNOON, startTestServer, type TestServerOptions } from './server.ts';
 
 /** A clock that moves only when it is moved, so that a threshold can be met to the second. */
 export function stoppedClock(): TestClock {
@@ -13,8 +13,8 @@ export function stoppedClock(): TestClock {
 }
 
 /** A server whose watchdog sweeps only when it is told to. */
-export async function startWatchedServer() {
-  const server = await startTestServer({ clock: stoppedClock() });
+export async function startWatchedServer(options: TestServerOptions = {}) {
+  const server = await startTestServer({ ...options, clock: stoppedClock() });
   const sweepAfter = (millis: number) => {
     server.clock.advance(millis);
     return sweep(server.services);

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { AlertKind } from './alert-kind.ts';
+import { Duty } from './board.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, Instant, TimeOfDay } from './fields.ts';
+import { IncidentState } from './incidents.ts';
 import { Send } from './sends.ts';
 import { Version } from './version.ts';
 
@@ -29,6 +31,10 @@ export const Alert = z.object({
   raisedAt: Instant,
   /** When the administrators were messaged. */
   escalatedAt: Instant.nullable(),
+  /** The caller's. A driver may acknowledge it, but not account for a child. */
+  duty: Duty,
+  /** null only until the first sweep after an upgrade. */
+  incident: IncidentState.nullable(),
 });
 export type Alert = z.infer<typeof Alert>;
 

@@ -7,7 +7,9 @@ const STILL_ABOARD = '아직 내리지 않은 학생이 있습니다. 지금 차
 
 const BODIES: Partial<Record<AlertKind, string>> = {
   two_vans: '두 차량에 탑승 중인 학생이 있습니다. 앱에서 확인해 주세요.',
+  not_collected: '승차 기록이 없는 학생이 있습니다. 앱에서 확인해 주세요.',
   empty_check_missing: '빈 차 확인 기록이 없습니다. 차 안을 확인해 주세요.',
+  run_not_started: '시작되지 않은 운행이 있습니다. 앱에서 확인해 주세요.',
 };
 
 /** It is given no name or other typed text, so none can reach a push service. */

@@ -38,7 +38,9 @@ export function anonymiseStudents(
     // An alert to staff names whoever was aboard, or should have been.
     const aboutTheirVans = sql`type = 'staff_alert'
       and (trip_id in (select trip_id from event where ${theirs})
-        or alert_id in (select id from alert where named_ids && ${erasedIds}::uuid[]))`;
+        or incident_id in (
+          select id from incident where academy_id = ${academyId} and alert_ids && array(
+            select id from alert where academy_id = ${academyId} and named_ids && ${erasedIds}::uuid[])))`;
 
     await forgetFormerRides(db, erasedIds);
     await forgetStopsOf(db, academyId, erasedIds);

@@ -6,12 +6,18 @@ import { sheetOf } from './sheet-of.ts';
 
 export async function accountSheet(db: Db, userId: string): Promise<Sheet> {
   const users = await db.selectFrom('appUser').selectAll().where('id', '=', userId).execute();
+  const devices = await db
+    .selectFrom('pushAddress')
+    .select('sessionId')
+    .where('userId', '=', userId)
+    .execute();
   return sheetOf('계정', users, {
     이름: (user) => user.name,
     전화번호: (user) => formatMobile(user.phone),
     이메일: (user) => user.email,
     역할: (user) => (user.role === 'admin' ? '관리자' : '동승자'),
     '위치정보 동의': (user) => (user.locationConsent ? '동의' : '미동의'),
+    '푸시를 받는 기기 수': () => devices.length,
     가입: (user) => clock(user.createdAt),
   });
 }

@@ -4,8 +4,9 @@ import {
   getAlertTimes,
   setAlertTimes,
 } from '@pickup/core/contract/alerts';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { Api } from '../../http/api.ts';
 import { requireVersion, withVersion } from '../../http/version.ts';
 
@@ -19,6 +20,17 @@ export async function loadAlertTimes(db: Db): Promise<AlertTimes> {
   return withDefaults(setting?.times);
 }
 
+/** Locks the academy's row, making it first if there is none. */
+export const lockAlertSetting = (db: Db): Promise<Selectable<Tables['alertSetting']>> =>
+  db
+    .insertInto('alertSetting')
+    .values({ times: '{}' })
+    .onConflict((conflict) =>
+      conflict.column('academyId').doUpdateSet({ times: sql`alert_setting.times` }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
 export function serveAlertTimes(api: Api): void {
   api.serve(getAlertTimes, async ({ inAcademy }) =>
     withVersion(AlertTimes, await inAcademy(loadAlertTimes)),
@@ -26,15 +38,7 @@ export function serveAlertTimes(api: Api): void {
 
   api.serve(setAlertTimes, ({ body: { version, ...change }, inAcademy }) =>
     inAcademy(async (db) => {
-      // Locks the academy's row, making it first if there is none.
-      const setting = await db
-        .insertInto('alertSetting')
-        .values({ times: '{}' })
-        .onConflict((conflict) =>
-          conflict.column('academyId').doUpdateSet({ times: sql`alert_setting.times` }),
-        )
-        .returning('times')
-        .executeTakeFirstOrThrow();
+      const setting = await lockAlertSetting(db);
       const current = withDefaults(setting.times);
       requireVersion(AlertTimes, current, version);
       const times = { ...current, ...change };

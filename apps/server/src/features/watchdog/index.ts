@@ -6,6 +6,8 @@ import {
 } from '@pickup/core/contract/alerts';
 import type { Feature } from '../../http/feature.ts';
 import { serveAlertTimes } from './alert-times.ts';
+import { serveIncidents } from './incidents/index.ts';
+import { withIncidents } from './incidents/states.ts';
 import { openAlerts } from './open-alerts.ts';
 import { recordSighting, repeatedSightings } from './sightings.ts';
 import { attend } from './sweep.ts';
@@ -17,7 +19,7 @@ export { startWatchdog } from './watchdog.ts';
 
 export const watchdog: Feature = (api, services) => {
   api.serve(listAlerts, ({ caller, today, inAcademy }) =>
-    inAcademy((db) => openAlerts(db, caller, today)),
+    inAcademy(async (db) => withIncidents(db, services, await openAlerts(db, caller, today))),
   );
 
   api.serve(createSighting, async ({ params, body, caller, now, inAcademy }) => {
@@ -39,5 +41,6 @@ export const watchdog: Feature = (api, services) => {
   });
 
   serveAlertTimes(api);
+  serveIncidents(api, services);
   serveRunWatch(api);
 };

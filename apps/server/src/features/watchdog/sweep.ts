@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { afterCommit } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
+import { academiesToTell, tellPeople } from './incidents/climb.ts';
+import { lockWatchdog } from './lock.ts';
 import { runLookout } from './run-lookout.ts';
 import { takeStep } from './take-step.ts';
-import { academiesToTell, tellPeople } from './tell-people.ts';
 import { tripLookout } from './trip-lookout.ts';
 import { judgeRuns, type RunKey } from './watched-runs.ts';
 import { judgeTrips } from './watched-trips.ts';
@@ -36,7 +37,7 @@ export async function sweep(services: Services): Promise<void> {
   const [trips, runs, toTell] = await Promise.all([
     lookouts.tripsDue(now),
     lookouts.runsDue(now),
-    academiesToTell(services.database.acrossAcademies),
+    academiesToTell(services.database.acrossAcademies, now),
   ]);
   const tripsOf = Map.groupBy(trips, ({ academyId }) => academyId);
   const runsOf = Map.groupBy(runs, ({ academyId }) => academyId);
@@ -67,9 +68,7 @@ export function attend(
 ): Promise<void> {
   return services.database.withAcademy(academyId, async (db) => {
     await sql`select set_config('lock_timeout', ${LOCK_TIMEOUT}, true)`.execute(db);
-    await sql`select pg_advisory_xact_lock(hashtext('watchdog'), hashtext(${academyId}))`.execute(
-      db,
-    );
+    await lockWatchdog(db, academyId);
     const now = services.now();
     const verdicts = await Promise.all([
       judgeTrips(db, services, tripIds, now),

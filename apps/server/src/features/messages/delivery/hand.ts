@@ -112,7 +112,7 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
         if (busy) continue;
         settled.delete(keyOf(claim));
         leased.delete(keyOf(claim));
-        if (!newStatus) continue;
+        if (!newStatus || claim.medium !== 'text') continue;
         statusChanges.inc({ status: newStatus });
         changes.announce({ academyId: claim.academyId, routeId: claim.routeId ?? undefined });
       }

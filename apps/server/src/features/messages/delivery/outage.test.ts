@@ -110,6 +110,7 @@ test('after hours away, a correction and an open alert go, but no notice or clea
   const [found, forgotten] = [await board(['김민준', '이서연']), await board(['박서준', '최지우'])];
   for (const { van } of [found, forgotten]) await van.tap('arrival', [van.students[0]]);
   await sweepAfter(3 * MINUTE);
+  await sweepAfter(MINUTE);
   await found.van.tap('arrival', [found.van.students[1]]);
   await sweepAfter(SECOND);
 
