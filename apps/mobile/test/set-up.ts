@@ -2,6 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import * as mockDevice from './device-modules';
 import { handset as mockHandset } from './handset';
+import { notifications as mockNotifications } from './notification-centre';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -10,6 +11,7 @@ jest.mock('expo-location', () => ({
 jest.mock('expo-task-manager', () => ({
   defineTask: (_name: string, task: typeof mockHandset.task) => (mockHandset.task = task),
 }));
+jest.mock('expo-notifications', () => mockNotifications);
 jest.mock('expo-secure-store', () => mockDevice.secureStore);
 jest.mock('expo-sqlite/kv-store', () => mockDevice.keyValueStore);
 jest.mock('expo-crypto', () => mockDevice.crypto);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { AlertTimesForm } from '@/features/alerts';
 import { ApproachSwitch } from '@/features/guardian-link';
+import { DrillSection, LadderForm } from '@/features/ladder';
 import { useText } from '@/text';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -25,6 +26,8 @@ export function AcademyScreen(): ReactNode {
             <Vehicles vehicles={academy.vehicles} />
             <Closures days={academy.closureDays} />
             <AlertTimesForm />
+            <LadderForm />
+            <DrillSection />
             <ApproachSwitch />
             <Exports />
           </>

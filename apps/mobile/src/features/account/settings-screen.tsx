@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { download } from '@/api/download';
+import { NotificationSettings } from '@/features/alerts';
 import { LocationSettings } from '@/features/location';
 import { firstScreenOf, useUser } from '@/session';
 import { chooseLanguage, commonText, LANGUAGE_NAMES, useLanguage, useText } from '@/text';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactNode {
           end={<Button label={common.edit} onPress={() => open('profile')} />}
         />
       </Section>
+      {user.academyId !== null && <NotificationSettings />}
       {user.academyId !== null && <LocationSettings />}
       <Section title={t.language}>
         <Choice

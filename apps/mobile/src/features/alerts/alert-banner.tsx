@@ -4,12 +4,19 @@ import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
+import { useUser } from '@/session';
 import { useText } from '@/text';
 import { momentText } from '@/text/moment';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { useNow } from '@/ui/use-now';
+import { AcknowledgeButton } from './alarm/acknowledge-button';
+import { isCrewOf } from './alarm/cues';
+import { DrillBanner } from './alarm/drill-banner';
+import { incidentWords } from './alarm/incident-words';
+import { alarmText } from './alarm/text';
+import { CallChaperone } from './call-chaperone';
 import { namesOf } from './names';
 import { SightingButton } from './sighting-button';
 import { alertText } from './text';
@@ -26,25 +33,37 @@ export function AlertBanner({ alert, onBoard, children }: AlertBannerProps): Rea
   const t = useText(alertText);
   const today = seoulDay(useNow(MINUTE));
   const { kind, routeId, routeName, students, since, escalatedAt } = alert;
-  const facts = [!onBoard && routeName, t.since(momentText(since, today))];
-  const advice = [t.advice[kind], onBoard && escalatedAt && t.escalated];
+  const facts = [!onBoard && routeName, t.since(momentText(since, today)), t.advice[kind]];
+  const effort = incidentWords(alert.incident, useText(alarmText));
+  const lines = [
+    facts.filter(Boolean).join(' · '),
+    effort || (onBoard && escalatedAt && t.escalated),
+  ];
   return (
     <Banner
       tone="danger"
       testID={`alert-${kind}`}
       title={t.title[kind](namesOf(students, t.andOthers))}
-      message={`${facts.filter(Boolean).join(' · ')}\n${advice.filter(Boolean).join(' ')}`}
+      message={lines.filter(Boolean).join('\n')}
     >
-      {onBoard ? (
-        children
-      ) : (
-        <Inline style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
-          {children}
+      <Inline style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
+        {children}
+        <AcknowledgeButton alert={alert} />
+        {!onBoard && (
           <Button label={t.openBoard} onPress={() => router.push(`/board/${routeId}`)} />
-        </Inline>
-      )}
+        )}
+      </Inline>
     </Banner>
   );
+}
+
+/** Someone at a desk cannot see the children, and is given the chaperone to call instead. */
+function Answer({ alert, atBoard }: { alert: Alert; atBoard: boolean }): ReactNode {
+  const user = useUser();
+  if (alert.duty === 'driver' || !(atBoard || isCrewOf(alert, user)))
+    return <CallChaperone {...alert} />;
+  if (!alert.tripId || !isAboardKind(alert.kind)) return null;
+  return <SightingButton tripId={alert.tripId} alert={alert} />;
 }
 
 /**
@@ -52,11 +71,15 @@ export function AlertBanner({ alert, onBoard, children }: AlertBannerProps): Rea
  * next run must still hear of the last.
  */
 export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
-  return useAnswer(listAlerts).data?.map((alert) => (
-    <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId}>
-      {alert.tripId && isAboardKind(alert.kind) && (
-        <SightingButton tripId={alert.tripId} alert={alert} />
-      )}
-    </AlertBanner>
-  ));
+  const alerts = useAnswer(listAlerts).data ?? [];
+  return (
+    <>
+      {alerts.map((alert) => (
+        <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId}>
+          <Answer alert={alert} atBoard={routeId !== undefined} />
+        </AlertBanner>
+      ))}
+      <DrillBanner />
+    </>
+  );
 }

@@ -1,19 +1,21 @@
 import { AlertTimes, getAlertTimes, setAlertTimes } from '@pickup/core/contract/alerts';
 import type { Versioned } from '@pickup/core/contract/version';
 import { useState, type ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { call } from '@/api/client';
 import { change, useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { FormSheet } from '@/ui/form-sheet';
 import { Inline, Section } from '@/ui/layout';
+import { MinutesField } from '@/ui/minutes-field';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useEditForm } from '@/ui/use-edit-form';
 import { alertText } from './text';
+
+/** The other is set with the ladder. */
+const NAMES = AlertTimes.omit({ escalation: true }).keyof().options;
 
 function TimesSheet({
   times,
@@ -37,23 +39,13 @@ function TimesSheet({
   return (
     <FormSheet title={t.times} form={form} submitLabel={t.saveTimes} onClose={onClose}>
       <Inline gap={12} style={{ alignItems: 'flex-start' }}>
-        {AlertTimes.keyof().options.map((name) => (
-          <Controller
+        {NAMES.map((name) => (
+          <MinutesField
             key={name}
+            form={form}
             name={name}
-            control={form.control}
-            render={({ field, fieldState }) => (
-              <TextField
-                label={t.time[name]}
-                inputMode="numeric"
-                value={field.value === 0 ? '' : String(field.value)}
-                onChangeText={(typed) => field.onChange(Number(typed.replace(/\D/g, '')))}
-                onSubmitEditing={form.submit}
-                maxLength={3}
-                error={fieldState.error?.message}
-                style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}
-              />
-            )}
+            label={t.time[name]}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}
           />
         ))}
       </Inline>
@@ -84,7 +76,7 @@ export function AlertTimesForm(): ReactNode {
       </Text>
       <Loaded query={query}>
         {(times) =>
-          AlertTimes.keyof().options.map((name) => (
+          NAMES.map((name) => (
             <Inline key={name}>
               <Text style={{ flex: 1 }}>{t.time[name]}</Text>
               <Text variant="strong">{times[name]}</Text>

@@ -26,7 +26,7 @@ export function SightingButton({ tripId, alert }: { tripId: string; alert: Alert
           {errorText(sighting.error)}
         </Text>
       )}
-      <Button icon="check" label={t.seeThem} busy={sighting.isPending} onPress={press} />
+      <Button label={t.seeThem} busy={sighting.isPending} onPress={press} />
     </>
   );
 }

@@ -36,7 +36,7 @@ export const alertText = defineText({
     behindAdvice:
       '차에 남은 학생이 있어도 알림이 오지 않을 수 있습니다. 운행 중인 차량에 직접 확인하고, 서버 담당자에게 알려 주세요.',
     times: '안전 알림 시간',
-    timesAbout: `동승 선생님에게 먼저 알리고, 해결되지 않으면 관리자에게 알립니다. 보호자에게는 보내지 않습니다. 1분에서 ${MAX_ALERT_MINUTES}분까지, 탑승 시간은 ${MAX_RIDE_MINUTES}분까지 정할 수 있습니다.`,
+    timesAbout: `이 시간 안에 직원에게 알립니다. 보호자에게는 보내지 않습니다. 1분에서 ${MAX_ALERT_MINUTES}분까지, 탑승 시간은 ${MAX_RIDE_MINUTES}분까지 정할 수 있습니다.`,
     time: {
       leftAtAcademy: '학원 도착 후 내리지 않음 (분)',
       passedStop: '내릴 곳을 지나침 (분)',
@@ -47,7 +47,6 @@ export const alertText = defineText({
       notCollected: '운행 후 타지 않은 학생 (분)',
       runNotStarted: '운행이 시작되지 않음 (분)',
       emptyCheckMissing: '운행 후 빈 차 확인 없음 (분)',
-      escalation: '관리자에게 알리기까지 (분)',
     },
     saveTimes: '알림 시간 저장',
   },
@@ -84,7 +83,7 @@ export const alertText = defineText({
     behindAdvice:
       'A child left aboard may raise no alert. Check with each van on the road, and tell whoever runs the server.',
     times: 'Safety alert times',
-    timesAbout: `The chaperone is told first, then the administrators if the cause remains. Guardians are never told. Each time is from 1 to ${MAX_ALERT_MINUTES} minutes, and the longest ride up to ${MAX_RIDE_MINUTES}.`,
+    timesAbout: `Staff are alerted within these times. Guardians are never told. Each time is from 1 to ${MAX_ALERT_MINUTES} minutes, and the longest ride up to ${MAX_RIDE_MINUTES}.`,
     time: {
       leftAtAcademy: 'Still aboard after others arrived (min)',
       passedStop: 'Carried past their stop (min)',
@@ -95,7 +94,6 @@ export const alertText = defineText({
       notCollected: 'Not collected when the run ends (min)',
       runNotStarted: 'A run has not started (min)',
       emptyCheckMissing: 'No empty-van check after a trip (min)',
-      escalation: 'Until administrators are told (min)',
     },
     saveTimes: 'Save alert times',
   },

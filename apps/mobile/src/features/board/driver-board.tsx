@@ -2,6 +2,7 @@ import type { Board } from '@pickup/core/contract/board';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
+import { RouteAlerts } from '@/features/alerts';
 import { KeepAwake } from '@/platform/keep-awake';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
@@ -81,6 +82,7 @@ export function DriverBoard({ board, staleSince }: DriverBoardProps): ReactNode 
         </Text>
         <HeadCount heads={board.van.headCount} />
       </Inline>
+      <RouteAlerts routeId={board.route.id} />
       <ErrorBanner error={error} />
       <StaleBanner since={staleSince} />
       {board.closed && <Banner icon="calendar" title={t.closedToday} />}

@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { queryClient, useAnswer } from '@/api/queries';
+import { Alarm } from '@/features/alerts';
 import { firstScreenOf, keepUser, loadSession, UserContext, useSession } from '@/session';
 import { restoreLanguage } from '@/text';
 import { Failed, Loading } from '@/ui/states';
@@ -30,6 +31,7 @@ function Screens({ user }: { user?: User }): ReactNode {
   const entrance = user ? (user.academyId ? '(staff)' : 'pending') : 'login';
   return (
     <UserContext value={latestUser}>
+      {user?.academyId && <Alarm key={user.id} />}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={!user} redirectTo={entrance}>
           <Stack.Screen name="login" />

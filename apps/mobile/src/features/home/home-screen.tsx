@@ -3,7 +3,7 @@ import { MINUTE } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
-import { RouteAlerts } from '@/features/alerts';
+import { NotificationInvitation, RouteAlerts } from '@/features/alerts';
 import { StaleBanner, useRuns } from '@/features/board';
 import { useUser } from '@/session';
 import { commonText, useText } from '@/text';
@@ -57,6 +57,7 @@ export function HomeScreen(): ReactNode {
           </>
         )}
       </Loaded>
+      <NotificationInvitation />
     </Screen>
   );
 }

@@ -1,34 +1,21 @@
-import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
-import { useState, type ReactNode } from 'react';
+import { listAlerts } from '@pickup/core/contract/alerts';
+import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
-import { AlertBanner, RepeatedSightings, WatchdogBanner } from '@/features/alerts';
-import { CallSheet } from '@/features/calls';
+import {
+  AlertBanner,
+  CallChaperone,
+  DrillBanner,
+  NotificationInvitation,
+  RepeatedSightings,
+  WatchdogBanner,
+} from '@/features/alerts';
 import { FailedNotices, GatewayBanner } from '@/features/notices';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
-import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Concerns, type ConcernsProps } from './concerns';
 import { isAsPlanned } from './model/children';
 import { todayText } from './text';
-
-function CallChaperone({ chaperoneName: name, chaperonePhone: phone }: Alert): ReactNode {
-  const title = useText(todayText).call(name);
-  const [calling, setCalling] = useState(false);
-  if (!phone) return null;
-  return (
-    <>
-      <Button kind="primary" icon="phone" label={title} onPress={() => setCalling(true)} />
-      {calling && (
-        <CallSheet
-          title={title}
-          student={{ name, guardians: [{ name, phone }] }}
-          onClose={() => setCalling(false)}
-        />
-      )}
-    </>
-  );
-}
 
 interface AttentionProps extends ConcernsProps {
   outOfDate: boolean;
@@ -48,6 +35,7 @@ export function Attention({ today, names, outOfDate, onFind }: AttentionProps): 
           <CallChaperone {...alert} />
         </AlertBanner>
       ))}
+      <DrillBanner />
       <Concerns today={today} names={names} onFind={onFind} />
       <GatewayBanner />
       <FailedNotices day={today.day} />
@@ -55,6 +43,7 @@ export function Attention({ today, names, outOfDate, onFind }: AttentionProps): 
       <WatchdogBanner>
         {allWell && <Banner tone="done" icon="shield" title={t.allWell} />}
       </WatchdogBanner>
+      <NotificationInvitation />
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { TripDetail } from '@pickup/core/contract/trips';
 import { millisOf } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useIncidentStops } from '@/features/ladder';
 import { useText } from '@/text';
 import { momentText } from '@/text/moment';
 import { Button } from '@/ui/button';
@@ -88,6 +89,7 @@ function Details({ studentNames = [], remark, action }: Happening): ReactNode {
 /** All that happened on a trip, with who did it and where. */
 export function TripTimeline({ trip, story }: { trip: TripDetail; story: TripStory }): ReactNode {
   const t = useText(tripText);
+  const reaching = useIncidentStops(trip);
   const taps = story.halts.map(({ first, names }) => ({
     ...eventStop(first, trip.day, names.join(', ')),
     at: first.occurredAt,
@@ -107,7 +109,9 @@ export function TripTimeline({ trip, story }: { trip: TripDetail; story: TripSto
     }));
   return (
     <Section title={t.timeline}>
-      <Timeline stops={[...taps, ...others].sort((a, b) => millisOf(a.at) - millisOf(b.at))} />
+      <Timeline
+        stops={[...taps, ...others, ...reaching].sort((a, b) => millisOf(a.at) - millisOf(b.at))}
+      />
     </Section>
   );
 }

@@ -1,0 +1,3 @@
+export { DrillSection } from './drill-section';
+export { LadderForm } from './ladder-form';
+export { useIncidentStops } from './use-incident-stops';

@@ -1,0 +1,109 @@
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import type { Page } from '@playwright/test';
+import { boardPath } from './support/board-page.ts';
+import { DESKTOP, expect, expectAccessible, PHONE, test } from './support/test.ts';
+
+test.use({ viewport: DESKTOP, serverOptions: { watchdog: true } });
+const shot = (page: Page, name: string) => page.screenshot({ path: `/var/tmp/scratch/ladder/${name}.png` }); // SHOT
+
+/** Gives the way to ask how many times the page has started a tone. */
+async function listenTo(page: Page) {
+  await page.addInitScript(`
+    const { start } = OscillatorNode.prototype;
+    window.rings = 0;
+    OscillatorNode.prototype.start = function (when) { window.rings++; start.call(this, when); };`);
+  return () => page.evaluate<number>('window.rings');
+}
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+test('an alert sounds in the van, follows the director to any screen, and stays in the timeline', async ({
+  page,
+  academy,
+  clock,
+  signIn,
+  openDevice,
+}) => {
+  const van = await academy.addVan(['김민준', '이서연']);
+  const phone = await openDevice({ viewport: PHONE });
+  const [ringsInOffice, ringsInVan] = [await listenTo(page), await listenTo(phone)];
+  await signIn(page, academy.admin, '/admin/students');
+  await signIn(phone, van.chaperone, boardPath(van.route));
+  const [notice] = await van.tap('boarding', van.students);
+  await van.tap('arrival', [van.students[1]]);
+  const onPhone = phone.getByTestId('alert-left_at_academy');
+  await phone.getByTestId('head-count').click();
+  expect([await ringsInOffice(), await ringsInVan()]).toEqual([0, 0]);
+
+  await test.step('it shows and sounds for both, and keeps on in the van', async () => {
+    await clock.advance(MINUTE);
+    await expect(onPhone).toContainText('김민준');
+    await expect(page.getByTestId('alarm-bar')).toContainText('김민준');
+    await expect(page).toHaveTitle(/^\(1\) 안전 알림/);
+    await expect(async () => {
+      await clock.advance(10 * SECOND);
+      expect(await ringsInVan()).toBeGreaterThan(1);
+    }).toPass({ intervals: [SECOND] });
+    expect(await ringsInOffice()).toBe(1);
+    await expectAccessible(page);
+    await shot(phone, 'board'); // SHOT
+    await shot(page, 'bar'); // SHOT
+  });
+
+  await test.step('nobody answers, until the director says that she is checking', async () => {
+    await clock.advance(3 * MINUTE);
+    await expect(onPhone).toContainText('관리자에게도 알렸습니다');
+    await clock.advance(2 * MINUTE);
+    await expect(onPhone).toContainText('메시지로 거듭 알리고 있습니다');
+    await page.getByTestId('alarm-bar').click();
+    await page.waitForTimeout(500); await shot(page, 'sheet'); await shot(phone, 'board2'); // SHOT
+    await button(page, '확인할게요').click();
+    await expect(onPhone).toContainText('한원장 님이 확인 중입니다');
+  });
+
+  await test.step('the child is tapped off, and the trip remembers', async () => {
+    await van.tap('arrival', [van.students[0]]);
+    await clock.advance(10 * SECOND);
+    await expect(page.getByTestId('alarm-bar')).toBeHidden();
+    await expect(page).not.toHaveTitle(/안전 알림/);
+    await page.goto(`/admin/trips/${notice!.tripId!}`);
+    const entry = (hasText: string) => page.getByRole('listitem').filter({ hasText });
+    await expect(entry('한원장 님에게 알림')).toContainText('메시지 전달 · 2번');
+    await expect(entry('한원장 님이 확인하러 감')).toBeVisible();
+    await shot(page, 'timeline'); // SHOT
+  });
+});
+
+test('the director adds an emergency contact, runs a drill and sees whom it reached', async ({
+  page,
+  academy,
+  signIn,
+  openDevice,
+}) => {
+  const { chaperone } = await academy.addVan(['김민준']);
+  const phone = await openDevice({ viewport: PHONE });
+  await signIn(phone, chaperone);
+  await signIn(page, academy.admin, '/admin/academy');
+
+  await button(page, '수정: 답이 없을 때 연락 순서').click();
+  await page.getByLabel('비상 연락처 이름').fill('한이사');
+  await button(page, '연락 순서 저장').click();
+  await expect(page.getByText('입력해 주세요.', { exact: true })).toBeVisible();
+  await page.getByLabel('비상 연락처 휴대폰').fill('010-0000-0001');
+  const saved = page.waitForResponse((it) => it.request().method() === 'PUT' && it.ok());
+  await button(page, '연락 순서 저장').click();
+  await saved;
+
+  await button(page, '훈련 시작').click();
+  await button(page, '지금 보내기').click();
+  await expect(phone.getByTestId('drill')).toContainText('실제 상황이 아닙니다');
+  await shot(phone, 'drillhome'); // SHOT
+  await button(phone, '잘 받았어요').click();
+  await expect(phone.getByTestId('drill')).toBeHidden();
+
+  const report = page.getByTestId('drill-report');
+  await expect(report).toContainText('정미경메시지 전달푸시 받을 기기 없음앱에서 답함');
+  await expect(report).toContainText('한이사메시지 전달');
+  await expectAccessible(page);
+  await report.scrollIntoViewIfNeeded(); await shot(page, 'drill'); await page.setViewportSize(PHONE); await report.scrollIntoViewIfNeeded(); await shot(page, 'drillphone'); await phone.goto('/settings'); await phone.getByText('이 기기의 알림').waitFor(); await shot(phone, 'settings'); // SHOT
+});
