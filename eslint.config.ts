@@ -47,6 +47,7 @@ const deviceModules = [
   'expo-keep-awake',
   'expo-localization',
   'expo-location',
+  'expo-notifications',
   'expo-secure-store',
   'expo-sharing',
   'expo-sqlite',

@@ -1,10 +1,10 @@
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { Page } from '@playwright/test';
 import { boardPath } from './support/board-page.ts';
+import { untilInstalled } from './support/service-worker.ts';
 import { DESKTOP, expect, expectAccessible, PHONE, test } from './support/test.ts';
 
 test.use({ viewport: DESKTOP, serverOptions: { watchdog: true } });
-const shot = (page: Page, name: string) => page.screenshot({ path: `/var/tmp/scratch/ladder/${name}.png` }); // SHOT
 
 /** Gives the way to ask how many times the page has started a tone. */
 async function listenTo(page: Page) {
@@ -46,8 +46,6 @@ test('an alert sounds in the van, follows the director to any screen, and stays 
     }).toPass({ intervals: [SECOND] });
     expect(await ringsInOffice()).toBe(1);
     await expectAccessible(page);
-    await shot(phone, 'board'); // SHOT
-    await shot(page, 'bar'); // SHOT
   });
 
   await test.step('nobody answers, until the director says that she is checking', async () => {
@@ -56,7 +54,6 @@ test('an alert sounds in the van, follows the director to any screen, and stays 
     await clock.advance(2 * MINUTE);
     await expect(onPhone).toContainText('메시지로 거듭 알리고 있습니다');
     await page.getByTestId('alarm-bar').click();
-    await page.waitForTimeout(500); await shot(page, 'sheet'); await shot(phone, 'board2'); // SHOT
     await button(page, '확인할게요').click();
     await expect(onPhone).toContainText('한원장 님이 확인 중입니다');
   });
@@ -70,7 +67,6 @@ test('an alert sounds in the van, follows the director to any screen, and stays 
     const entry = (hasText: string) => page.getByRole('listitem').filter({ hasText });
     await expect(entry('한원장 님에게 알림')).toContainText('메시지 전달 · 2번');
     await expect(entry('한원장 님이 확인하러 감')).toBeVisible();
-    await shot(page, 'timeline'); // SHOT
   });
 });
 
@@ -97,7 +93,6 @@ test('the director adds an emergency contact, runs a drill and sees whom it reac
   await button(page, '훈련 시작').click();
   await button(page, '지금 보내기').click();
   await expect(phone.getByTestId('drill')).toContainText('실제 상황이 아닙니다');
-  await shot(phone, 'drillhome'); // SHOT
   await button(phone, '잘 받았어요').click();
   await expect(phone.getByTestId('drill')).toBeHidden();
 
@@ -105,5 +100,38 @@ test('the director adds an emergency contact, runs a drill and sees whom it reac
   await expect(report).toContainText('정미경메시지 전달푸시 받을 기기 없음앱에서 답함');
   await expect(report).toContainText('한이사메시지 전달');
   await expectAccessible(page);
-  await report.scrollIntoViewIfNeeded(); await shot(page, 'drill'); await page.setViewportSize(PHONE); await report.scrollIntoViewIfNeeded(); await shot(page, 'drillphone'); await phone.goto('/settings'); await phone.getByText('이 기기의 알림').waitFor(); await shot(phone, 'settings'); // SHOT
+});
+
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow', permissions: ['notifications'] });
+
+  test('a push is shown, and stays until it is pressed', async ({ page, context, server }) => {
+    const devTools = await context.newCDPSession(page);
+    const registered = new Promise<string>((resolve) =>
+      devTools.on('ServiceWorker.workerRegistrationUpdated', ({ registrations: [first] }) => {
+        if (first) resolve(first.registrationId);
+      }),
+    );
+    await page.goto('/login');
+    await untilInstalled(page);
+    await devTools.send('ServiceWorker.enable');
+
+    // The browser hands it to the worker directly, with no push service.
+    const push = { title: '차량 안전 알림', body: '지금 확인해 주세요.', tag: 'incident' };
+    await devTools.send('ServiceWorker.deliverPushMessage', {
+      origin: server.url,
+      registrationId: await registered,
+      data: JSON.stringify(push),
+    });
+    const shown = () =>
+      page.evaluate(async () => {
+        const notifications = await (await navigator.serviceWorker.ready).getNotifications();
+        return notifications.map(({ title, body, requireInteraction }) => [
+          title,
+          body,
+          requireInteraction,
+        ]);
+      });
+    await expect.poll(shown).toEqual([[push.title, push.body, true]]);
+  });
 });

@@ -47,6 +47,8 @@ export default {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    // Lets an alert through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     // TLS and the store's AES both come from the system.
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -56,6 +58,9 @@ export default {
   },
   android: {
     package: appId,
+    googleServicesFile: settings.GOOGLE_SERVICES_JSON,
+    // Without it, Android may delay the phone's own alarm by minutes.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -88,6 +93,7 @@ export default {
       },
     ],
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
+    ['expo-notifications', { icon: './assets/status-icon.png', color: YELLOW }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

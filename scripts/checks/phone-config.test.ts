@@ -44,7 +44,7 @@ async function nativeSources(plugins: unknown[]) {
 const config = JSON.parse(await expo('config --type introspect --json'));
 const { android, ios } = config._internal.modResults;
 
-test('Android may record in the background, and asks for nothing else', () => {
+test('Android may record in the background and set an alarm, and asks for nothing else', () => {
   const permissions: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission'];
   const asked = permissions
     .filter(({ $ }) => $['tools:node'] !== 'remove')
@@ -58,6 +58,7 @@ test('Android may record in the background, and asks for nothing else', () => {
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WAKE_LOCK',
   ]);

@@ -22,7 +22,7 @@ const notice = defineText<(days: Site['retentionDays']) => Record<string, string
       '학원 관리자는 경로를 볼 수 있습니다. 보호자는 자녀가 타고 있는 동안 차량의 현재 위치만 봅니다. 누가 보았는지는 기록에 남습니다.',
     ],
     '정보를 받는 곳': [
-      '알림 내용과 받는 번호는 메시지 발송 업체를 거쳐 카카오 또는 통신사에, 이메일 주소는 비밀번호 재설정 때 메일 서버에 전달됩니다. 지도 서버는 기기의 인터넷 주소와 화면에 표시된 지역을 알 수 있습니다.',
+      '알림 내용과 받는 번호는 메시지 발송 업체를 거쳐 카카오 또는 통신사에, 이메일 주소는 비밀번호 재설정 때 메일 서버에 전달됩니다. 알림을 켜면 기기의 푸시 주소와 이름이 없는 알림 문구가 국외의 푸시 서비스(Expo, Apple, Google 또는 브라우저 제조사)에 전달됩니다. 지도 서버는 기기의 인터넷 주소와 화면에 표시된 지역을 알 수 있습니다.',
       '광고나 외부 분석에는 쓰지 않으며, 다른 학원은 볼 수 없습니다.',
     ],
     '보관 기간': [
@@ -44,7 +44,7 @@ const notice = defineText<(days: Site['retentionDays']) => Record<string, string
       'The academy’s administrators can see the path. A guardian sees only where the van is now, while their child is aboard. Who looked is logged.',
     ],
     'Who receives it': [
-      'A notice and its number pass through a messaging gateway to Kakao or a carrier. Your email address goes to a mail server when you reset your password. The map’s server learns the device’s internet address and the area on screen.',
+      'A notice and its number pass through a messaging gateway to Kakao or a carrier. Your email address goes to a mail server when you reset your password. With notifications on, the device’s push address and words that name nobody go to a push service abroad: Expo, Apple, Google or the browser’s maker. The map’s server learns the device’s internet address and the area on screen.',
       'Nothing is used for advertising or outside analytics, and no other academy sees it.',
     ],
     'How long it is kept': [
