@@ -11,7 +11,6 @@ export const todayText = defineText({
     allWell: '안전 알림, 늦은 운행, 타지 못한 학생이 없습니다',
     outOfDate: (time: string) => `연결이 끊겨 ${time} 기준 정보입니다`,
     closed: '휴원일',
-    call: (name: string) => `${name} 전화`,
     callGuardian: '보호자에게 전화',
     recordAbsence: '결석으로 남기기',
     concern: {
@@ -79,7 +78,6 @@ export const todayText = defineText({
     allWell: 'No alerts, no late runs and nobody missed',
     outOfDate: (time) => `No connection. This is as of ${time}`,
     closed: 'Closed',
-    call: (name) => `Call ${name}`,
     callGuardian: 'Call guardian',
     recordAbsence: 'Record an absence',
     concern: {

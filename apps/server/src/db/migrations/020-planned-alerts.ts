@@ -2,7 +2,7 @@ export default `
 -- An alert may now be about a run that has no trip.
 alter table alert
   alter trip_id drop not null,
-  alter first_told_ids set default '{}',
+  drop first_told_ids,
   add route_id uuid,
   add day date,
   -- Its vehicle, or the route if it has none.
