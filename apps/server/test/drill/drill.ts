@@ -1,76 +1,101 @@
-import { confirmEmptyVan } from '@pickup/core/contract/safety';
-import { uploadPoints } from '@pickup/core/contract/trips';
-import { MINUTE } from '@pickup/core/seoul-time';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { MessageDispatcher } from '@pickup/core/dispatcher';
+import type { Pusher } from '@pickup/core/pusher';
+import { addDays, seoulDay, seoulMoment } from '@pickup/core/seoul-time';
+import { SWEEP_INTERVAL } from '@pickup/core/watchdog/deadline';
 import pLimit from 'p-limit';
-import { SWEEP_INTERVAL } from '../../src/features/watchdog/turns.ts';
-import type { Trace } from '../../src/replay/traces.ts';
-import { addAcademy } from '../academy.ts';
 import { startWatchedServer, type WatchedServer } from '../watched-server.ts';
-import { driveOf, SCENARIOS, type Script } from './scenarios.ts';
+import { crewFor, type Crew } from './crew.ts';
+import type { DrillVan } from './fleet.ts';
+import type { Outcome } from './report.ts';
+import { addDrillVan, DEPARTURE_TIME } from './van.ts';
 
-/** A van of its own, whose phone follows a script through the public API. */
-async function stage(server: WatchedServer, script: Script) {
-  const start = server.clock.now().getTime();
-  const instant = (time: number) => new Date(start + time).toISOString();
-  const children = new Set(script.taps.flatMap((tap) => tap.children));
-  const van = await (await addAcademy(server)).addVan(Array.from(children, (n) => `학생${n}`));
-  const trip = { id: '' };
+const few = pLimit(8);
 
-  async function playUpTo(time: number) {
-    const due = (at = -Infinity) => time - SWEEP_INTERVAL < at && at <= time;
-    for (const tap of script.taps.filter(({ at }) => due(at))) {
-      const students = tap.children.map((child) => van.students[child]);
-      const [notice] = await van.tap(tap.type, students, { ageMs: time - tap.at });
-      trip.id = notice!.tripId!;
-    }
-    for (const { at, ...position } of script.fixes.filter((fix) => due(fix.at))) {
-      const body = { sentAt: instant(time), points: [{ ...position, recordedAt: instant(at) }] };
-      await van.chaperone.call(uploadPoints, { params: trip, body });
-    }
-    if (due(script.emptyCheckAt)) await van.chaperone.call(confirmEmptyVan, { params: trip });
-  }
-
-  async function judge() {
-    const { expected, until } = script;
-    const rows = await server.db
-      .selectFrom('alert')
-      .select(['kind', 'raisedAt', 'clearedAt'])
-      .where('tripId', '=', trip.id)
-      .where('raisedAt', '<=', instant(until))
-      .orderBy('raisedAt')
-      .execute();
-    const raised = rows.map(({ kind, raisedAt }) => ({ kind, at: Date.parse(raisedAt) - start }));
-    const rightKind = raised.map(({ kind }) => kind).join() === (expected?.kind ?? '');
-    const lateBy = expected && rightKind ? raised[0]!.at - expected.at : null;
-    const lost = expected?.stays && rows.some(({ clearedAt }) => clearedAt !== null);
-    const right = rightKind && !lost && Math.abs(lateBy ?? 0) <= MINUTE;
-    return { expected, raised, lateBy, right };
-  }
-
-  return { playUpTo, judge, until: script.until };
+/** A gateway that can be taken down, and a push service. Both note whom they have reached. */
+function fakeChannels() {
+  const reached = new Set<string>();
+  const gateway = { isDown: false };
+  const dispatcher: MessageDispatcher = {
+    send({ recipient }) {
+      if (gateway.isDown)
+        return Promise.resolve({ result: 'failed', reason: 'gateway_unavailable' });
+      reached.add(recipient);
+      return Promise.resolve({ result: 'kakao' });
+    },
+  };
+  const pusher: Pusher = {
+    webKey: '',
+    send(address) {
+      if (address.service === 'expo') reached.add(address.token);
+      return Promise.resolve({ result: 'push' });
+    },
+    lookup: () => Promise.resolve({ result: 'push' }),
+  };
+  return { reached, gateway, dispatcher, pusher };
 }
 
-/** Drives every trace through every scenario, all at once, on a real server whose clock it moves. */
-export async function drill(traces: readonly Trace[]) {
-  await using cleanUp = new AsyncDisposableStack();
-  const server = cleanUp.adopt(await startWatchedServer(), (it) => it.close());
-  const few = pLimit(8);
+/** The clock must not run ahead of the delivery worker, which works in real time. */
+async function letAlertsLeave({ db, clock }: WatchedServer) {
+  const untried = db
+    .selectFrom('message')
+    .select('id')
+    .where('unfinished', '=', true)
+    .where('type', '=', 'staff_alert')
+    .where('occurredAt', '=', clock.now().toISOString())
+    .where('failReason', 'is', null)
+    .where('trouble', 'is', null);
+  while (await untried.executeTakeFirst()) await sleep(5);
+}
 
-  const plans = Object.entries(SCENARIOS).flatMap(([scenario, write]) =>
-    traces
-      .filter(({ arrivals }) => arrivals.length > 2)
-      .map((trace, seed) => ({ scenario, trip: trace.trip, script: write(driveOf(trace, seed)) })),
-  );
-  const vans = await few.map(plans, async ({ script, ...plan }) => ({
-    plan,
-    ...(await stage(server, script)),
-  }));
+async function driveDay(server: WatchedServer, crews: Crew[], reached: Set<string>) {
+  const openAlerts = server.db
+    .selectFrom('alert')
+    .select(['id', 'academyId', 'kind', 'studentIds'])
+    .where('clearedAt', 'is', null);
 
-  for (let time = 0; vans.some(({ until }) => time <= until); time += SWEEP_INTERVAL) {
-    const playing = vans.filter(({ until }) => time <= until);
-    await few.map(playing, (van) => van.playUpTo(time));
+  let driving = crews;
+  for (let time = 0; driving.length > 0; time += SWEEP_INTERVAL) {
+    await few.map(driving, (crew) => crew.playUpTo(time));
     await server.sweepAfter(0);
+    const alertsOf = Map.groupBy(await openAlerts.execute(), ({ academyId }) => academyId);
+    if (alertsOf.size > 0) await letAlertsLeave(server);
+    for (const { van, outcome, see } of driving) {
+      see(alertsOf.get(van.academyId) ?? [], time);
+      if (van.directorAddresses.some((address) => reached.has(address))) outcome.toldAt ??= time;
+    }
+
+    const finished = driving.filter((crew) => crew.isOver(time));
+    await few.map(finished, (crew) => crew.tidyUp());
+    driving = driving.filter((crew) => !finished.includes(crew));
     server.clock.advance(SWEEP_INTERVAL);
   }
-  return await few.map(vans, async (van) => ({ ...van.plan, ...(await van.judge()) }));
+}
+
+/**
+ * Drives all the vans at once, day after day, on a real server whose clock it moves. The gateway is
+ * down on every third day, counted back from the last.
+ */
+export async function drill(fleet: readonly DrillVan[]): Promise<Outcome[]> {
+  const { reached, gateway, dispatcher, pusher } = fakeChannels();
+  await using cleanUp = new AsyncDisposableStack();
+  // Rate limits count real minutes, and an afternoon here takes less than one.
+  const options = { dispatcher, pusher, env: { RATE_LIMIT_FACTOR: '1000' } };
+  const server = cleanUp.adopt(await startWatchedServer(options), (it) => it.close());
+  const vans = await few.map(fleet, ({ route }) => addDrillVan(server, route));
+
+  const outcomes: Outcome[] = [];
+  const days = fleet[0]?.runs.length ?? 0;
+  for (let day = 0; day < days; day++) {
+    const start = seoulMoment(addDays(seoulDay(server.clock.now()), 1), DEPARTURE_TIME);
+    server.clock.set(start);
+    gateway.isDown = (days - 1 - day) % 3 === 0;
+    reached.clear();
+    const crews = await few.map(vans, (van, index) =>
+      crewFor(van, fleet[index]!.runs[day]!, start.getTime()),
+    );
+    await driveDay(server, crews, reached);
+    outcomes.push(...crews.map(({ outcome }) => outcome));
+  }
+  return outcomes;
 }

@@ -1,31 +1,44 @@
 import { resolve } from 'node:path';
-import { SECOND } from '@pickup/core/seoul-time';
-import { readTraces } from '../../src/replay/traces.ts';
+import { parseArgs } from 'node:util';
+import { DAY } from '@pickup/core/seoul-time';
+import { readTraces, type Trace } from '../../src/replay/traces.ts';
 import startTestPostgres from '../postgres.ts';
 import { drill } from './drill.ts';
+import { fleetOf } from './fleet.ts';
+import { INVENTED_LOOPS } from './invented.ts';
+import { reportOf, summaryOf } from './report.ts';
 
-const [folder] = process.argv.slice(2);
-if (!folder) {
-  console.error(
-    'Usage: npm run test:watchdog -- FOLDER (of fixes.csv, arrivals.csv and stops.csv)',
-  );
-  process.exit(2);
+const DAYS = 9;
+const VANS_PER_ROUTE = { recorded: 48, invented: 12 };
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { tuning: { type: 'boolean', default: false } },
+});
+const [folder] = positionals;
+
+/** The last day of the trips, by UTC, is kept for the report. The rules are tuned on the others. */
+function chooseDays(traces: Trace[]): Trace[] {
+  const dayOf = ({ fixes }: Trace) => Math.floor(fixes[0]!.recordedAt / DAY);
+  const lastDay = Math.max(...traces.map(dayOf));
+  return traces.filter((trace) => dayOf(trace) < lastDay === values.tuning);
 }
 
-const traces = await readTraces(resolve(process.env.INIT_CWD ?? '', folder));
-console.log(`Driving ${traces.length} trips through each scenario. This takes a few minutes.`);
+const traces = folder
+  ? chooseDays(await readTraces(resolve(process.env.INIT_CWD ?? '', folder)))
+  : [];
+const fleet = [
+  ...fleetOf(traces, VANS_PER_ROUTE.recorded, DAYS),
+  ...fleetOf(INVENTED_LOOPS, VANS_PER_ROUTE.invented, DAYS),
+];
+console.log(
+  `Driving ${fleet.length} vans for ${DAYS} days, on ${traces.length} recorded trips and on invented loops. This takes a few minutes.`,
+);
 const stopPostgres = await startTestPostgres();
-const results = await drill(traces).finally(stopPostgres);
+const outcomes = await drill(fleet).finally(stopPostgres);
 
-for (const [scenario, own] of Map.groupBy(results, (result) => result.scenario)) {
-  const wrong = own.filter(({ right }) => !right);
-  const delays = own.flatMap(({ lateBy }) => (lateBy === null ? [] : Math.round(lateBy / SECOND)));
-  const timing =
-    delays.length > 0 ? `, ${Math.min(...delays)} to ${Math.max(...delays)} s from its time` : '';
-  const expected = own[0]?.expected?.kind ?? 'no alert';
-  console.log(`${scenario}: ${own.length - wrong.length} of ${own.length} (${expected}${timing})`);
-  for (const { trip, expected, raised } of wrong) {
-    console.log(`  trip ${trip}: ${JSON.stringify({ expected, raised })}`);
-  }
-}
-process.exitCode = results.length > 0 && results.every(({ right }) => right) ? 0 : 1;
+const summary = summaryOf(outcomes);
+console.log(reportOf(outcomes));
+console.log(JSON.stringify(summary));
+const { missed, late, prompted, escalated } = summary;
+process.exitCode = missed + late === 0 && prompted <= 1 / 20 && escalated <= 1 / 200 ? 0 : 1;
