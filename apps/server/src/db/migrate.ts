@@ -18,6 +18,7 @@ import datedPlans from './migrations/015-dated-plans.ts';
 import imports from './migrations/016-imports.ts';
 import restoration from './migrations/017-restoration.ts';
 import recordingLimit from './migrations/018-recording-limit.ts';
+import crewLog from './migrations/019-crew-log.ts';
 import plannedAlerts from './migrations/020-planned-alerts.ts';
 import incidents from './migrations/021-incidents.ts';
 import families from './migrations/022-families.ts';
@@ -51,6 +52,7 @@ const MIGRATIONS = {
   '016-imports': script(imports),
   '017-restoration': script(restoration),
   '018-recording-limit': script(recordingLimit),
+  '019-crew-log': script(crewLog),
   '020-planned-alerts': script(plannedAlerts),
   '021-incidents': script(incidents),
   '022-families': script(families),

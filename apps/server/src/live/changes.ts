@@ -9,6 +9,8 @@ export interface Change {
   routeId?: string;
   /** Only the van's position changed. */
   positionOnly?: boolean;
+  /** The batch that made it, whose sender need fetch nothing. */
+  batchId?: string;
 }
 
 /** Word of what has changed, from any server process to all of them. */
@@ -22,14 +24,16 @@ export interface Changes {
 
 /** The pause after each batch: a lone change leaves at once, and a rush costs 40 queries a second. */
 const BATCH_INTERVAL = 25;
-const CHANGES_PER_PAYLOAD = 90;
+const CHANGES_PER_PAYLOAD = 65;
+const MOVED = 'moved';
 
-const encode = ({ academyId, routeId, positionOnly }: Change): string =>
-  [academyId, routeId, positionOnly && 'moved'].filter(Boolean).join(' ');
+const encode = ({ academyId, routeId, positionOnly, batchId }: Change): string =>
+  [academyId, routeId, positionOnly ? MOVED : batchId].filter(Boolean).join(' ');
 
 function decode(line: string): Change {
-  const [academyId = '', routeId, moved] = line.split(' ');
-  return { academyId, routeId, positionOnly: moved !== undefined };
+  const [academyId = '', routeId, cause] = line.split(' ');
+  const positionOnly = cause === MOVED;
+  return { academyId, routeId, positionOnly, batchId: positionOnly ? undefined : cause };
 }
 
 /**

@@ -56,8 +56,15 @@ export function endpointsAimedAt(it: Things) {
       'POST /alerts/:id/acknowledgement': at(it.alert),
       'GET /drills/open': null,
       'POST /drills/open/acknowledgement': null,
+      'GET /boards': null,
       'GET /live': null,
       'GET /me/substitutions': null,
+      'PUT /log-batches/:id': at(randomUUID(), {
+        entries: [
+          { localId: randomUUID(), ageMs: 0, deed: { kind: 'departure', routeId: it.route } },
+        ],
+      }),
+      'POST /log-batches/:id/abandonment': null,
       'POST /monitoring': null,
       'GET /plan': null,
       'GET /push/key': null,

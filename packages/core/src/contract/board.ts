@@ -82,9 +82,13 @@ export type Board = z.infer<typeof Board>;
 export const Duty = z.enum(['chaperone', 'driver']);
 export type Duty = z.infer<typeof Duty>;
 
+export const CrewBoard = Board.extend({ duty: Duty });
+export type CrewBoard = z.infer<typeof CrewBoard>;
+
 export const Run = z.object({
   route: Route,
   duty: Duty,
+  vehicleId: Id.nullable(),
   departureTime: TimeOfDay.nullable(),
   trip: Trip.nullable(),
   van: VanState,
@@ -109,7 +113,18 @@ export const getBoard = endpoint({
   access: 'staff',
   summary: 'Today’s run of a route, with its trip, its van and its riders as they stand now',
   params: ById,
-  response: Board.extend({ duty: Duty }),
+  response: CrewBoard,
+});
+
+export const DayBoards = z.object({ day: Day, closed: z.boolean(), boards: z.array(CrewBoard) });
+export type DayBoards = z.infer<typeof DayBoards>;
+
+export const getBoardsAhead = endpoint({
+  method: 'GET',
+  path: '/boards',
+  access: 'staff',
+  summary: 'Today’s and tomorrow’s runs on which the caller is crew, for a phone to keep',
+  response: z.object({ today: DayBoards, tomorrow: DayBoards }),
 });
 
 export const listRouteStudents = endpoint({
@@ -133,6 +148,9 @@ export const Carrying = z.object({
 });
 export type Carrying = z.infer<typeof Carrying>;
 
+export const Namesake = z.object({ id: Id, grade: z.string(), phoneEnd: z.string() });
+export type Namesake = z.infer<typeof Namesake>;
+
 export const carryChild = endpoint({
   method: 'POST',
   path: '/routes/:id/carried-children',
@@ -143,6 +161,6 @@ export const carryChild = endpoint({
   response: z.object({
     /** null while several children have the name: choose one, and ask again. */
     studentId: Id.nullable(),
-    namesakes: z.array(z.object({ id: Id, grade: z.string(), phoneEnd: z.string() })),
+    namesakes: z.array(Namesake),
   }),
 });

@@ -8,6 +8,8 @@ export const RouteChange = z.object({
   routeId: Id,
   /** Only the van moved; something on this route changed; or anything in the academy may have. */
   scope: z.enum(['position', 'route', 'academy']),
+  /** The batch of a phone's log that made the change. */
+  batchId: Id.optional(),
 });
 export type RouteChange = z.infer<typeof RouteChange>;
 

@@ -60,6 +60,9 @@ export const withdrawEvent = endpoint({
 /** The reason for closing a trip that also takes a child's boarding back, with a correction. */
 export const NEVER_BOARDED = { ko: '타지 않았음', en: 'Never boarded' };
 
+export const closingEventOf = (reason: string): 'did_not_ride' | 'accounted_for' =>
+  Object.values(NEVER_BOARDED).includes(reason) ? 'did_not_ride' : 'accounted_for';
+
 export const closeTrip = endpoint({
   method: 'POST',
   path: '/trips/:id/closure',

@@ -33,6 +33,11 @@ export const sendErrors = {
     en: 'This child is handed to a named person. Alight them by themselves.',
     ko: '정해진 분께 인계하는 학생입니다. 따로 하차를 눌러 주세요.',
   },
+  not_listed: {
+    status: 409,
+    en: 'This child is not on this run’s list, so nothing was recorded. Tell the director.',
+    ko: '이번 운행 명단에 없는 학생이라 기록하지 못했습니다. 원장님께 알려 주세요.',
+  },
   trip_left_open: {
     status: 409,
     en: 'A trip from an earlier day is still open. Check the van and close that trip first.',
@@ -47,6 +52,16 @@ export const sendErrors = {
     status: 404,
     en: 'No enrolled child has this name. Type the whole name.',
     ko: '이 이름의 원생이 없습니다. 성과 이름을 모두 입력해 주세요.',
+  },
+  ambiguous_name: {
+    status: 409,
+    en: 'Several children have this name. Choose which.',
+    ko: '같은 이름의 원생이 여럿입니다. 누구인지 골라 주세요.',
+  },
+  batch_abandoned: {
+    status: 409,
+    en: 'This attempt arrived after it had been given up. Send it again.',
+    ko: '너무 늦게 도착해 처리하지 않았습니다. 다시 보내 주세요.',
   },
   tap_too_old: {
     status: 400,

@@ -20,15 +20,17 @@ test.for([
   expect(text).toBe(`[한빛영어] 김민준 학생이 15:02 ${ending}`);
 });
 
-test('every template is used, with none of its variables empty, and only one has the link', () => {
+test('every template is used, with none of its variables empty, and only a boarding has the link', () => {
   const details = { stop: '정문', route: '1호차', days: '3월 8일(월)' };
   const corrects = { type: 'arrival', time: '14:40' } as const;
   const wordings = [...MessageType.options, 'no_show' as const].flatMap((type) =>
     AlertKind.options.flatMap((kind) =>
-      [undefined, 'LINK'].map((link) =>
-        composeMessage(
-          { type, occurredAt, variables: { ...names, ...details, corrects, kind } },
-          link,
+      [undefined, 'LINK'].flatMap((link) =>
+        [false, true].map((late) =>
+          composeMessage(
+            { type, occurredAt, variables: { ...names, ...details, corrects, kind, late } },
+            link,
+          ),
         ),
       ),
     ),
@@ -43,7 +45,7 @@ test('every template is used, with none of its variables empty, and only one has
     const needed = variablesIn(TEMPLATES[template_code as TemplateCode].kakao);
     expect(needed.filter((name) => !variables[name])).toEqual([]);
     expect(needed).toEqual(expect.arrayContaining(['academy', 'time']));
-    expect(text.includes('LINK')).toBe(template_code === 'boarding_link');
+    expect(text.includes('LINK')).toBe(template_code.endsWith('boarding_link'));
   }
 });
 

@@ -2,7 +2,7 @@ import type { NoticeType } from '../runs/taps.ts';
 import type { AlertKind } from '../contract/alerts.ts';
 import type { MessageType } from '../contract/notice.ts';
 import type { OutgoingMessage } from '../dispatcher.ts';
-import { seoulTime, type Moment } from '../seoul-time.ts';
+import { MINUTE, seoulTime, type Moment } from '../seoul-time.ts';
 import { fillTemplate, TEMPLATES, type TemplateCode } from './templates.ts';
 
 /** What a message's text is made from, as it stood when the message was queued. */
@@ -12,6 +12,8 @@ export interface MessageVariables {
   student: string;
   /** For an approach, and for a boarding, no-show or alighting at the child's own stop. */
   stop?: string;
+  /** For a notice whose tap had to wait for a signal. */
+  late?: boolean;
   /** For a correction: the notice that it takes back. */
   corrects?: { type: NoticeType; time: string };
   /** For a staff alert. */
@@ -62,10 +64,23 @@ const WORDING_TEMPLATES = {
   drill: 'alert_drill',
 } satisfies Record<string, TemplateCode>;
 
+/** A guardian takes a notice to be about now, unless it says otherwise. */
+export const LATE_AFTER = 2 * MINUTE;
+
+const LATE_TEMPLATES: Partial<Record<TemplateCode, TemplateCode>> = {
+  boarding: 'late_boarding',
+  boarding_link: 'late_boarding_link',
+  alighting: 'late_alighting',
+  arrival: 'late_arrival',
+  walking_departure: 'late_walking',
+  no_show: 'late_no_show',
+};
+
 /** A message in Korean. Only a boarding carries the guardian's `link`. */
 export function composeMessage(facts: MessageFacts, link?: string): Wording {
-  const { academy, student } = facts.variables;
-  const [code, details] = templateFor(facts, link);
+  const { academy, student, late } = facts.variables;
+  const [prompt, details] = templateFor(facts, link);
+  const code = late ? (LATE_TEMPLATES[prompt] ?? prompt) : prompt;
   const time = seoulTime(facts.occurredAt);
   const variables = { academy, student, type: facts.type, time, ...details };
   return { template_code: code, text: fillTemplate(TEMPLATES[code].plain, variables), variables };

@@ -30,17 +30,30 @@ const toStaff = (news: string): Template => ({
 
 const safetyAlert = (news: string): Template => toStaff(`#{time} 차량 안전 알림: ${news}`);
 
+const lateToGuardian = (news: string): Template => toGuardian(`늦게 전해 드립니다. ${news}`);
+
 const BOARDING = '#{student} 학생이 #{time} #{place} 승차했습니다.';
+const BOARDING_LINK = `${BOARDING}\n차량 위치 보기: #{link}`;
+const ALIGHTING = '#{student} 학생이 #{time} #{place} 하차했습니다.';
+const ARRIVAL = '#{student} 학생이 #{time} 학원에 도착했습니다.';
+const WALKING = '#{student} 학생이 #{time} 도보로 하원했습니다.';
+// It may be tapped at the run's end, so its time is not when the van was at the stop.
+const NO_SHOW = '#{student} 학생이 #{place} 타지 않았습니다. (#{time} 확인)';
 
 /** Every message that the product sends, by its template code. */
 export const TEMPLATES = {
   boarding: toGuardian(BOARDING),
-  boarding_link: toGuardian(`${BOARDING}\n차량 위치 보기: #{link}`),
-  alighting: toGuardian('#{student} 학생이 #{time} #{place} 하차했습니다.'),
-  arrival: toGuardian('#{student} 학생이 #{time} 학원에 도착했습니다.'),
-  walking_departure: toGuardian('#{student} 학생이 #{time} 도보로 하원했습니다.'),
-  // It may be tapped at the run's end, so its time is not when the van was at the stop.
-  no_show: toGuardian('#{student} 학생이 #{place} 타지 않았습니다. (#{time} 확인)'),
+  boarding_link: toGuardian(BOARDING_LINK),
+  alighting: toGuardian(ALIGHTING),
+  arrival: toGuardian(ARRIVAL),
+  walking_departure: toGuardian(WALKING),
+  no_show: toGuardian(NO_SHOW),
+  late_boarding: lateToGuardian(BOARDING),
+  late_boarding_link: lateToGuardian(BOARDING_LINK),
+  late_alighting: lateToGuardian(ALIGHTING),
+  late_arrival: lateToGuardian(ARRIVAL),
+  late_walking: lateToGuardian(WALKING),
+  late_no_show: lateToGuardian(NO_SHOW),
   correction: toGuardian(
     '정정: #{student} 학생의 #{time} #{notice} 알림은 잘못 보낸 것입니다. 죄송합니다.',
   ),

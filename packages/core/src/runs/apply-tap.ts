@@ -3,11 +3,11 @@ import { millisOf, type Moment } from '../seoul-time.ts';
 import { placeOf } from './place.ts';
 import { judgeTap, STATUS_AFTER, type Tap } from './taps.ts';
 
-function afterTap(rider: Rider, { type, tappedAt }: Tap): Rider {
+function afterTap(rider: Rider, { type, tappedAt, localId = '' }: Tap): Rider {
   const occurredAt = new Date(tappedAt).toISOString();
   const place = placeOf(type, rider);
-  // The event has no id until the server has it.
-  const statusEvent = { id: '', type, occurredAt, place };
+  // The event goes by the tap's key until the server has it.
+  const statusEvent = { id: localId, type, occurredAt, place };
   if (type === 'no_show') {
     return { ...rider, statusEvent, attendance: 'no_show', expectedToday: false };
   }

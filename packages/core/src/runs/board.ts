@@ -1,8 +1,17 @@
-import type { Board, VanState } from '../contract/board.ts';
+import type { Board, CrewBoard, Rider, Run, VanState } from '../contract/board.ts';
 import type { RunPlan } from '../contract/plan.ts';
-import type { Moment } from '../seoul-time.ts';
+import { millisOf, type Moment } from '../seoul-time.ts';
 import { riderOf, type ChildFacts } from './rider.ts';
-import { isActive, uncheckedTrip, vanOf, type TripFacts } from './trip-rules.ts';
+import { isAboard, isAwaited } from './standing.ts';
+import {
+  hasLapsed,
+  IDLE_LIMIT,
+  isActive,
+  tripToJoin,
+  uncheckedTrip,
+  vanOf,
+  type TripFacts,
+} from './trip-rules.ts';
 
 /** The routes whose boards list a child: their own, any that expects them, any that tapped them. */
 export function routesListing({ rides, exceptions, events, onTrips }: ChildFacts): Set<string> {
@@ -34,7 +43,27 @@ export function tripsOfVan(run: RunPlan, trips: readonly TripFacts[]): TripFacts
   return madeBy(van, trips);
 }
 
-function vanStateOf(run: RunPlan, trips: readonly TripFacts[], now: Moment): VanState {
+/**
+ * Of the active trips, the one on which a run sets out: its own, or one of its van's that it joins.
+ * With neither it begins a new one, and its van no longer waits for the last one's children.
+ */
+export function setOutOn(
+  run: RunPlan,
+  trips: readonly TripFacts[],
+  boarding: readonly Rider[],
+  at: Moment,
+): { trip: TripFacts | undefined; givenUp: TripFacts[] } {
+  const own = tripOfRun(run, trips);
+  if (own && !hasLapsed(own, at)) return { trip: own, givenUp: [] };
+  // A late tap has nothing to do with a trip that began long after it.
+  const vanTrips = tripsOfVan(run, trips).filter(
+    ({ startedAt }) => millisOf(startedAt) - millisOf(at) < IDLE_LIMIT,
+  );
+  const trip = tripToJoin(vanTrips, boarding, at);
+  return { trip, givenUp: vanTrips.filter((it) => it !== trip && it.aboard.length === 0) };
+}
+
+export function vanStateOf(run: RunPlan, trips: readonly TripFacts[], now: Moment): VanState {
   const vanTrips = tripsOfVan(run, trips);
   const aboard = vanTrips.flatMap((trip) => trip.aboard);
   const here = aboard.filter(({ routeId }) => routeId === run.route.id);
@@ -63,5 +92,21 @@ export function boardOf(
     trip: tripOfRun(run, trips) ?? null,
     van: vanStateOf(run, trips, now),
     students: children.map((child) => riderOf(child, run, now)),
+  };
+}
+
+/** A board in brief. */
+export function runOf(board: CrewBoard): Run {
+  const { route, duty, vehicleId, departureTime, trip, van, students } = board;
+  return {
+    route,
+    duty,
+    vehicleId,
+    departureTime,
+    trip,
+    van,
+    expected: students.filter(({ expectedToday }) => expectedToday).length,
+    waiting: students.filter(isAwaited).length,
+    aboard: students.filter(isAboard).length,
   };
 }

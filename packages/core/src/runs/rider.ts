@@ -5,7 +5,14 @@ import type { Place } from '../contract/trips.ts';
 import { millisOf, type Day, type Moment } from '../seoul-time.ts';
 import { expectationOf, type Expectation } from '../timetable/plan.ts';
 import { findVisit } from '../timetable/visits.ts';
-import { MAX_TAP_AGE, STATUS_AFTER, type EventType, type Status } from './taps.ts';
+import {
+  isNewer,
+  MAX_TAP_AGE,
+  STALE_AFTER,
+  STATUS_AFTER,
+  type EventType,
+  type Status,
+} from './taps.ts';
 
 export interface ChildEvent {
   id: string;
@@ -37,7 +44,7 @@ export interface ChildFacts extends Student {
 const locatesChild = ({ type }: ChildEvent): boolean =>
   type !== 'no_show' && type !== 'accounted_for' && type !== 'did_not_ride';
 
-function latestOf(stamps: (string | null)[]): string | null {
+export function latestOf(stamps: (string | null)[]): string | null {
   const moments = stamps.flatMap((stamp) => (stamp ? millisOf(stamp) : []));
   return moments.length > 0 ? new Date(Math.max(...moments)).toISOString() : null;
 }
@@ -71,6 +78,23 @@ function withPlaceOf(
   };
 }
 
+const setsOut = ({ type }: ChildEvent): boolean =>
+  type === 'boarding' || type === 'walking_departure';
+
+/** Whether the child has boarded another run, or left on foot, since a late tap was made. */
+export const hasSetOutSince = (
+  { events }: ChildFacts,
+  { routeId, tappedAt }: { routeId: string; tappedAt: Moment },
+  now: Moment,
+): boolean =>
+  events.some(
+    (event) =>
+      event.routeId !== routeId &&
+      !event.withdrawnAt &&
+      setsOut(event) &&
+      isNewer(event.occurredAt, millisOf(tappedAt) + STALE_AFTER, now),
+  );
+
 function elsewhereOf(
   events: ChildEvent[],
   run: RunPlan,
@@ -78,15 +102,15 @@ function elsewhereOf(
   here?: ChildEvent,
 ): Elsewhere | null {
   const others = events.filter(({ routeId }) => routeId !== run.route.id);
-  const latest = others.at(-1);
-  if (!latest) return null;
+  if (others.length === 0) return null;
+  // Commit order settles only what is close in time, since a whole run may arrive late.
+  function isAfter(event: ChildEvent, other: ChildEvent): boolean {
+    const gap = millisOf(event.occurredAt) - millisOf(other.occurredAt);
+    return Math.abs(gap) > STALE_AFTER ? gap > 0 : events.indexOf(event) > events.indexOf(other);
+  }
+  const latest = others.reduce((sofar, event) => (isAfter(event, sofar) ? event : sofar));
   const { type, routeId, routeName, departureTime, direction, occurredAt } = latest;
-  const overtakes = others.some(
-    (event) =>
-      (event.type === 'boarding' || event.type === 'walking_departure') &&
-      here !== undefined &&
-      events.indexOf(event) > events.indexOf(here),
-  );
+  const overtakes = others.some((event) => setsOut(event) && here && isAfter(event, here));
   const carried = others.some(
     (event) =>
       event.type === 'boarding' &&

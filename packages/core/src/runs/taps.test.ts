@@ -44,8 +44,15 @@ test.each([
 
 test('a tap is stale once an event is more than 30 s newer', () => {
   const seen = child({ lastEventAt: new Date(NOW).toISOString() });
-  expect(judge(seen, 'boarding', 30_000)).toBeNull();
-  expect(judge(seen, 'boarding', 30_001)).toBe('stale_tap');
+  expect(judge(seen, 'walking_departure', 30_000)).toBeNull();
+  expect(judge(seen, 'walking_departure', 30_001)).toBe('stale_tap');
+});
+
+test('only a newer event on its own run makes a boarding stale', () => {
+  const occurredAt = new Date(NOW).toISOString();
+  const statusEvent = { id: 'event', type: 'arrival', occurredAt, place: null } as const;
+  expect(judge(child({ lastEventAt: occurredAt }), 'boarding', 600_000)).toBeNull();
+  expect(judge(child({ status: 'alighted', statusEvent }), 'boarding', 600_000)).toBe('stale_tap');
 });
 
 test('a newer event on another run never leaves aboard a child who got off', () => {

@@ -23,6 +23,7 @@ export const SKIP_REASONS = [
   'stale_tap',
   'not_waiting',
   'needs_handover',
+  'not_listed',
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
@@ -61,6 +62,7 @@ export interface Tap {
   type: NoticeType;
   studentIds: readonly string[];
   tappedAt: Moment;
+  localId?: string;
 }
 
 export interface Skip {
@@ -72,14 +74,22 @@ export interface Skip {
 export const needsHandover = (child: Pick<Tappable, 'direction' | 'handoverTo'>): boolean =>
   child.direction !== 'to_academy' && Boolean(child.handoverTo?.length);
 
-function isStale(child: Tappable, { type, tappedAt }: Tap, now: Moment): boolean {
-  // A stamp in the future was made before the clock was set back, and is no newer than this tap.
-  const isNewer = (stamp: string | null | undefined, by: number): boolean =>
-    Boolean(stamp && millisOf(stamp) > millisOf(tappedAt) + by && millisOf(stamp) <= millisOf(now));
-  // Whatever happened on another run since, a child who got off this one must not stay aboard.
-  const rival = getsOff(type) ? child.statusEvent?.occurredAt : child.lastEventAt;
-  return isNewer(child.correctedAt, 0) || isNewer(rival, STALE_AFTER);
+/**
+ * The event that a late tap must not undo. Getting on or off answers to this run alone: whatever
+ * happened elsewhere since, the van's record must say who is in it.
+ */
+function rivalOf({ statusEvent, lastEventAt }: Tappable, type: NoticeType): string | null {
+  if (type !== 'boarding' && !getsOff(type)) return lastEventAt;
+  return statusEvent && statusEvent.type !== 'no_show' ? statusEvent.occurredAt : null;
 }
+
+/** A stamp in the future was made before the clock was set back, and is no newer than a tap. */
+export const isNewer = (stamp: string | null, than: Moment, now: Moment): boolean =>
+  stamp !== null && millisOf(stamp) > millisOf(than) && millisOf(stamp) <= millisOf(now);
+
+const isStale = (child: Tappable, { type, tappedAt }: Tap, now: Moment): boolean =>
+  isNewer(child.correctedAt, tappedAt, now) ||
+  isNewer(rivalOf(child, type), millisOf(tappedAt) + STALE_AFTER, now);
 
 /** Why this tap cannot apply to this child, or null if it can. */
 export function skipReason(child: Tappable, tap: Tap, now: Moment): SkipReason | null {

@@ -75,7 +75,8 @@ export function emptyCheckRefusal(
   vanTrips: readonly TripFacts[],
   at: Moment,
 ): 'van_not_empty' | 'too_late_to_confirm' | null {
-  const othersAboard = vanTrips.some(({ aboard, startedAt }) =>
+  const begun = vanTrips.filter(({ startedAt }) => millisOf(startedAt) <= millisOf(at));
+  const othersAboard = begun.some(({ aboard, startedAt }) =>
     aboard.some(
       ({ direction }) =>
         direction !== 'from_academy' || millisOf(startedAt) < millisOf(trip.startedAt),

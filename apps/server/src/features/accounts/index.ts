@@ -6,6 +6,7 @@ import { hasRunOut } from './sessions.ts';
 import { signIn } from './sign-in.ts';
 import { staff } from './staff.ts';
 
+export { recordConsent } from './consent.ts';
 export { createAcademy } from './membership.ts';
 
 export const accounts: Feature = (api, services) => {

@@ -12,6 +12,7 @@ import { recordAudit } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import type { Feature } from '../../http/feature.ts';
 import { requireVersion, withVersion } from '../../http/version.ts';
+import { recordConsent } from './consent.ts';
 import { changeMembership } from './membership.ts';
 import { confirmPassword, hashNewPassword, replacePassword } from './passwords.ts';
 import { announceAccountChange } from './sessions.ts';
@@ -56,19 +57,13 @@ export const ownAccount: Feature = (api, services) => {
     return withVersion(Profile, user);
   });
 
-  api.serve(setLocationConsent, async ({ caller, body: { granted }, now }) => {
-    const save = (db: Db): Promise<User> => updateUser(db, caller.id, { locationConsent: granted });
-    if (!caller.academyId || caller.locationConsent === granted) return save(everyone);
-
-    const user = await database.withAcademy(caller.academyId, async (db) => {
-      const detail = granted ? 'granted' : 'withdrawn';
-      const entry = { actor: caller, subjectId: caller.id, detail, at: now };
-      await recordAudit(db, { action: 'consent_changed', ...entry });
-      return save(db);
-    });
-    announceAccountChange(services, user);
-    return user;
-  });
+  api.serve(setLocationConsent, ({ caller, body: { granted }, now }) =>
+    caller.academyId
+      ? database.withAcademy(caller.academyId, (db) =>
+          recordConsent(db, services, caller, granted, now),
+        )
+      : updateUser(everyone, caller.id, { locationConsent: granted }),
+  );
 
   api.serve(changePassword, async ({ caller, body }) => {
     await confirmPassword(services, caller, body.currentPassword);

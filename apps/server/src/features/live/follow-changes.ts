@@ -34,14 +34,14 @@ export function followChanges(
     routeIds = reach;
   }
 
-  async function pass({ routeId, positionOnly }: Change): Promise<void> {
+  async function pass({ routeId, positionOnly, batchId }: Change): Promise<void> {
     if (!routeId) {
       await checkRights();
       write(Array.from(routeIds, (id) => eventOf({ routeId: id, scope: 'academy' })).join(''));
     } else if (routeIds.has(routeId)) {
       // The end of a trip can end a substitute's right; a van's moving cannot.
       if (!positionOnly) await checkRights();
-      write(eventOf({ routeId, scope: positionOnly ? 'position' : 'route' }));
+      write(eventOf({ routeId, scope: positionOnly ? 'position' : 'route', batchId }));
     }
   }
 

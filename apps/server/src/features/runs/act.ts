@@ -8,7 +8,12 @@ export interface Act {
   db: Db;
   services: Services;
   caller: Staff;
+  /** When it was done, which for an entry of a phone's log may be long ago. */
   now: Date;
+  /** The batch of a phone's log in which it came. */
+  batchId?: string;
+  /** It is one of a batch that has already locked every run, van and child. */
+  holdsLocks?: boolean;
 }
 
 export function perform<Result>(

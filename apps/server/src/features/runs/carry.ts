@@ -1,15 +1,18 @@
 import { ApiError, found } from '@pickup/core/api-error';
-import { carryChild, type Carrying } from '@pickup/core/contract/board';
+import { carryChild, type Carrying, type Namesake } from '@pickup/core/contract/board';
 import type { Answer } from '@pickup/core/contract/endpoint';
 import { carriedRide } from '@pickup/core/runs/carried-ride';
 import { routesListing } from '@pickup/core/runs/board';
 import { HOUR, seoulDay } from '@pickup/core/seoul-time';
 import { planRun } from '@pickup/core/timetable/plan';
 import { sql } from 'kysely';
+import type { Staff } from '../../access/caller.ts';
 import { requireRoute } from '../../access/route-reach.ts';
 import { limitFailures } from '../../access/throttle.ts';
+import type { Db } from '../../db/database.ts';
 import { inOrder } from '../../db/in-order.ts';
 import type { Feature } from '../../http/feature.ts';
+import type { Services } from '../../services.ts';
 import { recordException, selectRoutes } from '../timetable/index.ts';
 import { perform, type Act } from './act.ts';
 import { announceException } from './exceptions.ts';
@@ -49,6 +52,17 @@ async function putOnRun(
   announceException(act, await recordException(db, caller, { ...draft, kind: 'other_ride' }, now));
 }
 
+export async function childrenNamed(db: Db, name: string): Promise<Namesake[]> {
+  const { rows } = await sql<Namesake>`
+    select id, grade, coalesce((
+      select right(phone, 4) from guardian
+      where student_id = student.id and removed_at is null order by position limit 1), '') as phone_end
+    from student
+    where deleted_at is null and lower(replace(name, ' ', '')) = lower(replace(${name} collate "C", ' ', ''))
+    order by grade, id`.execute(db);
+  return rows;
+}
+
 /** A chaperone cannot list the academy's children, so only a whole name finds one. */
 export async function carry(
   act: Act,
@@ -57,14 +71,8 @@ export async function carry(
 ): Promise<Answer<typeof carryChild>> {
   const { db, caller, now } = act;
   await requireRoute(db, caller, seoulDay(now), routeId);
-  const { rows } = await sql<{ id: string; grade: string; phoneEnd: string }>`
-    select id, grade, coalesce((
-      select right(phone, 4) from guardian
-      where student_id = student.id and removed_at is null order by position limit 1), '') as phone_end
-    from student
-    where deleted_at is null and lower(replace(name, ' ', '')) = lower(replace(${wish.name} collate "C", ' ', ''))
-    order by grade, id`.execute(db);
-  const meant = rows.filter(({ id }) => !wish.studentId || id === wish.studentId);
+  const named = await childrenNamed(db, wish.name);
+  const meant = named.filter(({ id }) => !wish.studentId || id === wish.studentId);
   const [child, namesake] = meant;
   if (!child) throw new ApiError('unknown_name');
   if (namesake) return { studentId: null, namesakes: meant };
@@ -72,11 +80,18 @@ export async function carry(
   return { studentId: child.id, namesakes: [] };
 }
 
+/** So that nobody lists the academy's children by trying names. */
+export const limitGuesses = <Result>(
+  services: Services,
+  caller: Staff,
+  guess: () => Promise<Result>,
+): Promise<Result> =>
+  limitFailures(services, [{ key: ['carry', caller.id], attempts: 60, perMillis: HOUR }], guess);
+
 export const serveCarrying: Feature = (api, services) => {
-  api.serve(carryChild, (call) => {
-    const guesses = { key: ['carry', call.caller.id], attempts: 60, perMillis: HOUR };
-    return limitFailures(services, [guesses], () =>
+  api.serve(carryChild, (call) =>
+    limitGuesses(services, call.caller, () =>
       perform(services, call, (act) => carry(act, call.params.id, call.body)),
-    );
-  });
+    ),
+  );
 };

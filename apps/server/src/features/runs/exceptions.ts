@@ -110,7 +110,7 @@ async function otherRideDraft(
   };
 }
 
-async function record(act: Act, input: NewException): Promise<DayException> {
+export async function record(act: Act, input: NewException): Promise<DayException> {
   if (input.kind === 'no_show') return recordNoShow(act, input);
   const { db, caller, now } = act;
   const today = seoulDay(now);
@@ -151,7 +151,7 @@ async function changeInTheWayOf(db: Db, undone: DayException): Promise<{ id: str
     .executeTakeFirst();
 }
 
-async function undo(act: Act, id: string): Promise<void> {
+export async function undo(act: Act, id: string): Promise<void> {
   const { db, caller, now } = act;
   const removed = await removeException(db, caller, seoulDay(now), id);
   if (removed) {

@@ -6,12 +6,22 @@ import { serveExceptions } from './exceptions.ts';
 import { serveTaps } from './taps/endpoints.ts';
 import { serveTrips } from './trips/endpoints.ts';
 
+export { perform, type Act } from './act.ts';
+export { loadCrewBoards } from './board.ts';
+export { carry, childrenNamed, limitGuesses } from './carry.ts';
 export { selectEvents } from './events.ts';
+export { record as recordRunException, undo as undoRunException } from './exceptions.ts';
 export { loadBoards, loadBoardsById, routesOfDay, studentIdsInSight } from './load-boards.ts';
-export { lockChild } from './locks.ts';
-export { uncheckedTripIds } from './trips/checks.ts';
+export { lockChild, lockOwnRuns } from './locks.ts';
+export { commitSend } from './taps/commit-send.ts';
+export { withdraw } from './taps/withdraw.ts';
+export { moveToVan } from './trips/change-van.ts';
+export { checkBelts, checkEmptyVan, uncheckedTripIds } from './trips/checks.ts';
+export { closeTrip } from './trips/close-trip.ts';
 export { startEndingIdleTrips } from './trips/idle-trips.ts';
 export { isOnRecord, selectTripFacts, selectTrips } from './trips/select-trips.ts';
+export { depart } from './trips/set-out.ts';
+export { endTripOfRunIfOver, resumeLapsedTrip } from './trips/trip-life.ts';
 
 export const runs: Feature = (api, services) => {
   serveBoards(api);

@@ -1,4 +1,4 @@
-import { ApiError } from '@pickup/core/api-error';
+import { found } from '@pickup/core/api-error';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { withinReach } from '../../access/route-reach.ts';
@@ -10,8 +10,8 @@ import { vehiclesOf } from './trips/select-trips.ts';
 interface Scope {
   routeIds: readonly string[];
   studentIds?: readonly string[];
-  /** A van that the routes are about to move to. */
-  vehicleId?: string;
+  /** Vans that the routes are about to move to. */
+  vehicleIds?: readonly string[];
 }
 
 /**
@@ -21,20 +21,26 @@ interface Scope {
  * them hears of the change.
  */
 export async function lockRuns(
-  { db, services, now }: Omit<Act, 'caller'>,
-  { routeIds, studentIds = [], vehicleId }: Scope,
+  { db, services, now, batchId, holdsLocks }: Omit<Act, 'caller'>,
+  { routeIds, studentIds = [], vehicleIds = [] }: Scope,
   mayLock = sql<boolean>`true`,
 ): Promise<void> {
+  const allowed = sql`select from route where id = any(${routeIds}) and ${mayLock}`;
+  if (holdsLocks) {
+    found((await allowed.execute(db)).rows[0]);
+    return;
+  }
+
   const today = seoulDay(now);
   const routes = sql<{ academyId: string }>`
     select academy_id from route
-    where id = any(${routeIds}) and exists (select from route where id = any(${routeIds}) and ${mayLock})
+    where id = any(${routeIds}) and exists (${allowed})
     order by id for no key update`;
   // Locking a van or a child also lists the other routes whose boards show them.
   const vans = sql<{ routeId: string }>`
     with van as materialized (
       select vehicle_id, pg_advisory_xact_lock(hashtextextended(current_academy() || ' ' || vehicle_id, 0))
-      from (${vehiclesOf(routeIds, today)} union select ${vehicleId ?? null} order by 1) vans
+      from (${vehiclesOf(routeIds, today)} union select unnest(${vehicleIds}::uuid[]) order by 1) vans
     )
     select unnest(array(
       select id from route
@@ -57,12 +63,11 @@ export async function lockRuns(
     () => vans.execute(db),
     () => children.execute(db),
   );
-  const academyId = locked.rows[0]?.academyId;
-  if (!academyId) throw new ApiError('not_found');
+  const { academyId } = found(locked.rows[0]);
   const otherIds = others.flatMap(({ rows }) => rows.map(({ routeId }) => routeId));
   const changed = new Set([...routeIds, ...otherIds]);
   afterCommit(db, () => {
-    for (const routeId of changed) services.changes.announce({ academyId, routeId });
+    for (const routeId of changed) services.changes.announce({ academyId, routeId, batchId });
   });
 }
 

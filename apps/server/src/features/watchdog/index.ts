@@ -9,11 +9,11 @@ import { serveAlertTimes } from './alert-times.ts';
 import { serveIncidents } from './incidents/index.ts';
 import { withIncidents } from './incidents/states.ts';
 import { openAlerts } from './open-alerts.ts';
-import { recordSighting, repeatedSightings } from './sightings.ts';
-import { attend } from './sweep.ts';
+import { attendToSighting, recordSighting, repeatedSightings } from './sightings.ts';
 import { serveRunWatch } from './trip-plans.ts';
 import { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
 
+export { attendToSighting, recordSighting } from './sightings.ts';
 export { MAX_WATCHDOG_LAG, watchdogLag } from './turns.ts';
 export { startWatchdog } from './watchdog.ts';
 
@@ -25,10 +25,7 @@ export const watchdog: Feature = (api, services) => {
   api.serve(createSighting, async ({ params, body, caller, now, inAcademy }) => {
     const { academyId } = caller;
     await inAcademy((db) => recordSighting(db, caller, { tripId: params.id, sighting: body, now }));
-    // The sighting is stored, so the next sweep ends its alerts if this cannot.
-    await attend(services, academyId, [params.id]).catch((err: unknown) =>
-      services.log.warn({ err, academyId }, 'could not update alerts after a sighting'),
-    );
+    await attendToSighting(services, academyId, params.id);
   });
 
   api.serve(listRepeatedSightings, ({ today, inAcademy }) =>

@@ -6,6 +6,8 @@ import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { tripWithinReach } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+import { attend } from './sweep.ts';
 
 /** So many answers for one child may be a habit of pressing, rather than a look. */
 const TOO_MANY_IN_A_ROW = 3;
@@ -37,6 +39,17 @@ export async function recordSighting(
     where trip_id = ${tripId} and status = 'aboard' and boarded_at <= ${seenAt} and ${named}
       and not exists (select from sighting where trip_id = ${tripId} and local_id = ${localId})
     on conflict do nothing`.execute(db);
+}
+
+/** The sighting is stored, so the next sweep ends its alerts if this cannot. */
+export async function attendToSighting(
+  services: Services,
+  academyId: string,
+  tripId: string,
+): Promise<void> {
+  await attend(services, academyId, [tripId]).catch((err: unknown) =>
+    services.log.warn({ err, academyId }, 'could not update alerts after a sighting'),
+  );
 }
 
 /** A row of sightings begins at a child's boarding, so taps on other children do not break it. */

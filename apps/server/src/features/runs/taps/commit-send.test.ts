@@ -43,8 +43,8 @@ test('a message states the tap’s own time, and a stop only where that is true'
   await van.tap('boarding', van.students, { ageMs: 20 * MINUTE });
   await van.tap('alighting', van.students, { ageMs: 5 * MINUTE });
   expect((await textsTo(van)).sort()).toEqual([
-    '[한빛영어] 김민준 학생이 14:40 차량에 승차했습니다.',
-    '[한빛영어] 김민준 학생이 14:55 푸른초 정문에서 하차했습니다.',
+    '[한빛영어] 늦게 전해 드립니다. 김민준 학생이 14:40 차량에 승차했습니다.',
+    '[한빛영어] 늦게 전해 드립니다. 김민준 학생이 14:55 푸른초 정문에서 하차했습니다.',
   ]);
 });
 
@@ -115,14 +115,14 @@ test('one id out of reach refuses the whole send', async () => {
   expect(await van.statuses()).toEqual(['waiting']);
 });
 
-test('a tap is refused when another route has a newer event, or after four hours', async () => {
+test('a tap is refused after four hours, and a no-show when another route has a newer event', async () => {
   const [first, second] = [await academy.addVan(), await academy.addVan()];
   const child = await academy.addStudent({ name: '김민준' }, [first.route.id, second.route.id]);
   await expect(first.tap('boarding', [child], { ageMs: 4 * HOUR + 1 })).rejects.toEqual(
     refusal('tap_too_old'),
   );
   await second.tap('walking_departure', [child]);
-  await expect(first.tap('boarding', [child], { ageMs: 5 * MINUTE })).rejects.toEqual(
+  await expect(first.tap('no_show', [child], { ageMs: 5 * MINUTE })).rejects.toEqual(
     refusal('stale_tap'),
   );
 });

@@ -2,10 +2,10 @@ import { ApiError, found } from '@pickup/core/api-error';
 import type { Send, SendResult } from '@pickup/core/contract/sends';
 import { routesListing } from '@pickup/core/runs/board';
 import { knownPlaceOf } from '@pickup/core/runs/place';
-import { riderOf } from '@pickup/core/runs/rider';
-import { getsOff, judgeTap, MAX_TAP_AGE } from '@pickup/core/runs/taps';
+import { hasSetOutSince, riderOf } from '@pickup/core/runs/rider';
+import { getsOff, isNewer, judgeTap, MAX_TAP_AGE } from '@pickup/core/runs/taps';
 import { hasLapsed, isLeftOpen } from '@pickup/core/runs/trip-rules';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import { planRun } from '@pickup/core/timetable/plan';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
@@ -23,8 +23,14 @@ import { endTripIfOver } from '../trips/trip-life.ts';
 import { noticesOf } from './notices.ts';
 import { answerRepeat, findSend, keepSend } from './send-record.ts';
 
+interface Commit extends Send {
+  reason?: string;
+  /** A child who is not on the run is skipped. Otherwise the whole tap is refused. */
+  skipsUnlisted?: boolean;
+}
+
 /** One tap, in two round trips: lock and read, then write its trip, events and notices. */
-export async function commitSend(act: Act, send: Send & { reason?: string }): Promise<SendResult> {
+export async function commitSend(act: Act, send: Commit): Promise<SendResult> {
   const { db, services, now } = act;
   const { localId, routeId, studentIds, type, reason } = send;
   const routeIds = [routeId];
@@ -45,21 +51,25 @@ export async function commitSend(act: Act, send: Send & { reason?: string }): Pr
 
   const trip = trips.find((it) => it.routeIds.includes(routeId) && !hasLapsed(it, at));
   if (trip && isLeftOpen(trip, at)) throw new ApiError('trip_left_open');
+  // The route is making a later run by now, which must not take in an earlier one's taps.
+  if (trip && isNewer(trip.startedAt, millisOf(at) + MAX_TAP_AGE, services.now())) {
+    throw new ApiError('tap_too_old');
+  }
   // A trip that runs past midnight is still making yesterday's run.
   const runDay = trip && trip.day < day ? trip.day : day;
   const { calendar, children } =
     runDay === day ? ofTapDay : await loadChildren(db, studentIds, runDay);
   const listed = children.filter((child) => routesListing(child).has(routeId));
-  if (listed.length < studentIds.length) throw new ApiError('not_found');
+  const unlistedIds = studentIds.filter((id) => !listed.some((child) => child.id === id));
+  if (unlistedIds.length > 0 && !send.skipsUnlisted) throw new ApiError('not_found');
 
   const run = planRun(route, calendar);
   const riders = listed.map((child) => riderOf(child, run, at));
   // By the clock as it is now, since whatever this tap waited for has been stamped meanwhile.
-  const { accepted, skipped } = judgeTap(
-    riders,
-    { type, studentIds, tappedAt: at },
-    services.now(),
-  );
+  const judgedAt = services.now();
+  const tap = { routeId, type, studentIds, tappedAt: at };
+  const { accepted, skipped } = judgeTap(riders, tap, judgedAt);
+  for (const studentId of unlistedIds) skipped.push({ studentId, reason: 'not_listed' });
   const events = accepted.map((rider) => ({
     id: newId(),
     type,
@@ -78,7 +88,8 @@ export async function commitSend(act: Act, send: Send & { reason?: string }): Pr
     type === 'boarding' ? setOut(act, { run, trips, boarding: accepted, localId, at }) : null;
   const tripId = start?.tripId ?? (type === 'walking_departure' ? null : (trip?.id ?? null));
   const occasion = { routeId, tripId, day, runDay, occurredAt: at };
-  const told = { ...occasion, run, type, localId, academyName: route.academyName };
+  const overtaken = listed.filter((child) => hasSetOutSince(child, tap, judgedAt));
+  const told = { ...occasion, run, type, localId, overtaken, academyName: route.academyName };
   const leavingIds = getsOff(type) ? accepted.map(({ id }) => id) : [];
   const [, , , , , notices] = await inOrder(
     () => keepSend(db, { ...send, skipped, eventIds }, now),

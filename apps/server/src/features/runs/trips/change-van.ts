@@ -19,7 +19,7 @@ export async function moveToVan(
   const { db, caller, now } = act;
   const seen = await requireTrip(db, tripId);
   const [, , activeTrips] = await inOrder(
-    () => lockOwnRuns(act, { routeIds: seen.routeIds, vehicleId }),
+    () => lockOwnRuns(act, { routeIds: seen.routeIds, vehicleIds: [vehicleId] }),
     () => requireVehicle(db, vehicleId),
     () => selectTripFacts(db).where('endedAt', 'is', null).execute(),
   );

@@ -1,7 +1,7 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { Trip } from '@pickup/core/contract/trips';
 import { emptyCheckRefusal, uncheckedTrip, vanOf } from '@pickup/core/runs/trip-rules';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { withinReach } from '../../../access/route-reach.ts';
 import type { Db } from '../../../db/database.ts';
@@ -24,7 +24,8 @@ export async function checkBelts(act: Act, tripId: string): Promise<void> {
   const { db, caller, now } = act;
   const trip = await holdTrip(act, tripId);
   if (trip.beltsConfirmedAt) return;
-  if (trip.endedAt) throw new ApiError('belts_after_trip');
+  if (trip.endedAt && millisOf(trip.endedAt) <= millisOf(now))
+    throw new ApiError('belts_after_trip');
   await db
     .updateTable('trip')
     .set({ beltsConfirmedAt: now, beltsConfirmedByName: caller.name })
@@ -32,10 +33,10 @@ export async function checkBelts(act: Act, tripId: string): Promise<void> {
     .execute();
 }
 
-export async function checkEmptyVan(act: Act, tripId: string): Promise<void> {
+export async function checkEmptyVan(act: Act, tripId: string): Promise<Pick<Trip, 'routeId'>> {
   const { db, caller, now } = act;
   const trip = await holdTrip(act, tripId);
-  if (trip.emptyConfirmedAt) return;
+  if (trip.emptyConfirmedAt) return trip;
   const activeTrips = await selectTripFacts(db).where('endedAt', 'is', null).execute();
   const vanTrips = activeTrips.filter((other) => vanOf(other) === vanOf(trip));
   const refusal = emptyCheckRefusal(trip, vanTrips, now);
@@ -45,6 +46,7 @@ export async function checkEmptyVan(act: Act, tripId: string): Promise<void> {
     .set({ emptyConfirmedAt: now, emptyConfirmedByName: caller.name })
     .where('id', '=', tripId)
     .execute();
+  return trip;
 }
 
 /** The trips whose empty-van check is owed now, on the vans that made these ended trips. */

@@ -1,6 +1,6 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { Board } from '@pickup/core/contract/board';
-import { NEVER_BOARDED } from '@pickup/core/contract/sends';
+import { closingEventOf } from '@pickup/core/contract/sends';
 import type { Trip } from '@pickup/core/contract/trips';
 import { isAboard } from '@pickup/core/runs/standing';
 import { isActive } from '@pickup/core/runs/trip-rules';
@@ -27,8 +27,7 @@ async function accountFor(
   const events = students.filter(isAboard).map((rider): EventDraft => {
     const reason = reasons.get(rider.id);
     if (!reason) throw new ApiError('children_unaccounted');
-    const type = Object.values(NEVER_BOARDED).includes(reason) ? 'did_not_ride' : 'accounted_for';
-    return { id: newId(), type, rider, place: null, reason };
+    return { id: newId(), type: closingEventOf(reason), rider, place: null, reason };
   });
   for (const { type, rider } of events) {
     if (type !== 'did_not_ride' || !rider.statusEvent) continue;

@@ -28,7 +28,7 @@ function endIfOver(services: Services, seen: TripFacts): Promise<void> {
       () => selectTripFacts(db).where('id', '=', id).executeTakeFirst(),
     );
     const endedAt = trip && (await endOf(db, trip, now));
-    if (endedAt) await endTrip(db, id, endedAt);
+    if (endedAt) await endTrip(db, id, endedAt, { lapsed: hasLapsed(trip, now) });
   });
 }
 

@@ -2,10 +2,10 @@ import { ApiError, found } from '@pickup/core/api-error';
 import type { Rider } from '@pickup/core/contract/board';
 import type { RunPlan } from '@pickup/core/contract/plan';
 import type { Departure, Trip } from '@pickup/core/contract/trips';
-import { tripOfRun, tripsOfVan } from '@pickup/core/runs/board';
+import { setOutOn, tripOfRun } from '@pickup/core/runs/board';
 import { isAwaited } from '@pickup/core/runs/standing';
 import { MAX_TAP_AGE } from '@pickup/core/runs/taps';
-import { hasLapsed, isLeftOpen, tripToJoin, type TripFacts } from '@pickup/core/runs/trip-rules';
+import { hasLapsed, isLeftOpen, type TripFacts } from '@pickup/core/runs/trip-rules';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { v7 as newId } from 'uuid';
 import { inOrder } from '../../../db/in-order.ts';
@@ -25,20 +25,18 @@ interface FirstStep {
   at: Date;
 }
 
-/** The trip on which a run sets out: its own, one of its van's that it joins, or a new one. */
+/** The trip on which a run sets out, and the means to write what that takes. */
 export function setOut(
   act: Act,
   { run, trips, boarding, localId, at }: FirstStep,
 ): { tripId: string; write: () => Promise<unknown> } {
-  const own = tripOfRun(run, trips);
-  if (own && !hasLapsed(own, at)) return { tripId: own.id, write: () => Promise.resolve() };
-
   const { route, vehicleId, day } = run;
-  const vanTrips = tripsOfVan(run, trips);
-  const joined = tripToJoin(vanTrips, boarding, at);
+  const { trip: joined, givenUp } = setOutOn(run, trips, boarding, at);
+  if (joined?.routeIds.includes(route.id)) {
+    return { tripId: joined.id, write: () => Promise.resolve() };
+  }
+
   const id = joined?.id ?? newId();
-  // A van that begins another drive is no longer waiting for the last one's children.
-  const givenUp = vanTrips.filter((trip) => trip !== joined && trip.aboard.length === 0);
   const write = (): Promise<unknown> =>
     inOrder(
       ...givenUp.map((trip) => () => endTrip(act.db, trip.id, trip.lastTapAt)),

@@ -1,5 +1,5 @@
 import type { Trip } from '@pickup/core/contract/trips';
-import { isOver } from '@pickup/core/runs/trip-rules';
+import { IDLE_LIMIT, isOver } from '@pickup/core/runs/trip-rules';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database.ts';
@@ -7,7 +7,7 @@ import { inOrder } from '../../../db/in-order.ts';
 import type { Act } from '../act.ts';
 import { loadBoardsById } from '../load-boards.ts';
 import { removeBoarding } from './aboard.ts';
-import { selectTripFacts } from './select-trips.ts';
+import { carriesAnyOf, selectTripFacts, selectTrips } from './select-trips.ts';
 
 export interface NewTrip {
   id: string;
@@ -50,7 +50,12 @@ const madeNoRun = sql<boolean>`(not exists (select from trip_student where trip_
   and not exists (select from standing_event where trip_id = trip.id and place = 'stop'))`;
 
 /** The last alighting may arrive late, so points recorded after it are dropped here too. */
-export async function endTrip(db: Db, tripId: string, at: Date | string): Promise<void> {
+export async function endTrip(
+  db: Db,
+  tripId: string,
+  at: Date | string,
+  { lapsed = false } = {},
+): Promise<void> {
   // A statement of its own, so that the next sees the points of any upload that it had to wait for.
   const lock = sql`select from trip where id = ${tripId} for no key update`;
   const end = sql`
@@ -65,7 +70,7 @@ export async function endTrip(db: Db, tripId: string, at: Date | string): Promis
       delete from location_point using ending where trip_id = ${tripId} and recorded_at > ended_at
     )
     update trip set ended_at = ending.ended_at,
-      void = ${madeNoRun},
+      lapsed = ${lapsed}, void = ${madeNoRun},
       (point_count, last_point_at) = (
         select count(*), max(recorded_at) from location_point
         where trip_id = trip.id and recorded_at <= ending.ended_at)
@@ -87,6 +92,26 @@ export async function endTripIfOver(
     loadBoardsById(db, routeIds, day, at),
   ]);
   if (trip && isOver(trip, runs, at)) await endTrip(db, id, at);
+}
+
+/** The same after a change to who is expected on a run. */
+export async function endTripOfRunIfOver({ db, now }: Act, routeId: string): Promise<void> {
+  const trip = await selectTrips(db)
+    .where('endedAt', 'is', null)
+    .where(carriesAnyOf([routeId]))
+    .executeTakeFirst();
+  if (trip) await endTripIfOver(db, trip, now);
+}
+
+/** The crew had not been idle, only out of reach. So their trip goes on, unless another followed it. */
+export async function resumeLapsedTrip({ db, now }: Act, routeId: string): Promise<void> {
+  await sql`
+    update trip set ended_at = null, lapsed = false, void = false,
+      empty_confirmed_at = null, empty_confirmed_by_name = null
+    where lapsed and ended_at > ${new Date(now.getTime() - IDLE_LIMIT)} and id = (
+      select trip_id from trip_run where route_id = ${routeId} order by joined_at desc limit 1)`.execute(
+    db,
+  );
 }
 
 /** For a boarding that is withdrawn. An ended trip that carried nobody else leaves the record. */
