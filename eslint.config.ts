@@ -47,6 +47,7 @@ const deviceModules = [
   'expo-keep-awake',
   'expo-localization',
   'expo-location',
+  'expo-network',
   'expo-notifications',
   'expo-secure-store',
   'expo-sharing',

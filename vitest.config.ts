@@ -2,12 +2,13 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const setupFiles = ['scripts/seed-properties.ts'];
+const resolve = { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } };
 
 export default defineConfig({
   test: {
     projects: [
       {
-        resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
+        resolve,
         test: {
           name: 'unit',
           include: ['{packages,scripts,bench}/**/*.test.ts', 'apps/mobile/src/**/*.test.ts'],
@@ -16,9 +17,10 @@ export default defineConfig({
         },
       },
       {
+        resolve,
         test: {
           name: 'server',
-          include: ['apps/server/**/*.test.ts'],
+          include: ['apps/server/**/*.test.ts', 'apps/mobile/test/no-signal/*.test.ts'],
           globalSetup: ['apps/server/test/postgres.ts'],
           setupFiles,
           // Every file starts its own server and database, so files can share loaded modules.

@@ -140,13 +140,13 @@ test('a run home with quick taps, a bad signal and a forgotten child', async ({
   });
 
   await test.step('a stalled answer never says "not sent", and clears by itself', async () => {
-    await page.route('**/sends', (route) => route.fetch());
-    await page.route('**/sends/*', (route) => route.abort());
+    await page.route('**/log-batches/*', (route) => route.fetch());
+    await page.route('**/abandonment', (route) => route.abort());
     await board.tapAlighting('박서준');
     await board.passCountdown();
     await expect.poll(sinceBoarding).toHaveLength(5);
     await clock.advance(8 * SECOND);
-    await expect(board.redRows).toContainText('전송 여부를 확인하고 있습니다');
+    await expect(board.redRows).toContainText('전송됐는지 알 수 없습니다');
     await page.unrouteAll();
     await clock.advance(5 * SECOND);
     await expect(board.redRows).toHaveCount(0);
@@ -154,10 +154,12 @@ test('a run home with quick taps, a bad signal and a forgotten child', async ({
 
   await test.step('with no signal a tap stays red, and the board opens from its cache', async () => {
     await page.route('**/api/**', (route) => route.abort());
+    await page.context().setOffline(true);
     await board.tapAlighting('정예은');
     await board.passCountdown();
     await expect(board.redRows).toContainText('연결이 없어 알림을 보내지 못했습니다');
     await expectAccessible(page);
+    await page.context().setOffline(false);
     await page.reload();
     await board.expectStatus('정예은', 'aboard');
     await page.unrouteAll();
@@ -169,13 +171,14 @@ test('a run home with quick taps, a bad signal and a forgotten child', async ({
   });
 
   await test.step('a child whom another phone boarded first is named', async () => {
-    await page.route('**/sends', async (route) => {
+    await page.route('**/log-batches/*', async (route) => {
       await van.tap('boarding', [van.students[0]]);
       await route.continue();
     });
     await board.board('강도윤', '김민준');
     await expect(board.redRows).toContainText('강도윤: 이미 탑승 중입니다.');
     await board.redRows.getByRole('button').click();
+    await page.unrouteAll();
     await van.tap('alighting', van.students.slice(0, 2));
   });
 

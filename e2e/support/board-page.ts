@@ -34,7 +34,7 @@ export function boardPage(page: Page) {
   }
   /** Lets the taps that are counting down go, and waits until the server has them. */
   async function untilSent() {
-    const answered = page.waitForResponse('**/sends');
+    const answered = page.waitForResponse('**/log-batches/*');
     await passCountdown();
     await answered;
     await expect(page.getByText('보내는 중')).toHaveCount(0);

@@ -2,8 +2,9 @@ import type { Rider } from '@pickup/core/contract/board';
 import type { Direction } from '@pickup/core/contract/roster-entities';
 import { boardOf } from '@pickup/core/runs/board';
 import { riderOf } from '@pickup/core/runs/rider';
+import type { NoticeType } from '@pickup/core/runs/taps';
 import { aChild, aRide, aRun, visitsTo } from '../../../packages/core/test/timetable';
-import type { SendRow } from '../src/features/board/sends/pending-send';
+import type { LogEntry } from '../src/log/entry';
 
 export const NOW = Date.parse('2027-03-08T06:00:00Z');
 
@@ -23,5 +24,14 @@ export function aRider(
 /** A Monday run by 학교, 공원 and 아파트. */
 export const aBoard = (...students: Rider[]) => ({ ...boardOf(run, [], [], NOW), students });
 
-export const aSend = (type: SendRow['type'], id: string, phase: SendRow['phase'] = 'sending') =>
-  ({ type, phase, students: [{ id }], tappedAt: NOW }) as SendRow;
+export const aTap = (
+  type: NoticeType,
+  id: string,
+  phase: LogEntry['phase'] = 'sending',
+): LogEntry => ({
+  localId: `${type} ${id}`,
+  deed: { kind: 'tap', routeId: run.route.id, type, children: [{ studentId: id, name: id }] },
+  labels: { [id]: id },
+  madeAt: NOW,
+  phase,
+});

@@ -46,7 +46,7 @@ describe('a locked phone', () => {
     await phone.unlock();
     await phone.pass(CANCEL_WINDOW);
     await seeStatus(phone, MINJUN, 'alighted');
-    expect(network.statusesOf(/POST \/sends/)).toEqual([200, 200]);
+    expect(network.statusesOf(/PUT \/log-batches/)).toEqual([200, 200]);
   });
 
   test('records a trip whose first boarding was still pending', async () => {

@@ -5,6 +5,7 @@ const node = { fetch, AbortController, URL };
 /** What lies between the app and the real server. A call reads like `POST /sends`. */
 export const network = {
   airplaneMode: false,
+  listeners: new Set<(state: { isConnected: boolean }) => void>(),
   /** Holds each request back until its promise resolves. */
   hold: null as ((call: string) => Promise<unknown>) | null,
   answered: [] as { call: string; status: number }[],
@@ -12,8 +13,15 @@ export const network = {
     network.answered.filter((each) => call.test(each.call)).map(({ status }) => status),
 };
 
-export const resetNetwork = () =>
-  void Object.assign(network, { airplaneMode: false, hold: null, answered: [] });
+export function setAirplaneMode(on: boolean) {
+  network.airplaneMode = on;
+  network.listeners.forEach((listener) => listener({ isConnected: !on }));
+}
+
+export function resetNetwork() {
+  Object.assign(network, { hold: null, answered: [] });
+  setAirplaneMode(false);
+}
 
 class NativeResponse extends globalThis.expo.SharedObject<
   Record<string, (data?: unknown) => void>

@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import type { PhoneDriver, Target } from '../../../e2e/acceptance/driver';
 import { spawnStage } from '../../../e2e/acceptance/spawn-stage';
 import { handset, resetHandset } from './handset';
-import { installPhoneNetworking, network, resetNetwork } from './network';
+import { installPhoneNetworking, resetNetwork, setAirplaneMode } from './network';
 
 const PATIENCE = 30 * SECOND;
 
@@ -125,7 +125,7 @@ export const phone: PhoneDriver & { unlock: () => Promise<void> } = {
       });
     }
   },
-  setAirplaneMode: (on) => Promise.resolve(void (network.airplaneMode = on)),
+  setAirplaneMode: (on) => Promise.resolve(on).then(setAirplaneMode),
   dialled: () => Promise.resolve(handset.opened.at(-1)),
   isUsingLocation: () => Promise.resolve(handset.updates !== null),
   eventually,

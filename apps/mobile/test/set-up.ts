@@ -3,6 +3,7 @@ import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import * as mockDevice from './device-modules';
 import { handset as mockHandset } from './handset';
 import { notifications as mockNotifications } from './notification-centre';
+import { network as mockNetwork } from './network';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -12,6 +13,10 @@ jest.mock('expo-task-manager', () => ({
   defineTask: (_name: string, task: typeof mockHandset.task) => (mockHandset.task = task),
 }));
 jest.mock('expo-notifications', () => mockNotifications);
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: () => Promise.resolve({ isConnected: !mockNetwork.airplaneMode }),
+  addNetworkStateListener: (listener: () => void) => mockNetwork.listeners.add(listener),
+}));
 jest.mock('expo-secure-store', () => mockDevice.secureStore);
 jest.mock('expo-sqlite/kv-store', () => mockDevice.keyValueStore);
 jest.mock('expo-crypto', () => mockDevice.crypto);

@@ -1,5 +1,6 @@
 import { ApiError } from '@pickup/core/api-error';
 import { getMe, refreshSession, type SignedIn } from '@pickup/core/contract/accounts';
+import { sendBatch } from '@pickup/core/contract/crew-log';
 import {
   refusalIn,
   requestFor,
@@ -8,15 +9,18 @@ import {
   type CallArguments,
   type Endpoint,
 } from '@pickup/core/contract/endpoint';
-import { createSend } from '@pickup/core/contract/sends';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import ky, { isHTTPError, isTimeoutError } from 'ky';
 import { SERVER_URL } from '@/platform/server-address';
 import { changeSession, keepUser, loadSession } from '@/session';
 import { ConnectionError } from './connection-error';
+import { noteContact } from './contact';
 
 export const isRefusal = (error: unknown, status: number): boolean =>
   error instanceof ApiError && error.status === status;
+
+/** Browsers refuse more than 64 KB of such requests, and a Korean letter takes three bytes. */
+const MAX_KEEPALIVE_LENGTH = 10_000;
 
 async function request(endpoint: Endpoint, input?: AnyInput, token?: string): Promise<unknown> {
   const { path, options } = requestFor(endpoint, input, token);
@@ -25,17 +29,20 @@ async function request(endpoint: Endpoint, input?: AnyInput, token?: string): Pr
     ...options,
     retry: 0,
     // A tap's request has to outlive a tab that is closing.
-    keepalive: endpoint === createSend,
+    keepalive: endpoint === sendBatch && JSON.stringify(input).length < MAX_KEEPALIVE_LENGTH,
     totalTimeout: endpoint.upload || endpoint.produces ? 2 * MINUTE : 8 * SECOND,
     timeout: false,
     hooks: { afterResponse: [() => void (kind = 'timeout')] },
   });
   try {
-    if (endpoint.response) return await answer.json();
-    const bytes = await answer.arrayBuffer();
-    return endpoint.produces && new Uint8Array(bytes);
+    const body = endpoint.response
+      ? await answer.json()
+      : new Uint8Array(await answer.arrayBuffer());
+    noteContact(true);
+    return endpoint.response || endpoint.produces ? body : undefined;
   } catch (error) {
     const refusal = isHTTPError(error) ? refusalIn(error.data) : null;
+    noteContact(refusal !== null);
     throw refusal ?? new ConnectionError(isTimeoutError(error) ? 'timeout' : kind);
   }
 }

@@ -1,6 +1,6 @@
 import { listAlerts, listRepeatedSightings } from '@pickup/core/contract/alerts';
 import { getBoard, listRuns } from '@pickup/core/contract/board';
-import { refusalIn, requestFor } from '@pickup/core/contract/endpoint';
+import { refusalIn, requestFor, type Endpoint } from '@pickup/core/contract/endpoint';
 import { streamChanges } from '@pickup/core/contract/live';
 import { getGatewayState, getNoticeLog, listNotices } from '@pickup/core/contract/notices';
 import { getStudentDay, getToday, listVans } from '@pickup/core/contract/today';
@@ -10,20 +10,29 @@ import { fetch } from 'expo/fetch';
 import { useEffect, useState } from 'react';
 import { withToken } from '@/api/client';
 import { ConnectionError } from '@/api/connection-error';
+import { isEcho } from '@/api/echoes';
 import { keyOf, queryClient } from '@/api/queries';
 import { onFrontChange } from '@/platform/app-state';
 import { SERVER_URL } from '@/platform/server-address';
 import { answerRefresher } from './refresh-answers';
 import { stayCurrent, type LiveParts, type Staleness } from './stay-current';
 
-/** The answers that a tap, a delivery report or an alert can change. */
-const ABOUT_THE_DAY = [
-  ...[getBoard, listRuns, listAlerts, listRepeatedSightings, listTrips],
-  ...[getToday, listVans, getStudentDay],
-  ...[listNotices, getNoticeLog, getGatewayState],
-].map(({ path }) => ({ queryKey: [path] }));
+const filtersFor = (...endpoints: Endpoint[]): QueryFilters[] =>
+  endpoints.map((endpoint) => ({ queryKey: keyOf(endpoint) }));
 
-function outdatedBy({ scope, routeId }: Staleness): QueryFilters[] {
+/** The answers that a tap, a delivery report or an alert can change. */
+const ON_THE_ROAD = filtersFor(getBoard, listRuns, listAlerts, listNotices);
+const AT_THE_DESK = filtersFor(
+  listRepeatedSightings,
+  listTrips,
+  getToday,
+  listVans,
+  getStudentDay,
+  getNoticeLog,
+  getGatewayState,
+);
+
+function outdatedBy({ scope, routeId, batchId }: Staleness): QueryFilters[] {
   if (scope === 'academy') return [{}];
   const trips: QueryFilters = {
     queryKey: keyOf(getTrip),
@@ -32,7 +41,8 @@ function outdatedBy({ scope, routeId }: Staleness): QueryFilters[] {
       return !trip || (routeId ? trip.routeId === routeId : trip.state === 'active');
     },
   };
-  if (scope === 'route' || !routeId) return [trips, ...ABOUT_THE_DAY];
+  if (isEcho(batchId)) return [trips, ...AT_THE_DESK];
+  if (scope === 'route' || !routeId) return [trips, ...ON_THE_ROAD, ...AT_THE_DESK];
   const board = keyOf(getBoard, { params: { id: routeId } });
   return [trips, { queryKey: board }, { queryKey: keyOf(listVans) }];
 }

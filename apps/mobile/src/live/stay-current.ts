@@ -9,7 +9,7 @@ const DEAD_AFTER = HEARTBEAT_INTERVAL + 5 * SECOND;
 const LONGEST_PAUSE = 30 * SECOND;
 
 /** Without `routeId`, any route may have changed. */
-export type Staleness = Pick<RouteChange, 'scope'> & { routeId?: string };
+export type Staleness = Pick<RouteChange, 'scope' | 'batchId'> & { routeId?: string };
 
 export interface LiveParts {
   open: (signal: AbortSignal) => Promise<ReadableStream<Uint8Array>>;

@@ -4,6 +4,7 @@ const EFFECTS = {
   send: 'impactMedium',
   cancel: 'notificationWarning',
   failure: 'notificationError',
+  signal: 'notificationSuccess',
 } as const;
 
 export const buzz = (occasion: keyof typeof EFFECTS): void => Haptics.trigger(EFFECTS[occasion]);

@@ -8,6 +8,7 @@ import { Ledger } from './ledger';
 import { createRecorder } from './recorder';
 
 export { LONG_SILENCE, type Ledger } from './ledger';
+export { wantsFixes } from './trip-machine';
 
 const notificationText = defineText({
   ko: { title: '운행 경로 기록 중', body: '모든 학생이 내리면 기록이 끝납니다.' },

@@ -59,7 +59,7 @@ function setUp() {
   async function startTrip(routeId = 'a') {
     await tap(routeId);
     const trip = addTrip(routeId);
-    recorder.startSent(trip.startedBy);
+    recorder.startAnswered(trip.startedBy, trip);
     await settled();
     return trip;
   }
@@ -88,9 +88,22 @@ describe('starting', () => {
     addTrip('a', 'another phone’s tap');
     await tap();
     await drive(1);
-    recorder.startSent('tap-a');
+    recorder.startAnswered('tap-a', null);
     await settled();
     expect(world).toMatchObject({ updatesOn: false, uploaded: [], stored: { queue: [] } });
+  });
+
+  test('a trip made with no signal stops recording at its end, and keeps its points', async () => {
+    const { world, recorder, addTrip, tap, drive } = setUp();
+    await tap();
+    await drive(2);
+    recorder.tripForeseen('a', false);
+    await settled();
+    expect(world.updatesOn).toBe(false);
+
+    recorder.startAnswered('tap-a', Object.assign(addTrip(), { state: 'ended' }));
+    await settled();
+    expect(world.uploaded).toHaveLength(2);
   });
 
   test('a trip is found though the reply to its boarding was lost', async () => {

@@ -39,11 +39,14 @@ export interface Recorder {
    * once, because a phone refuses to start them after the app has left the front.
    */
   startTapped: (tap: { localId: string; routeId: string }) => void;
-  startSent: (localId: string) => void;
-  /** It was cancelled, refused or dismissed, so the fixes held for it go. */
+  /** The server has it, and says which trip it began, if any. */
+  startAnswered: (localId: string, trip: SeenTrip | null) => void;
+  /** It was cancelled or dismissed, so the fixes held for it go. */
   startDropped: (localId: string) => void;
   /** A hint that the server is asked to confirm, since a board may come from the cache. */
   tripSeen: (routeId: string, trip: SeenTrip | null) => void;
+  /** What entries that are not sent yet make of the route's trip. */
+  tripForeseen: (routeId: string, running: boolean) => void;
   setConsent: (granted: boolean) => void;
   setPaused: (paused: boolean) => void;
   /** Resolves once the fixes are stored. A slow upload goes on after that. */
@@ -109,9 +112,9 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
       const tappedAt = Date.now();
       change((each) => addTap(each, { localId, routeId, tappedAt }));
     },
-    startSent(localId) {
-      tell(localId, { type: 'SENT' });
-      void sync();
+    startAnswered(localId, trip) {
+      tell(localId, trip ? { type: 'SEEN', trip } : { type: 'DROP' });
+      if (trip) void sync();
     },
     startDropped: (localId) => tell(localId, { type: 'DROP' }),
     tripSeen(routeId, trip) {
@@ -120,6 +123,10 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
       if (after === before) return;
       routesInDoubt.add(routeId);
       void sync();
+    },
+    tripForeseen(routeId, running) {
+      const type = running ? 'RESUME' : 'END';
+      change((each) => signal(each, (recording) => recording.routeId === routeId, { type }));
     },
     setConsent: (granted) => change((each) => setConsent(each, granted)),
     setPaused: (paused) => change((each) => setPaused(each, paused)),

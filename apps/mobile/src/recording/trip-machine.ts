@@ -8,14 +8,14 @@ export const Recording = z.object({
   routeId: z.string(),
   tappedAt: z.number(),
   tripId: z.string().nullable(),
-  phase: z.enum(['tapped', 'sent', 'active', 'ended', 'expired', 'dropped']),
+  phase: z.enum(['tapped', 'endedUnsent', 'sent', 'active', 'ended', 'expired', 'dropped']),
 });
 export type Recording = z.infer<typeof Recording>;
 
 export type SeenTrip = Pick<Trip, 'id' | 'startedBy' | 'state'>;
 
 export type TripEvent =
-  | { type: 'SENT' | 'END' | 'EXPIRE' | 'DROP' }
+  | { type: 'END' | 'RESUME' | 'EXPIRE' | 'DROP' }
   /** The route's latest trip, as the server has it. */
   | { type: 'SEEN'; trip: SeenTrip | null };
 
@@ -43,12 +43,13 @@ const tripMachine = setup({
   on: { EXPIRE: '.expired', DROP: '.dropped' },
   states: {
     // A lost reply can hide that the send arrived, so a trip may show up even here.
-    tapped: { on: { SENT: 'sent', SEEN: confirmed } },
-    // A tap that joined someone else's trip records nothing.
+    tapped: { on: { END: 'endedUnsent', SEEN: confirmed } },
+    endedUnsent: { on: { RESUME: 'tapped', SEEN: confirmed } },
+    // Only release 0.1.0 stored this: its answer to a tap did not say which trip had begun.
     sent: { on: { SEEN: [...confirmed, { target: 'dropped' }] } },
     active: { on: { END: 'ended', SEEN: [{ guard: 'ownTripActive' }, { target: 'ended' }] } },
     // Withdrawing the last alighting reopens a trip.
-    ended: { on: { SEEN: { guard: 'ownTripActive', target: 'active' } } },
+    ended: { on: { RESUME: 'active', SEEN: { guard: 'ownTripActive', target: 'active' } } },
     expired: {},
     dropped: { type: 'final' },
   },

@@ -1,19 +1,26 @@
 import { SignedIn } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
 import { createContext, use } from 'react';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { deviceStore, storeUnder, type EncryptedStore } from '@/platform/encrypted-store';
 import { discardSharedFiles } from '@/platform/files';
 import { takeTurns } from '@/platform/take-turns';
 import { otherTabs } from '@/platform/other-tabs';
 
+const Session = SignedIn.extend({
+  /** An answer about location that the server has yet to hear. Until then it overrules the server's. */
+  unsentConsent: z.boolean().optional(),
+});
+type Session = z.infer<typeof Session>;
+
 /** `session` is undefined until the device's store has been read, and null when signed out. */
-export const useSession = create<{ session?: SignedIn | null }>(() => ({}));
+export const useSession = create<{ session?: Session | null }>(() => ({}));
 
 export const currentUser = (): User | null => useSession.getState().session?.user ?? null;
 
-const storedSession = async (): Promise<SignedIn | null> =>
-  SignedIn.safeParse(await deviceStore.get('session')).data ?? null;
+const storedSession = async (): Promise<Session | null> =>
+  Session.safeParse(await deviceStore.get('session')).data ?? null;
 
 /** Rejects while the secure store cannot be read, which says nothing about being signed in. */
 export async function loadSession(): Promise<SignedIn | null> {
@@ -36,17 +43,46 @@ export const academyStore: EncryptedStore = {
   },
 };
 
+/** Each person's unsent entries, by their id. They outlast a sign-in that is ended from elsewhere. */
+export const logStore = storeUnder('log/');
+
 const forgetters = new Set<() => unknown>([academyStore.clear, discardSharedFiles]);
 
 /** Adds work to do when the user signs out or leaves the academy. */
 export const onForget = (forget: () => unknown): void => void forgetters.add(forget);
 
-function publish(session: SignedIn | null): void {
-  const [before, after] = [currentUser(), session?.user];
-  const moved = before?.id !== after?.id || before?.academyId !== after?.academyId;
+const hasMoved = (before?: User | null, after?: User | null): boolean =>
+  before?.id !== after?.id || before?.academyId !== after?.academyId;
+
+/** Starts something whenever a member of an academy is signed in. `start` returns the way to stop it. */
+export function whileLinked(start: (user: User) => () => void): void {
+  let stop: (() => void) | undefined;
+  function restart(): void {
+    const user = currentUser();
+    stop?.();
+    stop = user?.academyId ? start(user) : undefined;
+  }
+  restart();
+  useSession.subscribe((after, before) => {
+    if (hasMoved(before.session?.user, after.session?.user)) restart();
+  });
+}
+
+function publish(session: Session | null): void {
+  const user = session?.user;
   // One that fails must stop neither the others nor the logout.
-  if (moved) void Promise.allSettled([...forgetters].map(async (forget) => await forget()));
+  if (hasMoved(currentUser(), user)) {
+    void Promise.allSettled([...forgetters].map(async (forget) => await forget()));
+  }
   useSession.setState({ session });
+  if (user && !user.academyId) void Promise.allSettled([logStore.remove(user.id)]);
+}
+
+function withUnsentConsent(next: Session | null, current: Session | null): Session | null {
+  if (!next || hasMoved(current?.user, next.user)) return next;
+  const { unsentConsent } = { ...current, ...next };
+  if (unsentConsent === undefined) return next;
+  return { ...next, unsentConsent, user: { ...next.user, locationConsent: unsentConsent } };
 }
 
 const inTurn = takeTurns();
@@ -55,10 +91,10 @@ const inTurn = takeTurns();
  * Stores the session before any screen sees it, so that a reload finds what was on screen. Changes
  * take turns: a refresh that lands during a logout must not bring the session back.
  */
-export function changeSession(next: (current: SignedIn | null) => SignedIn | null): Promise<void> {
+export function changeSession(next: (current: Session | null) => Session | null): Promise<void> {
   return inTurn(async () => {
     const current = useSession.getState().session ?? null;
-    const session = next(current);
+    const session = withUnsentConsent(next(current), current);
     if (JSON.stringify(session) === JSON.stringify(current)) return;
     // If the store fails now, the session in memory still serves, and the next refresh is kept.
     await Promise.allSettled([
@@ -71,8 +107,15 @@ export function changeSession(next: (current: SignedIn | null) => SignedIn | nul
 
 otherTabs.onTold(() => void Promise.allSettled([inTurn(() => storedSession().then(publish))]));
 
-export const keepSession = (session: SignedIn | null): Promise<void> =>
-  changeSession(() => session);
+/** With null the person leaves by their own choice, and so leaves no unsent entries either. */
+export async function keepSession(session: SignedIn | null): Promise<void> {
+  const leaving = session ? null : currentUser();
+  await changeSession(() => session);
+  if (leaving) await Promise.allSettled([logStore.remove(leaving.id)]);
+}
+
+export const holdConsent = (unsentConsent: boolean | undefined): Promise<void> =>
+  changeSession((current) => current && { ...current, unsentConsent });
 
 /** Takes the server's latest word on the signed-in user. */
 export const keepUser = (user: User): Promise<void> =>

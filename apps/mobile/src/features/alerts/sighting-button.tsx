@@ -1,7 +1,10 @@
-import { createSighting, type Alert } from '@pickup/core/contract/alerts';
-import { useState, type ReactNode } from 'react';
-import { useCall } from '@/api/queries';
-import { newId } from '@/platform/ids';
+import type { Alert } from '@pickup/core/contract/alerts';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { logState } from '@/log';
+import { isWaiting } from '@/log/entry';
+import { perform } from '@/log/perform';
 import { errorText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -10,14 +13,15 @@ import { alertText } from './text';
 /** "I can see them aboard", for the children whom the alert names and no others. */
 export function SightingButton({ tripId, alert }: { tripId: string; alert: Alert }): ReactNode {
   const t = useText(alertText);
-  const sighting = useCall(createSighting);
-  // A press whose answer was lost must not count twice when it is tried again.
-  const [localId, setLocalId] = useState(newId);
-
-  function press(): void {
-    const body = { localId, studentIds: alert.students.map(({ id }) => id) };
-    sighting.mutate({ params: { id: tripId }, body }, { onSuccess: () => setLocalId(newId()) });
-  }
+  const { routeId, students } = alert;
+  const studentIds = students.map(({ id }) => id);
+  const sighting = useMutation({
+    mutationFn: () => perform({ kind: 'sighting', routeId, tripId, studentIds }),
+  });
+  // The alert stays until the server hears, and pressing again would count as another answer.
+  const isUnsent = useStore(logState)
+    .entries.filter(isWaiting)
+    .some(({ deed }) => deed.kind === 'sighting' && deed.studentIds?.join() === studentIds.join());
 
   return (
     <>
@@ -26,7 +30,12 @@ export function SightingButton({ tripId, alert }: { tripId: string; alert: Alert
           {errorText(sighting.error)}
         </Text>
       )}
-      <Button label={t.seeThem} busy={sighting.isPending} onPress={press} />
+      <Button
+        label={t.seeThem}
+        busy={sighting.isPending}
+        disabled={isUnsent}
+        onPress={() => sighting.mutate()}
+      />
     </>
   );
 }

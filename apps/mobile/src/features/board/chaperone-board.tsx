@@ -1,8 +1,7 @@
-import type { Board } from '@pickup/core/contract/board';
 import { isAboard } from '@pickup/core/runs/standing';
 import { needsHandover, type NoticeType } from '@pickup/core/runs/taps';
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeepAwake } from '@/platform/keep-awake';
 import { recorder } from '@/recording';
@@ -15,25 +14,25 @@ import { Countdowns } from './dock/countdowns';
 import { NextAction } from './dock/next-action';
 import { Tray, useNamedInDock } from './dock/tray';
 import type { Card } from './model/cards';
-import type { DayAnswer } from './offline/use-board';
-import type { SendRow } from './sends/pending-send';
 import { BoardSheets } from './sheets/board-sheets';
 import type { OpenSheet } from './sheets/open-sheet';
 import { sheetText } from './sheets/text';
 import { boardText } from './text';
 import { TripHeader } from './trip-header';
+import type { KnownRun } from './use-board';
 import { useRunView } from './use-run-view';
 import { useTaps } from './use-taps';
 import { useTicks } from './use-ticks';
 
-interface ChaperoneBoardProps extends Pick<DayAnswer<Board>, 'staleSince' | 'carriedOver'> {
-  board: Board;
-  sends: readonly SendRow[];
+interface ChaperoneBoardProps {
+  run: KnownRun;
+  staleSince: number | null;
 }
 
-export function ChaperoneBoard(props: ChaperoneBoardProps): ReactNode {
-  const { board, sends, staleSince, carriedOver } = props;
-  const { route, trip } = board;
+export const ChaperoneBoard = memo(function ChaperoneBoard(props: ChaperoneBoardProps): ReactNode {
+  const { run, staleSince } = props;
+  const { route, trip } = run.board;
+  const confirmedTrip = run.confirmed.trip;
   const t = useText(boardText);
   const { tripMenu } = useText(sheetText);
   const { height, fontScale } = useWindowDimensions();
@@ -41,11 +40,11 @@ export function ChaperoneBoard(props: ChaperoneBoardProps): ReactNode {
   const focused = useIsFocused();
   const onTrip = trip?.state === 'active';
   const list = useRef<CardListHandle>(null);
-  const view = useRunView(board, sends, carriedOver);
+  const view = useRunView(run);
   const ticks = useTicks(view.cards);
   const taps = useTaps(route.id, ({ id }) => list.current?.endSearch(id));
   const namedInDock = useNamedInDock(view, taps.blocked);
-  useEffect(() => recorder.tripSeen(route.id, trip), [route.id, trip]);
+  useEffect(() => recorder.tripSeen(route.id, confirmedTrip), [route.id, confirmedTrip]);
 
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [askedToClose, setAskedToClose] = useState(false);
@@ -98,7 +97,7 @@ export function ChaperoneBoard(props: ChaperoneBoardProps): ReactNode {
         header={cramped ? tripHeader : null}
       />
       <Tray view={view} blocked={taps.blocked} staleSince={staleSince} controls={controls} />
-      <Countdowns sends={sends}>
+      <Countdowns>
         <NextAction view={view} ticks={ticks} controls={controls} />
       </Countdowns>
       {sheet && focused && <BoardSheets sheet={sheet} view={view} controls={controls} />}
@@ -106,4 +105,4 @@ export function ChaperoneBoard(props: ChaperoneBoardProps): ReactNode {
       {onTrip && focused && <KeepAwake />}
     </Screen>
   );
-}
+});

@@ -14,7 +14,7 @@ import { Text } from '@/ui/text';
 import { RADIUS, useColors } from '@/ui/theme';
 import { FollowingRunButton } from './dock/following-run-button';
 import { stopsToDrive, type StopToDrive } from './model/stops-to-drive';
-import { StaleBanner } from './offline/stale-banner';
+import { StaleBanner } from './stale-banner';
 import { boardText, visitName } from './text';
 import { HeadCount } from './trip-header';
 

@@ -89,15 +89,6 @@ export const boardText = defineText({
 
     cancelSend: '보내기 취소',
     andOthers: (name: string, others: number) => `${name} 외 ${others}명`,
-    retry: '다시 보내기',
-    dismiss: '지우기',
-    leftOut: '다음 학생은 빼고 보냈습니다',
-    notSent: '보내지 않았습니다.',
-    problem: {
-      no_connection: '연결이 없어 알림을 보내지 못했습니다',
-      unknown: '응답이 늦어 전송 여부를 확인하고 있습니다',
-      interrupted: '앱이 닫혀 알림을 보내지 못했습니다',
-    },
   },
   en: {
     title: 'Route board',
@@ -182,15 +173,6 @@ export const boardText = defineText({
 
     cancelSend: 'Cancel',
     andOthers: (name, others) => `${name} and ${others} more`,
-    retry: 'Retry',
-    dismiss: 'Dismiss',
-    leftOut: 'Sent, but not for these children',
-    notSent: 'Not sent.',
-    problem: {
-      no_connection: 'No connection, notice not sent',
-      unknown: 'Timed out. Checking whether the notice went',
-      interrupted: 'The app closed, notice not sent',
-    },
   },
 });
 

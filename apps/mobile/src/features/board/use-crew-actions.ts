@@ -1,66 +1,54 @@
-import { carryChild, type Carrying } from '@pickup/core/contract/board';
-import type { Answer } from '@pickup/core/contract/endpoint';
-import { confirmBelts, confirmEmptyVan } from '@pickup/core/contract/safety';
-import { closeTrip, withdrawEvent } from '@pickup/core/contract/sends';
-import { changeVan, startTrip } from '@pickup/core/contract/trips';
+import type { Carrying } from '@pickup/core/contract/board';
+import type { DeedOf } from '@pickup/core/contract/crew-log';
+import { Id } from '@pickup/core/contract/fields';
 import type { NoticeType } from '@pickup/core/runs/taps';
 import { useMemo } from 'react';
-import { change } from '@/api/queries';
-import { newId } from '@/platform/ids';
-import { recorder } from '@/recording';
+import { crewLog } from '@/log';
+import { perform, type Performed } from '@/log/perform';
 import type { Card } from './model/cards';
-import { ports } from './sends/ports';
-import { sendQueue } from './sends/use-sends';
 
 /** All that a crew does on a run. No screen of the board sends any of it by another way. */
 export interface CrewActions {
   tap: (type: NoticeType, cards: readonly Card[], receivedBy?: string) => void;
-  withdraw: (eventId: string) => Promise<unknown>;
-  carry: (wish: Carrying) => Promise<Answer<typeof carryChild>>;
-  depart: () => Promise<unknown>;
-  checkBelts: (tripId: string) => Promise<unknown>;
-  checkEmptyVan: (tripId: string) => Promise<unknown>;
-  changeVan: (tripId: string, vehicleId: string) => Promise<unknown>;
-  closeTrip: (
-    tripId: string,
-    children: { studentId: string; reason: string }[],
-  ) => Promise<unknown>;
+  withdraw: (card: Card, event: NonNullable<Card['statusEvent']>) => Promise<Performed>;
+  carry: (child: Carrying) => Promise<Performed>;
+  except: (card: Card, exception: DeedOf<'exception'>['exception']) => Promise<Performed>;
+  undoException: (card: Card, exceptionId: string) => Promise<Performed>;
+  depart: () => Promise<Performed>;
+  checkBelts: (tripId: string) => Promise<Performed>;
+  checkEmptyVan: (tripId: string) => Promise<Performed>;
+  changeVan: (tripId: string, vehicleId: string) => Promise<Performed>;
+  closeTrip: (tripId: string, children: DeedOf<'closure'>['children']) => Promise<Performed>;
 }
 
-/** Has this phone record whatever trip the request starts. */
-async function startRecorded(
-  routeId: string,
-  request: (localId: string) => Promise<unknown>,
-): Promise<void> {
-  const localId = newId();
-  recorder.startTapped({ localId, routeId });
-  try {
-    await request(localId);
-    recorder.startSent(localId);
-  } catch (error) {
-    // After a lost answer the recorder asks the server whether the trip began.
-    if (ports.problemOf(error) === 'unknown') recorder.startSent(localId);
-    else recorder.startDropped(localId);
-    throw error;
-  }
-}
+const labelsOf = (...cards: Card[]): Record<string, string> =>
+  Object.fromEntries(cards.map(({ id, label }) => [id, label]));
 
 const actionsOn = (routeId: string): CrewActions => ({
   tap(type, cards, receivedBy) {
-    const students = cards.map(({ id, label }) => ({ id, name: label }));
-    sendQueue().tap({ localId: newId(), routeId, type, students, receivedBy });
+    const children = cards.map(({ id, name, direction, visitId }) => ({
+      studentId: id,
+      name,
+      direction: direction ?? undefined,
+      // A board that release 0.1.0 saved has no ids for its visits.
+      visitId: Id.safeParse(visitId).data,
+    }));
+    void crewLog().add({ kind: 'tap', routeId, type, children, receivedBy }, labelsOf(...cards));
   },
-  withdraw: (id) => change(withdrawEvent, { params: { id } }),
-  carry: (body) => change(carryChild, { params: { id: routeId }, body }),
-  depart: () =>
-    startRecorded(routeId, (localId) => change(startTrip, { body: { localId, routeId } })),
-  checkBelts: (id) => change(confirmBelts, { params: { id } }),
-  checkEmptyVan: (id) => change(confirmEmptyVan, { params: { id } }),
-  changeVan: (id, vehicleId) =>
-    startRecorded(routeId, (localId) =>
-      change(changeVan, { params: { id }, body: { localId, vehicleId } }),
+  withdraw: (card, { id, type }) =>
+    perform(
+      { kind: 'correction', routeId, studentId: card.id, type, eventId: id || undefined },
+      labelsOf(card),
     ),
-  closeTrip: (id, children) => change(closeTrip, { params: { id }, body: { children } }),
+  carry: (child) => perform({ kind: 'carrying', routeId, child }),
+  except: (card, exception) => perform({ kind: 'exception', routeId, exception }, labelsOf(card)),
+  undoException: (card, exceptionId) =>
+    perform({ kind: 'exception_undone', routeId, exceptionId }, labelsOf(card)),
+  depart: () => perform({ kind: 'departure', routeId }),
+  checkBelts: (tripId) => perform({ kind: 'belts_check', routeId, tripId }),
+  checkEmptyVan: (tripId) => perform({ kind: 'empty_van_check', routeId, tripId }),
+  changeVan: (tripId, vehicleId) => perform({ kind: 'van_change', routeId, tripId, vehicleId }),
+  closeTrip: (tripId, children) => perform({ kind: 'closure', routeId, tripId, children }),
 });
 
 export const useCrewActions = (routeId: string): CrewActions =>

@@ -2,8 +2,8 @@ import type { Board } from '@pickup/core/contract/board';
 import { router } from 'expo-router';
 import { useText } from '@/text';
 import { followingRun } from './model/following-run';
-import { useRuns } from './offline/use-board';
 import { boardText } from './text';
+import { useRuns } from './use-board';
 
 /** The way on to the van's next run. It takes this board's place, so Back still leads home. */
 export function useFollowingRun(board: Board): { label: string; onPress: () => void } | undefined {

@@ -1,4 +1,3 @@
-import type { Board } from '@pickup/core/contract/board';
 import { routeLine, type LineVisit } from '@pickup/core/runs/route-line';
 import { isLeftOpen } from '@pickup/core/runs/trip-rules';
 import { MINUTE } from '@pickup/core/seoul-time';
@@ -6,14 +5,11 @@ import { useMemo } from 'react';
 import { useRouteNotices } from '@/features/notices';
 import { useNow } from '@/ui/use-now';
 import { cardsOf, type Card } from './model/cards';
-import { headCount } from './model/foresee';
 import { visitDue } from './model/steps';
-import type { SendRow } from './sends/pending-send';
+import type { KnownRun } from './use-board';
 
-/** A run as this phone sees it: the server's board, with the phone's own sends laid over it. */
-export interface RunView {
-  board: Board;
-  sends: readonly SendRow[];
+/** A run as the board shows it. */
+export interface RunView extends KnownRun {
   cards: Card[];
   line: LineVisit<Card>[];
   next: LineVisit<Card> | undefined;
@@ -22,21 +18,20 @@ export interface RunView {
   leftOpen: boolean;
 }
 
-/** A board `carriedOver` from an earlier day cannot know whether its trip is still open. */
-export function useRunView(board: Board, sends: readonly SendRow[], carriedOver: boolean): RunView {
+export function useRunView(run: KnownRun): RunView {
   const now = useNow(MINUTE);
-  const notices = useRouteNotices(board.route.id).data;
+  const notices = useRouteNotices(run.board.route.id).data;
   return useMemo(() => {
-    const cards = cardsOf(board, sends, now, notices);
+    const { board } = run;
+    const cards = cardsOf(run, now, notices);
     const line = routeLine(board, cards);
     return {
-      board,
-      sends,
+      ...run,
       cards,
       line,
       next: visitDue(board, line),
-      heads: headCount(board, sends),
-      leftOpen: !carriedOver && board.trip !== null && isLeftOpen(board.trip, now),
+      heads: board.van.headCount,
+      leftOpen: board.trip !== null && isLeftOpen(board.trip, now),
     };
-  }, [board, carriedOver, notices, now, sends]);
+  }, [notices, now, run]);
 }

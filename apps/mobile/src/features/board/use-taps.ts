@@ -3,8 +3,8 @@ import { SECOND } from '@pickup/core/seoul-time';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStartGate } from '@/features/location';
 import { buzz } from '@/platform/haptics';
-import { refusalText } from './dock/red-row';
 import type { Card } from './model/cards';
+import { refusalText } from './unsent/text';
 import { useCrewActions, type CrewActions } from './use-crew-actions';
 
 export interface Taps {

@@ -2,9 +2,10 @@ import { deleteException } from '@pickup/core/contract/exceptions';
 import type { DayException } from '@pickup/core/contract/roster-entities';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { mayChange } from '@pickup/core/timetable/exception-reach';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnswer, useCall } from '@/api/queries';
+import { change, useAnswer } from '@/api/queries';
 import { useUser } from '@/session';
 import { commonText, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
@@ -12,7 +13,15 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { EXCEPTION_ICONS, exceptionsText, useExceptionText } from './text';
 
-export function ExceptionList({ exceptions }: { exceptions: readonly DayException[] }): ReactNode {
+interface ExceptionListProps {
+  exceptions: readonly DayException[];
+  /** By default it goes straight to the server. */
+  onUndo?: (id: string) => Promise<unknown>;
+}
+
+const remove = (id: string): Promise<unknown> => change(deleteException, { params: { id } });
+
+export function ExceptionList({ exceptions, onUndo = remove }: ExceptionListProps): ReactNode {
   const t = useText(exceptionsText);
   const common = useText(commonText);
   const describe = useExceptionText();
@@ -20,7 +29,7 @@ export function ExceptionList({ exceptions }: { exceptions: readonly DayExceptio
   const { data: routes = [] } = useAnswer(listRoutes, undefined, {
     enabled: exceptions.length > 0,
   });
-  const undo = useCall(deleteException);
+  const undo = useMutation({ mutationFn: onUndo });
   if (exceptions.length === 0) return null;
 
   function detailOf({ fromDay, toDay, routeId, createdByName }: DayException): string {
@@ -43,7 +52,7 @@ export function ExceptionList({ exceptions }: { exceptions: readonly DayExceptio
                 label={t.undo}
                 aria-label={`${t.undo}: ${describe(exception)}`}
                 disabled={undo.isPending}
-                onPress={() => undo.mutate({ params: { id: exception.id } })}
+                onPress={() => undo.mutate(exception.id)}
               />
             )
           }

@@ -1,22 +1,30 @@
 import { createException } from '@pickup/core/contract/exceptions';
-import type { DayException } from '@pickup/core/contract/roster-entities';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { change, useAnswer } from '@/api/queries';
 import { useText } from '@/text';
-import type { ExceptionFormProps } from './form-props';
+import type { ExceptionFormProps, FormException } from './form-props';
 import { OtherRideSheet } from './other-ride-sheet';
 import { SpanSheet } from './span-sheet';
 import { exceptionsText } from './text';
 
 interface ExceptionSheetProps extends Pick<ExceptionFormProps, 'student' | 'route' | 'onClose'> {
-  kind: Exclude<DayException['kind'], 'no_show'>;
+  kind: FormException['kind'];
   /** Today by default. */
   day?: Day;
+  /** By default it goes straight to the server. */
+  onSave?: (exception: FormException) => Promise<unknown>;
 }
 
-export function ExceptionSheet({ kind, day, ...props }: ExceptionSheetProps): ReactNode {
+const create = (body: FormException): Promise<unknown> => change(createException, { body });
+
+export function ExceptionSheet({
+  kind,
+  day,
+  onSave = create,
+  ...props
+}: ExceptionSheetProps): ReactNode {
   const { student, route, onClose } = props;
   const t = useText(exceptionsText);
   const { data: routes = route ? [route] : [] } = useAnswer(
@@ -29,7 +37,7 @@ export function ExceptionSheet({ kind, day, ...props }: ExceptionSheetProps): Re
     day: day ?? seoulDay(new Date()),
     title: `${student.name} · ${t.kind[kind]}`,
     async save(body) {
-      await change(createException, { body });
+      await onSave(body);
       onClose();
     },
   };

@@ -2,6 +2,9 @@ import type { NewException } from '@pickup/core/contract/exceptions';
 import type { Route, Student } from '@pickup/core/contract/roster-entities';
 import type { Day } from '@pickup/core/seoul-time';
 
+/** A no-show is a tap, and has no form. */
+export type FormException = Exclude<NewException, { kind: 'no_show' }>;
+
 export interface ExceptionFormProps {
   title: string;
   student: Pick<Student, 'id' | 'name' | 'rides'>;
@@ -11,7 +14,7 @@ export interface ExceptionFormProps {
   route?: Route;
   /** All of the user's routes. */
   routes: readonly Route[];
-  save: (exception: NewException) => Promise<void>;
+  save: (exception: FormException) => Promise<void>;
   onClose: () => void;
 }
 

@@ -1,9 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLiveUpdates } from '@/live';
+import '@/log/start';
+import { aheadQuery } from '@/offline';
 
 /** Around every screen of a user who is linked to an academy. */
 export function StaffLayout(): ReactNode {
   useLiveUpdates();
+  useQuery(aheadQuery);
   return <Stack screenOptions={{ headerShown: false }} />;
 }

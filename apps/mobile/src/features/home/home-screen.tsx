@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { NotificationInvitation, RouteAlerts } from '@/features/alerts';
-import { StaleBanner, useRuns } from '@/features/board';
+import { LogBanners, StaleBanner, useRuns } from '@/features/board';
 import { useUser } from '@/session';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
@@ -39,6 +39,7 @@ export function HomeScreen(): ReactNode {
         />
       }
     >
+      <LogBanners />
       <RouteAlerts />
       <Loaded query={answer}>
         {({ day, closed, runs }) => (

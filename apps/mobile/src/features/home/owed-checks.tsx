@@ -11,13 +11,13 @@ export const owesCheck = ({ duty, van }: Run): boolean =>
 /** Each van's empty-van check that is still owed, once however many runs the van makes. */
 export function OwedChecks({ runs }: { runs: readonly Run[] }): ReactNode {
   const t = useText(homeText);
-  const vans = new Map(runs.filter(owesCheck).map(({ van }) => [van.uncheckedTrip?.id, van]));
-  return Array.from(vans.values(), (van) => {
+  const vans = new Map(runs.filter(owesCheck).map((run) => [run.van.uncheckedTrip?.id, run]));
+  return Array.from(vans.values(), ({ route, van }) => {
     const trip = van.uncheckedTrip;
     return (
       trip && (
         <Banner key={trip.id} tone="danger" title={t.checkOwed(trip.routeName)}>
-          <EmptyVanCheck trip={trip} van={van} heads={van.headCount} />
+          <EmptyVanCheck routeId={route.id} trip={trip} van={van} heads={van.headCount} />
         </Banner>
       )
     );

@@ -1,8 +1,11 @@
 import type { Run } from '@pickup/core/contract/board';
+import { routeOf } from '@pickup/core/contract/crew-log';
 import { MINUTE } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { needsAttention, useSends } from '@/features/board';
+import { useStore } from 'zustand';
+import { logState } from '@/log';
+import { needsAttention } from '@/log/entry';
 import { useText } from '@/text';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
@@ -15,7 +18,7 @@ import { homeText } from './text';
 export function RunList({ runs }: { runs: readonly Run[] }): ReactNode {
   const t = useText(homeText);
   const ordered = orderRuns(runs, useNow(MINUTE));
-  const unsent = useSends().filter(needsAttention);
+  const unsent = useStore(logState).entries.filter(needsAttention);
   const toDo = ordered.filter(isToDo);
   const rest = ordered.slice(toDo.length);
   // The empty-van check comes before any run.
@@ -25,7 +28,7 @@ export function RunList({ runs }: { runs: readonly Run[] }): ReactNode {
       key={run.route.id}
       run={run}
       next={run === next}
-      unsent={unsent.filter(({ routeId }) => routeId === run.route.id).length}
+      unsent={unsent.filter(({ deed }) => routeOf(deed) === run.route.id).length}
     />
   );
   return (

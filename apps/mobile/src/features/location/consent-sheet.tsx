@@ -2,7 +2,8 @@ import { setLocationConsent } from '@pickup/core/contract/accounts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { call } from '@/api/client';
-import { keepUser } from '@/session';
+import { perform } from '@/log/perform';
+import { currentUser, keepUser } from '@/session';
 import { useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -14,7 +15,10 @@ import { locationText } from './text';
 
 export function useConsentChange(): UseMutationResult<void, Error, boolean> {
   return useMutation({
-    mutationFn: async (granted) => keepUser(await call(setLocationConsent, { body: { granted } })),
+    async mutationFn(granted) {
+      if (currentUser()?.academyId) await perform({ kind: 'consent', granted });
+      else await keepUser(await call(setLocationConsent, { body: { granted } }));
+    },
   });
 }
 

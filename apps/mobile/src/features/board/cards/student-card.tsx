@@ -13,6 +13,7 @@ import { TONES, useColors } from '@/ui/theme';
 import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
 import { boardText } from '../text';
+import { cardMark } from '../unsent/text';
 import { CardRemarks } from './card-remarks';
 import { RouteLine } from './route-line';
 import { RowButton, type RowButtonLook } from './row-button';
@@ -35,19 +36,19 @@ function alightLook({ card, at }: StudentCardProps): RowButtonLook {
 
 export const StudentCard = memo(function StudentCard(props: StudentCardProps): ReactNode {
   const { card, ticked, at, controls } = props;
-  const { id: studentId, label, standing } = card;
+  const { id: studentId, label, confirmed, unsent } = card;
   const t = useText(boardText);
   const common = useText(commonText);
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const aboard = standing === 'aboard';
+  const aboard = card.status === 'aboard';
   const tick = (): void => controls.tick(card);
   const words = { ...common.status, ...t.standing };
   const status: ChipProps = card.sending
     ? { icon: 'message', tone: 'caution', label: t.sending }
-    : { ...STANDING_LOOKS[standing], label: words[standing] };
+    : { ...STANDING_LOOKS[confirmed], label: words[confirmed] };
   // Where nobody has said that the child rides today, having no tap is no cause for red.
-  const isGuess = standing === 'missed' && !card.stated;
+  const isGuess = confirmed === 'missed' && !card.stated;
   const { ink } = TONES[isGuess ? 'neutral' : (status.tone ?? 'neutral')];
   return (
     <View
@@ -58,7 +59,7 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
       <View style={[styles.body, { borderColor: colors.line }]}>
         <Pressable
           role="checkbox"
-          aria-label={`${label}, ${status.label}`}
+          aria-label={[label, status.label, unsent && cardMark(unsent)].filter(Boolean).join(', ')}
           aria-checked={ticked}
           disabled={aboard}
           testID={`tick-${label}`}
@@ -81,11 +82,23 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
               {card.name}
             </Text>
             {/* As wide for every status, so that a change never rewraps the card. */}
-            <View testID={`status-${label}`} style={[styles.status, { width: 84 * fontScale }]}>
-              {status.icon && <Icon name={status.icon} color={ink} size={16} />}
-              <Text variant="label" color={ink} style={styles.name}>
-                {status.label}
-              </Text>
+            <View style={{ width: 84 * fontScale }}>
+              <View testID={`status-${label}`} style={styles.status}>
+                {status.icon && <Icon name={status.icon} color={ink} size={16} />}
+                <Text variant="label" color={ink} style={styles.name}>
+                  {status.label}
+                </Text>
+              </View>
+              {unsent && (
+                <Text
+                  testID={`unsent-${label}`}
+                  variant="label"
+                  color="danger"
+                  style={styles.unsent}
+                >
+                  {cardMark(unsent)}
+                </Text>
+              )}
             </View>
             {at === 'none' && card.stopName !== '' && (
               <Text variant="small" color="inkSoft" style={styles.stop}>
@@ -143,6 +156,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  unsent: { fontSize: 13, lineHeight: 16 },
   stop: { width: '100%' },
   buttons: { flexDirection: 'row', alignItems: 'center' },
   noBox: { width: 28 },

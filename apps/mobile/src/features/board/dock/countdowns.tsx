@@ -1,14 +1,15 @@
-import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
+import { CANCEL_WINDOW, type NoticeType } from '@pickup/core/runs/taps';
 import { SECOND } from '@pickup/core/seoul-time';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { crewLog, logState } from '@/log';
+import { isCancellable, type LogEntry } from '@/log/entry';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { RADIUS, useColors } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
-import { isCancellable, type SendRow } from '../sends/pending-send';
-import { sendQueue } from '../sends/use-sends';
 import { boardText } from '../text';
 import { keepSlots } from './slots';
 
@@ -16,24 +17,24 @@ const FOOT_HEIGHT = 80;
 const SLOT_HEIGHT = 60;
 
 /** Cancel is on the left and above the foot, since every button that sends is right or below. */
-function Countdown({ send }: { send: SendRow }): ReactNode {
+function Countdown({ tap, type }: { tap: LogEntry; type: NoticeType }): ReactNode {
   const t = useText(boardText);
   const common = useText(commonText);
   const colors = useColors();
-  const left = Math.min(CANCEL_WINDOW, send.tappedAt + CANCEL_WINDOW - useNow(SECOND / 4));
-  const [first = '', ...others] = send.students.map(({ name }) => name);
+  const left = Math.min(CANCEL_WINDOW, tap.madeAt + CANCEL_WINDOW - useNow(SECOND / 4));
+  const [first = '', ...others] = Object.values(tap.labels);
   const who = others.length > 0 ? t.andOthers(first, others.length) : first;
   return (
     <View role="status" testID="countdown" style={[styles.bar, { backgroundColor: colors.ink }]}>
       <Button
         label={t.cancelSend}
-        aria-label={`${t.cancelSend}: ${who} ${common.event[send.type]}`}
+        aria-label={`${t.cancelSend}: ${who} ${common.event[type]}`}
         testID={`cancel-${first}`}
         style={styles.cancel}
-        onPress={() => sendQueue().cancel(send.localId)}
+        onPress={() => crewLog().cancel(tap.localId)}
       />
       <Text variant="strong" color="ground" numberOfLines={2} style={styles.words}>
-        {who} <Text color="ground">{common.event[send.type]}</Text>
+        {who} <Text color="ground">{common.event[type]}</Text>
       </Text>
       <Text aria-hidden variant="title" color="ground">
         {Math.max(1, Math.ceil(left / SECOND))}
@@ -43,14 +44,13 @@ function Countdown({ send }: { send: SendRow }): ReactNode {
 }
 
 interface CountdownsProps {
-  sends: readonly SendRow[];
   /** The foot of the board. However it changes, no Cancel moves. */
   children: ReactNode;
 }
 
-export function Countdowns({ sends, children }: CountdownsProps): ReactNode {
+export function Countdowns({ children }: CountdownsProps): ReactNode {
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
-  const counting = sends.filter(isCancellable);
+  const counting = useStore(logState).entries.filter(isCancellable);
   const [held, setHeld] = useState<(string | null)[]>([]);
   const slots = keepSlots(
     held,
@@ -62,12 +62,12 @@ export function Countdowns({ sends, children }: CountdownsProps): ReactNode {
     <View style={[styles.dock, slots.length > 0 && { minHeight: heightOf(slots.length) }]}>
       {children}
       {slots.map((id, slot) => {
-        const send = counting.find(({ localId }) => localId === id);
+        const tap = counting.find(({ localId }) => localId === id);
         const place = { bottom: heightOf(slot), height: SLOT_HEIGHT * scale };
         return (
-          send && (
+          tap?.deed.kind === 'tap' && (
             <View key={id} style={[styles.slot, place]}>
-              <Countdown send={send} />
+              <Countdown tap={tap} type={tap.deed.type} />
             </View>
           )
         );

@@ -12,6 +12,8 @@ import { boardText } from '../text';
 import { useCrewActions } from '../use-crew-actions';
 
 interface EmptyVanCheckProps {
+  /** The crew's own run, which need not have been on that trip. */
+  routeId: string;
   /** The trip whose check is owed. */
   trip: Trip;
   van: VanState;
@@ -19,11 +21,13 @@ interface EmptyVanCheckProps {
 }
 
 /** Nobody is asked to say that a van is empty while the next class is sitting in it. */
-export function EmptyVanCheck({ trip, van, heads }: EmptyVanCheckProps): ReactNode {
+export function EmptyVanCheck({ routeId, trip, van, heads }: EmptyVanCheckProps): ReactNode {
   const t = useText(boardText);
   const check = useMutation({
-    mutationFn: useCrewActions(trip.routeId).checkEmptyVan,
-    onSuccess: () => toast(t.emptyConfirmed),
+    mutationFn: useCrewActions(routeId).checkEmptyVan,
+    onSuccess({ outcome }) {
+      if (outcome) toast(t.emptyConfirmed);
+    },
   });
 
   function wording(): { advice: string; label: string } {

@@ -20,7 +20,7 @@ interface NextActionProps {
 /** The foot of the board: the one or two things to do next. */
 export function NextAction({ view, ticks, controls }: NextActionProps): ReactNode {
   const t = useText(boardText);
-  const { board, heads, leftOpen } = view;
+  const { board, cards, heads, leftOpen } = view;
   const { uncheckedTrip } = board.van;
 
   if (leftOpen) {
@@ -56,11 +56,19 @@ export function NextAction({ view, ticks, controls }: NextActionProps): ReactNod
   if (uncheckedTrip) {
     return (
       <Foot>
-        <EmptyVanCheck key={uncheckedTrip.id} trip={uncheckedTrip} van={board.van} heads={heads} />
+        <EmptyVanCheck
+          key={uncheckedTrip.id}
+          routeId={board.route.id}
+          trip={uncheckedTrip}
+          van={board.van}
+          heads={heads}
+        />
       </Foot>
     );
   }
-  const isDone = board.trip ? board.trip.state === 'ended' : !board.students.some(isAwaited);
+  const isDone = board.trip
+    ? board.trip.state === 'ended'
+    : !cards.some((card) => isAwaited(card) || card.sending);
   if (isDone) {
     return (
       <Foot>

@@ -7,8 +7,8 @@ import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useNow } from '@/ui/use-now';
-import { useRuns } from '../offline/use-board';
 import { boardText } from '../text';
+import { useRuns } from '../use-board';
 
 /** Explains the part of the head count that has no card here, and leads to those cards. */
 export function OtherRuns({ board: { route, van } }: { board: Board }): ReactNode {

@@ -26,7 +26,9 @@ export function RoadActions({ view, controls }: RoadActionsProps): ReactNode {
   const departure = useMutation({ mutationFn: crew.depart });
   const belts = useMutation({
     mutationFn: crew.checkBelts,
-    onSuccess: () => toast(t.beltsConfirmed),
+    onSuccess({ outcome }) {
+      if (outcome) toast(t.beltsConfirmed);
+    },
   });
 
   // A button takes its place at the tap, so that the server's answer puts nothing under a finger.

@@ -5,25 +5,29 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { RouteAlerts } from '@/features/alerts';
 import { RecordingBanners } from '@/features/location';
+import { isAnswered, isUnderWay } from '@/log/entry';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
-import { StaleBanner } from '../offline/stale-banner';
-import { needsAttention, studentIdsOf } from '../sends/pending-send';
+import { StaleBanner } from '../stale-banner';
 import { boardText } from '../text';
+import { LogBanners } from '../unsent/log-banners';
 import type { RunView } from '../use-run-view';
 import type { Taps } from '../use-taps';
 import { OtherRuns } from './other-runs';
-import { RedRow } from './red-row';
 import { Untapped } from './untapped';
 
 /** This board's children whom a banner, or a countdown of their own, is about. */
-export function useNamedInDock({ cards, sends }: RunView, blocked: Taps['blocked']): string[] {
+export function useNamedInDock({ cards, entries }: RunView, blocked: Taps['blocked']): string[] {
   const alerts = useAnswer(listAlerts).data ?? [];
   const named = [
     ...alerts.flatMap(({ students }) => students.map(({ id }) => id)),
-    ...sends.filter((it) => needsAttention(it) || it.students.length === 1).flatMap(studentIdsOf),
+    ...entries.flatMap((entry) => {
+      const ids = Object.keys(entry.labels);
+      const isInSight = isUnderWay(entry) || entry === entries.at(-1);
+      return isAnswered(entry) || (isInSight && ids.length === 1) ? ids : [];
+    }),
     ...(blocked?.studentIds ?? []),
   ];
   return named.filter((id) => cards.some((card) => card.id === id));
@@ -32,8 +36,7 @@ export function useNamedInDock({ cards, sends }: RunView, blocked: Taps['blocked
 /** A child stays listed until the server has the answer, so that no row slides under the finger. */
 function untappedOf({ board, cards }: RunView): Card[] {
   if (board.trip?.state !== 'ended') return [];
-  const awaited = new Set(board.students.filter(isAwaited).map(({ id }) => id));
-  return cards.filter(({ id }) => awaited.has(id));
+  return cards.filter((card) => isAwaited(card) || (card.sending && card.confirmed === 'missed'));
 }
 
 interface TrayProps {
@@ -46,13 +49,11 @@ interface TrayProps {
 /** Whatever comes up by itself. It lies below the list, where appearing pushes no card aside. */
 export function Tray({ view, blocked, staleSince, controls }: TrayProps): ReactNode {
   const t = useText(boardText);
-  const { board, sends } = view;
+  const { board } = view;
   return (
     <ScrollView tabIndex={0} style={styles.tray} contentContainerStyle={styles.content}>
       {blocked && <Banner title={blocked.message} />}
-      {sends.filter(needsAttention).map((send) => (
-        <RedRow key={send.localId} send={send} />
-      ))}
+      <LogBanners onBoard={{ routeId: board.route.id, open: controls.open }} />
       <RouteAlerts routeId={board.route.id} />
       <Untapped cards={untappedOf(view)} controls={controls} />
       {board.van.aboardOtherRuns > 0 && <OtherRuns board={board} />}

@@ -1,16 +1,20 @@
 import type { Board, Rider, Standing } from '@pickup/core/contract/board';
+import type { Deed } from '@pickup/core/contract/crew-log';
 import type { Notice } from '@pickup/core/contract/notice';
 import { fullName, namesakeMarks } from '@pickup/core/namesakes';
 import { standingOf } from '@pickup/core/runs/standing';
-import { isCancellable, isUnderWay, studentIdsOf, type SendRow } from '../sends/pending-send';
-import { foresee } from './foresee';
+import { isCancellable, isUnderWay, isWaiting, type LogEntry } from '@/log/entry';
 
-/** A child as this phone sees them: `status` already allows for the sends under way. */
+/** A child as this phone sees them: `status` already allows for all that is unsent. */
 export interface Card extends Rider {
   /** The name, with what tells it from a namesake's. */
   label: string;
   namesakeMark: string | undefined;
   standing: Standing;
+  /** As the server has it, which is what the card says. */
+  confirmed: Standing;
+  /** The latest thing done about them that could not be sent. */
+  unsent: Deed | undefined;
   sending: boolean;
   /** A tap on them is still counting down. */
   cancellable: boolean;
@@ -35,22 +39,26 @@ function standingFailures(notices: readonly Notice[]): Notice[] {
 }
 
 export function cardsOf(
-  board: Board,
-  sends: readonly SendRow[],
+  { board, confirmed, entries }: { board: Board; confirmed: Board; entries: readonly LogEntry[] },
   now: number,
   notices: readonly Notice[] = [],
 ): Card[] {
   const marks = namesakeMarks(board.students);
-  const sending = new Set(sends.filter(isUnderWay).flatMap(studentIdsOf));
-  const cancellable = new Set(sends.filter(isCancellable).flatMap(studentIdsOf));
   const failures = standingFailures(notices);
-  return foresee(board.students, sends).map((student) => ({
-    ...student,
-    label: fullName(student, marks),
-    namesakeMark: marks.get(student.id),
-    standing: standingOf(student, board, now) ?? 'waiting',
-    sending: sending.has(student.id),
-    cancellable: cancellable.has(student.id),
-    failedNotices: failures.filter(({ studentId }) => studentId === student.id),
-  }));
+  return board.students.map((student) => {
+    const own = entries.filter(({ labels }) => student.id in labels);
+    const known = confirmed.students.find(({ id }) => id === student.id);
+    const stranded = entries.find(({ localId }) => localId === student.id)?.stranded ?? [];
+    return {
+      ...student,
+      label: fullName(student, marks),
+      namesakeMark: marks.get(student.id),
+      standing: standingOf(student, board, now) ?? 'waiting',
+      confirmed: (known && standingOf(known, confirmed, now)) ?? 'waiting',
+      unsent: [...stranded, ...own.filter(isWaiting)].at(-1)?.deed,
+      sending: own.some(isUnderWay),
+      cancellable: own.some(isCancellable),
+      failedNotices: failures.filter(({ studentId }) => studentId === student.id),
+    };
+  });
 }

@@ -1,12 +1,13 @@
 import type { Board, Elsewhere, Run } from '@pickup/core/contract/board';
 import type { Notice } from '@pickup/core/contract/notice';
+import type { User } from '@pickup/core/contract/user';
 import { routeLine } from '@pickup/core/runs/route-line';
 import { describe, expect, test } from 'vitest';
-import { aBoard, aRider, aSend, NOW } from '../../../../test/boards';
-import type { SendRow } from '../sends/pending-send';
+import type { LogEntry } from '@/log/entry';
+import { layOver } from '@/log/lay-over';
+import { aBoard, aRider, aTap, NOW } from '../../../../test/boards';
 import { cardsOf } from './cards';
 import { followingRun } from './following-run';
-import { foresee, headCount, ridersInVan } from './foresee';
 import { groupsOf, rowsOf } from './groups';
 import { hintOf } from './hints';
 import { nextStep, visitDue } from './steps';
@@ -15,10 +16,12 @@ import { isTicked, lastingTicks, tickOn } from './ticks';
 
 const ids = (children: readonly { id: string }[]) => children.map(({ id }) => id);
 
-function viewOf(board: Board, ...sends: SendRow[]) {
-  const cards = cardsOf(board, sends, NOW);
+function viewOf(confirmed: Board, ...entries: LogEntry[]) {
+  const board = layOver([confirmed], entries, {} as User)[0]!;
+  const cards = cardsOf({ board, confirmed, entries }, NOW);
   const line = routeLine(board, cards);
   return {
+    board,
     cards,
     groups: groupsOf(board, cards, line),
     step: nextStep(visitDue(board, line)),
@@ -28,26 +31,34 @@ function viewOf(board: Board, ...sends: SendRow[]) {
 describe('sends that the server does not have yet', () => {
   const board = aBoard(aRider('a'), aRider('b'), aRider('c', null, '학교', { status: 'aboard' }));
   const sends = [
-    aSend('boarding', 'a', 'sending'),
-    aSend('alighting', 'a', 'cancellable'),
-    aSend('boarding', 'b', 'failed'),
-    aSend('alighting', 'c', 'failed'),
+    aTap('boarding', 'a', 'sending'),
+    aTap('alighting', 'a', 'cancellable'),
+    aTap('boarding', 'b', 'unsent'),
+    aTap('alighting', 'c', 'unsent'),
   ];
 
-  test('those under way apply in order, and failed ones change no status', () => {
-    const statuses = foresee(board.students, sends).map(({ status }) => status);
-    expect(statuses).toEqual(['alighted', 'waiting', 'aboard']);
-    expect(ids(ridersInVan(board.students, sends))).toEqual(['b', 'c']);
+  test('they apply in order, and an unsent one shows beside an unchanged status', () => {
+    expect(viewOf(board, ...sends).cards).toMatchObject([
+      { status: 'alighted', sending: true, unsent: undefined },
+      { status: 'aboard', confirmed: 'waiting', unsent: { type: 'boarding' } },
+      { status: 'alighted', confirmed: 'aboard', unsent: { type: 'alighting' } },
+    ]);
   });
 
   test('the head count adds them to the children of the van’s other runs', () => {
-    expect(headCount({ ...board, van: { ...board.van, aboardOtherRuns: 6 } }, sends)).toBe(8);
+    const shared = { ...board, van: { ...board.van, aboardOtherRuns: 6 } };
+    expect(viewOf(shared, ...sends).board.van.headCount).toBe(7);
+  });
+
+  test('an unsent boarding counts though the child was taken off the route', () => {
+    expect(viewOf(aBoard(), aTap('boarding', 'a', 'unsent')).board.van.headCount).toBe(1);
   });
 
   test('an unsent boarding stops counting once another phone has taken the child off', () => {
-    const lastEventAt = '2027-03-08T06:10:00Z';
-    const alighted = aRider('a', null, '학교', { status: 'alighted', lastEventAt });
-    expect(ridersInVan([alighted], [aSend('boarding', 'a', 'failed')])).toEqual([]);
+    const occurredAt = '2027-03-08T06:10:00Z';
+    const statusEvent = { id: 'event', type: 'arrival', occurredAt, place: null } as const;
+    const alighted = aBoard(aRider('a', null, '학교', { status: 'alighted', statusEvent }));
+    expect(viewOf(alighted, aTap('boarding', 'a', 'unsent')).board.van.headCount).toBe(0);
   });
 });
 
@@ -59,12 +70,12 @@ describe('a loop', () => {
     aRider('plain'),
     aRider('never', null, '', { rides: [] }),
   );
-  const atTheDoor = [aSend('boarding', 'goes'), aSend('boarding', 'met')];
+  const atTheDoor = [aTap('boarding', 'goes'), aTap('boarding', 'met')];
   const taps = [
     ...atTheDoor,
-    aSend('alighting', 'goes'),
-    aSend('alighting', 'met'),
-    aSend('boarding', 'comes'),
+    aTap('alighting', 'goes'),
+    aTap('alighting', 'met'),
+    aTap('boarding', 'comes'),
   ];
 
   test('each child has one card, and no tap moves a row', () => {
@@ -97,10 +108,8 @@ describe('a loop', () => {
   });
 
   test('the driver sees what is left of it', () => {
-    const left = (...sends: SendRow[]) =>
-      stopsToDrive({ ...loop, students: foresee(loop.students, sends) }).map(
-        ({ key, off, on }) => `${key} -${off} +${on}`,
-      );
+    const left = (...sends: LogEntry[]) =>
+      stopsToDrive(viewOf(loop, ...sends).board).map(({ key, off, on }) => `${key} -${off} +${on}`);
     expect(left()).toEqual(['departure -0 +2', '공원1 -2 +1', 'return -1 +0']);
     expect(left(...taps.slice(0, 3))).toEqual(['공원1 -1 +1', 'return -1 +0']);
     expect(left(...taps)).toEqual(['return -1 +0']);
@@ -124,10 +133,10 @@ test.each(['boarding', 'no_show', 'walking_departure'] as const)(
   (type) => {
     const board = aBoard(aRider('a'));
     const ticks = viewOf(board).cards.map(tickOn);
-    const counting = viewOf(board, aSend(type, 'a', 'cancellable')).cards;
+    const counting = viewOf(board, aTap(type, 'a', 'cancellable')).cards;
     expect(isTicked(ticks, counting[0]!)).toBe(false);
     expect(lastingTicks(ticks, counting)).toEqual(ticks);
-    expect(lastingTicks(ticks, viewOf(board, aSend(type, 'a')).cards)).toEqual([]);
+    expect(lastingTicks(ticks, viewOf(board, aTap(type, 'a')).cards)).toEqual([]);
   },
 );
 
@@ -135,7 +144,7 @@ test('a no-show is a hint on later runs, and not on those already made', () => {
   const elsewhere = { type: 'no_show', occurredAt: '2027-03-08T06:30:00Z' } as Elsewhere;
   const later = aRider('a', 'from_academy', '학교', { elsewhere });
   expect(hintOf(later)).toBe(elsewhere);
-  expect(hintOf(foresee([later], [aSend('boarding', 'a')])[0]!)).toBeNull();
+  expect(hintOf(viewOf(aBoard(later), aTap('boarding', 'a')).cards[0]!)).toBeNull();
 });
 
 test('the following run is the same van’s next with anybody to collect', () => {
@@ -162,6 +171,7 @@ test('a failed notice stays on the card until a later one reaches that guardian'
     notice('aunt', '15:00', 'failed', { withdrawn: true }),
     notice('uncle', '15:00', 'failed', { type: 'approach' }),
   ];
-  const cards = cardsOf(aBoard(aRider('a'), aRider('b')), [], NOW, notices);
+  const board = aBoard(aRider('a'), aRider('b'));
+  const cards = cardsOf({ board, confirmed: board, entries: [] }, NOW, notices);
   expect(cards.map(({ failedNotices }) => failedNotices)).toEqual([[notices[1]], []]);
 });

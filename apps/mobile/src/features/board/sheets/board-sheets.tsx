@@ -24,12 +24,22 @@ export function BoardSheets({ sheet, view, controls }: BoardSheetsProps): ReactN
     case 'tripMenu':
       return <TripMenu view={view} onOpen={controls.open} onClose={onClose} />;
     case 'closeTrip':
-      return board.trip && <CloseTripSheet trip={board.trip} onClose={onClose} />;
+      return (
+        board.trip && (
+          <CloseTripSheet routeId={board.route.id} trip={board.trip} onClose={onClose} />
+        )
+      );
     case 'changeVan':
       return <ChangeVanSheet view={view} onClose={onClose} />;
     case 'carry':
       return (
-        <CarrySheet view={view} name={sheet.name} onCarried={controls.show} onClose={onClose} />
+        <CarrySheet
+          view={view}
+          name={sheet.name}
+          unmatchedId={sheet.unmatchedId}
+          onCarried={controls.show}
+          onClose={onClose}
+        />
       );
     case 'headCount':
       return (

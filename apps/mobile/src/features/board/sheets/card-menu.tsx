@@ -10,9 +10,9 @@ import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
-import { refusalText } from '../dock/red-row';
 import type { Card } from '../model/cards';
 import { menuTaps, type MenuTap } from '../model/menu';
+import { refusalText } from '../unsent/text';
 import { useCrewActions } from '../use-crew-actions';
 import type { ChildSheet } from './open-sheet';
 import { sheetText } from './text';
@@ -54,7 +54,7 @@ export function CardMenu({ card, routeId, onTap, onOpen, onClose }: CardMenuProp
         title={t.correctQuestion(card.label, recordText(mistake))}
         message={t.correctEffect}
         confirmLabel={t.correctConfirm}
-        onConfirm={() => crew.withdraw(mistake.id)}
+        onConfirm={() => crew.withdraw(card, mistake)}
         onClose={onClose}
       />
     );
@@ -90,7 +90,7 @@ export function CardMenu({ card, routeId, onTap, onOpen, onClose }: CardMenuProp
     <Sheet title={card.label} onClose={onClose}>
       <View>
         {taps.filter(comesFirst).map(tapRow)}
-        {statusEvent && statusEvent.id !== '' && !card.sending && (
+        {statusEvent && !card.sending && (
           <Row
             icon="undo"
             title={t.correct(recordText(statusEvent))}
@@ -108,7 +108,7 @@ export function CardMenu({ card, routeId, onTap, onOpen, onClose }: CardMenuProp
         ))}
         {taps.filter((tap) => !comesFirst(tap)).map(tapRow)}
       </View>
-      <ExceptionList exceptions={exceptions} />
+      <ExceptionList exceptions={exceptions} onUndo={(id) => crew.undoException(card, id)} />
     </Sheet>
   );
 }

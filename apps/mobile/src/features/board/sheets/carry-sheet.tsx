@@ -1,9 +1,9 @@
-import { Carrying, type carryChild } from '@pickup/core/contract/board';
-import type { Answer } from '@pickup/core/contract/endpoint';
+import { Carrying, type Namesake } from '@pickup/core/contract/board';
 import { Direction } from '@pickup/core/contract/roster-entities';
 import { DEPARTURE, RETURN } from '@pickup/core/runs/route-line';
 import { useState, type ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { crewLog } from '@/log';
 import { commonText, useText } from '@/text';
 import { Choice } from '@/ui/choice';
 import { FormSheet } from '@/ui/form-sheet';
@@ -14,8 +14,6 @@ import { boardText } from '../text';
 import { useCrewActions } from '../use-crew-actions';
 import type { RunView } from '../use-run-view';
 import { sheetText } from './text';
-
-type Namesakes = Answer<typeof carryChild>['namesakes'];
 
 /** A child who turns up at the academy's door is going home; one met on the road is coming in. */
 function likelyDirection({ board, line, next }: RunView): Direction | undefined {
@@ -29,31 +27,36 @@ interface CarrySheetProps {
   view: RunView;
   /** What was already typed into the search. */
   name: string;
+  unmatchedId?: string;
   onCarried: (studentId: string) => void;
   onClose: () => void;
 }
 
 /** Puts any of the academy's children on today's run, by their whole name. */
-export function CarrySheet({ view, name, onCarried, onClose }: CarrySheetProps): ReactNode {
+export function CarrySheet(props: CarrySheetProps): ReactNode {
+  const { view, name, unmatchedId, onCarried, onClose } = props;
   const t = useText(sheetText);
   const common = useText(commonText);
   const { carry: title } = useText(boardText);
   const { route, visits } = view.board;
   const crew = useCrewActions(route.id);
-  const direction = likelyDirection(view);
-  const [asked, setAsked] = useState<{ name: string; namesakes: Namesakes }>();
+  const unmatched = view.cards.find(({ id }) => id === unmatchedId);
+  const direction = unmatched?.direction ?? likelyDirection(view);
+  const [asked, setAsked] = useState<{ name: string; namesakes: Namesake[] }>();
 
   const form = useForm(
     Carrying,
-    { name, direction },
+    { name, direction, visitId: unmatched?.visitId ?? undefined },
     async (wish) => {
       const chosenId = wish.name === asked?.name ? wish.studentId : undefined;
-      const { studentId, namesakes } = await crew.carry({ ...wish, studentId: chosenId });
+      const { localId, outcome } = await crew.carry({ ...wish, studentId: chosenId });
+      const studentId = outcome ? outcome.madeId : localId;
       if (studentId) {
+        if (unmatchedId) crewLog().identify(unmatchedId, studentId);
         onClose();
         onCarried(studentId);
       } else {
-        setAsked({ name: wish.name, namesakes });
+        setAsked({ name: wish.name, namesakes: outcome?.namesakes ?? [] });
       }
     },
     { unknown_name: 'name' },

@@ -1,7 +1,9 @@
 import { getAcademy, type Vehicle } from '@pickup/core/contract/academy';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useAnswer } from '@/api/queries';
+import { copies } from '@/offline';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -25,6 +27,8 @@ export function ChangeVanSheet({
   const t = useText(sheetText);
   const crew = useCrewActions(board.route.id);
   const academy = useAnswer(getAcademy);
+  const kept = useStore(copies).vehicles?.answer;
+  const vehicles = academy.data?.vehicles ?? kept;
   const [chosen, setChosen] = useState<Vehicle>();
 
   async function moveTo({ id }: Vehicle): Promise<void> {
@@ -46,10 +50,10 @@ export function ChangeVanSheet({
       </ConfirmSheet>
     );
   }
-  const others = academy.data?.vehicles.filter(({ id }) => id !== board.trip?.vehicleId) ?? [];
+  const others = vehicles?.filter(({ id }) => id !== board.trip?.vehicleId) ?? [];
   return (
     <Sheet title={t.changeVan} onClose={onClose}>
-      <Loaded query={academy}>
+      <Loaded query={{ data: vehicles, error: academy.error, refetch: academy.refetch }}>
         {() => (
           <View>
             {others.length === 0 && (

@@ -9,6 +9,7 @@ import { failureText } from '@/features/notices';
 import { Banner } from '@/ui/banner';
 import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
+import { useCrewActions } from '../use-crew-actions';
 import { CardMenu } from './card-menu';
 import { HandoverSheet } from './handover-sheet';
 import type { ChildSheet } from './open-sheet';
@@ -21,6 +22,7 @@ interface ChildSheetsProps {
 }
 
 export function ChildSheets({ kind, card, route, controls }: ChildSheetsProps): ReactNode {
+  const crew = useCrewActions(route.id);
   const onClose = (): void => controls.open(null);
   function closeAndTap(type: NoticeType, receivedBy?: string): void {
     onClose();
@@ -60,6 +62,14 @@ export function ChildSheets({ kind, card, route, controls }: ChildSheetsProps): 
         </CallSheet>
       );
     default:
-      return <ExceptionSheet kind={kind} student={card} route={route} onClose={onClose} />;
+      return (
+        <ExceptionSheet
+          kind={kind}
+          student={card}
+          route={route}
+          onSave={(exception) => crew.except(card, exception)}
+          onClose={onClose}
+        />
+      );
   }
 }

@@ -1,10 +1,11 @@
 import { closeTrip } from '@pickup/core/contract/sends';
 import type { Trip } from '@pickup/core/contract/trips';
 import { isAboard, isAwaited } from '@pickup/core/runs/standing';
-import { MINUTE, seoulTime } from '@pickup/core/seoul-time';
+import { seoulTime } from '@pickup/core/seoul-time';
 import { useQueries } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { boardQuery } from '@/offline';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -13,30 +14,31 @@ import { Sheet } from '@/ui/sheet';
 import { Failed, Loading } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useForm } from '@/ui/use-form';
-import { useNow } from '@/ui/use-now';
 import { cardsOf, type Card } from '../model/cards';
-import { boardQuery } from '../offline/use-board';
+import { knownRun, useKnown } from '../use-board';
 import { useCrewActions } from '../use-crew-actions';
 import { ReasonField } from './reason-field';
 import { sheetText } from './text';
 
 interface CloseTripSheetProps {
+  routeId: string;
   trip: Trip;
   onClose: () => void;
 }
 
 function AccountingForm({
+  routeId,
   trip,
   aboard,
   onClose,
 }: CloseTripSheetProps & { aboard: Card[] }): ReactNode {
   const t = useText(sheetText);
   const common = useText(commonText);
-  const crew = useCrewActions(trip.routeId);
+  const crew = useCrewActions(routeId);
   const unanswered = aboard.map(({ id }) => ({ studentId: id, reason: '' }));
   const form = useForm(closeTrip.body, { children: unanswered }, async ({ children }) => {
-    await crew.closeTrip(trip.id, children);
-    toast(t.tripClosed);
+    const { outcome } = await crew.closeTrip(trip.id, children);
+    if (outcome) toast(t.tripClosed);
     onClose();
   });
   const since = `${common.day(trip.day)} ${seoulTime(trip.startedAt)}`;
@@ -58,13 +60,14 @@ function AccountingForm({
 }
 
 /** Ends a trip, once a person has said what became of each child aboard, on any of its runs. */
-export function CloseTripSheet({ trip, onClose }: CloseTripSheetProps): ReactNode {
+export function CloseTripSheet({ routeId, trip, onClose }: CloseTripSheetProps): ReactNode {
   const t = useText(sheetText);
-  const now = useNow(MINUTE);
-  const crew = useCrewActions(trip.routeId);
-  const boards = useQueries({ queries: trip.routeIds.map(boardQuery) });
+  const known = useKnown();
+  const crew = useCrewActions(routeId);
+  const queries = useQueries({ queries: trip.routeIds.map(boardQuery) });
+  const runs = trip.routeIds.map((id) => knownRun(known, id));
 
-  const missing = boards.find(({ data }) => !data);
+  const missing = queries.find((_, index) => !runs[index]);
   if (missing) {
     return (
       <Sheet title={t.closeTrip} onClose={onClose}>
@@ -73,11 +76,13 @@ export function CloseTripSheet({ trip, onClose }: CloseTripSheetProps): ReactNod
     );
   }
 
-  const cards = boards.flatMap(({ data }) => (data ? cardsOf(data, [], now) : []));
+  const cards = runs.flatMap((run) => (run ? cardsOf(run, known.now) : []));
   const aboard = [...new Map(cards.filter(isAboard).map((card) => [card.id, card])).values()];
   if (aboard.length > 0) {
     const key = aboard.map(({ id }) => id).join();
-    return <AccountingForm key={key} trip={trip} aboard={aboard} onClose={onClose} />;
+    return (
+      <AccountingForm key={key} routeId={routeId} trip={trip} aboard={aboard} onClose={onClose} />
+    );
   }
   const awaited = cards.filter(isAwaited).map(({ label }) => label);
   return (

@@ -7,7 +7,6 @@ import { Inline } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { Card } from '../model/cards';
-import { ridersInVan } from '../model/foresee';
 import type { RunView } from '../use-run-view';
 import { sheetText } from './text';
 
@@ -20,13 +19,11 @@ interface HeadCountSheetProps {
 /** One tap is about to say that everyone is off, so a person counts them first. */
 export function HeadCountSheet({ view, onCounted, onClose }: HeadCountSheetProps): ReactNode {
   const t = useText(sheetText);
-  const { board, sends, cards } = view;
-  const aboardIds = new Set(ridersInVan(board.students, sends).map(({ id }) => id));
-  const inVan = cards.filter(({ id }) => aboardIds.has(id));
+  const { board, cards } = view;
+  const inVan = cards.filter(isAboard);
   const heads = inVan.filter(({ direction }) => direction === 'to_academy');
   const staying = inVan.filter((card) => !heads.includes(card)).map(({ label }) => label);
   if (board.van.aboardOtherRuns > 0) staying.push(t.ofOtherRuns(board.van.aboardOtherRuns));
-  const unsent = heads.filter((card) => !isAboard(card)).map(({ label }) => label);
   // The way out takes the place of the button that opened this, so a double tap confirms nothing.
   const footer = (
     <>
@@ -55,7 +52,6 @@ export function HeadCountSheet({ view, onCounted, onClose }: HeadCountSheetProps
         ))}
       </Inline>
       {staying.length > 0 && <Banner title={t.stayAboard} message={staying.join(', ')} />}
-      {unsent.length > 0 && <Banner tone="danger" title={t.boardingUnsent(unsent.join(', '))} />}
     </Sheet>
   );
 }

@@ -6,4 +6,5 @@ export interface ChildSheet {
 export type OpenSheet =
   | ChildSheet
   | { kind: 'tripMenu' | 'closeTrip' | 'changeVan' | 'headCount' }
-  | { kind: 'carry'; name: string };
+  /** `unmatchedId` is the entry of a typed name that is being put right. */
+  | { kind: 'carry'; name: string; unmatchedId?: string };

@@ -51,7 +51,6 @@ export const sheetText = defineText({
     countDiffers: '수가 다르면 보내지 말고 차 안부터 살펴 주세요.',
     stayAboard: '아직 차에 남는 학생이 있습니다',
     ofOtherRuns: (count: number) => `다른 운행 ${count}명`,
-    boardingUnsent: (names: string) => `승차 알림부터 다시 보내 주세요: ${names}`,
 
     tripMenu: '운행 메뉴',
     departHint: '첫 승차 전에 운행을 시작합니다.',
@@ -123,7 +122,6 @@ export const sheetText = defineText({
     countDiffers: 'If your count differs, look through the van before sending anything.',
     stayAboard: 'These children stay aboard',
     ofOtherRuns: (count) => `${count} from other runs`,
-    boardingUnsent: (names) => `Retry the boarding first: ${names}`,
 
     tripMenu: 'Trip menu',
     departHint: 'Starts the trip before the first boarding.',

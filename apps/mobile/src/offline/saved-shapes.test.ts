@@ -1,7 +1,7 @@
 import { nextVisit, routeLine } from '@pickup/core/runs/route-line';
 import { describe, expect, test } from 'vitest';
-import saved from '../../../../test/fixtures/0.1.0/saved.json';
-import { PendingSend } from '../sends/pending-send';
+import saved from '../../test/fixtures/0.1.0/saved.json';
+import { FirstSends } from '../log/first-sends';
 import { boardOnDay } from './next-day';
 import { SavedBoard, SavedRuns } from './saved-shapes';
 
@@ -26,6 +26,12 @@ describe('what release 0.1.0 saved on a phone', () => {
   });
 
   test('unsent taps are kept whole', () => {
-    expect(PendingSend.array().parse(saved.sends)).toEqual(saved.sends);
+    const [unsent, partlySent] = saved.sends;
+    const { localId, routeId, type, students, tappedAt } = unsent!;
+    const children = students.map(({ id, name }) => ({ studentId: id, name }));
+    expect(FirstSends.parse(saved.sends)).toMatchObject([
+      { localId, madeAt: tappedAt, phase: 'unknown', deed: { routeId, type, children } },
+      { phase: 'answered', outcome: { skipped: partlySent!.skipped } },
+    ]);
   });
 });

@@ -140,6 +140,7 @@ const FirstRun = Run.pick({ expected: true, aboard: true, waiting: true })
   .transform((run): Run => ({
     ...run,
     duty: 'chaperone',
+    vehicleId: run.route.vehicleId,
     departureTime: run.route.departureTime,
     van: ownVan(run.trip, run.aboard),
   }));

@@ -1,7 +1,7 @@
 import type { Trip } from '@pickup/core/contract/trips';
 import { expect, test } from 'vitest';
-import { anException, aRide } from '../../../../../../packages/core/test/timetable';
-import { aBoard, aRider } from '../../../../test/boards';
+import { anException, aRide } from '../../../../packages/core/test/timetable';
+import { aBoard, aRider } from '../../test/boards';
 import { boardOnDay } from './next-day';
 
 test('yesterday’s board starts afresh, but for a child still aboard', () => {
