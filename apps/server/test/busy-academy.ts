@@ -9,6 +9,7 @@ import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { addAcademy } from './academy.ts';
+import { addFamily } from './family-client.ts';
 import type { TestServer } from './server.ts';
 
 /** An academy in mid-trip, with one of everything. Its children and routes are named after `mark`. */
@@ -71,7 +72,15 @@ export async function addBusyAcademy(server: TestServer, mark = '우리') {
   };
   await server.db.insertInto('rosterImport').values(idleImport).execute();
 
+  const family = await addFamily(server, van.students[0]!.guardians[0]!, {
+    day: tomorrow,
+    routeId: van.route.id,
+    name: mark,
+  });
+
   const ids = {
+    signIn: [family.signInId],
+    request: [family.requestId],
     import: [idleImport.id],
     timetable: [academy.timetableId],
     class: [lesson.id],
@@ -88,7 +97,7 @@ export async function addBusyAcademy(server: TestServer, mark = '우리') {
     notice: [notice.id],
     alert: [alert.id],
   };
-  return { ...academy, van, colleague, tomorrow, ids };
+  return { ...academy, van, family, colleague, tomorrow, ids };
 }
 
 export type BusyAcademy = Awaited<ReturnType<typeof addBusyAcademy>>;

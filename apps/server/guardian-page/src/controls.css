@@ -49,6 +49,11 @@ button:active,
   text-align: start;
 }
 
+.row > .button {
+  flex: none;
+  max-width: 50%;
+}
+
 .row + .row {
   border-top: 1px solid var(--line);
 }

@@ -5,7 +5,7 @@ import { icon } from './icons.ts';
 
 export interface DrawnMap {
   tilesFailed: boolean;
-  show: (van: VanPosition) => void;
+  show: (van: VanPosition, stopLabel: string) => void;
   remove: () => void;
 }
 
@@ -16,8 +16,8 @@ function elementOf(content: TemplateResult | string): HTMLElement {
   return element;
 }
 
-function markerOf(className: string, size: number, content: TemplateResult | string): L.Marker {
-  const look = L.divIcon({ className, iconSize: [size, size], html: elementOf(content) });
+function markerOf(className: string, size: number, content: HTMLElement): L.Marker {
+  const look = L.divIcon({ className, iconSize: [size, size], html: content });
   return L.marker([0, 0], { icon: look, interactive: false, keyboard: false });
 }
 
@@ -33,17 +33,19 @@ export function drawMap(canvas: HTMLElement, tiles: LinkView['tiles']): DrawnMap
   });
   map.attributionControl.setPrefix(false);
   L.control.scale({ imperial: false }).addTo(map);
-  const vanMarker = markerOf('van-marker', 44, icon('van')).setZIndexOffset(1000);
-  const stopMarker = markerOf('stop-marker', 20, '내리는 곳');
+  const vanMarker = markerOf('van-marker', 44, elementOf(icon('van'))).setZIndexOffset(1000);
+  const label = document.createElement('span');
+  const stopMarker = markerOf('stop-marker', 20, label);
   let shown = '';
 
   const drawn: DrawnMap = {
     tilesFailed: false,
     remove: () => void map.remove(),
-    show(van) {
+    show(van, stopLabel) {
+      label.textContent = stopLabel;
       if (shown === van.recordedAt) return;
       shown = van.recordedAt;
-      map.fitBounds(L.latLngBounds(van, van.stop ?? van), { padding: [48, 48], maxZoom: 16 });
+      map.fitBounds(L.latLngBounds(van, van.stop ?? van), { padding: [64, 48], maxZoom: 16 });
       vanMarker.setLatLng(van).addTo(map);
       if (van.stop) stopMarker.setLatLng(van.stop).addTo(map);
     },

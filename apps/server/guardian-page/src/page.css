@@ -1,6 +1,8 @@
 @import './theme.css';
 @import './controls.css';
+@import './forms.css';
 @import './map.css';
+@import './family/family.css';
 
 main {
   max-width: 560px;
@@ -26,10 +28,14 @@ footer {
   border-top: 1px solid var(--line);
 }
 
+header + section {
+  border-top: 0;
+}
+
 .blank {
   display: grid;
   gap: 16px;
-  padding: 20vh 24px 24px;
+  padding: 12vh 24px 24px;
 }
 
 .blank > .icon {
@@ -72,6 +78,12 @@ footer {
   color: var(--done);
 }
 
+.plain {
+  background: var(--sunken);
+  color: var(--ink-soft);
+}
+
+.danger,
 .failure {
   background: var(--danger-soft);
   color: var(--danger);

@@ -57,6 +57,11 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* Chinese has no spaces to break at. */
+:lang(zh) {
+  word-break: normal;
+}
+
 h1 {
   font-size: 1.625rem;
   font-weight: 800;

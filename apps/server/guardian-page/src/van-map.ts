@@ -1,48 +1,61 @@
-import type { LinkView } from '@pickup/core/contract/link-view';
+import type { LinkView, VanPosition } from '@pickup/core/contract/link-view';
 import { LONGEST_SILENCE } from '@pickup/core/geo';
 import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { html, nothing, type TemplateResult } from 'lit-html';
+import { AsyncDirective, directive } from 'lit-html/async-directive.js';
+import { redraw } from './draw.ts';
 import type { DrawnMap } from './leaflet-map.ts';
+import { t } from './text/index.ts';
+
+// Leaflet is most of the page's weight, so it comes last, and nothing else waits for it.
+let library: typeof import('./leaflet-map.ts') | 'unasked' | 'loading' | 'failed' = 'unasked';
+
+async function loadLibrary(): Promise<void> {
+  library = 'loading';
+  library = await import('./leaflet-map.ts').catch(() => 'failed' as const);
+  redraw();
+}
 
 const ageText = (age: number): string =>
-  age < MINUTE ? `${Math.max(1, Math.floor(age / SECOND))}초` : `${Math.floor(age / MINUTE)}분`;
+  age < MINUTE
+    ? t.van.secondsOld(Math.max(1, Math.floor(age / SECOND)))
+    : t.van.minutesOld(Math.floor(age / MINUTE));
 
-/** Leaflet is most of the page's weight, so it comes last, and nothing else waits for it. */
-export function vanMap(redraw: () => void): (view: LinkView, now: number) => TemplateResult {
-  let library: typeof import('./leaflet-map.ts') | 'unasked' | 'loading' | 'failed' = 'unasked';
-  let drawn: DrawnMap | undefined;
-  const canvas = document.createElement('div');
+/** A map that lasts for as long as its place on the page does. */
+class VanMap extends AsyncDirective {
+  private readonly canvas = document.createElement('div');
+  private drawn: DrawnMap | undefined;
 
-  async function load(): Promise<void> {
-    library = 'loading';
-    library = await import('./leaflet-map.ts').catch(() => 'failed' as const);
-    redraw();
+  override disconnected(): void {
+    this.drawn?.remove();
+    this.drawn = undefined;
   }
 
-  return ({ van, tiles }, now) => {
-    if (typeof van === 'string') {
-      drawn?.remove();
-      drawn = undefined;
-      return html``;
-    }
-    if (library === 'unasked') void load();
+  render(van: VanPosition, tiles: LinkView['tiles'], now: number, place: string): TemplateResult {
+    if (library === 'unasked') void loadLibrary();
     if (typeof library === 'object') {
       const { drawMap } = library;
       // Leaflet measures its element, which is on the page only once this has been rendered.
-      queueMicrotask(() => (drawn ??= drawMap(canvas, tiles)).show(van));
+      queueMicrotask(() => {
+        if (!this.isConnected) return;
+        this.drawn ??= drawMap(this.canvas, tiles);
+        this.drawn.show(van, place || t.van.ownStop);
+      });
     }
 
     const age = now - millisOf(van.recordedAt);
-    const failed = library === 'failed' || drawn?.tilesFailed;
-    const remark = tiles ? '자동으로 갱신됩니다' : '배경 지도 없이 보여 드립니다';
+    const failed = library === 'failed' || this.drawn?.tilesFailed;
+    const remark = tiles ? t.van.refreshes : t.van.noTiles;
     return html`
-      <figure class=${age > LONGEST_SILENCE ? 'stale' : ''} aria-label="차량 위치">
-        ${library === 'failed' ? nothing : canvas}
+      <figure class=${age > LONGEST_SILENCE ? 'stale' : ''} aria-label=${t.van.map}>
+        ${library === 'failed' ? nothing : this.canvas}
         <figcaption class="small soft">
-          <span class="strong">${ageText(age)} 전 위치</span>
-          <span>${failed ? '지도를 불러오지 못했습니다' : remark}</span>
+          <span class="strong">${ageText(age)}</span>
+          <span>${failed ? t.van.mapFailed : remark}</span>
         </figcaption>
       </figure>
     `;
-  };
+  }
 }
+
+export const vanMap = directive(VanMap);

@@ -21,7 +21,7 @@ export interface Staff extends Caller {
 
 type Admit = (
   authorization: string | undefined,
-  needed: Exclude<Access, 'anyone'>,
+  needed: Exclude<Access, 'anyone' | 'guardian'>,
 ) => Promise<Caller>;
 
 /** Gives the person behind an Authorization header, provided that they have the access needed. */

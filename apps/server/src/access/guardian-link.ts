@@ -1,8 +1,11 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import type { MessageType } from '@pickup/core/contract/notice';
+import { CODE_DIGITS } from '@pickup/core/families/limits';
 import { sql } from 'kysely';
 import type { Services } from '../services.ts';
 
 export const LINK_PATH = '/ride';
+export const FAMILY_PATH = '/family';
 
 const ID_BYTES = 16;
 const SIGNATURE_BYTES = 16;
@@ -32,9 +35,26 @@ function tokenFor({ keyring }: Pick<Services, 'keyring'>, id: Buffer): string {
 export function linkFor(
   services: Pick<Services, 'keyring' | 'publicUrl'>,
   messageId: string,
+  path = LINK_PATH,
 ): string {
   const token = tokenFor(services, Buffer.from(messageId.replaceAll('-', ''), 'hex'));
-  return `${services.publicUrl()}${LINK_PATH}#${token}`;
+  return `${services.publicUrl()}${path}#${token}`;
+}
+
+/** The sign-in code that a message carries. */
+export function codeFor({ keyring }: Pick<Services, 'keyring'>, messageId: string): string {
+  const digest = createHmac('sha256', keyring.keyFor('family-code')).update(messageId).digest();
+  return String(digest.readUIntBE(0, 6) % 10 ** CODE_DIGITS).padStart(CODE_DIGITS, '0');
+}
+
+/** A message's link or code. It is derived as the message leaves, so it is stored nowhere. */
+export function secretOf(
+  services: Pick<Services, 'keyring' | 'publicUrl'>,
+  message: { id: string; type: MessageType; carriesLink: boolean },
+): string | undefined {
+  if (message.type === 'family_code') return codeFor(services, message.id);
+  if (message.type === 'family_invitation') return linkFor(services, message.id, FAMILY_PATH);
+  return message.carriesLink ? linkFor(services, message.id) : undefined;
 }
 
 /** The id of the message that a token was made for, or null if this server did not make it. */

@@ -9,6 +9,7 @@ import {
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { doorkeeper, type Caller, type Staff } from '../access/caller.ts';
+import { admitFamily, type Family } from '../access/family.ts';
 import { limitPerMinute } from '../access/rate-limit.ts';
 import type { Isolation, Work } from '../db/database.ts';
 import { takingTurns } from '../db/turns.ts';
@@ -21,6 +22,7 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     caller: Caller | null;
+    family: Family | null;
   }
 }
 
@@ -35,6 +37,7 @@ interface ContextFor {
   user: { caller: Caller };
   staff: StaffContext;
   admin: StaffContext;
+  guardian: { family: Family };
 }
 
 export type Context<E extends Endpoint> = ParsedInput<E> &
@@ -51,6 +54,8 @@ export interface Api {
 }
 
 const REQUESTS_PER_USER = 1200;
+/** An open page makes seven. */
+const REQUESTS_PER_FAMILY = 240;
 // Many phones share one carrier address.
 const REQUESTS_PER_ADDRESS = 6000;
 /** One holds the subject's lock, and the next stands ready. */
@@ -59,10 +64,12 @@ const WRITES_PER_SUBJECT = 2;
 export function createApi(app: FastifyInstance, services: Services): Api {
   const { settings, database, changes } = services;
   const limitUser = limitPerMinute(REQUESTS_PER_USER * settings.RATE_LIMIT_FACTOR);
+  const limitFamily = limitPerMinute(REQUESTS_PER_FAMILY * settings.RATE_LIMIT_FACTOR);
   const limitAddress = limitPerMinute(REQUESTS_PER_ADDRESS * settings.RATE_LIMIT_FACTOR);
   const admit = doorkeeper(services);
   const inTurn = takingTurns(WRITES_PER_SUBJECT);
   app.decorateRequest('caller', null);
+  app.decorateRequest('family', null);
 
   /** Writes to one subject take turns, so that a stuck route leaves connections for the others. */
   function transactionsFor(request: FastifyRequest, academyId: string): StaffContext['inAcademy'] {
@@ -85,16 +92,27 @@ export function createApi(app: FastifyInstance, services: Services): Api {
       // Before the body is read, so that a stranger costs little and learns nothing.
       async onRequest(request) {
         if (access === 'anyone') return limitAddress(request.ip);
+        if (access === 'guardian') {
+          request.family = await admitFamily(services, request.headers.authorization);
+          return limitFamily(request.family.phone);
+        }
         request.caller = await admit(request.headers.authorization, access);
         await limitUser(request.caller.id);
       },
       async handler(request, reply) {
-        const { caller, params, query, body } = request;
+        const { caller, family, params, query, body } = request;
         const academyId = caller?.academyId;
         const now = services.now();
         reply.header('cache-control', 'no-store');
         const answer = await handler({
-          ...{ params, query, body, caller, now, request, reply },
+          params,
+          query,
+          body,
+          caller,
+          family,
+          now,
+          request,
+          reply,
           today: seoulDay(now),
           file: Buffer.isBuffer(body) ? body : NO_BYTES,
           inAcademy: academyId && transactionsFor(request, academyId),

@@ -16,6 +16,10 @@ export const TYPES: Record<MessageType | EventType, Words> = {
   approach: { ko: '도착 예정', en: 'Van approaching' },
   absence: { ko: '결석 확인', en: 'Absence' },
   absence_undone: { ko: '결석 취소', en: 'Absence undone' },
+  request_accepted: { ko: '요청 수락', en: 'Request accepted' },
+  request_refused: { ko: '요청 거절', en: 'Request refused' },
+  family_code: { ko: '인증번호', en: 'Sign-in code' },
+  family_invitation: { ko: '초대', en: 'Invitation' },
 };
 
 export const STATUSES: Record<NoticeStatus, Words> = {

@@ -21,11 +21,26 @@ const idsFor =
   (field: string) => {
     const subject = (field === 'id' ? path.split('/{id}')[0]!.split('/').at(-1)! : field)
       .toLowerCase()
+      .replace('sign-in', 'signIn')
       .replace(/staff|chaperone/, 'user');
     const ofKind = ({ ids }: BusyAcademy) =>
       Object.entries(ids).flatMap(([kind, id]) => (subject.includes(kind) ? id : []));
     return [ours, ours, ours, theirs].flatMap(ofKind);
   };
+
+/** Someone who may make the call, mostly, and the academy as far as it is theirs. */
+async function callerOf({ description }: Operation, ours: BusyAcademy, seed: number) {
+  if (!description?.includes('guardian')) {
+    return {
+      caller: await ours.addStaff({ role: seed % 8 === 0 ? 'chaperone' : 'admin' }),
+      own: ours,
+    };
+  }
+  // Staff may have deleted this round's children by now.
+  const fresh = await addBusyAcademy(server);
+  const ids = { ...fresh.ids, student: fresh.ids.student.slice(0, 1) };
+  return { caller: fresh.family, own: { ...fresh, ids } };
+}
 
 test('generated requests get no 5xx, and nothing of another academy', { timeout: 0 }, async () => {
   const before = await rowsOf(server, theirs.id);
@@ -38,8 +53,8 @@ test('generated requests get no 5xx, and nothing of another academy', { timeout:
     const ours = await addBusyAcademy(server);
     const everything = fc.shuffledSubarray(operations, { minLength: operations.length });
     for (const operation of (await fc.sample(everything, { seed: seed++, numRuns: 1 })).flat()) {
-      const requests = requestsFor(operation, idsFor(ours, operation));
-      const caller = await ours.addStaff({ role: seed % 8 === 0 ? 'chaperone' : 'admin' });
+      const { caller, own } = await callerOf(operation, ours, seed);
+      const requests = requestsFor(operation, idsFor(own, operation));
       const sample = { seed: seed++, numRuns: REQUESTS_PER_VISIT, unbiased: true };
       for (const { url, type, body } of await fc.sample(requests, sample)) {
         const { method, path } = operation;

@@ -5,6 +5,7 @@ import type { IdsFor, Schema } from './values.ts';
 export interface Operation {
   method: string;
   path: string;
+  description?: string;
   parameters?: { name: string; in: 'path' | 'query'; required: boolean; schema: Schema }[];
   requestBody?: { content: Record<string, { schema: Schema } | undefined> };
 }

@@ -3,8 +3,11 @@ import { ApiError, isErrorCode } from '../api-error.ts';
 
 export const API_PREFIX = '/api/v1';
 
-/** Who may call: `user` is signed in, `staff` is also linked to an academy, `admin` runs it. */
-export type Access = 'anyone' | 'user' | 'staff' | 'admin';
+/**
+ * Who may call: `user` is signed in, `staff` is also linked to an academy, `admin` runs it.
+ * A `guardian` is signed in to the family's page, and is none of those.
+ */
+export type Access = 'anyone' | 'user' | 'staff' | 'admin' | 'guardian';
 
 /** One HTTP call, as the server serves it, the clients call it and OpenAPI describes it. */
 export interface Endpoint {

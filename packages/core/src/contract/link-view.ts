@@ -1,7 +1,8 @@
+import * as z from 'zod';
 import type { EventType } from '../runs/taps.ts';
-import type { Position } from '../geo.ts';
 import type { Day } from '../seoul-time.ts';
-import type { ArrivalEstimate } from './arrival-estimate.ts';
+import { ArrivalEstimate } from './arrival-estimate.ts';
+import { Instant } from './fields.ts';
 import type { ApproachWish } from './guardian-link.ts';
 
 /** The ride that a link was sent for. A place is null where the route's direction is not known. */
@@ -13,20 +14,33 @@ export interface LinkedRide {
   end: { type: EventType; at: string | null } | null;
 }
 
-export interface VanPosition extends Position {
-  recordedAt: string;
-  /** This child's own stop, once it has been learned. */
-  stop: Position | null;
-  estimate: ArrivalEstimate;
-}
+const Position = z.object({ lat: z.number(), lng: z.number() });
 
-/** Why the van is not shown. */
-export type Unseen = 'ride_over' | 'too_long' | 'not_recorded' | 'no_fix_yet';
+export const VanPosition = Position.extend({
+  recordedAt: Instant,
+  /** This child's own stop, once it has been learned. */
+  stop: Position.nullable(),
+  estimate: ArrivalEstimate,
+});
+export type VanPosition = z.infer<typeof VanPosition>;
+
+/** Why the van is not shown. `not_yet` and `passed` are only for a child who has not boarded. */
+export const Unseen = z.enum([
+  'not_yet',
+  'passed',
+  'ride_over',
+  'too_long',
+  'not_recorded',
+  'no_fix_yet',
+]);
+export type Unseen = z.infer<typeof Unseen>;
 
 export interface RideDay {
   day: Day;
   /** `absent` is a guardian's word, which a guardian can undo; `excused` is the academy's. */
   state: 'riding' | 'absent' | 'excused';
+  /** The crew may not see a change any more. */
+  late: boolean;
 }
 
 /** Everything that a guardian's link ever reveals. */

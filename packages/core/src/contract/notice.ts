@@ -9,6 +9,10 @@ export const MessageType = z.enum([
   'approach',
   'absence',
   'absence_undone',
+  'request_accepted',
+  'request_refused',
+  'family_code',
+  'family_invitation',
 ]);
 export type MessageType = z.infer<typeof MessageType>;
 

@@ -1,30 +1,86 @@
-import { ABSENCE_DAYS } from '../contract/guardian-link.ts';
+import type { Board, Rider, Standing } from '../contract/board.ts';
+import type { FamilyDay, FamilyRide } from '../contract/family.ts';
 import type { RideDay } from '../contract/link-view.ts';
+import type { RunPlan } from '../contract/plan.ts';
 import type { Route } from '../contract/roster-entities.ts';
-import { addDays, type Day } from '../seoul-time.ts';
+import { standingOf } from '../runs/standing.ts';
+import { millisOf, MINUTE, seoulMoment, type Moment } from '../seoul-time.ts';
 import type { CalendarDay } from '../timetable/calendar.ts';
-import { expectationOf, planRun, type Schedule } from '../timetable/plan.ts';
+import { expectationOf, planRun, type Expectation, type Schedule } from '../timetable/plan.ts';
 
-/** What decides a child's coming days. */
-export interface ComingDays extends Schedule, Pick<CalendarDay, 'timetables'> {
-  routes: readonly Route[];
-  closureDays: readonly Day[];
+/** From this long before it leaves, a crew has its hands full. */
+const LAST_CALL = 10 * MINUTE;
+
+/** A guess reaches no guardian. */
+export function statedTime(run: RunPlan, { visitId }: Pick<Rider, 'visitId'>): string | null {
+  const visit = run.visits.find(({ id }) => id === visitId);
+  return visit?.orderStated ? visit.plannedTime : null;
 }
 
-/** Today and the coming days on which a van would expect a child, and whether one still does. */
-export function rideDays(child: ComingDays, today: Day): RideDay[] {
-  const { routes, timetables, closureDays } = child;
-  const days = Array.from({ length: ABSENCE_DAYS }, (_, index) => addDays(today, index));
-  return days.flatMap((day): RideDay[] => {
-    const ofDay = child.exceptions.filter(({ fromDay, toDay }) => fromDay <= day && day <= toDay);
-    if (ofDay.some(({ source }) => source === 'guardian')) return [{ day, state: 'absent' }];
+const isAboutToLeave = ({ day, departureTime }: RunPlan, now: Moment): boolean =>
+  departureTime !== null && millisOf(seoulMoment(day, departureTime)) - millisOf(now) <= LAST_CALL;
 
-    const calendar = { day, timetables, closed: closureDays.includes(day), runExceptions: [] };
-    const answers = routes.map(
-      (route) => expectationOf(child, planRun(route, calendar)).attendance,
-    );
-    if (answers.includes('expected') || answers.includes('no_show'))
-      return [{ day, state: 'riding' }];
-    return answers.includes('absent') ? [{ day, state: 'excused' }] : [];
+function rideOf(
+  run: RunPlan,
+  expectation: Expectation,
+  standing: Standing,
+  late: boolean,
+): FamilyRide {
+  const absences = expectation.exceptions.filter(({ kind }) => kind === 'absence');
+  return {
+    routeId: run.route.id,
+    direction: expectation.direction,
+    stopName: expectation.stopName,
+    plannedTime: statedTime(run, expectation),
+    standing,
+    reported: absences.some(({ source }) => source === 'guardian'),
+    excused: absences.some(({ source }) => source === 'staff'),
+    late,
+  };
+}
+
+export const inOrderOfDeparture = <Run extends RunPlan>(runs: readonly Run[]): Run[] =>
+  [...runs].sort((a, b) => (a.departureTime ?? '').localeCompare(b.departureTime ?? ''));
+
+/** A child's ride on one of today's runs; null if that run has nothing to do with them. */
+export function rideOnBoard(board: Board, rider: Rider, now: Moment): FamilyRide | null {
+  const standing = standingOf(rider, board, now);
+  if (!standing || standing === 'moved') return null;
+  return rideOf(board, rider, standing, board.trip !== null || isAboutToLeave(board, now));
+}
+
+/** A child's rides on a day that has yet to begin. */
+export function plannedDay(
+  child: Schedule,
+  routes: readonly Route[],
+  calendar: CalendarDay,
+): FamilyDay {
+  const runs = inOrderOfDeparture(routes.map((route) => planRun(route, calendar)));
+  const rides = runs.flatMap((run) => {
+    const expectation = expectationOf(child, run);
+    const { attendance } = expectation;
+    if (attendance !== 'expected' && attendance !== 'absent') return [];
+    return rideOf(run, expectation, attendance === 'absent' ? 'absent' : 'waiting', false);
   });
+  return { day: calendar.day, closed: calendar.closed, rides };
 }
+
+/** Nothing has happened to the child on it yet. */
+export const liesAhead = ({ standing }: FamilyRide): boolean =>
+  standing === 'waiting' || standing === 'absent';
+
+function stateOf(rides: readonly FamilyRide[]): RideDay['state'] {
+  const ahead = rides.filter(liesAhead);
+  if (ahead.length === 0 || ahead.some(({ standing }) => standing === 'waiting')) return 'riding';
+  return ahead.every(({ excused }) => excused) ? 'excused' : 'absent';
+}
+
+/** The days that have rides, each in one word, as the ride link shows them. */
+export const rideDays = (days: readonly FamilyDay[]): RideDay[] =>
+  days
+    .filter(({ rides }) => rides.length > 0)
+    .map(({ day, rides }) => ({
+      day,
+      state: stateOf(rides),
+      late: rides.some((ride) => liesAhead(ride) && ride.late),
+    }));

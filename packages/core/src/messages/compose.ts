@@ -28,6 +28,10 @@ export interface MessageVariables {
   /** For an absence or its undoing: when, such as `3월 8일(월)`, and on whose word. */
   days?: string;
   guardian?: string;
+  /** What is said in place of many `days` in a row. */
+  span?: string;
+  /** For the answer to a request: what was asked for. */
+  wish?: string;
 }
 
 export interface MessageFacts {
@@ -76,10 +80,13 @@ const LATE_TEMPLATES: Partial<Record<TemplateCode, TemplateCode>> = {
   no_show: 'late_no_show',
 };
 
-/** A message in Korean. Only a boarding carries the guardian's `link`. */
-export function composeMessage(facts: MessageFacts, link?: string): Wording {
+/** What staff see in place of a code or an invitation's link. */
+const HIDDEN = '••••••';
+
+/** A message in Korean. `secret` is its link or code, which only its recipient may see. */
+export function composeMessage(facts: MessageFacts, secret?: string): Wording {
   const { academy, student, late } = facts.variables;
-  const [prompt, details] = templateFor(facts, link);
+  const [prompt, details] = templateFor(facts, secret);
   const code = late ? (LATE_TEMPLATES[prompt] ?? prompt) : prompt;
   const time = seoulTime(facts.occurredAt);
   const variables = { academy, student, type: facts.type, time, ...details };
@@ -90,14 +97,14 @@ const boardingPlace = (stop: string): string => (stop ? `${stop}에서` : '차�
 
 function templateFor(
   { type, variables }: MessageFacts,
-  link: string | undefined,
+  secret: string | undefined,
 ): [TemplateCode, Record<string, string>?] {
   const { stop = '', corrects, kind = 'no_tap', route = '' } = variables;
   const { minutes = '5', days = '', guardian = '' } = variables;
   switch (type) {
     case 'boarding': {
       const place = boardingPlace(stop);
-      return link ? ['boarding_link', { place, link }] : [type, { place }];
+      return secret ? ['boarding_link', { place, link: secret }] : [type, { place }];
     }
     case 'no_show':
       return [type, { place: boardingPlace(stop) }];
@@ -116,6 +123,13 @@ function templateFor(
       return [type, { minutes, stop }];
     case 'absence':
     case 'absence_undone':
-      return [type, { days, guardian: guardian || '보호자' }];
+      return [type, { days: variables.span ?? days, guardian: guardian || '보호자' }];
+    case 'request_accepted':
+    case 'request_refused':
+      return [type, { days, wish: variables.wish ?? '변경' }];
+    case 'family_code':
+      return [type, { code: secret ?? HIDDEN }];
+    case 'family_invitation':
+      return [type, { link: secret ?? HIDDEN }];
   }
 }

@@ -1,4 +1,5 @@
 import type { Notice } from '../contract/notice.ts';
+import { isPass } from '../families/passes.ts';
 import { HOUR, millisOf, seoulDay, type Moment } from '../seoul-time.ts';
 
 type Judged = Pick<Notice, 'type' | 'status' | 'failReason' | 'occurredAt'>;
@@ -11,6 +12,8 @@ export function resendRefusal(
   if (status !== 'failed') return 'notice_not_failed';
   if (failReason === 'unconfirmed') return 'notice_unconfirmed';
   if (failReason === 'superseded') return 'notice_outdated';
+  // A resend can pass to a corrected number, which has proved nothing.
+  if (isPass(type)) return 'notice_outdated';
   // These two speak of the present. The rest state a time but no date, so they mean today.
   if (type === 'approach' || type === 'staff_alert') return 'notice_outdated';
   const recent =

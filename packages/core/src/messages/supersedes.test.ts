@@ -19,6 +19,9 @@ test.for([
   [message('absence', TUESDAY), message('boarding'), false],
   [message('absence_undone', TUESDAY), message('absence', `${MONDAY}, ${TUESDAY}`), true],
   [message('absence_undone', TUESDAY), message('absence', MONDAY), false],
+  [message('absence_undone', `${MONDAY} 하원`), message('absence', MONDAY), true],
+  [message('absence', `${MONDAY} 하원`), message('absence', `${MONDAY} 등원`), false],
+  [message('boarding'), message('family_code'), false],
   [message('boarding'), message('absence', MONDAY), true],
   [message('boarding'), message('absence', TUESDAY), false],
 ] as const)('$0.type supersedes $1.type: $2 (%#)', ([later, earlier, expected]) => {

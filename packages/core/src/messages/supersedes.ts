@@ -1,19 +1,26 @@
 import { NOTICE_TYPES } from '../runs/taps.ts';
 import type { MessageType } from '../contract/notice.ts';
 import { koreanDay } from '../families/korean-day.ts';
+import { isPass } from '../families/passes.ts';
 import { seoulDay } from '../seoul-time.ts';
 import type { MessageFacts } from './compose.ts';
 
 const isNotice = (type: MessageType): boolean => NOTICE_TYPES.some((it) => it === type);
 const isAboutDays = (type: MessageType): boolean => type === 'absence' || type === 'absence_undone';
+const isAnswer = (type: MessageType): boolean =>
+  type === 'request_accepted' || type === 'request_refused';
+/** A day's name begins that of each of its rides. */
+const overlap = (a: string, b: string): boolean => a.startsWith(b) || b.startsWith(a);
 const daysOf = ({ variables }: MessageFacts): string[] => variables.days?.split(', ') ?? [];
 
 /** Whether `earlier` would mislead someone who has read `later`. Both are about the same child. */
 export function supersedes(later: MessageFacts, earlier: MessageFacts): boolean {
+  if (isPass(earlier.type) || isAnswer(earlier.type)) return false;
   // A notice says where the child is, which settles whatever was said or taken back before it.
   if (!isAboutDays(earlier.type)) return isNotice(later.type);
 
   const days = daysOf(earlier);
-  if (isAboutDays(later.type)) return daysOf(later).some((day) => days.includes(day));
+  if (isAboutDays(later.type))
+    return daysOf(later).some((day) => days.some((it) => overlap(it, day)));
   return later.type === 'boarding' && days.includes(koreanDay(seoulDay(later.occurredAt)));
 }

@@ -1,4 +1,5 @@
 import type { MessageType } from '../contract/notice.ts';
+import { PASS_LIFE } from '../families/passes.ts';
 import { HOUR, millisOf, MINUTE, seoulDay, type Moment } from '../seoul-time.ts';
 
 export interface Perishable {
@@ -17,6 +18,7 @@ export function isTooLate(message: Perishable, now: Moment): boolean {
   const age = millisOf(now) - millisOf(resentAt ?? occurredAt);
   // It was made while the clock was wrong, so the time that it states is false.
   if (age < -HOUR) return true;
+  if (type === 'family_code') return age > PASS_LIFE.family_code / 2;
   if (type === 'approach') return age > 2 * MINUTE;
   if (type === 'correction' && seoulDay(occurredAt) === seoulDay(now)) return false;
   return age > HOUR;

@@ -4,6 +4,7 @@ export const noticeText = defineText({
   ko: {
     title: '알림 내역',
     routeTitle: '오늘 보낸 알림',
+    numberChanged: '이 알림을 보낸 뒤 번호가 바뀌었습니다. 지금 등록된 번호입니다.',
     type: {
       ...commonText.ko.event,
       correction: '정정',
@@ -11,6 +12,10 @@ export const noticeText = defineText({
       approach: '도착 예고',
       absence: '결석 접수',
       absence_undone: '결석 취소',
+      request_accepted: '요청 수락',
+      request_refused: '요청 거절',
+      family_code: '인증번호',
+      family_invitation: '초대',
     },
     status: {
       queued: '보내는 중',
@@ -67,6 +72,7 @@ export const noticeText = defineText({
   en: {
     title: 'Notices',
     routeTitle: 'Notice log',
+    numberChanged: 'The number has changed since this notice. These are the present ones.',
     type: {
       ...commonText.en.event,
       correction: 'Correction',
@@ -74,6 +80,10 @@ export const noticeText = defineText({
       approach: 'Van approaching',
       absence: 'Not riding',
       absence_undone: 'Riding again',
+      request_accepted: 'Request accepted',
+      request_refused: 'Request refused',
+      family_code: 'Sign-in code',
+      family_invitation: 'Invitation',
     },
     status: {
       queued: 'Sending',

@@ -1,8 +1,67 @@
 import { found } from '@pickup/core/api-error';
+import { answerRequest, listWaitingRequests } from '@pickup/core/contract/family-requests';
 import { getLinkSettings, putLinkSettings, revokeLinks } from '@pickup/core/contract/guardian-link';
-import type { Api } from '../../http/api.ts';
+import {
+  endGuardianSignIns,
+  getGuardianChoices,
+  inviteFamilies,
+  inviteGuardian,
+  listGuardians,
+  makeGuardianChoices,
+} from '@pickup/core/contract/guardians';
+import type { Feature } from '../../http/feature.ts';
+import { perform } from '../runs/index.ts';
+import { giveAnswer, loadWaitingRequests } from './answer-requests.ts';
+import { changeChoices, loadChoices } from './choices.ts';
+import {
+  endSignIns,
+  inviteEveryone,
+  inviteOne,
+  loadGuardians,
+  requireGuardian,
+} from './guardians.ts';
 
-export function serveAdminEndpoints(api: Api): void {
+/** What the director does about families. */
+export const serveAdminEndpoints: Feature = (api, services) => {
+  api.serve(listGuardians, ({ now, inAcademy }) => inAcademy((db) => loadGuardians(db, now)));
+
+  api.serve(inviteFamilies, async ({ inAcademy }) => ({
+    invited: await inAcademy((db) => inviteEveryone(db, services)),
+  }));
+
+  api.serve(inviteGuardian, ({ params, inAcademy }) =>
+    inAcademy((db) => inviteOne(db, services, params.id)),
+  );
+
+  api.serve(endGuardianSignIns, ({ params, query, now, inAcademy }) =>
+    inAcademy(async (db) => {
+      const { phone } = await requireGuardian(db, now, params.id);
+      await endSignIns(db, phone, query.signInId);
+    }),
+  );
+
+  api.serve(getGuardianChoices, ({ params, now, inAcademy }) =>
+    inAcademy(async (db) => {
+      await requireGuardian(db, now, params.id);
+      return loadChoices(db, params.id);
+    }),
+  );
+
+  api.serve(makeGuardianChoices, ({ params, body, now, inAcademy }) =>
+    inAcademy(async (db) => {
+      await requireGuardian(db, now, params.id);
+      await changeChoices(db, params.id, body);
+    }),
+  );
+
+  api.serve(listWaitingRequests, ({ today, inAcademy }) =>
+    inAcademy((db) => loadWaitingRequests(db, today)),
+  );
+
+  api.serve(answerRequest, (call) =>
+    perform(services, call, (act) => giveAnswer(act, call.params.id, call.body.accepted)),
+  );
+
   api.serve(getLinkSettings, async ({ inAcademy }) => {
     const chosen = await inAcademy((db) =>
       db.selectFrom('linkSetting').selectAll().executeTakeFirst(),
@@ -36,4 +95,4 @@ export function serveAdminEndpoints(api: Api): void {
         .execute();
     }),
   );
-}
+};

@@ -1,19 +1,14 @@
 import { found } from '@pickup/core/api-error';
 import { getsOff, type EventType } from '@pickup/core/runs/taps';
 import type { Direction } from '@pickup/core/contract/roster-entities';
-import type { LinkedRide, VanPosition, Unseen } from '@pickup/core/contract/link-view';
+import type { LinkedRide, Unseen } from '@pickup/core/contract/link-view';
 import type { Place } from '@pickup/core/contract/trips';
+import { LONGEST_WATCH, type Watch } from '@pickup/core/families/watch';
 import { placeOf } from '@pickup/core/runs/place';
-import { millisOf, MINUTE } from '@pickup/core/seoul-time';
+import { millisOf } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import type { Services } from '../../services.ts';
-import { selectTrips } from '../runs/index.ts';
-import { forecast, loadRidersOf } from '../tracking/index.ts';
 import type { Link } from './open-link.ts';
-
-/** A forgotten alighting must not let a guardian follow the chaperone home. */
-const LONGEST_WATCH = 90 * MINUTE;
 
 /** A boarding, and the child's next event on that route. */
 export interface Boarding {
@@ -61,25 +56,12 @@ export function describeBoarding(boarding: Boarding, { academyName }: Link): Lin
   };
 }
 
-export async function sightVan(
-  db: Db,
-  services: Services,
-  { studentId }: Link,
-  boarding: Boarding,
-): Promise<VanPosition | Unseen> {
-  const now = services.now();
-  if (boarding.endType) return 'ride_over';
-  if (millisOf(now) - millisOf(boarding.boardedAt) > LONGEST_WATCH) return 'too_long';
-  const trip = found(await selectTrips(db).where('id', '=', boarding.tripId).executeTakeFirst());
-  if (!trip.recorded) return 'not_recorded';
-
-  const riders = await loadRidersOf(db, trip, now);
-  const { lastFix, nextStops } = await forecast(db, services, trip, riders);
-  // An earlier fix could show where another child got on.
-  const earliest =
-    millisOf(boarding.boardedAt) <= millisOf(trip.startedAt) ? 0 : millisOf(boarding.boardedAt);
-  if (!lastFix || millisOf(lastFix.recordedAt) < earliest) return 'no_fix_yet';
-  const { estimate, place } = found(nextStops.get(studentId));
-  const recordedAt = new Date(lastFix.recordedAt).toISOString();
-  return { lat: lastFix.lat, lng: lastFix.lng, recordedAt, stop: place, estimate };
+/** A link shows the van for its own boarding alone. */
+export function watchOfBoarding(
+  { tripId, boardedAt, endType }: Boarding,
+  now: Date,
+): Watch | Unseen {
+  if (endType) return 'ride_over';
+  if (millisOf(now) - millisOf(boardedAt) > LONGEST_WATCH) return 'too_long';
+  return { tripId, earliestFix: millisOf(boardedAt) };
 }

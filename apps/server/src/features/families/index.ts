@@ -2,16 +2,18 @@ import { SECOND } from '@pickup/core/seoul-time';
 import type { Feature } from '../../http/feature.ts';
 import { repeating } from '../../workers.ts';
 import { serveAdminEndpoints } from './admin-endpoints.ts';
+import { serveFamilyEndpoints } from './family-endpoints.ts';
 import { serveLinkEndpoints } from './link-endpoints.ts';
 import { servePage } from './page.ts';
 import { tellApproaches } from './tell-approaches.ts';
 
-export { estimateArrivals } from '../tracking/estimate-arrivals.ts';
+export { sweepFamilySignIns } from './sign-ins.ts';
 
 export const families: Feature = (api, services) => {
   servePage(api.app);
   serveLinkEndpoints(api.app, services);
-  serveAdminEndpoints(api);
+  serveFamilyEndpoints(api, services);
+  serveAdminEndpoints(api, services);
 };
 
 export const startApproaches = repeating('telling of approaches', 5 * SECOND, tellApproaches);

@@ -1,5 +1,6 @@
-import { found } from '@pickup/core/api-error';
-import { AbsenceChange, ApproachWish } from '@pickup/core/contract/guardian-link';
+import { ApiError, found } from '@pickup/core/api-error';
+import type { FamilyDay } from '@pickup/core/contract/family';
+import { ABSENCE_DAYS, AbsenceChange, ApproachWish } from '@pickup/core/contract/guardian-link';
 import type { LinkView } from '@pickup/core/contract/link-view';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LINK_PATH, messageIdIn } from '../../access/guardian-link.ts';
@@ -7,13 +8,21 @@ import { limitPerMinute } from '../../access/rate-limit.ts';
 import type { Services } from '../../services.ts';
 import { changeAbsence } from './absence.ts';
 import { changeWish } from './approach-wishes.ts';
+import { viewLink } from './link-view.ts';
 import { openLink, type Link } from './open-link.ts';
-import { viewLink } from './view.ts';
 
 /** An open page makes six. */
 const REQUESTS_PER_LINK = 120;
 
-/** What the guardian's page calls, with its link's token as the bearer. Each answers with the view. */
+function daysNamed(named: readonly string[], days: FamilyDay[]): FamilyDay[] {
+  const picked = days
+    .slice(0, ABSENCE_DAYS)
+    .filter(({ day, rides }) => named.includes(day) && rides.length > 0);
+  if (picked.length < new Set(named).size) throw new ApiError('not_a_ride_day');
+  return picked;
+}
+
+/** What a ride's page calls, with its link's token as the bearer. Each answers with the view. */
 export function serveLinkEndpoints(app: FastifyInstance, services: Services): void {
   const { withAcademy } = services.database;
   const limit = limitPerMinute(REQUESTS_PER_LINK * services.settings.RATE_LIMIT_FACTOR);
@@ -42,7 +51,13 @@ export function serveLinkEndpoints(app: FastifyInstance, services: Services): vo
     { ...guarded, schema: { body: AbsenceChange } },
     async (request) => {
       const link = linkOf(request);
-      await withAcademy(link.academyId, (db) => changeAbsence(db, services, link, request.body));
+      const report = {
+        pickDays: (days: FamilyDay[]) => daysNamed(request.body.days, days),
+        absent: request.body.absent,
+        routeId: null,
+        note: '',
+      };
+      await withAcademy(link.academyId, (db) => changeAbsence(db, services, link, report));
       return view(link);
     },
   );

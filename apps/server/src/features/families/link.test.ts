@@ -256,23 +256,24 @@ describe('an absence', () => {
 
   test('said five times at once is confirmed once', async () => {
     const scene = await onTheWay();
-    const say = () => scene.link.ask('absence', { days: [scene.today], absent: true });
+    const say = () => scene.link.ask('absence', { days: [addDays(scene.today, 1)], absent: true });
     await Promise.all(Array.from({ length: 5 }, say));
     expect(await countConfirmations(scene)).toBe(2);
   });
 
   test('that the academy recorded is not the guardian’s to undo', async () => {
     const scene = await onTheWay();
-    const { academy, van, link, today } = scene;
+    const { academy, van, link } = scene;
+    const day = addDays(scene.today, 1);
     await academy.admin.call(createException, {
-      body: { kind: 'absence', studentId: van.child.id, fromDay: today, toDay: today },
+      body: { kind: 'absence', studentId: van.child.id, fromDay: day, toDay: day },
     });
-    const { days } = await link.ask('absence', { days: [today], absent: false });
-    expect(days[0]).toEqual({ day: today, state: 'excused' });
+    const { days } = await link.ask('absence', { days: [day], absent: false });
+    expect(days[1]).toMatchObject({ day, state: 'excused' });
     expect(await countConfirmations(scene)).toBe(0);
   });
 
-  test('is refused whole for a day past or far ahead, and after ten changes in a day', async () => {
+  test('is refused whole for a day past, ridden or far ahead, and after ten changes in a day', async () => {
     const scene = await onTheWay();
     const { link, today } = scene;
     const say = (days: string[], absent = true) => link.ask('absence', { days, absent });
@@ -281,8 +282,11 @@ describe('an absence', () => {
     }
     await expect(say(['2027-02-30'])).rejects.toMatchObject({ code: 'bad_input' });
 
-    for (let change = 0; change < 10; change++) await say([today], change % 2 === 0);
-    await expect(say([today])).rejects.toMatchObject({ code: 'too_many_absence_changes' });
+    await expect(say([today])).rejects.toMatchObject({ code: 'too_late_to_change' });
+
+    const tomorrow = [addDays(today, 1)];
+    for (let change = 0; change < 10; change++) await say(tomorrow, change % 2 === 0);
+    await expect(say(tomorrow)).rejects.toMatchObject({ code: 'too_many_absence_changes' });
     expect(await countConfirmations(scene)).toBe(20);
   });
 });

@@ -15,7 +15,7 @@ import { resend } from './resend.ts';
 import { todaysNotices } from './todays-notices.ts';
 
 export { startDelivery } from './delivery/worker.ts';
-export { noticesOfEvents, queueMessages, type MessageDraft } from './outbox.ts';
+export { noticesOfEvents, queueMessages, wakeDelivery, type MessageDraft } from './outbox.ts';
 export { reachesOfIncident } from './reaches.ts';
 export { withdrawNotices } from './withdraw.ts';
 

@@ -69,6 +69,11 @@ export async function anonymiseGuardians(
   now: Date,
 ): Promise<void> {
   const chosen = sql`academy_id = ${academyId} and ${which}`;
+  await sql`
+    delete from family_request
+    where academy_id = ${academyId} and guardian_id in (select id from guardian where ${chosen})`.execute(
+    db,
+  );
   await forgetImportedGuardians(db, chosen);
   await sql`
     update day_exception set created_by_name = ${NO_NAME}

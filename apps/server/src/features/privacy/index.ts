@@ -7,6 +7,7 @@ import { downloadWorkbook } from '../../spreadsheet/index.ts';
 import { removeStudent } from '../roster/index.ts';
 import { accessLogPage } from './access-log.ts';
 import { anonymiseStudents } from './anonymise.ts';
+import { familySheets } from './family-sheets.ts';
 import { accountSheet, tripSheets } from './staff-sheets.ts';
 import { studentSheets } from './student-sheets.ts';
 
@@ -29,7 +30,7 @@ export const privacy: Feature = (api, services) => {
     const sheets = await inAcademy(async (db) => {
       const about = { subjectId: id, detail: 'personal_data' };
       await recordAudit(db, { action: 'exported', actor: caller, ...about, at: now });
-      return studentSheets(db, id);
+      return [...(await studentSheets(db, id)), ...(await familySheets(db, id))];
     });
     return downloadWorkbook(reply, `학생-개인정보-${today}`, sheets);
   });

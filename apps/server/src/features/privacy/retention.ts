@@ -4,6 +4,7 @@ import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { repeating, type StopWorker } from '../../workers.ts';
 import { sweepSignIns } from '../accounts/index.ts';
+import { sweepFamilySignIns } from '../families/index.ts';
 import { forgetOldImports } from '../roster/index.ts';
 import { anonymiseGuardians, anonymiseStudents } from './anonymise.ts';
 import { believedTime } from '../../db/believed-time.ts';
@@ -29,6 +30,7 @@ export async function enforceRetention(services: Services): Promise<void> {
 
   const daysAgo = (days: number): Date => new Date(now.getTime() - days * DAY);
   await sweepSignIns(db, now);
+  await sweepFamilySignIns(db, now);
   await forgetOldImports(db, now);
   await destroyPaths(db, daysAgo(settings.PATH_RETENTION_DAYS));
 

@@ -9,7 +9,9 @@ export {
   forgetOldImports,
   importRecordsOf,
 } from './files/forget.ts';
+export { recordLinkConsent } from './link-consent.ts';
 export { loadStudents } from './load-students.ts';
+export { muteNotices } from './mute-notices.ts';
 export { removeStudent } from './save-student.ts';
 
 export const roster: Feature = (api, services) => {

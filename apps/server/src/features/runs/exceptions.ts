@@ -30,6 +30,7 @@ import { loadChildren } from './load-children.ts';
 import { lockChild } from './locks.ts';
 import { commitSend } from './taps/commit-send.ts';
 import { withdraw } from './taps/withdraw.ts';
+import { tellOfUndoing } from './tell-guardians.ts';
 
 type Input<Kind> = Extract<NewException, { kind: Kind }>;
 
@@ -156,6 +157,7 @@ export async function undo(act: Act, id: string): Promise<void> {
   const removed = await removeException(db, caller, seoulDay(now), id);
   if (removed) {
     announceException(act, removed);
+    await tellOfUndoing(act, removed);
     const inTheWay = await changeInTheWayOf(db, removed);
     if (inTheWay) await undo(act, inTheWay.id);
     return;

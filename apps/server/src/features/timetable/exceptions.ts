@@ -114,38 +114,6 @@ export async function removeExceptionsOf(db: Db, studentId: string): Promise<voi
   await db.deleteFrom('dayException').where('studentId', '=', studentId).execute();
 }
 
-/** A guardian's word, in one row for each day, so that each can be undone alone. */
-export async function recordAbsences(
-  db: Db,
-  { studentId, guardianName }: { studentId: string; guardianName: string },
-  days: readonly Day[],
-  now: Date,
-): Promise<void> {
-  const rows = days.map((day) => ({
-    kind: 'absence' as const,
-    source: 'guardian' as const,
-    studentId,
-    fromDay: day,
-    toDay: day,
-    createdByName: guardianName,
-    createdAt: now,
-  }));
-  await db.insertInto('dayException').values(rows).execute();
-}
-
-export async function undoGuardianAbsences(
-  db: Db,
-  studentId: string,
-  days: readonly Day[],
-): Promise<void> {
-  await db
-    .deleteFrom('dayException')
-    .where('studentId', '=', studentId)
-    .where('source', '=', 'guardian')
-    .where(sql<boolean>`to_day = any(${days})`)
-    .execute();
-}
-
 /** Has another vehicle make these routes' runs on one day. */
 export async function changeVehicleOfRuns(
   db: Db,

@@ -17,12 +17,10 @@ export { addRoutes } from './change-route.ts';
 export { dismissFromCrews } from './crews.ts';
 export {
   changeVehicleOfRuns,
-  recordAbsences,
   recordException,
   removeException,
   removeExceptionsOf,
   selectExceptions,
-  undoGuardianAbsences,
   type ExceptionDraft,
 } from './exceptions.ts';
 export { forgetFormerRides, restoreRidesOf, shelveRidesOf } from './former-rides.ts';
@@ -37,6 +35,7 @@ export {
   type Revision,
 } from './imported.ts';
 export { loadFleet, type FleetVehicle } from './plan-facts.ts';
+export { narrowAbsences, recordAbsences, type AbsenceScope } from './reported-absences.ts';
 export { notEndedBy, selectRides, setRides, withKnownDetails } from './rides.ts';
 export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
 export { pinnedPositions } from './stop-pins.ts';

@@ -2,7 +2,7 @@ import type { Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
 import { composeMessage } from '@pickup/core/messages/compose';
 import { isTrouble } from '@pickup/core/messages/fail-reasons';
 import { millisOf } from '@pickup/core/seoul-time';
-import { linkFor } from '../../../access/guardian-link.ts';
+import { secretOf } from '../../../access/guardian-link.ts';
 import type { Services } from '../../../services.ts';
 import { askGateway } from './ask-gateway.ts';
 import { carrierOf } from './carriers.ts';
@@ -87,7 +87,7 @@ const referenceOf = ({ id, attempt }: Claim): string => `${id}-${attempt}`;
 
 function outgoing(services: Services, claim: Claim): OutgoingMessage {
   return {
-    ...composeMessage(claim, claim.carriesLink ? linkFor(services, claim.id) : undefined),
+    ...composeMessage(claim, secretOf(services, claim)),
     reference: referenceOf(claim),
     recipient: claim.recipient,
     fallback_sms: true,

@@ -1,0 +1,4 @@
+/** How far a guardian sees and speaks, today included. */
+export const FAMILY_DAYS = 35;
+
+export const CODE_DIGITS = 6;
