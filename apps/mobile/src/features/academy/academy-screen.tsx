@@ -2,7 +2,7 @@ import { getAcademy } from '@pickup/core/contract/academy';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { AlertTimesForm } from '@/features/alerts';
-import { ApproachSwitch } from '@/features/guardian-link';
+import { ApproachSwitch } from '@/features/families';
 import { DrillSection, LadderForm } from '@/features/ladder';
 import { useText } from '@/text';
 import { Screen } from '@/ui/screen';

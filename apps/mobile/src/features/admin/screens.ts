@@ -1,5 +1,6 @@
 export { AcademyScreen } from '@/features/academy';
 export { AccessLogScreen } from '@/features/access-log';
+export { FamiliesScreen } from '@/features/families';
 export { ImportScreen } from '@/features/import';
 export { AcademyLogScreen } from '@/features/notices';
 export { RoutesScreen } from '@/features/routes';

@@ -22,6 +22,7 @@ export const OTHER_PLACES: Place[] = [
   { name: 'week', href: '/admin/week', icon: 'calendar' },
   { name: 'home', href: '/home', icon: 'check' },
   { name: 'notices', href: '/admin/notices', icon: 'message' },
+  { name: 'families', href: '/admin/families', icon: 'link' },
   { name: 'safety', href: '/admin/safety', icon: 'shield' },
   { name: 'timetables', href: '/admin/timetables', icon: 'clock' },
   { name: 'academy', href: '/admin/academy', icon: 'school' },

@@ -9,6 +9,7 @@ import {
   RepeatedSightings,
   WatchdogBanner,
 } from '@/features/alerts';
+import { WaitingRequests } from '@/features/families';
 import { FailedNotices, GatewayBanner } from '@/features/notices';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
@@ -39,6 +40,7 @@ export function Attention({ today, names, outOfDate, onFind }: AttentionProps): 
       <Concerns today={today} names={names} onFind={onFind} />
       <GatewayBanner />
       <FailedNotices day={today.day} />
+      <WaitingRequests />
       <RepeatedSightings />
       <WatchdogBanner>
         {allWell && <Banner tone="done" icon="shield" title={t.allWell} />}

@@ -20,13 +20,25 @@ export function ApproachSwitch(): ReactNode {
         {t.hint}
       </Text>
       <Loaded query={settings}>
-        {({ approachMessages }) => (
-          <Checkbox
-            label={t.allow}
-            checked={approachMessages}
-            disabled={save.isPending}
-            onChange={(allowed) => save.mutate({ body: { approachMessages: allowed } })}
-          />
+        {({ approachMessages, approachByDefault }) => (
+          <>
+            <Checkbox
+              label={t.allow}
+              checked={approachMessages}
+              disabled={save.isPending}
+              onChange={(allowed) => save.mutate({ body: { approachMessages: allowed } })}
+            />
+            {approachMessages && (
+              <Checkbox
+                label={t.byDefault}
+                checked={approachByDefault}
+                disabled={save.isPending}
+                onChange={(on) =>
+                  save.mutate({ body: { approachMessages, approachByDefault: on } })
+                }
+              />
+            )}
+          </>
         )}
       </Loaded>
       <ErrorBanner error={save.error} />

@@ -1,0 +1,3 @@
+import { adminScreen } from '@/features/admin';
+
+export default adminScreen('FamiliesScreen');

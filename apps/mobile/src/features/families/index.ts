@@ -1,0 +1,3 @@
+export { ApproachSwitch } from './approach-switch';
+export { FamiliesScreen } from './families-screen';
+export { WaitingRequests } from './waiting-requests';

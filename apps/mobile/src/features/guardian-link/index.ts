@@ -1,1 +1,0 @@
-export { ApproachSwitch } from './approach-switch';
