@@ -3,10 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '@/ui/banner';
 import { Button, type ButtonProps } from '@/ui/button';
 
-/** The strip under the thumb. `error` is why the last press there failed. */
-export function Foot({ error, children }: { error?: unknown; children: ReactNode }): ReactNode {
+interface FootProps {
+  /** Why the last press there failed. */
+  error?: unknown;
+  /** Why a press is due. */
+  prompt?: ReactNode;
+  children: ReactNode;
+}
+
+/** The strip under the thumb. */
+export function Foot({ error, prompt, children }: FootProps): ReactNode {
   return (
     <View testID="foot" style={styles.foot}>
+      {prompt}
       <ErrorBanner error={error} />
       <View style={styles.buttons}>{children}</View>
     </View>

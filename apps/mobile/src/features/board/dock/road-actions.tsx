@@ -9,6 +9,7 @@ import { arrivalAfter, mayDepart, nextStep, type Step } from '../model/steps';
 import { boardText, stepLabel } from '../text';
 import { useCrewActions } from '../use-crew-actions';
 import type { RunView } from '../use-run-view';
+import { DeparturePrompt } from './departure-prompt';
 import { Foot, FootButton } from './foot';
 
 interface RoadActionsProps {
@@ -79,7 +80,7 @@ export function RoadActions({ view, controls }: RoadActionsProps): ReactNode {
   const error = beltsDue ? belts.error : departureDue && departure.error;
   if (!step && !side) return null;
   return (
-    <Foot error={error}>
+    <Foot error={error} prompt={departureDue && settled && <DeparturePrompt board={board} />}>
       {side && <FootButton {...side} />}
       {step && (
         <FootButton
