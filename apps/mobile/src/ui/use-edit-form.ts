@@ -17,7 +17,7 @@ interface Editing<Saved, Input, Output> {
   reload: (saved: NonNullable<Saved>) => Promise<Saved>;
   /** `values` carry the version on which they are based. */
   save: (values: Output & { version?: string }) => Promise<Saved>;
-  onSaved: () => void;
+  onSaved: (after: Saved, before: Saved) => void;
 }
 
 /**
@@ -55,8 +55,9 @@ export function useEditForm<
 
   return useForm(schema, draftOf(basis) as DefaultValues<Input>, async (values, form) => {
     try {
-      setBasis(await save({ ...values, version: basis?.version }));
-      onSaved();
+      const after = await save({ ...values, version: basis?.version });
+      setBasis(after);
+      onSaved(after, basis);
     } catch (error) {
       if (basis && isStaleForm(error)) await takeInChanges(form, basis);
       throw error;

@@ -1,14 +1,17 @@
 import type { Notice } from '@pickup/core/contract/notice';
 import { resendNotice } from '@pickup/core/contract/notices';
+import { getStudent } from '@pickup/core/contract/students';
 import { resendRefusal } from '@pickup/core/messages/resend';
 import { useState, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import { useCall } from '@/api/queries';
+import { useAnswer, useCall } from '@/api/queries';
 import { CallSheet } from '@/features/calls';
 import { useUser } from '@/session';
 import { errorText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { noticeText } from './text';
 
@@ -51,21 +54,30 @@ export function Remedies({ notice, style }: { notice: NamedNotice; style?: ViewS
   );
 }
 
-function CallRecipient({
-  notice,
-  onClose,
-}: {
+interface CallProps {
   notice: NamedNotice;
   onClose: () => void;
-}): ReactNode {
+}
+
+function CallRecipient({ notice, onClose }: CallProps): ReactNode {
   const t = useText(noticeText);
-  const toStaff = notice.type === 'staff_alert';
-  const callee = { name: toStaff ? t.staff : notice.guardianName, phone: notice.recipient };
+  if (notice.type !== 'staff_alert') return <CallGuardian notice={notice} onClose={onClose} />;
+  const guardians = [{ name: t.staff, phone: notice.recipient }];
   return (
-    <CallSheet
-      title={toStaff ? t.call : undefined}
-      student={{ name: notice.studentName, guardians: [callee] }}
-      onClose={onClose}
-    />
+    <CallSheet title={t.call} student={{ name: notice.studentName, guardians }} onClose={onClose} />
+  );
+}
+
+/** The notice may have failed because its number was wrong, and that may have been corrected since. */
+function CallGuardian({ notice, onClose }: CallProps): ReactNode {
+  const t = useText(noticeText);
+  const student = useAnswer(getStudent, { params: { id: notice.studentId ?? '' } });
+  const present = student.data?.guardians ?? [];
+  const recipient = present.find(({ phone }) => phone === notice.recipient);
+  const guardians = recipient ? [recipient] : present;
+  return (
+    <CallSheet student={{ name: notice.studentName, guardians }} onClose={onClose}>
+      <Loaded query={student}>{() => !recipient && <Text>{t.numberChanged}</Text>}</Loaded>
+    </CallSheet>
   );
 }

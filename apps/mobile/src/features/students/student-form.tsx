@@ -1,9 +1,14 @@
 import type { Student } from '@pickup/core/contract/roster-entities';
-import { createStudent, getStudent, updateStudent } from '@pickup/core/contract/students';
+import {
+  createStudent,
+  getStudent,
+  listStudents,
+  updateStudent,
+} from '@pickup/core/contract/students';
 import type { Versioned } from '@pickup/core/contract/version';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
-import { change } from '@/api/queries';
+import { change, useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { FieldRow } from '@/ui/field-row';
 import { FormSheet } from '@/ui/form-sheet';
@@ -15,6 +20,7 @@ import { FromDayField } from './from-day-field';
 import { GuardianFields } from './guardian-fields';
 import { HandoverFields } from './handover-fields';
 import { RideFields } from './ride-fields';
+import { offerAfter, SiblingNumbers, type SiblingOffer } from './sibling-numbers';
 import { draftOfStudent, StudentDraft } from './student-draft';
 import { studentsText } from './text';
 import { useRosterDay } from './use-roster-day';
@@ -30,6 +36,8 @@ export function StudentForm({
   const { saved } = useText(commonText);
   const { day } = useRosterDay();
   const [fromDay, setFromDay] = useState<string>();
+  const [offer, setOffer] = useState<SiblingOffer | null>(null);
+  const { data: roster = [] } = useAnswer(listStudents, { query: { day } });
   const form = useEditForm(StudentDraft, {
     saved: student,
     draftOf: draftOfStudent,
@@ -40,12 +48,15 @@ export function StudentForm({
         ? change(updateStudent, { params: { id: student.id }, body })
         : change(createStudent, { body });
     },
-    onSaved() {
-      onClose();
+    onSaved(after, before) {
+      const due = before && after && offerAfter(before, after, roster);
+      if (due) setOffer(due);
+      else onClose();
       toast(saved);
     },
   });
 
+  if (offer) return <SiblingNumbers {...offer} onClose={onClose} />;
   return (
     <FormSheet title={student ? t.editTitle : t.add} form={form} onClose={onClose}>
       <FieldRow>
