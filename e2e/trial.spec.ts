@@ -11,7 +11,7 @@ async function startTrial(env: Record<string, string>) {
   return {
     ...command,
     url: printed('App'),
-    viewerUrl: printed("Guardians' page"),
+    viewerUrl: printed("Guardians' phone"),
     async signIn(page: Page, role: 'Chaperone' | 'Administrator') {
       const [email, password] = printed(role).split(/ +/);
       await page.goto(printed('App'));
@@ -48,6 +48,7 @@ test('a newcomer sees the whole loop, and it is all there after a restart', asyn
   await board.tapAlighting('이서연');
   await board.tapAlighting('김민준');
   await expect(board.trip).toContainText('운행 종료');
+  await board.checkEmptyVan();
 
   await page.goto(first.viewerUrl);
   const messages = async () =>
@@ -77,6 +78,16 @@ test('a newcomer sees the whole loop, and it is all there after a restart', asyn
   const opened = page.waitForEvent('popup');
   await page.getByRole('article').filter({ hasText: '송채원' }).getByRole('link').click();
   await expect((await opened).getByText('도착 예정')).toBeVisible();
+
+  const familyOpened = page.waitForEvent('popup');
+  await page.getByRole('link', { name: '가족 페이지' }).click();
+  const family = await familyOpened;
+  await family.getByLabel('휴대폰 번호').fill('010-0000-3002');
+  await family.keyboard.press('Enter');
+  const code = /\d{6}/.exec(await page.getByText('인증번호는').innerText())![0];
+  await family.getByLabel('인증번호').fill(code);
+  await family.keyboard.press('Enter');
+  await expect(family.getByRole('article')).toContainText(/윤지아, 윤지호[^]*도착 예정/);
 
   await using office = await browser.newContext();
   const pc = await office.newPage();

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { isTemplateCode, TEMPLATES } from '@pickup/core/messages/templates';
 import type { Site } from '../../src/cli/site.ts';
 import type { Feature } from '../../src/http/feature.ts';
 import { OperatorError } from '../../src/operator-error.ts';
@@ -51,9 +52,10 @@ export async function startTrial(site: Site): Promise<Trial> {
     ...site,
     messageViewerUrl: VIEWER_PATH,
     moreFeatures: [simulation],
-    dispatcher: createFakeDispatcher(({ recipient, text }, channel) =>
-      inbox.add({ recipient, text, channel, at: new Date().toISOString() }),
-    ),
+    dispatcher: createFakeDispatcher(({ template_code: code, recipient, text }, channel) => {
+      const isForGuardian = isTemplateCode(code) && TEMPLATES[code].audience === 'guardian';
+      if (isForGuardian) inbox.add({ recipient, text, channel, at: new Date().toISOString() });
+    }),
   });
   return {
     ...server,

@@ -57,8 +57,8 @@ export const renderPage = ({ messages, van }: Parts): string => `<!doctype html>
         'Sign in to the app as the chaperone and board a child: the notice arrives here. The sign-ins are in your terminal.',
       )}</li>
       <li>${both(
-        '모의 차량을 출발시키고 알림의 링크를 열면 차량 위치와 도착 예정 시각이 보입니다.',
-        'Start the simulated van and open a notice’s link, to see the van and its arrival time.',
+        '<a href="/family" target="_blank">가족 페이지</a>에 010-0000-3002를 입력하면 인증번호가 이 휴대폰에 옵니다. 모의 차량을 출발시키면 두 아이가 탄 차량이 보입니다.',
+        'Enter 010-0000-3002 on the family page: its code arrives here. Start the simulated van, and watch it bring both children home.',
       )}</li>
       <li>${both(
         '원장님으로 로그인하면 모든 차량과 지난 운행이 보입니다.',

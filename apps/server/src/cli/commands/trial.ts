@@ -15,7 +15,7 @@ export const trialCommand = new Command('trial')
 The trial is running. No real message is sent.
 
   App              ${url}
-  Guardians' page  ${viewerUrl}
+  Guardians' phone ${viewerUrl}
 
   Chaperone        ${signIns.chaperone.email}  ${signIns.chaperone.password}
   Administrator    ${signIns.director.email}   ${signIns.director.password}
