@@ -157,9 +157,9 @@ export async function undo(act: Act, id: string): Promise<void> {
   const removed = await removeException(db, caller, seoulDay(now), id);
   if (removed) {
     announceException(act, removed);
-    await tellOfUndoing(act, removed);
     const inTheWay = await changeInTheWayOf(db, removed);
     if (inTheWay) await undo(act, inTheWay.id);
+    await tellOfUndoing(act, removed);
     return;
   }
   const noShow = await db
