@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { Page } from '@playwright/test';
-import { boardPath } from './support/board-page.ts';
+import { boardPage, boardPath } from './support/board-page.ts';
 import { untilInstalled } from './support/service-worker.ts';
 import { DESKTOP, expect, expectAccessible, PHONE, test } from './support/test.ts';
 
@@ -134,4 +134,34 @@ test.describe('installed', () => {
       });
     await expect.poll(shown).toEqual([[push.title, push.body, true]]);
   });
+});
+
+test('with no signal the crew’s own alarm rings for an unsent boarding, and one press answers it', async ({
+  academy,
+  clock,
+  signIn,
+  openDevice,
+}) => {
+  const van = await academy.addVan(['김민준']);
+  const phone = await openDevice({ viewport: PHONE });
+  const rings = await listenTo(phone);
+  const board = boardPage(phone);
+  await signIn(phone, van.chaperone, boardPath(van.route));
+  await expect(board.card('김민준')).toBeVisible();
+  await phone.context().setOffline(true);
+  await board.tapBoarding('김민준');
+  await board.passCountdown();
+  await board.expectHeads(1);
+
+  const alarm = phone.getByTestId('own-alarm');
+  await clock.advance(19 * MINUTE);
+  expect(await rings()).toBe(0);
+  await clock.advance(MINUTE);
+  await expect(alarm).toContainText('김민준');
+  await expect.poll(rings).toBeGreaterThan(0);
+
+  await button(phone, '차 안에 있는 것을 봤어요').click();
+  await expect(alarm).toBeHidden();
+  await clock.advance(20 * MINUTE);
+  await expect(alarm).toBeVisible();
 });

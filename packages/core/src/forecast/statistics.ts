@@ -5,7 +5,7 @@ export interface Sample {
 
 /** The value that `share` of the others lie below; 0 if there are none. */
 export const quantile = (values: readonly number[], share: number): number =>
-  values.toSorted((a, b) => a - b)[Math.floor(share * values.length)] ?? 0;
+  [...values].sort((a, b) => a - b)[Math.floor(share * values.length)] ?? 0;
 
 export const median = (values: readonly number[]): number => quantile(values, 0.5);
 
@@ -13,7 +13,7 @@ export const median = (values: readonly number[]): number => quantile(values, 0.
 export function meanBetween(samples: readonly Sample[], from: number, to: number): number {
   const total = samples.reduce((sum, { weight }) => sum + weight, 0);
   let [below, sum] = [0, 0];
-  for (const { value, weight } of samples.toSorted((a, b) => a.value - b.value)) {
+  for (const { value, weight } of [...samples].sort((a, b) => a.value - b.value)) {
     const upTo = below + weight / total;
     sum += value * Math.max(0, Math.min(upTo, to) - Math.max(below, from));
     below = upTo;

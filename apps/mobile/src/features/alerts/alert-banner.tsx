@@ -15,6 +15,7 @@ import { AcknowledgeButton } from './alarm/acknowledge-button';
 import { isCrewOf } from './alarm/cues';
 import { DrillBanner } from './alarm/drill-banner';
 import { incidentWords } from './alarm/incident-words';
+import { OwnAlarmBanner, useOwnAlarms } from './alarm/own-alarm-banner';
 import { alarmText } from './alarm/text';
 import { CallChaperone } from './call-chaperone';
 import { namesOf } from './names';
@@ -72,8 +73,12 @@ function Answer({ alert, atBoard }: { alert: Alert; atBoard: boolean }): ReactNo
  */
 export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
   const alerts = useAnswer(listAlerts).data ?? [];
+  const ownAlarms = useOwnAlarms(alerts);
   return (
     <>
+      {ownAlarms.map((alarm) => (
+        <OwnAlarmBanner key={alarm.routeId} alarm={alarm} />
+      ))}
       {alerts.map((alert) => (
         <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId}>
           <Answer alert={alert} atBoard={routeId !== undefined} />

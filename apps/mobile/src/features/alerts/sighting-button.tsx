@@ -1,4 +1,5 @@
 import type { Alert } from '@pickup/core/contract/alerts';
+import { millisOf, type Moment } from '@pickup/core/seoul-time';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -10,8 +11,13 @@ import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { alertText } from './text';
 
+/** An alert, or the phone's own alarm. */
+export interface Question extends Pick<Alert, 'routeId' | 'students'> {
+  raisedAt: Moment;
+}
+
 /** "I can see them aboard", for the children whom the alert names and no others. */
-export function SightingButton({ tripId, alert }: { tripId: string; alert: Alert }): ReactNode {
+export function SightingButton({ tripId, alert }: { tripId: string; alert: Question }): ReactNode {
   const t = useText(alertText);
   const { routeId, students } = alert;
   const studentIds = students.map(({ id }) => id);
@@ -20,7 +26,7 @@ export function SightingButton({ tripId, alert }: { tripId: string; alert: Alert
   });
   // The alert stays until the server hears, and pressing again would count as another answer.
   const isUnsent = useStore(logState)
-    .entries.filter(isWaiting)
+    .entries.filter((entry) => isWaiting(entry) && entry.madeAt >= millisOf(alert.raisedAt))
     .some(({ deed }) => deed.kind === 'sighting' && deed.studentIds?.join() === studentIds.join());
 
   return (

@@ -13,6 +13,7 @@ import { namesOf } from '../names';
 import { alertText } from '../text';
 import { AlarmBar } from './alarm-bar';
 import { cueOf, insistsOn } from './cues';
+import { useOwnAlarms } from './own-alarm-banner';
 import { alarmText } from './text';
 import { usePush } from './use-push';
 import { useSound } from './use-sound';
@@ -38,8 +39,9 @@ export function Alarm(): ReactNode {
   const user = useUser();
   const path = usePathname();
   const polling = usePollingWhileHidden();
-  const alerts = useAnswer(listAlerts, undefined, polling).data ?? [];
+  const { data: alerts = [], isError: isCutOff } = useAnswer(listAlerts, undefined, polling);
   const drill = useAnswer(getOpenDrill, undefined, polling).data?.drill;
+  const ownAlarms = useOwnAlarms(alerts);
   usePush();
 
   const calls = alerts.map((alert) => ({
@@ -47,12 +49,15 @@ export function Alarm(): ReactNode {
     title: words.title[alert.kind](namesOf(alert.students, words.andOthers)),
     insists: insistsOn(alert, user),
   }));
+  for (const { routeId, title } of ownAlarms)
+    calls.unshift({ cue: routeId, title, insists: false });
   const isReal = calls.length > 0;
   if (drill) calls.push({ cue: drill.id, title: t.drill, insists: false });
 
+  // With no server an alert cannot be answered, so the phone's own alarm takes over.
   useSound(
     calls.map(({ cue }) => cue),
-    calls.some(({ insists }) => insists),
+    !isCutOff && calls.some(({ insists }) => insists),
   );
   const count = calls.length;
   useEffect(() => (count > 0 ? markTab(t.tabMark(count)) : undefined), [count, t]);

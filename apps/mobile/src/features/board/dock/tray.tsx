@@ -53,8 +53,8 @@ export function Tray({ view, blocked, staleSince, controls }: TrayProps): ReactN
   return (
     <ScrollView tabIndex={0} style={styles.tray} contentContainerStyle={styles.content}>
       {blocked && <Banner title={blocked.message} />}
-      <LogBanners onBoard={{ routeId: board.route.id, open: controls.open }} />
       <RouteAlerts routeId={board.route.id} />
+      <LogBanners onBoard={{ routeId: board.route.id, open: controls.open }} />
       <Untapped cards={untappedOf(view)} controls={controls} />
       {board.van.aboardOtherRuns > 0 && <OtherRuns board={board} />}
       <StaleBanner since={staleSince} />

@@ -1,0 +1,36 @@
+import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { screen } from '@testing-library/react-native';
+import { board, MINJUN, openBoard, tapBoarding } from '../../../e2e/acceptance/steps';
+import { notificationCentre } from './notification-centre';
+import { phone, stage } from './phone-driver';
+
+test('with no signal, the system holds an alarm for as long as a child is aboard', async () => {
+  await phone.install();
+  await openBoard(phone, stage);
+  await phone.setAirplaneMode(true);
+  expect(notificationCentre.alarms).toEqual([]);
+
+  await tapBoarding(phone, MINJUN);
+  await phone.pass(SECOND);
+  await phone.lock();
+  await phone.eventually(() => expect(notificationCentre.alarms).toHaveLength(30));
+  const wait = notificationCentre.alarms[0]! - Date.now();
+  expect(wait).toBeGreaterThan(5 * MINUTE);
+  expect(wait).toBeLessThan(60 * MINUTE);
+
+  await phone.unlock();
+  await phone.pass(SECOND);
+  await phone.tap({ id: `alight-${MINJUN}` });
+  await phone.pass(CANCEL_WINDOW);
+  await phone.eventually(() => expect(notificationCentre.alarms).toEqual([]));
+});
+
+test('swiping the app away leaves the alarm set', async () => {
+  await phone.install();
+  await openBoard(phone, stage);
+  await board(phone, MINJUN);
+  await screen.unmount();
+  await phone.pass(SECOND);
+  await phone.eventually(() => expect(notificationCentre.alarms).toHaveLength(30));
+});
