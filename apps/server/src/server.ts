@@ -13,7 +13,10 @@ import { requireDeclaredAccess, type DeclaredAccess } from './http/declared-acce
 import type { Feature } from './http/feature.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { serveWebApp } from './http/web-app.ts';
-import { openChanges } from './live/changes.ts';
+import { openBus } from './live/bus.ts';
+import { changesOn } from './live/changes.ts';
+import { positionsOn } from './live/positions.ts';
+import { watchersOn } from './live/watchers.ts';
 import { packageFile } from './package-file.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
@@ -47,7 +50,8 @@ export async function startServer(parts: ServerParts): Promise<Server> {
 
   await migrate(databaseUrl);
   const database = started.adopt(openDatabase(databaseUrl, log), (it) => it.close());
-  const changes = started.adopt(await openChanges(databaseUrl, log), (it) => it.close());
+  const bus = started.adopt(await openBus(databaseUrl, log), (it) => it.close());
+  const watchers = started.adopt(watchersOn(bus), (it) => it.close());
   // Workers have connections of their own, so that no rush of requests delays an alert or a message.
   const workersDatabase = started.adopt(openDatabase(databaseUrl, log, FOR_WORKERS), (it) =>
     it.close(),
@@ -63,7 +67,9 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     log,
     database,
     outbox: new EventEmitter(),
-    changes,
+    changes: changesOn(bus),
+    positions: positionsOn(bus, keyring),
+    watchers,
     keyring,
     dispatcher,
     pusher: parts.pusher ?? null,

@@ -6,6 +6,8 @@ import type { Registry } from 'prom-client';
 import type { Keyring } from './crypto/keyring.ts';
 import type { Database } from './db/database.ts';
 import type { Changes } from './live/changes.ts';
+import type { Positions } from './live/positions.ts';
+import type { Watchers } from './live/watchers.ts';
 import type { Settings } from './settings.ts';
 import type { Vitals } from './vitals.ts';
 
@@ -23,6 +25,8 @@ export interface Services {
   /** Tells this process's delivery worker that messages have been queued. */
   outbox: EventEmitter<{ queued: [] }>;
   changes: Changes;
+  positions: Positions;
+  watchers: Watchers;
   keyring: Keyring;
   dispatcher: MessageDispatcher;
   pusher: Pusher | null;

@@ -65,7 +65,7 @@ export async function addAcademy(server: TestServer, name = '한빛영어') {
   const timetableId = await withAcademy(academyId, (own) => timetableIdOn(own, '2027-01-01'));
 
   const addStaff = (fields: Fields<'appUser'> = {}) =>
-    addUser(server, { academyId, locationConsent: true, ...fields });
+    addUser(server, { academyId, locationConsent: true, liveConsent: true, ...fields });
 
   async function addStudent(plan: StudentPlan, routeIds: string[]) {
     const {

@@ -46,7 +46,7 @@ export const runCommand = (args: string[], env: Record<string, string>) =>
 /** A DATA_DIR that goes when its scope ends. */
 export async function emptyDataDir(more: Record<string, string> = {}) {
   const folder = await mkdtempDisposable(join(tmpdir(), 'pickup-site-'));
-  const env = { DATA_DIR: folder.path, LOG_LEVEL: 'error', ...more };
+  const env = { DATA_DIR: folder.path, LOG_LEVEL: 'error', TILE_URL: '', ...more };
   const settings = readSettings(env);
   return { ...folder, env, settings, secretsFile: secretsFileOf(settings) };
 }

@@ -7,11 +7,13 @@ export interface Position {
 
 export interface Fix extends Position {
   recordedAt: Moment;
+  /** The error that it admits, in metres. */
+  accuracy?: number | null;
 }
 
 const EARTH_RADIUS = 6_371_008.8;
 /** Metres a second: 180 km/h. */
-const IMPOSSIBLE_SPEED = 50;
+export const IMPOSSIBLE_SPEED = 50;
 /** Fixes come every 30 s, so a longer silence than this means that several went missing. */
 export const LONGEST_SILENCE = 100 * SECOND;
 
@@ -34,7 +36,8 @@ export function offsetBy(from: Position, north: number, east: number): Position 
   };
 }
 
-const timeBetween = (a: Fix, b: Fix): number => millisOf(b.recordedAt) - millisOf(a.recordedAt);
+export const timeBetween = (a: Fix, b: Fix): number =>
+  millisOf(b.recordedAt) - millisOf(a.recordedAt);
 
 const drivable = (a: Fix, b: Fix): boolean =>
   metresBetween(a, b) <= (IMPOSSIBLE_SPEED * timeBetween(a, b)) / SECOND;

@@ -13,6 +13,7 @@ export interface Caller {
   role: Role;
   academyId: string | null;
   locationConsent: boolean | null;
+  liveConsent: boolean | null;
 }
 
 export interface Staff extends Caller {
@@ -25,15 +26,16 @@ type Admit = (
 ) => Promise<Caller>;
 
 /** Gives the person behind an Authorization header, provided that they have the access needed. */
-export function doorkeeper(services: Services): Admit {
+export function doorkeeper(services: Services, pauseBetweenQueries = 0): Admit {
   const sessionIdIn = accessTokenReader(services);
   const findCaller = batched(async (sessionIds: readonly string[]) => {
     const { rows } = await sql<Caller>`
-      select app_user.id, session.id as session_id, name, role, academy_id, location_consent
+      select app_user.id, session.id as session_id, name, role, academy_id,
+        location_consent, live_consent
       from session join app_user on app_user.id = user_id
       where session.id = any(${sessionIds})`.execute(services.database.acrossAcademies);
     return sessionIds.map((id) => rows.find(({ sessionId }) => sessionId === id));
-  });
+  }, pauseBetweenQueries);
 
   return async (authorization, needed) => {
     const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];

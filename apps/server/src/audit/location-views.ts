@@ -2,7 +2,7 @@ import { MINUTE } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Db } from '../db/database.ts';
 
-const ONE_VIEWING = 10 * MINUTE;
+export const ONE_VIEWING = 10 * MINUTE;
 
 /** Logs that someone saw these trips' positions. A map that refreshes itself is one viewing. */
 export async function recordLocationViews(

@@ -22,6 +22,7 @@ import crewLog from './migrations/019-crew-log.ts';
 import plannedAlerts from './migrations/020-planned-alerts.ts';
 import incidents from './migrations/021-incidents.ts';
 import families from './migrations/022-families.ts';
+import positions from './migrations/024-positions.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
 import { LONG_WORK } from './time-limits.ts';
@@ -56,6 +57,7 @@ const MIGRATIONS = {
   '020-planned-alerts': script(plannedAlerts),
   '021-incidents': script(incidents),
   '022-families': script(families),
+  '024-positions': script(positions),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

@@ -14,11 +14,13 @@ import { limitPerMinute } from '../access/rate-limit.ts';
 import type { Isolation, Work } from '../db/database.ts';
 import { takingTurns } from '../db/turns.ts';
 import type { Services } from '../services.ts';
+import { streamOpener, type OpenStream } from './event-streams.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** A `link` or `operator` endpoint checks its own secret. */
-    access?: Access | 'link' | 'operator';
+    /** A `link`, `map` or `operator` endpoint checks its own secret. */
+    access?: Access | 'link' | 'map' | 'operator';
+    frequent?: Endpoint['frequent'];
   }
   interface FastifyRequest {
     caller: Caller | null;
@@ -51,6 +53,7 @@ export interface Api {
   serve: <E extends Endpoint>(endpoint: E, handler: Handler<E>) => void;
   /** For pages and probes outside the contract. Each must still declare `config.access`. */
   app: FastifyInstance;
+  openStream: OpenStream;
 }
 
 const REQUESTS_PER_USER = 1200;
@@ -60,13 +63,16 @@ const REQUESTS_PER_FAMILY = 240;
 const REQUESTS_PER_ADDRESS = 6000;
 /** One holds the subject's lock, and the next stands ready. */
 const WRITES_PER_SUBJECT = 2;
+/** However many frequent calls there are, they are admitted with 25 queries a second. */
+const PAUSE_BETWEEN_FREQUENT_CALLS = 40;
 
 export function createApi(app: FastifyInstance, services: Services): Api {
   const { settings, database, changes } = services;
   const limitUser = limitPerMinute(REQUESTS_PER_USER * settings.RATE_LIMIT_FACTOR);
   const limitFamily = limitPerMinute(REQUESTS_PER_FAMILY * settings.RATE_LIMIT_FACTOR);
   const limitAddress = limitPerMinute(REQUESTS_PER_ADDRESS * settings.RATE_LIMIT_FACTOR);
-  const admit = doorkeeper(services);
+  const admitAtOnce = doorkeeper(services);
+  const admitTogether = doorkeeper(services, PAUSE_BETWEEN_FREQUENT_CALLS);
   const inTurn = takingTurns(WRITES_PER_SUBJECT);
   app.decorateRequest('caller', null);
   app.decorateRequest('family', null);
@@ -82,11 +88,12 @@ export function createApi(app: FastifyInstance, services: Services): Api {
   }
 
   function serve<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
-    const { method, access } = endpoint;
+    const { method, access, frequent } = endpoint;
+    const admit = frequent ? admitTogether : admitAtOnce;
     app.route({
       method,
       url: API_PREFIX + endpoint.path,
-      config: { access },
+      config: { access, frequent },
       schema: schemaOf(endpoint),
       bodyLimit: endpoint.upload?.maxBytes,
       // Before the body is read, so that a stranger costs little and learns nothing.
@@ -130,7 +137,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
     });
   }
 
-  return { serve, app };
+  return { serve, app, openStream: streamOpener(app, services) };
 }
 
 const NO_BYTES = Buffer.alloc(0);

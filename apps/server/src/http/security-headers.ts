@@ -31,5 +31,13 @@ export function securityHeaders(settings: Settings): onRequestHookHandler {
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: overTls && { includeSubDomains: false },
   });
-  return (request, reply, done) => setHeaders(request.raw, reply.raw, () => done());
+  return (request, reply, done) => {
+    if (request.routeOptions.config.frequent) {
+      // The others protect pages, and would be a third of a watched phone's traffic.
+      reply.header('x-content-type-options', 'nosniff');
+      done();
+    } else {
+      setHeaders(request.raw, reply.raw, () => done());
+    }
+  };
 }

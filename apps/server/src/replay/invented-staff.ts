@@ -40,6 +40,6 @@ export async function inventAccount(url: string, person: Person): Promise<Invent
 export async function hire(url: string, admin: Call, person: Person): Promise<InventedAccount> {
   const account = await inventAccount(url, person);
   await admin(linkStaff, { body: { linkCode: account.user.linkCode } });
-  await account.call(setLocationConsent, { body: { granted: true } });
+  await account.call(setLocationConsent, { body: { granted: true, live: true } });
   return account;
 }

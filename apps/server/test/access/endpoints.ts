@@ -43,10 +43,16 @@ export function endpointsAimedAt(it: Things) {
         'POST /family/session': null,
       }),
     },
-    link: { 'GET /ride/view': null, 'PUT /ride/absence': null, 'PUT /ride/approach': null },
+    link: {
+      'GET /ride/view': null,
+      'GET /ride/van': null,
+      'PUT /ride/absence': null,
+      'PUT /ride/approach': null,
+    },
     guardian: api({
       'GET /family': null,
       'GET /family/today': null,
+      'GET /family/students/:id/van': { ...at(it.student), query: { routeId: it.route } },
       'DELETE /family/sign-ins/:id': at(it.signIn),
       'PUT /family/students/:id/absence': at(it.student, {
         fromDay: it.day,
@@ -119,6 +125,7 @@ export function endpointsAimedAt(it: Things) {
       'POST /trips/:id/van-change': at(it.trip, { localId: randomUUID(), vehicleId: it.vehicle }),
       'POST /trips/:id/closure': at(it.trip, { children: [] }),
       'POST /trips/:id/points': at(it.trip, { sentAt: '2027-03-08T06:00:00Z', points: [] }),
+      'PUT /trips/:id/position': at(it.trip, { lat: 37.5, lng: 127 }),
       'POST /trips/:id/sightings': at(it.trip, { localId: randomUUID() }),
       'PUT /trips/:id/belts-check': at(it.trip),
       'PUT /trips/:id/empty-van-check': at(it.trip),
@@ -212,6 +219,7 @@ export function endpointsAimedAt(it: Things) {
       'POST /timetables/:id/classes': at(it.timetable, lesson),
       'GET /today': null,
       'GET /today/students/:id': at(it.student),
+      'GET /today/positions': null,
       'GET /today/vans': null,
       'GET /trips': null,
       'GET /trips/export': null,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { line, Name, TypedMobile } from './fields.ts';
-import { typedCode, User } from './user.ts';
+import { LocationConsent, typedCode, User } from './user.ts';
 import { Version } from './version.ts';
 
 export const RESET_CODE_LENGTH = 8;
@@ -121,7 +121,7 @@ export const setLocationConsent = endpoint({
   path: '/me/location-consent',
   access: 'user',
   summary: 'Give or withdraw consent to recording the phone’s position during trips',
-  body: z.object({ granted: z.boolean() }),
+  body: LocationConsent,
   response: User,
 });
 

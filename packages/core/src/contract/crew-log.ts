@@ -9,6 +9,7 @@ import { ById, Id } from './fields.ts';
 import { Notice } from './notice.ts';
 import { closeTrip, MAX_STUDENTS_PER_SEND, Send, SendResult } from './sends.ts';
 import { Trip, TripEvent } from './trips.ts';
+import { LocationConsent } from './user.ts';
 
 /** As long as a phone keeps anything that it could not send. */
 export const MAX_ENTRY_AGE = 3 * DAY;
@@ -49,7 +50,7 @@ export const Deed = z.discriminatedUnion('kind', [
   OnTrip.extend({ kind: z.literal('sighting'), studentIds: Sighting.shape.studentIds }),
   OnTrip.extend({ kind: z.literal('closure'), children: closeTrip.body.shape.children }),
   OnTrip.extend({ kind: z.literal('van_change'), vehicleId: Id }),
-  z.object({ kind: z.literal('consent'), granted: z.boolean() }),
+  LocationConsent.extend({ kind: z.literal('consent') }),
 ]);
 export type Deed = z.infer<typeof Deed>;
 export type DeedOf<Kind extends Deed['kind']> = Extract<Deed, { kind: Kind }>;

@@ -16,6 +16,8 @@ export interface Endpoint {
   path: string;
   access: Access;
   summary: string;
+  /** Phones call it every second, so calls share their queries and answers carry few headers. */
+  frequent?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

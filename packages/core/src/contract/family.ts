@@ -30,10 +30,13 @@ export type FamilyRide = z.infer<typeof FamilyRide>;
 export const FamilyDay = z.object({ day: Day, closed: z.boolean(), rides: z.array(FamilyRide) });
 export type FamilyDay = z.infer<typeof FamilyDay>;
 
+/** `stopsAway` counts the child's own stop, and is null where the order of stops is a guess. */
+export const SeenVan = VanPosition.extend({ stopsAway: z.int().nullable() });
+export type SeenVan = z.infer<typeof SeenVan>;
+
 export const TodaysRide = FamilyRide.extend({
   studentId: Id,
-  /** `stopsAway` counts the child's own stop, and is null where the order of stops is a guess. */
-  van: VanPosition.extend({ stopsAway: z.int().nullable() }).nullable(),
+  van: SeenVan.nullable(),
   /** Why `van` is null. */
   unseen: Unseen.nullable(),
   events: z.array(z.object({ type: z.enum(EVENT_TYPES), occurredAt: Instant })),
@@ -92,6 +95,16 @@ export const getFamilyToday = endpoint({
   access: 'guardian',
   summary: 'Today’s rides of the guardian’s children, with each van while it may be seen',
   response: FamilyToday,
+});
+
+export const streamChildsVan = endpoint({
+  method: 'GET',
+  path: '/family/students/:id/van',
+  access: 'guardian',
+  summary: 'Server-sent events, each the van of one of a child’s rides, while it may be seen',
+  params: ById,
+  query: z.object({ routeId: Id }),
+  produces: 'text/event-stream',
 });
 
 export const getFamily = endpoint({

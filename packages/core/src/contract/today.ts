@@ -4,8 +4,9 @@ import { Standing, VanState } from './board.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Instant, TimeOfDay } from './fields.ts';
 import { Notice } from './notice.ts';
+import { AgedPoint } from './positions.ts';
 import { DayException, Direction, Guardian, Route } from './roster-entities.ts';
-import { Place, Point, Trip, TripEvent } from './trips.ts';
+import { Place, Trip, TripEvent } from './trips.ts';
 
 /** How a child stands on one of today's runs. */
 export const TodayRider = z.object({
@@ -73,11 +74,8 @@ export const Van = z.object({
   routeId: Id,
   routeName: z.string(),
   tripId: Id,
-  /** The latest fix that is not a spike. */
-  position: Point.extend({
-    /** By the server's clock, since a PC's may be wrong. */
-    ageMs: z.number(),
-  }).nullable(),
+  /** The latest fix that is not a stray. */
+  position: AgedPoint.nullable(),
   estimates: z.array(z.object({ studentId: Id, estimate: ArrivalEstimate })),
 });
 export type Van = z.infer<typeof Van>;

@@ -112,6 +112,13 @@ export const TripDetail = Trip.extend({
 });
 export type TripDetail = z.infer<typeof TripDetail>;
 
+/** What a phone learns each time that it says where its van is. */
+export const Reporting = z.object({
+  state: TripState,
+  paceMs: z.int().describe('How often to report the position from now on'),
+});
+export type Reporting = z.infer<typeof Reporting>;
+
 export const MAX_POINTS_PER_UPLOAD = 1000;
 
 export const listTrips = endpoint({
@@ -170,5 +177,5 @@ export const uploadPoints = endpoint({
     // A malformed point is dropped rather than refused, so that it cannot block a phone's queue.
     points: z.array(Point.nullable().catch(null)).max(MAX_POINTS_PER_UPLOAD),
   }),
-  response: z.object({ stored: z.int(), dropped: z.int(), state: TripState }),
+  response: Reporting.extend({ stored: z.int(), dropped: z.int() }),
 });

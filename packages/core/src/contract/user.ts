@@ -15,9 +15,20 @@ export const User = z.object({
   academyId: Id.nullable(),
   /** null until the person has been asked. */
   locationConsent: z.boolean().nullable(),
+  /** Whether that consent covers a position every second; null until they have been asked that. */
+  liveConsent: z.boolean().nullish(),
   createdAt: Instant,
 });
 export type User = z.infer<typeof User>;
+
+export const LocationConsent = z.object({
+  granted: z.boolean(),
+  live: z
+    .boolean()
+    .optional()
+    .describe('Whether it covers a position every second. Left out, an earlier answer stands'),
+});
+export type LocationConsent = z.infer<typeof LocationConsent>;
 
 export const LINK_CODE_LENGTH = 6;
 

@@ -5,7 +5,8 @@ drop function store_uploads;
 -- when it was recorded, so a backlog is kept after its trip has ended. The phone stops by itself at
 -- max_recording, but one that fails to must not follow its owner home.
 create function store_uploads(uploads json, received_at timestamptz, max_recording interval)
-returns table (place bigint, route_id uuid, state text, stored int)
+returns table (place bigint, route_id uuid, state text, stored int,
+  total int, total_until timestamptz)
 language plpgsql set role = pickup_academy as $$
 declare
   upload record;
@@ -46,7 +47,9 @@ begin
       insert into audit_entry (action, actor_id, actor_name, subject_id, created_at)
       values ('location_collected', upload.sender, upload.name, own.id, received_at);
     end if;
-    select upload.ordinality, own.route_id, own.state into place, route_id, state;
+    select upload.ordinality, own.route_id, own.state, own.point_count + stored,
+      greatest(own.last_point_at, latest)
+    into place, route_id, state, total, total_until;
     return next;
   end loop;
 end $$;

@@ -12,7 +12,7 @@ import { recordAudit } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import type { Feature } from '../../http/feature.ts';
 import { requireVersion, withVersion } from '../../http/version.ts';
-import { recordConsent } from './consent.ts';
+import { consentAfter, recordConsent } from './consent.ts';
 import { changeMembership } from './membership.ts';
 import { confirmPassword, hashNewPassword, replacePassword } from './passwords.ts';
 import { announceAccountChange } from './sessions.ts';
@@ -57,12 +57,12 @@ export const ownAccount: Feature = (api, services) => {
     return withVersion(Profile, user);
   });
 
-  api.serve(setLocationConsent, ({ caller, body: { granted }, now }) =>
+  api.serve(setLocationConsent, ({ caller, body, now }) =>
     caller.academyId
       ? database.withAcademy(caller.academyId, (db) =>
-          recordConsent(db, services, caller, granted, now),
+          recordConsent(db, services, caller, body, now),
         )
-      : updateUser(everyone, caller.id, { locationConsent: granted }),
+      : updateUser(everyone, caller.id, consentAfter(caller, body)),
   );
 
   api.serve(changePassword, async ({ caller, body }) => {

@@ -82,7 +82,13 @@ export const staff: Feature = (api, services) => {
       const linkCode = await unusedLinkCode(db);
       await db
         .updateTable('appUser')
-        .set({ academyId: null, role: 'chaperone', locationConsent: null, linkCode })
+        .set({
+          academyId: null,
+          role: 'chaperone',
+          locationConsent: null,
+          liveConsent: null,
+          linkCode,
+        })
         .where('id', '=', id)
         .execute();
       await recordAudit(db, { action: 'staff_unlinked', actor: caller, subjectId: id, at: now });

@@ -92,7 +92,7 @@ export async function applyDeed(
       });
       return {};
     case 'consent': {
-      const { locationConsent } = await recordConsent(db, services, caller, deed.granted, now);
+      const { locationConsent } = await recordConsent(db, services, caller, deed, now);
       return { caller: { ...caller, locationConsent } };
     }
   }

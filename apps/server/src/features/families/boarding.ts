@@ -14,6 +14,7 @@ import type { Link } from './open-link.ts';
 export interface Boarding {
   /** The last trip to carry it: a correction or a change of van can carry it to another. */
   tripId: string;
+  routeId: string;
   direction: Direction | null;
   boardedAt: string;
   place: Place | null;
@@ -26,7 +27,8 @@ export interface Boarding {
 
 export async function loadBoarding(db: Db, { eventId }: Link): Promise<Boarding> {
   const { rows } = await sql<Boarding>`
-    select boarding.direction, boarding.occurred_at as boarded_at, boarding.place, boarding.stop_name,
+    select boarding.route_id, boarding.direction, boarding.occurred_at as boarded_at,
+      boarding.place, boarding.stop_name,
       ending.type as end_type, ending.occurred_at as ended_at, ending.place as end_place,
       ending.stop_name as end_stop_name,
       coalesce((

@@ -4,6 +4,7 @@ import {
   getFamilyToday,
   makeOwnChoices,
   reportAbsence,
+  streamChildsVan,
   type FamilyAbsence,
   type FamilyDay,
 } from '@pickup/core/contract/family';
@@ -15,8 +16,8 @@ import {
   startFamilySession,
   withdrawOwnConsent,
 } from '@pickup/core/contract/family-sign-in';
-import type { Family, Guardianship } from '../../access/family.ts';
-import type { Db } from '../../db/database.ts';
+import { admitFamily, type Family, type Guardianship } from '../../access/family.ts';
+import { afterCommit, type Db } from '../../db/database.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
 import type { Feature } from '../../http/feature.ts';
 import { recordLinkConsent } from '../roster/index.ts';
@@ -24,10 +25,12 @@ import { changeAbsence } from './absence.ts';
 import { changeChoices } from './choices.ts';
 import { deviceName } from './device-name.ts';
 import { viewFamily, viewToday } from './family-view.ts';
+import { followVan } from './follow-van.ts';
 import { addRequest, removeRequest } from './requests.ts';
 import { sendCode } from './send-code.ts';
 import { checkInvitation, signIn } from './sign-in.ts';
 import { signInsOf } from './sign-ins.ts';
+import { watchersInFamily } from './van-watchers.ts';
 
 function daysWithin({ fromDay, toDay, routeId }: FamilyAbsence, days: FamilyDay[]): FamilyDay[] {
   const within = days.filter(({ day }) => fromDay <= day && day <= toDay);
@@ -71,10 +74,24 @@ export const serveFamilyEndpoints: Feature = (api, services) => {
       .returning('id')
       .executeTakeFirst();
     found(ended);
+    // The word ends that sign-in's streams.
+    for (const { academyId } of family.children) services.changes.announce({ academyId });
   });
 
   api.serve(getFamily, ({ family }) => viewFamily(services, family));
   api.serve(getFamilyToday, ({ family }) => viewToday(services, family));
+
+  api.serve(streamChildsVan, async ({ family, params, query, request, reply }) => {
+    const child = found(family.children.find(({ studentId }) => studentId === params.id));
+    const watchers = await watchersInFamily(services, family, child);
+    const watcher = found(watchers.find(({ routeId }) => routeId === query.routeId));
+    const stream = api.openStream(reply, family.signInId);
+    followVan(services, stream, watcher, async () => {
+      const { children } = await admitFamily(services, request.headers.authorization);
+      found(children.find(({ guardianId }) => guardianId === child.guardianId));
+    });
+    return stream.body;
+  });
 
   api.serve(reportAbsence, (call) => {
     const pickDays = (days: FamilyDay[]): FamilyDay[] => daysWithin(call.body, days);
@@ -96,9 +113,10 @@ export const serveFamilyEndpoints: Feature = (api, services) => {
   );
 
   api.serve(withdrawOwnConsent, (call) =>
-    aboutChild(call, async (db, { guardianId: id }) => {
+    aboutChild(call, async (db, { academyId, guardianId: id }) => {
       await lockRoster(db);
       await recordLinkConsent(db, [id], false, { actor: { id, name: '' }, at: call.now });
+      afterCommit(db, () => services.changes.announce({ academyId }));
     }),
   );
 };

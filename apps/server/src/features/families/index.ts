@@ -8,10 +8,11 @@ import { servePage } from './page.ts';
 import { tellApproaches } from './tell-approaches.ts';
 
 export { sweepFamilySignIns } from './sign-ins.ts';
+export { admitVanWatcher } from './van-watchers.ts';
 
 export const families: Feature = (api, services) => {
   servePage(api.app);
-  serveLinkEndpoints(api.app, services);
+  serveLinkEndpoints(api, services);
   serveFamilyEndpoints(api, services);
   serveAdminEndpoints(api, services);
 };

@@ -2,14 +2,17 @@ import { ApiError, found } from '@pickup/core/api-error';
 import type { FamilyDay } from '@pickup/core/contract/family';
 import { ABSENCE_DAYS, AbsenceChange, ApproachWish } from '@pickup/core/contract/guardian-link';
 import type { LinkView } from '@pickup/core/contract/link-view';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LINK_PATH, messageIdIn } from '../../access/guardian-link.ts';
 import { limitPerMinute } from '../../access/rate-limit.ts';
+import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { changeAbsence } from './absence.ts';
 import { changeWish } from './approach-wishes.ts';
+import { followVan } from './follow-van.ts';
 import { viewLink } from './link-view.ts';
 import { openLink, type Link } from './open-link.ts';
+import { watcherByLink } from './van-watchers.ts';
 
 /** An open page makes six. */
 const REQUESTS_PER_LINK = 120;
@@ -22,8 +25,8 @@ function daysNamed(named: readonly string[], days: FamilyDay[]): FamilyDay[] {
   return picked;
 }
 
-/** What a ride's page calls, with its link's token as the bearer. Each answers with the view. */
-export function serveLinkEndpoints(app: FastifyInstance, services: Services): void {
+/** What a ride's page calls, with its link's token as the bearer. A change answers with the view. */
+export function serveLinkEndpoints({ app, openStream }: Api, services: Services): void {
   const { withAcademy } = services.database;
   const limit = limitPerMinute(REQUESTS_PER_LINK * services.settings.RATE_LIMIT_FACTOR);
   app.decorateRequest('link', null);
@@ -45,6 +48,14 @@ export function serveLinkEndpoints(app: FastifyInstance, services: Services): vo
   app.get<{ Querystring: { refresh?: unknown } }>(`${LINK_PATH}/view`, guarded, (request) =>
     view(linkOf(request), request.query.refresh !== undefined),
   );
+
+  app.get(`${LINK_PATH}/van`, guarded, async (request, reply) => {
+    const link = linkOf(request);
+    const watcher = found(await watcherByLink(services, link));
+    const stream = openStream(reply, link.messageId);
+    followVan(services, stream, watcher, () => openLink(services, link.messageId));
+    return stream.body;
+  });
 
   app.put<{ Body: AbsenceChange }>(
     `${LINK_PATH}/absence`,

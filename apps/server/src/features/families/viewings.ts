@@ -1,10 +1,8 @@
-import { MINUTE } from '@pickup/core/seoul-time';
 import { LRUCache } from 'lru-cache';
+import { ONE_VIEWING } from '../../audit/location-views.ts';
 import { recordAudit } from '../../audit/record.ts';
 import { afterCommit, type Db } from '../../db/database.ts';
 
-/** A page that refreshes itself counts as one viewing for this long. */
-const ONE_VIEWING = 10 * MINUTE;
 const lastLogged = new LRUCache<string, number>({ max: 50_000 });
 
 interface Viewing {
@@ -18,13 +16,19 @@ interface Viewing {
   opening?: boolean;
 }
 
+const keyOf = ({ through, guardianId, subjectId, detail }: Viewing): string =>
+  [through, guardianId, subjectId, detail].join();
+
+/** A page that keeps itself current counts as one viewing for a while. */
+export const isLogged = (viewing: Viewing, now: Date): boolean =>
+  now.getTime() - (lastLogged.get(keyOf(viewing)) ?? 0) <= ONE_VIEWING;
+
 /** Sees to it that the access log has an entry which covers this answer. */
 export async function logViewing(db: Db, viewing: Viewing, now: Date): Promise<void> {
-  const { through, guardianId, subjectId, detail, opening } = viewing;
-  const key = [through, guardianId, subjectId, detail].join();
-  if (!opening && now.getTime() - (lastLogged.get(key) ?? 0) <= ONE_VIEWING) return;
+  const { guardianId, subjectId, detail, opening } = viewing;
+  if (!opening && isLogged(viewing, now)) return;
   // The log can never be changed, so it holds no name that may have to be erased.
   const actor = { id: guardianId, name: '' };
   await recordAudit(db, { action: 'link_viewed', actor, subjectId, detail, at: now });
-  afterCommit(db, () => lastLogged.set(key, now.getTime()));
+  afterCommit(db, () => lastLogged.set(keyOf(viewing), now.getTime()));
 }

@@ -1,43 +1,26 @@
-import { finished, type PassThrough } from 'node:stream';
-import { ApiError } from '@pickup/core/api-error';
-import { streamChanges } from '@pickup/core/contract/live';
-import { Gauge } from 'prom-client';
+import { streamChanges, WATCHED_EVENT } from '@pickup/core/contract/live';
+import { streamVans } from '@pickup/core/contract/positions';
 import type { Feature } from '../../http/feature.ts';
 import { followChanges } from './follow-changes.ts';
+import { followVans } from './follow-vans.ts';
 import { rightsReader } from './rights.ts';
-
-export const STREAMS_PER_USER = 20;
 
 export const live: Feature = (api, services) => {
   const readRights = rightsReader(services);
-  const streamsOfUser = new Map<string, Set<PassThrough>>();
-  const openStreams = new Gauge({
-    name: 'pickup_live_streams',
-    help: 'Event streams open on this process',
-    registers: [services.metrics],
-  });
 
-  api.serve(streamChanges, ({ caller, reply }) => {
-    const own = streamsOfUser.get(caller.id) ?? new Set();
-    if (own.size >= STREAMS_PER_USER * services.settings.RATE_LIMIT_FACTOR) {
-      throw new ApiError('rate_limited');
+  api.serve(streamChanges, ({ caller, query, reply }) => {
+    const stream = api.openStream(reply, caller.id);
+    followChanges(services, stream, readRights, caller);
+    if (query.watched) {
+      const tell = (): void => stream.enqueue(() => stream.send({}, WATCHED_EVENT));
+      stream.onEnd(services.watchers.subscribe(caller.academyId, tell));
     }
-    const stream = followChanges(services, readRights, caller);
-    streamsOfUser.set(caller.id, own.add(stream));
-    openStreams.inc();
-    finished(reply.raw, () => {
-      stream.destroy();
-      own.delete(stream);
-      if (own.size === 0) streamsOfUser.delete(caller.id);
-      openStreams.dec();
-    });
-    // Without this, nginx holds events back until its buffer is full.
-    reply.header('x-accel-buffering', 'no');
-    return stream;
+    return stream.body;
   });
 
-  api.app.addHook('preClose', (done) => {
-    streamsOfUser.forEach((own) => own.forEach((stream) => stream.destroy()));
-    done();
+  api.serve(streamVans, ({ caller, query, reply }) => {
+    const stream = api.openStream(reply, caller.id);
+    followVans(services, stream, readRights, caller, query.picked ?? []);
+    return stream.body;
   });
 };

@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { get, type IncomingMessage } from 'node:http';
-import { requestFor } from '@pickup/core/contract/endpoint';
-import { streamChanges, type RouteChange } from '@pickup/core/contract/live';
+import type { RouteChange } from '@pickup/core/contract/live';
 import { closeTrip, withdrawEvent } from '@pickup/core/contract/sends';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { DAY, seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { addAcademy, type TestUser } from '../../../test/academy.ts';
+import { listen as listenAt } from '../../../test/listen.ts';
 import { startTestServer } from '../../../test/server.ts';
-import { STREAMS_PER_USER } from './index.ts';
+import { STREAMS_PER_USER } from '../../http/event-streams.ts';
 
 const server = await startTestServer();
 const { clock, databaseUrl, db, services } = server;
@@ -19,24 +17,13 @@ const joinServer = () => startTestServer({ clock, databaseUrl, keyring: services
 const other = await joinServer();
 afterAll(() => Promise.all([server.close(), other.close()]));
 
-async function request(user: TestUser, { url } = other) {
-  const { path, options } = requestFor(streamChanges, {}, await user.token());
-  const sent = get(url + path, { headers: options.headers, agent: false });
-  const [response] = (await once(sent, 'response')) as [IncomingMessage];
-  onTestFinished(() => void response.destroy());
-  return response;
-}
+const request = async (user: TestUser, { url } = other) =>
+  listenAt<RouteChange>(`${url}/api/v1/live`, await user.token());
 
 async function listen(user: TestUser, on = other) {
-  const response = await request(user, on);
-  expect(response.headers['content-type']).toBe('text/event-stream');
-  let text = '';
-  response.setEncoding('utf8').on('data', (chunk: string) => (text += chunk));
-  const ended = new Promise<void>((resolve) => response.once('close', resolve));
-  const leave = () => response.destroy();
-  const heard = (): RouteChange[] =>
-    Array.from(text.matchAll(/^data: (.*)\n\n/gm), ([, data]) => JSON.parse(data!));
-  return { heard, ended, leave };
+  const stream = await request(user, on);
+  expect(stream.type).toBe('text/event-stream');
+  return stream;
 }
 
 test('a tap and a fix reach, through another server, those who may see the route', async () => {
@@ -53,7 +40,11 @@ test('a tap and a fix reach, through another server, those who may see the route
     params: { id: notice!.tripId! },
     body: { sentAt, points: [{ recordedAt: sentAt, lat: 37.5, lng: 127 }] },
   });
-  const events = ['route', 'position'].map((scope) => ({ routeId: van.route.id, scope }));
+  const path = { tripId: notice!.tripId, pointCount: 1, lastPointAt: sentAt };
+  const events = [
+    { routeId: van.route.id, scope: 'route' },
+    { routeId: van.route.id, scope: 'position', path },
+  ];
   await expect.poll(own!.heard).toEqual(expect.arrayContaining(events));
   await expect.poll(admin!.heard).toEqual(expect.arrayContaining(events));
 
@@ -157,7 +148,7 @@ test('a burst larger than one notification arrives whole', async () => {
 test('one user’s streams are limited, and a closed one frees its place', async () => {
   const { admin } = await addAcademy(server);
   const streams = await Promise.all(Array.from({ length: STREAMS_PER_USER }, () => listen(admin)));
-  const status = async () => (await request(admin)).statusCode;
+  const status = async () => (await request(admin)).status;
   expect(await status()).toBe(429);
   streams[0]!.leave();
   await expect.poll(status).toBe(200);

@@ -5,7 +5,8 @@ import { setOutAt } from '@pickup/core/forecast/track';
 import type { ArrivalEstimate } from '@pickup/core/contract/arrival-estimate';
 import type { Rider } from '@pickup/core/contract/board';
 import type { Trip } from '@pickup/core/contract/trips';
-import { offsetBy, withoutSpikes, type Fix, type Position } from '@pickup/core/geo';
+import { offsetBy, type Fix, type Position } from '@pickup/core/geo';
+import { endOfPath } from '@pickup/core/latest-position';
 import { seoulDay } from '@pickup/core/seoul-time';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
@@ -18,6 +19,8 @@ export interface NextStop {
 }
 
 export interface Forecast {
+  /** A digest of the past trips behind it. */
+  learnedFrom: string;
   lastFix: Fix | undefined;
   /** The van has been seen to leave the place where its trip began. */
   underWay: boolean;
@@ -76,5 +79,10 @@ export async function forecast(
     if (best) nextStops.set(child.id, best);
   }
   const underWay = setOutAt(course.fixes) !== null;
-  return { lastFix: withoutSpikes(course.fixes).at(-1), underWay, nextStops };
+  return {
+    learnedFrom: learned.learnedFrom,
+    lastFix: endOfPath(course.fixes),
+    underWay,
+    nextStops,
+  };
 }

@@ -2,22 +2,29 @@ import { listVans } from '@pickup/core/contract/today';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import type { Feature } from '../../http/feature.ts';
 import { pathExtender } from './path.ts';
+import { paceFor, servePositionReports } from './report-position.ts';
 import { locateVans } from './vans.ts';
 
-export { forecast, loadRidersOf } from './forecast.ts';
+export { forecast, loadRidersOf, type Forecast } from './forecast.ts';
 export { learnFromPaths } from './learning.ts';
 export { loadPastTaps } from './past-taps.ts';
 export { readPath } from './path.ts';
+export { dropUnfoundedForecast, sharedForecast } from './shared-forecast.ts';
 
 export const tracking: Feature = (api, services) => {
   const extendPath = pathExtender(services);
 
   api.serve(uploadPoints, async ({ params, body, caller, inAcademy }) => {
-    const { stored, state, routeId } = await extendPath({ caller, inAcademy }, params.id, body);
+    const extension = await extendPath({ caller, inAcademy }, params.id, body);
+    const { stored, state, routeId, pointCount, lastPointAt } = extension;
+    const path = { tripId: params.id, pointCount, lastPointAt };
     const { academyId } = caller;
-    if (stored > 0) services.changes.announce({ academyId, routeId, positionOnly: true });
-    return { stored, dropped: body.points.length - stored, state };
+    if (stored > 0) services.changes.announce({ academyId, routeId, positionOnly: true, path });
+    const paceMs = paceFor(services, caller, params.id);
+    return { stored, dropped: body.points.length - stored, state, paceMs };
   });
+
+  servePositionReports(api, services);
 
   api.serve(listVans, ({ caller, inAcademy }) =>
     inAcademy((db) => locateVans(db, services, caller)),

@@ -5,6 +5,7 @@ import {
   type LearnedRoute,
   type Course,
 } from '@pickup/core/forecast/learn';
+import { packRoute, unpackRoute, type PackedRoute } from '@pickup/core/forecast/packed-route';
 import { stopOfTap } from '@pickup/core/forecast/stops';
 import { MINUTE } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
@@ -45,22 +46,18 @@ export async function readCourse(
 }
 
 // By the trips learned from, so that what was learned is out of reach once one of their paths is destroyed.
-const learnedRoutes = new LRUCache<string, LearnedRoute>({
+const learnedRoutes = new LRUCache<string, PackedRoute>({
   max: 3000,
   ttl: 5 * MINUTE,
   updateAgeOnGet: true,
   ttlAutopurge: true,
 });
 
-/**
- * What these routes' latest recorded trips teach, under whichever timetable they were made. It comes
- * from their encrypted paths, and is never stored.
- */
-export async function learnFromPaths(
+/** These routes' latest recorded trips, under whichever timetable they were made. */
+export async function tripsToLearnFrom(
   db: Db,
-  services: Pick<Services, 'keyring'>,
   routeIds: readonly string[],
-): Promise<LearnedRoute> {
+): Promise<{ tripIds: string[]; digest: string }> {
   const { rows: latestFirst } = await sql<{ id: string }>`
     select distinct past.* from (${withCounterparts(routeIds)}) as route, lateral (
       select trip.id, ended_at from trip_run join trip on trip.id = trip_id
@@ -69,11 +66,21 @@ export async function learnFromPaths(
       order by joined_at desc limit ${TRIPS_TO_LEARN_FROM}) past
     order by ended_at desc limit ${TRIPS_TO_LEARN_FROM}`.execute(db);
   const tripIds = latestFirst.map(({ id }) => id).reverse();
-  const key = hash('sha256', tripIds.join());
-  const known = learnedRoutes.get(key);
-  if (known) return known;
+  return { tripIds, digest: hash('sha256', tripIds.join()) };
+}
 
-  const learned = learnRoute(await Promise.all(tripIds.map((id) => readCourse(db, services, id))));
-  learnedRoutes.set(key, learned);
-  return learned;
+/** What those trips teach. It comes from their encrypted paths, and is never stored. */
+export async function learnFromPaths(
+  db: Db,
+  services: Pick<Services, 'keyring'>,
+  routeIds: readonly string[],
+): Promise<LearnedRoute & { learnedFrom: string }> {
+  const { tripIds, digest } = await tripsToLearnFrom(db, routeIds);
+  let learned = learnedRoutes.get(digest);
+  if (!learned) {
+    const courses = await Promise.all(tripIds.map((id) => readCourse(db, services, id)));
+    learned = packRoute(learnRoute(courses));
+    learnedRoutes.set(digest, learned);
+  }
+  return { ...unpackRoute(learned), learnedFrom: digest };
 }

@@ -1,6 +1,8 @@
 import { found } from '@pickup/core/api-error';
 import type { Point, TripState } from '@pickup/core/contract/trips';
-import { MAX_RECORDING, plausiblePoints, type Upload } from '@pickup/core/points';
+import type { Fix } from '@pickup/core/geo';
+import { endOfPath } from '@pickup/core/latest-position';
+import { MAX_RECORDING, plausiblePoints, type TimedPoint, type Upload } from '@pickup/core/points';
 import { sql, type RawBuilder } from 'kysely';
 import { openPosition, sealPosition } from '../../crypto/position-cipher.ts';
 import { batched } from '../../db/batched.ts';
@@ -23,19 +25,33 @@ export async function readPath(
   return rows.map((row) => ({ recordedAt: row.recordedAt, ...openPosition(keyring, row) }));
 }
 
+function latestAmong(points: readonly TimedPoint[], now: Date): Fix | undefined {
+  const fixes = points.map(({ lat, lng, accuracy, time }) => ({
+    lat,
+    lng,
+    accuracy,
+    // A phone's clock that is ahead must not make its next positions seem late.
+    recordedAt: Math.min(time, now.getTime()),
+  }));
+  return endOfPath(fixes.sort((a, b) => a.recordedAt - b.recordedAt));
+}
+
 interface Extension {
   routeId: string;
   state: TripState;
   stored: number;
+  pointCount: number;
+  lastPointAt: string;
 }
 
 type ExtendPath = (sender: StaffContext, tripId: string, upload: Upload) => Promise<Extension>;
 
 /** Uploads are most of a server's requests, so those that arrive together share a commit. */
-export function pathExtender({ database, keyring, now }: Services): ExtendPath {
+export function pathExtender({ database, keyring, now, positions }: Services): ExtendPath {
   const maxRecording = `${MAX_RECORDING} ms`;
   const storing = (uploads: readonly object[]): RawBuilder<Extension> =>
-    sql`select * from store_uploads(${JSON.stringify(uploads)}, ${now()}, ${maxRecording})`;
+    sql`select *, total as point_count, total_until as last_point_at
+      from store_uploads(${JSON.stringify(uploads)}, ${now()}, ${maxRecording})`;
 
   // It gives up quickly on a locked trip, which would hold up every other academy's upload in it.
   const storeTogether = batched(async (uploads: readonly object[]) => {
@@ -46,20 +62,32 @@ export function pathExtender({ database, keyring, now }: Services): ExtendPath {
     return uploads.map((_, index) => rows.find(({ place }) => place === index + 1));
   });
 
-  return async ({ caller, inAcademy }, tripId, upload) => {
-    const { id, name, academyId, locationConsent } = caller;
-    const points = (locationConsent ? plausiblePoints(upload, now()) : []).map((point) => {
-      const { keyId, iv, cipher } = sealPosition(keyring, { academyId, tripId }, point);
+  async function store({ inAcademy }: StaffContext, upload: object): Promise<Extension> {
+    try {
+      return found(await storeTogether(upload));
+    } catch (error) {
+      if (!hasCode(error, LOCK_NOT_AVAILABLE)) throw error;
+      const { rows } = await inAcademy((db) => storing([upload]).execute(db));
+      return found(rows[0]);
+    }
+  }
+
+  return async (sender, tripId, upload) => {
+    const { id, name, academyId, locationConsent } = sender.caller;
+    const owner = { academyId, tripId };
+    const plausible = locationConsent ? plausiblePoints(upload, now()) : [];
+    const points = plausible.map((point) => {
+      const { keyId, iv, cipher } = sealPosition(keyring, owner, point);
       const { phoneTime, time } = point;
       return { phoneTime, time, keyId, iv: iv.toString('hex'), cipher: cipher.toString('hex') };
     });
     const sealed = { academy: academyId, trip: tripId, sender: id, name, points };
-    try {
-      return found(await storeTogether(sealed));
-    } catch (error) {
-      if (!hasCode(error, LOCK_NOT_AVAILABLE)) throw error;
-      const { rows } = await inAcademy((db) => storing([sealed]).execute(db));
-      return found(rows[0]);
-    }
+    const extension = await store(sender, sealed);
+
+    const latest = latestAmong(plausible, now());
+    // Where some point was not stored, it may be one that must not be shown.
+    const isWhole = extension.stored === points.length;
+    if (latest && isWhole && extension.state === 'active') positions.report(owner, latest);
+    return extension;
   };
 }

@@ -1,0 +1,49 @@
+import { hash } from 'node:crypto';
+import type { Rider } from '@pickup/core/contract/board';
+import type { Trip } from '@pickup/core/contract/trips';
+import { stopsAhead } from '@pickup/core/forecast/stops';
+import { LONGEST_SILENCE } from '@pickup/core/geo';
+import { millisOf, MINUTE } from '@pickup/core/seoul-time';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+import { forecast, type Forecast } from './forecast.ts';
+import { tripsToLearnFrom } from './learning.ts';
+
+interface Made {
+  forecast: Forecast;
+  /** A digest of what it was made from. */
+  basis: string;
+  routeIds: string[];
+  at: number;
+}
+
+const LONGEST_USE = MINUTE;
+const latestOfTrip = new LRUCache<string, Made>({ ttl: LONGEST_USE, ttlAutopurge: true });
+
+/** One forecast for all who look at a trip, until its path grows or its riders change. */
+export async function sharedForecast(
+  db: Db,
+  services: Services,
+  trip: Trip,
+  riders: readonly Rider[],
+): Promise<Forecast> {
+  const at = millisOf(services.now());
+  const silent = at - millisOf(trip.lastPointAt ?? 0) > LONGEST_SILENCE;
+  const ahead = riders.map((rider) => [rider.id, ...stopsAhead(rider)].join()).sort();
+  const basis = hash('sha256', JSON.stringify([trip.pointCount, silent, ahead]));
+  const known = latestOfTrip.get(trip.id);
+  if (known?.basis === basis && at - known.at < LONGEST_USE) return known.forecast;
+
+  const made = await forecast(db, services, trip, riders);
+  latestOfTrip.set(trip.id, { forecast: made, basis, routeIds: trip.routeIds, at });
+  return made;
+}
+
+/** Forgets a trip's forecast at once if a path that it was learned from has been destroyed. */
+export async function dropUnfoundedForecast(db: Db, tripId: string): Promise<void> {
+  const known = latestOfTrip.get(tripId);
+  if (!known) return;
+  const { digest } = await tripsToLearnFrom(db, known.routeIds);
+  if (digest !== known.forecast.learnedFrom) latestOfTrip.delete(tripId);
+}
