@@ -107,7 +107,9 @@ export async function crewFor(van: StagedVan, run: DrillRun, start: number) {
   }
 
   function isOver(time: number) {
-    const { forgotten, until } = script;
+    const { taps, forgotten, until } = script;
+    // Later days are judged by what these taps teach, so the server must have all of them.
+    if (taps.some(({ at }) => at > time)) return false;
     const allNamed =
       forgotten.length > 0 && forgotten.every(({ child }) => outcome.namedAt.has(child));
     return time > until || (allNamed && outcome.toldAt !== undefined);

@@ -32,7 +32,7 @@ const fleet = [
   ...fleetOf(INVENTED_LOOPS, VANS_PER_ROUTE.invented, DAYS),
 ];
 console.log(
-  `Driving ${fleet.length} vans for ${DAYS} days, on ${traces.length} recorded trips and on invented loops. This takes a few minutes.`,
+  `Driving ${fleet.length} vans for ${DAYS} days, on ${traces.length} recorded trips and on invented loops. This takes about a quarter of an hour.`,
 );
 const stopPostgres = await startTestPostgres();
 const outcomes = await drill(fleet).finally(stopPostgres);

@@ -18,7 +18,8 @@ const ADMINISTRATOR_WITHIN = 3 * MINUTE;
 export function lateBy({ script, namedAt, toldAt = Infinity }: Outcome): number {
   const alerts = script.forgotten.map(({ child, by }) => (namedAt.get(child) ?? Infinity) - by);
   if (alerts.includes(Infinity)) return Infinity;
-  return Math.max(...alerts, toldAt - Math.min(...namedAt.values()) - ADMINISTRATOR_WITHIN);
+  const raisedAt = Math.min(...script.forgotten.map(({ child }) => namedAt.get(child)!));
+  return Math.max(...alerts, toldAt - raisedAt - ADMINISTRATOR_WITHIN);
 }
 
 const wasMissed = (outcome: Outcome) => lateBy(outcome) === Infinity;
