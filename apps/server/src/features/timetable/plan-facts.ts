@@ -1,11 +1,43 @@
 import type { Vehicle } from '@pickup/core/contract/academy';
 import type { DaySpan } from '@pickup/core/contract/day-span';
-import type { DayException } from '@pickup/core/contract/roster-entities';
+import type { DayException, Ride } from '@pickup/core/contract/roster-entities';
 import type { Crews } from '@pickup/core/timetable/crew';
 import type { Schedules } from '@pickup/core/timetable/expected-riders';
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
+
+interface LikeRides extends Omit<Ride, 'visitId'> {
+  studentIds: string[];
+  /** In the same order. */
+  visitIds: (string | null)[];
+}
+
+/**
+ * Thousands of rows are slow to read, so rides that differ only in child and visit come as one.
+ * A run knows its visits' names, so none is looked up.
+ */
+async function loadRides(db: Db, whichRoutes: Expression<boolean>): Promise<Schedules['rides']> {
+  const shared = sql`route_id, stop_name, direction, weekdays_stated, from_day, to_day`;
+  const { rows } = await sql<LikeRides>`
+    select ${shared}, to_json(weekdays) as weekdays,
+      json_agg(student_id) as student_ids, json_agg(visit_id) as visit_ids
+    from ride where route_id = any(array(select id from route where ${whichRoutes}))
+    group by ${shared}, ride.weekdays`.execute(db);
+  return rows.flatMap((row) =>
+    row.studentIds.map((studentId, index) => ({
+      studentId,
+      visitId: row.visitIds[index] ?? null,
+      routeId: row.routeId,
+      stopName: row.stopName,
+      direction: row.direction,
+      weekdays: row.weekdays,
+      weekdaysStated: row.weekdaysStated,
+      fromDay: row.fromDay,
+      toDay: row.toDay,
+    })),
+  );
+}
 
 /** The rides on the routes that meet a condition, and the exceptions of these days. */
 export async function loadSchedules(
@@ -14,18 +46,14 @@ export async function loadSchedules(
   { fromDay, toDay }: DaySpan,
 ): Promise<Schedules> {
   const [rides, { exceptions }] = await Promise.all([
-    // A run knows its visits' names, so thousands of rides are spared looking theirs up.
-    sql<Schedules['rides'][number]>`
-      select student_id, route_id, visit_id, stop_name, direction, to_json(weekdays) as weekdays,
-        weekdays_stated, from_day, to_day
-      from ride where route_id = any(array(select id from route where ${whichRoutes}))`.execute(db),
+    loadRides(db, whichRoutes),
     readTogether(db, {
       exceptions: sql<DayException>`
         select * from standing_exception where to_day >= ${fromDay} and from_day <= ${toDay}
         order by created_at`,
     }),
   ]);
-  return { rides: rides.rows, exceptions };
+  return { rides, exceptions };
 }
 
 export type FleetVehicle = Omit<Vehicle, 'version' | 'driverId'>;
