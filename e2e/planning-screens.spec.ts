@@ -89,13 +89,13 @@ test('a director sees that a van is too full, moves children from next Monday, a
   await tick('김민준');
   await button('노선 옮기기').click();
   await select('옮길 노선', '2호차 1회');
-  await pick('다음 주 월요일부터');
+  await pick('다음 월요일부터');
   await save();
 
   await button(/^문서하/).click();
   await button('학생 정보 수정').click();
   await select('노선', '2호차 2회');
-  await pick('다음 주 월요일부터');
+  await pick('다음 월요일부터');
   await save();
   await button('바뀐 뒤 보기').click();
   await expect(page.getByRole('rowheader').last()).toHaveText('하원 · 도서관 · 2호차 2회');

@@ -121,7 +121,7 @@ export function ManyRoutesForm({
         options={[unchanged, { value: true, label: t.resumed }, { value: false, label: t.paused }]}
         {...useField(form, 'active')}
       />
-      <FromDayField {...useField(form, 'fromDay')} />
+      <FromDayField edited="route" {...useField(form, 'fromDay')} />
     </FormSheet>
   );
 }

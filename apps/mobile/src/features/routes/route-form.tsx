@@ -66,7 +66,7 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
   const confirmed = useField(form, 'ridersConfirmed');
   const usualIds = vehicles.find(({ id }) => id === vehicle.value)?.chaperoneIds ?? [];
   const usualCrew = staff.filter(({ id }) => usualIds.includes(id)).map(({ name }) => name);
-  const fromDay = <FromDayField {...useField(form, 'fromDay')} />;
+  const fromDay = <FromDayField edited="route" {...useField(form, 'fromDay')} />;
   const unset = { value: null, label: t.unset };
 
   return (

@@ -145,7 +145,12 @@ export function RoutesScreen(): ReactNode {
         />
       )}
       {sheet?.name === 'deleteChosen' && (
-        <DeleteSheet routes={chosen} riders={riderCount(chosen)} onClose={close} />
+        <DeleteSheet
+          routes={chosen}
+          riders={riderCount(chosen)}
+          onDeleted={selection.clear}
+          onClose={close}
+        />
       )}
     </Screen>
   );

@@ -4,10 +4,11 @@ import {
   deleteStudents,
   transferRides,
 } from '@pickup/core/contract/student-batches';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { change } from '@/api/queries';
 import { exceptionsText } from '@/features/exceptions';
+import { FromDayField } from '@/features/timetables';
 import { useText } from '@/text';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { DaySpanField } from '@/ui/day-span-field';
@@ -17,7 +18,6 @@ import { Text } from '@/ui/text';
 import { FormField } from '@/ui/text-field';
 import { useField } from '@/ui/use-field';
 import { useForm } from '@/ui/use-form';
-import { FromDayField } from './from-day-field';
 import { studentsText } from './text';
 import { useRosterDay, useRosterRoutes } from './use-roster-day';
 
@@ -65,14 +65,18 @@ export function TransferSheet(props: BatchProps & { from: Route }): ReactNode {
   const { from, students, onDone, onClose } = props;
   const t = useText(studentsText);
   const { day } = useRosterDay();
+  const [fromDay, setFromDay] = useState<string | null>(null);
   const others = useRosterRoutes().filter(({ id }) => id !== from.id);
   const form = useForm(
     transferRides.body,
-    { studentIds: idsOf(students), toRouteId: '', day, fromDay: day },
-    (body) => change(transferRides, { params: { id: from.id }, body }).then(onDone),
+    { studentIds: idsOf(students), toRouteId: '', day },
+    (values) =>
+      change(transferRides, {
+        params: { id: from.id },
+        body: { ...values, fromDay: fromDay ?? day },
+      }).then(onDone),
   );
   const to = useField(form, 'toRouteId');
-  const fromDay = useField(form, 'fromDay');
   return (
     <FormSheet title={t.transfer} form={form} onClose={onClose}>
       <Names students={students} />
@@ -82,7 +86,7 @@ export function TransferSheet(props: BatchProps & { from: Route }): ReactNode {
         options={others.map(({ id, name }) => ({ value: id, label: name }))}
         {...to}
       />
-      <FromDayField value={fromDay.value ?? day} onChange={fromDay.onChange} />
+      <FromDayField edited="rides" value={fromDay} onChange={setFromDay} />
     </FormSheet>
   );
 }

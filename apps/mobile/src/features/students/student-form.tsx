@@ -9,6 +9,7 @@ import type { Versioned } from '@pickup/core/contract/version';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
 import { change, useAnswer } from '@/api/queries';
+import { FromDayField } from '@/features/timetables';
 import { commonText, useText } from '@/text';
 import { FieldRow } from '@/ui/field-row';
 import { FormSheet } from '@/ui/form-sheet';
@@ -16,7 +17,6 @@ import { FormField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { useEditForm } from '@/ui/use-edit-form';
 import { FormPart } from './form-part';
-import { FromDayField } from './from-day-field';
 import { GuardianFields } from './guardian-fields';
 import { HandoverFields } from './handover-fields';
 import { RideFields } from './ride-fields';
@@ -35,15 +35,15 @@ export function StudentForm({
   const t = useText(studentsText);
   const { saved } = useText(commonText);
   const { day } = useRosterDay();
-  const [fromDay, setFromDay] = useState<string>();
   const [offer, setOffer] = useState<SiblingOffer | null>(null);
   const { data: roster = [] } = useAnswer(listStudents, { query: { day } });
+  const [fromDay, setFromDay] = useState<string | null>(null);
   const form = useEditForm(StudentDraft, {
     saved: student,
     draftOf: draftOfStudent,
     reload: ({ id }) => call(getStudent, { params: { id }, query: { day } }),
     save(values) {
-      const body = { ...values, day, fromDay };
+      const body = { ...values, day, fromDay: fromDay ?? undefined };
       return student
         ? change(updateStudent, { params: { id: student.id }, body })
         : change(createStudent, { body });
@@ -65,7 +65,7 @@ export function StudentForm({
       </FieldRow>
       <GuardianFields form={form} />
       <RideFields form={form} />
-      <FromDayField value={fromDay ?? day} onChange={setFromDay} />
+      <FromDayField edited="rides" value={fromDay} onChange={setFromDay} />
       <FormPart title={t.forTheCrew}>
         <FormField form={form} name="note" label={t.note} hint={t.noteHint} />
         <HandoverFields form={form} />
