@@ -143,6 +143,34 @@ test('visits move by dragging, by keys and by buttons, and a stop is pinned and 
   expect((await call(listStops)).filter(({ pin }) => pin)).toMatchObject([{ name: '햇살공원' }]);
 });
 
+test('an estimated departure is marked until it is confirmed, and routes are deleted together from Monday', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { admin, call, takesHome, routesOn } = await addPlannedAcademy(server);
+  await call(updateRoute, { params: takesHome, body: { departureStated: false } });
+  const office = rosterPage(page);
+  await signIn(page, admin, '/home');
+  await expect(page.getByTestId('run-하원')).toContainText('16:00?');
+
+  await page.goto('/admin/routes');
+  await expect(page.getByText('16:00?')).toBeVisible();
+  await office.button('하원').click();
+  await office.tick('추정한 출발 시각이 맞습니다');
+  await office.save();
+  await expect(page.getByText('16:00', { exact: true })).toBeVisible();
+
+  await office.tick('2개 모두 선택');
+  await office.button('삭제').click();
+  await office.pick('다음 월요일부터');
+  await office.save('노선 삭제');
+  await expect(page.getByText('저장했습니다. 3월 15일 (월)부터 바뀝니다.')).toBeVisible();
+  await expect(office.button('함께 수정')).toBeHidden();
+  expect(await routesOn(FRIDAY)).toHaveLength(2);
+  expect(await routesOn(NEXT_MONDAY)).toEqual([]);
+});
+
 test('the order and times that three runs show are offered, and old riders are confirmed in one press', async ({
   page,
   academy,

@@ -30,6 +30,8 @@ export const Plan = z.object({
       routeId: Id,
       vehicleId: Id.nullable(),
       departureTime: TimeOfDay.nullable(),
+      /** Otherwise the time is an import's estimate. */
+      departureStated: z.boolean(),
       riders: z.array(
         z.object({
           studentId: Id,

@@ -80,6 +80,7 @@ export const Substitution = z.object({
   routeId: Id,
   routeName: z.string(),
   departureTime: TimeOfDay.nullable(),
+  departureStated: z.boolean(),
   vehicleId: Id.nullable(),
 });
 export type Substitution = z.infer<typeof Substitution>;

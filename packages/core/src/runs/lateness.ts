@@ -1,7 +1,13 @@
 import type { Board, Rider } from '../contract/board.ts';
 import type { RunPlan } from '../contract/plan.ts';
 import { addDays, millisOf, MINUTE, seoulMoment, type Moment } from '../seoul-time.ts';
-import { DEPARTURE, reachedIndex, routeLine, type LineVisit } from './route-line.ts';
+import {
+  DEPARTURE,
+  reachedIndex,
+  routeLine,
+  statedDepartureOf,
+  type LineVisit,
+} from './route-line.ts';
 import { isAboard, standingOf } from './standing.ts';
 
 const LATE_AFTER_MINUTES = 5;
@@ -14,9 +20,6 @@ export function momentOfRun({ day, departureTime }: RunPlan, time: string): numb
   const afterMidnight = departureTime !== null && time < departureTime;
   return millisOf(seoulMoment(afterMidnight ? addDays(day, 1) : day, time));
 }
-
-const statedDepartureOf = ({ route, departureTime }: RunPlan): string | null =>
-  route.departureStated ? departureTime : null;
 
 /** A visit's time, unless that is a guess. */
 export function statedTimeOf(

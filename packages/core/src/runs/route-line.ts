@@ -20,6 +20,9 @@ export interface LineVisit<Child extends Rider = Rider> {
 export const DEPARTURE = 'departure';
 export const RETURN = 'return';
 
+export const statedDepartureOf = ({ route, departureTime }: RunPlan): string | null =>
+  route.departureStated ? departureTime : null;
+
 const visitKeyOf = ({ visitId, stopName }: Rider): string => visitId ?? `stop:${stopName}`;
 
 /** An absent child keeps their place, so that no card moves. One of another day gains it by a tap. */
@@ -41,7 +44,7 @@ export function routeLine<Child extends Rider>(
     gettingOn: [],
     ...details,
   });
-  const first = visit(DEPARTURE, { place: 'academy', plannedTime: run.departureTime });
+  const first = visit(DEPARTURE, { place: 'academy', plannedTime: statedDepartureOf(run) });
   const last = visit(RETURN, { place: 'academy' });
   const stops = new Map(
     run.visits.map(({ id, stopName, plannedTime, orderStated }) => [

@@ -13,12 +13,12 @@ export const isAwaited = (rider: Rider): boolean =>
   !rider.statusEvent &&
   !rider.elsewhere?.carried;
 
-type RunState = Pick<Board, 'day' | 'departureTime' | 'trip'>;
+type RunState = Pick<Board, 'route' | 'day' | 'departureTime' | 'visits' | 'trip'>;
 
 /** Whether the child has already been seen on a run that comes after this one. */
 export function hasGoneOn(
   { direction, elsewhere }: Rider,
-  { day, departureTime }: Omit<RunState, 'trip'>,
+  { day, departureTime }: Pick<RunState, 'day' | 'departureTime'>,
 ): boolean {
   if (!elsewhere || elsewhere.type === 'no_show' || elsewhere.type === 'did_not_ride') return false;
   if (seoulDay(elsewhere.occurredAt) < day) return false;
@@ -26,11 +26,17 @@ export function hasGoneOn(
   return direction === 'to_academy' && elsewhere.direction === 'from_academy';
 }
 
+function firstStatedTime({ route, departureTime, visits }: RunState): string | null {
+  if (route.departureStated) return departureTime;
+  return visits.find((visit) => visit.orderStated && visit.plannedTime)?.plannedTime ?? null;
+}
+
 function isMissed(rider: Rider, run: RunState, now: Moment): boolean {
   if (hasGoneOn(rider, run)) return true;
   if (run.trip) return run.trip.state === 'ended';
-  if (!run.departureTime) return false;
-  return millisOf(now) - millisOf(seoulMoment(run.day, run.departureTime)) > GIVEN_UP_AFTER;
+  const dueOut = firstStatedTime(run);
+  if (!dueOut) return false;
+  return millisOf(now) - millisOf(seoulMoment(run.day, dueOut)) > GIVEN_UP_AFTER;
 }
 
 /** The one word for where a child stands on a run; null if the run has nothing to do with them. */

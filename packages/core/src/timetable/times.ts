@@ -25,6 +25,14 @@ type Departing = Pick<Route, 'departureTime'>;
 export const byDeparture = (a: Departing, b: Departing): number =>
   minutesOf(a.departureTime ?? '24:00') - minutesOf(b.departureTime ?? '24:00');
 
+/** A departure as screens and paper show it: an estimate has a question mark. */
+export const formatDeparture = (time: string | null, stated: boolean): string =>
+  time && !stated ? `${time}?` : (time ?? '');
+
+export const departureLabel = (
+  run: Departing & { route: Pick<Route, 'departureStated'> },
+): string => formatDeparture(run.departureTime, run.route.departureStated);
+
 export const departureOn = (
   route: Pick<Route, 'departureTime' | 'weekdayTimes'>,
   weekday: number,

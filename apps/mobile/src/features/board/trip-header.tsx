@@ -1,6 +1,7 @@
 import type { Trip } from '@pickup/core/contract/trips';
 import { isAwaited } from '@pickup/core/runs/standing';
 import { HOUR, millisOf, SECOND, seoulTime } from '@pickup/core/seoul-time';
+import { departureLabel } from '@pickup/core/timetable/times';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LastFix } from '@/features/location';
@@ -55,7 +56,7 @@ function useSign({ board, cards, next, leftOpen }: RunView): { above: string; he
     };
   }
   return {
-    above: departureTime ? t.departs(departureTime) : common.day(board.day),
+    above: departureTime ? t.departs(departureLabel(board)) : common.day(board.day),
     headline: t.awaited(awaited),
   };
 }

@@ -1,4 +1,5 @@
 import type { Board } from '@pickup/core/contract/board';
+import { departureLabel } from '@pickup/core/timetable/times';
 import { router } from 'expo-router';
 import { useText } from '@/text';
 import { followingRun } from './model/following-run';
@@ -11,7 +12,7 @@ export function useFollowingRun(board: Board): { label: string; onPress: () => v
   const run = followingRun(useRuns().data?.runs ?? [], board);
   return (
     run && {
-      label: t.followingRun([run.departureTime, run.route.name].filter(Boolean).join(' ')),
+      label: t.followingRun([departureLabel(run), run.route.name].filter(Boolean).join(' ')),
       onPress: () => router.replace(`/board/${run.route.id}`),
     }
   );

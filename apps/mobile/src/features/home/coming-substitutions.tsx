@@ -1,4 +1,5 @@
 import type { Substitution } from '@pickup/core/contract/routes';
+import { formatDeparture } from '@pickup/core/timetable/times';
 import type { ReactNode } from 'react';
 import { commonText, defineText, useText } from '@/text';
 import { Section } from '@/ui/layout';
@@ -22,7 +23,7 @@ export function ComingSubstitutions({ runs }: { runs: readonly Substitution[] })
           .filter((run) => run.day === day)
           .map((run) => ({
             key: run.routeId,
-            time: run.departureTime ?? '',
+            time: formatDeparture(run.departureTime, run.departureStated),
             title: run.routeName,
           }))}
       />

@@ -8,7 +8,7 @@ const ended = { state: 'ended' };
 
 const run = (departureTime: string | null, more = {}) =>
   ({
-    route: { vehicleId: null },
+    route: { vehicleId: null, departureStated: true },
     duty: 'chaperone',
     departureTime,
     trip: null,
@@ -48,6 +48,11 @@ test('the run that needs the chaperone next comes first', () => {
     ['13:00', 'ended'],
     ['12:00', 'nobody'],
   ]);
+});
+
+test('the clock alone does not pass a run whose departure is an estimate', () => {
+  const route = { vehicleId: null, departureStated: false };
+  expect(stagesAtFour(run('15:00', { route }))).toEqual([['15:00', 'ahead']]);
 });
 
 test('a loop is no longer next once its van has made a later one', () => {

@@ -35,7 +35,8 @@ function stageOf(run: Run, runs: readonly Run[], now: Moment): Stage {
   if (waiting === 0) return expected > 0 ? 'ended' : 'nobody';
   if (!departureTime) return 'ahead';
   const lateBy = millisOf(now) - millisOf(seoulMoment(seoulDay(now), departureTime));
-  return lateBy > LATE_AT_MOST || isOvertaken(run, runs) ? 'passed' : 'ahead';
+  const isLongPast = run.route.departureStated && lateBy > LATE_AT_MOST;
+  return isLongPast || isOvertaken(run, runs) ? 'passed' : 'ahead';
 }
 
 /** The day's runs with the next one first. */

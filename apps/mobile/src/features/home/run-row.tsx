@@ -1,3 +1,4 @@
+import { departureLabel } from '@pickup/core/timetable/times';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -55,7 +56,7 @@ export function RunRow({ run, next, unsent }: RunRowProps): ReactNode {
       <View style={next ? styles.stacked : styles.beside}>
         {departureTime && (
           <Text variant={next ? 'display' : 'title'} color={ink}>
-            {departureTime}
+            {departureLabel(run)}
           </Text>
         )}
         <View style={[styles.words, !next && styles.rest]}>

@@ -1,4 +1,5 @@
 import { Direction } from '@pickup/core/contract/roster-entities';
+import { formatDeparture } from '@pickup/core/timetable/times';
 import type { ReactElement, ReactNode } from 'react';
 import { commonText, useText } from '@/text';
 import { IconButton } from '@/ui/button';
@@ -69,6 +70,8 @@ export function RouteTable({
   const menuButton = (route: RouteRow): ReactNode => (
     <IconButton icon="more" label={t.more(route.name)} onPress={() => onMenu(route)} />
   );
+  const departureOf = (route: RouteRow): string =>
+    formatDeparture(route.departureTime, route.departureStated);
   const tickOf = (route: RouteRow): ReactElement => (
     <Checkbox
       hideLabel
@@ -82,7 +85,7 @@ export function RouteTable({
     { title: t.name, flex: 2.5, cell: ({ name }) => name },
     {
       title: t.time,
-      cell: ({ departureTime }) => <Text variant="name">{departureTime ?? '–'}</Text>,
+      cell: (route) => <Text variant="name">{departureOf(route) || '–'}</Text>,
     },
     { title: t.direction, flex: 1.2, cell: directionOf },
     { title: t.vehicle, cell: ({ vehicleName }) => vehicleName },
@@ -100,7 +103,7 @@ export function RouteTable({
       onOpen={onOpen}
       narrow={(route) => (
         <Row
-          title={[route.departureTime, route.name].filter(Boolean).join('  ')}
+          title={[departureOf(route), route.name].filter(Boolean).join('  ')}
           detail={[directionOf(route), route.vehicleName, t.count(riderCount([route]))]
             .filter(Boolean)
             .join(' · ')}

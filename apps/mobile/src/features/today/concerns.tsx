@@ -1,4 +1,5 @@
 import type { Today, TodayRun } from '@pickup/core/contract/today';
+import { departureLabel } from '@pickup/core/timetable/times';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useText } from '@/text';
@@ -21,7 +22,7 @@ export function Concerns({ today, names, onFind }: ConcernsProps): ReactNode {
 
   function childItem({ run, studentId, stopName, carriedBy }: RiderOnRun): ConcernItem {
     const facts = [
-      run.departureTime,
+      departureLabel(run),
       run.route.name,
       stopName,
       carriedBy && t.carriedBy(carriedBy),

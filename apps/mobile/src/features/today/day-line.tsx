@@ -3,6 +3,7 @@ import type { StudentDay, Today } from '@pickup/core/contract/today';
 import type { TripEvent } from '@pickup/core/contract/trips';
 import { placeOf } from '@pickup/core/runs/place';
 import { millisOf, seoulMoment, seoulTime } from '@pickup/core/seoul-time';
+import { departureLabel } from '@pickup/core/timetable/times';
 import type { ReactNode } from 'react';
 import { NoticeStatus } from '@/features/notices';
 import { eventStop, placeText } from '@/features/trips';
@@ -28,7 +29,7 @@ function Planned({ ride, remark }: { ride: RiderOnRun; remark?: string }): React
   const place = placeOf(type, ride);
   const departure = run.trip
     ? t.runState.active
-    : run.departureTime && t.departs(run.departureTime);
+    : run.departureTime && t.departs(departureLabel(run));
   const facts = [
     placeText({ place, stopName }),
     place === 'stop' && plannedTime ? t.planned(plannedTime) : departure,

@@ -1,6 +1,7 @@
 import type { Standing } from '@pickup/core/contract/board';
 import type { NextVisit, TodayRider, TodayRun } from '@pickup/core/contract/today';
 import { seoulTime } from '@pickup/core/seoul-time';
+import { departureLabel } from '@pickup/core/timetable/times';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -58,7 +59,7 @@ interface RunSummaryProps {
 }
 
 export function RunSummary({ run, names }: RunSummaryProps): ReactNode {
-  const { route, departureTime, trip, next, seats } = run;
+  const { route, trip, next, seats } = run;
   const t = useText(todayText);
   const { notRecorded } = useText(tripText);
   const van = useVans().find(({ tripId }) => tripId === trip?.id);
@@ -91,7 +92,7 @@ export function RunSummary({ run, names }: RunSummaryProps): ReactNode {
     >
       <Inline>
         <Text variant="strong" style={styles.title}>
-          {[departureTime, route.name].filter(Boolean).join('  ')}
+          {[departureLabel(run), route.name].filter(Boolean).join('  ')}
         </Text>
         <Chip {...runChip(run)} />
       </Inline>

@@ -1,5 +1,6 @@
 import type { PlanWarning, WeekRun } from '@pickup/core/contract/week';
 import { formatSeats } from '@pickup/core/timetable/seats';
+import { formatDeparture } from '@pickup/core/timetable/times';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/text';
@@ -45,8 +46,7 @@ export function RunCell({ run, seats, warnings, onPress }: RunCellProps): ReactN
       <Inline gap={0} style={wide ? styles.figures : styles.stacked}>
         {run.departureTime !== null && (
           <Text variant="small">
-            {run.departureTime}
-            {run.guesses.includes('departure') && '?'}
+            {formatDeparture(run.departureTime, !run.guesses.includes('departure'))}
           </Text>
         )}
         <Text

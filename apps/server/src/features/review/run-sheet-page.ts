@@ -5,6 +5,7 @@ import { formatMobile } from '@pickup/core/phone';
 import { routeLine } from '@pickup/core/runs/route-line';
 import { seoulDay, seoulTime, weekdayOf, type Day } from '@pickup/core/seoul-time';
 import { formatSeats, lacksSeats, loadOf } from '@pickup/core/timetable/seats';
+import { departureLabel } from '@pickup/core/timetable/times';
 import { formatWeekdays } from '@pickup/core/timetable/weekdays';
 import type { FleetVehicle } from '../timetable/index.ts';
 import { element } from './html.ts';
@@ -116,8 +117,7 @@ function runTable(run: SheetRun, { vehicle }: VanSheet, date: string, t: SheetWo
   const { plan, riders, chaperones } = run;
   const expected = riders.filter(({ expectedToday }) => expectedToday);
   const load = loadOf(plan, expected);
-  const doubt = load.guesses.includes('departure') ? '?' : '';
-  const title = element('h2', `${plan.departureTime ?? ''}${doubt} ${plan.route.name}`);
+  const title = element('h2', `${departureLabel(plan)} ${plan.route.name}`);
   const facts = dotted(
     load.fromAcademy > 0 && `${t.direction.from_academy} ${load.fromAcademy}`,
     load.toAcademy > 0 && `${t.direction.to_academy} ${load.toAcademy}`,

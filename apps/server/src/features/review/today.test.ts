@@ -91,6 +91,20 @@ test('a guess makes no run late', async () => {
   expect(await guessedOrder.runAt('15:25')).toMatchObject({ minutesLate: 25 });
 });
 
+test('an estimated departure gives nobody up as missed', async () => {
+  const { academy, van, runAt } = await addPickUp({ orderStated: false });
+  expect((await runAt('17:30')).seats[0]).toMatchObject({ standing: 'missed' });
+  await academy.admin.call(updateRoute, { params: van.route, body: { departureStated: false } });
+  expect((await runAt('17:30')).seats[0]).toMatchObject({ standing: 'waiting' });
+});
+
+test('stated visit times give a run up, even though its departure is an estimate', async () => {
+  const { academy, van, runAt } = await addPickUp();
+  await academy.admin.call(updateRoute, { params: van.route, body: { departureStated: false } });
+  expect((await runAt('17:05')).seats[0]).toMatchObject({ standing: 'waiting' });
+  expect((await runAt('17:15')).seats[0]).toMatchObject({ standing: 'missed' });
+});
+
 test('a run that was never made is missed for a child whom another van has taken home', async () => {
   const { academy, van, runAt } = await addPickUp();
   const home = await academy.addVan([], {

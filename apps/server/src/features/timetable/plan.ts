@@ -32,6 +32,7 @@ async function loadPlan(db: Db, caller: Staff, today: Day, day: Day): Promise<Pl
       routeId: run.route.id,
       vehicleId: run.vehicleId,
       departureTime: run.departureTime,
+      departureStated: run.route.departureStated,
       riders: ridersOf(run),
     }));
   return { day, closed: calendar.closed, runs };

@@ -48,7 +48,12 @@ async function loadSubstitutions(db: Db, userId: string, today: Day): Promise<Su
   return calendars
     .flatMap((calendar) => routes.map((route) => ({ ...planRun(route, calendar), route })))
     .filter(({ route, day, scheduled }) => scheduled && route.days.includes(day))
-    .map((run) => ({ ...run, routeId: run.route.id, routeName: run.route.name }));
+    .map(({ route, ...run }) => ({
+      ...run,
+      routeId: route.id,
+      routeName: route.name,
+      departureStated: route.departureStated,
+    }));
 }
 
 export function serveSubstitutes(api: Api): void {
