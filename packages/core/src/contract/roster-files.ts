@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { PROBLEM_CODES } from '../roster/problems.ts';
 import { DaySpan } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, Instant, TimeOfDay } from './fields.ts';
+import { ById, Day, Id, Instant } from './fields.ts';
 import { Direction, Guardian, Ride } from './roster-entities.ts';
 import { FILE_LIMITS, MEGABYTE, XLSX_TYPE } from './spreadsheet.ts';
 import { Class, Timetable } from './timetables.ts';
+import { VanWeek } from './week.ts';
 
 /** What a column of a roster holds. */
 export const ColumnField = z.enum([
@@ -121,17 +122,9 @@ export type Particulars = z.infer<typeof Particulars>;
 export const NamedRoute = z.object({ id: Id, name: z.string(), direction: Direction.nullable() });
 export type NamedRoute = z.infer<typeof NamedRoute>;
 
-/** A route as the import leaves it. */
-export const ImportedRoute = NamedRoute.extend({
-  vehicleName: z.string(),
-  vehicleIsNew: z.boolean(),
-  seats: z.int().nullable(),
-  departureTime: TimeOfDay.nullable(),
-  departureStated: z.boolean(),
-  /** The seats that it needs on each day from Monday. */
-  seatsUsed: z.array(z.int()),
-});
-export type ImportedRoute = z.infer<typeof ImportedRoute>;
+/** A van's usual week as the import leaves it. */
+export const ImportedVan = VanWeek.extend({ isNew: z.boolean() });
+export type ImportedVan = z.infer<typeof ImportedVan>;
 
 export const ImportResult = z.object({
   /** For undoing it; null in a preview. */
@@ -161,7 +154,8 @@ export const ImportResult = z.object({
   /** The timetable that takes the rides, and its week afterwards. */
   timetable: Timetable.omit({ id: true }).extend({
     classes: z.array(Class.omit({ timetableId: true })),
-    routes: z.array(ImportedRoute),
+    routes: z.array(NamedRoute),
+    vans: z.array(ImportedVan),
     /** How many children ride on each day from Monday. */
     children: z.array(z.int()),
     /** The import makes it, or changes its routes or times. */

@@ -1,4 +1,5 @@
 import type { ImportResult, Particulars } from '../contract/roster-files.ts';
+import type { Day } from '../seoul-time.ts';
 import type { ImportTarget } from './import-target.ts';
 import type { Planned } from './plan-import.ts';
 import { Fault } from './problems.ts';
@@ -23,7 +24,7 @@ export function resultOf(
   { roster, plan }: Planned,
   layout: Layout,
   target: ImportTarget,
-  isPreview: boolean,
+  { isPreview, today }: { isPreview: boolean; today: Day },
 ): Omit<ImportResult, 'importId' | 'sheets'> {
   const { main } = layout;
   const gone = plan.ended.flatMap(({ sheet = 0, row, ...change }) =>
@@ -58,7 +59,8 @@ export function resultOf(
     lacks: plan.lacks,
     timetable: {
       ...target,
-      ...weekOf(plan.timetable, plan.students, roster.timetable),
+      ...weekOf(plan.timetable, plan.students, roster.timetable, target.firstDay ?? today),
+      routes: plan.timetable.routes,
       classes: plan.timetable.classes.toSorted((a, b) => a.startTime.localeCompare(b.startTime)),
       changed:
         (!target.id && plan.listed.length > 0) ||

@@ -23,6 +23,12 @@ export const firstDayInForce = (
 ): Day | null =>
   spellsFrom(timetables, today).find(({ timetable }) => timetable.id === id)?.fromDay ?? null;
 
+/** The day from which an import is carried into later plans. A new vacation is for that time alone. */
+export const carriedFromOf = (
+  { toDay, firstDay }: Pick<ImportTarget, 'toDay' | 'firstDay'>,
+  madeTimetable: boolean,
+): Day | null => (madeTimetable && toDay ? null : firstDay);
+
 const SEASON = /(?:봄|여름|가을|겨울)? ?방학|\d ?(?:학기|분기)/;
 
 export function importTarget(

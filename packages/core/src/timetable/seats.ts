@@ -1,8 +1,13 @@
-import type { RunPlan } from '../contract/plan.ts';
-import type { Guess, WeekRun } from '../contract/week.ts';
+import type { Route, Visit } from '../contract/roster-entities.ts';
+import type { Guess, PlanWarning, WeekRun } from '../contract/week.ts';
 import type { Expectation } from './plan.ts';
 
 type Seated = Pick<Expectation, 'direction' | 'visitId' | 'stated'>;
+
+interface Course {
+  route: Pick<Route, 'departureTime' | 'departureStated'>;
+  visits: readonly Pick<Visit, 'id' | 'orderStated'>[];
+}
 
 export type Load = Omit<WeekRun, 'day' | 'departureTime'>;
 
@@ -35,7 +40,7 @@ class Tally {
 }
 
 /** How full a run is with the riders whom it expects, and what of that is a guess. */
-export function loadOf({ route, visits }: RunPlan, riders: readonly Seated[]): Load {
+export function loadOf({ route, visits }: Course, riders: readonly Seated[]): Load {
   const [first, last] = [0, visits.length + 1];
   const places = new Map<string | null, number>(visits.map(({ id }, index) => [id, index + 1]));
   const asListed = new Tally(last + 1);
@@ -65,6 +70,15 @@ export function loadOf({ route, visits }: RunPlan, riders: readonly Seated[]): L
 
 export const lacksSeats = (load: Load, vehicle: { seats: number | null } | null): boolean =>
   load.seatsCertain > (vehicle?.seats ?? Infinity);
+
+export function seatWarnings(
+  routeId: string,
+  run: Omit<WeekRun, 'departureTime'>,
+  vehicle: { id: string; seats: number | null } | null | undefined,
+): PlanWarning[] {
+  if (!vehicle || !lacksSeats(run, vehicle)) return [];
+  return [{ kind: 'too_few_seats', day: run.day, routeIds: [routeId], subjectId: vehicle.id }];
+}
 
 /** 14, or 12~14 where a guess leaves it open. */
 export const formatSeats = ({ seatsCertain, seatsUsed }: Load): string =>

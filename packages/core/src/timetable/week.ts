@@ -6,7 +6,7 @@ import { clashesOn, type CrewedRun } from './clashes.ts';
 import { chaperonesOf, type Crews } from './crew.ts';
 import { riderLister, type Schedules } from './expected-riders.ts';
 import { planRun } from './plan.ts';
-import { lacksSeats, loadOf, type Load } from './seats.ts';
+import { loadOf, seatWarnings, type Load } from './seats.ts';
 import { byDeparture } from './times.ts';
 
 type Van = Pick<Vehicle, 'id' | 'name' | 'seats' | 'chaperoneIds'>;
@@ -26,12 +26,9 @@ interface LoadedRun extends CrewedRun {
   load: Load;
 }
 
-function seatWarnings({ plan, load }: LoadedRun, vehicles: readonly Van[]): PlanWarning[] {
+function overloadOf({ plan, load }: LoadedRun, vehicles: readonly Van[]): PlanWarning[] {
   const vehicle = vehicles.find(({ id }) => id === plan.vehicleId);
-  if (!vehicle || !lacksSeats(load, vehicle)) return [];
-  return [
-    { kind: 'too_few_seats', day: plan.day, routeIds: [plan.route.id], subjectId: vehicle.id },
-  ];
+  return seatWarnings(plan.route.id, { day: plan.day, ...load }, vehicle);
 }
 
 function weekOfVan(vehicle: Van | null, runs: readonly LoadedRun[]): VanWeek {
@@ -88,7 +85,7 @@ export function planWeek(facts: WeekFacts): PlannedWeek {
       .map((vehicle) => weekOfVan(vehicle, allRuns))
       .filter((van) => van.routes.length > 0),
     warnings: days.flatMap(({ day, runs }) => [
-      ...runs.flatMap((run) => seatWarnings(run, vehicles)),
+      ...runs.flatMap((run) => overloadOf(run, vehicles)),
       ...clashesOn(day, runs),
     ]),
   };

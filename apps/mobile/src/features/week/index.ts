@@ -1,2 +1,3 @@
+export { GridLegend } from './grid-legend';
 export { VanGrid } from './van-grid';
 export { WeekScreen } from './week-screen';

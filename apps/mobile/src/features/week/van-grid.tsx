@@ -17,22 +17,25 @@ interface VanGridProps {
   van: VanWeek;
   /** Its columns. */
   days: readonly { day: Day; closed: boolean }[];
+  /** It stands for any week, so its columns name only their weekdays. */
+  undated?: boolean;
   warnings: readonly PlanWarning[];
   onOpen?: (routeId: string, day: Day) => void;
   onPrint?: (day: Day) => void;
 }
 
-interface DayHeadProps extends Pick<VanGridProps, 'onPrint'> {
+interface DayHeadProps extends Pick<VanGridProps, 'undated' | 'onPrint'> {
   vanName: string;
   day: Day;
   closed: boolean;
 }
 
-function DayHead({ vanName, day, closed, onPrint }: DayHeadProps): ReactNode {
+function DayHead({ vanName, day, closed, undated, onPrint }: DayHeadProps): ReactNode {
   const t = useText(weekText);
   const common = useText(commonText);
   const look = [styles.dayHead, useIsWide() && styles.beside];
-  const date = `${common.weekday(weekdayOf(day))} ${Number(day.slice(8))}`;
+  const weekday = common.weekday(weekdayOf(day));
+  const date = undated ? weekday : `${weekday} ${Number(day.slice(8))}`;
   return (
     <View role="columnheader" style={styles.day}>
       {onPrint ? (
@@ -56,7 +59,8 @@ function DayHead({ vanName, day, closed, onPrint }: DayHeadProps): ReactNode {
 }
 
 /** A van's routes down, and days across. On a phone each route's name stands above its days. */
-export function VanGrid({ van, days, warnings, onOpen, onPrint }: VanGridProps): ReactNode {
+export function VanGrid(props: VanGridProps): ReactNode {
+  const { van, days, undated, warnings, onOpen, onPrint } = props;
   const { vehicle, routes } = van;
   const t = useText(weekText);
   const colors = useColors();
@@ -101,6 +105,7 @@ export function VanGrid({ van, days, warnings, onOpen, onPrint }: VanGridProps):
                 vanName={vanName}
                 day={day}
                 closed={closed}
+                undated={undated}
                 onPrint={driven.has(day) ? onPrint : undefined}
               />
             ))}

@@ -1,5 +1,5 @@
 import { listTimetables } from '@pickup/core/contract/timetables';
-import { Guess, type Week } from '@pickup/core/contract/week';
+import type { Week } from '@pickup/core/contract/week';
 import { weekdayOf, type Day } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { Chip } from '@/ui/chip';
 import { Column, Inline } from '@/ui/layout';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { GridLegend } from './grid-legend';
 import { weekText } from './text';
 import { VanGrid } from './van-grid';
 import { WarningList } from './warning-list';
@@ -38,19 +39,6 @@ function Summary({ week: { days } }: { week: Week }): ReactNode {
         </Text>
       ))}
     </Inline>
-  );
-}
-
-function Legend({ week: { vans } }: { week: Week }): ReactNode {
-  const t = useText(weekText);
-  const runs = vans.flatMap(({ routes }) => routes.flatMap((route) => route.runs));
-  const guessed = Guess.options
-    .filter((guess) => runs.some(({ guesses }) => guesses.includes(guess)))
-    .map((guess) => t.guess[guess]);
-  return (
-    <Text variant="small" color="inkSoft">
-      {t.legend} {guessed.length > 0 && t.guessLegend(t.unconfirmed(guessed.join(', ')))}
-    </Text>
   );
 }
 
@@ -90,7 +78,7 @@ export function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
           />
         );
       })}
-      <Legend week={week} />
+      <GridLegend opens vans={week.vans} />
     </Column>
   );
 }

@@ -70,8 +70,6 @@ export async function changeRoute(
   if (chaperoneIds) await setChaperones(db, id, chaperoneIds);
   if (renamedStops)
     await renameStops(db, route, new Map(renamedStops.map((it) => [it.from, it.to])));
-  if ((fields.departureTime ?? route.departureTime) !== route.departureTime)
-    fields.departureStated = true;
   await db
     .updateTable('route')
     .set({ ...fields, weekdayTimes: JSON.stringify(weekdayTimes ?? route.weekdayTimes) })

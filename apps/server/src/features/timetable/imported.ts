@@ -13,10 +13,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Db } from '../../db/database.ts';
 import { inOrder } from '../../db/in-order.ts';
 import { readTogether } from '../../db/read-together.ts';
-import { loadTimetables } from './calendar.ts';
+import { loadFollowers, loadTimetables } from './calendar.ts';
+import { carryAdditions, carryEdits, carryRemovals } from './carry-revision.ts';
 import { changeRides } from './change-rides.ts';
 import { markLastDays } from './follow-calendar.ts';
 import { notEndedBy, selectRides, setRides, type ChildRides } from './rides.ts';
+import { removeTimetable } from './timetables.ts';
 import { writeVisits } from './visits.ts';
 
 const isOnTrip = sql`exists (
@@ -59,7 +61,7 @@ export async function loadRidesIn(
   day: Day,
 ): Promise<Map<string, Ride[]>> {
   const { rows } = await selectRides(
-    sql`ride.route_id = any(${routes.map(({ id }) => id)}) order by ride.weekdays, ride.route_id`,
+    sql`ride.route_id = any(${idsOf(routes)}) order by ride.weekdays, ride.route_id`,
   ).execute(db);
   return Map.groupBy(ridesOn(rows, day), ({ studentId }) => studentId);
 }
@@ -69,9 +71,18 @@ export interface Revision {
   timetableId: string;
   before: TimetableRecord;
   after: TimetableRecord;
-  /** The day from which its rides are carried into later plans, as any edit's are; null if they are not. */
+  /** The day from which it is carried into later plans, as any edit is; null if it is not. */
   carriedFrom: Day | null;
+  /** It undoes the import that made the timetable, which then goes. */
+  removesTimetable?: boolean;
 }
+
+async function reachesLater(db: Db, revision: Revision, today: Day): Promise<boolean> {
+  if (!revision.carriedFrom) return false;
+  return (await loadFollowers(db, revision.timetableId, today)).length > 0;
+}
+
+const idsOf = (items: readonly { id: string }[]): string[] => items.map(({ id }) => id);
 
 function compare<Item extends { id: string }>(
   before: readonly Item[],
@@ -105,12 +116,12 @@ const saveRoutes = (
     deleted_at = null`;
 
 /** Writes all that a revision's rides need. It takes no lock that a send waits for. */
-export async function beginRevision(
-  db: Db,
-  { timetableId, before, after }: Revision,
-  now: Date,
-): Promise<void> {
+export async function beginRevision(db: Db, revision: Revision, now: Date): Promise<void> {
+  const { timetableId, before, after } = revision;
+  const today = seoulDay(now);
+  const carries = await reachesLater(db, revision, today);
   const routes = compare(before.routes, after.routes);
+  const classes = compare(before.classes, after.classes);
   const visits = [...routes.added, ...routes.changed].flatMap((route) =>
     route.visits.map((visit, position) => ({ ...visit, routeId: route.id, position })),
   );
@@ -120,19 +131,22 @@ export async function beginRevision(
   const addClasses = sql`
     insert into class (timetable_id, id, name, start_time, end_time)
     select ${timetableId}, *
-    from json_to_recordset(${JSON.stringify(compare(before.classes, after.classes).added)})
+    from json_to_recordset(${JSON.stringify(classes.added)})
       as (id uuid, name text, "startTime" text, "endTime" text)`;
   await inOrder(
     () => addVehicles.execute(db),
     () => addClasses.execute(db),
     () => saveRoutes(timetableId, routes.added).execute(db),
   );
-  await writeVisits(db, visits);
+  await carryEdits(db, carries ? idsOf(routes.changed) : [], today, () => writeVisits(db, visits));
   await sql`
     update visit set imported_as = "importedAs", imported_time = "importedTime"
     from json_to_recordset(${JSON.stringify(visits)})
       as it (id uuid, "routeId" uuid, "importedAs" text[], "importedTime" text)
     where (visit.route_id, visit.id) = ("routeId", it.id)`.execute(db);
+  if (!carries) return;
+  const added = { classIds: idsOf(classes.added), routeIds: idsOf(routes.added) };
+  await carryAdditions(db, timetableId, added, today);
 }
 
 async function hasPlansAfter(db: Db, day: Day): Promise<boolean> {
@@ -157,29 +171,36 @@ export async function reviseRides(
 }
 
 /** Once the rides are written, changes the known routes and removes what is gone. */
-export async function finishRevision(
-  db: Db,
-  { timetableId, before, after }: Revision,
-  now: Date,
-): Promise<void> {
+export async function finishRevision(db: Db, revision: Revision, now: Date): Promise<void> {
+  const { timetableId, before, after } = revision;
+  const today = seoulDay(now);
+  const carries = await reachesLater(db, revision, today);
   const routes = compare(before.routes, after.routes);
+  const classes = compare(before.classes, after.classes);
   const vehicles = compare(before.vehicles, after.vehicles);
-  const changedIds = routes.changed.map(({ id }) => id);
-  const keptVisitIds = routes.changed.flatMap(({ visits }) => visits.map(({ id }) => id));
-  const steps = [
+  const changedIds = idsOf(routes.changed);
+  const keptVisitIds = routes.changed.flatMap(({ visits }) => idsOf(visits));
+  const run = (steps: RawBuilder<unknown>[]): Promise<unknown> =>
+    inOrder(...steps.map((step) => () => step.execute(db)));
+  const edits = [
     // In the order in which a send locks them, or the two could deadlock.
     sql`select from route where id = any(${[...changedIds, ...routes.goneIds]}) order by id for no key update`,
     saveRoutes(timetableId, routes.changed),
     sql`delete from visit where route_id = any(${changedIds}) and id <> all(${keptVisitIds})
       and not exists (select from ride where (route_id, visit_id) = (visit.route_id, visit.id))`,
+  ];
+  await carryEdits(db, carries ? changedIds : [], today, () => run(edits));
+  const gone = { classIds: classes.goneIds, routeIds: routes.goneIds };
+  if (carries) await carryRemovals(db, timetableId, gone, now);
+  await run([
     sql`update route set deleted_at = ${now} where id = any(${routes.goneIds})
-      and not ${isOnTrip} and not exists (select from ride where route_id = route.id and ${notEndedBy(seoulDay(now))})`,
-    sql`delete from class where id = any(${compare(before.classes, after.classes).goneIds})`,
+      and not ${isOnTrip} and not exists (select from ride where route_id = route.id and ${notEndedBy(today)})`,
+    sql`delete from class where id = any(${classes.goneIds})`,
     sql`update vehicle set imported_as = "importedAs" from ${vehicleRows(vehicles.changed)}
       where vehicle.id = it.id`,
-  ];
-  await inOrder(...steps.map((step) => () => step.execute(db)));
-  await markLastDays(db, await loadTimetables(db));
+  ]);
+  if (revision.removesTimetable) await removeTimetable(db, timetableId, now);
+  else await markLastDays(db, await loadTimetables(db));
 }
 
 /** Deletes those of the vehicles that drive no route, and of which nobody has said anything more. */

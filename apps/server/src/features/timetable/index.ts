@@ -40,7 +40,7 @@ export { notEndedBy, selectRides, setRides, withKnownDetails } from './rides.ts'
 export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
 export { pinnedPositions } from './stop-pins.ts';
 export { forgetStopsOf } from './stops.ts';
-export { copyTimetable, removeTimetable, requireRoomAhead, timetableIdOn } from './timetables.ts';
+export { copyTimetable, requireRoomAhead, timetableIdOn } from './timetables.ts';
 export { requireVehicle } from './vehicles.ts';
 
 export const timetable: Feature = (api, services) => {

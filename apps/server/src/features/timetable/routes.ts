@@ -73,7 +73,12 @@ async function editRoute(db: Db, id: string, input: RouteChange, today: Day): Pr
     throw new ApiError('differs_on_that_day');
   }
   await removeEndedRides(db, before.id, today);
-  const after = await changeRoute(db, before, change);
+  const isRetimed = (change.departureTime ?? before.departureTime) !== before.departureTime;
+  const after = await changeRoute(
+    db,
+    before,
+    isRetimed ? { ...change, departureStated: true } : change,
+  );
   await forgetMissedEdits(db, sql`route_id = ${after.id}`);
   await carryRouteEdit(db, { before, after, renamedStops: change.renamedStops }, today);
   return after;

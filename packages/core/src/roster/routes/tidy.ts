@@ -9,6 +9,7 @@ import {
   plannedTimes,
   type RouteRecord,
   type TimetableRecord,
+  type VisitRecord,
 } from './records.ts';
 import { runName } from './run-name.ts';
 
@@ -50,6 +51,17 @@ function trimmed(now: Ridden, was: Ridden | undefined): RouteRecord {
   return route;
 }
 
+/** Where nothing says otherwise, a loop lets children off before it collects others: fewest ride at once. */
+function guessOrder({ route, rides }: Ridden): VisitRecord[] {
+  if (route.visits.some((visit) => visit.orderStated || visit.plannedTime)) return route.visits;
+  const ridesAt = Map.groupBy(rides, ({ visitId }) => visitId);
+  function shareGettingOn({ id }: VisitRecord): number {
+    const own = ridesAt.get(id) ?? [];
+    return own.filter(({ direction }) => direction === 'to_academy').length / own.length;
+  }
+  return route.visits.toSorted((a, b) => shareGettingOn(a) - shareGettingOn(b));
+}
+
 interface Stage {
   timetable: TimetableRecord;
   rides: readonly Ride[];
@@ -78,6 +90,7 @@ export function tidy(before: Stage, draft: Stage, isDated: boolean): TimetableRe
       const [direction = null, other] = directionsOf({ route, rides });
       if (rides.every((ride) => ride.direction)) route.direction = other ? null : direction;
       route.name = runName(route, draft.timetable);
+      if (!old) route.visits = guessOrder({ route, rides });
     }
     if (!route.departureTime || !route.departureStated) {
       route.departureTime = guessDeparture(route, draft.timetable);

@@ -43,6 +43,10 @@ export function carryRoute(
   const changed = details.filter(({ field, value }) => !alike(value, later[field]));
   const change: RouteChange = Object.fromEntries(changed.map((it) => [it.field, it.value]));
   const { departureTime = later.departureTime } = change;
+  // Whether a departure is stated belongs to its time, and is carried only with that.
+  if (departureTime !== edit.after.departureTime) change.departureStated = later.departureStated;
+  else if (departureTime !== later.departureTime)
+    change.departureStated = edit.after.departureStated;
   const visits = carryVisits(edit, later, departureTime);
   return {
     value: { ...change, visits: visits.value },

@@ -1,6 +1,6 @@
 import type { ImportResult, importStudents } from '@pickup/core/contract/roster-files';
 import { resultOf } from '@pickup/core/roster/import-result';
-import { importTarget, type ImportTarget } from '@pickup/core/roster/import-target';
+import { carriedFromOf, importTarget, type ImportTarget } from '@pickup/core/roster/import-target';
 import { planImport, type Planned } from '@pickup/core/roster/plan-import';
 import { readAnswers, readFile } from '@pickup/core/roster/read-file';
 import { layOut } from '@pickup/core/roster/sheet/lay-out';
@@ -54,7 +54,7 @@ export async function importRoster(context: Context<typeof importStudents>): Pro
     // A timetable that is still to be made will start as a copy, so its original shows what would happen.
     let planned = await planFor(target.id ?? target.originalId);
     const answer = (importId: string | null): ImportResult => ({
-      ...resultOf(planned, layout, target, query.preview),
+      ...resultOf(planned, layout, target, { isPreview: query.preview, today }),
       sheets: sheets.map(({ name }) => name),
       importId,
     });
@@ -67,8 +67,7 @@ export async function importRoster(context: Context<typeof importStudents>): Pro
 
     if (!takesNobody) await saveChosenColumns(db, layout.main, now);
     const madeTimetable = target.isDated && timetableId !== target.id;
-    // A new vacation's rides are meant for that time alone.
-    const carriedFrom = madeTimetable && target.toDay ? null : target.firstDay;
+    const carriedFrom = carriedFromOf(target, madeTimetable);
     const where = { timetableId, madeTimetable, carriedFrom };
     return answer(await saveImport(db, planned, where, { actor: caller, at: now }));
   });

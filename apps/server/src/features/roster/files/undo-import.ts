@@ -1,6 +1,6 @@
 import { ApiError, found } from '@pickup/core/api-error';
 import type { PastImport } from '@pickup/core/contract/roster-files';
-import { firstDayInForce } from '@pickup/core/roster/import-target';
+import { carriedFromOf, firstDayInForce } from '@pickup/core/roster/import-target';
 import { byId } from '@pickup/core/roster/routes/records';
 import { undoStudent, type StudentLog } from '@pickup/core/roster/undo/student-log';
 import { undoTimetable, type TimetableChange } from '@pickup/core/roster/undo/timetable-change';
@@ -11,7 +11,6 @@ import { lockRoster } from '../../../db/roster-lock.ts';
 import {
   loadTimetableRecord,
   loadTimetables,
-  removeTimetable,
   removeUnusedVehicles,
 } from '../../timetable/index.ts';
 import type { Author } from '../link-consent.ts';
@@ -55,7 +54,9 @@ export async function undoRosterImport(db: Db, id: string, author: Author): Prom
   const [latest] = await undoableImports(db, now);
   if (latest?.id !== id) throw new ApiError('later_import');
 
-  const firstDay = firstDayInForce(await loadTimetables(db), timetableId, today);
+  const timetables = await loadTimetables(db);
+  const firstDay = firstDayInForce(timetables, timetableId, today);
+  const toDay = timetables.find((it) => it.id === timetableId)?.toDay ?? null;
   const [roster, withDropped, logs] = await Promise.all([
     loadRoster(db, { timetableId, day: firstDay ?? today }, today, () => ({})),
     loadTimetableRecord(db, timetableId, today, timetableChange.droppedRouteIds),
@@ -71,11 +72,10 @@ export async function undoRosterImport(db: Db, id: string, author: Author): Prom
   const rides = [...students.values()].flatMap((student) => student.rides);
   const after = undoTimetable(withDropped, timetableChange, rides);
 
-  const revision =
-    timetableId && !madeTimetable
-      ? { timetableId, before: roster.timetable, after, carriedFrom: firstDay }
-      : null;
-  if (timetableId && madeTimetable) await removeTimetable(db, timetableId, now);
+  const carriedFrom = carriedFromOf({ firstDay, toDay }, madeTimetable);
+  const revision = timetableId
+    ? { timetableId, before: roster.timetable, after, carriedFrom, removesTimetable: madeTimetable }
+    : null;
   await writeChanges(db, undone, revision, author);
   const addedIds = undone.flatMap(({ wasAdded, after }) => (wasAdded ? after.id : [])).sort();
   await inBatches(db, addedIds, (batch) =>
