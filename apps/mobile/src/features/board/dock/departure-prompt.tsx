@@ -1,5 +1,6 @@
 import type { Board } from '@pickup/core/contract/board';
 import { millisOf, SECOND, seoulMoment } from '@pickup/core/seoul-time';
+import { departureLabel } from '@pickup/core/timetable/times';
 import type { ReactNode } from 'react';
 import { defineText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
@@ -22,5 +23,5 @@ export function DeparturePrompt({ board }: { board: Board }): ReactNode {
   const t = useText(text);
   const now = useNow(5 * SECOND);
   if (trip || !departureTime || now < millisOf(seoulMoment(day, departureTime))) return null;
-  return <Banner icon="clock" title={t.title(departureTime)} message={t.advice} />;
+  return <Banner icon="clock" title={t.title(departureLabel(board))} message={t.advice} />;
 }
