@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { mock } from 'node:test';
 import { listRoutes } from '@pickup/core/contract/routes';
 import { listTrips } from '@pickup/core/contract/trips';
-import { addDays, SECOND, seoulDay, seoulMoment, weekdayOf } from '@pickup/core/seoul-time';
+import { addDays, seoulDay, seoulMoment, weekdayOf } from '@pickup/core/seoul-time';
 import { chromium, type Page } from '@playwright/test';
 import { actAs } from '../apps/server/dev/trial/act-as.ts';
 import { driveRun } from '../apps/server/dev/trial/drive-run.ts';
@@ -23,7 +23,7 @@ await buildPages();
 const today = seoulDay(Date.now());
 const wednesday = addDays(today, -weekdayOf(today) - 4);
 const at = (time: string) => seoulMoment(wednesday, time).getTime();
-mock.timers.enable({ apis: ['Date'], now: at('14:32') });
+mock.timers.enable({ apis: ['Date'], now: at('14:00') });
 
 await using folder = await mkdtempDisposable(join(tmpdir(), 'pickup-pictures-'));
 await using site = await openTrialSite({ DATA_DIR: folder.path, PORT: '0', TILE_URL: '' });
@@ -70,43 +70,53 @@ async function drive(who: keyof typeof STAFF, leaves: string, stopAt = '23:59') 
   await Promise.race([driveRun(phone, { now: Date.now, until }, route!.id), stopped.promise]);
 }
 
+const LOOP = '1호차 1부 하원·2부 등원';
+
+await drive('chaperone', '14:15');
+await drive('simulator', '14:15');
+mock.timers.setTime(at('15:24'));
+
 const phone = await signIn(PHONE, 'chaperone');
 const board = boardPage(phone);
-await phone.getByTestId('run-1호차 등원').waitFor();
+await phone.getByTestId(`run-${LOOP}`).waitFor();
 await take(phone, 'home');
-await phone.getByTestId('run-1호차 등원').click();
+await phone.getByTestId(`run-${LOOP}`).click();
 for (const name of ['김민준', '이서연']) await board.checkbox(name).check();
 await take(phone, 'board-boarding');
-await board.board('김민준', '이서연', '박서준');
-await phone.getByText('위치 1개 기록').waitFor();
-await phone.clock.setFixedTime(Date.now() + 24 * SECOND);
-await phone.getByText('00:24').waitFor();
-await board.tapAlighting('이서연');
-await take(phone, 'board-trip');
-await board.cancel('이서연');
-await board.allArrived(3);
-await board.button('차량에 남은 학생 없음').click();
-await phone.getByText('빈 차 확인을 기록했습니다').waitFor();
 await phone.close();
 
-await drive('simulator', '15:30');
-await drive('chaperone', '17:10');
-await drive('simulator', '18:10', '18:14');
+await drive('simulator', '15:25', '15:28');
+await drive('chaperone', '15:25', '15:28');
+mock.timers.setTime(at('15:28'));
+const onTheRoad = await signIn(PHONE, 'chaperone');
+await onTheRoad.getByTestId(`run-${LOOP}`).click();
+await boardPage(onTheRoad).tapAlighting('박서준');
+await take(onTheRoad, 'board-trip');
+await boardPage(onTheRoad).cancel('박서준');
+await onTheRoad.close();
+
 const desk = await signIn(DESKTOP, 'director');
 await desk.locator('.leaflet-marker-icon').first().waitFor();
 await take(desk, 'today');
+await desk.goto(`${trial.url}/admin/week`);
+await desk.getByText('15:25').first().waitFor();
+await take(desk, 'week');
 const director = actAs(trial.services, STAFF.director);
 const trips = await director(listTrips, { query: { date: addDays(wednesday, -1) } });
-const trip = trips.find(({ routeName }) => routeName === '1호차 1부 하원·2부 등원');
-await desk.goto(`${trial.url}/admin/trips/${trip!.id}`);
+await desk.goto(`${trial.url}/admin/trips/${trips.find((it) => it.routeName === LOOP)!.id}`);
 await desk.locator('.leaflet-marker-icon').first().waitFor();
 await take(desk, 'trip');
 
-const guardian = await open(PHONE, trial.viewerUrl);
-const link = guardian.getByText('송채원 학생이 18:10').getByRole('link').first();
-await link.waitFor();
-await guardian.addStyleTag({ content: '.guide { display: none }' });
-await take(guardian, 'messages');
-await guardian.goto((await link.getAttribute('href'))!);
-await guardian.locator('.leaflet-marker-icon').first().waitFor();
-await take(guardian, 'guardian');
+const messages = await open(PHONE, trial.viewerUrl);
+await messages.getByRole('article').first().waitFor();
+await messages.addStyleTag({ content: '.guide { display: none }' });
+await take(messages, 'messages');
+
+const family = await open(PHONE, `${trial.url}/family`);
+await family.getByLabel('휴대폰 번호').fill('010-0000-3002');
+await family.keyboard.press('Enter');
+const [code] = /\d{6}/.exec(await messages.getByText('인증번호는').innerText())!;
+await family.getByLabel('인증번호').fill(code);
+await family.keyboard.press('Enter');
+await family.locator('.leaflet-marker-icon').first().waitFor();
+await take(family, 'guardian');
