@@ -1,5 +1,4 @@
 import type { Board } from '@pickup/core/contract/board';
-import { isAboard } from '@pickup/core/runs/standing';
 import { copies } from '@/offline';
 import { boardsOn } from '@/offline/copies';
 import { currentUser } from '@/session';

@@ -5,7 +5,6 @@ import { listRoutes } from '@pickup/core/contract/routes';
 import { addDays, seoulDay, seoulMoment, type Day } from '@pickup/core/seoul-time';
 import type { Site } from '../../src/cli/site.ts';
 import { createAcademy } from '../../src/features/accounts/index.ts';
-import type { Call } from '../../src/http/client.ts';
 import type { Pace } from '../../src/replay/drive.ts';
 import { hire, inventAccount } from '../../src/replay/invented-staff.ts';
 import { startServer } from '../../src/server.ts';

@@ -2,7 +2,6 @@ import { ApiError, found } from '@pickup/core/api-error';
 import type { ListedGuardian } from '@pickup/core/contract/guardians';
 import { toInvite } from '@pickup/core/families/passes';
 import { seoulDay } from '@pickup/core/seoul-time';
-import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { lockRoster } from '../../db/roster-lock.ts';
 import type { Services } from '../../services.ts';

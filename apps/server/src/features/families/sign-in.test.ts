@@ -53,7 +53,7 @@ const enter = (
 const refusalOf = (call: Promise<unknown>) =>
   call.then(
     () => 'none',
-    (error: { code: string }) => error.code,
+    (error: unknown) => (error as { code: string }).code,
   );
 
 const namesSeenBy = async ({ call }: { call: Call }) =>

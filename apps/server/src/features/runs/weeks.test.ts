@@ -122,8 +122,9 @@ async function beginWeek() {
     clock.advance(2 * MINUTE);
     if ('children' in step) return send(step);
     if ('rode' in step) {
-      if (step.kind === 'pause') return clock.advance(40 * MINUTE);
-      return beginNextDay(step.kind === 'next day' ? '15:00' : '23:53', step.rode);
+      if (step.kind === 'pause') clock.advance(40 * MINUTE);
+      else await beginNextDay(step.kind === 'next day' ? '15:00' : '23:53', step.rode);
+      return;
     }
     if (step.kind === 'correction') return correct(step.loop, step.child);
     const [day, studentId, routeId] = [

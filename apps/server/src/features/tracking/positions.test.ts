@@ -53,7 +53,9 @@ test('positions reach their own academy through another server, sealed, and stra
   await channel.connect();
   onTestFinished(() => channel.end());
   let notified = '';
-  await channel.on('notification', ({ payload }) => (notified += payload)).query('listen changes');
+  await channel
+    .on('notification', ({ payload = '' }) => (notified += payload))
+    .query('listen changes');
 
   await van.upload(0);
   await van.report(10);
