@@ -82,3 +82,18 @@ test('a chaperone sees what failed, and the director finds it and sends it again
   await page.getByRole('button', { name: '엑셀 파일 받기' }).click();
   expect(await (await download).failure()).toBeNull();
 });
+
+test('a number that fails all day takes one row on Today', async ({ page, academy, signIn }) => {
+  const van = await academy.addVan([
+    { name: '최서준', guardians: [{ phone: '+821000009124' }] },
+    { name: '한시우', guardians: [{ phone: '+821000009125' }] },
+  ]);
+  await van.tap('boarding', van.students);
+  await van.tap('alighting', [van.students[1]]);
+
+  await signIn(page, academy.admin, '/admin/today');
+  await expect(page.getByText('전달되지 않은 알림 3건')).toBeVisible();
+  await expect(page.getByTestId('notice')).toHaveText([/한시우 · 하차/, /최서준 · 승차/]);
+  await page.getByRole('button', { name: '모두 보기' }).click();
+  await expect(page.getByTestId('notice').filter({ visible: true })).toHaveCount(3);
+});

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { mock } from 'node:test';
 import { listRoutes } from '@pickup/core/contract/routes';
+import { listStudents, updateStudent } from '@pickup/core/contract/students';
 import { listTrips } from '@pickup/core/contract/trips';
 import { addDays, seoulDay, seoulMoment, weekdayOf } from '@pickup/core/seoul-time';
 import { chromium, type Page } from '@playwright/test';
@@ -72,6 +73,14 @@ async function drive(who: keyof typeof STAFF, leaves: string, stopAt = '23:59') 
 
 const LOOP = '1호차 1부 하원·2부 등원';
 
+const director = actAs(trial.services, STAFF.director);
+
+// The trial leaves weekdays unstated, so that it can be tried on any day.
+for (const student of await director(listStudents)) {
+  const rides = student.rides.map((ride) => ({ ...ride, weekdays: [1, 2, 3, 4, 5] }));
+  await director(updateStudent, { params: student, body: { ...student, rides } });
+}
+
 await drive('chaperone', '14:15');
 await drive('simulator', '14:15');
 mock.timers.setTime(at('15:24'));
@@ -101,7 +110,6 @@ await take(desk, 'today');
 await desk.goto(`${trial.url}/admin/week`);
 await desk.getByText('15:25').first().waitFor();
 await take(desk, 'week');
-const director = actAs(trial.services, STAFF.director);
 const trips = await director(listTrips, { query: { date: addDays(wednesday, -1) } });
 await desk.goto(`${trial.url}/admin/trips/${trips.find((it) => it.routeName === LOOP)!.id}`);
 await desk.locator('.leaflet-marker-icon').first().waitFor();

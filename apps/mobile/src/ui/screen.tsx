@@ -12,6 +12,9 @@ export const HeaderEnd = createContext<ReactNode>(null);
 
 const MAX_WIDTHS = { form: 480, page: 760, full: 1400 };
 
+/** A longer title, such as a route's name, is set smaller on a phone to keep to one line. */
+const SHORT_TITLE = 12;
+
 interface ScreenProps {
   title: string;
   /** Shows Back, which leads here when the screen was opened directly. */
@@ -43,6 +46,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const t = useText(commonText);
   const colors = useColors();
   const gutter = useGutter();
+  const hasRoom = useIsWide() || title.length <= SHORT_TITLE;
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.ground }]}>
@@ -55,7 +59,12 @@ export function Screen(props: ScreenProps): ReactNode {
             onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
           />
         )}
-        <Text variant="title" role="heading" aria-level={1} style={styles.title}>
+        <Text
+          variant={hasRoom ? 'title' : 'name'}
+          role="heading"
+          aria-level={1}
+          style={styles.title}
+        >
           {title}
         </Text>
         <Inline style={styles.actions}>

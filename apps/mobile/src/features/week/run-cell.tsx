@@ -11,6 +11,8 @@ import { Text } from '@/ui/text';
 import { RADIUS, TARGET, useColors, useIsWide } from '@/ui/theme';
 import { weekText } from './text';
 
+const NO_BREAK = '\u00a0';
+
 interface RunCellProps {
   run: WeekRun;
   seats: number | null;
@@ -24,8 +26,8 @@ export function RunCell({ run, seats, warnings, onPress }: RunCellProps): ReactN
   const wide = useIsWide();
   const warned = warnings.length > 0;
   const ways = [
-    run.fromAcademy > 0 && `${t.home} ${run.fromAcademy}`,
-    run.toAcademy > 0 && `${t.in} ${run.toAcademy}`,
+    run.fromAcademy > 0 && `${t.home}${NO_BREAK}${run.fromAcademy}`,
+    run.toAcademy > 0 && `${t.in}${NO_BREAK}${run.toAcademy}`,
   ].filter(Boolean);
   const warningWords = warnings.map((kind) => t.warning[kind]).join('\n');
   const guessed = run.guesses.map((guess) => t.guess[guess]).join(', ');
@@ -43,7 +45,7 @@ export function RunCell({ run, seats, warnings, onPress }: RunCellProps): ReactN
         pressed && onPress && styles.pressed,
       ]}
     >
-      <Inline gap={0} style={wide ? styles.figures : styles.stacked}>
+      <Inline gap={wide ? 4 : 0} style={wide ? styles.figures : styles.stacked}>
         {run.departureTime !== null && (
           <Text variant="small">
             {formatDeparture(run.departureTime, !run.guesses.includes('departure'))}
