@@ -70,7 +70,7 @@ test('a guardian follows the link through the ride, and no further', async ({
     await expect(headline).toHaveText('푸른아파트 정문 도착 예정 15:13 약 10분 뒤');
     await expect(marker).toBeVisible();
     await expect(page.getByText(/\d+초 전 위치/)).toBeVisible();
-    await expect(page.getByRole('link')).toHaveAttribute('href', 'tel:020001234');
+    await expect(page.getByRole('link', { name: '전화' })).toHaveAttribute('href', 'tel:020001234');
     await expectAccessible(page);
 
     const own = responses.filter((response) => response.url().startsWith(server.url));

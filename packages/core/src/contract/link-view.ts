@@ -40,7 +40,7 @@ export interface RideDay {
   /** `absent` is a guardian's word, which a guardian can undo; `excused` is the academy's. */
   state: 'riding' | 'absent' | 'excused';
   /** The crew may not see a change any more. */
-  late: boolean;
+  mustCall: boolean;
 }
 
 /** Everything that a guardian's link ever reveals. */

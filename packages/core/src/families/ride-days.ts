@@ -82,5 +82,5 @@ export const rideDays = (days: readonly FamilyDay[]): RideDay[] =>
     .map(({ day, rides }) => ({
       day,
       state: stateOf(rides),
-      late: rides.some((ride) => liesAhead(ride) && ride.late),
+      mustCall: rides.some((ride) => liesAhead(ride) && ride.late),
     }));

@@ -23,7 +23,7 @@ export function absenceSection(
     saying.run(async () => {
       await change({ days: days.map(({ day }) => day), absent });
       for (const { day } of days) ticked.delete(day);
-      if (days.some(({ late }) => late)) return t.absence.late;
+      if (days.some(({ mustCall }) => mustCall)) return t.absence.late;
       return absent ? t.absence.reported : t.absence.undone;
     });
 

@@ -45,7 +45,7 @@ export const ko = {
     map: '차량 위치',
     ownStop: '우리 정류장',
     expectedAt: (place: string): string => `${place} 도착 예정`,
-    plannedAt: (place: string): string => `${place} 시간표 시각`,
+    plannedAt: (place: string): string => `${place} 도착 (시간표 기준)`,
     inMinutes: (minutes: number): string => `약 ${minutes}분 뒤`,
     soon: '곧 도착',
     stopsAway: (stops: number): string => (stops === 1 ? '다음 정류장입니다' : `${stops}정거장 전`),
