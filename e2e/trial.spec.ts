@@ -47,6 +47,8 @@ test('a newcomer sees the whole loop, and it is all there after a restart', asyn
   await board.cancel('김민준');
   await board.tapAlighting('이서연');
   await board.tapAlighting('김민준');
+  await board.foot('운행 마감').click();
+  await board.sheet.getByRole('button', { name: '운행 마감' }).click();
   await expect(board.trip).toContainText('운행 종료');
   await board.checkEmptyVan();
 
