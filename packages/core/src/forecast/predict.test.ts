@@ -127,6 +127,13 @@ test('a trip that begins at a later stop is not taken for a quick one', () => {
   expect(ask(daily(LINE), today, 90, 'c').error).toBeLessThan(20);
 });
 
+test('the way to the first stop is learned from the first trip that was recorded from the academy', () => {
+  const fromFirstStop = Array.from({ length: 5 }, () => LINE.slice(1));
+  const today = simulateTrip(LINE, START);
+  expect(ask(history(fromFirstStop), today, 90, 'a').state).toBe('learning');
+  expect(ask(history([...fromFirstStop, LINE]), today, 90, 'a').error).toBeLessThan(30);
+});
+
 test('a van that is filling up is expected to leave at its usual time', () => {
   const waitingFor = (seconds: number) => LINE.with(0, at('academy', 0, 0, seconds));
   const boardedLate = simulateTrip(waitingFor(300), START + 5 * MINUTE);

@@ -130,7 +130,11 @@ export function predictArrivals(
   const precedents = fresh ? findPrecedents(route, today) : [];
 
   function estimate(stop: string): ArrivalEstimate {
-    const known = route.trips.filter(({ visits }) => visits.get(stop)?.tapped);
+    // A trip that began at this stop shows nothing of the way there.
+    const known = route.trips.filter(({ visits, departure }) => {
+      const visit = visits.get(stop);
+      return visit?.tapped && visit.t > departure;
+    });
     const place = route.stops.get(stop)?.place;
     if (!place) return { state: 'learning' };
     if (!fresh) return { state: 'stale' };
@@ -138,7 +142,9 @@ export function predictArrivals(
       const visit = from.trip.visits.get(stop);
       return visit ? { value: timeToGo(route, today, from, visit.t), weight: from.weight } : [];
     });
-    if (samples.length < clamp(known.length, 1, FEWEST_TRIPS)) return { state: 'off_course' };
+    if (samples.length < clamp(known.length, 1, FEWEST_TRIPS)) {
+      return { state: known.length > 0 ? 'off_course' : 'learning' };
+    }
     const seconds = meanBetween(samples, ...QUANTILES);
     if (seconds < -LEEWAY) {
       // A van that never came near may only be taking its stops in another order.
