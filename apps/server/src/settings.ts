@@ -13,6 +13,11 @@ const wholeNumber = (min: number, max: number): z.ZodCoercedNumber => {
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 };
 
+const Won = z.coerce
+  .number('must be a number')
+  .min(0, 'must be 0 or more')
+  .max(10_000, 'must be 10000 or less');
+
 const Path = z.string().transform((path) => resolve(path));
 
 const Origin = z
@@ -59,6 +64,9 @@ const Settings = z.object({
   SECRETS_FILE: Path.optional(),
   DATABASE_URL: DatabaseUrl.optional(),
   DISPATCHER: z.string().optional(),
+  PRICE_KAKAO_WON: Won.optional(),
+  PRICE_SMS_WON: Won.optional(),
+  PRICE_LMS_WON: Won.optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   TILE_URL: TileTemplate.default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),

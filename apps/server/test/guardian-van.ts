@@ -71,7 +71,7 @@ export async function addGuardianVan(
     return notices;
   }
 
-  /** The fewest trips that give a time. Resolves to the last one's notices. */
+  /** Resolves to the last trip's notices. */
   const driveThreeDays = () => driveADay().then(driveADay).then(driveADay);
 
   const child = van.students[1]!;

@@ -11,11 +11,11 @@ const ID_BYTES = 16;
 const SIGNATURE_BYTES = 16;
 
 /**
- * Whether the row `message` may carry a link, and so whether that link opens: it is a boarding
- * notice, and since it was queued neither the boarding, the consent, the guardian's number nor the
- * student has been withdrawn. Consent given again revives no earlier link.
+ * Whether the row `message` may carry a link, and so whether that link opens: it tells of a
+ * boarding or an approach, and since it was queued neither the boarding, the consent, the guardian's
+ * number nor the student has been withdrawn. Consent given again revives no earlier link.
  */
-export const carriesLink = sql<boolean>`(message.type = 'boarding' and exists (
+export const carriesLink = sql<boolean>`(message.type in ('boarding', 'approach') and exists (
   select from guardian join student on student.id = guardian.student_id
   where guardian.id = message.guardian_id and guardian.phone = message.recipient
     and guardian.link_consent_at <= message.created_at
@@ -50,11 +50,13 @@ export function codeFor({ keyring }: Pick<Services, 'keyring'>, messageId: strin
 /** A message's link or code. It is derived as the message leaves, so it is stored nowhere. */
 export function secretOf(
   services: Pick<Services, 'keyring' | 'publicUrl'>,
-  message: { id: string; type: MessageType; carriesLink: boolean },
+  message: { id: string; type: MessageType; eventId: string | null; carriesLink: boolean },
 ): string | undefined {
   if (message.type === 'family_code') return codeFor(services, message.id);
   if (message.type === 'family_invitation') return linkFor(services, message.id, FAMILY_PATH);
-  return message.carriesLink ? linkFor(services, message.id) : undefined;
+  if (!message.carriesLink) return undefined;
+  // Before boarding there is no ride to show. The family's page asks who is looking.
+  return message.eventId ? linkFor(services, message.id) : services.publicUrl() + FAMILY_PATH;
 }
 
 /** The id of the message that a token was made for, or null if this server did not make it. */

@@ -22,6 +22,7 @@ import crewLog from './migrations/019-crew-log.ts';
 import plannedAlerts from './migrations/020-planned-alerts.ts';
 import incidents from './migrations/021-incidents.ts';
 import families from './migrations/022-families.ts';
+import announcements from './migrations/023-announcements.ts';
 import positions from './migrations/024-positions.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
@@ -57,6 +58,7 @@ const MIGRATIONS = {
   '020-planned-alerts': script(plannedAlerts),
   '021-incidents': script(incidents),
   '022-families': script(families),
+  '023-announcements': script(announcements),
   '024-positions': script(positions),
 };
 

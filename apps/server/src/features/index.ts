@@ -1,6 +1,7 @@
 import type { Feature } from '../http/feature.ts';
 import type { Worker } from '../workers.ts';
 import { accounts } from './accounts/index.ts';
+import { announcements } from './announcements/index.ts';
 import { crewLog } from './crew-log/index.ts';
 import { families, startApproaches } from './families/index.ts';
 import { live } from './live/index.ts';
@@ -21,6 +22,7 @@ export const FEATURES: Feature[] = [
   runs,
   tracking,
   messages,
+  announcements,
   watchdog,
   crewLog,
   families,

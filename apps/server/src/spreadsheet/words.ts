@@ -15,6 +15,7 @@ export const TYPES: Record<MessageType | EventType, Words> = {
   staff_alert: { ko: '직원 경보', en: 'Staff alert' },
   approach: { ko: '도착 예정', en: 'Van approaching' },
   absence: { ko: '결석 확인', en: 'Absence' },
+  announcement: { ko: '운행 안내', en: 'Announcement' },
   absence_undone: { ko: '결석 취소', en: 'Absence undone' },
   request_accepted: { ko: '요청 수락', en: 'Request accepted' },
   request_refused: { ko: '요청 거절', en: 'Request refused' },

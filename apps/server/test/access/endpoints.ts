@@ -17,6 +17,11 @@ export function endpointsAimedAt(it: Things) {
   const at = (id: string, body?: object): Aim => ({ params: { id }, body });
   const student = { name: '학생', guardians: [{ name: '보호자', phone: '010-0000-1234' }] };
   const lesson = { name: '1부', startTime: '14:00', endTime: '15:00' };
+  const delayOf = (routeId: string, minutes: number) => ({
+    day: it.day,
+    routeIds: [routeId],
+    change: { kind: 'delay', minutes },
+  });
   const record = { query: { quarter: '2027-Q1', vehicleId: it.vehicle } };
   const api = (endpoints: Record<string, Aim | null>) =>
     Object.fromEntries(
@@ -98,6 +103,9 @@ export function endpointsAimedAt(it: Things) {
       'POST /log-batches/:id/abandonment': null,
       'POST /monitoring': null,
       'GET /plan': null,
+      'GET /announcements': null,
+      'POST /announcements/preview': { body: delayOf(it.route, 5) },
+      'POST /announcements': { body: { ...delayOf(it.route, 10), localId: it.route } },
       'GET /push/key': null,
       'PUT /me/push-address': null,
       'GET /runs': null,
@@ -132,6 +140,8 @@ export function endpointsAimedAt(it: Things) {
     }),
     admin: api({
       'PATCH /academy': null,
+      'GET /announcements/timetable': null,
+      'POST /announcements/timetable': null,
       'GET /academy/alert-times': null,
       'PUT /academy/alert-times': null,
       'POST /academy/closure-days': null,

@@ -17,7 +17,11 @@ export const FamilyRide = z.object({
   stopName: z.string(),
   /** At the child's stop; null where it is unknown, or only a guess. */
   plannedTime: TimeOfDay.nullable(),
-  standing: Standing,
+  standing: z.enum([...Standing.options, 'cancelled']),
+  /** As staff announced it. `plannedTime` includes it. */
+  delayMinutes: z.int(),
+  /** It is made by another van than usual. */
+  otherVan: z.boolean(),
   /** A guardian has said that the child does not ride. */
   reported: z.boolean(),
   /** The academy has said so, which no guardian can undo. */

@@ -13,6 +13,7 @@ export const MessageType = z.enum([
   'request_refused',
   'family_code',
   'family_invitation',
+  'announcement',
 ]);
 export type MessageType = z.infer<typeof MessageType>;
 

@@ -22,7 +22,7 @@ export const LoggedNotice = Notice.extend({
   /** Empty for a message to staff. */
   guardianName: z.string(),
   routeName: z.string(),
-  /** As it was sent, but for the guardian's link. */
+  /** As it was sent, but for the guardian's link and any sibling's name. */
   text: z.string(),
 });
 export type LoggedNotice = z.infer<typeof LoggedNotice>;
@@ -72,6 +72,7 @@ export const NoticeCounts = z.object({
       kakao: z.int(),
       sms: z.int(),
       lms: z.int().describe('Texts too long for one SMS'),
+      won: z.int().nullable().describe('At the operator’s present prices; null if one is not set'),
     }),
   ),
   attemptsToday: z.int(),

@@ -13,8 +13,12 @@ export const RunPlan = z.object({
   day: Day,
   /** The academy is closed that day. */
   closed: z.boolean(),
-  /** It is to be driven: the academy is open, its timetable is in force, and it is not paused. */
+  /** The academy is open, its timetable is in force, and it is neither paused nor cancelled. */
   scheduled: z.boolean(),
+  /** It would be driven, had staff not called it off. */
+  cancelled: z.boolean(),
+  /** As staff announced it. The times here include it. */
+  delayMinutes: z.int(),
   vehicleId: Id.nullable(),
   departureTime: TimeOfDay.nullable(),
   /** With that day's times. */

@@ -71,7 +71,13 @@ export const MissedEdit = z.object({
 export type MissedEdit = z.infer<typeof MissedEdit>;
 
 /** How one day differs for a route. */
-export const RunException = z.object({ routeId: Id, day: Day, vehicleId: Id.nullable() });
+export const RunException = z.object({
+  routeId: Id,
+  day: Day,
+  vehicleId: Id.nullable(),
+  delayMinutes: z.int(),
+  cancelled: z.boolean(),
+});
 export type RunException = z.infer<typeof RunException>;
 
 export const listTimetables = endpoint({

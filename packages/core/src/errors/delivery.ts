@@ -21,4 +21,19 @@ export const deliveryErrors = {
     en: 'This student or guardian has been removed, so nothing can be sent.',
     ko: '삭제된 학생이나 보호자에게는 보낼 수 없습니다.',
   },
+  nothing_to_announce: {
+    status: 409,
+    en: 'Families have already been told this, or the run is over or not driven that day.',
+    ko: '이미 알린 내용이거나, 운행이 끝났거나 없는 노선입니다.',
+  },
+  run_on_the_road: {
+    status: 409,
+    en: 'This run is on the road in another van. Change the van on its board first.',
+    ko: '다른 차량으로 운행 중입니다. 먼저 운행 화면에서 차량을 바꿔 주세요.',
+  },
+  only_todays_runs: {
+    status: 409,
+    en: 'Only an administrator can tell families about another day.',
+    ko: '다른 날의 운행은 관리자만 알릴 수 있습니다.',
+  },
 } satisfies ErrorCatalogue;

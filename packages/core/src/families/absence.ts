@@ -1,5 +1,5 @@
 import type { FamilyDay, FamilyRide } from '../contract/family.ts';
-import type { MessageVariables } from '../messages/compose.ts';
+import { DIRECTION_NAMES, type MessageVariables } from '../messages/compose.ts';
 import type { Day } from '../seoul-time.ts';
 import { koreanDay } from './korean-day.ts';
 import { liesAhead } from './ride-days.ts';
@@ -52,13 +52,11 @@ export function judgeAbsence(
   };
 }
 
-const WAYS = { to_academy: '등원', from_academy: '하원' };
-
 function namesOf({ day, rides, whole }: PartOfDay): string[] {
   if (whole) return [koreanDay(day)];
   return rides.map(
     ({ direction, plannedTime }) =>
-      `${koreanDay(day)} ${direction ? WAYS[direction] : (plannedTime ?? '일부')}`,
+      `${koreanDay(day)} ${direction ? DIRECTION_NAMES[direction] : (plannedTime ?? '일부')}`,
   );
 }
 

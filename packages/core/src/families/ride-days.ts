@@ -1,4 +1,4 @@
-import type { Board, Rider, Standing } from '../contract/board.ts';
+import type { Board, Rider } from '../contract/board.ts';
 import type { FamilyDay, FamilyRide } from '../contract/family.ts';
 import type { RideDay } from '../contract/link-view.ts';
 import type { RunPlan } from '../contract/plan.ts';
@@ -23,7 +23,7 @@ const isAboutToLeave = ({ day, departureTime }: RunPlan, now: Moment): boolean =
 function rideOf(
   run: RunPlan,
   expectation: Expectation,
-  standing: Standing,
+  standing: FamilyRide['standing'],
   late: boolean,
 ): FamilyRide {
   const absences = expectation.exceptions.filter(({ kind }) => kind === 'absence');
@@ -33,10 +33,19 @@ function rideOf(
     stopName: expectation.stopName,
     plannedTime: statedTime(run, expectation),
     standing,
+    delayMinutes: run.delayMinutes,
+    otherVan: run.vehicleId !== run.route.vehicleId,
     reported: absences.some(({ source }) => source === 'guardian'),
     excused: absences.some(({ source }) => source === 'staff'),
     late,
   };
+}
+
+/** The ride that a child would have had, if their run is cancelled. */
+function cancelledRide(run: RunPlan, child: Schedule): FamilyRide | null {
+  const expectation = expectationOf(child, { ...run, scheduled: true });
+  const wasExpected = run.cancelled && expectation.attendance === 'expected';
+  return wasExpected ? rideOf(run, expectation, 'cancelled', false) : null;
 }
 
 export const inOrderOfDeparture = <Run extends RunPlan>(runs: readonly Run[]): Run[] =>
@@ -45,7 +54,8 @@ export const inOrderOfDeparture = <Run extends RunPlan>(runs: readonly Run[]): R
 /** A child's ride on one of today's runs; null if that run has nothing to do with them. */
 export function rideOnBoard(board: Board, rider: Rider, now: Moment): FamilyRide | null {
   const standing = standingOf(rider, board, now);
-  if (!standing || standing === 'moved') return null;
+  if (!standing) return cancelledRide(board, rider);
+  if (standing === 'moved') return null;
   return rideOf(board, rider, standing, board.trip !== null || isAboutToLeave(board, now));
 }
 
@@ -59,7 +69,8 @@ export function plannedDay(
   const rides = runs.flatMap((run) => {
     const expectation = expectationOf(child, run);
     const { attendance } = expectation;
-    if (attendance !== 'expected' && attendance !== 'absent') return [];
+    if (attendance !== 'expected' && attendance !== 'absent')
+      return cancelledRide(run, child) ?? [];
     return rideOf(run, expectation, attendance === 'absent' ? 'absent' : 'waiting', false);
   });
   return { day: calendar.day, closed: calendar.closed, rides };
@@ -78,7 +89,7 @@ function stateOf(rides: readonly FamilyRide[]): RideDay['state'] {
 /** The days that have rides, each in one word, as the ride link shows them. */
 export const rideDays = (days: readonly FamilyDay[]): RideDay[] =>
   days
-    .filter(({ rides }) => rides.length > 0)
+    .filter(({ rides }) => rides.some(({ standing }) => standing !== 'cancelled'))
     .map(({ day, rides }) => ({
       day,
       state: stateOf(rides),

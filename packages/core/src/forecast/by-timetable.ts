@@ -28,7 +28,9 @@ function delayOf(run: Board, course: Course, now: Moment): number | null {
     const time = run.visits.find(({ id, orderStated }) => id === stop && orderStated)?.plannedTime;
     return time ? millisOf(at) - momentOfRun(run, time) : [];
   });
-  return delays.at(-1) ?? delayAtDeparture(run, course, now);
+  const delay = delays.at(-1) ?? delayAtDeparture(run, course, now);
+  // The stated times include an announced delay, which may have begun since the last tap.
+  return delay !== null && run.delayMinutes > 0 ? Math.max(0, delay) : delay;
 }
 
 /**

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { AlertKind } from '../contract/alerts.ts';
 import { MessageType } from '../contract/notice.ts';
 import { composeMessage } from './compose.ts';
+import { TOPIC_OF, type News } from './news.ts';
 import { TEMPLATES, variablesIn, type TemplateCode } from './templates.ts';
 
 const occurredAt = '2027-03-08T06:02:59Z';
@@ -21,7 +22,7 @@ test.for([
 });
 
 test('every template is used, with none of its variables empty, and a secret only where it belongs', () => {
-  const details = { stop: '정문', route: '1호차', days: '3월 8일(월)' };
+  const details = { stop: '정문', route: '1호차', days: '3월 8일(월)', week: '등원 정문' };
   const corrects = { type: 'arrival', time: '14:40' } as const;
   const wordings = [...MessageType.options, 'no_show' as const].flatMap((type) =>
     AlertKind.options.flatMap((kind) =>
@@ -38,6 +39,10 @@ test('every template is used, with none of its variables empty, and a secret onl
   for (const wording of ['van_unreachable', 'no_calls', 'drill'] as const) {
     const variables = { ...names, ...details, wording };
     wordings.push(composeMessage({ type: 'staff_alert', occurredAt, variables }));
+  }
+  for (const news of Object.keys(TOPIC_OF) as News[]) {
+    const variables = { ...names, ...details, news, rides: '등원', van: '2호차' };
+    wordings.push(composeMessage({ type: 'announcement', occurredAt, variables }));
   }
   const used = new Set(wordings.map(({ template_code }) => template_code));
   expect(used).toEqual(new Set(Object.keys(TEMPLATES)));

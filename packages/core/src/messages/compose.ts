@@ -1,8 +1,10 @@
 import type { NoticeType } from '../runs/taps.ts';
 import type { AlertKind } from '../contract/alerts.ts';
 import type { MessageType } from '../contract/notice.ts';
+import type { Direction } from '../contract/roster-entities.ts';
 import type { OutgoingMessage } from '../dispatcher.ts';
 import { MINUTE, seoulTime, type Moment } from '../seoul-time.ts';
+import type { News } from './news.ts';
 import { fillTemplate, TEMPLATES, type TemplateCode } from './templates.ts';
 
 /** What a message's text is made from, as it stood when the message was queued. */
@@ -14,6 +16,8 @@ export interface MessageVariables {
   stop?: string;
   /** For a notice whose tap had to wait for a signal. */
   late?: boolean;
+  /** For a boarding, if the ride has one. */
+  direction?: Direction;
   /** For a correction: the notice that it takes back. */
   corrects?: { type: NoticeType; time: string };
   /** For a staff alert. */
@@ -23,7 +27,7 @@ export interface MessageVariables {
   wording?: keyof typeof WORDING_TEMPLATES;
   /** Its recipient's name, for the incident's record. */
   to?: string;
-  /** For an approach. */
+  /** For an approach or a delay. */
   minutes?: string;
   /** For an absence or its undoing: when, such as `3월 8일(월)`, and on whose word. */
   days?: string;
@@ -32,6 +36,13 @@ export interface MessageVariables {
   span?: string;
   /** For the answer to a request: what was asked for. */
   wish?: string;
+  /** For an announcement: what it says, of which of the child's rides on `days`. */
+  news?: News;
+  rides?: string;
+  /** For a change of van: its name and plate. */
+  van?: string;
+  /** For a timetable: the child's stops and times, a line each. */
+  week?: string;
 }
 
 export interface MessageFacts {
@@ -41,6 +52,11 @@ export interface MessageFacts {
 }
 
 export type Wording = Pick<OutgoingMessage, 'template_code' | 'text' | 'variables'>;
+
+export const DIRECTION_NAMES: Record<Direction, string> = {
+  to_academy: '등원',
+  from_academy: '하원',
+};
 
 const NOTICE_NAMES: Record<NoticeType, string> = {
   boarding: '승차',
@@ -93,7 +109,11 @@ export function composeMessage(facts: MessageFacts, secret?: string): Wording {
   return { template_code: code, text: fillTemplate(TEMPLATES[code].plain, variables), variables };
 }
 
-const boardingPlace = (stop: string): string => (stop ? `${stop}에서` : '차량에');
+function boardingPlace(stop: string, direction?: Direction): string {
+  if (!direction) return stop ? `${stop}에서` : '차량에';
+  const van = `${DIRECTION_NAMES[direction]} 차량에`;
+  return stop ? `${stop}에서 ${van}` : van;
+}
 
 function templateFor(
   { type, variables }: MessageFacts,
@@ -103,7 +123,7 @@ function templateFor(
   const { minutes = '5', days = '', guardian = '' } = variables;
   switch (type) {
     case 'boarding': {
-      const place = boardingPlace(stop);
+      const place = boardingPlace(stop, variables.direction);
       return secret ? ['boarding_link', { place, link: secret }] : [type, { place }];
     }
     case 'no_show':
@@ -120,7 +140,13 @@ function templateFor(
       return [wording ? WORDING_TEMPLATES[wording] : ALERT_TEMPLATES[kind], { route }];
     }
     case 'approach':
-      return [type, { minutes, stop }];
+      return secret
+        ? ['approach_link', { minutes, stop, link: secret }]
+        : [type, { minutes, stop }];
+    case 'announcement': {
+      const { news = 'timetable', rides = '', van = '', week = '' } = variables;
+      return [news, { days, rides, minutes, van, week }];
+    }
     case 'absence':
     case 'absence_undone':
       return [type, { days: variables.span ?? days, guardian: guardian || '보호자' }];

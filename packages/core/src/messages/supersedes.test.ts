@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import type { MessageType } from '../contract/notice.ts';
+import type { News } from './news.ts';
 import { supersedes } from './supersedes.ts';
 
 const MONDAY = '3월 8일(월)';
@@ -10,7 +11,21 @@ const message = (type: MessageType, days?: string) => ({
   variables: { academy: '한빛영어', student: '김민준', days },
 });
 
+const announced = (news: News, days = MONDAY, rides = '등원') => {
+  const { variables, ...facts } = message('announcement', days);
+  return { ...facts, variables: { ...variables, news, rides } };
+};
+
 test.for([
+  [announced('delay_undone'), announced('delay'), true],
+  [announced('cancellation'), announced('van_change'), true],
+  [announced('cancellation_undone'), announced('cancellation', MONDAY, '등원·하원'), true],
+  [announced('cancellation_undone'), announced('cancellation', MONDAY, '하원'), false],
+  [announced('cancellation_undone'), announced('cancellation', TUESDAY), false],
+  [announced('van_change'), announced('delay'), false],
+  [announced('timetable', TUESDAY), announced('timetable'), true],
+  [message('alighting'), announced('cancellation'), false],
+  [announced('delay'), message('boarding'), false],
   [message('alighting'), message('boarding'), true],
   [message('alighting'), message('correction'), true],
   [message('alighting'), message('approach'), true],

@@ -3,7 +3,8 @@ import type { MessageType } from '../contract/notice.ts';
 import { koreanDay } from '../families/korean-day.ts';
 import { isPass } from '../families/passes.ts';
 import { seoulDay } from '../seoul-time.ts';
-import type { MessageFacts } from './compose.ts';
+import type { MessageFacts, MessageVariables } from './compose.ts';
+import { RIDE_SEPARATOR, TOPIC_OF } from './news.ts';
 
 const isNotice = (type: MessageType): boolean => NOTICE_TYPES.some((it) => it === type);
 const isAboutDays = (type: MessageType): boolean => type === 'absence' || type === 'absence_undone';
@@ -13,9 +14,20 @@ const isAnswer = (type: MessageType): boolean =>
 const overlap = (a: string, b: string): boolean => a.startsWith(b) || b.startsWith(a);
 const daysOf = ({ variables }: MessageFacts): string[] => variables.days?.split(', ') ?? [];
 
+function replacesNews(later: MessageVariables, earlier: MessageVariables): boolean {
+  if (!later.news || !earlier.news) return false;
+  const [topic, earlierTopic] = [TOPIC_OF[later.news], TOPIC_OF[earlier.news]];
+  if (earlierTopic === 'timetable') return topic === 'timetable';
+  const rides = later.rides?.split(RIDE_SEPARATOR) ?? [];
+  const sameRide = later.days === earlier.days && rides.some((it) => earlier.rides?.includes(it));
+  const endsDelay = topic === 'cancellation' && earlierTopic === 'delay';
+  return sameRide && (topic === earlierTopic || endsDelay || later.news === 'cancellation');
+}
+
 /** Whether `earlier` would mislead someone who has read `later`. Both are about the same child. */
 export function supersedes(later: MessageFacts, earlier: MessageFacts): boolean {
   if (isPass(earlier.type) || isAnswer(earlier.type)) return false;
+  if (earlier.type === 'announcement') return replacesNews(later.variables, earlier.variables);
   // A notice says where the child is, which settles whatever was said or taken back before it.
   if (!isAboutDays(earlier.type)) return isNotice(later.type);
 

@@ -1,6 +1,7 @@
 import type { MessageType } from '../contract/notice.ts';
 import { PASS_LIFE } from '../families/passes.ts';
 import { HOUR, millisOf, MINUTE, seoulDay, type Moment } from '../seoul-time.ts';
+import type { MessageVariables } from './compose.ts';
 
 export interface Perishable {
   type: MessageType;
@@ -11,7 +12,10 @@ export interface Perishable {
 }
 
 /** Whether a message may no longer go by itself. */
-export function isTooLate(message: Perishable, now: Moment): boolean {
+export function isTooLate(
+  message: Perishable & { variables?: Pick<MessageVariables, 'news'> },
+  now: Moment,
+): boolean {
   const { type, occurredAt, resentAt, alertIsOpen } = message;
   if (alertIsOpen !== null) return !alertIsOpen;
 
@@ -20,6 +24,8 @@ export function isTooLate(message: Perishable, now: Moment): boolean {
   if (age < -HOUR) return true;
   if (type === 'family_code') return age > PASS_LIFE.family_code / 2;
   if (type === 'approach') return age > 2 * MINUTE;
-  if (type === 'correction' && seoulDay(occurredAt) === seoulDay(now)) return false;
+  const holdsAllDay =
+    type === 'correction' || (type === 'announcement' && message.variables?.news !== 'delay');
+  if (holdsAllDay && seoulDay(occurredAt) === seoulDay(now)) return false;
   return age > HOUR;
 }

@@ -2,7 +2,7 @@ import type { Attendance, RunPlan } from '../contract/plan.ts';
 import type { DayException, Direction, Ride, Route } from '../contract/roster-entities.ts';
 import { weekdayOf } from '../seoul-time.ts';
 import { covers, timetableOn, type CalendarDay } from './calendar.ts';
-import { departureOn, shiftVisits } from './times.ts';
+import { addMinutes, departureOn, minutesOf, shiftVisits } from './times.ts';
 import { findVisit } from './visits.ts';
 
 /** A child's usual week, and how some days differ. */
@@ -30,15 +30,27 @@ export interface Expectation {
 export function planRun(route: Route, calendar: CalendarDay): RunPlan {
   const { day, closed, timetables, runExceptions } = calendar;
   const exception = runExceptions.find(({ routeId }) => routeId === route.id);
-  const departureTime = departureOn(route, weekdayOf(day));
+  const inForce = route.active && !closed && timetableOn(timetables, day)?.id === route.timetableId;
+  const cancelled = inForce && exception?.cancelled === true;
+  const usualDeparture = departureOn(route, weekdayOf(day));
+  // A departure after midnight would be taken for one early on this day.
+  const longestDelay = minutesOf('23:59') - minutesOf(usualDeparture ?? '00:00');
+  const delayMinutes = exception?.delayMinutes ?? 0;
+  const delayed = (time: string | null): string | null =>
+    time && addMinutes(time, Math.min(delayMinutes, longestDelay));
   return {
     route,
     day,
     closed,
-    scheduled: route.active && !closed && timetableOn(timetables, day)?.id === route.timetableId,
+    scheduled: inForce && !cancelled,
+    cancelled,
+    delayMinutes,
     vehicleId: exception?.vehicleId ?? route.vehicleId,
-    departureTime,
-    visits: shiftVisits(route.visits, route.departureTime, departureTime),
+    departureTime: delayed(usualDeparture),
+    visits: shiftVisits(route.visits, route.departureTime, usualDeparture).map((visit) => ({
+      ...visit,
+      plannedTime: delayed(visit.plannedTime),
+    })),
   };
 }
 

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { NotificationInvitation, RouteAlerts } from '@/features/alerts';
+import { AnnouncedChanges } from '@/features/announcements';
 import { LogBanners, StaleBanner, useRuns } from '@/features/board';
 import { useUser } from '@/session';
 import { commonText, useText } from '@/text';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactNode {
             )}
             <OwedChecks runs={runs} />
             <RunList runs={runs} />
+            <AnnouncedChanges day={day} />
             <ComingSubstitutions runs={substitutions} />
             <StaleBanner since={answer.staleSince} />
           </>

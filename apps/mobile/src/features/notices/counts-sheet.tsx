@@ -20,14 +20,23 @@ export function CountsSheet({ onClose }: { onClose: () => void }): ReactNode {
         {({ months, attemptsToday, dailyCap }) => (
           <View>
             <Text color="inkSoft">{t.usedToday(grouped(attemptsToday), grouped(dailyCap))}</Text>
-            {months.map(({ month, kakao, sms, lms }) => (
+            {months.map(({ month, kakao, sms, lms, won }) => (
               <Row
                 key={month}
                 title={t.month(month)}
                 detail={t.channels(grouped(kakao), grouped(sms), grouped(lms))}
-                end={<Text variant="name">{grouped(kakao + sms + lms)}</Text>}
+                end={
+                  <Text variant="name">
+                    {won === null ? grouped(kakao + sms + lms) : t.won(grouped(won))}
+                  </Text>
+                }
               />
             ))}
+            {months.some(({ won }) => won !== null) && (
+              <Text variant="small" color="inkSoft" style={{ marginTop: 12 }}>
+                {t.costHint}
+              </Text>
+            )}
             {months.length === 0 && <Empty icon="message" title={t.noneDelivered} />}
           </View>
         )}

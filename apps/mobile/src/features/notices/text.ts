@@ -16,6 +16,7 @@ export const noticeText = defineText({
       request_refused: '요청 거절',
       family_code: '인증번호',
       family_invitation: '초대',
+      announcement: '운행 안내',
     },
     status: {
       queued: '보내는 중',
@@ -58,6 +59,8 @@ export const noticeText = defineText({
     channels: (kakao: string, sms: string, lms: string) =>
       `카카오톡 ${kakao}건 · 단문 ${sms}건 · 장문 ${lms}건`,
     usedToday: (used: string, cap: string) => `오늘 하루 한도 ${cap}건 중 ${used}건을 썼습니다.`,
+    won: (amount: string) => `${amount}원`,
+    costHint: '금액은 서버 운영자가 정한 현재 단가로 계산하며, 음성 전화는 빠져 있습니다.',
     noneDelivered: '아직 전달된 알림이 없습니다',
     export: '내보내기',
     exportTitle: '알림 기록을 엑셀로 내보내기',
@@ -84,6 +87,7 @@ export const noticeText = defineText({
       request_refused: 'Request refused',
       family_code: 'Sign-in code',
       family_invitation: 'Invitation',
+      announcement: 'Announcement',
     },
     status: {
       queued: 'Sending',
@@ -125,6 +129,8 @@ export const noticeText = defineText({
     month: (month) => new Date(month).toUTCString().slice(8, 16),
     channels: (kakao, sms, lms) => `KakaoTalk ${kakao} · SMS ${sms} · LMS ${lms}`,
     usedToday: (used, cap) => `${used} of today’s limit of ${cap} are used.`,
+    won: (amount) => `₩${amount}`,
+    costHint: 'Costs are at the prices now set by whoever runs the server, without voice calls.',
     noneDelivered: 'Nothing has been delivered yet',
     export: 'Export',
     exportTitle: 'Export notices to Excel',

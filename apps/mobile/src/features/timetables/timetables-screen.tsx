@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnswer } from '@/api/queries';
+import { TellTimetableButton } from '@/features/announcements';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Inline, Section } from '@/ui/layout';
@@ -74,6 +75,9 @@ function Calendar({ timetables, today }: { timetables: ListedTimetable[]; today:
       <Text color="inkSoft">{t.advice}</Text>
       <MissedEditsBanner />
       <Timeline stops={spells.map(stopOf)} />
+      <Inline>
+        <TellTimetableButton firstDay={spells[1]?.fromDay ?? today} />
+      </Inline>
       {over.length > 0 && (
         <Section title={t.over}>
           <View>

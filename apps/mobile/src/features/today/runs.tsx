@@ -2,6 +2,7 @@ import type { Today } from '@pickup/core/contract/today';
 import { seoulTime } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AnnounceButton, AnnouncedChanges } from '@/features/announcements';
 import { commonText, useText } from '@/text';
 import { Inline, Section } from '@/ui/layout';
 import { Empty } from '@/ui/states';
@@ -57,6 +58,10 @@ export function Runs({ today, names }: RunsProps): ReactNode {
           ))}
         </Inline>
       )}
+      <AnnouncedChanges day={today.day} />
+      <Inline>
+        <AnnounceButton today={today.day} />
+      </Inline>
       <View>
         {vans.map((van) => (
           <VanLane

@@ -1,4 +1,3 @@
-import type { Standing } from '@pickup/core/contract/board';
 import type { FamilyChild, FamilyDay, FamilyRide, TodaysRide } from '@pickup/core/contract/family';
 import type { FamilyRequest } from '@pickup/core/contract/family-requests';
 import { seoulTime, type Day } from '@pickup/core/seoul-time';
@@ -7,6 +6,7 @@ import { icon, type IconName } from '../icons.ts';
 import { t } from '../text/index.ts';
 import type { Family } from './family.ts';
 
+type Standing = FamilyRide['standing'];
 type Ride = FamilyRide & Partial<Pick<TodaysRide, 'events'>>;
 
 const LOOKS: Record<Standing, [tone: string, icon: IconName]> = {
@@ -19,6 +19,7 @@ const LOOKS: Record<Standing, [tone: string, icon: IconName]> = {
   did_not_ride: ['danger', 'info'],
   no_show: ['danger', 'info'],
   missed: ['danger', 'info'],
+  cancelled: ['danger', 'minus'],
 };
 
 export function standingChip(standing: Standing): TemplateResult {
@@ -27,6 +28,18 @@ export function standingChip(standing: Standing): TemplateResult {
 }
 
 export const wayOf = ({ direction }: FamilyRide): string => t.way[direction ?? 'unknown'];
+
+/** What staff have announced of a ride that is still to be made, or under way. */
+export function newsOf({
+  standing,
+  delayMinutes,
+  otherVan,
+}: FamilyRide): TemplateResult | typeof nothing {
+  const news = [delayMinutes > 0 && t.week.delayed(delayMinutes), otherVan && t.week.otherVan];
+  const words = news.filter(Boolean).join(' · ');
+  if (!words || (standing !== 'waiting' && standing !== 'aboard')) return nothing;
+  return html`<p class="caution news">${icon('info')} ${words}</p>`;
+}
 
 /** Closing a forgotten trip says nothing of when the child got off. */
 const happenings = ({ events = [] }: Ride): string =>
@@ -51,10 +64,11 @@ function rideRow(family: Family, child: FamilyChild, day: Day, ride: Ride): Temp
   const isAbsent = ride.standing === 'absent';
   const remark = isAbsent && ride.excused ? t.absence.byAcademy : happenings(ride);
   return html`
-    <li class="ride ${isAbsent ? 'off' : ''}">
+    <li class="ride ${isAbsent || ride.standing === 'cancelled' ? 'off' : ''}">
       <time>${ride.plannedTime ?? '–'}</time>
       <div>
         <p><span class="strong">${wayOf(ride)}</span> <span class="soft">${ride.stopName}</span></p>
+        ${newsOf(ride)}
         ${
           ride.standing === 'waiting'
             ? nothing

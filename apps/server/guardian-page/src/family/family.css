@@ -147,6 +147,16 @@ article .headline {
   text-decoration: line-through;
 }
 
+article > .news {
+  margin-bottom: 12px;
+}
+
+.ride .news {
+  margin-top: 4px;
+  padding: 2px 8px 2px 4px;
+  border-radius: 8px;
+}
+
 .remark {
   display: flex;
   flex-wrap: wrap;

@@ -7,7 +7,7 @@ import { callButton } from '../parts.ts';
 import { t } from '../text/index.ts';
 import { vanMap } from '../van-map.ts';
 import { changeButton } from './change.ts';
-import { dayList, standingChip, wayOf } from './day.ts';
+import { dayList, newsOf, standingChip, wayOf } from './day.ts';
 import type { Family } from './family.ts';
 
 /** The ride that some of the children are on, or take next. */
@@ -104,7 +104,7 @@ export function todayTab(
         <h2>${next.names.join(', ')} · ${wayOf(next.ride)}</h2>
         ${standingChip(next.ride.standing)}
       </div>
-      ${vanPart(next, tiles, now)}
+      ${newsOf(next.ride)} ${vanPart(next, tiles, now)}
     </article>
   `;
   return html`

@@ -29,6 +29,7 @@ export const en: Text = {
     moved: 'Another van',
     did_not_ride: 'Did not ride',
     missed: 'No boarding recorded',
+    cancelled: 'Cancelled',
   },
   event: {
     boarding: 'Got on',
@@ -130,6 +131,8 @@ export const en: Text = {
     child: 'Child',
     earlier: 'Earlier',
     later: 'Later',
+    delayed: (minutes) => `${minutes} min later than usual`,
+    otherVan: 'Not the usual van',
     noRides: 'No rides',
     closed: 'Academy closed',
     change: 'Change',

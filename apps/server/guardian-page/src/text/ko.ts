@@ -30,6 +30,7 @@ export const ko = {
     moved: '다른 차량',
     did_not_ride: '타지 않음',
     missed: '승차 기록 없음',
+    cancelled: '운행 취소',
   },
   event: {
     boarding: '승차',
@@ -131,6 +132,8 @@ export const ko = {
     child: '자녀',
     earlier: '이전 주',
     later: '다음 주',
+    delayed: (minutes: number) => `평소보다 ${minutes}분 늦어집니다`,
+    otherVan: '평소와 다른 차량',
     noRides: '차량 이용 없음',
     closed: '휴원',
     change: '변경',

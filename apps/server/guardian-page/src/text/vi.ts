@@ -44,6 +44,7 @@ export const vi: Text = {
     moved: 'Xe khác',
     did_not_ride: 'Đã không đi xe',
     missed: 'Chưa ghi nhận lên xe',
+    cancelled: 'Đã hủy chuyến',
   },
   event: {
     boarding: 'Lên xe',
@@ -139,6 +140,8 @@ export const vi: Text = {
     child: 'Con',
     earlier: 'Tuần trước',
     later: 'Tuần sau',
+    delayed: (minutes) => `Muộn hơn thường lệ ${minutes} phút`,
+    otherVan: 'Không phải xe thường ngày',
     noRides: 'Không có chuyến',
     closed: 'Trung tâm nghỉ',
     change: 'Thay đổi',

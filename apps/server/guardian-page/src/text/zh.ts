@@ -44,6 +44,7 @@ export const zh: Text = {
     moved: '其他班车',
     did_not_ride: '未乘车',
     missed: '无上车记录',
+    cancelled: '班车已取消',
   },
   event: {
     boarding: '上车',
@@ -128,6 +129,8 @@ export const zh: Text = {
     child: '孩子',
     earlier: '上一周',
     later: '下一周',
+    delayed: (minutes) => `比平时晚${minutes}分钟`,
+    otherVan: '不是平时的车辆',
     noRides: '没有班车',
     closed: '学院休息',
     change: '更改',

@@ -77,7 +77,9 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
     order by guardian_id`.execute(db);
   if (requests.length === 0) return;
 
-  const { nextStops } = await forecast(db, services, { id: tripId, routeIds }, riders);
+  const { underWay, nextStops } = await forecast(db, services, { id: tripId, routeIds }, riders);
+  // Nobody knows how much longer a van will stand at the academy.
+  if (!underWay) return;
   const drafts: MessageDraft[] = [];
   for (const { leg, ...guardian } of requests) {
     const rider = riders.find(
@@ -106,6 +108,8 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
       routeId,
       tripId,
       occurredAt: now,
+      // Its link shows the ride that this boarding began.
+      eventId: leg === 'drop_off' ? rider.statusEvent?.id : null,
       ...guardian,
       variables,
     });

@@ -5,7 +5,6 @@ import {
   listNotices,
   resendNotice,
 } from '@pickup/core/contract/notices';
-import { dailyCap } from './delivery/daily-cap.ts';
 import type { Feature } from '../../http/feature.ts';
 import { countMessages } from './counts.ts';
 import { currentTrouble } from './current-trouble.ts';
@@ -33,7 +32,7 @@ export const messages: Feature = (api, services) => {
   );
 
   api.serve(getNoticeCounts, ({ today, inAcademy }) =>
-    inAcademy((db) => countMessages(db, today, dailyCap(services.settings))),
+    inAcademy((db) => countMessages(db, today, services.settings)),
   );
 
   api.serve(getGatewayState, async ({ now, inAcademy }) => ({

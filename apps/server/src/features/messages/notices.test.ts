@@ -162,8 +162,8 @@ test('deliveries are counted by Seoul month and channel', async () => {
 
   expect(await admin.call(getNoticeCounts)).toEqual({
     months: [
-      { month: '2027-04', kakao: 1, sms: 0, lms: 0 },
-      { month: '2027-03', kakao: 2, sms: 1, lms: 1 },
+      { month: '2027-04', kakao: 1, sms: 0, lms: 0, won: null },
+      { month: '2027-03', kakao: 2, sms: 1, lms: 1, won: null },
     ],
     attemptsToday: 1,
     dailyCap: 20_000,

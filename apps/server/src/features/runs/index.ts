@@ -14,6 +14,7 @@ export { moveToClass } from './class-change.ts';
 export { selectEvents } from './events.ts';
 export { record as recordRunException, undo as undoRunException } from './exceptions.ts';
 export { loadBoards, loadBoardsById, routesOfDay, studentIdsInSight } from './load-boards.ts';
+export { listedOn, loadChildren } from './load-children.ts';
 export { lockChild, lockOwnRuns } from './locks.ts';
 export { commitSend } from './taps/commit-send.ts';
 export { withdraw } from './taps/withdraw.ts';
@@ -24,7 +25,7 @@ export { closeTrip } from './trips/close-trip.ts';
 export { startEndingIdleTrips } from './trips/idle-trips.ts';
 export { isOnRecord, selectTripFacts, selectTrips } from './trips/select-trips.ts';
 export { depart } from './trips/set-out.ts';
-export { endTripOfRunIfOver, resumeLapsedTrip } from './trips/trip-life.ts';
+export { endTripIfOver, endTripOfRunIfOver, resumeLapsedTrip } from './trips/trip-life.ts';
 
 export const runs: Feature = (api, services) => {
   serveBoards(api);

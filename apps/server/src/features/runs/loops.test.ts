@@ -50,9 +50,12 @@ test('a loop is one trip, which outlasts an empty van, and each notice names the
   await toldOf(server, seoyeon);
   await loop.tap('arrival', [seoyeon]);
   expect(await trips()).toMatchObject([{ state: 'ended', studentCount: 2 }]);
-  expect(await toldOf(server, minjun)).toEqual(['차량에 승차했습니다.', '공원에서 하차했습니다.']);
+  expect(await toldOf(server, minjun)).toEqual([
+    '하원 차량에 승차했습니다.',
+    '공원에서 하차했습니다.',
+  ]);
   expect(await toldOf(server, seoyeon)).toEqual([
-    '푸른초에서 승차했습니다.',
+    '푸른초에서 등원 차량에 승차했습니다.',
     '학원에 도착했습니다.',
   ]);
 });
@@ -189,7 +192,7 @@ test('all children move to another van in one step, and nobody is told that they
   await loop.tap('alighting', loop.students);
   expect(await stateOf(loop)).toBe('ended');
   expect(await toldOf(server, loop.students[0])).toEqual([
-    '차량에 승차했습니다.',
+    '하원 차량에 승차했습니다.',
     '공원에서 하차했습니다.',
   ]);
 });

@@ -190,7 +190,7 @@ test('a carried child is not said to board at a stop that the van does not visit
   const other = await academy.addVan([], { direction: 'to_academy', stops: ['도서관'] });
   await carryOn(other, { name: child.name });
   await other.tap('boarding', [child]);
-  expect(await toldOf(server, child)).toEqual(['차량에 승차했습니다.']);
+  expect(await toldOf(server, child)).toEqual(['등원 차량에 승차했습니다.']);
 });
 
 test('a crew cannot give itself a carried child for another day', async () => {

@@ -19,7 +19,8 @@ type CalendarSelects = {
 export const calendarSelects = (day: Day): CalendarSelects => ({
   closures: sql`select day from closure_day where day = ${day}`,
   timetables: sql`select id, name, from_day, to_day from timetable`,
-  runExceptions: sql`select route_id, day, vehicle_id from run_exception where day = ${day}`,
+  runExceptions: sql`
+    select route_id, day, vehicle_id, delay_minutes, cancelled from run_exception where day = ${day}`,
 });
 
 export function calendarOf(day: Day, rows: RowsOf<CalendarSelects>): CalendarDay {

@@ -113,17 +113,3 @@ export async function removeException(
 export async function removeExceptionsOf(db: Db, studentId: string): Promise<void> {
   await db.deleteFrom('dayException').where('studentId', '=', studentId).execute();
 }
-
-/** Has another vehicle make these routes' runs on one day. */
-export async function changeVehicleOfRuns(
-  db: Db,
-  routeIds: readonly string[],
-  day: Day,
-  vehicleId: string,
-): Promise<void> {
-  await db
-    .insertInto('runException')
-    .values(routeIds.map((routeId) => ({ routeId, day, vehicleId })))
-    .onConflict((it) => it.columns(['academyId', 'day', 'routeId']).doUpdateSet({ vehicleId }))
-    .execute();
-}

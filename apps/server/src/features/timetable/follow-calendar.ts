@@ -25,7 +25,7 @@ export async function markLastDays(db: Db, timetables: readonly Dated[]): Promis
     update route set last_day = day from outdated where route.id = outdated.id`.execute(db);
 }
 
-/** Moves substitutes and changes of van to the routes that are driven on their days. */
+/** Moves substitutes and changes to runs to the routes that are driven on their days. */
 async function moveDuties(db: Db, timetables: readonly Dated[], since: Day): Promise<void> {
   const spells = spellsFrom(timetables, since).map(({ timetable, fromDay, toDay }) => ({
     id: timetable.id,
@@ -42,8 +42,10 @@ async function moveDuties(db: Db, timetables: readonly Dated[], since: Day): Pro
     insert into assignment (route_id, day, user_id) table moved on conflict do nothing`.execute(db);
   await sql`
     with moved as (
-      delete from run_exception ${misplaced} returning counterpart.id, day, run_exception.vehicle_id)
-    insert into run_exception (route_id, day, vehicle_id) table moved on conflict do nothing
+      delete from run_exception ${misplaced}
+      returning counterpart.id, day, run_exception.vehicle_id, announced_vehicle_id, delay_minutes, cancelled)
+    insert into run_exception (route_id, day, vehicle_id, announced_vehicle_id, delay_minutes, cancelled)
+    table moved on conflict do nothing
   `.execute(db);
 }
 

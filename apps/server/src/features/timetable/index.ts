@@ -16,7 +16,6 @@ export { changeRides } from './change-rides.ts';
 export { addRoutes } from './change-route.ts';
 export { dismissFromCrews } from './crews.ts';
 export {
-  changeVehicleOfRuns,
   recordException,
   removeException,
   removeExceptionsOf,
@@ -37,11 +36,12 @@ export {
 export { loadFleet, type FleetVehicle } from './plan-facts.ts';
 export { narrowAbsences, recordAbsences, type AbsenceScope } from './reported-absences.ts';
 export { notEndedBy, selectRides, setRides, withKnownDetails } from './rides.ts';
+export { changeRuns, changeVehicleOfRuns, loadAnnouncedVans } from './run-exceptions.ts';
 export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
 export { pinnedPositions } from './stop-pins.ts';
 export { forgetStopsOf } from './stops.ts';
 export { copyTimetable, requireRoomAhead, timetableIdOn } from './timetables.ts';
-export { requireVehicle } from './vehicles.ts';
+export { loadVehicles, requireVehicle } from './vehicles.ts';
 
 export const timetable: Feature = (api, services) => {
   serveAcademy(api);

@@ -58,7 +58,8 @@ async function retireVehicle(db: Db, id: string, now: Date): Promise<void> {
     where id = any(array(select id from route where vehicle_id = ${id} order by id for no key update))
   `.execute(db);
   await db
-    .deleteFrom('runException')
+    .updateTable('runException')
+    .set({ vehicleId: null })
     .where('vehicleId', '=', id)
     .where('day', '>=', seoulDay(now))
     .execute();

@@ -46,7 +46,10 @@ async function glanceAtRuns(acrossAcademies: Db, now: Date): Promise<RunGlance[]
             where (it -> 'weekday')::int = extract(isodow from day)),
           departure_time,
           (select min(planned_time) from visit where route_id = route.id)
-        )::time) at time zone 'Asia/Seoul' as leaves_at offset 0) departure
+        )::time + interval '1 minute' * coalesce((
+          select delay_minutes from run_exception own
+          where (own.academy_id, own.day, own.route_id) = (route.academy_id, planned.day, route.id)
+        ), 0)) at time zone 'Asia/Seoul' as leaves_at offset 0) departure
       where active and riders_confirmed and deleted_at is null
         and (last_day is null or day <= last_day) and leaves_at between ${unstartedSince} and ${now}
         and (

@@ -1,9 +1,10 @@
 import { listAlerts } from '@pickup/core/contract/alerts';
-import { isAwaited } from '@pickup/core/runs/standing';
+import { isAboard, isAwaited } from '@pickup/core/runs/standing';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { RouteAlerts } from '@/features/alerts';
+import { announcementText } from '@/features/announcements';
 import { RecordingBanners } from '@/features/location';
 import { isAnswered, isUnderWay } from '@/log/entry';
 import { useText } from '@/text';
@@ -49,6 +50,7 @@ interface TrayProps {
 /** Whatever comes up by itself. It lies below the list, where appearing pushes no card aside. */
 export function Tray({ view, blocked, staleSince, controls }: TrayProps): ReactNode {
   const t = useText(boardText);
+  const news = useText(announcementText);
   const { board } = view;
   return (
     <ScrollView tabIndex={0} style={styles.tray} contentContainerStyle={styles.content}>
@@ -60,6 +62,14 @@ export function Tray({ view, blocked, staleSince, controls }: TrayProps): ReactN
       <StaleBanner since={staleSince} />
       <RecordingBanners trip={board.trip} />
       {board.closed && <Banner icon="calendar" title={t.closedToday} />}
+      {board.cancelled && (
+        <Banner
+          icon="calendar"
+          title={news.cancelledToday}
+          message={board.students.some(isAboard) ? news.stillAboard : undefined}
+        />
+      )}
+      {board.delayMinutes > 0 && <Banner icon="clock" title={news.delayTold(board.delayMinutes)} />}
     </ScrollView>
   );
 }

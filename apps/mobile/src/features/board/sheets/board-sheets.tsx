@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AnnounceSheet } from '@/features/announcements';
 import type { BoardControls } from '../controls';
 import type { RunView } from '../use-run-view';
 import { CarrySheet } from './carry-sheet';
@@ -31,6 +32,8 @@ export function BoardSheets({ sheet, view, controls }: BoardSheetsProps): ReactN
       );
     case 'changeVan':
       return <ChangeVanSheet view={view} onClose={onClose} />;
+    case 'announce':
+      return <AnnounceSheet today={board.day} routeId={board.route.id} onClose={onClose} />;
     case 'carry':
       return (
         <CarrySheet

@@ -5,6 +5,6 @@ export interface ChildSheet {
 
 export type OpenSheet =
   | ChildSheet
-  | { kind: 'tripMenu' | 'closeTrip' | 'changeVan' | 'headCount' }
+  | { kind: 'tripMenu' | 'closeTrip' | 'changeVan' | 'announce' | 'headCount' }
   /** `unmatchedId` is the entry of a typed name that is being put right. */
   | { kind: 'carry'; name: string; unmatchedId?: string };

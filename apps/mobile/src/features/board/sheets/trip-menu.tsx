@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { announcementText } from '@/features/announcements';
 import { useStartGate } from '@/features/location';
 import { commonText, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
@@ -24,6 +25,7 @@ interface TripMenuProps {
 export function TripMenu({ view: { board, leftOpen }, onOpen, onClose }: TripMenuProps): ReactNode {
   const t = useText(sheetText);
   const { carry, depart } = useText(boardText);
+  const { announce, announceHint } = useText(announcementText);
   const common = useText(commonText);
   const { trip } = board;
   const onTrip = trip?.state === 'active';
@@ -51,6 +53,12 @@ export function TripMenu({ view: { board, leftOpen }, onOpen, onClose }: TripMen
           />
         )}
         <Row icon="plus" title={carry} onPress={() => onOpen({ kind: 'carry', name: '' })} />
+        <Row
+          icon="message"
+          title={announce}
+          detail={announceHint}
+          onPress={() => onOpen({ kind: 'announce' })}
+        />
         {following && (
           <Row icon="forward" title={following.label} onPress={leaveFor(following.onPress)} />
         )}

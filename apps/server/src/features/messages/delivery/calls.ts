@@ -1,24 +1,29 @@
-import type { Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
-import { composeMessage } from '@pickup/core/messages/compose';
+import type { Outcome } from '@pickup/core/dispatcher';
 import { isTrouble } from '@pickup/core/messages/fail-reasons';
-import { millisOf } from '@pickup/core/seoul-time';
-import { secretOf } from '../../../access/guardian-link.ts';
+import { millisOf, MINUTE } from '@pickup/core/seoul-time';
 import type { Services } from '../../../services.ts';
 import { askGateway } from './ask-gateway.ts';
 import { carrierOf } from './carriers.ts';
 import type { Claim } from './claims.ts';
+import { outgoing, referenceOf, type Envelope } from './envelope.ts';
 import { HEAD_START } from './line.ts';
 import { objectionTo } from './objections.ts';
 import { advance, awaitGateway, awaitReport, putBack, unconfirmed } from './progress.ts';
 import type { Progress } from './progress.ts';
 
-// A carrier's three calls for one message, and what each answer or silence means for it.
+// A carrier's three calls for one envelope, and what each answer or silence means for a claim in it.
+
+/** Undefined is silence. */
+type Answer = Outcome | null | undefined;
+
+/** No request is under way for this long, and no listing lags so far. */
+export const NO_TRACE_FOR = 2 * MINUTE;
 
 /** It messages nobody, so no answer is a certain failure. */
-export async function prepare(services: Services, claim: Claim): Promise<Outcome> {
-  const carrier = carrierOf(services, claim);
+export async function prepare(services: Services, envelope: Envelope): Promise<Outcome> {
+  const carrier = carrierOf(services, envelope[0]);
   const outcome = await askGateway(services.log, () =>
-    carrier.prepare?.(outgoing(services, claim)),
+    carrier.prepare?.(outgoing(services, envelope)),
   );
   return outcome ?? { result: 'failed', reason: 'gateway_unavailable' };
 }
@@ -33,21 +38,31 @@ const inDoubt = (claim: Claim, now: Date): Progress => ({
   holdsLine: true,
 });
 
-export async function send(services: Services, claim: Claim): Promise<Progress> {
+export async function send(services: Services, envelope: Envelope): Promise<Answer | 'not called'> {
   const { log, now } = services;
+  const [claim] = envelope;
   const carrier = carrierOf(services, claim);
   // This process or its database stood still, and the next in line may have gone meanwhile.
   const stalled = now().getTime() - millisOf(claim.calledAt ?? 0) > HEAD_START / 3;
-  if (stalled) return notCalled(claim, now());
+  if (stalled) return 'not called';
 
   const handover = { receipt: claim.receipt ?? undefined, repeat: claim.mayHaveLeft || undefined };
-  const outcome = await askGateway(log, () => carrier.send(outgoing(services, claim), handover));
-  if (claim.mayHaveLeft) return afterRepeat(claim, outcome, now());
-  if (outcome) return advance(claim, outcome, now());
-  return carrier.lookup ? inDoubt(claim, now()) : unconfirmed(claim);
+  return askGateway(log, () => carrier.send(outgoing(services, envelope), handover));
 }
 
-function afterRepeat(claim: Claim, outcome: Outcome | null | undefined, now: Date): Progress {
+export function afterSend(
+  services: Services,
+  claim: Claim,
+  answer: Answer | 'not called',
+  now: Date,
+): Progress {
+  if (answer === 'not called') return notCalled(claim, now);
+  if (claim.mayHaveLeft) return afterRepeat(claim, answer, now);
+  if (answer) return advance(claim, answer, now);
+  return carrierOf(services, claim).lookup ? inDoubt(claim, now) : unconfirmed(claim);
+}
+
+function afterRepeat(claim: Claim, outcome: Answer, now: Date): Progress {
   // The gateway has just answered a look-up, so it may be this message alone that hangs.
   if (!outcome) return { ...awaitGateway(claim, 'gateway_unavailable', now), holdsLine: false };
   if (outcome.result !== 'failed') return advance(claim, outcome, now);
@@ -57,10 +72,9 @@ function afterRepeat(claim: Claim, outcome: Outcome | null | undefined, now: Dat
     : awaitReport(claim, now);
 }
 
-export async function lookUp(services: Services, claim: Claim): Promise<Progress | 'repeat'> {
-  const { log, now } = services;
+export function lookUp(services: Services, claim: Claim): Promise<Answer> {
   const carrier = carrierOf(services, claim);
-  const found = await askGateway(log, () =>
+  return askGateway(services.log, () =>
     carrier.lookup?.({
       reference: referenceOf(claim),
       recipient: claim.recipient,
@@ -68,28 +82,35 @@ export async function lookUp(services: Services, claim: Claim): Promise<Progress
       receipt: claim.receipt ?? undefined,
     }),
   );
+}
+
+export function afterLookUp(
+  services: Services,
+  claim: Claim,
+  found: Answer,
+  now: Date,
+): Progress | 'repeat' {
   // Only a final report can show that a message which was held back had arrived after all.
   const isNoNews = found?.result === 'accepted' && claim.failReason === 'superseded';
-  if (found && !isNoNews) return advance(claim, found, now());
+  if (found && !isNoNews) return advance(claim, found, now);
 
   const objection = objectionTo(services, claim);
-  const unknown = awaitReport(claim, now());
+  const unknown = awaitReport(claim, now);
   if (objection === 'superseded' && !claim.accepted) {
     return { ...unknown, state: 'failed', failReason: objection };
   }
   if (objection || claim.withdrawn) return unknown;
   if (found === null) return 'repeat';
-  const gatewayIsAway = carrier.lookup && !claim.accepted;
-  return gatewayIsAway ? awaitGateway(claim, 'gateway_unavailable', now()) : unknown;
+  const gatewayIsAway = carrierOf(services, claim).lookup && !claim.accepted;
+  return gatewayIsAway ? awaitGateway(claim, 'gateway_unavailable', now) : unknown;
 }
 
-const referenceOf = ({ id, attempt }: Claim): string => `${id}-${attempt}`;
-
-function outgoing(services: Services, claim: Claim): OutgoingMessage {
-  return {
-    ...composeMessage(claim, secretOf(services, claim)),
-    reference: referenceOf(claim),
-    recipient: claim.recipient,
-    fallback_sms: true,
-  };
+/**
+ * For a claim whose envelope must not be repeated, since a sibling's part is no longer true. Once
+ * the gateway has long shown no trace of it, it never arrived, and the claim makes a new attempt.
+ */
+export function notRepeatable(claim: Claim, now: Date): Progress {
+  const neverArrived = millisOf(now) - millisOf(claim.calledAt ?? now) >= NO_TRACE_FOR;
+  if (!neverArrived) return awaitReport(claim, now);
+  return { ...putBack(claim), attempt: claim.attempt + 1 };
 }

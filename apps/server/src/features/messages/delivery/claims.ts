@@ -17,6 +17,8 @@ export interface Claim extends Progress, MessageFacts, Perishable {
   turn: number;
   academyId: string;
   routeId: string | null;
+  eventId: string | null;
+  localId: string | null;
   incidentId: string | null;
   medium: Medium;
   recipient: string;
@@ -92,7 +94,7 @@ export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promis
     )
     select id, turn, academy_id, route_id, type, recipient, variables, occurred_at, withdrawn,
       resent_at, state, channel, fail_reason, trouble, due_at, attempt, retried, left_at, called_at,
-      accepted, holds_line, receipt, may_have_left, carries_link, overtakers,
+      accepted, holds_line, receipt, shared_by, event_id, local_id, may_have_left, carries_link, overtakers,
       incident_id, medium, ${pushAddress} as push_address, ${alertIsOpen} as alert_is_open,
       coalesce((
         select removed_at is not null or deleted_at is not null or phone <> recipient
@@ -106,8 +108,8 @@ export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promis
 }
 
 /**
- * The last step before calls that can reach a phone: stores each receipt, and that it is leaving.
- * Gives the claims that may still go, as they now stand.
+ * The last step before calls that can reach a phone: stores each receipt, whose envelope it shares,
+ * and that it is leaving. Gives the claims that may still go, as they now stand.
  */
 export async function noteLeaving(db: Db, claims: readonly Claim[], now: Date): Promise<Claim[]> {
   if (claims.length === 0) return [];
@@ -115,15 +117,15 @@ export async function noteLeaving(db: Db, claims: readonly Claim[], now: Date): 
   const calledAt = now.toISOString();
   const { rows } = await sql<{ id: string }>`
     with leaving as materialized (
-      select id, claim.receipt
-      from json_to_recordset(${JSON.stringify(claims, ['id', 'turn', 'receipt'])})
-        as claim (id uuid, turn int, receipt text)
+      select id, claim.receipt, "sharedBy"
+      from json_to_recordset(${JSON.stringify(claims, ['id', 'turn', 'receipt', 'sharedBy'])})
+        as claim (id uuid, turn int, receipt text, "sharedBy" uuid[])
       join message using (id, turn)
       where message.id = any(${ids}) and not withdrawn and not ${mustWait(now)}
       for no key update of message skip locked
     )
     update message set left_at = coalesce(left_at, ${calledAt}), called_at = ${calledAt},
-      holds_line = false, receipt = leaving.receipt
+      holds_line = false, receipt = leaving.receipt, shared_by = "sharedBy"
     from leaving where message.id = leaving.id and message.id = any(${ids})
     returning message.id`.execute(db);
   const noted = new Set(rows.map(({ id }) => id));

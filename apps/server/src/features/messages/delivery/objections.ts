@@ -11,7 +11,10 @@ export function objectionTo({ settings, now }: Services, claim: Claim): FailReas
   if (claim.recipientRemoved || deviceIsGone) return 'recipient_removed';
   if (claim.overtakers.some((later) => supersedes(later, claim))) return 'superseded';
   if (isTooLate(claim, now())) return 'too_late';
-  // Without these two a false message would stand. Each follows another, so they cannot run away.
-  const takesBack = claim.type === 'correction' || claim.type === 'absence_undone';
+  // Without these a false message would stand. Each follows another, so they cannot run away.
+  const takesBack =
+    claim.type === 'correction' ||
+    claim.type === 'absence_undone' ||
+    claim.variables.news?.endsWith('_undone');
   return !takesBack && claim.nthToday > dailyCap(settings) ? 'daily_cap' : null;
 }

@@ -33,6 +33,7 @@ export const PROGRESS_COLUMNS = [
   'accepted',
   'holdsLine',
   'receipt',
+  'sharedBy',
 ] as const;
 
 /** How far a message's delivery has come. */
@@ -94,6 +95,7 @@ export const putBack = (current: Progress): Progress => ({
   accepted: false,
   holdsLine: true,
   receipt: null,
+  sharedBy: null,
 });
 
 /** It may have arrived, so it is never sent under another reference. */

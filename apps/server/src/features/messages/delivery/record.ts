@@ -28,7 +28,8 @@ export async function recordProgress(
       select * from json_to_recordset(${JSON.stringify(claims, ['id', 'turn', ...PROGRESS_COLUMNS])})
         as next (id uuid, turn int, state text, channel text, "failReason" text, trouble text,
           "dueAt" timestamptz, attempt int, retried boolean, "leftAt" timestamptz,
-          "calledAt" timestamptz, accepted boolean, "holdsLine" boolean, receipt text)
+          "calledAt" timestamptz, accepted boolean, "holdsLine" boolean, receipt text,
+          "sharedBy" uuid[])
     ), held as materialized (
       select next.*, withdrawn and (next.state = 'failed' or "leftAt" is null) as dropped,
         (message.state, fail_reason) is distinct from (next.state, "failReason") as changed
@@ -43,15 +44,17 @@ export async function recordProgress(
         updated_at = case when changed then ${now} else updated_at end,
         channel = held.channel, trouble = held.trouble, attempt = held.attempt,
         retried = held.retried, left_at = "leftAt", called_at = "calledAt",
-        accepted = held.accepted, holds_line = "holdsLine", receipt = held.receipt
+        accepted = held.accepted, holds_line = "holdsLine", receipt = held.receipt,
+        shared_by = "sharedBy"
       from held where message.id = held.id and message.id = any(${ids})
       returning message.id, academy_id, day, type = 'staff_alert' as to_staff, message.channel,
-        case when changed then status end as new_status
+        case when changed then status end as new_status,
+        coalesce(shared_by[1] = message.id, true) as is_charged
     ), counted as (
       insert into message_tally as tally (academy_id, day, to_staff, kakao, sms, lms)
       select academy_id, day, to_staff, count(*) filter (where channel = 'kakao'),
         count(*) filter (where channel = 'sms'), count(*) filter (where channel = 'lms')
-      from recorded where channel is not null
+      from recorded where channel is not null and is_charged
       group by academy_id, day, to_staff order by academy_id, day, to_staff
       on conflict (academy_id, day, to_staff) do update set kakao = tally.kakao + excluded.kakao,
         sms = tally.sms + excluded.sms, lms = tally.lms + excluded.lms

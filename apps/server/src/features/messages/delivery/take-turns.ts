@@ -1,7 +1,16 @@
 import type { Services } from '../../../services.ts';
-import { lookUp, notCalled, prepare, send } from './calls.ts';
+import {
+  afterLookUp,
+  afterSend,
+  lookUp,
+  notCalled,
+  notRepeatable,
+  prepare,
+  send,
+} from './calls.ts';
 import { carrierOf } from './carriers.ts';
 import { noteLeaving, type Claim } from './claims.ts';
+import { envelopesOf, isWhole, packEnvelopes, withEach, type Envelope } from './envelope.ts';
 import { objectionTo } from './objections.ts';
 import { advance, giveUp, type Progress } from './progress.ts';
 
@@ -38,58 +47,94 @@ async function attempt(
   onPrepared: () => void,
 ): Promise<void> {
   const leaving = await readyToLeave(services, claims, settle).finally(onPrepared);
-  await Promise.all(leaving.map(async (claim) => settle(claim, await send(services, claim))));
+  await sendAll(services, leaving, settle);
 }
 
-/** Gives the claims that may be sent now, and settles the rest. */
-async function readyToLeave(services: Services, claims: Claim[], settle: Settle): Promise<Claim[]> {
+/** Gives the envelopes that may be sent now, and settles the other claims. */
+async function readyToLeave(
+  services: Services,
+  claims: Claim[],
+  settle: Settle,
+): Promise<Envelope[]> {
   const wanted: Claim[] = [];
   for (const claim of claims) {
     const objection = objectionTo(services, claim);
     if (objection) settle(claim, giveUp(claim, objection));
     else wanted.push(claim);
   }
-  if (wanted.every((claim) => !carrierOf(services, claim).prepare)) return wanted;
-  return clearToLeave(services, await prepareAll(services, wanted, settle), settle);
+  const envelopes = packEnvelopes(wanted);
+  if (wanted.some((claim) => carrierOf(services, claim).prepare !== undefined)) {
+    return clearToLeave(services, await prepareAll(services, envelopes, settle), settle);
+  }
+  // Their claim noted that they are leaving, but not who shares an envelope.
+  const noneIsShared = envelopes.length === wanted.length;
+  return noneIsShared ? envelopes : clearToLeave(services, envelopes, settle);
 }
 
-/** Gives the claims with their receipts, and settles those that the gateway refused. */
-async function prepareAll(services: Services, claims: Claim[], settle: Settle): Promise<Claim[]> {
+/** Gives the envelopes with their receipts, and settles those that the gateway refused. */
+async function prepareAll(
+  services: Services,
+  envelopes: Envelope[],
+  settle: Settle,
+): Promise<Envelope[]> {
   const prepared = await Promise.all(
-    claims.map(async (claim) => {
-      const answer = await prepare(services, claim);
-      if (answer.result !== 'failed') return { ...claim, receipt: answer.receipt ?? null };
-      settle(claim, advance(claim, answer, services.now()));
+    envelopes.map(async (envelope) => {
+      const answer = await prepare(services, envelope);
+      if (answer.result !== 'failed')
+        return withEach(envelope, { receipt: answer.receipt ?? null });
+      const now = services.now();
+      for (const claim of envelope) settle(claim, advance(claim, answer, now));
       return null;
     }),
   );
-  return prepared.filter((claim) => claim !== null);
+  return prepared.filter((envelope) => envelope !== null);
+}
+
+async function sendAll(services: Services, envelopes: Envelope[], settle: Settle): Promise<void> {
+  await Promise.all(
+    envelopes.map(async (envelope) => {
+      const answer = await send(services, envelope);
+      // One moment for all, so that they come due together.
+      const now = services.now();
+      for (const claim of envelope) settle(claim, afterSend(services, claim, answer, now));
+    }),
+  );
 }
 
 async function followUp(services: Services, claims: Claim[], settle: Settle): Promise<void> {
   const lookedUp = await Promise.all(
-    claims.map(async (claim) => {
-      const progress = await lookUp(services, claim);
-      if (progress === 'repeat') return claim;
-      settle(claim, progress);
+    envelopesOf(claims).map(async (envelope) => {
+      const found = await lookUp(services, envelope[0]);
+      const now = services.now();
+      const stillWanted: Claim[] = [];
+      for (const claim of envelope) {
+        const progress = afterLookUp(services, claim, found, now);
+        if (progress === 'repeat') stillWanted.push(claim);
+        else settle(claim, progress);
+      }
+      if (isWhole(envelope) && stillWanted.length === envelope.length) return envelope;
+      for (const claim of stillWanted) settle(claim, notRepeatable(claim, now));
       return null;
     }),
   );
-  const repeats = lookedUp.filter((claim) => claim !== null);
-  const leaving = await clearToLeave(services, repeats, settle);
-  await Promise.all(leaving.map(async (claim) => settle(claim, await send(services, claim))));
+  const repeats = lookedUp.filter((envelope) => envelope !== null);
+  await sendAll(services, await clearToLeave(services, repeats, settle), settle);
 }
 
-/** Gives the claims that the database lets leave, and settles the rest. */
-async function clearToLeave(services: Services, claims: Claim[], settle: Settle): Promise<Claim[]> {
+/** Gives the envelopes that the database lets leave whole, and settles the claims of the rest. */
+async function clearToLeave(
+  services: Services,
+  envelopes: Envelope[],
+  settle: Settle,
+): Promise<Envelope[]> {
   const { database, log, now } = services;
-  const leaving = await noteLeaving(database.acrossAcademies, claims, now()).catch(
-    (err: unknown) => {
-      log.error({ err }, 'messages could not be noted as leaving');
-      return [];
-    },
-  );
-  const leavingIds = new Set(leaving.map(({ id }) => id));
+  const claims = envelopes.flat();
+  const noted = await noteLeaving(database.acrossAcademies, claims, now()).catch((err: unknown) => {
+    log.error({ err }, 'messages could not be noted as leaving');
+    return [];
+  });
+  const leaving = envelopesOf(noted).filter(isWhole);
+  const leavingIds = new Set(leaving.flat().map(({ id }) => id));
   for (const claim of claims) {
     if (!leavingIds.has(claim.id)) settle(claim, notCalled(claim, now()));
   }

@@ -43,7 +43,7 @@ test('a message states the tap’s own time, and a stop only where that is true'
   await van.tap('boarding', van.students, { ageMs: 20 * MINUTE });
   await van.tap('alighting', van.students, { ageMs: 5 * MINUTE });
   expect((await textsTo(van)).sort()).toEqual([
-    '[한빛영어] 늦게 전해 드립니다. 김민준 학생이 14:40 차량에 승차했습니다.',
+    '[한빛영어] 늦게 전해 드립니다. 김민준 학생이 14:40 하원 차량에 승차했습니다.',
     '[한빛영어] 늦게 전해 드립니다. 김민준 학생이 14:55 푸른초 정문에서 하차했습니다.',
   ]);
 });

@@ -35,6 +35,7 @@ export function noticesOf(
   const { rider, place } = event;
   const stop = place === 'stop' && rider.stopName ? rider.stopName : undefined;
   const late = millisOf(services.now()) - millisOf(occurredAt) > LATE_AFTER || undefined;
+  const direction = type === 'boarding' ? (rider.direction ?? undefined) : undefined;
   return rider.guardians.map((guardian) => ({
     type,
     localId,
@@ -48,6 +49,6 @@ export function noticesOf(
     guardianId: guardian.id,
     recipient: guardian.phone,
     muted: isOldNews(told, rider) || guardian.mutedTypes.some((muted) => muted === type),
-    variables: { academy: academyName, student: rider.name, stop, late },
+    variables: { academy: academyName, student: rider.name, stop, late, direction },
   }));
 }

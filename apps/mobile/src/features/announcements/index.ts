@@ -1,0 +1,4 @@
+export { AnnounceButton, AnnounceSheet } from './announce-sheet';
+export { AnnouncedChanges } from './announced-changes';
+export { announcementText } from './text';
+export { TellTimetableButton } from './timetable-sheet';

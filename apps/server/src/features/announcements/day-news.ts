@@ -1,0 +1,31 @@
+import { isRunOver } from '@pickup/core/announcements/run-change';
+import type { DayNews } from '@pickup/core/contract/announcements';
+import { seoulDay, type Day } from '@pickup/core/seoul-time';
+import { routesInReach } from '../../access/route-reach.ts';
+import { loadBoards, type Act } from '../runs/index.ts';
+import { loadCalendar, loadVehicles, routesOn } from '../timetable/index.ts';
+
+export async function loadDayNews({ db, caller, now }: Act, day: Day): Promise<DayNews> {
+  const today = seoulDay(now);
+  const routes = await routesOn(db, caller, today, await loadCalendar(db, day));
+  const routeIds = routes.map(({ id }) => id);
+  const [boards, inReach, vehicles] = await Promise.all([
+    loadBoards(db, routes, day, now),
+    routesInReach(db, caller, today, routeIds),
+    loadVehicles(db),
+  ]);
+  const runs = boards
+    .filter(({ scheduled, cancelled }) => scheduled || cancelled)
+    .map((run) => ({
+      routeId: run.route.id,
+      routeName: run.route.name,
+      departureTime: run.departureTime,
+      usualVehicleId: run.route.vehicleId,
+      vehicleId: run.vehicleId,
+      delayMinutes: run.delayMinutes,
+      cancelled: run.cancelled,
+      over: isRunOver(run),
+      mayAnnounce: inReach.some(({ id }) => id === run.route.id),
+    }));
+  return { day, runs, vehicles };
+}

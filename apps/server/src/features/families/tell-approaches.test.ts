@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { putLinkSettings } from '@pickup/core/contract/guardian-link';
+import { startTrip, uploadPoints } from '@pickup/core/contract/trips';
+import { afterAll, expect, test } from 'vitest';
+import { placeOf } from '../../../../../packages/core/test/simulated-trip.ts';
+import { addAcademy } from '../../../test/academy.ts';
+import { linkClient } from '../../../test/link-client.ts';
+import { addVehicle, comingIn, goingHome, toldOf } from '../../../test/loops.ts';
+import { startTestServer } from '../../../test/server.ts';
+import { tellApproaches } from './tell-approaches.ts';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+test('on a route’s first day, its first stop is told once the van has left, with a link', async () => {
+  const academy = await addAcademy(server);
+  await academy.admin.call(putLinkSettings, {
+    body: { approachMessages: true, approachByDefault: true },
+  });
+  const guardians = [{ linkConsentAt: new Date(0) }];
+  const vehicle = await addVehicle(academy);
+  const { route, chaperone, students, tap } = await vehicle.addLoop(
+    [comingIn('김민준', '공원', { guardians }), goingHome('이서연', '공원', { guardians })],
+    { departureTime: '15:00' },
+  );
+  const [waiting, aboard] = students;
+  await server.db.updateTable('visit').set({ plannedTime: '15:05' }).execute();
+  await tap('boarding', [aboard]);
+  const trip = await chaperone.call(startTrip, {
+    body: { localId: randomUUID(), routeId: route.id },
+  });
+
+  async function seenAt(time: string, east: number) {
+    server.clock.set(`2027-03-08T${time}+09:00`);
+    const sentAt = server.clock.now().toISOString();
+    const points = [{ ...placeOf({ east, north: 0 }), recordedAt: sentAt }];
+    await chaperone.call(uploadPoints, { params: trip, body: { sentAt, points } });
+    await tellApproaches(server.services);
+  }
+
+  await seenAt('15:05:00', 0);
+  await seenAt('15:07:00', 0);
+  expect(await toldOf(server, waiting)).toEqual([]);
+
+  await seenAt('15:08:00', 400);
+  expect(await toldOf(server, waiting)).toEqual([
+    expect.stringMatching(/약 4분 뒤 공원에 도착.*\n차량 위치 보기: \S+\/family$/),
+  ]);
+  const [rideLink] = /http\S+/.exec((await toldOf(server, aboard))[1]!)!;
+  expect(await linkClient(rideLink).view()).toMatchObject({
+    student: '이서연',
+    van: { estimate: { state: 'expected' } },
+  });
+});

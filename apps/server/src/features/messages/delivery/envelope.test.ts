@@ -1,0 +1,95 @@
+import { getNoticeCounts } from '@pickup/core/contract/notices';
+import { withdrawEvent } from '@pickup/core/contract/sends';
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { expect, test } from 'vitest';
+import { nextPhone, type StudentPlan } from '../../../../test/academy.ts';
+import { linkClient } from '../../../../test/link-client.ts';
+import { serverWithScriptedGateway } from '../../../../test/scripted-gateway.ts';
+import { stoppedClock } from '../../../../test/watched-server.ts';
+import { NO_TRACE_FOR } from './calls.ts';
+
+const clock = stoppedClock();
+const { send, lookup, sent, becomes, board } = await serverWithScriptedGateway({
+  clock,
+  env: { PRICE_KAKAO_WON: '12.6' },
+});
+
+function siblings(elder: Partial<StudentPlan> = {}): StudentPlan[] {
+  const guardians = [{ phone: nextPhone(), linkConsentAt: new Date(0) }];
+  return [
+    { name: '김민준', direction: 'to_academy', guardians, ...elder },
+    { name: '김서연', direction: 'to_academy', guardians },
+  ];
+}
+
+const told = () => sent().map(({ variables }) => `${variables.type} ${variables.student}`);
+
+/** Boards siblings, and loses the answer to their message. */
+async function boardInDoubt() {
+  send.mockRejectedValueOnce(new Error('The request was lost'));
+  lookup.mockResolvedValue(null);
+  const boarding = await board(siblings());
+  for (const notice of boarding.notices) await becomes(notice, { turn: 2 });
+  return boarding;
+}
+
+test('siblings tapped together are one message, paid for once, with a link for each', async () => {
+  const { admin, notices } = await board([...siblings(), '박지호']);
+  for (const notice of notices) await becomes(notice, { status: 'sent_kakao' });
+  expect(told()).toEqual(['boarding 김민준, 김서연', 'boarding 박지호']);
+  const { text } = sent()[0]!;
+  expect(text).toMatch(/김민준, 김서연 학생이 \S+ 푸른초 정문에서 등원 차량에 승차했습니다/);
+
+  const views = await Promise.all(text.match(/http\S+/g)!.map((link) => linkClient(link).view()));
+  expect(views.map(({ student }) => student)).toEqual(['김민준', '김서연']);
+  expect((await admin.call(getNoticeCounts)).months).toMatchObject([{ kakao: 2, won: 25 }]);
+});
+
+test('no cost is given while a channel that was used has no price', async () => {
+  send.mockResolvedValueOnce({ result: 'sms' });
+  const { admin, notice } = await board();
+  await becomes(notice, { status: 'sent_sms' });
+  expect((await admin.call(getNoticeCounts)).months).toMatchObject([{ sms: 1, won: null }]);
+});
+
+test('siblings at different stops are told of apart', async () => {
+  await board(siblings({ stopName: '공원' }));
+  await expect.poll(told).toEqual(['boarding 김민준', 'boarding 김서연']);
+});
+
+test('a correction names only the child whose tap was wrong', async () => {
+  const { admin, notices } = await board(siblings());
+  await becomes(notices[1], { status: 'sent_kakao' });
+  await admin.call(withdrawEvent, { params: { id: notices[1]!.eventId! } });
+  await expect.poll(told).toEqual(['boarding 김민준, 김서연', 'correction 김서연']);
+  await becomes(notices[0], { status: 'sent_kakao', withdrawn: false });
+});
+
+test('a retry leaves out the sibling who was taken back meanwhile', async () => {
+  send.mockResolvedValueOnce({ result: 'failed', reason: 'gateway_unavailable' });
+  const { admin, notices } = await board(siblings());
+  for (const notice of notices) await becomes(notice, { status: 'failed' });
+  await admin.call(withdrawEvent, { params: { id: notices[0]!.eventId! } });
+  clock.advance(MINUTE);
+  await becomes(notices[1], { status: 'sent_kakao' });
+  expect(told()).toEqual(['boarding 김민준, 김서연', 'boarding 김서연']);
+});
+
+test('a shared message of unknown fate is repeated once, as it was', async () => {
+  const { notices } = await boardInDoubt();
+  clock.advance(2 * SECOND);
+  for (const notice of notices) await becomes(notice, { status: 'sent_kakao' });
+  expect(sent()).toEqual([sent()[0], sent()[0]]);
+});
+
+test('it is not repeated once half of it is untrue: the other half goes alone, when no trace shows', async () => {
+  const { admin, notices } = await boardInDoubt();
+  await admin.call(withdrawEvent, { params: { id: notices[0]!.eventId! } });
+  clock.advance(NO_TRACE_FOR / 2);
+  await becomes(notices[1], { turn: 4, status: 'queued' });
+  await expect.poll(told).toEqual(['boarding 김민준, 김서연', 'correction 김민준']);
+
+  clock.advance(NO_TRACE_FOR / 2);
+  await becomes(notices[1], { status: 'sent_kakao' });
+  expect(told().slice(2)).toEqual(['boarding 김서연']);
+});

@@ -1,0 +1,43 @@
+import { composeMessage, type MessageFacts, type Wording } from './compose.ts';
+
+export type Some<Item> = [Item, ...Item[]];
+
+/** The items that have each key, in the order given. */
+export function groupsOf<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => unknown,
+): Some<Item>[] {
+  return [...Map.groupBy(items, keyOf).values()] as Some<Item>[];
+}
+
+export interface Shareable extends MessageFacts {
+  recipient: string;
+  /** Of the tap or announcement that made it. */
+  localId?: string | null;
+}
+
+/** Groups the messages that one act made for one number, and that differ only in the child. */
+export const groupsThatShare = <Message extends Shareable>(
+  messages: readonly Message[],
+): Some<Message>[] =>
+  groupsOf(messages, (message) => {
+    const { localId, recipient, type, variables } = message;
+    if (!localId) return message;
+    return JSON.stringify([localId, recipient, type, { ...variables, student: '' }]);
+  });
+
+/** One wording for such a group. It names every child, and gives each their own link. */
+export function composeShared<Message extends MessageFacts>(
+  group: Some<Message>,
+  linkOf: (message: Message) => string | undefined = () => undefined,
+): Wording {
+  const [first] = group;
+  if (group.length === 1) return composeMessage(first, linkOf(first));
+
+  const student = group.map(({ variables }) => variables.student).join(', ');
+  const links = group.flatMap((message) => {
+    const link = linkOf(message);
+    return link ? `${link} (${message.variables.student})` : [];
+  });
+  return composeMessage({ ...first, variables: { ...first.variables, student } }, links.join('\n'));
+}
