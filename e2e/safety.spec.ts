@@ -6,14 +6,17 @@ import { offsetBy } from '@pickup/core/geo';
 import { POINT_INTERVAL } from '@pickup/core/points';
 import { MINUTE } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
-import { DESKTOP, expect, expectAccessible, test } from './support/test.ts';
+import { startTileServer } from '../apps/server/test/tile-server.ts';
+import { test as base, DESKTOP, expect, expectAccessible } from './support/test.ts';
 
-// The browser's requests for these are answered by the test, and never leave it.
-const TILES = 'http://localhost/tiles';
-test.use({
-  viewport: DESKTOP,
-  serverOptions: { watchdog: true, env: { TILE_URL: `${TILES}/{z}/{x}/{y}.svg` } },
+const test = base.extend({
+  serverOptions: async ({}, use) => {
+    const { TILE_URL, close } = await startTileServer();
+    await use({ watchdog: true, env: { TILE_URL } });
+    close();
+  },
 });
+test.use({ viewport: DESKTOP });
 
 const VAN = '<b>1호차';
 const ROUTE = '<b>1호차 등원';
@@ -50,12 +53,6 @@ test('the director follows a van, hears of a child left in it, and files its rec
   const { call } = van.chaperone;
   const run = page.getByTestId(`today-${ROUTE}`);
   const map = page.getByTestId('map');
-  await page.route(`${TILES}/**`, (route) =>
-    route.fulfill({
-      contentType: 'image/svg+xml',
-      body: '<svg xmlns="http://www.w3.org/2000/svg"/>',
-    }),
-  );
   await signIn(page, academy.admin);
   await expect(run).toContainText('대기 3');
 

@@ -28,6 +28,7 @@ async function request(endpoint: Endpoint, input?: AnyInput, token?: string): Pr
   const answer = ky(SERVER_URL + path, {
     ...options,
     retry: 0,
+    referrerPolicy: 'no-referrer',
     // A tap's request has to outlive a tab that is closing.
     keepalive: endpoint === sendBatch && JSON.stringify(input).length < MAX_KEEPALIVE_LENGTH,
     totalTimeout: endpoint.upload || endpoint.produces ? 2 * MINUTE : 8 * SECOND,

@@ -1,6 +1,8 @@
 import type { Position } from '@pickup/core/geo';
 
 export interface Pin extends Position {
+  /** A pin that keeps its id from one drawing to the next glides to its new place. */
+  id?: string;
   /** Shown beside it. A pin without one is a plain ring. */
   label?: string;
   detail?: string;

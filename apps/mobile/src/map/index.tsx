@@ -10,6 +10,7 @@ import { Loading } from '@/ui/states';
 import { RADIUS, useColors } from '@/ui/theme';
 import type { Drawing } from './drawing';
 import { HostedMap } from './hosted-map';
+import { loadTile } from './load-tile';
 
 export type { Drawing, Pin } from './drawing';
 
@@ -45,7 +46,7 @@ export function MapView({ drawing, style, fallback, onPick }: MapViewProps): Rea
   const { failed, labels } = useText(mapText);
   const colors = useColors();
   const dark = useColorScheme() === 'dark';
-  const { tileUrl = null, tileAttribution = '' } = useAnswer(getSite).data ?? {};
+  const { tileUrl, tileAttribution = '' } = useAnswer(getSite).data ?? {};
   const [broken, setBroken] = useState(false);
   const fail = (): void => setBroken(true);
 
@@ -63,8 +64,8 @@ export function MapView({ drawing, style, fallback, onPick }: MapViewProps): Rea
         <Suspense fallback={<Loading />}>
           <HostedMap
             drawing={drawing}
-            tileUrl={tileUrl}
-            tileAttribution={tileAttribution}
+            tileAttribution={tileUrl ? tileAttribution : null}
+            loadTile={loadTile}
             colors={colors}
             dark={dark}
             labels={labels}
@@ -73,8 +74,6 @@ export function MapView({ drawing, style, fallback, onPick }: MapViewProps): Rea
               useExpoDOMWebView: false,
               scrollEnabled: false,
               nestedScrollEnabled: true,
-              // A web view's page has no address to give, and tile servers must know who asks.
-              applicationNameForUserAgent: 'PickupNotifier',
               onError: fail,
             }}
           />

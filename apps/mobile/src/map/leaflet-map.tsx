@@ -3,15 +3,19 @@
 import 'leaflet/dist/leaflet.css';
 import './map.css';
 import type { Position } from '@pickup/core/geo';
+import { MAX_ZOOM } from '@pickup/core/tiles';
 import type { DOMProps } from 'expo/dom';
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import type { Drawing, Pin } from './drawing';
+import type { Drawing } from './drawing';
+import { pinsOn, stackLabels, type ShowPins } from './markers';
+import { tileLayer } from './tile-layer';
 
 export interface LeafletMapProps {
   drawing: Drawing;
-  tileUrl: string | null;
-  tileAttribution: string;
+  /** null where the server has no tiles. */
+  tileAttribution: string | null;
+  loadTile: (path: string) => Promise<string>;
   colors: Record<string, string>;
   dark: boolean;
   labels: Record<'map' | keyof typeof ICONS, string>;
@@ -27,17 +31,13 @@ const ICONS = {
   showAll: 'M4 9V4h5M15 4h5v5M20 15v5h-5M9 20H4v-5',
 };
 
-function markerOf({ label, detail, look, ...position }: Pin): L.Marker {
-  // Leaflet would read a string as HTML, and a label is a user's text.
-  const textContent = [label, detail].filter(Boolean).join('\n');
-  const html = textContent && Object.assign(document.createElement('span'), { textContent });
-  const size = label ? 20 : 16;
-  return L.marker(position, {
-    icon: L.divIcon({ html, className: `pin ${look}`, iconSize: [size, size] }),
-    zIndexOffset: look === 'alarm' ? 2000 : label ? 1000 : 0,
-    interactive: false,
-    keyboard: false,
-  });
+const MARGINS = { paddingTopLeft: L.point(56, 64), paddingBottomRight: L.point(96, 48) };
+/** The share of a view left free for vans to drive on before it has to be fitted again. */
+const ROOM_TO_MOVE = 0.15;
+
+function isInSight(map: L.Map, place: Position): boolean {
+  const corner = map.getSize().subtract(MARGINS.paddingBottomRight);
+  return L.bounds(MARGINS.paddingTopLeft, corner).contains(map.latLngToContainerPoint(place));
 }
 
 const lineOf = (stretch: L.LatLngLiteral[]): L.Polyline =>
@@ -48,52 +48,53 @@ const lineOf = (stretch: L.LatLngLiteral[]): L.Polyline =>
     interactive: false,
   });
 
-/** Vans that wait together at the academy would hide each other's labels. */
-function stackLabels(map: L.Map): void {
-  const placed: DOMRect[] = [];
-  for (const label of map.getContainer().querySelectorAll<HTMLElement>('.pin span')) {
-    label.style.marginBottom = '';
-    const box = label.getBoundingClientRect();
-    const { y } = box;
-    const meets = (other: DOMRect): boolean =>
-      box.left < other.right &&
-      other.left < box.right &&
-      box.top < other.bottom &&
-      other.top < box.bottom;
-    while (placed.some(meets)) box.y -= 4;
-    label.style.marginBottom = `${y - box.y}px`;
-    placed.push(box);
-  }
-}
-
 /** Runs in the page in a browser, and in a web view on a phone. */
 export default function LeafletMap(props: LeafletMapProps): ReactNode {
-  const { drawing, tileUrl, tileAttribution, colors, dark, labels, onPick } = props;
+  const { drawing, tileAttribution, loadTile, colors, dark, labels, onPick } = props;
   const element = useRef<HTMLDivElement>(null);
   const map = useRef<L.Map>(null);
+  const showPins = useRef<ShowPins>(null);
+  /** The ids of the moving pins that the view was last fitted to. */
+  const fittedTo = useRef('');
+  const movingIds = drawing.pins
+    .flatMap(({ id }) => id ?? [])
+    .sort()
+    .join();
   /** The view follows the drawing until the user moves it. */
   const following = useRef(true);
 
   function showAll(): void {
     following.current = true;
     const bounds = L.latLngBounds([...drawing.stretches.flat(), ...drawing.pins]);
-    const margins: L.FitBoundsOptions = { paddingTopLeft: [56, 64], paddingBottomRight: [96, 48] };
+    fittedTo.current = movingIds;
     if (bounds.isValid()) {
-      map.current?.fitBounds(bounds, { ...margins, maxZoom: 16, animate: false });
+      const room = bounds.pad(movingIds ? ROOM_TO_MOVE : 0);
+      map.current?.fitBounds(room, { ...MARGINS, maxZoom: 16, animate: false });
     } else if (onPick) {
       map.current?.setView(drawing.near ?? SEOUL, drawing.near ? 15 : 10);
     }
   }
   const follow = useEffectEvent(() => following.current && showAll());
+  const keepUp = useEffectEvent((shown: L.Map) => {
+    const sameVans = movingIds !== '' && movingIds === fittedTo.current;
+    const holds = sameVans && drawing.pins.every((pin) => isInSight(shown, pin));
+    if (following.current && !holds) showAll();
+  });
+  const load = useEffectEvent(loadTile);
   const pick = useEffectEvent(({ lat, lng }: Position) => onPick?.({ lat, lng }));
 
   useEffect(() => {
     if (!element.current) return;
-    const created = L.map(element.current, { zoomControl: false, zoomSnap: 0.25, maxZoom: 18 });
+    const created = L.map(element.current, {
+      zoomControl: false,
+      zoomSnap: 0.25,
+      maxZoom: MAX_ZOOM,
+    });
     created.attributionControl.setPrefix(false);
     L.control.scale({ imperial: false }).addTo(created);
-    if (tileUrl) L.tileLayer(tileUrl, { attribution: tileAttribution }).addTo(created);
-    created.on('moveend', () => stackLabels(created));
+    if (tileAttribution !== null) tileLayer((path) => load(path), tileAttribution).addTo(created);
+    showPins.current = pinsOn(created);
+    fittedTo.current = '';
     created.on('click', ({ latlng }) => pick(latlng.wrap()));
     const resizing = new ResizeObserver(() => {
       created.invalidateSize();
@@ -105,14 +106,16 @@ export default function LeafletMap(props: LeafletMapProps): ReactNode {
       resizing.disconnect();
       created.remove();
     };
-  }, [tileUrl, tileAttribution]);
+  }, [tileAttribution]);
 
   useEffect(() => {
-    const layers = L.layerGroup([...drawing.stretches.map(lineOf), ...drawing.pins.map(markerOf)]);
-    follow();
-    if (map.current) stackLabels(map.current.addLayer(layers));
-    return () => void layers.remove();
-  }, [drawing, tileUrl, tileAttribution]);
+    if (!map.current) return;
+    const lines = L.layerGroup(drawing.stretches.map(lineOf));
+    showPins.current?.(drawing.pins);
+    keepUp(map.current);
+    stackLabels(map.current.addLayer(lines));
+    return () => void lines.remove();
+  }, [drawing, tileAttribution]);
 
   const stopFollowing = (): void => void (following.current = false);
   function press(name: keyof typeof ICONS): void {

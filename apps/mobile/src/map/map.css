@@ -62,6 +62,12 @@
   background: var(--ground);
 }
 
+@media (prefers-reduced-motion: no-preference) {
+  .map .gliding .pin {
+    transition: transform 1s linear;
+  }
+}
+
 .map .pin span {
   position: absolute;
   bottom: calc(100% + 8px);

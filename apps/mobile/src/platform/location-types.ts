@@ -34,4 +34,6 @@ export interface DeviceLocation {
   /** Both can be repeated. Android shows the notification for as long as updates run. */
   start: (notification: { title: string; body: string }) => Promise<void>;
   stop: () => Promise<void>;
+  /** Asks for a fix every so many milliseconds, or with null for no more than the path needs. */
+  quicken: (interval: number | null) => Promise<void>;
 }

@@ -19,6 +19,9 @@ const fixOf = ({ timestamp, coords }: Location.LocationObject): Fix => ({
   accuracy: coords.accuracy,
 });
 
+let receiver: ((fixes: Fix[]) => Promise<void>) | undefined;
+let quickWatch: Location.LocationSubscription | undefined;
+
 export const deviceLocation: DeviceLocation = {
   async access() {
     const [foreground, background, switchedOn] = await Promise.all([
@@ -55,6 +58,7 @@ export const deviceLocation: DeviceLocation = {
       : null,
 
   onFixes(receive) {
+    receiver = receive;
     // An error event carries no data.
     defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
       receive(data?.locations?.map(fixOf) ?? []),
@@ -77,5 +81,22 @@ export const deviceLocation: DeviceLocation = {
   async stop() {
     const started = await Location.hasStartedLocationUpdatesAsync(TASK);
     if (started) await Location.stopLocationUpdatesAsync(TASK);
+  },
+
+  // An iPhone's task has a fix every second as it is. Android's cannot change its rate unless the app
+  // is in front, and each of its fixes counts against a quota, so a watch runs beside it.
+  async quicken(interval) {
+    quickWatch?.remove();
+    quickWatch = undefined;
+    if (interval === null || Platform.OS === 'ios') return;
+    quickWatch = await Location.watchPositionAsync(
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: interval,
+        distanceInterval: 0,
+        mayShowUserSettingsDialog: false,
+      },
+      (location) => void receiver?.([fixOf(location)]),
+    );
   },
 };

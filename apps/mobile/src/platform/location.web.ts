@@ -68,4 +68,7 @@ export const deviceLocation: DeviceLocation = {
     stopWatching();
     return Promise.resolve();
   },
+
+  // A browser's watch reports every move as it is.
+  quicken: () => Promise.resolve(),
 };

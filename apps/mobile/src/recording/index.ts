@@ -1,4 +1,5 @@
 import { getBoard } from '@pickup/core/contract/board';
+import { reportPosition } from '@pickup/core/contract/positions';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { call } from '@/api/client';
 import { academyStore } from '@/session';
@@ -22,13 +23,24 @@ export const recorder = createRecorder({
   },
   server: {
     latestTrip: async (id) => (await call(getBoard, { params: { id } })).trip,
-    async upload(id, points) {
+    upload(id, points) {
       const body = { sentAt: new Date().toISOString(), points };
-      return (await call(uploadPoints, { params: { id }, body })).state;
+      return call(uploadPoints, { params: { id }, body });
+    },
+    report(id, { timestamp, lat, lng, accuracy }) {
+      // Digits finer than a hand's breadth would only be traffic.
+      const body = {
+        lat: Number(lat.toFixed(6)),
+        lng: Number(lng.toFixed(6)),
+        accuracy: accuracy && Math.round(accuracy),
+        ageMs: Math.max(0, Math.round(Date.now() - timestamp)),
+      };
+      return call(reportPosition, { params: { id }, body });
     },
   },
   updates: {
     start: () => deviceLocation.start(textNow(notificationText)),
     stop: deviceLocation.stop,
+    quicken: deviceLocation.quicken,
   },
 });

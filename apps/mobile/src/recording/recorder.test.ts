@@ -3,7 +3,7 @@ import type { Point } from '@pickup/core/contract/trips';
 import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { Ledger } from './ledger';
-import { createRecorder } from './recorder';
+import { createRecorder, type Recorder } from './recorder';
 import type { SeenTrip } from './trip-machine';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -17,6 +17,9 @@ function setUp() {
   const world = {
     stored: null as Ledger | null,
     updatesOn: false,
+    quickenedTo: null as number | null,
+    paceMs: 30 * SECOND,
+    reported: 0,
     trips: new Map<string, SeenTrip>(),
     failure: null as Error | null,
     uploaded: [] as (Point & { tripId: string })[],
@@ -32,6 +35,7 @@ function setUp() {
       updates: {
         start: () => Promise.resolve(void (world.updatesOn = true)),
         stop: () => Promise.resolve(void (world.updatesOn = false)),
+        quicken: (interval) => Promise.resolve(void (world.quickenedTo = interval)),
       },
       server: {
         latestTrip: (routeId) => answer(() => world.trips.get(routeId) ?? null),
@@ -40,7 +44,12 @@ function setUp() {
             const trip = [...world.trips.values()].find(({ id }) => id === tripId);
             if (!trip) throw new ApiError('not_found');
             world.uploaded.push(...points.map((point) => ({ ...point, tripId })));
-            return trip.state;
+            return { state: trip.state, paceMs: world.paceMs };
+          }),
+        report: () =>
+          answer(() => {
+            world.reported++;
+            return { state: 'active' as const, paceMs: world.paceMs };
           }),
       },
     });
@@ -209,4 +218,56 @@ describe('stopping', () => {
       expect(world.updatesOn).toBe(state === 'active');
     },
   );
+});
+
+describe('a watched van', () => {
+  async function setOut(paceMs: number) {
+    const phone = setUp();
+    phone.world.paceMs = paceMs;
+    await phone.startTrip();
+    async function driveSeconds(seconds: number) {
+      for (let second = 0; second < seconds; second++) await phone.drive(1, SECOND).then(settled);
+    }
+    await driveSeconds(1);
+    return { ...phone, driveSeconds };
+  }
+
+  test.each([
+    [30_000, 0],
+    [5000, 12],
+    [1000, 60],
+  ])(
+    'at a pace of %i ms reports %i times a minute, and keeps the same path',
+    async (pace, times) => {
+      const { world, driveSeconds } = await setOut(pace);
+      await driveSeconds(60);
+      expect(world.reported).toBe(times);
+      expect(world.uploaded).toHaveLength(3);
+    },
+  );
+
+  test('quickens as soon as it is told to ask, and slows when nobody looks', async () => {
+    const { world, recorder, driveSeconds } = await setOut(30_000);
+    world.paceMs = SECOND;
+    recorder.askPace();
+    await settled();
+    expect(world.quickenedTo).toBe(SECOND);
+
+    world.paceMs = 30_000;
+    await driveSeconds(10);
+    expect(world).toMatchObject({ reported: 2, quickenedTo: null });
+  });
+
+  test.each<[string, (recorder: Recorder) => unknown]>([
+    ['a pause', (recorder) => recorder.setPaused(true)],
+    ['withdrawn consent', (recorder) => recorder.setConsent(false)],
+    ['four hours', () => vi.setSystemTime(Date.now() + 240 * MINUTE)],
+  ])('reports nothing after %s', async (_, stop) => {
+    const { world, recorder, driveSeconds } = await setOut(SECOND);
+    stop(recorder);
+    await driveSeconds(3);
+    recorder.askPace();
+    await settled();
+    expect(world).toMatchObject({ reported: 0, quickenedTo: null });
+  });
 });

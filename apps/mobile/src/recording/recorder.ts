@@ -14,7 +14,8 @@ import {
   type Ledger,
 } from './ledger';
 import { oneAtATime } from './one-at-a-time';
-import { checkRoute, uploadOwed, type TripServer } from './server-sync';
+import { createReporter, type ReporterPorts } from './reporter';
+import { checkRoute, reportFix, uploadOwed, type TripServer } from './server-sync';
 import type { SeenTrip, TripEvent } from './trip-machine';
 
 /**
@@ -29,7 +30,11 @@ const pause = (millis: number): Promise<void> =>
 export interface RecorderPorts {
   shelf: Shelf<Ledger>;
   server: TripServer;
-  updates: { start: () => Promise<void>; stop: () => Promise<void> };
+  updates: {
+    start: () => Promise<void>;
+    stop: () => Promise<void>;
+    quicken: ReporterPorts['quicken'];
+  };
 }
 
 /** No member throws, and none that a send calls can make it wait. */
@@ -51,6 +56,8 @@ export interface Recorder {
   setPaused: (paused: boolean) => void;
   /** Resolves once the fixes are stored. A slow upload goes on after that. */
   record: (fixes: Fix[]) => Promise<void>;
+  /** For when somebody may have begun to watch the van. */
+  askPace: () => void;
   /** Starts afresh what a kill, a reboot or a system setting may have stopped. */
   reconcile: () => Promise<void>;
   forget: () => Promise<void>;
@@ -63,6 +70,12 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
   const routesInDoubt = new Set<string>();
   let updatesAre: 'on' | 'off' | 'unknown' = 'unknown';
   let retry: ReturnType<typeof setTimeout> | undefined;
+
+  const reporter = createReporter({
+    ledger: ledger.get,
+    report: (tripId, fix) => reportFix(server, tripId, fix),
+    quicken: updates.quicken,
+  });
 
   const switchUpdates = oneAtATime(async () => {
     const wanted = isRecording(ledger.get()) ? 'on' : 'off';
@@ -77,7 +90,7 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
   async function settle(): Promise<void> {
     const now = Date.now();
     ledger.update((each) => expire(each, now));
-    await Promise.all([switchUpdates(), ledger.flush().then(switchUpdates)]);
+    await Promise.all([switchUpdates(), reporter.settle(), ledger.flush().then(switchUpdates)]);
   }
 
   const sync = oneAtATime(async () => {
@@ -92,7 +105,7 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
     );
     await settle();
     await Promise.allSettled(
-      ledger.get().recordings.map((each) => uploadOwed(ledger, server, each)),
+      ledger.get().recordings.map((each) => uploadOwed(ledger, server, each, reporter.setPace)),
     );
     await settle();
     // After a trip no fix comes to prompt the upload of its tail.
@@ -138,9 +151,12 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
       ledger.update((each) =>
         inOrder.reduce((sofar, fix) => addFix(sofar, fix, now), expire(each, now)),
       );
+      const latest = inOrder.at(-1);
+      if (latest) reporter.offer(latest);
       await settle();
       if (ledger.get() !== before) await Promise.race([sync(), pause(UPLOAD_WAIT)]);
     },
+    askPace: reporter.askPace,
     async reconcile() {
       updatesAre = 'unknown';
       await settle();

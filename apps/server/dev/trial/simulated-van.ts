@@ -36,7 +36,7 @@ export function simulatedVan(phone: Call, log: Logger): SimulatedVan {
   async function driveLoop(): Promise<void> {
     await closeOpenTrips(phone);
     const [first, loop = first] = await phone(listRoutes);
-    if (loop) await driveRun(phone, realTime(stopping.signal), loop.id);
+    if (loop) await driveRun(phone, realTime(stopping.signal), loop.id, { live: true });
   }
 
   function begin(work: () => Promise<void>): void {

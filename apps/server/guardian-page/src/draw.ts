@@ -15,4 +15,5 @@ export function show(shown: () => TemplateResult): void {
   redraw();
   // Ages and countdowns move between refreshes.
   setInterval(redraw, SECOND);
+  document.addEventListener('visibilitychange', redraw);
 }

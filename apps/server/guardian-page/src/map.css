@@ -34,6 +34,12 @@ figure .leaflet-control-scale-line {
   color: var(--on-accent);
 }
 
+@media (prefers-reduced-motion: no-preference) {
+  .gliding .van-marker {
+    transition: transform 1s linear;
+  }
+}
+
 .stale .van-marker {
   border: 3px dashed var(--outline);
   background: var(--ground);

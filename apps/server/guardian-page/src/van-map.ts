@@ -31,14 +31,20 @@ class VanMap extends AsyncDirective {
     this.drawn = undefined;
   }
 
-  render(van: VanPosition, tiles: LinkView['tiles'], now: number, place: string): TemplateResult {
+  render(
+    van: VanPosition,
+    tiles: LinkView['tiles'],
+    token: string,
+    now: number,
+    place: string,
+  ): TemplateResult {
     if (library === 'unasked') void loadLibrary();
     if (typeof library === 'object') {
       const { drawMap } = library;
       // Leaflet measures its element, which is on the page only once this has been rendered.
       queueMicrotask(() => {
         if (!this.isConnected) return;
-        this.drawn ??= drawMap(this.canvas, tiles);
+        this.drawn ??= drawMap(this.canvas, tiles, token);
         this.drawn.show(van, place || t.van.ownStop);
       });
     }

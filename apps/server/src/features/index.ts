@@ -5,6 +5,7 @@ import { announcements } from './announcements/index.ts';
 import { crewLog } from './crew-log/index.ts';
 import { families, startApproaches } from './families/index.ts';
 import { live } from './live/index.ts';
+import { maps } from './maps/index.ts';
 import { messages, startDelivery } from './messages/index.ts';
 import { operations, startHeartbeat } from './operations/index.ts';
 import { privacy, startRetention } from './privacy/index.ts';
@@ -28,6 +29,7 @@ export const FEATURES: Feature[] = [
   families,
   review,
   live,
+  maps,
   privacy,
   operations,
 ];

@@ -110,7 +110,9 @@ export function createApi(app: FastifyInstance, services: Services): Api {
         const { caller, family, params, query, body } = request;
         const academyId = caller?.academyId;
         const now = services.now();
-        reply.header('cache-control', 'no-store');
+        // Nothing stores a write's answer, and HTTP/1.1 keeps a connection open unasked.
+        if (frequent) reply.raw.removeHeader('connection');
+        else reply.header('cache-control', 'no-store');
         const answer = await handler({
           params,
           query,

@@ -2,11 +2,6 @@ import type { onRequestHookHandler } from 'fastify';
 import helmet from 'helmet';
 import type { Settings } from '../settings.ts';
 
-/** The tile server as a Content-Security-Policy source, or none. */
-export function tileSources({ TILE_URL }: Pick<Settings, 'TILE_URL'>): string[] {
-  return TILE_URL ? [TILE_URL.split('/', 3).join('/').replace('{s}', '*')] : [];
-}
-
 /**
  * Helmet is built once here; its Fastify plugin builds it again for every request. A page that
  * needs a stricter header sets its own with `reply.header`.
@@ -18,7 +13,7 @@ export function securityHeaders(settings: Settings): onRequestHookHandler {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        imgSrc: ["'self'", 'data:', 'blob:', ...tileSources(settings)],
+        imgSrc: ["'self'", 'data:', 'blob:'],
         // React Native for Web writes its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         baseUri: ["'none'"],
@@ -27,7 +22,6 @@ export function securityHeaders(settings: Settings): onRequestHookHandler {
         frameAncestors: ["'self'"],
       },
     },
-    // Tile servers refuse requests that do not say which site they are for.
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: overTls && { includeSubDomains: false },
   });

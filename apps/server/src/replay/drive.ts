@@ -19,7 +19,12 @@ export const realTime = (signal?: AbortSignal): Pace => ({
 });
 
 /** Makes the calls that a chaperone's phone would make on a script, and returns the trip's id. */
-export async function drive(phone: Call, pace: Pace, script: Script): Promise<string> {
+export async function drive(
+  phone: Call,
+  pace: Pace,
+  script: Script,
+  onSetOut?: (tripId: string) => void,
+): Promise<string> {
   const { routeId, firstTap, steps } = script;
 
   async function tap({ at, type, studentIds }: TimedTap): Promise<string> {
@@ -31,6 +36,7 @@ export async function drive(phone: Call, pace: Pace, script: Script): Promise<st
   }
 
   const params = { id: await tap(firstTap) };
+  onSetOut?.(params.id);
   await phone(confirmBelts, { params });
   for (const step of steps) {
     await ('type' in step ? tap(step) : reportFix(phone, pace, params.id, step));

@@ -76,6 +76,7 @@ export function endpointsAimedAt(it: Things) {
         params: { id: it.student, requestId: it.request },
       },
     }),
+    map: { 'GET /tiles/:z/:x/:y': null },
     operator: { 'GET /metrics': null },
     user: api({
       'POST /auth/logout': null,

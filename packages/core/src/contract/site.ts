@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 
 export const Site = z.object({
-  /** The map's tile template, or null to draw paths without tiles. */
+  /** The template of this server's map tiles, or null to draw paths without tiles. */
   tileUrl: z.string().nullable(),
   tileAttribution: z.string(),
   /** Where messages go instead of to phones. Set only when no real message is sent. */

@@ -37,6 +37,11 @@ export const generalErrors = {
     en: 'The server could not finish this. Try again.',
     ko: '서버에서 처리하지 못했습니다. 다시 시도해 주세요.',
   },
+  tile_unavailable: {
+    status: 502,
+    en: 'The map’s background could not be fetched.',
+    ko: '배경 지도를 가져오지 못했습니다.',
+  },
   database_unavailable: {
     status: 503,
     en: 'The server cannot read or store records just now. Try again shortly.',

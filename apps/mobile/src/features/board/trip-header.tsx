@@ -5,6 +5,7 @@ import { departureLabel } from '@pickup/core/timetable/times';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LastFix } from '@/features/location';
+import { useGrownTrip } from '@/live';
 import { commonText, useText } from '@/text';
 import { Icon } from '@/ui/icon';
 import { Pressable } from '@/ui/pressable';
@@ -27,7 +28,8 @@ function Elapsed({ since }: { since: string }): ReactNode {
   return hours + new Date(millis).toISOString().slice(14, 19);
 }
 
-function TripFigures({ trip }: { trip: Trip }): ReactNode {
+function TripFigures({ trip: fetched }: { trip: Trip }): ReactNode {
+  const trip = useGrownTrip(fetched);
   const t = useText(boardText);
   const points = trip.recorded || trip.pointCount > 0 ? `· ${t.points(trip.pointCount)} ` : '';
   if (trip.state === 'ended') return points;

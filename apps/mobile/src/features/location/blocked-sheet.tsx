@@ -33,7 +33,7 @@ export function BlockedSheet({ action, onWithdrawn, onClose }: BlockedSheetProps
             label={t.blocked.withdraw}
             busy={consent.isPending}
             // The children are waiting, so it goes on even if the server cannot be told.
-            onPress={() => consent.mutate(false, { onSettled: onWithdrawn })}
+            onPress={() => consent.mutate({ granted: false }, { onSettled: onWithdrawn })}
           />
         </>
       }

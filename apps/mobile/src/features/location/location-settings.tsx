@@ -23,11 +23,13 @@ function StatusRow({ title, on, label }: { title: string; on: boolean; label: st
 
 export function LocationSettings(): ReactNode {
   const { settings: t, obstacles, resume } = useText(locationText);
-  const consented = useUser().locationConsent === true;
+  const { locationConsent, liveConsent } = useUser();
+  const consented = locationConsent === true;
+  const live = liveConsent === true;
   const { paused } = useLedger();
   const access = useLocationAccess();
   const consent = useConsentChange();
-  const [sheet, setSheet] = useState<'consent' | 'withdraw'>();
+  const [sheet, setSheet] = useState<'consent' | 'renewal' | 'withdraw'>();
   const close = (): void => setSheet(undefined);
 
   function permissionRow(title: string, permission?: Permission): ReactNode {
@@ -45,6 +47,7 @@ export function LocationSettings(): ReactNode {
           on={consented && !paused}
           label={consented ? whileConsented : t.notAgreed}
         />
+        {consented && <StatusRow title={t.live} on={live} label={live ? t.liveOn : t.liveOff} />}
         {permissionRow(t.foreground, access?.foreground)}
         {permissionRow(t.background, access?.background)}
       </Column>
@@ -61,6 +64,7 @@ export function LocationSettings(): ReactNode {
           )}
           <Inline>
             <Button label={paused ? resume : t.pause} onPress={() => recorder.setPaused(!paused)} />
+            <Button label={t.changeLive} onPress={() => setSheet('renewal')} />
             <Button label={t.withdraw} onPress={() => setSheet('withdraw')} />
           </Inline>
         </>
@@ -71,12 +75,13 @@ export function LocationSettings(): ReactNode {
       )}
 
       {sheet === 'consent' && <ConsentSheet onAnswered={close} onClose={close} />}
+      {sheet === 'renewal' && <ConsentSheet renewing onAnswered={close} onClose={close} />}
       {sheet === 'withdraw' && (
         <ConfirmSheet
           title={t.withdrawQuestion}
           message={t.withdrawEffect}
           confirmLabel={t.confirmWithdrawal}
-          onConfirm={() => consent.mutateAsync(false)}
+          onConfirm={() => consent.mutateAsync({ granted: false })}
           onClose={close}
         />
       )}

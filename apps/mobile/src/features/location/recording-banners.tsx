@@ -10,6 +10,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useNow } from '@/ui/use-now';
 import { useLocationAccess } from './access';
+import { LiveConsentBanner } from './live-consent-banner';
 import { ObstacleBanner, obstaclesIn } from './obstacles';
 import { locationText } from './text';
 import { recordsTrip, useLedger } from './use-ledger';
@@ -41,5 +42,12 @@ export function RecordingBanners({ trip }: { trip: Trip | null }): ReactNode {
   if (obstacles.length === 0 && ledger.hadSilence && Platform.OS === 'android') {
     obstacles.push('battery');
   }
-  return obstacles.map((each) => <ObstacleBanner key={each} obstacle={each} access={access} />);
+  return (
+    <>
+      {obstacles.map((each) => (
+        <ObstacleBanner key={each} obstacle={each} access={access} />
+      ))}
+      {typeof user.liveConsent !== 'boolean' && <LiveConsentBanner />}
+    </>
+  );
 }

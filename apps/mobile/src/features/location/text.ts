@@ -9,9 +9,15 @@ export const locationText = defineText({
         detail:
           '운행 경로를 남기기 위해 이 기기의 위치를 수집합니다. 화면이 꺼져 있거나 앱을 쓰지 않을 때도 수집하며, 길어도 4시간 뒤에는 멈춥니다.',
       },
+      live: {
+        title: '누가 보고 있을 때는 1초마다',
+        detail:
+          '보호자나 관리자가 지도를 보는 동안에는 현재 위치를 1~5초마다 보냅니다. 이 위치는 저장하지 않습니다. 그동안 배터리를 더 쓰고, 데이터는 한 시간에 5MB쯤 듭니다.',
+      },
       who: {
         title: '학원 관리자와 보호자가 봅니다',
-        detail: '보호자는 자녀가 타고 있는 동안 최대 90분까지 현재 위치만 봅니다.',
+        detail:
+          '보호자는 차가 자녀를 태우러 올 때와 자녀가 타고 있을 때, 각각 최대 90분까지 현재 위치만 봅니다.',
       },
       howLong: {
         title: '암호화하여 보관합니다',
@@ -21,6 +27,11 @@ export const locationText = defineText({
         '동의하지 않아도 알림은 보낼 수 있습니다. 설정에서 언제든 일시 중지하거나 철회할 수 있습니다.',
       agree: '동의합니다',
       decline: '동의하지 않습니다',
+      renewal: {
+        offer: '차량 위치를 실시간으로 보여 줄 수 있습니다',
+        question: '위치를 실시간으로 보낼까요?',
+        decline: '30초마다만 보내기',
+      },
     },
     blocked: {
       title: '위치 권한이 필요합니다',
@@ -57,6 +68,10 @@ export const locationText = defineText({
     settings: {
       title: '위치',
       recording: '운행 경로 기록',
+      live: '실시간 위치',
+      liveOn: '켜짐',
+      liveOff: '꺼짐',
+      changeLive: '실시간 위치 바꾸기',
       foreground: '위치 권한',
       background: '백그라운드 위치',
       agreed: '동의함',
@@ -90,10 +105,15 @@ export const locationText = defineText({
         detail:
           'This device’s location is collected to record the van’s path, even when the screen is off or the app is not in use. It stops after four hours at most.',
       },
+      live: {
+        title: 'Every second while someone is watching',
+        detail:
+          'While a guardian or an administrator has the map open, your position is sent every 1 to 5 seconds. Those positions are not stored. This uses more battery, and about 5 MB of data an hour.',
+      },
       who: {
         title: 'Administrators and guardians see it',
         detail:
-          'A guardian sees only the latest position, while their child is aboard, for 90 minutes at most.',
+          'A guardian sees only the latest position, while the van is coming for their child and while the child is aboard, each for 90 minutes at most.',
       },
       howLong: {
         title: 'It is stored encrypted',
@@ -103,6 +123,11 @@ export const locationText = defineText({
         'You can send notices without agreeing. You can pause or withdraw in Settings at any time.',
       agree: 'I agree',
       decline: 'I do not agree',
+      renewal: {
+        offer: 'The van can be shown live',
+        question: 'Send your position live?',
+        decline: 'Only every 30 seconds',
+      },
     },
     blocked: {
       title: 'Location permission needed',
@@ -142,6 +167,10 @@ export const locationText = defineText({
     settings: {
       title: 'Location',
       recording: 'Trip recording',
+      live: 'Live position',
+      liveOn: 'On',
+      liveOff: 'Off',
+      changeLive: 'Change live position',
       foreground: 'Location permission',
       background: 'Background location',
       agreed: 'Agreed',

@@ -1,7 +1,8 @@
 import { listVans, type Van } from '@pickup/core/contract/today';
-import { LONGEST_SILENCE } from '@pickup/core/geo';
+import { LONGEST_SILENCE, timeBetween } from '@pickup/core/geo';
 import { HOUR, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { useAnswer } from '@/api/queries';
+import { useVanMoves } from '@/live';
 import { textNow } from '@/text';
 import { useNow } from '@/ui/use-now';
 import { todayText } from './text';
@@ -12,6 +13,8 @@ export interface SeenVan extends Van {
   stale: boolean;
 }
 
+const ASK_WITHOUT_STREAM = 10 * SECOND;
+
 function ageText(age: number): string {
   const t = textNow(todayText);
   if (age < 10 * SECOND) return t.justNow;
@@ -19,12 +22,17 @@ function ageText(age: number): string {
   return age < HOUR ? t.ago(Math.floor(age / MINUTE), 'min') : t.ago(Math.floor(age / HOUR), 'h');
 }
 
-/** The vans on the road, whose fixes go on ageing between answers. */
+/** The vans on the road, each where it was last heard of. Their fixes go on ageing meanwhile. */
 export function useVans(): SeenVan[] {
-  const { data = [], dataUpdatedAt } = useAnswer(listVans);
-  const sinceAnswer = Math.max(0, useNow(5 * SECOND) - dataUpdatedAt);
+  const { byTrip, down } = useVanMoves();
+  const refetchInterval = down && ASK_WITHOUT_STREAM;
+  const { data = [], dataUpdatedAt } = useAnswer(listVans, undefined, { refetchInterval });
+  const now = useNow(5 * SECOND);
   return data.map((van) => {
-    const age = (van.position?.ageMs ?? Infinity) + sinceAnswer;
-    return { ...van, age: van.position && ageText(age), stale: age > LONGEST_SILENCE };
+    const move = byTrip[van.tripId];
+    const hasMoved = move && (!van.position || timeBetween(van.position, move.position) > 0);
+    const { position, heardAt } = hasMoved ? move : { ...van, heardAt: dataUpdatedAt };
+    const age = (position?.ageMs ?? Infinity) + Math.max(0, now - heardAt);
+    return { ...van, position, age: position && ageText(age), stale: age > LONGEST_SILENCE };
   });
 }

@@ -12,6 +12,7 @@ import { ClockStrip } from './clock-strip';
 import { runChip } from './looks';
 import type { DayClock } from './model/day-clock';
 import { stateOf, type RunState, type VanDay } from './model/van-days';
+import { usePick } from './picked-vans';
 import { RunSummary } from './run-summary';
 import { todayText } from './text';
 
@@ -23,11 +24,12 @@ interface VanLaneProps {
   roomy: boolean;
 }
 
-/** One van against the clock. A press lists all of its runs. */
+/** One van against the clock. A press lists all of its runs, and follows it closely on the map. */
 export function VanLane({ van, clock, names, roomy }: VanLaneProps): ReactNode {
   const t = useText(todayText);
   const { line } = useColors();
   const [open, setOpen] = useState(false);
+  usePick(open ? van.runs.flatMap(({ trip }) => (trip?.state === 'active' ? trip.id : [])) : []);
   const unasked = roomy ? van.current : [];
   const listed = open ? van.runs : unasked;
   const inState = (state: RunState): TodayRun[] => van.runs.filter((run) => stateOf(run) === state);

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { MapView, type Pin } from '@/map';
+import { useMovingVans, usePick } from './picked-vans';
 import { useVans } from './use-vans';
 
 interface VanMapProps {
@@ -16,6 +17,8 @@ interface VanMapProps {
 
 /** It takes room only while a van is out and has a position. */
 export function VanMap({ today, onlyTripIds, style }: VanMapProps): ReactNode {
+  useMovingVans();
+  usePick(onlyTripIds ?? []);
   const alerts = useAnswer(listAlerts).data ?? [];
   const trips = new Map(today.runs.map(({ trip }) => [trip?.id, trip]));
   function vanOn(tripId: string): string {
@@ -32,6 +35,7 @@ export function VanMap({ today, onlyTripIds, style }: VanMapProps): ReactNode {
     if (!position || !age || wanted?.includes(van) === false) continue;
     const calmLook = stale ? 'stale' : 'van';
     pins.set(van, {
+      id: van,
       lat: position.lat,
       lng: position.lng,
       label: trips.get(tripId)?.vehicleName || routeName,

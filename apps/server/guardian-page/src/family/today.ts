@@ -6,9 +6,10 @@ import { icon } from '../icons.ts';
 import { callButton } from '../parts.ts';
 import { t } from '../text/index.ts';
 import { vanMap } from '../van-map.ts';
+import { vanStream } from '../van-stream.ts';
 import { changeButton } from './change.ts';
 import { dayList, newsOf, standingChip, wayOf } from './day.ts';
-import type { Family } from './family.ts';
+import { movesOf, type Family } from './family.ts';
 
 /** The ride that some of the children are on, or take next. */
 interface NextRide {
@@ -39,6 +40,7 @@ const CALLS_FOR_A_CALL = ['passed', 'too_long'];
 
 /** All that moves with the van. */
 function vanPart(
+  family: Family,
   { ride, academy }: NextRide,
   tiles: FamilyToday['tiles'],
   now: number,
@@ -60,7 +62,8 @@ function vanPart(
         ? html`<p class="aside">${callButton(academy.phone)}</p>`
         : stopsLine(van?.stopsAway)
     }
-    ${van ? vanMap(van, tiles, now, ride.direction ? place : '') : nothing}
+    ${van ? vanMap(van, tiles, family.token, now, ride.direction ? place : '') : nothing}
+    ${van || unseen === 'no_fix_yet' ? vanStream(movesOf(family, ride)) : nothing}
   `;
 }
 
@@ -104,7 +107,7 @@ export function todayTab(
         <h2>${next.names.join(', ')} · ${wayOf(next.ride)}</h2>
         ${standingChip(next.ride.standing)}
       </div>
-      ${newsOf(next.ride)} ${vanPart(next, tiles, now)}
+      ${newsOf(next.ride)} ${vanPart(family, next, tiles, now)}
     </article>
   `;
   return html`

@@ -16,6 +16,7 @@ import {
 import { requestsTo } from '../request.ts';
 import { t } from '../text/index.ts';
 import { vanMap } from '../van-map.ts';
+import { isVanFlowing, vanStream, type VanSource } from '../van-stream.ts';
 import { absenceSection } from './absence.ts';
 import { headline, routeLine, statusChip } from './route-line.ts';
 
@@ -33,9 +34,17 @@ export function ridePage(): () => TemplateResult {
   const link: Followed<LinkView> = follow<LinkView>({
     load: () => request('GET', link.view ? '/view?refresh' : '/view'),
     // After the ride, a correction can still put the child back aboard.
-    lifeOf: ({ ride }) => (ride.end ? MINUTE : 10 * SECOND),
+    lifeOf: ({ ride }) => (ride.end || isVanFlowing() ? MINUTE : 10 * SECOND),
     endsWith: 'not_found',
   });
+  const moves: VanSource = {
+    path: '/ride/van',
+    token,
+    onMove(van) {
+      if (link.view) link.view.van = van;
+    },
+    onEnd: link.refresh,
+  };
   const change = async (path: string, body: object): Promise<void> =>
     link.accept(await request('PUT', path, body));
 
@@ -54,6 +63,7 @@ export function ridePage(): () => TemplateResult {
     if (state === 'dead') return notice(t.ride.dead, familyButton());
     if (!view) return awaiting(state === 'unreachable', link.refresh);
     const now = link.now();
+    const isWatching = typeof view.van !== 'string' || view.van === 'no_fix_yet';
     return html`
       <main>
         ${cautions(link)}
@@ -64,8 +74,8 @@ export function ridePage(): () => TemplateResult {
           </div>
           ${statusChip(view.ride)}
         </header>
-        ${headline(view, now)}
-        ${typeof view.van === 'string' ? nothing : vanMap(view.van, view.tiles, now, view.ride.to ?? '')}
+        ${headline(view, now)} ${isWatching ? vanStream(moves) : nothing}
+        ${typeof view.van === 'string' ? nothing : vanMap(view.van, view.tiles, token, now, view.ride.to ?? '')}
         <section>${routeLine(view, now)} ${callButton(view.academy.phone)}</section>
         ${view.approach.length > 0 ? approachSection(view.approach) : nothing}
         ${view.days.length > 0 ? absence(view.days, now) : nothing}

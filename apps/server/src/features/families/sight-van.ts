@@ -3,6 +3,7 @@ import type { Watch } from '@pickup/core/families/watch';
 import type { Fix } from '@pickup/core/geo';
 import { latestPosition } from '@pickup/core/latest-position';
 import { millisOf } from '@pickup/core/seoul-time';
+import { TILE_PATH } from '@pickup/core/tiles';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { dropUnfoundedForecast } from '../tracking/index.ts';
@@ -48,6 +49,6 @@ export function surroundings(services: Services): Pick<LinkView, 'now' | 'trial'
   return {
     now: services.now().toISOString(),
     trial: services.messageViewerUrl !== null,
-    tiles: TILE_URL ? { url: TILE_URL, attribution } : null,
+    tiles: TILE_URL ? { url: services.publicUrl() + TILE_PATH, attribution } : null,
   };
 }

@@ -7,7 +7,7 @@ import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
 import { loadBoardsById } from '../runs/index.ts';
 import { wantedLegs } from './approach-wishes.ts';
-import { forecast } from '../tracking/index.ts';
+import { sharedForecast } from '../tracking/index.ts';
 
 /** Few enough to leave most of the pool's connections to requests. */
 const VANS_AT_ONCE = 3;
@@ -18,6 +18,8 @@ interface Van {
   routeIds: string[];
   day: Day;
   tripId: string;
+  pointCount: number;
+  lastPointAt: string;
 }
 
 /** The vans with a new fix, where anyone has asked. Each fix goes to one server alone. */
@@ -37,6 +39,7 @@ async function claimMovedVans(db: Db): Promise<Van[]> {
       returning academy_id, route_id
     )
     select claimed.academy_id, academy.name as academy_name, trip.id as trip_id, day,
+      point_count, trip.last_point_at,
       array(select route_id from trip_run where trip_id = trip.id) as route_ids from claimed
     join academy on academy.id = claimed.academy_id
     join trip on trip.route_id = claimed.route_id and ended_at is null`.execute(db);
@@ -77,7 +80,12 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
     order by guardian_id`.execute(db);
   if (requests.length === 0) return;
 
-  const { underWay, nextStops } = await forecast(db, services, { id: tripId, routeIds }, riders);
+  const { underWay, nextStops } = await sharedForecast(
+    db,
+    services,
+    { ...van, id: tripId },
+    riders,
+  );
   // Nobody knows how much longer a van will stand at the academy.
   if (!underWay) return;
   const drafts: MessageDraft[] = [];

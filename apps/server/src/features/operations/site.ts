@@ -1,9 +1,10 @@
 import { getSite } from '@pickup/core/contract/site';
+import { TILE_PATH } from '@pickup/core/tiles';
 import type { Feature } from '../../http/feature.ts';
 
-export const site: Feature = (api, { settings, messageViewerUrl }) => {
+export const site: Feature = (api, { settings, publicUrl, messageViewerUrl }) => {
   api.serve(getSite, () => ({
-    tileUrl: settings.TILE_URL || null,
+    tileUrl: settings.TILE_URL ? publicUrl() + TILE_PATH : null,
     tileAttribution: settings.TILE_ATTRIBUTION,
     messageViewerUrl,
     operator: { name: settings.OPERATOR_NAME ?? null, contact: settings.OPERATOR_CONTACT ?? null },

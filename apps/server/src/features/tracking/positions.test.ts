@@ -1,3 +1,4 @@
+import { setLocationConsent } from '@pickup/core/contract/accounts';
 import { reportPosition, type VanMove } from '@pickup/core/contract/positions';
 import { listVans } from '@pickup/core/contract/today';
 import { uploadPoints } from '@pickup/core/contract/trips';
@@ -102,6 +103,19 @@ test('the pace follows who is watching, within what the chaperone agreed to', as
   await van.changeChaperone({ liveConsent: null });
   expect(await van.report(30)).toMatchObject({ paceMs: 30_000 });
   expect(await van.shown()).toMatchObject(north(30));
+});
+
+test('only an answer that says so agrees to live positions, and each change is logged', async () => {
+  const { chaperone } = await setOut();
+  const answer = async (granted: boolean, live?: boolean) =>
+    (await chaperone.call(setLocationConsent, { body: { granted, live } })).liveConsent;
+  expect(await answer(false, true)).toBeNull();
+  expect(await answer(true)).toBeNull();
+  expect(await answer(true, true)).toBe(true);
+  expect(await answer(true)).toBe(true);
+  const logged = db.selectFrom('auditEntry').select('detail').where('subjectId', '=', chaperone.id);
+  const details = (await logged.execute()).map(({ detail }) => detail);
+  expect(details.sort()).toEqual(['granted', 'granted_live', 'withdrawn']);
 });
 
 test('withdrawn consent, the fourth hour, the trip’s end and sign-out each stop the next position', async () => {

@@ -25,13 +25,13 @@ const latestOfTrip = new LRUCache<string, Made>({ ttl: LONGEST_USE, ttlAutopurge
 export async function sharedForecast(
   db: Db,
   services: Services,
-  trip: Trip,
+  trip: Pick<Trip, 'id' | 'routeIds' | 'pointCount' | 'lastPointAt'>,
   riders: readonly Rider[],
 ): Promise<Forecast> {
   const at = millisOf(services.now());
   const silent = at - millisOf(trip.lastPointAt ?? 0) > LONGEST_SILENCE;
   const ahead = riders.map((rider) => [rider.id, ...stopsAhead(rider)].join()).sort();
-  const basis = hash('sha256', JSON.stringify([trip.pointCount, silent, ahead]));
+  const basis = hash('sha256', JSON.stringify([trip.pointCount, trip.lastPointAt, silent, ahead]));
   const known = latestOfTrip.get(trip.id);
   if (known?.basis === basis && at - known.at < LONGEST_USE) return known.forecast;
 
