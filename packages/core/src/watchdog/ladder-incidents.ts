@@ -1,6 +1,6 @@
 import { isAboardKind, type AlertKind } from '../contract/alert-kind.ts';
 import { millisOf, MINUTE, type Moment } from '../seoul-time.ts';
-import { isAtTop, timeSince, type Climb, type Ladder } from './ladder.ts';
+import { isAtTop, isPausing, timeSince, type Climb, type Ladder } from './ladder.ts';
 
 // Which incidents an academy's open alerts make: one for each van, and one for all its late runs.
 
@@ -69,7 +69,10 @@ function carriesOn(incident: OpenIncident, alerts: readonly AlertToTell[], now: 
   if (!isUnbroken || ladder !== ladderFor(alerts)) return false;
 
   const hasNews = subjectsOf(alerts).some((subject) => !toldOf.includes(subject));
-  if (!hasNews || !isAtTop(incident)) return true;
+  if (!hasNews) return true;
+  // Whoever went to check did not know of this child, who must not wait out the pause.
+  if (ladder === 'child' && isPausing(incident.acknowledgedAt, now)) return false;
+  if (!isAtTop(incident)) return true;
   return ladder === 'late_runs' && timeSince(incident.climbedAt, now) < BETWEEN_LATE_MESSAGES;
 }
 

@@ -1,6 +1,7 @@
 import { found } from '@pickup/core/api-error';
 import { acknowledgeAlert, answerDrill } from '@pickup/core/contract/incidents';
 import { isPausing } from '@pickup/core/watchdog/ladder';
+import { subjectsOf } from '@pickup/core/watchdog/ladder-incidents';
 import type { Staff } from '../../../access/caller.ts';
 import type { Feature } from '../../../http/feature.ts';
 import { lockWatchdog } from '../lock.ts';
@@ -8,7 +9,10 @@ import { alertWithinSight } from '../open-alerts.ts';
 import { announce, type Scene } from './climb.ts';
 import { loadOpenTrouble, type IncidentRow } from './load.ts';
 
-/** A second press within the pause changes nothing, nor does one after the incident has ended. */
+/**
+ * It covers the children whom the incident names now. A second press within the pause changes
+ * nothing, nor does one after the incident has ended.
+ */
 async function acknowledge(
   scene: Scene,
   caller: Staff,
@@ -30,10 +34,14 @@ async function acknowledge(
       createdAt: now,
     })
     .execute();
-  announce(
-    scene,
-    alerts.filter(({ id }) => incident.alertIds.includes(id)),
-  );
+  const shown = alerts.filter(({ id }) => incident.alertIds.includes(id));
+  await db
+    .updateTable('incident')
+    .set({ toldOf: subjectsOf(shown) })
+    .where('id', '=', incident.id)
+    .where('ladder', '=', 'child')
+    .execute();
+  announce(scene, shown);
 }
 
 export const serveAcknowledgements: Feature = (api, services) => {

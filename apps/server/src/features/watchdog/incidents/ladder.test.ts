@@ -77,6 +77,28 @@ test('an acknowledgement shows who is checking, pauses for five minutes, and end
   expect(await admin.call(listAlerts)).toMatchObject([{ incident: { checking: [] } }]);
 });
 
+test.for([
+  ['covers a second child who was missed before it', 30 * SECOND, ''],
+  ['does not cover a second child who is missed during it', 0, 'kakao'],
+] as const)('a pause %s', async ([, hesitation, heard]) => {
+  const academy = await addAcademy(server);
+  const { chaperone, students, tap } = await academy.addVan(['김민준', '이서연', '박서준']);
+  const [notice] = await tap('boarding', students);
+  await tap('arrival', [students[2]]);
+  await pass(30 * SECOND);
+  const body = { localId: randomUUID(), studentIds: [students[1]!.id] };
+  await chaperone.call(createSighting, { params: { id: notice!.tripId! }, body });
+  await pass(30 * SECOND);
+  const [alert] = await chaperone.call(listAlerts);
+  expect(alert?.students).toMatchObject([{ name: '김민준' }]);
+
+  await pass(hesitation);
+  await chaperone.call(acknowledgeAlert, { params: alert! });
+  await pass(30 * SECOND);
+  await pass(3 * MINUTE);
+  expect(ways(academy.admin)).toEqual([heard]);
+});
+
 test('a phone that has gone silent is reported as a van that cannot be reached', async () => {
   const { admin, chaperone, trip, raise } = await vanWithChildLeft();
   const sentAt = server.clock.now().toISOString();
