@@ -71,8 +71,8 @@ export async function loadLandmarks(
 export function serveRunWatch(api: Api): void {
   api.serve(getRunWatch, ({ params: { id }, caller, today, inAcademy }) =>
     inAcademy(async (db) => {
-      const [, times, classStarts, pastTaps] = await Promise.all([
-        requireRoute(db, caller, today, id),
+      await requireRoute(db, caller, today, id);
+      const [times, classStarts, pastTaps] = await Promise.all([
         loadAlertTimes(db),
         loadClassStarts(db, [id]),
         loadPastTaps(db, [id]),

@@ -95,18 +95,16 @@ async function climb(scene: Scene, incident: IncidentRow, alerts: AlertRow[]): P
   const escalatedIds = isEscalated ? alerts.map(({ id }) => id) : [];
   const canCall = services.dispatcher.voice !== undefined;
 
-  await Promise.all([
-    queueMessages(db, services, draftsFor(news, rungs, people, canCall)),
-    db
-      .updateTable('incident')
-      .set({ climbed, climbedAt: now, toldOf: subjectsOf(alerts) })
-      .where('id', '=', incident.id)
-      .execute(),
-    db
-      .updateTable('alert')
-      .set({ escalatedAt: now })
-      .where(sql<boolean>`id = any(${escalatedIds}) and escalated_at is null`)
-      .execute(),
-  ]);
+  await queueMessages(db, services, draftsFor(news, rungs, people, canCall));
+  await db
+    .updateTable('incident')
+    .set({ climbed, climbedAt: now, toldOf: subjectsOf(alerts) })
+    .where('id', '=', incident.id)
+    .execute();
+  await db
+    .updateTable('alert')
+    .set({ escalatedAt: now })
+    .where(sql<boolean>`id = any(${escalatedIds}) and escalated_at is null`)
+    .execute();
   announce(scene, alerts);
 }
