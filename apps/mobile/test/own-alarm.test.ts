@@ -1,7 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { screen } from '@testing-library/react-native';
-import { board, MINJUN, openBoard, tapBoarding } from '../../../e2e/acceptance/steps';
+import {
+  board,
+  MINJUN,
+  openBoard,
+  seeStatus,
+  SEOYEON,
+  tapBoarding,
+} from '../../../e2e/acceptance/steps';
 import { notificationCentre } from './notification-centre';
 import { phone, stage } from './phone-driver';
 
@@ -33,4 +41,33 @@ test('swiping the app away leaves the alarm set', async () => {
   await screen.unmount();
   await phone.pass(SECOND);
   await phone.eventually(() => expect(notificationCentre.alarms).toHaveLength(30));
+});
+
+test('on a trip that a colleague started, it is set once this phone has tapped a child', async () => {
+  await phone.install();
+  const { admin, route, students } = await openBoard(phone, stage);
+  const tap = { routeId: route.id, type: 'boarding', studentIds: [students[0]!.id] };
+  await stage.ask(admin, 'POST /sends', { ...tap, localId: randomUUID() });
+  await phone.lock();
+  await phone.unlock();
+  await phone.pass(SECOND);
+  await seeStatus(phone, MINJUN, 'aboard');
+  expect(notificationCentre.alarms).toEqual([]);
+
+  await board(phone, SEOYEON);
+  await phone.eventually(() => expect(notificationCentre.alarms).toHaveLength(30));
+});
+
+test('an alarm that has rung itself out unanswered starts again when the app is opened', async () => {
+  await phone.install();
+  await openBoard(phone, stage);
+  await board(phone, MINJUN);
+  await phone.setAirplaneMode(true);
+  await phone.lock();
+  jest.setSystemTime(Date.now() + 60 * MINUTE);
+  const ahead = () => notificationCentre.alarms.filter((moment) => moment > Date.now());
+  expect(ahead()).toEqual([]);
+
+  await phone.unlock();
+  await phone.eventually(() => expect(ahead().length).toBeGreaterThanOrEqual(20));
 });
