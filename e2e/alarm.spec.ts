@@ -165,3 +165,46 @@ test('with no signal the crew’s own alarm rings for an unsent boarding, and on
   await clock.advance(20 * MINUTE);
   await expect(alarm).toBeVisible();
 });
+
+test('an alert that is answered with no signal asks again, and can be answered again', async ({
+  academy,
+  clock,
+  signIn,
+  openDevice,
+}) => {
+  const van = await academy.addVan(['김민준', '이서연']);
+  await van.tap('boarding', van.students);
+  await van.tap('arrival', [van.students[1]]);
+  const phone = await openDevice({ viewport: PHONE });
+  await signIn(phone, van.chaperone, boardPath(van.route));
+  await boardPage(phone).expectHeads(1);
+  await clock.advance(MINUTE);
+  await expect(phone.getByTestId('alert-left_at_academy')).toBeVisible();
+
+  await phone.context().setOffline(true);
+  await button(phone, '차 안에 있는 것을 봤어요').click();
+  await expect(phone.getByTestId('answer-unsent')).toBeVisible();
+  await clock.advance(MINUTE);
+  const alarm = phone.getByTestId('own-alarm');
+  await expect(alarm).toContainText('김민준');
+  await button(phone, '차 안에 있는 것을 봤어요').click();
+  await expect(alarm).toBeHidden();
+});
+
+test('a director who rides with the van answers from Today', async ({
+  academy,
+  clock,
+  signIn,
+  openDevice,
+}) => {
+  const van = await academy.addVan(['김민준', '이서연']);
+  await van.tap('boarding', van.students, { by: academy.admin });
+  await van.tap('arrival', [van.students[1]], { by: academy.admin });
+  const phone = await openDevice({ viewport: PHONE });
+  await signIn(phone, academy.admin, '/admin/today');
+  await clock.advance(MINUTE);
+  const alert = phone.getByTestId('alert-left_at_academy');
+  await expect(alert).toContainText('김민준');
+  await button(phone, '차 안에 있는 것을 봤어요').click();
+  await expect(alert).toBeHidden();
+});

@@ -3,7 +3,9 @@ import { listAlerts, type Alert } from '@pickup/core/contract/alerts';
 import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useAnswer } from '@/api/queries';
+import { logState } from '@/log';
 import { useUser } from '@/session';
 import { useText } from '@/text';
 import { momentText } from '@/text/moment';
@@ -12,6 +14,7 @@ import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { useNow } from '@/ui/use-now';
 import { AcknowledgeButton } from './alarm/acknowledge-button';
+import { isAnsweredHere } from './alarm/answered-here';
 import { isCrewOf } from './alarm/cues';
 import { DrillBanner } from './alarm/drill-banner';
 import { incidentWords } from './alarm/incident-words';
@@ -30,7 +33,7 @@ interface AlertBannerProps {
   children?: ReactNode;
 }
 
-export function AlertBanner({ alert, onBoard, children }: AlertBannerProps): ReactNode {
+function AlertBanner({ alert, onBoard, children }: AlertBannerProps): ReactNode {
   const t = useText(alertText);
   const today = seoulDay(useNow(MINUTE));
   const { kind, routeId, routeName, students, since, escalatedAt } = alert;
@@ -72,18 +75,24 @@ function Answer({ alert, atBoard }: { alert: Alert; atBoard: boolean }): ReactNo
  * next run must still hear of the last.
  */
 export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
+  const t = useText(alarmText);
   const alerts = useAnswer(listAlerts).data ?? [];
   const ownAlarms = useOwnAlarms(alerts);
+  const { entries } = useStore(logState);
+  const unanswered = alerts.filter((alert) => !isAnsweredHere(alert, entries));
   return (
     <>
       {ownAlarms.map((alarm) => (
         <OwnAlarmBanner key={alarm.routeId} alarm={alarm} />
       ))}
-      {alerts.map((alert) => (
+      {unanswered.map((alert) => (
         <AlertBanner key={alert.id} alert={alert} onBoard={alert.routeId === routeId}>
           <Answer alert={alert} atBoard={routeId !== undefined} />
         </AlertBanner>
       ))}
+      {unanswered.length < alerts.length && (
+        <Banner testID="answer-unsent" title={t.answerUnsent} message={t.answerUnsentAdvice} />
+      )}
       <DrillBanner />
     </>
   );

@@ -1,10 +1,6 @@
 import type { Alert } from '@pickup/core/contract/alerts';
-import { millisOf, type Moment } from '@pickup/core/seoul-time';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { logState } from '@/log';
-import { isWaiting } from '@/log/entry';
 import { perform } from '@/log/perform';
 import { errorText, useText } from '@/text';
 import { Button } from '@/ui/button';
@@ -12,9 +8,7 @@ import { Text } from '@/ui/text';
 import { alertText } from './text';
 
 /** An alert, or the phone's own alarm. */
-export interface Question extends Pick<Alert, 'routeId' | 'students'> {
-  raisedAt: Moment;
-}
+export type Question = Pick<Alert, 'routeId' | 'students'>;
 
 /** "I can see them aboard", for the children whom the alert names and no others. */
 export function SightingButton({ tripId, alert }: { tripId: string; alert: Question }): ReactNode {
@@ -24,10 +18,6 @@ export function SightingButton({ tripId, alert }: { tripId: string; alert: Quest
   const sighting = useMutation({
     mutationFn: () => perform({ kind: 'sighting', routeId, tripId, studentIds }),
   });
-  // The alert stays until the server hears, and pressing again would count as another answer.
-  const isUnsent = useStore(logState)
-    .entries.filter((entry) => isWaiting(entry) && entry.madeAt >= millisOf(alert.raisedAt))
-    .some(({ deed }) => deed.kind === 'sighting' && deed.studentIds?.join() === studentIds.join());
 
   return (
     <>
@@ -36,12 +26,7 @@ export function SightingButton({ tripId, alert }: { tripId: string; alert: Quest
           {errorText(sighting.error)}
         </Text>
       )}
-      <Button
-        label={t.seeThem}
-        busy={sighting.isPending}
-        disabled={isUnsent}
-        onPress={() => sighting.mutate()}
-      />
+      <Button label={t.seeThem} busy={sighting.isPending} onPress={() => sighting.mutate()} />
     </>
   );
 }

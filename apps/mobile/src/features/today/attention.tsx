@@ -2,11 +2,9 @@ import { listAlerts } from '@pickup/core/contract/alerts';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import {
-  AlertBanner,
-  CallChaperone,
-  DrillBanner,
   NotificationInvitation,
   RepeatedSightings,
+  RouteAlerts,
   WatchdogBanner,
 } from '@/features/alerts';
 import { WaitingRequests } from '@/features/families';
@@ -31,12 +29,7 @@ export function Attention({ today, names, outOfDate, onFind }: AttentionProps): 
   return (
     <Column gap={12} role="group" aria-label={t.needsPerson} style={{ marginBottom: 8 }}>
       {!alerts.data && <ErrorBanner error={alerts.error} />}
-      {alerts.data?.map((alert) => (
-        <AlertBanner key={alert.id} alert={alert}>
-          <CallChaperone {...alert} />
-        </AlertBanner>
-      ))}
-      <DrillBanner />
+      <RouteAlerts />
       <Concerns today={today} names={names} onFind={onFind} />
       <GatewayBanner />
       <FailedNotices day={today.day} />

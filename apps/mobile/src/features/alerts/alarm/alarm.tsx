@@ -4,7 +4,9 @@ import { SECOND } from '@pickup/core/seoul-time';
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 import { useAnswer } from '@/api/queries';
+import { logState } from '@/log';
 import { markTab } from '@/platform/alarm';
 import { onFrontChange } from '@/platform/app-state';
 import { useUser } from '@/session';
@@ -12,6 +14,7 @@ import { useText } from '@/text';
 import { namesOf } from '../names';
 import { alertText } from '../text';
 import { AlarmBar } from './alarm-bar';
+import { isAnsweredHere } from './answered-here';
 import { cueOf, insistsOn } from './cues';
 import { useOwnAlarms } from './own-alarm-banner';
 import { alarmText } from './text';
@@ -42,22 +45,22 @@ export function Alarm(): ReactNode {
   const { data: alerts = [], isError: isCutOff } = useAnswer(listAlerts, undefined, polling);
   const drill = useAnswer(getOpenDrill, undefined, polling).data?.drill;
   const ownAlarms = useOwnAlarms(alerts);
+  const { entries } = useStore(logState);
   usePush();
 
   const calls = alerts.map((alert) => ({
     cue: cueOf(alert),
     title: words.title[alert.kind](namesOf(alert.students, words.andOthers)),
-    insists: insistsOn(alert, user),
+    insists: insistsOn(alert, user, isCutOff) && !isAnsweredHere(alert, entries),
   }));
   for (const { routeId, title } of ownAlarms)
     calls.unshift({ cue: routeId, title, insists: false });
   const isReal = calls.length > 0;
   if (drill) calls.push({ cue: drill.id, title: t.drill, insists: false });
 
-  // With no server an alert cannot be answered, so the phone's own alarm takes over.
   useSound(
     calls.map(({ cue }) => cue),
-    !isCutOff && calls.some(({ insists }) => insists),
+    calls.some(({ insists }) => insists),
   );
   const count = calls.length;
   useEffect(() => (count > 0 ? markTab(t.tabMark(count)) : undefined), [count, t]);

@@ -3,11 +3,13 @@ import type { Alert } from '@pickup/core/contract/alerts';
 import { isAboard } from '@pickup/core/runs/standing';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { logState } from '@/log';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { namesOf } from '../names';
 import { SightingButton, type Question } from '../sighting-button';
 import { alertText } from '../text';
+import { isAnsweredHere } from './answered-here';
 import { overdueRuns } from './own-alarm';
 import { alarmText } from './text';
 
@@ -16,16 +18,19 @@ interface OwnAlarm extends Question {
   title: string;
 }
 
-/** Those that have gone off, and that no alert from the server already stands for. */
+/** Those that have gone off, and that no unanswered alert from the server stands for. */
 export function useOwnAlarms(alerts: readonly Alert[]): OwnAlarm[] {
   const t = useText(alarmText);
   const { andOthers } = useText(alertText);
-  const alerted = alerts.filter(({ kind }) => isAboardKind(kind)).map(({ routeId }) => routeId);
-  return useStore(overdueRuns).runs.flatMap(({ board, dueAt }) => {
+  const { entries } = useStore(logState);
+  const alerted = alerts
+    .filter((alert) => isAboardKind(alert.kind) && !isAnsweredHere(alert, entries))
+    .map(({ routeId }) => routeId);
+  return useStore(overdueRuns).runs.flatMap(({ board }) => {
     if (!board.trip || alerted.includes(board.route.id)) return [];
     const students = board.students.filter(isAboard);
     const title = t.ownAlarm(namesOf(students, andOthers));
-    return { routeId: board.route.id, tripId: board.trip.id, students, title, raisedAt: dueAt };
+    return { routeId: board.route.id, tripId: board.trip.id, students, title };
   });
 }
 
