@@ -1,8 +1,10 @@
 import { POINT_INTERVAL } from '@pickup/core/points';
+import { SECOND } from '@pickup/core/seoul-time';
 import type { DeviceLocation, Fix, Permission } from './location-types';
 
 let receive: ((fixes: Fix[]) => Promise<void>) | undefined;
 let watch: number | undefined;
+let heardAt = 0;
 let renewal: ReturnType<typeof setInterval> | undefined;
 // Safari and Firefox go on reporting `prompt` after an answer that holds for this visit only.
 let answerThisVisit: Permission = 'askable';
@@ -15,12 +17,19 @@ function stopWatching(): void {
 function watchAfresh(): void {
   stopWatching();
   watch = navigator.geolocation.watchPosition(
-    ({ coords: { latitude, longitude, accuracy } }) =>
+    ({ coords: { latitude, longitude, accuracy } }) => {
       // Browsers disagree on the epoch of a position's own time, and a watch reports at once.
-      void receive?.([{ timestamp: Date.now(), lat: latitude, lng: longitude, accuracy }]),
+      heardAt = Date.now();
+      void receive?.([{ timestamp: heardAt, lat: latitude, lng: longitude, accuracy }]);
+    },
     null,
     { enableHighAccuracy: true },
   );
+}
+
+/** A watch is silent while the van stands still, but a new one always reports. */
+function renewIfSilent(): void {
+  if (Math.abs(Date.now() - heardAt) > 2 * SECOND) watchAfresh();
 }
 
 export const deviceLocation: DeviceLocation = {
@@ -57,8 +66,7 @@ export const deviceLocation: DeviceLocation = {
 
   start() {
     clearInterval(renewal);
-    // A watch is silent while the van stands still, but a new one always reports.
-    renewal = setInterval(watchAfresh, POINT_INTERVAL);
+    renewal = setInterval(renewIfSilent, POINT_INTERVAL);
     watchAfresh();
     return Promise.resolve();
   },

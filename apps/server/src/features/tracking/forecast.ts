@@ -28,15 +28,6 @@ export interface Forecast {
   nextStops: Map<string, NextStop>;
 }
 
-/** The riders of every run on a trip. */
-export async function loadRidersOf(
-  db: Db,
-  { routeIds, day }: Pick<Trip, 'routeIds' | 'day'>,
-  now: Date,
-): Promise<Rider[]> {
-  return (await loadBoardsById(db, routeIds, day, now)).flatMap(({ students }) => students);
-}
-
 /** The one source of the times on the link, on Today and behind the approach message. */
 export async function forecast(
   db: Db,
@@ -69,9 +60,10 @@ export async function forecast(
     return { estimate, place: spot ? offsetBy(learned.origin, spot.y, spot.x) : null };
   }
 
+  const described = new Map(Array.from(ahead, (stop) => [stop, describe(stop)]));
   const nextStops = new Map<string, NextStop>();
   for (const { child, stops } of plans) {
-    const options = stops.map(describe);
+    const options = stops.flatMap((stop) => described.get(stop) ?? []);
     const best =
       options.find(({ estimate }) => estimate.state === 'expected') ??
       options.find(({ place }) => place) ??

@@ -5,7 +5,7 @@ import { pathExtender } from './path.ts';
 import { paceFor, servePositionReports } from './report-position.ts';
 import { locateVans } from './vans.ts';
 
-export { forecast, loadRidersOf, type Forecast } from './forecast.ts';
+export type { Forecast } from './forecast.ts';
 export { learnFromPaths } from './learning.ts';
 export { loadPastTaps } from './past-taps.ts';
 export { readPath } from './path.ts';
