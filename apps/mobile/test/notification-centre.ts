@@ -3,6 +3,7 @@ import type { NotificationRequestInput } from 'expo-notifications';
 
 /** What the system holds for the app. Like the handset, it outlives the app's process. */
 export const notificationCentre = {
+  allowed: true,
   channels: new Set<string>(),
   /** The moments at which it will sound. */
   alarms: [] as number[],
@@ -14,7 +15,8 @@ export const notifications = {
   AndroidNotificationVisibility: { PUBLIC: 1 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => undefined,
-  getPermissionsAsync: () => Promise.resolve({ granted: true, canAskAgain: true }),
+  getPermissionsAsync: () =>
+    Promise.resolve({ granted: notificationCentre.allowed, canAskAgain: false }),
   setNotificationChannelAsync: (id: string) => Promise.resolve(notificationCentre.channels.add(id)),
   cancelAllScheduledNotificationsAsync: () => Promise.resolve((notificationCentre.alarms = [])),
   scheduleNotificationAsync({ trigger }: NotificationRequestInput) {

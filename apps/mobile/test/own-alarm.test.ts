@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
-import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { DAY, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { screen } from '@testing-library/react-native';
 import {
   board,
@@ -8,10 +8,13 @@ import {
   openBoard,
   seeStatus,
   SEOYEON,
+  signIn,
   tapBoarding,
 } from '../../../e2e/acceptance/steps';
 import { notificationCentre } from './notification-centre';
 import { phone, stage } from './phone-driver';
+
+afterEach(() => void (notificationCentre.allowed = true));
 
 test('with no signal, the system holds an alarm for as long as a child is aboard', async () => {
   await phone.install();
@@ -70,4 +73,20 @@ test('an alarm that has rung itself out unanswered starts again when the app is 
 
   await phone.unlock();
   await phone.eventually(() => expect(ahead().length).toBeGreaterThanOrEqual(20));
+});
+
+test('a phone whose notifications are blocked says so, and again the next day', async () => {
+  notificationCentre.allowed = false;
+  await phone.install();
+  await signIn(phone, (await stage.addAcademy([{ name: MINJUN }])).chaperone);
+  const remedy = { button: 'Open system settings' };
+  await phone.see(remedy);
+  await phone.tap({ button: 'Not now' });
+  await phone.seeNo(remedy);
+
+  await phone.lock();
+  jest.setSystemTime(await stage.advance(DAY));
+  await phone.unlock();
+  await phone.pass(MINUTE);
+  await phone.see(remedy);
 });
