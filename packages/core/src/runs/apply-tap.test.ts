@@ -28,7 +28,7 @@ function recorded(child: ChildFacts, tap: Tap): ChildFacts {
     direction: rider.direction,
     visitId: null,
     stopName: '',
-    place: knownPlaceOf(tap.type, rider, null),
+    place: knownPlaceOf(tap.type, rider, undefined),
   };
   const onTrips =
     tap.type === 'boarding'
