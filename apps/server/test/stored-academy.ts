@@ -1,8 +1,9 @@
 // The invented academy that each release stores. It should hold something in every table.
 import { randomUUID } from 'node:crypto';
-import { addClosure, createVehicle } from '@pickup/core/contract/academy';
+import { addClosure, createVehicle, getAcademy } from '@pickup/core/contract/academy';
 import { signUp } from '@pickup/core/contract/accounts';
 import { DEFAULT_ALERT_TIMES, listAlerts, setAlertTimes } from '@pickup/core/contract/alerts';
+import { getBoard, getBoardsAhead, listRuns } from '@pickup/core/contract/board';
 import { sendBatch } from '@pickup/core/contract/crew-log';
 import { createException } from '@pickup/core/contract/exceptions';
 import { reportAbsence } from '@pickup/core/contract/family';
@@ -28,7 +29,7 @@ const THURSDAY = '2027-03-11';
 const FRIDAY = { fromDay: '2027-03-12', toDay: '2027-03-12' };
 export const VACATION = { fromDay: '2027-07-26', toDay: '2027-08-20' };
 
-/** Gives the id of the academy's one trip. */
+/** Gives the id of the academy's one trip, and what its chaperone's phone held on the way. */
 export async function addStoredAcademy(server: TestServer, secretsFile: string) {
   const { academy, send } = await addImporter(server);
   await addDirector(server, academy);
@@ -37,7 +38,7 @@ export async function addStoredAcademy(server: TestServer, secretsFile: string) 
   await makeSettings(academy);
   const van = await driveTrip(server, academy, secretsFile);
   await hearFromFamily(server, academy, van.route.id);
-  return van.tripId;
+  return { tripId: van.tripId, onPhone: van.onPhone };
 }
 
 async function addDirector({ call, db }: TestServer, academy: TestAcademy) {
@@ -86,13 +87,39 @@ async function driveTrip(server: TestServer, academy: TestAcademy, secretsFile: 
     body: { entries: [{ localId: randomUUID(), ageMs: 0, deed }] },
   });
 
+  const onPhone = await phoneOf(server, van);
   await van.tap('arrival', [...van.students, absentee, leaver]);
   await van.chaperone.call(confirmEmptyVan, trip);
   await sweep(server.services);
   await call(createException, { body: { kind: 'absence', studentId: absentee.id, ...FRIDAY } });
   await call(revokeLinks, { params: absentee });
   await call(eraseStudentData, { params: leaver });
-  return van;
+  return { ...van, onPhone };
+}
+
+/** Its copies, and a log with one unsent tap. */
+async function phoneOf({ clock }: TestServer, van: Awaited<ReturnType<typeof startDriving>>) {
+  const { call } = van.chaperone;
+  const { id: studentId, name } = van.students[0]!;
+  const unsent = {
+    localId: randomUUID(),
+    madeAt: clock.now().getTime(),
+    phase: 'unsent',
+    labels: { [studentId]: name },
+    deed: {
+      kind: 'tap',
+      type: 'alighting',
+      routeId: van.route.id,
+      children: [{ studentId, name }],
+    },
+  };
+  return {
+    board: await call(getBoard, { params: van.route }),
+    runs: await call(listRuns),
+    tomorrow: (await call(getBoardsAhead)).tomorrow,
+    vehicles: (await call(getAcademy)).vehicles,
+    log: [unsent],
+  };
 }
 
 async function hearFromFamily(server: TestServer, academy: TestAcademy, routeId: string) {
