@@ -51,6 +51,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   await migrate(databaseUrl);
   const database = started.adopt(openDatabase(databaseUrl, log), (it) => it.close());
   const bus = started.adopt(await openBus(databaseUrl, log), (it) => it.close());
+  const changes = started.adopt(changesOn(bus), (it) => it.close());
   const watchers = started.adopt(watchersOn(bus), (it) => it.close());
   // Workers have connections of their own, so that no rush of requests delays an alert or a message.
   const workersDatabase = started.adopt(openDatabase(databaseUrl, log, FOR_WORKERS), (it) =>
@@ -67,7 +68,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     log,
     database,
     outbox: new EventEmitter(),
-    changes: changesOn(bus),
+    changes,
     positions: positionsOn(bus, keyring),
     watchers,
     keyring,

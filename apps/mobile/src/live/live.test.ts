@@ -1,7 +1,7 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { answerRefresher } from './refresh-answers';
+import { answerAmender, answerRefresher } from './refresh-answers';
 import { stayCurrent } from './stay-current';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -103,6 +103,35 @@ test('no change is lost, however drops, silences and slow answers fall', async (
       await pass(40_000);
       expect(screen.shown()).toBe(screen.server.value);
       screen.close();
+    }),
+  );
+});
+
+test('an amendment never leaves an older answer on screen, whatever fetches and failures overlap it', async () => {
+  const step = fc.record({
+    way: fc.constantFrom('amend', 'fail', 'refetch'),
+    latency: fc.nat(100),
+    wait: fc.nat(100),
+  });
+  await fc.assert(
+    fc.property(fc.array(step), fc.nat(100), async (steps, wholeLatency) => {
+      let value = 1;
+      const read = (latency: number) =>
+        new Promise<number>((resolve) => setTimeout(resolve, latency, value));
+      const [client, queryKey] = [new QueryClient(), ['value']];
+      const screen = new QueryObserver(client, { queryKey, queryFn: () => read(wholeLatency) });
+      const unmount = screen.subscribe(() => undefined);
+      const [amend, refresh] = [answerAmender(client), answerRefresher(client)];
+      for (const { way, latency, wait } of steps) {
+        await pass(wait);
+        value++;
+        if (way === 'refetch') refresh({});
+        else void amend(queryKey, () => (way === 'fail' ? Promise.reject(new Error()) : read(latency)));
+      }
+      await pass(1000);
+      expect(screen.getCurrentResult().data).toBe(value);
+      unmount();
+      client.clear();
     }),
   );
 });

@@ -1,4 +1,4 @@
-import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters, QueryKey, QueryState } from '@tanstack/react-query';
 
 /**
  * Returns the way to fetch answers again. A request on its way may have been answered before the
@@ -18,5 +18,24 @@ export function answerRefresher(client: QueryClient): (filters: QueryFilters) =>
         return client.invalidateQueries(query, patiently);
       });
     }
+  };
+}
+
+type Amend = <Data>(queryKey: QueryKey, amend: (shown: Data) => Promise<Data | undefined>) => Promise<void>;
+
+/**
+ * Returns the way to bring an answer on screen up to date from a smaller one. It is fetched whole
+ * instead if that fails or gives nothing, or if another fetch overlaps it, since either may be newer.
+ */
+export function answerAmender(client: QueryClient): Amend {
+  const refresh = answerRefresher(client);
+  return async <Data>(queryKey: QueryKey, amend: (shown: Data) => Promise<Data | undefined>) => {
+    const settled = (): QueryState<Data> | undefined =>
+      client.getQueryCache().find<Data>({ queryKey, type: 'active', fetchStatus: 'idle' })?.state;
+    const before = settled();
+    const shown = before?.status === 'success' ? before.data : undefined;
+    const amended = shown && (await amend(shown).catch(() => undefined));
+    if (amended && settled() === before) client.setQueryData(queryKey, amended);
+    else refresh({ queryKey });
   };
 }

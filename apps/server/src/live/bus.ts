@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { openChannel } from './channel.ts';
 
-type Topic = 'change' | 'position' | 'watch';
+type Topic = 'change' | 'position' | 'watch' | 'peer';
 
 /** Short lines of ASCII words, from any server process to all of them, itself too, in order. */
 export interface Bus {
@@ -17,7 +17,7 @@ export interface Bus {
 const BATCH_INTERVAL = 25;
 const MAX_PAYLOAD_BYTES = 7900;
 
-/** Positions and watches are soon said again, so they need not outlast a lost connection. */
+/** All else is soon said again, so it need not outlast a lost connection. */
 const mustArrive = (line: string): boolean => line.startsWith('change ');
 
 function payloadsOf(lines: readonly string[]): string[] {

@@ -1,8 +1,9 @@
 import { EventEmitter } from 'node:events';
-import type { PathGrowth } from '@pickup/core/contract/live';
+import type { PathGrowth, RouteChange } from '@pickup/core/contract/live';
 import type { Bus } from './bus.ts';
+import { watchPeers } from './peers.ts';
 
-export interface Change {
+export interface Change extends Pick<RouteChange, 'kind' | 'delivered'> {
   academyId: string;
   /** Absent when anything in the academy may have changed, people's rights included. */
   routeId?: string;
@@ -19,6 +20,7 @@ export interface Changes {
   announce: (change: Change) => void;
   /** Returns the way to stop listening. */
   subscribe: (academyId: string, listener: (change: Change) => void) => () => void;
+  close: () => void;
 }
 
 /**
@@ -29,9 +31,13 @@ export function changesOn(bus: Bus): Changes {
   const academies = new EventEmitter<Record<string, [Change]>>().setMaxListeners(0);
   const deliver = (change: Change): void => void academies.emit(change.academyId, change);
   bus.on('change', (words) => deliver(JSON.parse(words.join(' ')) as Change));
-  bus.on('reconnect', () => academies.eventNames().forEach((academyId) => deliver({ academyId })));
+  const doubtAll = (): void => academies.eventNames().forEach((academyId) => deliver({ academyId }));
+  bus.on('reconnect', doubtAll);
+  // A server killed just after a commit has announced nothing of it.
+  const close = watchPeers(bus, doubtAll);
 
   return {
+    close,
     announce: (change) => bus.send('change', [JSON.stringify(change)]),
     subscribe(academyId, listener) {
       academies.on(academyId, listener);

@@ -41,3 +41,10 @@ export const TypedMobile = z
   })
   .overwrite((typed) => parseMobile(typed) ?? typed)
   .meta({ examples: ['010-0000-1234'] });
+
+/** In a query: ids with commas between. */
+export const idList = (most: number): z.ZodType<string[], string> =>
+  z
+    .string()
+    .transform((ids) => ids.split(',').filter(Boolean))
+    .pipe(z.array(Id).max(most));

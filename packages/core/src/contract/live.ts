@@ -2,15 +2,26 @@ import * as z from 'zod';
 import { MINUTE, SECOND } from '../seoul-time.ts';
 import { endpoint } from './endpoint.ts';
 import { Id, Instant } from './fields.ts';
+import { NoticeStatus } from './notice.ts';
 
 export const PathGrowth = z.object({ tripId: Id, pointCount: z.int(), lastPointAt: Instant });
 export type PathGrowth = z.infer<typeof PathGrowth>;
+
+export const Delivered = z.object({
+  id: Id,
+  status: NoticeStatus.extract(['sent_kakao', 'sent_sms']),
+});
+export type Delivered = z.infer<typeof Delivered>;
 
 /** The data of one server-sent event. It says what has changed, and names no person or place. */
 export const RouteChange = z.object({
   routeId: Id,
   /** Only the van moved; something on this route changed; or anything in the academy may have. */
   scope: z.enum(['position', 'route', 'academy']),
+  /** With `route`: its children or its van changed, or a notice arrived. If absent, anything on it may have. */
+  kind: z.enum(['run', 'delivery']).optional(),
+  /** With `delivery`: the notice. */
+  delivered: Delivered.optional(),
   /** The batch of a phone's log that made the change. */
   batchId: Id.optional(),
   /** With `position`: all that a new point changes on a board. */
@@ -20,8 +31,14 @@ export type RouteChange = z.infer<typeof RouteChange>;
 
 /** A comment line comes this often, so that either end can tell a dead stream from a quiet one. */
 export const HEARTBEAT_INTERVAL = 15 * SECOND;
-/** A server killed just after a commit announces nothing, so even a sound stream is checked. */
+/** How often a stream that shows positions checks its reader's right, should word of its loss go astray. */
 export const RECHECK_INTERVAL = MINUTE;
+/** How often a device with a sound stream fetches again, for what no server announces. */
+export const REFETCH_INTERVAL = 5 * MINUTE;
+/** A run grows late, a child is missed and arrival times move, with no tap to announce it. */
+export const TODAY_INTERVAL = 30 * SECOND;
+/** A watchdog that has stopped announces nothing, so it is asked. */
+export const WATCHDOG_INTERVAL = 20 * SECOND;
 
 /** The name of the event which says that a recording phone should ask for its pace. */
 export const WATCHED_EVENT = 'watched';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
-import { ById, Id } from './fields.ts';
+import { ById, Id, idList } from './fields.ts';
 import { Point, Reporting } from './trips.ts';
 
 export const reportPosition = endpoint({
@@ -34,11 +34,7 @@ export const streamVans = endpoint({
   access: 'admin',
   summary: 'Server-sent events, each a new position of one of the academy’s vans',
   query: z.object({
-    picked: z
-      .string()
-      .transform((ids) => ids.split(',').filter(Boolean))
-      .pipe(z.array(Id).max(MAX_PICKED_TRIPS))
-      .optional()
+    picked: idList(MAX_PICKED_TRIPS).optional()
       .describe('Trips to follow every second: their ids, with commas between'),
   }),
   produces: 'text/event-stream',

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ArrivalEstimate } from './arrival-estimate.ts';
 import { Standing, VanState } from './board.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, Instant, TimeOfDay } from './fields.ts';
+import { ById, Day, Id, idList, Instant, TimeOfDay } from './fields.ts';
 import { Notice } from './notice.ts';
 import { AgedPoint } from './positions.ts';
 import { DayException, Direction, Guardian, Route } from './roster-entities.ts';
@@ -86,6 +86,25 @@ export const listVans = endpoint({
   access: 'admin',
   summary: 'Where each van on a trip is, and when it should reach each child’s stop',
   response: z.array(Van),
+});
+
+export const MAX_RUNS_ASKED = 100;
+
+export const TodayRuns = Today.pick({ day: true, asOf: true, runs: true }).extend({
+  /** Those that are making these runs. */
+  vans: z.array(Van),
+});
+export type TodayRuns = z.infer<typeof TodayRuns>;
+
+export const getTodayRuns = endpoint({
+  method: 'GET',
+  path: '/today/runs',
+  access: 'admin',
+  summary: 'Some of the day’s runs, and where their vans are',
+  query: z.object({
+    routeIds: idList(MAX_RUNS_ASKED).describe('Their routes’ ids, with commas between'),
+  }),
+  response: TodayRuns,
 });
 
 export const StudentDay = z.object({

@@ -74,7 +74,7 @@ export function followVan(
 
   async function catchUp(change: Change): Promise<void> {
     if (!change.routeId) await readmit();
-    else if (!reading.trip.routeIds.includes(change.routeId)) return;
+    else if (change.kind === 'delivery' || !reading.trip.routeIds.includes(change.routeId)) return;
     reading = await readTripAfter(services, change, reading);
     await tell();
   }

@@ -15,6 +15,7 @@ export function followChanges(
 ): void {
   const { enqueue } = stream;
   const send: (change: RouteChange) => void = stream.send;
+  const heard: Change[] = [];
   let routeIds = new Set<string>();
   let day = seoulDay(now());
 
@@ -26,26 +27,37 @@ export function followChanges(
     routeIds = reach;
   }
 
-  async function pass({ routeId, positionOnly, path, batchId }: Change): Promise<void> {
+  function pass({ routeId, positionOnly, kind, delivered, path, batchId }: Change): void {
     if (!routeId) {
-      await checkRights();
       for (const id of routeIds) send({ routeId: id, scope: 'academy' });
     } else if (routeIds.has(routeId)) {
-      await checkRights();
-      send({ routeId, scope: positionOnly ? 'position' : 'route', path, batchId });
+      send({ routeId, scope: positionOnly ? 'position' : 'route', kind, delivered, path, batchId });
     }
+  }
+
+  /** One check serves all the changes that were heard before it began. */
+  async function passHeard(): Promise<void> {
+    const waiting = heard.splice(0);
+    if (!waiting.some(({ routeId }) => !routeId || routeIds.has(routeId))) return;
+    await checkRights();
+    waiting.forEach(pass);
+  }
+
+  function hear(change: Change): void {
+    if (heard.length === 0) enqueue(passHeard);
+    heard.push(change);
   }
 
   /** Midnight resets every board, and starts and ends substitutes' days. */
   function noticeNewDay(): void {
     const today = seoulDay(now());
-    if (today !== day) enqueue(() => pass({ academyId }));
+    if (today !== day) hear({ academyId });
     day = today;
   }
 
   const unsubscribe = changes.subscribe(academyId, (change) => {
     noticeNewDay();
-    enqueue(() => pass(change));
+    hear(change);
   });
   stream.onEnd(unsubscribe);
   stream.every(HEARTBEAT_INTERVAL, noticeNewDay);

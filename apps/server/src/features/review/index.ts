@@ -6,7 +6,7 @@ import { serveTrips } from './trips.ts';
 
 /** What administrators read. It writes nothing but the access log. */
 export const review: Feature = (api, services) => {
-  serveToday(api);
+  serveToday(api, services);
   serveTrips(api, services);
   serveSafetyRecord(api);
   serveRunSheets(api);

@@ -1,8 +1,9 @@
 import { carryChild } from '@pickup/core/contract/board';
 import { createException } from '@pickup/core/contract/exceptions';
 import { updateRoute } from '@pickup/core/contract/routes';
-import { getStudentDay, getToday, listVans } from '@pickup/core/contract/today';
+import { getStudentDay, getToday, getTodayRuns, listVans } from '@pickup/core/contract/today';
 import { uploadPoints } from '@pickup/core/contract/trips';
+import { withRuns, withVans } from '@pickup/core/live/amend';
 import { DAY, MINUTE, SECOND, seoulDay } from '@pickup/core/seoul-time';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
@@ -174,4 +175,32 @@ test('a child’s day starts afresh at midnight, unless they are still aboard', 
   await expect(
     (await addAcademy(server)).admin.call(getStudentDay, { params: home! }),
   ).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('the runs that a tap announces, laid over Today and its vans, give what fetching them whole does', async () => {
+  const academy = await addAcademy(server);
+  const { call } = academy.admin;
+  const [van, homeward, other] = [await academy.addVan(), await academy.addVan(), await academy.addVan(['이서연'])];
+  const child = await academy.addStudent({ name: '김민준' }, [van.route.id, homeward.route.id]);
+  const announced = new Set<string | undefined>();
+  server.services.changes.subscribe(academy.id, ({ kind, routeId }) => {
+    if (kind === 'run') announced.add(routeId);
+  });
+
+  for (const [tapped, type, children] of [
+    [van, 'boarding', [child]],
+    [other, 'boarding', other.students],
+    [van, 'alighting', [child]],
+    [homeward, 'boarding', [child]],
+  ] as const) {
+    clock.advance(SECOND);
+    const [today, vans] = [await call(getToday), await call(listVans)];
+    announced.clear();
+    await tapped.tap(type, [...children]);
+    await expect.poll(() => announced).toContain(tapped.route.id);
+    const runs = await call(getTodayRuns, { query: { routeIds: [...announced].join() } });
+    expect(runs.runs.length).toBeLessThan(today.runs.length);
+    expect(withRuns(today, runs)).toEqual(await call(getToday));
+    expect(withVans(vans, runs)).toEqual(await call(listVans));
+  }
 });

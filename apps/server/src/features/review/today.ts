@@ -3,10 +3,12 @@ import type { Board, Rider } from '@pickup/core/contract/board';
 import {
   getStudentDay,
   getToday,
+  getTodayRuns,
   type StudentDay,
   type Today,
   type TodayRider,
   type TodayRun,
+  type TodayRuns,
 } from '@pickup/core/contract/today';
 import { minutesLate } from '@pickup/core/runs/lateness';
 import { nextVisit, routeLine } from '@pickup/core/runs/route-line';
@@ -17,9 +19,11 @@ import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
 import { noticesOfEvents } from '../messages/index.ts';
-import { loadBoards, routesOfDay, selectEvents } from '../runs/index.ts';
+import { loadBoards, loadBoardsById, routesOfDay, selectEvents } from '../runs/index.ts';
 import { loadCalendar } from '../timetable/index.ts';
+import { locateVans } from '../tracking/index.ts';
 
 function todayRiderOf(rider: Rider, board: Board, now: Date): TodayRider | null {
   const { id, direction, stopName, plannedTime, stated, exceptions } = rider;
@@ -55,6 +59,9 @@ function runOf(board: Board, now: Date): TodayRun {
   };
 }
 
+const runsOf = (boards: readonly Board[], now: Date): TodayRun[] =>
+  boards.filter(({ route, trip }) => route.active || trip).map((board) => runOf(board, now));
+
 async function loadToday(db: Db, caller: Staff, now: Date): Promise<Today> {
   const day = seoulDay(now);
   const calendar = await loadCalendar(db, day);
@@ -69,12 +76,24 @@ async function loadToday(db: Db, caller: Staff, now: Date): Promise<Today> {
       .execute(),
     db.selectFrom('vehicle').select(['id', 'name']).orderBy('name').execute(),
   ]);
-  const runs = (await loadBoards(db, routes, day, now))
-    .filter(({ route, trip }) => route.active || trip)
-    .map((board) => runOf(board, now));
+  const runs = runsOf(await loadBoards(db, routes, day, now), now);
   const inUse = new Set(runs.flatMap(({ vehicleId, trip }) => [vehicleId, trip?.vehicleId]));
   const vehicles = allVehicles.filter(({ id }) => inUse.has(id));
   return { day, asOf: now.toISOString(), closed: calendar.closed, vehicles, runs, students };
+}
+
+async function loadRuns(
+  db: Db,
+  services: Services,
+  caller: Staff,
+  routeIds: readonly string[],
+): Promise<TodayRuns> {
+  const now = services.now();
+  const day = seoulDay(now);
+  const boards = await loadBoardsById(db, routeIds, day, now);
+  const trips = new Set(boards.flatMap(({ trip }) => (trip && isActive(trip) ? trip : [])));
+  const vans = await locateVans(db, services, caller, [...trips], boards);
+  return { day, asOf: now.toISOString(), runs: runsOf(boards, now), vans };
 }
 
 async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay> {
@@ -111,9 +130,13 @@ async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay>
   return { guardians, events, exceptions, notices: await noticesOfEvents(db, eventIds) };
 }
 
-export function serveToday(api: Api): void {
+export function serveToday(api: Api, services: Services): void {
   api.serve(getToday, ({ caller, now, inAcademy }) =>
     inAcademy((db) => loadToday(db, caller, now), 'snapshot'),
+  );
+
+  api.serve(getTodayRuns, ({ query, caller, inAcademy }) =>
+    inAcademy((db) => loadRuns(db, services, caller, query.routeIds), 'snapshot'),
   );
 
   api.serve(getStudentDay, ({ params, today: day, inAcademy }) =>

@@ -67,7 +67,7 @@ export async function lockRuns(
   const otherIds = others.flatMap(({ rows }) => rows.map(({ routeId }) => routeId));
   const changed = new Set([...routeIds, ...otherIds]);
   afterCommit(db, () => {
-    for (const routeId of changed) services.changes.announce({ academyId, routeId, batchId });
+    for (const routeId of changed) services.changes.announce({ academyId, routeId, kind: 'run', batchId });
   });
 }
 

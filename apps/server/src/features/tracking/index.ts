@@ -3,13 +3,14 @@ import { uploadPoints } from '@pickup/core/contract/trips';
 import type { Feature } from '../../http/feature.ts';
 import { pathExtender } from './path.ts';
 import { paceFor, servePositionReports } from './report-position.ts';
-import { locateVans } from './vans.ts';
+import { locateAllVans } from './vans.ts';
 
 export type { Forecast } from './forecast.ts';
 export { learnFromPaths } from './learning.ts';
 export { loadPastTaps } from './past-taps.ts';
 export { readPath } from './path.ts';
 export { dropUnfoundedForecast, sharedForecast } from './shared-forecast.ts';
+export { locateVans } from './vans.ts';
 
 export const tracking: Feature = (api, services) => {
   const extendPath = pathExtender(services);
@@ -27,6 +28,6 @@ export const tracking: Feature = (api, services) => {
   servePositionReports(api, services);
 
   api.serve(listVans, ({ caller, inAcademy }) =>
-    inAcademy((db) => locateVans(db, services, caller)),
+    inAcademy((db) => locateAllVans(db, services, caller)),
   );
 };

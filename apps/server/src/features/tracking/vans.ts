@@ -1,3 +1,4 @@
+import type { Board } from '@pickup/core/contract/board';
 import type { Van } from '@pickup/core/contract/today';
 import type { Trip } from '@pickup/core/contract/trips';
 import { latestPosition } from '@pickup/core/latest-position';
@@ -10,15 +11,20 @@ import type { Services } from '../../services.ts';
 import { loadBoardsById, selectTrips } from '../runs/index.ts';
 import { sharedForecast } from './shared-forecast.ts';
 
-export async function locateVans(db: Db, services: Services, viewer: Staff): Promise<Van[]> {
+/** The vans of these trips. Boards that are already `loaded` are not read again. */
+export async function locateVans(
+  db: Db,
+  services: Services,
+  viewer: Staff,
+  trips: readonly Trip[],
+  loaded: readonly Board[] = [],
+): Promise<Van[]> {
   const now = services.now();
-  const trips = await selectTrips(db).where('endedAt', 'is', null).orderBy('startedAt').execute();
-  const boards = await loadBoardsById(
-    db,
-    trips.flatMap(({ routeIds }) => routeIds),
-    seoulDay(now),
-    now,
-  );
+  const missingIds = trips
+    .flatMap(({ routeIds }) => routeIds)
+    .filter((id) => !loaded.some(({ route }) => route.id === id));
+  const missing = missingIds.length > 0 ? await loadBoardsById(db, missingIds, seoulDay(now), now) : [];
+  const boards = [...loaded, ...missing];
 
   async function locate(trip: Trip): Promise<Van> {
     const { id: tripId, routeId, routeIds, routeName } = trip;
@@ -39,4 +45,9 @@ export async function locateVans(db: Db, services: Services, viewer: Staff): Pro
   const seen = vans.filter(({ position }) => position).map(({ tripId }) => tripId);
   await recordLocationViews(db, viewer, seen, now);
   return vans;
+}
+
+export async function locateAllVans(db: Db, services: Services, viewer: Staff): Promise<Van[]> {
+  const trips = await selectTrips(db).where('endedAt', 'is', null).orderBy('startedAt').execute();
+  return locateVans(db, services, viewer, trips);
 }

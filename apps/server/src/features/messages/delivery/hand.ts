@@ -1,3 +1,4 @@
+import { Delivered } from '@pickup/core/contract/live';
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import { Medium } from '@pickup/core/contract/ladder';
 import { millisOf } from '@pickup/core/seoul-time';
@@ -114,7 +115,10 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
         leased.delete(keyOf(claim));
         if (!newStatus || claim.medium !== 'text') continue;
         statusChanges.inc({ status: newStatus });
-        changes.announce({ academyId: claim.academyId, routeId: claim.routeId ?? undefined });
+        const change = { academyId: claim.academyId, routeId: claim.routeId ?? undefined };
+        // An alert shows whom its messages have reached, so those change more than themselves.
+        const delivered = claim.type !== 'staff_alert' && Delivered.safeParse({ id: claim.id, status: newStatus }).data;
+        changes.announce(delivered ? { ...change, kind: 'delivery', delivered } : change);
       }
     },
 

@@ -1,0 +1,35 @@
+import { TODAY_INTERVAL } from '@pickup/core/contract/live';
+import { getToday, getTodayRuns, listVans, type Today, type TodayRuns, type Van } from '@pickup/core/contract/today';
+import { routesInMotion, withRuns, withVans } from '@pickup/core/live/amend';
+import { gathering } from '@pickup/core/live/gather';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { call } from '@/api/client';
+import { keyOf, queryClient } from '@/api/queries';
+import { answerAmender } from './refresh-answers';
+
+const amendAnswer = answerAmender(queryClient);
+
+/** Fetches only the runs that have changed, with their vans, and lays them over Today. */
+export const refreshRunsOfToday = gathering((routeIds) => {
+  let asking: Promise<TodayRuns> | undefined;
+  const fetchRuns = (): Promise<TodayRuns> =>
+    (asking ??= call(getTodayRuns, { query: { routeIds: routeIds.join() } }));
+  return Promise.all([
+    amendAnswer<Today>(keyOf(getToday), async (today) => withRuns(today, await fetchRuns())),
+    amendAnswer<Van[]>(keyOf(listVans), async (vans) => withVans(vans, await fetchRuns())),
+  ]);
+});
+
+function refreshRunsInMotion(): void {
+  const today = queryClient.getQueryData<Today>(keyOf(getToday));
+  if (focusManager.isFocused()) refreshRunsOfToday(today ? routesInMotion(today) : []);
+}
+
+/** Keeps Today up with the clock. */
+export function useTodayClock(): void {
+  useEffect(() => {
+    const timer = setInterval(refreshRunsInMotion, TODAY_INTERVAL);
+    return () => clearInterval(timer);
+  }, []);
+}

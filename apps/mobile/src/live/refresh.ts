@@ -1,0 +1,34 @@
+import type { Delivered } from '@pickup/core/contract/live';
+import type { Notice } from '@pickup/core/contract/notice';
+import { listNotices } from '@pickup/core/contract/notices';
+import { withDelivery } from '@pickup/core/live/amend';
+import { isOutdated, type Held, type Staleness } from '@pickup/core/live/outdated';
+import type { Query } from '@tanstack/react-query';
+import { isEcho } from '@/api/echoes';
+import { keyOf, queryClient } from '@/api/queries';
+import { answerRefresher } from './refresh-answers';
+import { refreshRunsOfToday } from './refresh-today';
+
+const refreshAnswers = answerRefresher(queryClient);
+
+function heldBy({ queryKey, state }: Query): Held {
+  const [path, input] = queryKey as [string, Held['input']];
+  const isKnown = state.status === 'success' && state.fetchStatus === 'idle';
+  return { path, input, answer: isKnown ? state.data : undefined };
+}
+
+function showDelivery(routeId: string, delivered: Delivered): void {
+  queryClient.setQueryData<Notice[]>(
+    keyOf(listNotices, { query: { routeId } }),
+    (notices) => notices && withDelivery(notices, delivered),
+  );
+}
+
+/** Shows what a change itself tells, and fetches whatever else it has outdated. */
+export function refresh(heard: Staleness): void {
+  const { routeId, kind, delivered, batchId } = heard;
+  if (routeId && delivered) showDelivery(routeId, delivered);
+  if (routeId && kind === 'run') refreshRunsOfToday([routeId]);
+  const change = { ...heard, isOwn: isEcho(batchId) };
+  refreshAnswers({ predicate: (query) => isOutdated(heldBy(query), change) });
+}
