@@ -1,10 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, RawNode, ValueNode } from 'kysely';
-import type {
-  OperationNode,
-  PluginTransformQueryArgs,
-  PostgresPoolClient,
-  RootOperationNode,
-} from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, PostgresQueryCompiler } from 'kysely';
+import type { PluginTransformQueryArgs, PostgresPoolClient, QueryCompiler, RootOperationNode } from 'kysely';
 import type pg from 'pg';
 import type { Lease } from './pool.ts';
 import type { Tables } from './tables.ts';
@@ -26,17 +21,33 @@ function statementName(text: string, parameters: number): string | undefined {
   return statementNames.get(text);
 }
 
-const isPlainSql = (node: OperationNode): boolean =>
-  ValueNode.is(node) || (RawNode.is(node) && node.parameters.every(isPlainSql));
-
-/** SQL that is written out has no name to convert, and is spared the deep copy. */
+/** It converts answers alone. To convert a query it would copy it whole, so `Compiler` does that. */
 class ColumnNames extends CamelCasePlugin {
-  override transformQuery(query: PluginTransformQueryArgs): RootOperationNode {
-    return isPlainSql(query.node) ? query.node : super.transformQuery(query);
+  override transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {
+    return node;
+  }
+
+  inSql(name: string): string {
+    return this.snakeCase(name);
   }
 }
 
-const plugins = [new ColumnNames()];
+const columnNames = new ColumnNames();
+
+class Compiler extends PostgresQueryCompiler {
+  protected override sanitizeIdentifier(name: string): string {
+    return super.sanitizeIdentifier(columnNames.inSql(name));
+  }
+}
+
+// Each transaction has a Kysely of its own, and a compiler is the dearest part of one to make.
+const compiler = new Compiler();
+
+class Dialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return compiler;
+  }
+}
 
 /** Kysely over leased connections, with each statement prepared once per connection. */
 export function kyselyOver(lease: () => Promise<Lease>): Kysely<Tables> {
@@ -51,5 +62,5 @@ export function kyselyOver(lease: () => Promise<Lease>): Kysely<Tables> {
     };
   };
   const pool = { connect, end: () => Promise.resolve(), options: {} };
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins });
+  return new Kysely<Tables>({ dialect: new Dialect({ pool }), plugins: [columnNames] });
 }

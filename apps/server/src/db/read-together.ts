@@ -9,15 +9,18 @@ export type RowsOf<Named extends Selects> = {
 };
 
 /** Several selects as one statement: they see one moment, and cost this process far less. */
-export async function readTogether<Named extends Selects>(
-  db: Db,
+export function selectTogether<Named extends Selects>(
   selects: Named,
   withClause = sql``,
-): Promise<RowsOf<Named>> {
+): RawBuilder<RowsOf<Named>> {
   const columns = Object.entries(selects).map(
     ([name, select]) =>
       sql`(select coalesce(json_agg(it), '[]') from (${select}) it) as ${sql.raw(`"${name}"`)}`,
   );
-  const { rows } = await sql<RowsOf<Named>>`${withClause} select ${sql.join(columns)}`.execute(db);
+  return sql<RowsOf<Named>>`${withClause} select ${sql.join(columns)}`;
+}
+
+export async function readTogether<Named extends Selects>(db: Db, selects: Named, withClause = sql``): Promise<RowsOf<Named>> {
+  const { rows } = await selectTogether(selects, withClause).execute(db);
   return found(rows[0]);
 }

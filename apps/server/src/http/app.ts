@@ -1,10 +1,11 @@
 import { ApiError } from '@pickup/core/api-error';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings.ts';
 import { drainOnClose } from './drain.ts';
 import { answerError } from './errors.ts';
 import { securityHeaders } from './security-headers.ts';
+import { shapeAnswers } from './shape-answers.ts';
 import { readCertificate } from './tls.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -27,7 +28,7 @@ export async function createApp(
   app.addHook('onRequest', securityHeaders(settings));
   drainOnClose(app);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(shapeAnswers);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found');

@@ -1,10 +1,19 @@
 import type { Receipt } from '@pickup/core/contract/crew-log';
 import type { Notice } from '@pickup/core/contract/notice';
+import type { Trip } from '@pickup/core/contract/trips';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.ts';
 import { loadCrewBoards, selectTrips, type Act } from '../runs/index.ts';
 import type { KeptOutcome } from './outcomes.ts';
 import { isRecentTrip } from './references.ts';
+
+const readStartedTrips = compiledOnce<{ routeIds: string[]; localIds: string[]; callerId: string; now: Date }, Trip>((db, { routeIds, localIds, callerId, now }) =>
+  selectTrips(db)
+    .where(isRecentTrip(routeIds, now))
+    .where(sql<boolean>`started_by = any(${localIds})`)
+    .where('chaperoneId', '=', callerId),
+);
 
 /** All that the phone would otherwise have to fetch. */
 export async function receiptFor(
@@ -13,13 +22,10 @@ export async function receiptFor(
   notices: Notice[],
 ): Promise<Receipt> {
   const routeIds = [...new Set(outcomes.flatMap(({ routeId }) => routeId ?? []))];
+  const localIds = outcomes.map(({ localId }) => localId);
   const [boards, trips] = await Promise.all([
     loadCrewBoards(db, caller, routeIds, seoulDay(now), now),
-    selectTrips(db)
-      .where(isRecentTrip(routeIds, now))
-      .where(sql<boolean>`started_by = any(${outcomes.map(({ localId }) => localId)})`)
-      .where('chaperoneId', '=', caller.id)
-      .execute(),
+    readStartedTrips(db, { routeIds, localIds, callerId: caller.id, now }),
   ]);
   return { outcomes, boards, trips, notices };
 }

@@ -9,6 +9,7 @@ import {
 import { MAX_TAP_AGE, STALE_AFTER } from '@pickup/core/runs/taps';
 import { addDays, seoulDay } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder } from 'kysely';
+import type { Given } from '../../db/compiled-once.ts';
 import type { Act } from '../runs/index.ts';
 
 /** The outcomes of the caller's earlier entries, by localId. */
@@ -40,10 +41,11 @@ export function studentIdsIn(deed: Deed): string[] {
 }
 
 /** Whether one of these routes joined the row `trip` within the time that an entry may wait. */
-export const isRecentTrip = (routeIds: readonly string[], now: Date): RawBuilder<boolean> =>
+export const isRecentTrip = (routeIds: Given<readonly string[]>, now: Given<Date>): RawBuilder<boolean> =>
   sql`trip.id = any(array(
     select trip_id from trip_run
-    where route_id = any(${routeIds}) and joined_at >= ${new Date(now.getTime() - MAX_ENTRY_AGE)}))`;
+    where route_id = any(${routeIds})
+      and joined_at >= ${now}::timestamptz - ${`${MAX_ENTRY_AGE} ms`}::interval))`;
 
 /** Where the phone thought it had begun a trip and had only joined one, the run's own is meant. */
 export async function tripMeant(

@@ -12,12 +12,21 @@ import { addDays, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { routesInReach, withinReach, withinSight } from '../../access/route-reach.ts';
+import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api, Context } from '../../http/api.ts';
 import { loadCalendar } from '../timetable/index.ts';
 import { loadBoards, loadBoardsById, routesOfDay } from './load-boards.ts';
 
 const dutyOf = (inReach: boolean): CrewBoard['duty'] => (inReach ? 'chaperone' : 'driver');
+
+const readSight = compiledOnce<Staff & { routeIds: readonly string[]; day: Day }, { id: string; inReach: boolean }>((db, { id, role, routeIds, day }) =>
+  db
+    .selectFrom('route')
+    .select(['id', withinReach({ id, role }, day).as('inReach')])
+    .where(sql<boolean>`id = any(${routeIds})`)
+    .where(withinSight({ id, role }, day)),
+);
 
 /** The runs of those of these routes that the caller may read, in one round trip. */
 export async function loadCrewBoards(
@@ -28,12 +37,7 @@ export async function loadCrewBoards(
   now: Date,
 ): Promise<CrewBoard[]> {
   const [inSight, boards] = await Promise.all([
-    db
-      .selectFrom('route')
-      .select(['id', withinReach(caller, day).as('inReach')])
-      .where(sql<boolean>`id = any(${routeIds})`)
-      .where(withinSight(caller, day))
-      .execute(),
+    readSight(db, { ...caller, routeIds, day }),
     loadBoardsById(db, routeIds, day, now),
   ]);
   return boards.flatMap((board) => {

@@ -8,9 +8,10 @@ import { planRun } from '@pickup/core/timetable/plan';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
+import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { inTimetableOf, selectRoutes } from '../timetable/index.ts';
-import { listedOn, loadChildren } from './load-children.ts';
+import { listedOn, loadListedChildren } from './load-children.ts';
 import { loadVanTrips } from './trips/select-trips.ts';
 
 /** The caller's routes in the day's timetable, and any other that is still on a trip. */
@@ -42,7 +43,7 @@ async function boardMaker(
 ): Promise<(route: Route) => Board> {
   const endedSince = Math.min(millisOf(seoulMoment(day)), millisOf(now) - EMPTY_CHECK_WINDOW);
   const [{ calendar, children }, trips] = await Promise.all([
-    loadChildren(db, listedOn(routeIds, day), day),
+    loadListedChildren(db, routeIds, day),
     loadVanTrips(db, routeIds, day, new Date(endedSince)),
   ]);
   const listings = children.flatMap((child) =>
@@ -66,6 +67,10 @@ export async function loadBoards(
   return routes.map(await boardMaker(db, routeIds, day, now));
 }
 
+const readRoutes = compiledOnce<{ routeIds: readonly string[] }, Route>((db, { routeIds }) =>
+  selectRoutes(db).where(sql<boolean>`id = any(${routeIds})`),
+);
+
 /** The same in one round trip, for routes whose ids are known. It checks nobody's right to them. */
 export async function loadBoardsById(
   db: Db,
@@ -74,9 +79,7 @@ export async function loadBoardsById(
   now: Date,
 ): Promise<Board[]> {
   const [routes, makeBoard] = await Promise.all([
-    selectRoutes(db)
-      .where(sql<boolean>`id = any(${routeIds})`)
-      .execute(),
+    readRoutes(db, { routeIds }),
     boardMaker(db, routeIds, day, now),
   ]);
   return routes.map(makeBoard);

@@ -3,6 +3,7 @@ import type { Day } from '@pickup/core/seoul-time';
 import { firstDayInForce, type CalendarDay } from '@pickup/core/timetable/calendar';
 import { followersOn, type Follower } from '@pickup/core/timetable/carry/followers';
 import { sql, type RawBuilder } from 'kysely';
+import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { readTogether, type RowsOf } from '../../db/read-together.ts';
 
@@ -15,15 +16,17 @@ type CalendarSelects = {
   runExceptions: RawBuilder<RunException>;
 };
 
+export type CalendarRows = RowsOf<CalendarSelects>;
+
 /** For `readTogether`; `calendarOf` takes their rows. */
-export const calendarSelects = (day: Day): CalendarSelects => ({
+export const calendarSelects = (day: Given<Day>): CalendarSelects => ({
   closures: sql`select day from closure_day where day = ${day}`,
   timetables: sql`select id, name, from_day, to_day from timetable`,
   runExceptions: sql`
     select route_id, day, vehicle_id, delay_minutes, cancelled from run_exception where day = ${day}`,
 });
 
-export function calendarOf(day: Day, rows: RowsOf<CalendarSelects>): CalendarDay {
+export function calendarOf(day: Day, rows: CalendarRows): CalendarDay {
   const { closures, timetables, runExceptions } = rows;
   return { day, closed: closures.length > 0, timetables, runExceptions };
 }

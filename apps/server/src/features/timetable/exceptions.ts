@@ -6,6 +6,7 @@ import { mayChange } from '@pickup/core/timetable/exception-reach';
 import { sql, type RawBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { routesInReach } from '../../access/route-reach.ts';
+import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { loadTimetables } from './calendar.ts';
 import { recordMissedEdits } from './missed-edits.ts';
@@ -15,7 +16,7 @@ export type ExceptionDraft = Omit<DayException, 'id' | 'source' | 'createdByName
 
 /** The exceptions that cover a day and meet a condition, the oldest first. */
 export const selectExceptions = (
-  day: Day,
+  day: Given<Day>,
   condition: RawBuilder<unknown>,
 ): RawBuilder<DayException> => sql`
   select * from standing_exception

@@ -7,6 +7,7 @@ import { findVisit } from '@pickup/core/timetable/visits';
 import { EVERY_DAY, shareADay } from '@pickup/core/timetable/weekdays';
 import { sql, type RawBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
+import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { inOrder } from '../../db/in-order.ts';
 import { forgetMissedEdits } from './missed-edits.ts';
@@ -19,7 +20,7 @@ export interface ChildRides<Known = RideInput> {
 }
 
 /** Whether the row `ride` holds on a day, or will later. */
-export const notEndedBy = (day: Day): RawBuilder<boolean> =>
+export const notEndedBy = (day: Given<Day>): RawBuilder<boolean> =>
   sql`(ride.to_day is null or ride.to_day >= ${day})`;
 
 /**

@@ -1,4 +1,5 @@
 import { ApiError, found } from '@pickup/core/api-error';
+import type { Route } from '@pickup/core/contract/roster-entities';
 import type { Send, SendResult } from '@pickup/core/contract/sends';
 import { routesListing } from '@pickup/core/runs/board';
 import { knownPlaceOf } from '@pickup/core/runs/place';
@@ -9,6 +10,7 @@ import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import { planRun } from '@pickup/core/timetable/plan';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { compiledOnce } from '../../../db/compiled-once.ts';
 import { inOrder } from '../../../db/in-order.ts';
 import { queueMessages } from '../../messages/index.ts';
 import { selectRoutes } from '../../timetable/index.ts';
@@ -29,6 +31,10 @@ interface Commit extends Send {
   skipsUnlisted?: boolean;
 }
 
+const readRoute = compiledOnce<{ routeId: string }, Route & { academyName: string }>((db, { routeId }) =>
+  selectRoutes(db).select(sql<string>`(select name from academy)`.as('academyName')).where('id', '=', routeId),
+);
+
 /** One tap, in two round trips: lock and read, then write its trip, events and notices. */
 export async function commitSend(act: Act, send: Commit): Promise<SendResult> {
   const { db, services, now } = act;
@@ -37,12 +43,10 @@ export async function commitSend(act: Act, send: Commit): Promise<SendResult> {
   const at = new Date(now.getTime() - Math.min(send.ageMs, MAX_TAP_AGE));
   const day = seoulDay(at);
 
-  const academyName = sql<string>`(select name from academy)`.as('academyName');
   const [, first, route, trips, ofTapDay] = await inOrder(
     () => lockOwnRuns(act, { routeIds, studentIds }),
     () => findSend(db, localId),
-    () =>
-      selectRoutes(db).select(academyName).where('id', '=', routeId).executeTakeFirst().then(found),
+    () => readRoute(db, { routeId }).then(([row]) => found(row)),
     () => loadVanTrips(db, routeIds, day),
     () => loadChildren(db, studentIds, day),
   );

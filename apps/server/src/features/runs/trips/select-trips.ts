@@ -1,8 +1,9 @@
 import { found } from '@pickup/core/api-error';
 import type { Trip } from '@pickup/core/contract/trips';
 import type { TripFacts } from '@pickup/core/runs/trip-rules';
-import { seoulMoment, type Day } from '@pickup/core/seoul-time';
+import type { Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { compiledOnce, type Given } from '../../../db/compiled-once.ts';
 import type { Db } from '../../../db/database.ts';
 import type { Tables } from '../../../db/tables.ts';
 
@@ -73,11 +74,11 @@ export const requireTrip = async (db: Db, id: string): Promise<Trip> =>
   found(await selectTrips(db).where('id', '=', id).executeTakeFirst());
 
 /** Whether the row `trip` has carried one of these routes. */
-export const carriesAnyOf = (routeIds: readonly string[]): RawBuilder<boolean> =>
+export const carriesAnyOf = (routeIds: Given<readonly string[]>): RawBuilder<boolean> =>
   sql`array(select route_id from trip_run where trip_id = trip.id) && ${routeIds}::uuid[]`;
 
 /** Every vehicle with a part in these routes' runs: the usual, the day's, and their trips'. */
-export const vehiclesOf = (routeIds: readonly string[], day: Day): RawBuilder<unknown> => sql`
+export const vehiclesOf = (routeIds: Given<readonly string[]>, day: Given<Day>): RawBuilder<unknown> => sql`
   select vehicle_id from route where id = any(${routeIds})
   union
   select vehicle_id from run_exception where day = ${day} and route_id = any(${routeIds})
@@ -85,23 +86,22 @@ export const vehiclesOf = (routeIds: readonly string[], day: Day): RawBuilder<un
   select vehicle_id from trip where ended_at is null and ${carriesAnyOf(routeIds)}
   union
   select (select vehicle_id from trip where id = trip_id) from trip_run
-  where route_id = any(${routeIds}) and joined_at >= ${seoulMoment(day)}`;
+  where route_id = any(${routeIds}) and joined_at >= ${day}::timestamp at time zone 'Asia/Seoul'`;
+
+const readVanTrips = compiledOnce<{ routeIds: readonly string[]; day: Day; endedSince: Date | null }, TripFacts>((db, { routeIds, day, endedSince }) =>
+  selectTripFacts(db)
+    .where(sql<boolean>`(ended_at is null or ended_at >= ${endedSince})`)
+    .where(
+      sql<boolean>`(vehicle_id = any(array(${vehiclesOf(routeIds, day)})) or ${carriesAnyOf(routeIds)})`,
+    ),
+);
 
 /** The trips of these routes and of their vans: those under way, and any that ended since a moment. */
 export function loadVanTrips(
   db: Db,
   routeIds: readonly string[],
   day: Day,
-  endedSince?: Date,
+  endedSince: Date | null = null,
 ): Promise<TripFacts[]> {
-  return selectTripFacts(db)
-    .where(
-      endedSince
-        ? sql<boolean>`(ended_at is null or ended_at >= ${endedSince})`
-        : sql<boolean>`ended_at is null`,
-    )
-    .where(
-      sql<boolean>`(vehicle_id = any(array(${vehiclesOf(routeIds, day)})) or ${carriesAnyOf(routeIds)})`,
-    )
-    .execute();
+  return readVanTrips(db, { routeIds, day, endedSince });
 }
