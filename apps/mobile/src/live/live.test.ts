@@ -126,7 +126,10 @@ test('an amendment never leaves an older answer on screen, whatever fetches and 
         await pass(wait);
         value++;
         if (way === 'refetch') refresh({});
-        else void amend(queryKey, () => (way === 'fail' ? Promise.reject(new Error()) : read(latency)));
+        else
+          void amend(queryKey, () =>
+            way === 'fail' ? Promise.reject(new Error()) : read(latency),
+          );
       }
       await pass(1000);
       expect(screen.getCurrentResult().data).toBe(value);

@@ -21,7 +21,10 @@ export function answerRefresher(client: QueryClient): (filters: QueryFilters) =>
   };
 }
 
-type Amend = <Data>(queryKey: QueryKey, amend: (shown: Data) => Promise<Data | undefined>) => Promise<void>;
+type Amend = <Data>(
+  queryKey: QueryKey,
+  amend: (shown: Data) => Promise<Data | undefined>,
+) => Promise<void>;
 
 /**
  * Returns the way to bring an answer on screen up to date from a smaller one. It is fetched whole

@@ -1,5 +1,12 @@
 import { TODAY_INTERVAL } from '@pickup/core/contract/live';
-import { getToday, getTodayRuns, listVans, type Today, type TodayRuns, type Van } from '@pickup/core/contract/today';
+import {
+  getToday,
+  getTodayRuns,
+  listVans,
+  type Today,
+  type TodayRuns,
+  type Van,
+} from '@pickup/core/contract/today';
 import { routesInMotion, withRuns, withVans } from '@pickup/core/live/amend';
 import { gathering } from '@pickup/core/live/gather';
 import { focusManager } from '@tanstack/react-query';

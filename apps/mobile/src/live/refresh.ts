@@ -6,6 +6,7 @@ import { isOutdated, type Held, type Staleness } from '@pickup/core/live/outdate
 import type { Query } from '@tanstack/react-query';
 import { isEcho } from '@/api/echoes';
 import { keyOf, queryClient } from '@/api/queries';
+import { hearGrowth } from './path-growth';
 import { answerRefresher } from './refresh-answers';
 import { refreshRunsOfToday } from './refresh-today';
 
@@ -26,7 +27,8 @@ function showDelivery(routeId: string, delivered: Delivered): void {
 
 /** Shows what a change itself tells, and fetches whatever else it has outdated. */
 export function refresh(heard: Staleness): void {
-  const { routeId, kind, delivered, batchId } = heard;
+  const { routeId, kind, delivered, path, batchId } = heard;
+  if (path) hearGrowth(path);
   if (routeId && delivered) showDelivery(routeId, delivered);
   if (routeId && kind === 'run') refreshRunsOfToday([routeId]);
   const change = { ...heard, isOwn: isEcho(batchId) };

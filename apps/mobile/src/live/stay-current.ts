@@ -1,11 +1,9 @@
-import { RECHECK_INTERVAL, RouteChange, WATCHED_EVENT } from '@pickup/core/contract/live';
+import { REFETCH_INTERVAL, RouteChange, WATCHED_EVENT } from '@pickup/core/contract/live';
+import type { Staleness } from '@pickup/core/live/outdated';
 import { SECOND } from '@pickup/core/seoul-time';
 import { followStream, type StreamParts } from './follow-stream';
 
 const POLL_INTERVAL = 5 * SECOND;
-
-/** Without `routeId`, any route may have changed. */
-export type Staleness = Omit<RouteChange, 'routeId'> & { routeId?: string };
 
 export interface LiveParts {
   open: StreamParts['open'];
@@ -31,7 +29,7 @@ export function stayCurrent({ open, refresh, onWatched }: LiveParts): () => void
     open,
     onUp() {
       refresh({ scope: 'academy' });
-      pollEvery(RECHECK_INTERVAL);
+      pollEvery(REFETCH_INTERVAL);
     },
     onEvent({ event, data }) {
       if (event === WATCHED_EVENT) onWatched?.();

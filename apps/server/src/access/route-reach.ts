@@ -21,7 +21,11 @@ const isAssigned = ({ id }: Person, today: Given<Day>): RawBuilder<boolean> => s
  * In the usual crew of the route's vehicle, or of any other that makes today's run. So a crew keeps
  * a run that it has set out on, whatever happens to the route or the vehicle meanwhile.
  */
-const isInCrew = ({ id }: Person, today: Given<Day>, duty: Duty): RawBuilder<boolean> => sql`exists (
+const isInCrew = (
+  { id }: Person,
+  today: Given<Day>,
+  duty: Duty,
+): RawBuilder<boolean> => sql`exists (
   select from crew_member
   where user_id = ${id} and duty = ${duty} and (
     vehicle_id in (route.vehicle_id, (
@@ -51,7 +55,10 @@ export const withinSight = (caller: Person, today: Given<Day>): RawBuilder<boole
     or route.deleted_at is null and ${isCurrent(today)} and ${isInCrew(caller, today, 'driver')})`;
 
 /** Whether the caller may work one of the runs that the row `trip` carries. */
-export const tripWithinReach = (caller: Person, today: Given<Day>): RawBuilder<boolean> => sql`exists (
+export const tripWithinReach = (
+  caller: Person,
+  today: Given<Day>,
+): RawBuilder<boolean> => sql`exists (
   select from trip_run join route on route.id = trip_run.route_id
   where trip_run.trip_id = trip.id and ${withinReach(caller, today)})`;
 

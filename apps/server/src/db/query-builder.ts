@@ -1,5 +1,10 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, PostgresQueryCompiler } from 'kysely';
-import type { PluginTransformQueryArgs, PostgresPoolClient, QueryCompiler, RootOperationNode } from 'kysely';
+import type {
+  PluginTransformQueryArgs,
+  PostgresPoolClient,
+  QueryCompiler,
+  RootOperationNode,
+} from 'kysely';
 import type pg from 'pg';
 import type { Lease } from './pool.ts';
 import type { Tables } from './tables.ts';

@@ -20,7 +20,11 @@ export function selectTogether<Named extends Selects>(
   return sql<RowsOf<Named>>`${withClause} select ${sql.join(columns)}`;
 }
 
-export async function readTogether<Named extends Selects>(db: Db, selects: Named, withClause = sql``): Promise<RowsOf<Named>> {
+export async function readTogether<Named extends Selects>(
+  db: Db,
+  selects: Named,
+  withClause = sql``,
+): Promise<RowsOf<Named>> {
   const { rows } = await selectTogether(selects, withClause).execute(db);
   return found(rows[0]);
 }

@@ -31,7 +31,8 @@ export function changesOn(bus: Bus): Changes {
   const academies = new EventEmitter<Record<string, [Change]>>().setMaxListeners(0);
   const deliver = (change: Change): void => void academies.emit(change.academyId, change);
   bus.on('change', (words) => deliver(JSON.parse(words.join(' ')) as Change));
-  const doubtAll = (): void => academies.eventNames().forEach((academyId) => deliver({ academyId }));
+  const doubtAll = (): void =>
+    academies.eventNames().forEach((academyId) => deliver({ academyId }));
   bus.on('reconnect', doubtAll);
   // A server killed just after a commit has announced nothing of it.
   const close = watchPeers(bus, doubtAll);

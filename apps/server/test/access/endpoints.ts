@@ -231,7 +231,7 @@ export function endpointsAimedAt(it: Things) {
       'GET /today': null,
       'GET /today/students/:id': at(it.student),
       'GET /today/positions': null,
-      'GET /today/runs': { query: { routeIds: it.route }, filter: true },
+      'GET /today/runs': { query: { routeIds: it.route } },
       'GET /today/vans': null,
       'GET /trips': null,
       'GET /trips/export': null,

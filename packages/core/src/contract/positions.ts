@@ -34,7 +34,8 @@ export const streamVans = endpoint({
   access: 'admin',
   summary: 'Server-sent events, each a new position of one of the academy’s vans',
   query: z.object({
-    picked: idList(MAX_PICKED_TRIPS).optional()
+    picked: idList(MAX_PICKED_TRIPS)
+      .optional()
       .describe('Trips to follow every second: their ids, with commas between'),
   }),
   produces: 'text/event-stream',

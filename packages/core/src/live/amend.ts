@@ -14,16 +14,21 @@ export function routesInMotion({ asOf, runs }: Today): string[] {
   const isDue = ({ departureTime, seats }: TodayRun): boolean =>
     (!departureTime || departureTime <= seoulTime(asOf)) &&
     seats.some(({ standing }) => standing === 'waiting');
-  return runs.filter((run) => run.trip?.state === 'active' || isDue(run)).map(({ route }) => route.id);
+  return runs
+    .filter((run) => run.trip?.state === 'active' || isDue(run))
+    .map(({ route }) => route.id);
 }
 
 /** undefined if more may have changed than these runs can tell, such as the day or the list of vans. */
 export function withRuns(today: Today, { day, asOf, runs }: TodayRuns): Today | undefined {
   const isListed = (vehicleId?: string | null): boolean =>
     !vehicleId || today.vehicles.some(({ id }) => id === vehicleId);
-  const fits = ({ route, vehicleId, trip }: TodayRun): boolean =>
-    isListed(trip?.vehicleId) &&
-    today.runs.some((run) => run.route.id === route.id && run.vehicleId === vehicleId);
+  function fits({ route, vehicleId, trip }: TodayRun): boolean {
+    const shown = today.runs.find((run) => run.route.id === route.id);
+    // A tap also names its children's routes in other timetables.
+    if (!shown) return trip?.state !== 'active';
+    return shown.vehicleId === vehicleId && isListed(trip?.vehicleId);
+  }
   const isSoonAfter = Math.abs(millisOf(asOf) - millisOf(today.asOf)) < 2 * TODAY_INTERVAL;
   if (day !== today.day || !isSoonAfter || !runs.every(fits)) return undefined;
 

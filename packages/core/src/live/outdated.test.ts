@@ -12,12 +12,18 @@ const CALM = {
   notices: { path: listNotices.path, input: { query: { routeId: 'here' } }, answer: [delivered] },
   alerts: { path: listAlerts.path, answer: [] },
   today: { path: getToday.path },
-  failures: { path: getNoticeLog.path, input: { query: { status: 'failed' } }, answer: { notices: [] } },
+  failures: {
+    path: getNoticeLog.path,
+    input: { query: { status: 'failed' } },
+    answer: { notices: [] },
+  },
   gateway: { path: getGatewayState.path, answer: { trouble: null } },
 };
 
 const fetchedAfter = (change: Partial<Staleness>, held: Record<string, Held> = CALM) =>
-  Object.keys(held).filter((name) => isOutdated(held[name]!, { scope: 'route', routeId: 'here', ...change }));
+  Object.keys(held).filter((name) =>
+    isOutdated(held[name]!, { scope: 'route', routeId: 'here', ...change }),
+  );
 
 test('a device fetches nothing after its own tap, a delivery that it shows, or a position', () => {
   expect(fetchedAfter({ kind: 'run', isOwn: true })).toEqual([]);
@@ -42,5 +48,9 @@ test('a tap may end an alert, and a delivery a failure, also in an answer that i
     gateway: { ...CALM.gateway, answer: undefined },
   };
   expect(fetchedAfter({ kind: 'run', isOwn: true }, troubled)).toContain('alerts');
-  expect(fetchedAfter({ kind: 'delivery', delivered }, troubled)).toEqual(['notices', 'failures', 'gateway']);
+  expect(fetchedAfter({ kind: 'delivery', delivered }, troubled)).toEqual([
+    'notices',
+    'failures',
+    'gateway',
+  ]);
 });

@@ -23,10 +23,10 @@ export interface Held<Data = unknown> {
 
 type Rule<Data> = (change: Staleness, held: Held<Data>) => boolean;
 
-const rule = <E extends Endpoint>({ path }: E, outdates: Rule<Answer<E>>): [string, Rule<unknown>] => [
-  path,
-  outdates as Rule<unknown>,
-];
+const rule = <E extends Endpoint>(
+  { path }: E,
+  outdates: Rule<Answer<E>>,
+): [string, Rule<unknown>] => [path, outdates as Rule<unknown>];
 
 const concerns = ({ routeId }: Staleness, id: string | undefined): boolean =>
   !routeId || !id || routeId === id;
@@ -40,13 +40,19 @@ const changesWarnings: Rule<unknown[]> = (change, { answer }) =>
   isUnexplained(change) || (changesRun(change) && answer?.length !== 0);
 
 const RULES = new Map([
-  rule(getBoard, (change, { input }) => isOthersRunChange(change) && (isUnexplained(change) || concerns(change, input?.params?.id))),
+  rule(
+    getBoard,
+    (change, { input }) =>
+      isOthersRunChange(change) && (isUnexplained(change) || concerns(change, input?.params?.id)),
+  ),
   rule(listRuns, isOthersRunChange),
   rule(listAlerts, changesWarnings),
   rule(listRepeatedSightings, changesWarnings),
   rule(listNotices, (change, { input, answer }) => {
     const { delivered, isOwn } = change;
-    const isShown = answer?.some(({ id, status }) => id === delivered?.id && status === delivered.status);
+    const isShown = answer?.some(
+      ({ id, status }) => id === delivered?.id && status === delivered.status,
+    );
     return concerns(change, input?.query?.routeId) && !isOwn && !isShown;
   }),
   rule(getNoticeLog, (change, { input, answer }) => {
@@ -59,7 +65,11 @@ const RULES = new Map([
   rule(listVans, isUnexplained),
   rule(getStudentDay, () => true),
   rule(listTrips, changesRun),
-  rule(getTrip, ({ routeId }, { answer }) => !answer || (routeId ? answer.routeIds.includes(routeId) : answer.state === 'active')),
+  rule(
+    getTrip,
+    ({ routeId }, { answer }) =>
+      !answer || (routeId ? answer.routeIds.includes(routeId) : answer.state === 'active'),
+  ),
 ]);
 
 /** Whether an answer has to be fetched again, once it shows all that the change itself told. */

@@ -1,5 +1,6 @@
 import { getWatchdogState, listRepeatedSightings } from '@pickup/core/contract/alerts';
-import { MINUTE, SECOND, seoulDay } from '@pickup/core/seoul-time';
+import { WATCHDOG_INTERVAL } from '@pickup/core/contract/live';
+import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
@@ -11,14 +12,11 @@ import { useNow } from '@/ui/use-now';
 import { namesOf } from './names';
 import { alertText } from './text';
 
-/** A watchdog that has stopped announces nothing, so it is asked. */
-const ASK_EVERY = 20 * SECOND;
-
 /** Takes the place of `children`, the all-clear, while a lack of alerts proves nothing. */
 export function WatchdogBanner({ children }: { children: ReactNode }): ReactNode {
   const t = useText(alertText);
   const { data, isSuccess } = useAnswer(getWatchdogState, undefined, {
-    refetchInterval: ASK_EVERY,
+    refetchInterval: WATCHDOG_INTERVAL,
   });
   if (!data?.behind) return isSuccess && children;
   return (

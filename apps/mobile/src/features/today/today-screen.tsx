@@ -1,12 +1,13 @@
 import { getToday, type Today } from '@pickup/core/contract/today';
 import { fullName, namesakeMarks } from '@pickup/core/namesakes';
 import { nameSearch } from '@pickup/core/search';
-import { SECOND, seoulTime } from '@pickup/core/seoul-time';
+import { seoulTime } from '@pickup/core/seoul-time';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { SetupGuide } from '@/features/academy';
 import { MissedEditsBanner } from '@/features/timetables';
+import { useTodayClock } from '@/live';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Screen, useGutter } from '@/ui/screen';
@@ -23,9 +24,6 @@ import { VanMap } from './van-map';
 
 /** Each child's day is a request, and one consonant matches half an academy. */
 const MOST_DAYS_SHOWN = 5;
-
-/** A run grows late, and a child is missed, with no tap to announce it. */
-const ASK_EVERY = 30 * SECOND;
 
 interface OverviewProps {
   today: Today;
@@ -97,7 +95,8 @@ function Overview({ today, outOfDate }: OverviewProps): ReactNode {
 
 export function TodayScreen(): ReactNode {
   const t = useText(todayText);
-  const query = useAnswer(getToday, undefined, { refetchInterval: ASK_EVERY });
+  const query = useAnswer(getToday);
+  useTodayClock();
   return (
     <Screen title={t.title} width="full" scroll={false}>
       <Loaded query={query}>

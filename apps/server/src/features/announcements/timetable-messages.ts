@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import type { MessageDraft } from '../messages/index.ts';
-import { listedOn, loadChildren, type Act } from '../runs/index.ts';
+import { loadListedChildren, type Act } from '../runs/index.ts';
 import { loadCalendar, routesOn } from '../timetable/index.ts';
 import { draftsOf, type ChildNews } from './mailing.ts';
 
@@ -32,7 +32,7 @@ export async function timetableDrafts(act: Act, fromDay: Day): Promise<MessageDr
   const routes = await routesOn(db, caller, today, await loadCalendar(db, fromDay));
   const routesById = new Map(routes.map((route) => [route.id, route]));
   const [{ children }, lastTold] = await Promise.all([
-    loadChildren(db, listedOn([...routesById.keys()], fromDay), fromDay),
+    loadListedChildren(db, [...routesById.keys()], fromDay),
     loadLastTold(db),
   ]);
 

@@ -8,7 +8,10 @@ import { loadCrewBoards, selectTrips, type Act } from '../runs/index.ts';
 import type { KeptOutcome } from './outcomes.ts';
 import { isRecentTrip } from './references.ts';
 
-const readStartedTrips = compiledOnce<{ routeIds: string[]; localIds: string[]; callerId: string; now: Date }, Trip>((db, { routeIds, localIds, callerId, now }) =>
+const readStartedTrips = compiledOnce<
+  { routeIds: string[]; localIds: string[]; callerId: string; now: Date },
+  Trip
+>((db, { routeIds, localIds, callerId, now }) =>
   selectTrips(db)
     .where(isRecentTrip(routeIds, now))
     .where(sql<boolean>`started_by = any(${localIds})`)

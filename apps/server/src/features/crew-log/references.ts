@@ -41,7 +41,10 @@ export function studentIdsIn(deed: Deed): string[] {
 }
 
 /** Whether one of these routes joined the row `trip` within the time that an entry may wait. */
-export const isRecentTrip = (routeIds: Given<readonly string[]>, now: Given<Date>): RawBuilder<boolean> =>
+export const isRecentTrip = (
+  routeIds: Given<readonly string[]>,
+  now: Given<Date>,
+): RawBuilder<boolean> =>
   sql`trip.id = any(array(
     select trip_id from trip_run
     where route_id = any(${routeIds})

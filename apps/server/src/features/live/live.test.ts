@@ -53,8 +53,12 @@ test('a tap and a fix reach, through another server, those who may see the route
   // Events keep their order, so whoever hears only a later one was not sent the earlier.
   await neighbour.tap('boarding', neighbour.students);
   await foreign.tap('boarding', foreign.students);
-  await expect.poll(next!.heard).toContainEqual({ routeId: neighbour.route.id, scope: 'route', kind: 'run' });
-  await expect.poll(stranger!.heard).toContainEqual({ routeId: foreign.route.id, scope: 'route', kind: 'run' });
+  await expect
+    .poll(next!.heard)
+    .toContainEqual({ routeId: neighbour.route.id, scope: 'route', kind: 'run' });
+  await expect
+    .poll(stranger!.heard)
+    .toContainEqual({ routeId: foreign.route.id, scope: 'route', kind: 'run' });
   expect(JSON.stringify([next!.heard(), stranger!.heard()])).not.toContain(van.route.id);
 });
 
@@ -64,7 +68,9 @@ test('what happens to a child on one van reaches their other boards', async () =
   const child = await academy.addStudent({ name: '김민준' }, [van.route.id, homeward.route.id]);
   const { heard } = await listen(homeward.chaperone);
   const hasHeard = (times: number) =>
-    expect.poll(heard).toEqual(Array(times).fill({ routeId: homeward.route.id, scope: 'route', kind: 'run' }));
+    expect
+      .poll(heard)
+      .toEqual(Array(times).fill({ routeId: homeward.route.id, scope: 'route', kind: 'run' }));
 
   const [mistake] = await van.tap('boarding', [child]);
   await hasHeard(1);

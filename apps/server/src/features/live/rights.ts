@@ -16,7 +16,10 @@ export interface Rights {
 export type ReadRights = (sessionId: string) => Promise<Rights | undefined>;
 
 const holder = { id: sql.ref<string>('app_user.id'), role: sql.ref<Role>('app_user.role') };
-const readOfSessions = compiledOnce<{ sessionIds: readonly string[]; today: Day }, Rights & { id: string }>(
+const readOfSessions = compiledOnce<
+  { sessionIds: readonly string[]; today: Day },
+  Rights & { id: string }
+>(
   (_, { sessionIds, today }) => sql`
     select session.id, academy_id, role, array(
       select id from route where academy_id = app_user.academy_id and ${withinSight(holder, today)}
@@ -29,7 +32,10 @@ const readOfSessions = compiledOnce<{ sessionIds: readonly string[]; today: Day 
 export function rightsReader({ database, now }: Services): ReadRights {
   const loader = new DataLoader(
     async (sessionIds: readonly string[]) => {
-      const rows = await readOfSessions(database.acrossAcademies, { sessionIds, today: seoulDay(now()) });
+      const rows = await readOfSessions(database.acrossAcademies, {
+        sessionIds,
+        today: seoulDay(now()),
+      });
       const bySession = new Map(rows.map((row) => [row.id, row]));
       return sessionIds.map((id) => bySession.get(id));
     },

@@ -180,7 +180,11 @@ test('a child’s day starts afresh at midnight, unless they are still aboard', 
 test('the runs that a tap announces, laid over Today and its vans, give what fetching them whole does', async () => {
   const academy = await addAcademy(server);
   const { call } = academy.admin;
-  const [van, homeward, other] = [await academy.addVan(), await academy.addVan(), await academy.addVan(['이서연'])];
+  const [van, homeward, other] = [
+    await academy.addVan(),
+    await academy.addVan(),
+    await academy.addVan(['이서연']),
+  ];
   const child = await academy.addStudent({ name: '김민준' }, [van.route.id, homeward.route.id]);
   const announced = new Set<string | undefined>();
   server.services.changes.subscribe(academy.id, ({ kind, routeId }) => {

@@ -1,4 +1,4 @@
-import { found } from '@pickup/core/api-error';
+import { ApiError, found } from '@pickup/core/api-error';
 import type { Board, Rider } from '@pickup/core/contract/board';
 import {
   getStudentDay,
@@ -91,6 +91,7 @@ async function loadRuns(
   const now = services.now();
   const day = seoulDay(now);
   const boards = await loadBoardsById(db, routeIds, day, now);
+  if (boards.length < new Set(routeIds).size) throw new ApiError('not_found');
   const trips = new Set(boards.flatMap(({ trip }) => (trip && isActive(trip) ? trip : [])));
   const vans = await locateVans(db, services, caller, [...trips], boards);
   return { day, asOf: now.toISOString(), runs: runsOf(boards, now), vans };

@@ -20,7 +20,10 @@ import { loadBoards, loadBoardsById, routesOfDay } from './load-boards.ts';
 
 const dutyOf = (inReach: boolean): CrewBoard['duty'] => (inReach ? 'chaperone' : 'driver');
 
-const readSight = compiledOnce<Staff & { routeIds: readonly string[]; day: Day }, { id: string; inReach: boolean }>((db, { id, role, routeIds, day }) =>
+const readSight = compiledOnce<
+  Staff & { routeIds: readonly string[]; day: Day },
+  { id: string; inReach: boolean }
+>((db, { id, role, routeIds, day }) =>
   db
     .selectFrom('route')
     .select(['id', withinReach({ id, role }, day).as('inReach')])

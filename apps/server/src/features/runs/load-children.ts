@@ -20,7 +20,10 @@ import {
 type Owned<Part> = Part & { studentId: string };
 
 /** The ids of the children whom these routes' boards may list on a day. */
-export const listedOn = (routeIds: Given<readonly string[]>, day: Given<Day>): RawBuilder<string[]> => sql`array(
+export const listedOn = (
+  routeIds: Given<readonly string[]>,
+  day: Given<Day>,
+): RawBuilder<string[]> => sql`array(
   select student_id from ride where route_id = any(${routeIds}) and ${notEndedBy(day)}
   union
   select student_id from day_exception
@@ -46,7 +49,10 @@ interface ChildRows extends CalendarRows {
   onTrips: Owned<ChildFacts['onTrips'][number]>[];
 }
 
-function selectChildRows(ids: RawBuilder<readonly string[]>, day: Given<Day>): RawBuilder<ChildRows> {
+function selectChildRows(
+  ids: RawBuilder<readonly string[]>,
+  day: Given<Day>,
+): RawBuilder<ChildRows> {
   const theirs = sql`student_id = any((select ids from chosen)::uuid[])`;
   const selects = {
     ...calendarSelects(day),
@@ -82,8 +88,12 @@ function selectChildRows(ids: RawBuilder<readonly string[]>, day: Given<Day>): R
   return selectTogether(selects, sql`with chosen as (select ${ids}::uuid[] as ids)`);
 }
 
-const readById = compiledOnce<{ ids: readonly string[]; day: Day }, ChildRows>((_, { ids, day }) => selectChildRows(ids, day));
-const readListed = compiledOnce<{ routeIds: readonly string[]; day: Day }, ChildRows>((_, { routeIds, day }) => selectChildRows(listedOn(routeIds, day), day));
+const readById = compiledOnce<{ ids: readonly string[]; day: Day }, ChildRows>((_, { ids, day }) =>
+  selectChildRows(ids, day),
+);
+const readListed = compiledOnce<{ routeIds: readonly string[]; day: Day }, ChildRows>(
+  (_, { routeIds, day }) => selectChildRows(listedOn(routeIds, day), day),
+);
 
 /** The inputs of `boardOf` for one day, with the children in the order of their names. */
 interface DayChildren {
@@ -118,7 +128,11 @@ export async function loadChildren(db: Db, ids: readonly string[], day: Day): Pr
   return childrenIn(found(rows), day);
 }
 
-export async function loadListedChildren(db: Db, routeIds: readonly string[], day: Day): Promise<DayChildren> {
+export async function loadListedChildren(
+  db: Db,
+  routeIds: readonly string[],
+  day: Day,
+): Promise<DayChildren> {
   const [rows] = await readListed(db, { routeIds, day });
   return childrenIn(found(rows), day);
 }

@@ -18,8 +18,9 @@ interface Scope {
 type ScopeOfDay = Required<Scope> & { today: Day };
 type Shown = { routeId: string };
 
-  // Locking a van or a child also lists the other routes whose boards show them.
-  const lockVans = compiledOnce<ScopeOfDay, Shown>((_, { routeIds, vehicleIds, today }) => sql<Shown>`
+// Locking a van or a child also lists the other routes whose boards show them.
+const lockVans = compiledOnce<ScopeOfDay, Shown>(
+  (_, { routeIds, vehicleIds, today }) => sql<Shown>`
     with van as materialized (
       select vehicle_id, pg_advisory_xact_lock(hashtextextended(current_academy() || ' ' || vehicle_id, 0))
       from (${vehiclesOf(routeIds, today)} union select unnest(${vehicleIds}::uuid[]) order by 1) vans
@@ -30,15 +31,18 @@ type Shown = { routeId: string };
         and timetable_id = any(array(select timetable_id from route where id = any(${routeIds})))
       union
       select route_id from run_exception where day = ${today} and vehicle_id = van.vehicle_id
-    )) as route_id from van`);
-  const lockChildren = compiledOnce<ScopeOfDay, Shown>((_, { studentIds, today }) => sql<Shown>`
+    )) as route_id from van`,
+);
+const lockChildren = compiledOnce<ScopeOfDay, Shown>(
+  (_, { studentIds, today }) => sql<Shown>`
     select unnest(array(
       select route_id from ride where student_id = child.id
       union
       select route_id from day_exception
       where student_id = child.id and to_day = ${today} and kind = 'other_ride'
     )) as route_id
-    from (select id from student where id = any(${studentIds}) order by id for no key update) child`);
+    from (select id from student where id = any(${studentIds}) order by id for no key update) child`,
+);
 
 /**
  * Everything that changes a run takes these locks first, and reads only afterwards: the routes,
@@ -72,7 +76,8 @@ export async function lockRuns(
   const otherIds = others.flat().map(({ routeId }) => routeId);
   const changed = new Set([...routeIds, ...otherIds]);
   afterCommit(db, () => {
-    for (const routeId of changed) services.changes.announce({ academyId, routeId, kind: 'run', batchId });
+    for (const routeId of changed)
+      services.changes.announce({ academyId, routeId, kind: 'run', batchId });
   });
 }
 

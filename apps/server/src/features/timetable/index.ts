@@ -11,7 +11,13 @@ import { serveTimetables } from './timetable-endpoints.ts';
 import { serveTransfers } from './transfers.ts';
 import { serveVehicles } from './vehicles.ts';
 
-export { calendarOf, calendarSelects, loadCalendar, loadTimetables, type CalendarRows } from './calendar.ts';
+export {
+  calendarOf,
+  calendarSelects,
+  loadCalendar,
+  loadTimetables,
+  type CalendarRows,
+} from './calendar.ts';
 export { changeRides } from './change-rides.ts';
 export { addRoutes } from './change-route.ts';
 export { dismissFromCrews } from './crews.ts';

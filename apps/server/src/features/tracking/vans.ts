@@ -23,7 +23,8 @@ export async function locateVans(
   const missingIds = trips
     .flatMap(({ routeIds }) => routeIds)
     .filter((id) => !loaded.some(({ route }) => route.id === id));
-  const missing = missingIds.length > 0 ? await loadBoardsById(db, missingIds, seoulDay(now), now) : [];
+  const missing =
+    missingIds.length > 0 ? await loadBoardsById(db, missingIds, seoulDay(now), now) : [];
   const boards = [...loaded, ...missing];
 
   async function locate(trip: Trip): Promise<Van> {

@@ -117,7 +117,9 @@ export function createHand(services: Services, onAnswer: () => void): Hand {
         statusChanges.inc({ status: newStatus });
         const change = { academyId: claim.academyId, routeId: claim.routeId ?? undefined };
         // An alert shows whom its messages have reached, so those change more than themselves.
-        const delivered = claim.type !== 'staff_alert' && Delivered.safeParse({ id: claim.id, status: newStatus }).data;
+        const delivered =
+          claim.type !== 'staff_alert' &&
+          Delivered.safeParse({ id: claim.id, status: newStatus }).data;
         changes.announce(delivered ? { ...change, kind: 'delivery', delivered } : change);
       }
     },

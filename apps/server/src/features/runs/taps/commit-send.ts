@@ -31,8 +31,11 @@ interface Commit extends Send {
   skipsUnlisted?: boolean;
 }
 
-const readRoute = compiledOnce<{ routeId: string }, Route & { academyName: string }>((db, { routeId }) =>
-  selectRoutes(db).select(sql<string>`(select name from academy)`.as('academyName')).where('id', '=', routeId),
+const readRoute = compiledOnce<{ routeId: string }, Route & { academyName: string }>(
+  (db, { routeId }) =>
+    selectRoutes(db)
+      .select(sql<string>`(select name from academy)`.as('academyName'))
+      .where('id', '=', routeId),
 );
 
 /** One tap, in two round trips: lock and read, then write its trip, events and notices. */

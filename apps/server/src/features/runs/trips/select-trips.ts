@@ -78,7 +78,10 @@ export const carriesAnyOf = (routeIds: Given<readonly string[]>): RawBuilder<boo
   sql`array(select route_id from trip_run where trip_id = trip.id) && ${routeIds}::uuid[]`;
 
 /** Every vehicle with a part in these routes' runs: the usual, the day's, and their trips'. */
-export const vehiclesOf = (routeIds: Given<readonly string[]>, day: Given<Day>): RawBuilder<unknown> => sql`
+export const vehiclesOf = (
+  routeIds: Given<readonly string[]>,
+  day: Given<Day>,
+): RawBuilder<unknown> => sql`
   select vehicle_id from route where id = any(${routeIds})
   union
   select vehicle_id from run_exception where day = ${day} and route_id = any(${routeIds})
@@ -88,7 +91,10 @@ export const vehiclesOf = (routeIds: Given<readonly string[]>, day: Given<Day>):
   select (select vehicle_id from trip where id = trip_id) from trip_run
   where route_id = any(${routeIds}) and joined_at >= ${day}::timestamp at time zone 'Asia/Seoul'`;
 
-const readVanTrips = compiledOnce<{ routeIds: readonly string[]; day: Day; endedSince: Date | null }, TripFacts>((db, { routeIds, day, endedSince }) =>
+const readVanTrips = compiledOnce<
+  { routeIds: readonly string[]; day: Day; endedSince: Date | null },
+  TripFacts
+>((db, { routeIds, day, endedSince }) =>
   selectTripFacts(db)
     .where(sql<boolean>`(ended_at is null or ended_at >= ${endedSince})`)
     .where(
