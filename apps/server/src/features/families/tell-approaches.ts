@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
-import { loadBoardsById } from '../runs/index.ts';
+import { listedOn, loadBoardsById } from '../runs/index.ts';
 import { wantedLegs } from './approach-wishes.ts';
 import { sharedForecast } from '../tracking/index.ts';
 
@@ -70,16 +70,16 @@ async function isFirstTelling(
 async function tellApproachOf(db: Db, services: Services, van: Van): Promise<void> {
   const { academyId, academyName, routeIds, day, tripId } = van;
   const now = services.now();
+  const { rows: requests } = await sql<Request>`
+    select id as guardian_id, student_id, phone as recipient, unnest(${wantedLegs}) as leg
+    from guardian where student_id = any(${listedOn(routeIds, day)})
+    order by guardian_id`.execute(db);
+  if (requests.length === 0) return;
+
   const boards = await loadBoardsById(db, routeIds, day, now);
   const riders = boards.flatMap(({ route, students }) =>
     students.map((rider) => ({ ...rider, routeId: route.id })),
   );
-  const { rows: requests } = await sql<Request>`
-    select id as guardian_id, student_id, phone as recipient, unnest(${wantedLegs}) as leg
-    from guardian where student_id = any(${riders.map(({ id }) => id)})
-    order by guardian_id`.execute(db);
-  if (requests.length === 0) return;
-
   const { underWay, nextStops } = await sharedForecast(
     db,
     services,

@@ -14,7 +14,7 @@ export { moveToClass } from './class-change.ts';
 export { selectEvents } from './events.ts';
 export { record as recordRunException, undo as undoRunException } from './exceptions.ts';
 export { loadBoards, loadBoardsById, routesOfDay, studentIdsInSight } from './load-boards.ts';
-export { loadListedChildren } from './load-children.ts';
+export { listedOn, loadListedChildren } from './load-children.ts';
 export { lockChild, lockOwnRuns } from './locks.ts';
 export { commitSend } from './taps/commit-send.ts';
 export { withdraw } from './taps/withdraw.ts';
