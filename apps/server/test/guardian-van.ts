@@ -39,8 +39,11 @@ export async function addGuardianVan(
     return van.tap(inbound ? 'boarding' : 'alighting', [child]);
   };
 
-  /** Makes the first tap. `driveTo` then replays the trip through the API, moving the clock. */
-  async function depart() {
+  /**
+   * Makes the first tap. `driveTo` then replays the trip through the API, moving the clock, and
+   * taps at every stop but the `forgotten` one.
+   */
+  async function depart(forgotten?: string) {
     const start = server.clock.now().getTime();
     const { fixes, taps } = simulateTrip(inbound ? WAY_HOME.toReversed() : WAY_HOME, start);
     const notices = await tapAt(taps.shift()!.stop);
@@ -50,7 +53,8 @@ export async function addGuardianVan(
       const until = start + seconds * SECOND;
       while (taps[0] && taps[0].at <= until) {
         server.clock.set(new Date(taps[0].at));
-        notices.push(...(await tapAt(taps.shift()!.stop)));
+        const { stop } = taps.shift()!;
+        if (stop !== forgotten) notices.push(...(await tapAt(stop)));
       }
       server.clock.set(new Date(until));
       const due = fixes.splice(0, fixes.filter(({ recordedAt }) => recordedAt <= until).length);

@@ -78,6 +78,15 @@ test('a van has passed a stop that it drove by, and not one that it never came n
   expect(ask(daily(upASideRoad), straightOn, 540, 'a').state).toBe('off_course');
 });
 
+test('a van that leaves the known roads has passed a stop only if it came by when it was due', () => {
+  const outAndBack = [at('academy', 0), { east: 3000, north: 0 }, at('home', 640, 20)];
+  const garage = { east: 640, north: 4000 };
+  const drivesOn = simulateTrip([...outAndBack.with(2, { east: 640, north: 20 }), garage], START);
+  expect(ask(daily(outAndBack), drivesOn, 960, 'home').state).toBe('passed');
+  const turnsOff = simulateTrip([at('academy', 0), { east: 1500, north: 0 }, garage], START);
+  expect(ask(daily(outAndBack), turnsOff, 480, 'home').state).toBe('off_course');
+});
+
 test('a van that passes a stop on its way out is still a long way from it, with no tap to say so', () => {
   const outAndBack = [at('academy', 0), { east: 3000, north: 0 }, at('home', 640, 20)];
   const today = simulateTrip(outAndBack, START);

@@ -12,7 +12,7 @@ import {
 import { matchMoment, type Match } from './match.ts';
 import { meanBetween } from './statistics.ts';
 import {
-  cameWithin,
+  approachesTo,
   clamp,
   departureOf,
   distance,
@@ -20,6 +20,7 @@ import {
   lastFixOf,
   SAME_PLACE,
   trackOf,
+  type Spot,
   type Track,
 } from './track.ts';
 
@@ -34,6 +35,8 @@ const LONE_TRIP_MARGIN = 0.08;
 const PACE_INERTIA = 1800;
 /** Seconds by which a tap and the van's position can disagree about when it was at a stop. */
 const LEEWAY = 60;
+/** Metres within which a van has come by a stop. */
+const NEAR = 2 * SAME_PLACE;
 
 /** Each of these halves a past trip's say. */
 const HALVED_BY = { tripsSince: 10, timeOfDay: HOUR, mismatchMetres: 30 };
@@ -129,6 +132,22 @@ export function predictArrivals(
   const fresh = track.length > 0 && millisOf(now) - fixedAt <= LONGEST_SILENCE;
   const precedents = fresh ? findPrecedents(route, today) : [];
 
+  const timesTo = (stop: string, from: Precedent[]): { value: number; weight: number }[] =>
+    from.flatMap((precedent) => {
+      const visit = precedent.trip.visits.get(stop);
+      if (!visit) return [];
+      return { value: timeToGo(route, today, precedent, visit.t), weight: precedent.weight };
+    });
+
+  /** Whether the van came by a stop when it was due there, and has driven away from it. */
+  function droveOnFrom(stop: string, place: Spot): boolean {
+    if (distance(lastFixOf(track), place) <= NEAR) return false;
+    return approachesTo(track, place, NEAR).some(({ t }) => {
+      const samples = timesTo(stop, findPrecedents(route, { ...today, t }));
+      return samples.length > 0 && meanBetween(samples, ...QUANTILES) <= LEEWAY;
+    });
+  }
+
   function estimate(stop: string): ArrivalEstimate {
     // A trip that began at this stop shows nothing of the way there.
     const known = route.trips.filter(({ visits, departure }) => {
@@ -138,17 +157,16 @@ export function predictArrivals(
     const place = route.stops.get(stop)?.place;
     if (!place) return { state: 'learning' };
     if (!fresh) return { state: 'stale' };
-    const samples = precedents.flatMap((from) => {
-      const visit = from.trip.visits.get(stop);
-      return visit ? { value: timeToGo(route, today, from, visit.t), weight: from.weight } : [];
-    });
+    const samples = timesTo(stop, precedents);
     if (samples.length < clamp(known.length, 1, FEWEST_TRIPS)) {
-      return { state: known.length > 0 ? 'off_course' : 'learning' };
+      if (known.length === 0) return { state: 'learning' };
+      // Past trips end at the last stop, so no road beyond it is known.
+      return { state: droveOnFrom(stop, place) ? 'passed' : 'off_course' };
     }
     const seconds = meanBetween(samples, ...QUANTILES);
     if (seconds < -LEEWAY) {
       // A van that never came near may only be taking its stops in another order.
-      return { state: cameWithin(track, 2 * SAME_PLACE, place) ? 'passed' : 'off_course' };
+      return { state: approachesTo(track, place, NEAR).length > 0 ? 'passed' : 'off_course' };
     }
     const margin = LONE_TRIP_MARGIN / samples.length ** 2;
     const at = Math.max(millisOf(now), fixedAt + (1 - margin) * seconds * SECOND);

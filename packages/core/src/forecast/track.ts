@@ -116,11 +116,13 @@ export function setOutAt(path: readonly Fix[]): number | null {
   return departure === null ? null : track.startedAt + departure * SECOND;
 }
 
-/** Whether the van has been within so many metres of a spot. */
-export function cameWithin(track: Track, metres: number, spot: Spot): boolean {
+/** The last fix before each time that the van came within so many metres of a spot. */
+export function approachesTo(track: Track, spot: Spot, metres: number): TimedSpot[] {
+  const approaches: TimedSpot[] = [];
   for (let index = 1; index < track.length; index++) {
-    const nearest = nearestBetween(fixOf(track, index - 1), fixOf(track, index), spot);
-    if (distance(nearest, spot) <= metres) return true;
+    const from = fixOf(track, index - 1);
+    const nearest = nearestBetween(from, fixOf(track, index), spot);
+    if (distance(nearest, spot) <= metres) approaches.push(from);
   }
-  return false;
+  return approaches;
 }

@@ -3,6 +3,7 @@ import { putLinkSettings, revokeLinks } from '@pickup/core/contract/guardian-lin
 import { setLinkConsent } from '@pickup/core/contract/students';
 import type { VanPosition } from '@pickup/core/contract/link-view';
 import type { Direction } from '@pickup/core/contract/roster-entities';
+import { uploadPoints } from '@pickup/core/contract/trips';
 import { metresBetween } from '@pickup/core/geo';
 import { addDays, DAY, millisOf, MINUTE, SECOND, seoulDay } from '@pickup/core/seoul-time';
 import { afterAll, expect, test } from 'vitest';
@@ -91,6 +92,30 @@ test('what was learned goes with the paths, even during a trip', async () => {
     .where('tripId', '<>', trip.tripId)
     .execute();
   expect((await link.view()).van).toMatchObject({ estimate: { state: 'learning' }, stop: null });
+});
+
+test('a van that drives on with the child aboard is said to have passed, for as long as it does', async () => {
+  const { van } = await learnedVan('from_academy');
+  const trip = await van.depart('푸른아파트 정문');
+  const link = linkAmong(server, trip.notices, van.guardian);
+  const states = [];
+  for (const seconds of [720, 900, 1000]) {
+    await trip.driveTo(seconds);
+    states.push(((await link.view()).van as VanPosition).estimate.state);
+  }
+  expect(states).toEqual(['expected', 'passed', 'passed']);
+
+  // Past the end of every trip that it has learned from, on its way to the garage.
+  for (const east of [900, 1200, 1500, 1800]) {
+    clock.advance(30 * SECOND);
+    const sentAt = clock.now().toISOString();
+    const points = [{ ...placeOf({ east, north: 1460 }), recordedAt: sentAt }];
+    await van.chaperone.call(uploadPoints, {
+      params: { id: trip.tripId },
+      body: { sentAt, points },
+    });
+  }
+  expect((await link.view()).van).toMatchObject({ estimate: { state: 'passed' } });
 });
 
 test('a drop-off is announced once per ride, five minutes ahead and not when the van passes by', async () => {
