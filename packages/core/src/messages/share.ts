@@ -35,9 +35,12 @@ export function composeShared<Message extends MessageFacts>(
   if (group.length === 1) return composeMessage(first, linkOf(first));
 
   const student = group.map(({ variables }) => variables.student).join(', ');
+  const facts = { ...first, variables: { ...first.variables, student } };
+  if (new Set(group.map(linkOf)).size === 1) return composeMessage(facts, linkOf(first));
+
   const links = group.flatMap((message) => {
     const link = linkOf(message);
     return link ? `${link} (${message.variables.student})` : [];
   });
-  return composeMessage({ ...first, variables: { ...first.variables, student } }, links.join('\n'));
+  return composeMessage(facts, links.join('\n'));
 }

@@ -3,7 +3,7 @@ import { putLinkSettings } from '@pickup/core/contract/guardian-link';
 import { startTrip, uploadPoints } from '@pickup/core/contract/trips';
 import { afterAll, expect, test } from 'vitest';
 import { placeOf } from '../../../../../packages/core/test/simulated-trip.ts';
-import { addAcademy } from '../../../test/academy.ts';
+import { addAcademy, nextPhone } from '../../../test/academy.ts';
 import { linkClient } from '../../../test/link-client.ts';
 import { addVehicle, comingIn, goingHome, toldOf } from '../../../test/loops.ts';
 import { startTestServer } from '../../../test/server.ts';
@@ -12,15 +12,20 @@ import { tellApproaches } from './tell-approaches.ts';
 const server = await startTestServer();
 afterAll(server.close);
 
-test('on a route’s first day, its first stop is told once the van has left, with a link', async () => {
+test('on a route’s first day, its first stop is told once the van has left, siblings together, with a link', async () => {
   const academy = await addAcademy(server);
   await academy.admin.call(putLinkSettings, {
     body: { approachMessages: true, approachByDefault: true },
   });
   const guardians = [{ linkConsentAt: new Date(0) }];
+  const ofSiblings = { guardians: [{ phone: nextPhone(), linkConsentAt: new Date(0) }] };
   const vehicle = await addVehicle(academy);
   const { route, chaperone, students, tap } = await vehicle.addLoop(
-    [comingIn('김민준', '공원', { guardians }), goingHome('이서연', '공원', { guardians })],
+    [
+      comingIn('김민준', '공원', ofSiblings),
+      goingHome('이서연', '공원', { guardians }),
+      comingIn('김서아', '공원', ofSiblings),
+    ],
     { departureTime: '15:00' },
   );
   const [waiting, aboard] = students;
@@ -46,6 +51,8 @@ test('on a route’s first day, its first stop is told once the van has left, wi
   expect(await toldOf(server, waiting)).toEqual([
     expect.stringMatching(/약 4분 뒤 공원에 도착.*\n차량 위치 보기: \S+\/family$/),
   ]);
+  const named = server.sent.map(({ variables }) => variables.student.split(', ').sort());
+  expect(named).toContainEqual(['김민준', '김서아']);
   const [rideLink] = /http\S+/.exec((await toldOf(server, aboard))[1]!)!;
   expect(await linkClient(rideLink).view()).toMatchObject({
     student: '이서연',

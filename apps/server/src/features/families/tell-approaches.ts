@@ -2,6 +2,7 @@ import { APPROACH, minutesToAnnounce } from '@pickup/core/forecast/approach';
 import type { Leg } from '@pickup/core/contract/guardian-link';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
@@ -88,6 +89,8 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
   );
   // Nobody knows how much longer a van will stand at the academy.
   if (!underWay) return;
+  // With one id, siblings at one stop share a message.
+  const localId = newId();
   const drafts: MessageDraft[] = [];
   for (const { leg, ...guardian } of requests) {
     const rider = riders.find(
@@ -112,6 +115,7 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
     };
     drafts.push({
       type: 'approach',
+      localId,
       academyId,
       routeId,
       tripId,

@@ -1,4 +1,4 @@
-import { getNoticeCounts } from '@pickup/core/contract/notices';
+import { getNoticeCounts, resendNotice } from '@pickup/core/contract/notices';
 import { withdrawEvent } from '@pickup/core/contract/sends';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { expect, test } from 'vitest';
@@ -55,6 +55,27 @@ test('no cost is given while a channel that was used has no price', async () => 
 test('siblings at different stops are told of apart', async () => {
   await board(siblings({ stopName: '공원' }));
   await expect.poll(told).toEqual(['boarding 김민준', 'boarding 김서연']);
+});
+
+test('a sibling whose boardings are muted is left out', async () => {
+  const phone = nextPhone();
+  await board([
+    { name: '김민준', guardians: [{ phone, mutedTypes: ['boarding'] }] },
+    { name: '김서연', guardians: [{ phone }] },
+  ]);
+  await expect.poll(told).toEqual(['boarding 김서연']);
+});
+
+test('a shared message that failed and is resent for one child tells of each once', async () => {
+  send.mockResolvedValueOnce({ result: 'failed', reason: 'unreachable' });
+  const { admin, notices } = await board(siblings());
+  for (const notice of notices) await becomes(notice, { status: 'failed' });
+  await admin.call(resendNotice, { params: notices[0]! });
+  await becomes(notices[0], { status: 'sent_kakao' });
+  clock.advance(MINUTE);
+  await becomes(notices[1], { status: 'sent_kakao' });
+  expect(told().slice(1)).toEqual(['boarding 김민준', 'boarding 김서연']);
+  expect(new Set(sent().map(({ reference }) => reference)).size).toBe(3);
 });
 
 test('a correction names only the child whose tap was wrong', async () => {
