@@ -13,15 +13,26 @@ const isAnswer = (type: MessageType): boolean =>
 /** A day's name begins that of each of its rides. */
 const overlap = (a: string, b: string): boolean => a.startsWith(b) || b.startsWith(a);
 const daysOf = ({ variables }: MessageFacts): string[] => variables.days?.split(', ') ?? [];
+const ridesOf = ({ rides }: MessageVariables): string[] => rides?.split(RIDE_SEPARATOR) ?? [];
 
 function replacesNews(later: MessageVariables, earlier: MessageVariables): boolean {
   if (!later.news || !earlier.news) return false;
   const [topic, earlierTopic] = [TOPIC_OF[later.news], TOPIC_OF[earlier.news]];
   if (earlierTopic === 'timetable') return topic === 'timetable';
-  const rides = later.rides?.split(RIDE_SEPARATOR) ?? [];
-  const sameRide = later.days === earlier.days && rides.some((it) => earlier.rides?.includes(it));
+  const sameRide =
+    later.days === earlier.days && ridesOf(later).some((it) => ridesOf(earlier).includes(it));
   const endsDelay = topic === 'cancellation' && earlierTopic === 'delay';
   return sameRide && (topic === earlierTopic || endsDelay || later.news === 'cancellation');
+}
+
+/** What is still true of an announcement, if a later one replaces only some of its rides. */
+export function remainderOf(
+  earlier: MessageVariables,
+  later: MessageVariables,
+): MessageVariables | null {
+  const others = ridesOf(earlier).filter((ride) => !ridesOf(later).includes(ride));
+  if (others.length === 0 || !replacesNews(later, earlier)) return null;
+  return { ...earlier, rides: others.join(RIDE_SEPARATOR) };
 }
 
 /** Whether `earlier` would mislead someone who has read `later`. Both are about the same child. */

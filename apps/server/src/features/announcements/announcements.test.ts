@@ -9,11 +9,12 @@ import {
 } from '@pickup/core/contract/announcements';
 import { listAlerts } from '@pickup/core/contract/alerts';
 import { getFamily, getFamilyToday } from '@pickup/core/contract/family';
+import { resendNotice } from '@pickup/core/contract/notices';
 import { getPlan } from '@pickup/core/contract/plan';
 import { getToday } from '@pickup/core/contract/today';
 import { changeVan } from '@pickup/core/contract/trips';
-import { MINUTE } from '@pickup/core/seoul-time';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { addAcademy, nextPhone, type TestAcademy, type TestVan } from '../../../test/academy.ts';
 import { signInFamily } from '../../../test/family-client.ts';
 import { addVehicle, comingIn, goingHome, toldOf } from '../../../test/loops.ts';
@@ -136,15 +137,39 @@ test('a run that has been made cannot be cancelled over the children whom it mis
   await expect(tell(cancellation())).rejects.toMatchObject({ code: 'nothing_to_announce' });
 });
 
-test('a child on two of the runs is told of both in one message', async () => {
+/** Cancels both of tomorrow's runs of a new child. */
+async function cancelBothWays() {
   const home = await vehicle.addLoop([], { name: '저녁', direction: 'from_academy' });
   const come = await vehicle.addLoop([], { name: '낮', direction: 'to_academy' });
   const routeIds = [come.route.id, home.route.id];
   const child = await academy.addStudent({ name: '정도윤' }, routeIds);
   await tell(cancellation(), { by: academy.admin, day: TOMORROW, routeIds });
+  return { child, wayIn: come.route.id };
+}
+
+test('a child on two of the runs is told of both in one message', async () => {
+  const { child } = await cancelBothWays();
   expect(await toldOf(server, child)).toEqual([
     expect.stringContaining('3월 9일(화) 등원·하원 차량은 운행하지 않습니다'),
   ]);
+});
+
+test('if that message fails and one run is on again, it still tells of the other', async () => {
+  const { child, wayIn } = await cancelBothWays();
+  const lastTold = () =>
+    server.sent.findLast((it) => it.recipient === child.guardians[0]!.phone)?.text;
+  const fail = server.db
+    .updateTable('message')
+    .set({ state: 'failed', channel: null, failReason: 'unreachable', leftAt: null })
+    .set('attempt', (row) => row('attempt', '+', 1))
+    .where((row) => row.and({ studentId: child.id, state: 'sent' }))
+    .returning('id');
+  const failed = await vi.waitFor(() => fail.executeTakeFirstOrThrow(), 20 * SECOND);
+
+  await tell(cancellation(false), { by: academy.admin, day: TOMORROW, routeIds: [wayIn] });
+  await expect.poll(lastTold).toContain('(화) 등원 차량은 앞선 운행 취소 안내와 달리');
+  await academy.admin.call(resendNotice, { params: failed });
+  await expect.poll(lastTold).toContain('(화) 하원 차량은 운행하지 않습니다');
 });
 
 test('another van is named with its plate, and on the road only once the children are in it', async () => {

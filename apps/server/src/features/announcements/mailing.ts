@@ -2,7 +2,7 @@ import type { Mailing } from '@pickup/core/contract/announcements';
 import type { Student } from '@pickup/core/contract/roster-entities';
 import type { MessageVariables } from '@pickup/core/messages/compose';
 import { composeShared, groupsThatShare } from '@pickup/core/messages/share';
-import { queueMessages, type MessageDraft } from '../messages/index.ts';
+import { narrowUnsentNews, queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Act } from '../runs/index.ts';
 
 /** What one child's guardians are to be told. */
@@ -49,6 +49,7 @@ export async function mail(
   { db, services }: Act,
   drafts: readonly MessageDraft[],
 ): Promise<Mailing> {
+  await narrowUnsentNews(db, drafts);
   await queueMessages(db, services, groupsThatShare(drafts).flat());
   return mailingOf(drafts);
 }

@@ -14,6 +14,7 @@ import { resend } from './resend.ts';
 import { todaysNotices } from './todays-notices.ts';
 
 export { startDelivery } from './delivery/worker.ts';
+export { narrowUnsentNews } from './narrow-unsent-news.ts';
 export { noticesOfEvents, queueMessages, wakeDelivery, type MessageDraft } from './outbox.ts';
 export { reachesOfIncident } from './reaches.ts';
 export { withdrawNotices } from './withdraw.ts';
