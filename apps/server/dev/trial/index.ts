@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { isTemplateCode, TEMPLATES } from '@pickup/core/messages/templates';
 import type { Site } from '../../src/cli/site.ts';
 import type { Feature } from '../../src/http/feature.ts';
 import { OperatorError } from '../../src/operator-error.ts';
@@ -52,10 +51,7 @@ export async function startTrial(site: Site): Promise<Trial> {
     ...site,
     messageViewerUrl: VIEWER_PATH,
     moreFeatures: [simulation],
-    dispatcher: createFakeDispatcher(({ template_code: code, recipient, text }, channel) => {
-      const isForGuardian = isTemplateCode(code) && TEMPLATES[code].audience === 'guardian';
-      if (isForGuardian) inbox.add({ recipient, text, channel, at: new Date().toISOString() });
-    }),
+    dispatcher: createFakeDispatcher(inbox.receive),
   });
   return {
     ...server,

@@ -1,4 +1,6 @@
 import { appendFileSync, readFileSync } from 'node:fs';
+import type { OutgoingMessage } from '@pickup/core/dispatcher';
+import { isTemplateCode, TEMPLATES } from '@pickup/core/messages/templates';
 import type { Channel } from '../fake-dispatcher.ts';
 
 export interface Received {
@@ -9,7 +11,11 @@ export interface Received {
 }
 
 export interface Inbox {
-  add: (message: Received) => void;
+  /** Keeps a message that is for a guardian, and drops one for staff. */
+  receive: (
+    message: Pick<OutgoingMessage, 'template_code' | 'recipient' | 'text'>,
+    channel: Channel,
+  ) => void;
   /** Oldest first. */
   messages: readonly Received[];
 }
@@ -22,7 +28,9 @@ export function openInbox(file: string): Inbox {
   const messages = lines.map((line) => JSON.parse(line) as Received);
   return {
     messages,
-    add(message) {
+    receive({ template_code: code, recipient, text }, channel) {
+      if (!isTemplateCode(code) || TEMPLATES[code].audience !== 'guardian') return;
+      const message = { recipient, text, channel, at: new Date().toISOString() };
       messages.push(message);
       append(`${JSON.stringify(message)}\n`);
     },
