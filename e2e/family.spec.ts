@@ -75,6 +75,8 @@ test('a guardian of two goes from the invitation to the van at the first stop', 
     await expect(sister).toContainText('15:50');
     await expectAccessible(page);
 
+    // As Safari does after a week without a visit.
+    await page.evaluate(() => localStorage.clear());
     const again = await page.context().newPage();
     await again.goto(link);
     await expect(again.getByRole('article')).toHaveCount(2);

@@ -23,7 +23,7 @@ export interface Family {
 }
 
 const IDLE_LIFE = 90 * DAY;
-const LONGEST_LIFE = 365 * DAY;
+export const LONGEST_LIFE = 365 * DAY;
 
 /** From the rows `academy`, `student` and `guardian`. */
 export const guardianshipColumns = sql`

@@ -46,6 +46,7 @@ export function endpointsAimedAt(it: Things) {
         'POST /family/code': null,
         'POST /family/invitation': null,
         'POST /family/session': null,
+        'GET /family/session': null,
       }),
     },
     link: {

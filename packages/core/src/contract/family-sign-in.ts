@@ -51,6 +51,15 @@ export const startFamilySession = endpoint({
   response: z.object({ accessToken: z.string() }),
 });
 
+export const resumeFamilySession = endpoint({
+  method: 'GET',
+  path: '/family/session',
+  access: 'anyone',
+  summary:
+    'Give a browser its token again, by the cookie that signing in left. null if it has ended',
+  response: z.object({ accessToken: z.string().nullable() }),
+});
+
 export const endOwnSignIn = endpoint({
   method: 'DELETE',
   path: '/family/sign-ins/:id',

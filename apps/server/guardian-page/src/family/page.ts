@@ -15,8 +15,11 @@ const invitationInFragment = (): string | undefined => /^#([\w-]{43})$/.exec(loc
 
 /** A guardian's lasting page. The fragment names the screen, or else is an invitation's token. */
 export function familyPage(): Screen {
+  const request = requestsTo(FAMILY_API);
   let token = recall('family.token');
   let family = token ? openFamily(token) : null;
+  /** With no token stored, the server may still know the browser by its cookie. */
+  let resuming: 'waiting' | 'failed' | 'done' = token ? 'done' : 'waiting';
   let tab: Tab = 'today';
   /** A form keeps what was chosen in it until the fragment changes. */
   let form: Screen | undefined;
@@ -34,13 +37,28 @@ export function familyPage(): Screen {
     arrive();
   }
 
+  function keep(newToken: string): void {
+    token = newToken;
+    remember('family.token', token);
+    family = openFamily(token);
+  }
+
+  async function resume(): Promise<void> {
+    try {
+      const { accessToken } = await request<{ accessToken: string | null }>('GET', '/session');
+      if (accessToken && !family) keep(accessToken);
+      resuming = 'done';
+    } catch {
+      resuming = 'failed';
+    }
+    arrive();
+  }
+
   function onSignedIn(newToken: string): void {
     // The sign-in that this one replaces runs out by itself if it cannot be ended now.
     const replaced = family?.overview.view?.signIns.find(({ current }) => current);
     if (replaced) void family?.change('DELETE', `/sign-ins/${replaced.id}`).catch(() => undefined);
-    token = newToken;
-    remember('family.token', token);
-    family = openFamily(token);
+    keep(newToken);
     tab = 'today';
     returnToTab();
   }
@@ -65,7 +83,7 @@ export function familyPage(): Screen {
   async function tryInvitation(): Promise<void> {
     const invitation = invitationInFragment();
     if (!invitation || !family) return;
-    const isFresh = await requestsTo(FAMILY_API)('POST', '/invitation', { invitation }).then(
+    const isFresh = await request('POST', '/invitation', { invitation }).then(
       () => true,
       () => false,
     );
@@ -76,11 +94,13 @@ export function familyPage(): Screen {
   window.addEventListener('hashchange', arrive);
   // What came of the last press stays in sight until the next.
   document.addEventListener('click', () => family?.action.clear(), { capture: true });
-  arrive();
+  if (token) arrive();
+  else void resume();
 
   return () => {
     forgetIfEnded();
     if (!family) {
+      if (resuming !== 'done') return awaiting(resuming === 'failed', resume);
       form ??= signInScreen({ invitation: invitationInFragment(), onSignedIn });
       return form();
     }

@@ -13,6 +13,7 @@ import {
   askFamilyCode,
   checkFamilyInvitation,
   endOwnSignIn,
+  resumeFamilySession,
   startFamilySession,
   withdrawOwnConsent,
 } from '@pickup/core/contract/family-sign-in';
@@ -29,7 +30,8 @@ import { followVan } from './follow-van.ts';
 import { addRequest, removeRequest } from './requests.ts';
 import { sendCode } from './send-code.ts';
 import { checkInvitation, signIn } from './sign-in.ts';
-import { signInsOf } from './sign-ins.ts';
+import { signInCookie, tokenInCookies } from './sign-in-cookie.ts';
+import { isSignedIn, signInsOf } from './sign-ins.ts';
 import { watchersInFamily } from './van-watchers.ts';
 
 function daysWithin({ fromDay, toDay, routeId }: FamilyAbsence, days: FamilyDay[]): FamilyDay[] {
@@ -61,9 +63,16 @@ export const serveFamilyEndpoints: Feature = (api, services) => {
 
   api.serve(checkFamilyInvitation, ({ body }) => checkInvitation(services, body.invitation));
 
-  api.serve(startFamilySession, async ({ body, request }) => {
+  api.serve(startFamilySession, async ({ body, request, reply }) => {
     const browser = { address: request.ip, device: deviceName(request.headers['user-agent']) };
-    return { accessToken: await signIn(services, body, browser) };
+    const accessToken = await signIn(services, body, browser);
+    reply.header('set-cookie', signInCookie(services, accessToken));
+    return { accessToken };
+  });
+
+  api.serve(resumeFamilySession, async ({ request, now }) => {
+    const token = tokenInCookies(request.headers.cookie);
+    return { accessToken: (await isSignedIn(acrossAcademies, token, now)) ? token : null };
   });
 
   api.serve(endOwnSignIn, async ({ family, params }) => {

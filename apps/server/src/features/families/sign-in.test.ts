@@ -232,6 +232,26 @@ describe('a sign-in', () => {
     'ninety days pass unused': () => clock.advance(90 * DAY),
   };
 
+  test('is handed back for its cookie, which opens nothing by itself, until it ends', async () => {
+    const { admin, guardian, phone } = await aFamily();
+    const url = `${server.url}/api/v1/family`;
+    const entered = await fetch(`${url}/session`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ phone, code: await askCode(server, phone) }),
+    });
+    const [cookie = '', ...attributes] = entered.headers.get('set-cookie')!.split('; ');
+    expect(attributes).toEqual(
+      expect.arrayContaining(['HttpOnly', 'SameSite=Strict', 'Max-Age=31536000']),
+    );
+    const get = async (path: string) => (await fetch(url + path, { headers: { cookie } })).json();
+
+    expect(await get('/session')).toEqual(await entered.json());
+    expect(await get('/today')).toMatchObject({ code: 'unauthenticated' });
+    await admin.call(endGuardianSignIns, { params: guardian });
+    expect(await get('/session')).toEqual({ accessToken: null });
+  });
+
   test.for(Object.keys(ENDINGS))('outlasts a save, and ends when %s', async (ending) => {
     const family = await aFamily();
     const scene = { ...family, ...(await signInFamily(server, family.phone)) };

@@ -1,7 +1,7 @@
 import type { FamilySignIn } from '@pickup/core/contract/family-sign-in';
 import { PASS_LIFE } from '@pickup/core/families/passes';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { signInLasts, type Family } from '../../access/family.ts';
+import { digestOfToken, signInLasts, type Family } from '../../access/family.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 
@@ -22,6 +22,13 @@ export function selectSignIns(
     .distinct()
     .where(signInLasts(now))
     .orderBy('createdAt');
+}
+
+export async function isSignedIn(db: Db, token: string, now: Date): Promise<boolean> {
+  const own = await selectSignIns(db, now)
+    .where('tokenDigest', '=', digestOfToken(token))
+    .execute();
+  return own.length > 0;
 }
 
 /** Remembers a browser, in place of the longest unused if the number has too many. */
