@@ -1,5 +1,6 @@
 import { updateAcademy } from '@pickup/core/contract/academy';
 import { putLinkSettings } from '@pickup/core/contract/guardian-link';
+import { createSend } from '@pickup/core/contract/sends';
 import { createStudent, listStudents } from '@pickup/core/contract/students';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { Page, Response } from '@playwright/test';
@@ -155,6 +156,18 @@ test('a guardian of two goes from the invitation to the van at the first stop', 
     await expect(page.getByRole('region', { name: '김민준' })).toContainText(/15:4\d 승차/);
     await page.emulateMedia({ colorScheme: 'dark' });
     await expectAccessible(page);
+  });
+
+  await test.step('at the academy he has arrived, and not just got off', async () => {
+    const { id } = (await academy.admin.call(listStudents)).find((it) => it.name === '김민준')!;
+    await academy.admin.call(createSend, {
+      body: { localId: crypto.randomUUID(), routeId: route.id, studentIds: [id], type: 'arrival' },
+    });
+    await page.reload();
+    const chip = page.getByRole('region', { name: '김민준' }).locator('.chip');
+    await expect(chip).toHaveText('학원 도착');
+    await follow(page, '일정');
+    await expect(page.getByRole('region', { name: '3월 8일(월)' })).toContainText('학원 도착');
   });
 });
 

@@ -3,8 +3,10 @@ import {
   listGuardians,
   type ListedGuardian,
 } from '@pickup/core/contract/guardians';
+import { listRoutes } from '@pickup/core/contract/routes';
 import { toInvite } from '@pickup/core/families/passes';
 import { nameSearch } from '@pickup/core/search';
+import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { change, useAnswer } from '@/api/queries';
 import { useText } from '@/text';
@@ -37,6 +39,19 @@ function StateChip({ guardian }: { guardian: ListedGuardian }): ReactNode {
   return <Chip icon="minus" label={states.notInvited} />;
 }
 
+/** An import guesses the stops' times, and a guess reaches no guardian. */
+function UntimedRoutes(): ReactNode {
+  const t = useText(familiesText);
+  const routes = useAnswer(listRoutes).data ?? [];
+  const guessed = routes.filter(({ visits }) => visits.some(({ orderStated }) => !orderStated));
+  if (guessed.length === 0) return null;
+  return (
+    <Banner icon="clock" title={t.untimed(guessed.length)}>
+      <Button label={t.openRoutes} onPress={() => router.push('/admin/routes')} />
+    </Banner>
+  );
+}
+
 function GuardianTable({ guardians }: { guardians: ListedGuardian[] }): ReactNode {
   const t = useText(familiesText);
   const [typed, setTyped] = useState('');
@@ -58,6 +73,7 @@ function GuardianTable({ guardians }: { guardians: ListedGuardian[] }): ReactNod
           <Button label={t.recordConsent} onPress={openConsents} />
         </Banner>
       )}
+      <UntimedRoutes />
       <SearchField label={t.search} value={typed} onChange={setTyped} />
     </Column>
   );

@@ -46,6 +46,9 @@ export const familiesText = defineText({
     sent: '초대를 보냈습니다',
     needConsent: (count: number) => `보호자 ${count}명은 동의를 기록해야 초대할 수 있습니다`,
     recordConsent: '동의 기록',
+    untimed: (routes: number) =>
+      `노선 ${routes}개는 순서와 시각을 확인해야 보호자에게 시간이 보입니다`,
+    openRoutes: '노선 보기',
     byProof:
       '기록된 동의가 없습니다. 처음 로그인할 때 다른 보호자의 번호를 입력하고 직접 동의합니다.',
     signIns: '로그인한 기기',
@@ -80,6 +83,8 @@ export const familiesText = defineText({
     sent: 'Invitation sent',
     needConsent: (count) => `Guardians who need recorded consent to be invited: ${count}`,
     recordConsent: 'Record consent',
+    untimed: (routes) => `Routes whose times families see only once you confirm them: ${routes}`,
+    openRoutes: 'See routes',
     byProof:
       'No consent is recorded. At their first sign-in they enter another guardian’s number, and consent themselves.',
     signIns: 'Signed-in devices',

@@ -22,9 +22,11 @@ const LOOKS: Record<Standing, [tone: string, icon: IconName]> = {
   cancelled: ['danger', 'minus'],
 };
 
-export function standingChip(standing: Standing): TemplateResult {
+export function standingChip({ standing, events = [] }: Ride): TemplateResult {
   const [tone, name] = LOOKS[standing];
-  return html`<span class="chip ${tone}">${icon(name)} ${t.standing[standing]}</span>`;
+  const hasArrived = standing === 'alighted' && events.at(-1)?.type === 'arrival';
+  const words = hasArrived ? t.event.arrival : t.standing[standing];
+  return html`<span class="chip ${tone}">${icon(name)} ${words}</span>`;
 }
 
 export const wayOf = ({ direction }: FamilyRide): string => t.way[direction ?? 'unknown'];
@@ -65,7 +67,7 @@ function rideRow(family: Family, child: FamilyChild, day: Day, ride: Ride): Temp
   const remark = isAbsent && ride.excused ? t.absence.byAcademy : happenings(ride);
   return html`
     <li class="ride ${isAbsent || ride.standing === 'cancelled' ? 'off' : ''}">
-      <time>${ride.plannedTime ?? '–'}</time>
+      <time>${ride.plannedTime ?? html`<span class="small soft">${t.week.untimed}</span>`}</time>
       <div>
         <p><span class="strong">${wayOf(ride)}</span> <span class="soft">${ride.stopName}</span></p>
         ${newsOf(ride)}
@@ -73,7 +75,7 @@ function rideRow(family: Family, child: FamilyChild, day: Day, ride: Ride): Temp
           ride.standing === 'waiting'
             ? nothing
             : html`<p class="remark small">
-                ${standingChip(ride.standing)} <span class="soft">${remark}</span>
+                ${standingChip(ride)} <span class="soft">${remark}</span>
               </p>`
         }
       </div>
@@ -97,6 +99,12 @@ function requestRow(
       ${state === 'waiting' ? html`<button class="button" @click=${takeBack}>${t.week.takeBack}</button>` : nothing}
     </li>
   `;
+}
+
+/** A child's coming days, of which today has the fresher rides, with what has happened on them. */
+export function daysOf(child: FamilyChild, todaysRides: TodaysRide[]): FamilyChild['days'] {
+  const rides = todaysRides.filter(({ studentId }) => studentId === child.id);
+  return child.days.map((day, index) => (index === 0 ? { ...day, rides } : day));
 }
 
 /** A child's rides on one day, and what has been asked about them. */

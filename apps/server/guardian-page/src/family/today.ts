@@ -8,7 +8,7 @@ import { t } from '../text/index.ts';
 import { vanMap } from '../van-map.ts';
 import { vanStream } from '../van-stream.ts';
 import { changeButton } from './change.ts';
-import { dayList, newsOf, standingChip, wayOf } from './day.ts';
+import { dayList, daysOf, newsOf, standingChip, wayOf } from './day.ts';
 import { movesOf, type Family } from './family.ts';
 
 /** The ride that some of the children are on, or take next. */
@@ -80,9 +80,8 @@ function childsDay(
   child: FamilyChild,
   rides: TodaysRide[],
 ): TemplateResult | typeof nothing {
-  const [first] = child.days;
-  if (!first) return nothing;
-  const day = { ...first, rides: rides.filter(({ studentId }) => studentId === child.id) };
+  const [day] = daysOf(child, rides);
+  if (!day) return nothing;
   return html`
     <section aria-label=${child.name}>
       <div class="heading">
@@ -105,7 +104,7 @@ export function todayTab(
     <article>
       <div class="heading aside">
         <h2>${next.names.join(', ')} · ${wayOf(next.ride)}</h2>
-        ${standingChip(next.ride.standing)}
+        ${standingChip(next.ride)}
       </div>
       ${newsOf(next.ride)} ${vanPart(family, next, tiles, now)}
     </article>

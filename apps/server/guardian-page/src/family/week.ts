@@ -4,7 +4,7 @@ import { redraw } from '../draw.ts';
 import { dayName } from '../parts.ts';
 import { t } from '../text/index.ts';
 import { changeButton } from './change.ts';
-import { dayList } from './day.ts';
+import { dayList, daysOf } from './day.ts';
 import type { Family } from './family.ts';
 
 const WEEK = 7;
@@ -18,7 +18,8 @@ function turnBy(days: number): void {
 
 export function weekTab(family: Family, child: FamilyChild): TemplateResult {
   const now = family.today.now();
-  const days = child.days.slice(firstShown, firstShown + WEEK).map(
+  const coming = daysOf(child, family.today.view?.rides ?? []);
+  const days = coming.slice(firstShown, firstShown + WEEK).map(
     (day) => html`
       <section class="tight" aria-label=${t.day(day.day)}>
         <div class="heading">

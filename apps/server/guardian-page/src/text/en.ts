@@ -56,7 +56,10 @@ export const en: Text = {
     mapFailed: 'The map did not load',
   },
   noTime: {
-    not_yet: ['The van is not coming yet', 'It shows here once it is coming, or your child is on.'],
+    not_yet: [
+      'The van is not in sight yet',
+      'It shows here once it is coming, or your child is on.',
+    ],
     passed: [
       'The van has passed your stop',
       'Nothing was recorded for your child there. Call the academy.',
@@ -133,6 +136,7 @@ export const en: Text = {
     later: 'Later',
     delayed: (minutes) => `${minutes} min later than usual`,
     otherVan: 'Not the usual van',
+    untimed: 'TBD',
     noRides: 'No rides',
     closed: 'Academy closed',
     change: 'Change',

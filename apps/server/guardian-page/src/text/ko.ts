@@ -58,7 +58,7 @@ export const ko = {
   },
   noTime: {
     not_yet: [
-      '아직 차량이 오지 않습니다',
+      '차량 위치는 아직 보이지 않습니다',
       '차량이 오는 중이거나 자녀가 타면 위치를 보여 드립니다.',
     ],
     passed: [
@@ -134,6 +134,7 @@ export const ko = {
     later: '다음 주',
     delayed: (minutes: number) => `평소보다 ${minutes}분 늦어집니다`,
     otherVan: '평소와 다른 차량',
+    untimed: '미정',
     noRides: '차량 이용 없음',
     closed: '휴원',
     change: '변경',

@@ -71,7 +71,7 @@ export const vi: Text = {
     mapFailed: 'Không tải được bản đồ',
   },
   noTime: {
-    not_yet: ['Xe chưa đến', 'Vị trí sẽ hiện khi xe đang đến hoặc con đã lên xe.'],
+    not_yet: ['Chưa hiện vị trí xe', 'Vị trí sẽ hiện khi xe đang đến hoặc con đã lên xe.'],
     passed: [
       'Xe đã đi qua điểm của con',
       'Chưa ghi nhận con lên hay xuống xe ở đó. Hãy gọi cho trung tâm.',
@@ -142,6 +142,7 @@ export const vi: Text = {
     later: 'Tuần sau',
     delayed: (minutes) => `Muộn hơn thường lệ ${minutes} phút`,
     otherVan: 'Không phải xe thường ngày',
+    untimed: 'Chưa rõ',
     noRides: 'Không có chuyến',
     closed: 'Trung tâm nghỉ',
     change: 'Thay đổi',

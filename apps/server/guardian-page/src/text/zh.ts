@@ -71,7 +71,7 @@ export const zh: Text = {
     mapFailed: '地图加载失败',
   },
   noTime: {
-    not_yet: ['班车还没来', '班车驶来或孩子上车后，这里会显示位置。'],
+    not_yet: ['暂未显示班车位置', '班车驶来或孩子上车后，这里会显示位置。'],
     passed: ['班车已驶过您的站点', '该站没有孩子的上下车记录，请致电学院。'],
     learning: ['暂无到达时间', '此路线有行驶记录后即可显示。'],
     stale: ['收不到班车位置', '收到新位置后会再显示到达时间。'],
@@ -131,6 +131,7 @@ export const zh: Text = {
     later: '下一周',
     delayed: (minutes) => `比平时晚${minutes}分钟`,
     otherVan: '不是平时的车辆',
+    untimed: '待定',
     noRides: '没有班车',
     closed: '学院休息',
     change: '更改',
