@@ -17,6 +17,7 @@ export const NARROWED_COLUMNS: Record<string, string> = {
   'family_request.state': "'waiting' | 'accepted' | 'refused'",
   'guardian.muted_types': 'MutableType[]',
   'incident.ladder': 'Ladder',
+  'link_setting.muted_by_default': 'MutableType[]',
   'message.channel': "Exclude<Outcome['result'], 'failed' | 'accepted'>",
   'message.medium': 'Medium',
   'message.state': "'queued' | 'sent' | 'failed' | 'muted' | 'withdrawn'",

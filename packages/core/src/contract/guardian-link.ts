@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MUTABLE_TYPES } from '../runs/taps.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day } from './fields.ts';
 
@@ -23,14 +24,22 @@ export const LinkSettings = z.object({
   approachMessages: z.boolean(),
   /** It also goes to those who have not chosen. */
   approachByDefault: z.boolean(),
+  /** The notices that do not go to guardians who have not chosen their own. */
+  mutedByDefault: z.array(z.enum(MUTABLE_TYPES)).max(MUTABLE_TYPES.length),
 });
 export type LinkSettings = z.infer<typeof LinkSettings>;
+
+export const LinkSettingsChange = LinkSettings.partial({
+  approachByDefault: true,
+  mutedByDefault: true,
+});
+export type LinkSettingsChange = z.infer<typeof LinkSettingsChange>;
 
 export const getLinkSettings = endpoint({
   method: 'GET',
   path: '/academy/link-settings',
   access: 'admin',
-  summary: 'Whether the academy offers the five-minute message, and its default',
+  summary: 'Whether the academy offers the five-minute message, and which messages go by default',
   response: LinkSettings,
 });
 
@@ -38,8 +47,8 @@ export const putLinkSettings = endpoint({
   method: 'PUT',
   path: '/academy/link-settings',
   access: 'admin',
-  summary: 'Offer the five-minute message or not, and set its default',
-  body: LinkSettings.partial({ approachByDefault: true }),
+  summary: 'Offer the five-minute message or not, and set which messages go by default',
+  body: LinkSettingsChange,
   response: LinkSettings,
 });
 

@@ -13,7 +13,6 @@ import {
 } from './student-record.ts';
 
 const NEW_GUARDIAN = {
-  mutedTypes: [],
   linkConsent: false,
   linkConsentWithdrawn: false,
   removed: false,
@@ -94,7 +93,7 @@ export function mergeGuardians(
   student: StudentRecord,
   phoneCells: PhoneCell[],
   referee: Referee,
-  newId: () => string,
+  startGuardian: () => Pick<GuardianRecord, 'id' | 'mutedTypes'>,
 ): MergedGuardians {
   const { memory } = student;
   const remarks: Fault[] = [];
@@ -127,7 +126,7 @@ export function mergeGuardians(
       const linkConsentWithdrawn = linkConsent === true && replacements.includes(phone);
       const guardian = known ?? {
         ...NEW_GUARDIAN,
-        id: newId(),
+        ...startGuardian(),
         name: relation,
         phone,
         linkConsentWithdrawn,

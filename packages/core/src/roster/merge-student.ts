@@ -1,6 +1,7 @@
 import type { Direction } from '../contract/roster-entities.ts';
 import type { Side } from '../contract/roster-files.ts';
 import { MAX_GUARDIANS, MAX_RIDES } from '../contract/students.ts';
+import type { MutableType } from '../runs/taps.ts';
 import { mergeGuardians } from './merge-guardians.ts';
 import type { Places } from './merge-rides.ts';
 import { Fault } from './problems.ts';
@@ -16,6 +17,8 @@ export interface Listing {
   isNew: boolean;
   entries: readonly Entry[];
   covered: ReadonlySet<Direction | null>;
+  /** For a new guardian of whose notices the rows say nothing. */
+  mutedByDefault: MutableType[];
 }
 
 interface Merged {
@@ -26,7 +29,7 @@ interface Merged {
 /** Lays a student's rows over what is known of them. */
 function mergeStudent(
   places: Places,
-  { student, entries, covered }: Listing,
+  { student, entries, covered, mutedByDefault }: Listing,
   referee: Referee,
 ): Merged {
   const { memory } = student;
@@ -35,12 +38,10 @@ function mergeStudent(
   if (Math.max(entries.length, statedRides.length) > MAX_RIDES)
     throw new Fault('too_many', student.name);
 
-  const { guardians, remembered, remarks } = mergeGuardians(
-    student,
-    phoneCells,
-    referee,
-    places.draft.newId,
-  );
+  const { guardians, remembered, remarks } = mergeGuardians(student, phoneCells, referee, () => ({
+    id: places.draft.newId(),
+    mutedTypes: mutedByDefault,
+  }));
 
   const speaksOfRides = entries.some((entry) => entry.rides);
   if (!speaksOfRides && student.rides.some((ride) => covered.has(places.draft.directionOf(ride))))

@@ -5,6 +5,7 @@ import {
   type Problem,
   type RowPlace,
 } from '../contract/roster-files.ts';
+import type { MutableType } from '../runs/taps.ts';
 import { directionsCovered, namesVan, withImpliedVan } from './file-scope.ts';
 import { identify, nameKeysOf, type Answers, type Identified, type Question } from './identify.ts';
 import { mergeListings, type MergedListings } from './merge-listings.ts';
@@ -37,6 +38,7 @@ export interface Choices extends Pick<
 > {
   answers: Answers;
   isDated: boolean;
+  mutedByDefault?: MutableType[];
 }
 
 export interface ImportPlan extends Omit<MergedListings, 'refused'> {
@@ -127,6 +129,7 @@ export function* planImport(
     student,
     isNew: !known.has(student),
     entries: own,
+    mutedByDefault: choices.mutedByDefault ?? [],
     covered: hasUnreadRow(student) ? new Set<null>() : covered,
   }));
   const merged = yield* mergeListings(places, listings, choices);

@@ -2,7 +2,7 @@ import { getAcademy } from '@pickup/core/contract/academy';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { AlertTimesForm } from '@/features/alerts';
-import { ApproachSwitch } from '@/features/families';
+import { ApproachSwitch, DefaultNotices } from '@/features/families';
 import { DrillSection, LadderForm } from '@/features/ladder';
 import { useText } from '@/text';
 import { Screen } from '@/ui/screen';
@@ -28,6 +28,7 @@ export function AcademyScreen(): ReactNode {
             <AlertTimesForm />
             <LadderForm />
             <DrillSection />
+            <DefaultNotices />
             <ApproachSwitch />
             <Exports />
           </>

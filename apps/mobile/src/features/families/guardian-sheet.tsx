@@ -7,7 +7,6 @@ import {
   type ListedGuardian,
 } from '@pickup/core/contract/guardians';
 import { formatMobile } from '@pickup/core/phone';
-import { MUTABLE_TYPES, type MutableType } from '@pickup/core/runs/taps';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -22,6 +21,7 @@ import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { NoticeBoxes } from './notice-boxes';
 import { approachText, familiesText } from './text';
 
 export const contactOf = ({ name, phone }: ListedGuardian): string =>
@@ -33,7 +33,6 @@ export const openConsents = (): void => router.push('/admin/students/consent');
 function ChoiceBoxes({ id }: { id: string }): ReactNode {
   const t = useText(familiesText);
   const approachWords = useText(approachText);
-  const { event } = useText(commonText);
   const choices = useAnswer(getGuardianChoices, { params: { id } });
   const saving = useCall(makeGuardianChoices);
 
@@ -47,19 +46,17 @@ function ChoiceBoxes({ id }: { id: string }): ReactNode {
     />
   );
 
-  function noticeBox(type: MutableType, muted: MutableType[]): ReactNode {
-    const isOn = !muted.includes(type);
-    const mutedTypes = isOn ? [...muted, type] : muted.filter((it) => it !== type);
-    return box(event[type], isOn, { mutedTypes });
-  }
-
   return (
     <Loaded query={choices}>
       {({ mutedTypes, approach }) => (
         <>
           <ErrorBanner error={saving.error} />
           <Section title={t.notices}>
-            <View>{MUTABLE_TYPES.map((type) => noticeBox(type, mutedTypes))}</View>
+            <NoticeBoxes
+              muted={mutedTypes}
+              disabled={saving.isPending}
+              onChange={(muted) => saving.mutate({ params: { id }, body: { mutedTypes: muted } })}
+            />
           </Section>
           {approach.length > 0 && (
             <Section title={approachWords.title}>

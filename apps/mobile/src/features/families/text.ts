@@ -19,6 +19,17 @@ export const approachText = defineText({
   },
 });
 
+export const defaultNoticesText = defineText({
+  ko: {
+    title: '기본으로 보내는 알림',
+    hint: '받을 알림을 따로 고르지 않은 보호자 모두에게 바로 적용됩니다.',
+  },
+  en: {
+    title: 'Notices sent by default',
+    hint: 'A change holds at once for every guardian who has not chosen their own.',
+  },
+});
+
 export const familiesText = defineText({
   ko: {
     title: '가족 페이지',

@@ -1,8 +1,10 @@
 import { MUTABLE_TYPES, type MutableType } from '@pickup/core/runs/taps';
+import { getLinkSettings } from '@pickup/core/contract/guardian-link';
 import { MAX_GUARDIANS } from '@pickup/core/contract/students';
 import { replacementNumbers } from '@pickup/core/roster/replacement-numbers';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
+import { useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
@@ -22,6 +24,7 @@ function Guardian({ form, index }: FieldsProps & { index: number }): ReactNode {
   const t = useText(studentsText);
   const { event } = useText(commonText);
   const muted = useField(form, `guardians.${index}.mutedTypes`);
+  const mutedByDefault = useAnswer(getLinkSettings).data?.mutedByDefault ?? [];
   const consent = useField(form, `guardians.${index}.consentedNumber`);
   const [savedNumbers, guardians] = useWatch({
     control: form.control,
@@ -44,7 +47,7 @@ function Guardian({ form, index }: FieldsProps & { index: number }): ReactNode {
       <MultiChoice
         label={t.receives}
         options={MUTABLE_TYPES.map((value) => ({ value, label: event[value] }))}
-        value={allBut(muted.value)}
+        value={allBut(muted.value ?? mutedByDefault)}
         onChange={(received) => muted.onChange(allBut(received))}
       />
       <Checkbox

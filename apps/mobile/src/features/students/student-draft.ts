@@ -4,7 +4,9 @@ import { StudentInput } from '@pickup/core/contract/students';
 import { formatMobile, parseMobile } from '@pickup/core/phone';
 import * as z from 'zod';
 
-interface GuardianDraft extends Pick<Guardian, 'name' | 'phone' | 'mutedTypes'> {
+interface GuardianDraft extends Pick<Guardian, 'name' | 'phone'> {
+  /** null leaves a new guardian to the academy's default. */
+  mutedTypes: Guardian['mutedTypes'] | null;
   /** Consent belongs to a number, so no edit or merge can pass it to another. */
   consentedNumber: string | null;
   savedAs: Pick<Guardian, 'phone'> | null;
@@ -42,7 +44,7 @@ export interface StudentDraft {
 export const NEW_GUARDIAN: GuardianDraft = {
   name: '',
   phone: '',
-  mutedTypes: [],
+  mutedTypes: null,
   consentedNumber: null,
   savedAs: null,
 };
@@ -116,6 +118,7 @@ export const StudentDraft = z
     handoverTo: handoverToOf(draft),
     guardians: draft.guardians.map((guardian) => ({
       ...guardian,
+      mutedTypes: guardian.mutedTypes ?? undefined,
       linkConsent: hasConsent(guardian),
     })),
   }))

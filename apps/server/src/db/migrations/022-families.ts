@@ -3,7 +3,9 @@ const CHOICES = `
 delete from approach_request using guardian
   where guardian.id = guardian_id and link_consent_at is null;
 alter table approach_request drop message_id, add wanted boolean not null default true;
-alter table link_setting add approach_by_default boolean not null default false;
+alter table link_setting add approach_by_default boolean not null default false,
+  add muted_by_default text[] not null default '{}';
+alter table guardian add chose_notices boolean not null default false;
 `;
 
 const SIGN_INS = `

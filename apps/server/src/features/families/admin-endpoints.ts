@@ -20,6 +20,7 @@ import {
   loadGuardians,
   requireGuardian,
 } from './guardians.ts';
+import { loadLinkSettings, saveLinkSettings } from './link-settings.ts';
 
 /** What the director does about families. */
 export const serveAdminEndpoints: Feature = (api, services) => {
@@ -62,22 +63,10 @@ export const serveAdminEndpoints: Feature = (api, services) => {
     perform(services, call, (act) => giveAnswer(act, call.params.id, call.body.accepted)),
   );
 
-  api.serve(getLinkSettings, async ({ inAcademy }) => {
-    const chosen = await inAcademy((db) =>
-      db.selectFrom('linkSetting').selectAll().executeTakeFirst(),
-    );
-    return chosen ?? { approachMessages: false, approachByDefault: false };
-  });
+  api.serve(getLinkSettings, ({ inAcademy }) => inAcademy(loadLinkSettings));
 
   api.serve(putLinkSettings, ({ body, inAcademy }) =>
-    inAcademy((db) =>
-      db
-        .insertInto('linkSetting')
-        .values(body)
-        .onConflict((conflict) => conflict.column('academyId').doUpdateSet(body))
-        .returningAll()
-        .executeTakeFirstOrThrow(),
-    ),
+    inAcademy((db) => saveLinkSettings(db, body)),
   );
 
   api.serve(revokeLinks, ({ params, now, inAcademy }) =>

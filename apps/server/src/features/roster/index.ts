@@ -11,7 +11,7 @@ export {
 } from './files/forget.ts';
 export { recordLinkConsent } from './link-consent.ts';
 export { loadStudents } from './load-students.ts';
-export { muteNotices } from './mute-notices.ts';
+export { followNewDefault, muteNotices } from './mute-notices.ts';
 export { removeStudent } from './save-student.ts';
 
 export const roster: Feature = (api, services) => {

@@ -16,6 +16,7 @@ import {
 } from '../timetable/index.ts';
 import { recordLinkConsent, type Author } from './link-consent.ts';
 import { loadWholeStudents } from './load-students.ts';
+import { loadMutedByDefault } from './mute-notices.ts';
 import { refuseStaleStudent } from './stale-saves.ts';
 
 const columnsOf = ({
@@ -38,6 +39,7 @@ async function setGuardians(
   { guardians }: StudentInput,
   author: Author,
 ): Promise<void> {
+  const mutedByDefault = await loadMutedByDefault(db);
   const before = await db
     .updateTable('guardian')
     .set({ removedAt: author.at })
@@ -51,7 +53,7 @@ async function setGuardians(
   );
   const after = guardians.map((guardian, position) => {
     const known = before.find(({ phone }) => phone === guardian.phone);
-    const mutedTypes = guardian.mutedTypes ?? known?.mutedTypes ?? [];
+    const mutedTypes = guardian.mutedTypes ?? known?.mutedTypes ?? mutedByDefault;
     const linkConsent = replacements.includes(guardian.phone) ? false : guardian.linkConsent;
     return { ...guardian, id: known?.id ?? newId(), studentId, position, mutedTypes, linkConsent };
   });

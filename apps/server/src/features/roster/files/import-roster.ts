@@ -17,6 +17,7 @@ import {
   requireRoomAhead,
   timetableIdOn,
 } from '../../timetable/index.ts';
+import { loadMutedByDefault } from '../mute-notices.ts';
 import { inSlices } from './in-slices.ts';
 import { loadRoster } from './load-roster.ts';
 import { loadChosenColumns, saveChosenColumns } from './memory.ts';
@@ -28,9 +29,10 @@ export async function importRoster(context: Context<typeof importStudents>): Pro
 
   return inAcademy(async (db) => {
     await lockRoster(db);
-    const [chosenColumns, timetables] = await Promise.all([
+    const [chosenColumns, timetables, mutedByDefault] = await Promise.all([
       loadChosenColumns(db),
       loadTimetables(db),
+      loadMutedByDefault(db),
     ]);
     const layout = layOut(sheets, query, chosenColumns);
     const target = importTarget(timetables, query, layout.main.title, today);
@@ -38,6 +40,7 @@ export async function importRoster(context: Context<typeof importStudents>): Pro
       ...query,
       answers: readAnswers(query.answers, layout),
       isDated: target.isDated,
+      mutedByDefault,
     };
 
     async function planFor(timetableId: string | null): Promise<Planned> {
