@@ -14,6 +14,7 @@ import { addAcademy, nextPhone } from '../../../test/academy.ts';
 import { addClasses } from '../../../test/classes.ts';
 import { downloadSheets } from '../../../test/download.ts';
 import { startTestServer } from '../../../test/server.ts';
+import { restore } from './deletion.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -91,6 +92,17 @@ test('the rides kept for a deleted student are exported, and erased for good', a
   const kept = server.db.selectFrom('formerRide').selectAll().where('studentId', '=', params.id);
   expect(await kept.execute()).toEqual([]);
   await expect(admin.call(restoreStudent, { params })).rejects.toMatchObject({ code: 'not_found' });
+});
+
+// The endpoint would refuse anyway, since it finds no student to answer with.
+test('restoring an erased student is refused by itself', async () => {
+  const { admin, student, params } = await pupil();
+  await admin.call(deleteStudent, { params });
+  await admin.call(eraseStudentData, { params });
+  const restoring = server.services.database.withAcademy(student.academyId, (db) =>
+    restore(db, student.id, '2027-03-08'),
+  );
+  await expect(restoring).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('several students are deleted together, or none while one is aboard', async () => {

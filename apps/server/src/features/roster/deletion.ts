@@ -22,7 +22,7 @@ async function refuseDouble(db: Db, id: string, name: string): Promise<void> {
 }
 
 /** Guardians are not touched, so a removal or a withdrawn consent stands. A repeat changes nothing. */
-async function restore(db: Db, id: string, today: Day): Promise<void> {
+export async function restore(db: Db, id: string, today: Day): Promise<void> {
   await lockRoster(db);
   const student = await db
     .selectFrom('student')
