@@ -5,6 +5,7 @@ import {
   type RouteRecord,
   type TimetableRecord,
   type VehicleRecord,
+  type VisitRecord,
 } from '@pickup/core/roster/routes/records';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { ridesOn } from '@pickup/core/timetable/carry/rides';
@@ -115,6 +116,27 @@ const saveRoutes = (
     takes_home_class_id = excluded.takes_home_class_id, imported_as = excluded.imported_as,
     deleted_at = null`;
 
+/** Looked up by key: as a join, a new academy's statistics would compare every pair of visits. */
+async function rememberVisits(
+  db: Db,
+  visits: readonly (VisitRecord & { routeId: string })[],
+): Promise<void> {
+  const routeIds = [...new Set(visits.map(({ routeId }) => routeId))];
+  const imported = JSON.stringify(
+    Object.fromEntries(
+      visits.map(({ routeId, id, importedAs, importedTime }) => [
+        routeId + id,
+        { importedAs, importedTime },
+      ]),
+    ),
+  );
+  const own = sql`${imported}::jsonb -> concat(route_id, id)`;
+  await sql`
+    update visit set (imported_as, imported_time) = (
+      select * from jsonb_to_record(${own}) as ("importedAs" text[], "importedTime" text))
+    where route_id = any(${routeIds}) and ${own} is not null`.execute(db);
+}
+
 /** Writes all that a revision's rides need. It takes no lock that a send waits for. */
 export async function beginRevision(db: Db, revision: Revision, now: Date): Promise<void> {
   const { timetableId, before, after } = revision;
@@ -139,11 +161,7 @@ export async function beginRevision(db: Db, revision: Revision, now: Date): Prom
     () => saveRoutes(timetableId, routes.added).execute(db),
   );
   await carryEdits(db, carries ? idsOf(routes.changed) : [], today, () => writeVisits(db, visits));
-  await sql`
-    update visit set imported_as = "importedAs", imported_time = "importedTime"
-    from json_to_recordset(${JSON.stringify(visits)})
-      as it (id uuid, "routeId" uuid, "importedAs" text[], "importedTime" text)
-    where (visit.route_id, visit.id) = ("routeId", it.id)`.execute(db);
+  await rememberVisits(db, visits);
   if (!carries) return;
   const added = { classIds: idsOf(classes.added), routeIds: idsOf(routes.added) };
   await carryAdditions(db, timetableId, added, today);

@@ -9,31 +9,30 @@ import type { RideEntry } from './entry.ts';
 import type { Leg } from './legs.ts';
 import { readMark } from './marks.ts';
 import { cellAt, columnsFor } from './panels.ts';
-import { ridesOn, type DayRide, type RideRow } from './rides-on-day.ts';
+import { ridesOn, varyByDay, wordsOn, type DayRide, type RideRow } from './rides-on-day.ts';
 import { datedParts } from './weekdays-in-text.ts';
-
-/** Whether a leg's headers or cells differ by weekday. */
-const variesByDay = ({ panel, cells, isKnownName }: RideRow, leg: Leg): boolean =>
-  [...leg.route, ...leg.stop, ...leg.time, ...columnsFor(panel, 'onDays', 'class')].some(
-    (column) => {
-      const cell = cellAt(cells, column);
-      return column.weekdays ?? (!isKnownName(cell) && datedParts(cell).some((it) => it.weekdays));
-    },
-  );
 
 function readLeg(row: RideRow, leg: Leg): RideEntry[] {
   const cell = cellAt(row.cells, leg.weekdays[0]);
   if (saysNoVan(cell) || (saysNo(cell) && (leg.sharesVan || cell !== '-'))) return [];
   const stated = row.childsDays ?? attempt(row.remarks, () => readWeekdays(cell));
   const weekdays = stated ?? row.heading.weekdays ?? null;
-  if (!variesByDay(row, leg)) return ridesOn(row, leg, 1).map((ride) => ({ ...ride, weekdays }));
+  const columns = [
+    ...leg.route,
+    ...leg.stop,
+    ...leg.time,
+    ...columnsFor(row.panel, 'onDays', 'class'),
+  ];
+  if (!varyByDay(row, columns)) return ridesOn(row, leg, 1).map((ride) => ({ ...ride, weekdays }));
 
   const alike = new Map<string, DayRide & { weekdays: number[] }>();
   const hasDayColumns = columnsFor(row.panel, 'onDays').length > 0;
-  for (const day of (hasDayColumns ? stated : weekdays) ?? EVERY_DAY) {
-    for (const ride of ridesOn(row, leg, day)) {
+  const asked = (hasDayColumns ? stated : weekdays) ?? EVERY_DAY;
+  for (const days of Map.groupBy(asked, wordsOn(row, leg)).values()) {
+    for (const ride of ridesOn(row, leg, Math.min(...days))) {
       const key = JSON.stringify(ride);
-      alike.set(key, { ...ride, weekdays: [...(alike.get(key)?.weekdays ?? []), day] });
+      const earlier = alike.get(key)?.weekdays ?? [];
+      alike.set(key, { ...ride, weekdays: inWeekOrder([...earlier, ...days]) });
     }
   }
   return [...alike.values()];

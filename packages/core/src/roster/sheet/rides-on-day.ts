@@ -44,6 +44,13 @@ function textOn({ cells, isKnownName }: RideRow, columns: Panel, day: number): s
   return isKnownName(cell) ? cell : (partOn(datedParts(cell), day)?.text ?? null);
 }
 
+/** Whether these columns' headers or cells differ by weekday. */
+export const varyByDay = ({ cells, isKnownName }: RideRow, columns: Panel): boolean =>
+  columns.some((column) => {
+    const cell = cellAt(cells, column);
+    return column.weekdays ?? (!isKnownName(cell) && datedParts(cell).some((it) => it.weekdays));
+  });
+
 function markOn(row: RideRow, day: number): Mark | null {
   const columns = columnsFor(row.panel, 'onDays');
   if (columns.length === 0) return { rest: '' };
@@ -123,6 +130,16 @@ function withTime(
 /** Whether a class tells which run a child takes. A subject or a level does not. */
 export const tellsRun = (lesson: ClassEntry | null): lesson is ClassEntry =>
   lesson !== null && (lesson.startTime !== null || NUMBERED_CLASS.test(lesson.name));
+
+/** All that `ridesOn` reads for a weekday. Days with the same words have the same rides. */
+export function wordsOn(row: RideRow, leg: Leg): (day: number) => string {
+  const { panel } = row;
+  const classes = columnsFor(panel, 'class').map((column) => [column]);
+  const places = [leg.route, leg.time, leg.stop, columnsFor(panel, 'toStop')];
+  const fields = [columnsFor(panel, 'onDays'), ...places, ...classes];
+  const varying = fields.filter((columns) => varyByDay(row, columns));
+  return (day) => JSON.stringify(varying.map((columns) => textOn(row, columns, day)));
+}
 
 /** The rides that one leg of a row gives on a weekday. A class with no direction gives one each way. */
 export function ridesOn(row: RideRow, leg: Leg, day: number): DayRide[] {
