@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { getAcademy } from '@pickup/core/contract/academy';
 import { getPlan } from '@pickup/core/contract/plan';
 import { importStudents } from '@pickup/core/contract/roster-files';
+import { listRoutes, updateRoute } from '@pickup/core/contract/routes';
 import { listStudents, updateStudent } from '@pickup/core/contract/students';
 import { countActions } from './support/actions.ts';
 import { printedBy } from './support/printing.ts';
@@ -40,6 +41,41 @@ test('an empty academy gets to both vans’ printed sheets in at most 25 actions
     { seats: 14 },
     { seats: 14 },
   ]);
+});
+
+test('a term’s estimated departures are confirmed in one press, and only as they were shown', async ({
+  page,
+  academy: { admin },
+  signIn,
+}) => {
+  const { button } = rosterPage(page);
+  await admin.call(importStudents, { file: readFileSync(fixture('term.csv')), query: {} });
+  const estimated = async () => (await admin.call(listRoutes)).filter((it) => !it.departureStated);
+  await signIn(page, admin, '/admin/routes');
+  const banner = page.getByRole('status').filter({ hasText: '추정한 출발 시각 12개' });
+  await expect(banner).toContainText(/1호차: (\d\d:\d\d, ){5}\d\d:\d\d/);
+  await expectAccessible(page, 'estimated departures');
+
+  // The first estimate changes while the press is on its way.
+  const [first] = await estimated();
+  await page.route(
+    `**/routes/${first!.id}`,
+    async (request) => {
+      await admin.call(updateRoute, { params: first!, body: { departureTime: '09:00' } });
+      await admin.call(updateRoute, { params: first!, body: { departureStated: false } });
+      await request.continue();
+    },
+    { times: 1 },
+  );
+  await button('이 시각이 맞습니다').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(banner).toContainText('09:00');
+  expect(await estimated()).toHaveLength(12);
+
+  await button('이 시각이 맞습니다').click();
+  await expect(page.getByText('출발 시각을 확인했습니다.')).toBeVisible();
+  await expect(banner).toBeHidden();
+  expect(await estimated()).toEqual([]);
 });
 
 test('a vacation is loaded for its dates in at most 8 actions', async ({

@@ -20,6 +20,7 @@ import { useIsWide } from '@/ui/theme';
 import { useDayInView } from '@/ui/use-day-in-view';
 import { useSearchText } from '@/ui/use-search-text';
 import { useSelection } from '@/ui/use-selection';
+import { ConfirmDepartures } from './confirm-departures';
 import { ConfirmRiders } from './confirm-riders';
 import { DeleteSheet } from './delete-sheet';
 import { ManyRoutesForm } from './many-routes-form';
@@ -64,6 +65,7 @@ export function RoutesScreen(): ReactNode {
       <MissedEditsBanner />
       <ConfirmRiders routes={routes} />
       <TimetableSwitch />
+      <ConfirmDepartures routes={routes} />
       {routes.length > 0 && (
         <Inline style={wide ? styles.tickFirst : styles.tickLast}>
           <Checkbox

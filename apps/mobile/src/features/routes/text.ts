@@ -66,6 +66,11 @@ export const routesText = defineText({
     sortTimes: '시각을 순서대로 놓기',
     departureEstimated: '출발 시각 추정',
     confirmDeparture: '추정한 출발 시각이 맞습니다',
+    checkDepartures: (routes: number) => `추정한 출발 시각 ${routes}개를 확인해 주세요`,
+    checkDeparturesAdvice:
+      '확인하기 전에는 차가 늦어도 알려 드리지 않습니다. 틀린 시각은 아래에서 노선을 열어 고쳐 주세요.',
+    departuresAreRight: '이 시각이 맞습니다',
+    departuresConfirmed: '출발 시각을 확인했습니다.',
     order: '순서',
     earlier: '앞으로',
     later: '뒤로',
@@ -146,6 +151,11 @@ export const routesText = defineText({
     sortTimes: 'Put the times in order',
     departureEstimated: 'Departure estimated',
     confirmDeparture: 'The estimated departure time is right',
+    checkDepartures: (routes) => `Check the estimated departures (${routes})`,
+    checkDeparturesAdvice:
+      'Until you confirm them, none of these runs counts as late. To correct one, open its route below.',
+    departuresAreRight: 'These times are right',
+    departuresConfirmed: 'The departures are confirmed.',
     order: 'Order',
     earlier: 'Earlier',
     later: 'Later',

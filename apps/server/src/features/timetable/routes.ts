@@ -62,6 +62,10 @@ async function addRoute(db: Db, input: NewRoute, today: Day): Promise<Route> {
   return route;
 }
 
+/** Many routes are confirmed in one press, without a look at the edits that each has missed. */
+const onlyConfirms = (change: RouteChange): boolean =>
+  Object.keys(change).every((field) => field === 'departureStated' || field === 'ridersConfirmed');
+
 async function editRoute(db: Db, id: string, input: RouteChange, today: Day): Promise<Route> {
   const { version, fromDay, ...sent } = input;
   const route = await holdRoute(db, id);
@@ -79,7 +83,7 @@ async function editRoute(db: Db, id: string, input: RouteChange, today: Day): Pr
     before,
     isRetimed ? { ...change, departureStated: true } : change,
   );
-  await forgetMissedEdits(db, sql`route_id = ${after.id}`);
+  if (!onlyConfirms(sent)) await forgetMissedEdits(db, sql`route_id = ${after.id}`);
   await carryRouteEdit(db, { before, after, renamedStops: change.renamedStops }, today);
   return after;
 }

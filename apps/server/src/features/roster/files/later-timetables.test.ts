@@ -60,6 +60,17 @@ test('a time that was planned otherwise stays, and is listed', async () => {
   expect(await missed()).toEqual([expect.stringContaining('첫차')]);
 });
 
+test('confirming a departure leaves its route listed for the edit that it missed', async () => {
+  const { call, send, routesOn, missed } = await plannedAhead(NEXT_TERM);
+  await send(sheet('가,월,첫차,공원,14:20'), { fromDay: NEXT_TERM.fromDay });
+  await send(sheet('가,월,첫차,공원,14:15'));
+  const [route] = await routesOn(NEXT_TERM.fromDay);
+  await call(updateRoute, { params: route!, body: { departureStated: true } });
+  expect(await missed()).toHaveLength(1);
+  await call(updateRoute, { params: route!, body: { departureTime: '14:00' } });
+  expect(await missed()).toEqual([]);
+});
+
 test('a route that the next term has from its own file is not doubled', async () => {
   const { send, routesOn } = await plannedAhead(NEXT_TERM);
   const late = sheet('다,월,막차,학교,18:00');
