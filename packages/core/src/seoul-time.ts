@@ -27,5 +27,11 @@ export const seoulMoment = (day: Day, time = '00:00'): Date => new Date(`${day}T
 export const addDays = (day: Day, days: number): Day =>
   seoulDay(millisOf(seoulMoment(day)) + days * DAY);
 
+// A plan asks about one day for each of thousands of children, and parsing it is slow.
+let lastAsked: { day: Day; weekday: number } | undefined;
+
 /** 1 for Monday to 7 for Sunday. */
-export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
+export function weekdayOf(day: Day): number {
+  if (lastAsked?.day !== day) lastAsked = { day, weekday: new Date(day).getUTCDay() || 7 };
+  return lastAsked.weekday;
+}

@@ -18,7 +18,7 @@ export interface CalendarDay {
 }
 
 export const covers = ({ fromDay, toDay }: OpenSpan, day: Day): boolean =>
-  (fromDay ?? day) <= day && day <= (toDay ?? day);
+  (!fromDay || fromDay <= day) && (!toDay || day <= toDay);
 
 export const nextMonday = (day: Day): Day => addDays(day, 8 - weekdayOf(day));
 

@@ -92,10 +92,29 @@ const RULES: Rule[] = [
   },
 ];
 
-function runsBySubject(runs: readonly KnownRun[], { subjectsOf }: Rule): Map<string, KnownRun[]> {
+/** If any two of a subject's runs overlap, then two that leave one after the other do. */
+function subjectsInOverlaps(runs: readonly KnownRun[], { subjectsOf }: Rule): Set<string> {
+  const subjects = new Set<string>();
+  const lastRunOf = new Map<string, KnownRun>();
+  for (const run of [...runs].sort((a, b) => a.start - b.start)) {
+    for (const subjectId of subjectsOf(run)) {
+      const last = lastRunOf.get(subjectId);
+      if (last && overlap(last, run)) subjects.add(subjectId);
+      lastRunOf.set(subjectId, run);
+    }
+  }
+  return subjects;
+}
+
+/** Leaves out the thousands of subjects whose runs never overlap. */
+function runsBySubject(runs: readonly KnownRun[], rule: Rule): Map<string, KnownRun[]> {
   const runsOf = new Map<string, KnownRun[]>();
+  const subjects = subjectsInOverlaps(runs, rule);
+  if (subjects.size === 0) return runsOf;
   for (const run of runs) {
-    for (const subjectId of subjectsOf(run)) getOrAdd(runsOf, subjectId, () => []).push(run);
+    for (const subjectId of rule.subjectsOf(run)) {
+      if (subjects.has(subjectId)) getOrAdd(runsOf, subjectId, () => []).push(run);
+    }
   }
   return runsOf;
 }

@@ -81,10 +81,17 @@ export function riderLister(schedules: Schedules): (run: RunPlan) => ExpectedRid
     const candidates = byRoute.get(run.route.id);
     if (!candidates || !run.scheduled) return [];
     const weekday = weekdayOf(run.day);
-    const usual = candidates.usual
-      .filter(({ ride }) => ride.weekdays.includes(weekday) && covers(ride, run.day))
-      .map((ride) => usualRiderOn(run, ride));
-    const exceptional = Array.from(candidates.exceptional, (child) => riderOn(run, child));
-    return [...usual, ...exceptional].filter((rider) => rider !== undefined);
+    const riders: ExpectedRider[] = [];
+    for (const usual of candidates.usual) {
+      const { ride } = usual;
+      if (!ride.weekdays.includes(weekday) || !covers(ride, run.day)) continue;
+      const rider = usualRiderOn(run, usual);
+      if (rider) riders.push(rider);
+    }
+    for (const child of candidates.exceptional) {
+      const rider = riderOn(run, child);
+      if (rider) riders.push(rider);
+    }
+    return riders;
   };
 }

@@ -48,7 +48,11 @@ export function loadOf({ route, visits }: Course, riders: readonly Seated[]): Lo
   const guesses = new Set<Guess>();
   if (route.departureTime && !route.departureStated) guesses.add('departure');
 
+  let toAcademy = 0;
+  let fromAcademy = 0;
   for (const rider of riders) {
+    if (rider.direction === 'to_academy') toAcademy += 1;
+    if (rider.direction === 'from_academy') fromAcademy += 1;
     const place = places.get(rider.visitId) ?? last;
     const placeStated = visits[place - 1]?.orderStated === true;
     // At best, a stop whose place is a guess frees its seats first and fills them last.
@@ -60,8 +64,8 @@ export function loadOf({ route, visits }: Course, riders: readonly Seated[]): Lo
   }
 
   return {
-    toAcademy: riders.filter(({ direction }) => direction === 'to_academy').length,
-    fromAcademy: riders.filter(({ direction }) => direction === 'from_academy').length,
+    toAcademy,
+    fromAcademy,
     seatsUsed: asListed.mostAboard(),
     seatsCertain: atBest.mostAboard(),
     guesses: [...guesses].sort(),

@@ -19,16 +19,23 @@ type CalendarSelects = {
 export type CalendarRows = RowsOf<CalendarSelects>;
 
 /** For `readTogether`; `calendarOf` takes their rows. */
-export const calendarSelects = (day: Given<Day>): CalendarSelects => ({
-  closures: sql`select day from closure_day where day = ${day}`,
+export const calendarSelects = (fromDay: Given<Day>, toDay = fromDay): CalendarSelects => ({
+  closures: sql`select day from closure_day where day between ${fromDay} and ${toDay}`,
   timetables: sql`select id, name, from_day, to_day from timetable`,
   runExceptions: sql`
-    select route_id, day, vehicle_id, delay_minutes, cancelled from run_exception where day = ${day}`,
+    select route_id, day, vehicle_id, delay_minutes, cancelled from run_exception
+    where day between ${fromDay} and ${toDay}`,
 });
 
 export function calendarOf(day: Day, rows: CalendarRows): CalendarDay {
   const { closures, timetables, runExceptions } = rows;
-  return { day, closed: closures.length > 0, timetables, runExceptions };
+  const isThatDay = (row: { day: Day }): boolean => row.day === day;
+  return {
+    day,
+    closed: closures.some(isThatDay),
+    timetables,
+    runExceptions: runExceptions.filter(isThatDay),
+  };
 }
 
 export const loadCalendar = async (db: Db, day: Day): Promise<CalendarDay> =>

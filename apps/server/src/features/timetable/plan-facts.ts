@@ -20,10 +20,12 @@ interface LikeRides extends Omit<Ride, 'visitId'> {
 async function loadRides(db: Db, whichRoutes: Expression<boolean>): Promise<Schedules['rides']> {
   const shared = sql`route_id, stop_name, direction, weekdays_stated, from_day, to_day`;
   const { rows } = await sql<LikeRides>`
-    select ${shared}, to_json(weekdays) as weekdays,
-      json_agg(student_id) as student_ids, json_agg(visit_id) as visit_ids
-    from ride where route_id = any(array(select id from route where ${whichRoutes}))
-    group by ${shared}, ride.weekdays`.execute(db);
+    select alike.* from (select id from route where ${whichRoutes}) as chosen, lateral (
+      select ${shared}, to_json(weekdays) as weekdays,
+        to_json(array_agg(student_id)) as student_ids, to_json(array_agg(visit_id)) as visit_ids
+      from ride where route_id = chosen.id
+      group by ride.weekdays, ${shared}
+    ) as alike`.execute(db);
   return rows.flatMap((row) =>
     row.studentIds.map((studentId, index) => ({
       studentId,

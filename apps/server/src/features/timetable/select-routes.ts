@@ -3,7 +3,7 @@ import type { Route, Visit } from '@pickup/core/contract/roster-entities';
 import type { Day } from '@pickup/core/seoul-time';
 import { timetableOn, type CalendarDay } from '@pickup/core/timetable/calendar';
 import { counterpartFinder, type CounterpartFinder } from '@pickup/core/timetable/carry/followers';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
@@ -13,8 +13,7 @@ const ownVisits = sql`visit where route_id = route.id order by position`;
 // As a join it would go through every stop for each route, until a new academy has statistics.
 const stopName = sql`(select name from stop where stop.id = stop_id)`;
 
-/** Every route, whoever may see it, in the order of the day. */
-export function selectRoutes(db: Db): SelectQueryBuilder<Tables, 'route', Route> {
+function selectWithoutStops(db: Db): SelectQueryBuilder<Tables, 'route', Omit<Route, 'stops'>> {
   return db
     .selectFrom('route')
     .select([
@@ -37,10 +36,21 @@ export function selectRoutes(db: Db): SelectQueryBuilder<Tables, 'route', Route>
       sql<Visit[]>`(select coalesce(json_agg(it), '[]') from (
         select visit.id, stop_id, ${stopName} as stop_name, planned_time, order_stated from ${ownVisits}
       ) it)`.as('visits'),
-      sql<string[]>`array(select ${stopName} from ${ownVisits})`.as('stops'),
     ])
     .orderBy('departureTime')
     .orderBy('name');
+}
+
+/** Every route, whoever may see it, in the order of the day. */
+export const selectRoutes = (db: Db): SelectQueryBuilder<Tables, 'route', Route> =>
+  selectWithoutStops(db).select(
+    sql<string[]>`array(select ${stopName} from ${ownVisits})`.as('stops'),
+  );
+
+/** As `selectRoutes`, for a whole timetable: it spares PostgreSQL reading each visit twice. */
+export async function loadRoutes(db: Db, which: Expression<boolean>): Promise<Route[]> {
+  const routes = await selectWithoutStops(db).where(which).execute();
+  return routes.map((route) => ({ ...route, stops: route.visits.map(({ stopName }) => stopName) }));
 }
 
 /** Whether the row `route` belongs to the timetable that is in force on a day. */
@@ -54,7 +64,7 @@ export const routesOn = (
   today: Day,
   calendar: CalendarDay,
 ): Promise<Route[]> =>
-  selectRoutes(db).where(inTimetableOf(calendar)).where(withinSight(caller, today)).execute();
+  loadRoutes(db, sql`${inTimetableOf(calendar)} and ${withinSight(caller, today)}`);
 
 /** Selects the ids of these routes and of their counterparts in every timetable, deleted or not. */
 export const withCounterparts = (routeIds: readonly string[]): RawBuilder<{ id: string }> => sql`

@@ -5,9 +5,10 @@ import { planWeek } from '@pickup/core/timetable/week';
 import { daysOfWeek, mondayOf } from '@pickup/core/timetable/week-days';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { loadCalendar } from './calendar.ts';
+import { readTogether } from '../../db/read-together.ts';
+import { calendarOf, calendarSelects } from './calendar.ts';
 import { loadFleet, loadSchedules } from './plan-facts.ts';
-import { selectRoutes } from './select-routes.ts';
+import { loadRoutes } from './select-routes.ts';
 
 async function withNames(db: Db, warnings: PlanWarning[]): Promise<Week['warnings']> {
   if (warnings.length === 0) return [];
@@ -23,15 +24,16 @@ async function withNames(db: Db, warnings: PlanWarning[]): Promise<Week['warning
 /** The week that holds a day. More than one timetable may be in force in it. */
 export async function loadWeek(db: Db, day: Day): Promise<Week> {
   const span = { fromDay: mondayOf(day), toDay: addDays(mondayOf(day), 6) };
-  const [fleet, ...calendars] = await Promise.all([
+  const [fleet, calendarRows] = await Promise.all([
     loadFleet(db, span),
-    ...daysOfWeek(day).map((each) => loadCalendar(db, each)),
+    readTogether(db, calendarSelects(span.fromDay, span.toDay)),
   ]);
+  const calendars = daysOfWeek(day).map((each) => calendarOf(each, calendarRows));
   const timetableIds = calendars.flatMap((it) => timetableOn(it.timetables, it.day)?.id ?? []);
   const inForce = sql<boolean>`timetable_id = any(${timetableIds}) and deleted_at is null`;
-  const [routes, schedules] = await Promise.all([
-    selectRoutes(db).where(inForce).execute(),
+  const [schedules, routes] = await Promise.all([
     loadSchedules(db, inForce, span),
+    loadRoutes(db, inForce),
   ]);
 
   const week = planWeek({ ...fleet, ...schedules, calendars, routes });
