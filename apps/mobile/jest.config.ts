@@ -12,6 +12,8 @@ const COMPILED = [
   'ky/',
   '@shopify/flash-list',
   'eventsource-parser',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform: 'android' | 'ios'): Config => ({

@@ -1,4 +1,5 @@
 // Each copy is stored under a name of its own, so that a tap rewrites one board and no more.
+// TanStack Query's persisters keep only queries, and most boards come without one of their own.
 import { Vehicle } from '@pickup/core/contract/academy';
 import { DayBoards } from '@pickup/core/contract/board';
 import * as z from 'zod';

@@ -1,7 +1,7 @@
 import { ALARM_CHANNEL, type PushWords } from '@pickup/core/pusher';
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Vibration } from 'react-native';
-import { takeTurns } from './take-turns';
 
 const VIBRATION = [0, 500, 200, 500, 200, 500];
 const IN_APP = 'in-app';
@@ -46,7 +46,7 @@ export function ring(words: PushWords): void {
   void Promise.allSettled([Notifications.scheduleNotificationAsync(request)]);
 }
 
-const inTurn = takeTurns();
+const inTurn = pLimit(1);
 
 /** Replaces the moments at which it sounds. The system keeps them, even once the app is killed. */
 export const ringAt = (moments: readonly number[], words: PushWords): Promise<void> =>

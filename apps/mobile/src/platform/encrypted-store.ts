@@ -1,4 +1,4 @@
-import { takeTurns } from './take-turns';
+import pLimit from 'p-limit';
 import { vault } from './vault';
 
 /** JSON values by name. A call rejects while the device's secure store cannot be read. */
@@ -11,7 +11,7 @@ export interface EncryptedStore {
 }
 
 /** Sealing takes time, so a later write could otherwise land before an earlier one. */
-const inTurn = takeTurns();
+const inTurn = pLimit(1);
 
 export function storeUnder(prefix: string): EncryptedStore {
   const own = async (): Promise<string[]> =>

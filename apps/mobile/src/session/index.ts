@@ -1,11 +1,11 @@
 import { SignedIn } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
+import pLimit from 'p-limit';
 import { createContext, use } from 'react';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { deviceStore, storeUnder, type EncryptedStore } from '@/platform/encrypted-store';
 import { discardSharedFiles } from '@/platform/files';
-import { takeTurns } from '@/platform/take-turns';
 import { otherTabs } from '@/platform/other-tabs';
 
 const Session = SignedIn.extend({
@@ -85,7 +85,7 @@ function withUnsentConsent(next: Session | null, current: Session | null): Sessi
   return { ...next, unsentConsent, user: { ...next.user, locationConsent: unsentConsent } };
 }
 
-const inTurn = takeTurns();
+const inTurn = pLimit(1);
 
 /**
  * Stores the session before any screen sees it, so that a reload finds what was on screen. Changes

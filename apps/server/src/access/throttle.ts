@@ -12,7 +12,8 @@ export interface Allowance {
 
 /**
  * Uses up one attempt, and says whether there was one left. Counts live in PostgreSQL, so that
- * neither a second server nor a restart gives a guesser more.
+ * neither a second server nor a restart gives a guesser more. rate-limiter-flexible's store there
+ * also counts refused attempts, which `limitFailures` would never give back, and takes no clock.
  */
 export async function spend(services: Services, allowance: Allowance): Promise<boolean> {
   const now = services.now();
