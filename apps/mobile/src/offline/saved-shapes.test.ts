@@ -19,6 +19,11 @@ describe('what release 0.1.0 saved on a phone', () => {
     expect(boardOnDay(board, '2027-03-10').students[1]?.expectedToday).toBe(true);
   });
 
+  test('a later release’s board is never taken for one of these', () => {
+    const later = { ...saved.board, van: SavedBoard.parse(saved.board).van };
+    expect(SavedBoard.safeParse(later).success).toBe(false);
+  });
+
   test('the list of runs opens', () => {
     const runs = SavedRuns.parse(saved.runs);
     expect(runs).toMatchObject(saved.runs);

@@ -113,6 +113,8 @@ const FirstBoard = z
     closed: z.boolean(),
     trip: FirstTrip.nullable(),
     students: z.array(FirstRider),
+    // A later release's board would also fit, and would lose its directions and handovers.
+    van: z.never().optional(),
   })
   .transform(({ route, day, closed, trip, students }): z.infer<typeof getBoard.response> => {
     const run = usualRun(route, day, closed);
