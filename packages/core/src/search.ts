@@ -24,10 +24,24 @@ interface Spelling {
   syllables: string[];
 }
 
+/** Names share few syllables, and a board indexes all of its names afresh at every change. */
+function remembering(read: (syllable: string) => string): (syllable: string) => string {
+  const known = new Map<string, string>();
+  return (syllable) => {
+    const reading = known.get(syllable) ?? read(syllable);
+    known.set(syllable, reading);
+    return reading;
+  };
+}
+
+const keysOf = remembering(disassemble);
+const initialOf = remembering(initialsOf);
+
 function spell(text: string): Spelling {
   const name = fold(text).toLowerCase();
-  const syllables = Array.from(name, (syllable) => disassemble(syllable));
-  return { name, initials: initialsOf(name), keystrokes: syllables.join(''), syllables };
+  const syllables = Array.from(name, keysOf);
+  const initials = Array.from(name, initialOf).join('');
+  return { name, initials, keystrokes: syllables.join(''), syllables };
 }
 
 /** Whether the keys begin the syllables from `start` on, each typed whole or as its initial. */

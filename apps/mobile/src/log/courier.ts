@@ -12,7 +12,7 @@ import { awaitsPress, isCancellable, isWaiting, type LogEntry } from './entry';
 import { isAmong, type Journal } from './journal';
 import { settle } from './settle';
 
-export const ASK_EVERY = 5 * SECOND;
+const ASK_EVERY = 5 * SECOND;
 
 export interface CourierPorts {
   send: (batchId: string, entries: Entry[]) => Promise<Receipt>;

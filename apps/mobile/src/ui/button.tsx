@@ -5,7 +5,7 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors, type Color } from './theme';
 
-export type ButtonKind = 'primary' | 'secondary' | 'plain' | 'danger';
+type ButtonKind = 'primary' | 'secondary' | 'plain' | 'danger';
 
 const LOOKS: Record<ButtonKind, { ink: Color; fill?: Color; edge?: Color }> = {
   primary: { ink: 'onAccent', fill: 'accent' },

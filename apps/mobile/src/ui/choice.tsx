@@ -7,7 +7,7 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 import { RADIUS, TARGET, useColors } from './theme';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }

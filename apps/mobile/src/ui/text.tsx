@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { TYPE, useColors, type Color } from './theme';
+import { TYPE, useInks, type Color } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -8,12 +8,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'ink', style, ...props }: TextProps): ReactNode {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
-      style={[styles[variant], styles.figures, { color: colors[color] }, style]}
+      style={[styles[variant], styles.figures, inks[color], style]}
       {...props}
     />
   );

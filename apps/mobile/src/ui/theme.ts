@@ -1,4 +1,4 @@
-import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -40,6 +40,19 @@ const dark: Colors = {
 };
 
 export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+
+type Inks = Record<Color, TextStyle>;
+
+function inksOf(colors: Colors): Inks {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return StyleSheet.create(Object.fromEntries(entries) as Inks);
+}
+
+const lightInks = inksOf(light);
+const darkInks = inksOf(dark);
+
+/** Each colour as a ready text style, which a browser applies much faster than an inline one. */
+export const useInks = (): Inks => (useColors() === dark ? darkInks : lightInks);
 
 /** A meaning, as its text colour and its fill. */
 export const TONES = {

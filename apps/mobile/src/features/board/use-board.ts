@@ -3,8 +3,8 @@ import { routeOf } from '@pickup/core/contract/crew-log';
 import { catchUpRuns } from '@pickup/core/runs/foresee/catch-up';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import type { StoreApi } from 'zustand';
 import { logState } from '@/log';
 import type { LogEntry } from '@/log/entry';
 import { layOver } from '@/log/lay-over';
@@ -23,12 +23,22 @@ interface Known {
   now: number;
 }
 
-/** It is deferred, so that a tap's countdown need not wait for every card to be drawn again. */
+/** Follows a store at leisure, so that a tap's countdown waits for no other part of any screen. */
+function useDeferredStore<State>(store: StoreApi<State>): State {
+  const [state, setState] = useState(store.getState);
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setState(store.getState()));
+    follow();
+    return store.subscribe(follow);
+  }, [store]);
+  return state;
+}
+
 export function useKnown(): Known {
   const user = useUser();
   const now = useNow(MINUTE);
-  const kept = useDeferredValue(useStore(copies));
-  const entries = useDeferredValue(useStore(logState, (log) => log.entries));
+  const kept = useDeferredStore(copies);
+  const { entries } = useDeferredStore(logState);
   return useMemo(() => {
     const confirmed = boardsOn(kept, now);
     return { kept, entries, confirmed, boards: layOver(confirmed, entries, user), now };

@@ -4,6 +4,7 @@ import { MINUTE } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { logState } from '@/log';
 import { needsAttention } from '@/log/entry';
 import { useText } from '@/text';
@@ -18,7 +19,10 @@ import { homeText } from './text';
 export function RunList({ runs }: { runs: readonly Run[] }): ReactNode {
   const t = useText(homeText);
   const ordered = orderRuns(runs, useNow(MINUTE));
-  const unsent = useStore(logState).entries.filter(needsAttention);
+  const unsent = useStore(
+    logState,
+    useShallow(({ entries }) => entries.filter(needsAttention)),
+  );
   const toDo = ordered.filter(isToDo);
   const rest = ordered.slice(toDo.length);
   // The empty-van check comes before any run.

@@ -1,5 +1,5 @@
 export { eventStop, placeText } from './event-stop';
 export { tripText } from './text';
 export { TripScreen } from './trip-screen';
-export { spanText, TripStateChip } from './trip-state';
+export { spanText } from './trip-state';
 export { TripsScreen } from './trips-screen';

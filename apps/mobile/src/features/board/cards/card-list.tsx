@@ -25,9 +25,6 @@ import { GroupHeading } from './group-heading';
 import { CARD_HEIGHT, StudentCard } from './student-card';
 import { useListScroll } from './use-list-scroll';
 
-/** The title, the header and the search field. */
-const ABOVE_THE_LIST = 208;
-
 export interface CardListHandle {
   show: BoardControls['show'];
   /** Brings back the whole list, with the child who was found still in sight. */
@@ -63,8 +60,9 @@ export function CardList({
   const [typed, setTyped] = useState('');
   // While a name is being typed only the cards in sight are drawn; the rest wait for a scroll.
   const [scrolledAt, setScrolledAt] = useState('');
-  const typing = useDeferredValue(typed) !== typed || (typed !== '' && typed !== scrolledAt);
-  const room = useWindowDimensions().height - (header ? 0 : ABOVE_THE_LIST);
+  const wasSearching = useDeferredValue(typed !== '');
+  const typing = typed === '' ? wasSearching : typed !== scrolledAt;
+  const [room, setRoom] = useState(useWindowDimensions().height);
 
   const search = useMemo(() => nameSearch(cards), [cards]);
   const groups = useMemo(() => groupsOf(board, cards, line), [board, cards, line]);
@@ -73,7 +71,8 @@ export function CardList({
     () => (typed ? rowsOf(groups, new Set(search(typed))) : allRows),
     [allRows, groups, search, typed],
   );
-  const rows = typing ? found.slice(0, Math.ceil(room / CARD_HEIGHT)) : found;
+  // One more than fits, so that the list can be scrolled.
+  const rows = typing ? found.slice(0, Math.floor(room / CARD_HEIGHT) + 1) : found;
 
   const list = useRef<FlashListRef<ListRow>>(null);
   const isNext = (row: ListRow): boolean => visitKeyOf(row) === next?.key;
@@ -131,11 +130,19 @@ export function CardList({
         style={styles.search}
         onChange={(text) => {
           setTyped(text);
+          setRoom(scroll.frameHeight() || room);
           if (list.current?.getAbsoluteLastScrollOffset())
             list.current.scrollToTop({ animated: false });
         }}
       />
-      <View testID="list" style={styles.list} onLayout={scroll.onLayout}>
+      <View
+        testID="list"
+        style={styles.list}
+        onLayout={(event) => {
+          scroll.onLayout(event);
+          if (typed) setRoom(scroll.frameHeight() || room);
+        }}
+      >
         <FlashList
           ref={list}
           data={rows}

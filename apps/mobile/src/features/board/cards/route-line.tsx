@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors, type Color } from '@/ui/theme';
 
@@ -14,7 +14,11 @@ interface RouteLineProps {
 }
 
 /** One row's stretch of the line that runs down the board. */
-export function RouteLine({ progress, above, below }: RouteLineProps): ReactNode {
+export const RouteLine = memo(function RouteLine({
+  progress,
+  above,
+  below,
+}: RouteLineProps): ReactNode {
   const colors = useColors();
   // The narrowest phones need its room for the buttons.
   if (useWindowDimensions().width < 350) return null;
@@ -29,7 +33,7 @@ export function RouteLine({ progress, above, below }: RouteLineProps): ReactNode
       {ring && <View style={[styles.ring, ring]} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lane: { width: 20, marginRight: 6, alignItems: 'center', justifyContent: 'center' },

@@ -10,6 +10,7 @@ interface ListScroll {
   show: (studentId?: string) => void;
   /** For the list's frame. */
   onLayout: (event: LayoutChangeEvent) => void;
+  frameHeight: () => number;
 }
 
 /** A row's edges, measured from the top of what is in sight. */
@@ -60,5 +61,9 @@ export function useListScroll(
     list.scrollToOffset({ offset: Math.ceil(offset), animated: false });
   }
 
-  return { onLayout, show: (studentId) => setWanted({ studentId }) };
+  return {
+    onLayout,
+    frameHeight: () => frameHeight.current,
+    show: (studentId) => setWanted({ studentId }),
+  };
 }

@@ -75,6 +75,7 @@ export function Tray({ view, blocked, staleSince, controls }: TrayProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '34%', marginTop: 4 },
+  // Room for an alert together with the press that sends what waits.
+  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '39%', marginTop: 4 },
   content: { gap: 4, paddingHorizontal: 12 },
 });

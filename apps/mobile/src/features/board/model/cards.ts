@@ -45,9 +45,10 @@ export function cardsOf(
 ): Card[] {
   const marks = namesakeMarks(board.students);
   const failures = standingFailures(notices);
+  const confirmedById = new Map(confirmed.students.map((student) => [student.id, student]));
   return board.students.map((student) => {
     const own = entries.filter(({ labels }) => student.id in labels);
-    const known = confirmed.students.find(({ id }) => id === student.id);
+    const known = confirmedById.get(student.id);
     const stranded = entries.find(({ localId }) => localId === student.id)?.stranded ?? [];
     return {
       ...student,

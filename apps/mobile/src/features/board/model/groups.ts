@@ -3,7 +3,7 @@ import { hasPlaceToday, type LineVisit } from '@pickup/core/runs/route-line';
 import type { Card } from './cards';
 
 /** In the order in which a visit lists them. */
-export const SIDES = ['gettingOff', 'gettingOn'] as const;
+const SIDES = ['gettingOff', 'gettingOn'] as const;
 export type Side = (typeof SIDES)[number];
 
 export interface VisitGroup {
