@@ -1,10 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { Strokes } from './strokes';
+import { Path, Svg } from './svg';
 import { useColors, type Color } from './theme';
 
 const RING = 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0';
 
-/** Strokes on a 24 dp grid. */
+/**
+ * Strokes on a 24 dp grid, one path for each icon. Lucide would add react-native-svg to the first
+ * load and several nodes to every card, and an icon font outweighs all of these many times over.
+ */
 const PATHS = {
   alert: 'M12 3.5 22 20.5H2zM12 10v4.5M12 17.5v.01',
   back: 'M15 5l-7 7 7 7',
@@ -65,5 +68,22 @@ interface IconProps {
 
 export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: IconProps): ReactNode {
   const colors = useColors();
-  return <Strokes path={PATHS[name]} color={colors[color]} size={size} />;
+  return (
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      fill="none"
+      style={{ flexShrink: 0 }}
+    >
+      <Path
+        d={PATHS[name]}
+        stroke={colors[color]}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
 });

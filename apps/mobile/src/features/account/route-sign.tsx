@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Svg } from '@/ui/svg';
 import { useColors } from '@/ui/theme';
 
 /** A yellow van on the route line, between a stop and the academy. */
