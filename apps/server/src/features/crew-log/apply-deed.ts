@@ -75,7 +75,7 @@ export async function applyDeed(
     }
     case 'sighting': {
       const tripId = await tripMeant(act, deed, earlier);
-      const sighting = { localId, ageMs: 0, studentIds: deed.studentIds };
+      const sighting = { localId, ageMs: 0, studentIds: deed.studentIds?.map(realId) };
       await recordSighting(db, caller, { tripId, sighting, now });
       afterCommit(db, () => void attendToSighting(services, caller.academyId, tripId));
       return {};

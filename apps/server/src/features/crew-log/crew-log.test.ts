@@ -205,3 +205,18 @@ test('a phone is given tomorrow’s runs, a substitute’s too', async () => {
     tomorrow: { boards: [{ duty: 'chaperone' }] },
   });
 });
+
+test('a child who is known only by a typed name can be seen aboard', async () => {
+  const { route, chaperone } = await academy.addVan(['김민준']);
+  const { id, name } = await academy.addStudent({ name: '윤가람' }, []);
+  const routeId = route.id;
+  const carrying = entry({ kind: 'carrying', routeId, child: { name } }, 2 * MINUTE);
+  const children = [{ studentId: carrying.localId, name }];
+  const boarding = entry({ kind: 'tap', routeId, type: 'boarding', children }, MINUTE);
+  const studentIds = [carrying.localId];
+  const sighting = entry({ kind: 'sighting', routeId, tripId: boarding.localId, studentIds });
+  await send(chaperone, carrying, boarding, sighting);
+
+  const seen = server.db.selectFrom('sighting').where('localId', '=', sighting.localId);
+  expect(await seen.select('studentId').execute()).toEqual([{ studentId: id }]);
+});

@@ -35,6 +35,8 @@ export function studentIdsIn(deed: Deed): string[] {
       return [deed.studentId];
     case 'exception':
       return [deed.exception.studentId];
+    case 'sighting':
+      return deed.studentIds ?? [];
     default:
       return [];
   }
