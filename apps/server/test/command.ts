@@ -16,7 +16,10 @@ export function startCommand(
     ...account,
     cwd: env.DATA_DIR,
     env: {
-      ...{ PATH: process.env.PATH, HOME: process.env.HOME, PORT: '0', TILE_URL: '' },
+      PATH: process.env.PATH,
+      HOME: process.env.HOME,
+      PORT: '0',
+      TILE_URL: '',
       NODE_COMPILE_CACHE: packageFile('.cache/node'),
       ...env,
     },

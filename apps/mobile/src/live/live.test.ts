@@ -42,7 +42,9 @@ function connectedScreen(latency = 10) {
 
   const goSilent = () => void (stream = undefined);
   return {
-    ...{ server, write, goSilent },
+    server,
+    write,
+    goSilent,
     shown: () => screen.getCurrentResult().data,
     change: () => (server.value++, write(EVENT)),
     drop: () => {

@@ -21,7 +21,8 @@ test('a backup taken under load restores with every path, no sign-in and no old 
   // At the backup, one notice is with the gateway and one waits for its retry.
   const answer = Promise.withResolvers<Outcome>();
   const old = await startTestServer({
-    ...{ databaseUrl, keyring },
+    databaseUrl,
+    keyring,
     dispatcher: {
       send: ({ variables }) =>
         variables.student === '김민준' ? answer.promise : Promise.resolve({ result: 'failed' }),
@@ -42,7 +43,9 @@ test('a backup taken under load restores with every path, no sign-in and no old 
   const site = stack.use(await openSite(emptyMachine.settings));
   const sent: string[] = [];
   const restored = await startTestServer({
-    ...{ databaseUrl: site.databaseUrl, keyring: site.keyring, clock: old.clock },
+    databaseUrl: site.databaseUrl,
+    keyring: site.keyring,
+    clock: old.clock,
     dispatcher: {
       send({ variables }) {
         sent.push(variables.student);

@@ -82,7 +82,11 @@ export async function reachPostgres(settings: Settings, log?: Logger): Promise<S
 export async function openTrialSite(overrides: Record<string, string> = {}): Promise<Site> {
   const { PORT, DATA_DIR, TILE_URL, TILE_ATTRIBUTION, RATE_LIMIT_FACTOR, LOG_LEVEL } = process.env;
   const settings = readSettings({
-    ...{ PORT, DATA_DIR, TILE_URL, TILE_ATTRIBUTION, RATE_LIMIT_FACTOR },
+    PORT,
+    DATA_DIR,
+    TILE_URL,
+    TILE_ATTRIBUTION,
+    RATE_LIMIT_FACTOR,
     LOG_LEVEL: LOG_LEVEL ?? 'warn',
     ...overrides,
   });

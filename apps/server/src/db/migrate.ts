@@ -11,19 +11,19 @@ import alerts from './migrations/007-alerts.ts';
 import guardianLinks from './migrations/008-guardian-links.ts';
 import deliveryOrder from './migrations/009-delivery-order.ts';
 import sightings from './migrations/010-sightings.ts';
-import retentionClock from './migrations/012-retention-clock.ts';
-import timetables from './migrations/013-timetables.ts';
-import vanTrips from './migrations/014-van-trips.ts';
-import datedPlans from './migrations/015-dated-plans.ts';
-import imports from './migrations/016-imports.ts';
-import restoration from './migrations/017-restoration.ts';
-import recordingLimit from './migrations/018-recording-limit.ts';
-import crewLog from './migrations/019-crew-log.ts';
-import plannedAlerts from './migrations/020-planned-alerts.ts';
-import incidents from './migrations/021-incidents.ts';
-import families from './migrations/022-families.ts';
-import announcements from './migrations/023-announcements.ts';
-import positions from './migrations/024-positions.ts';
+import retentionClock from './migrations/011-retention-clock.ts';
+import timetables from './migrations/012-timetables.ts';
+import vanTrips from './migrations/013-van-trips.ts';
+import datedPlans from './migrations/014-dated-plans.ts';
+import imports from './migrations/015-imports.ts';
+import restoration from './migrations/016-restoration.ts';
+import recordingLimit from './migrations/017-recording-limit.ts';
+import crewLog from './migrations/018-crew-log.ts';
+import plannedAlerts from './migrations/019-planned-alerts.ts';
+import incidents from './migrations/020-incidents.ts';
+import families from './migrations/021-families.ts';
+import announcements from './migrations/022-announcements.ts';
+import positions from './migrations/023-positions.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
 import { LONG_WORK } from './time-limits.ts';
@@ -47,19 +47,19 @@ const MIGRATIONS = {
   '008-guardian-links': script(guardianLinks),
   '009-delivery-order': script(deliveryOrder),
   '010-sightings': script(sightings),
-  '012-retention-clock': script(retentionClock),
-  '013-timetables': script(timetables),
-  '014-van-trips': script(vanTrips),
-  '015-dated-plans': script(datedPlans),
-  '016-imports': script(imports),
-  '017-restoration': script(restoration),
-  '018-recording-limit': script(recordingLimit),
-  '019-crew-log': script(crewLog),
-  '020-planned-alerts': script(plannedAlerts),
-  '021-incidents': script(incidents),
-  '022-families': script(families),
-  '023-announcements': script(announcements),
-  '024-positions': script(positions),
+  '011-retention-clock': script(retentionClock),
+  '012-timetables': script(timetables),
+  '013-van-trips': script(vanTrips),
+  '014-dated-plans': script(datedPlans),
+  '015-imports': script(imports),
+  '016-restoration': script(restoration),
+  '017-recording-limit': script(recordingLimit),
+  '018-crew-log': script(crewLog),
+  '019-planned-alerts': script(plannedAlerts),
+  '020-incidents': script(incidents),
+  '021-families': script(families),
+  '022-announcements': script(announcements),
+  '023-positions': script(positions),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

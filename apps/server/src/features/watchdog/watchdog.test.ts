@@ -96,7 +96,8 @@ test('each kind reaches the right people once and on time, with two servers and 
 
   for (const minute of [0, 0.5, 1, 2.5, 3, 4, 4.5, 5, 6, 8, 10]) await expectAt(minute);
   const points = Array.from({ length: 21 }, (_, index) => ({
-    ...{ lat: 37.5, lng: 127 },
+    lat: 37.5,
+    lng: 127,
     recordedAt: instant(index * 30 * SECOND),
   }));
   const sentAt = clock.now().toISOString();
