@@ -68,6 +68,10 @@ function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
   const visit = trip.visits.find(({ gettingOff }) => gettingOff.includes(child.id));
   const ride = progress.filter(({ at }) => at >= boardedAt);
   const waitsUntil = wait && excuses(wait, visit) ? wait.until : 0;
+  const heldUpUntil = wait?.isAtStop ? waitsUntil : 0;
+  // A long leg explains a silence only for a child whose own time is known from the last tap.
+  const isForeseen = visit && foresee(trip, progress.slice(-1), visit) !== null;
+  const quietUntil = isForeseen && nextTapDue ? within(times.overdue, nextTapDue) : 0;
   // From the last of the others, so that a class that is tapped off one by one raises nothing.
   const arrival = trip.taps.findLast(
     ({ type, place, at }) => getsOff(type) && place === 'academy' && at >= boardedAt,
@@ -92,13 +96,13 @@ function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
       kind: 'aboard_too_long',
       minutes: times.overdue,
       from: visit && foresee(trip, progress, visit),
-      excusedUntil: waitsUntil,
+      excusedUntil: heldUpUntil,
     },
     {
       kind: 'no_tap',
       minutes: times.noTap,
       from: quietSince,
-      excusedUntil: nextTapDue ? Math.max(within(times.overdue, nextTapDue), waitsUntil) : 0,
+      excusedUntil: Math.max(quietUntil, isForeseen ? waitsUntil : heldUpUntil),
     },
     { kind: 'aboard_too_long', minutes: times.aboardTooLong, from: boardedAt },
   ];

@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '../seoul-time.ts';
 export const SWEEP_INTERVAL = 10 * SECOND;
 
 /** An alert's time is a promise, so it falls due one sweep, and that sweep's own work, sooner. */
-const HEAD_START = SWEEP_INTERVAL + 2 * SECOND;
+export const HEAD_START = SWEEP_INTERVAL + 2 * SECOND;
 
 /** When to raise an alert that must come within `minutes` of `since`. */
 export const within = (minutes: number, since: number): number =>

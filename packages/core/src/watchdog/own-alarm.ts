@@ -4,6 +4,7 @@ import { isAboard } from '../runs/standing.ts';
 import { isActive } from '../runs/trip-rules.ts';
 import { millisOf, type Moment } from '../seoul-time.ts';
 import { firstCauseFor, situationOf, type Situation } from './child-aboard.ts';
+import { HEAD_START } from './deadline.ts';
 import { hasPickUp, visitsToMake } from './foresight.ts';
 import { watchedVisits } from './visits.ts';
 import { LONGEST_WAIT, type Wait } from './waiting.ts';
@@ -53,7 +54,8 @@ function possibleWait({ trip, progress, quietSince, nextTapDue }: Situation): Wa
   const visit = visitsToMake(trip, progress).find(
     (it) => it.place === 'stop' && hasPickUp(trip, it),
   );
-  return visit ? { visit, until: (nextTapDue ?? quietSince) + LONGEST_WAIT } : null;
+  const until = (nextTapDue ?? quietSince) + LONGEST_WAIT;
+  return visit ? { visit, until, isAtStop: true } : null;
 }
 
 /**
@@ -65,5 +67,7 @@ export function ownAlarmAt(board: Board, known: OwnKnowledge = {}): number | nul
   if (trip.aboard.length === 0) return null;
   const seen = situationOf(trip);
   const situation = { ...seen, wait: possibleWait(seen) };
-  return Math.min(...trip.aboard.map((child) => firstCauseFor(situation, child).dueAt));
+  const dueTimes = trip.aboard.map((child) => firstCauseFor(situation, child).dueAt);
+  // It waits for no sweep, so it leaves the crew the whole of each time.
+  return Math.min(...dueTimes) + HEAD_START;
 }

@@ -1,6 +1,6 @@
-import { LONGEST_SILENCE, metresBetween } from '../geo.ts';
 import { MINUTE } from '../seoul-time.ts';
-import { earliestAt, hasPickUp, visitsToMake, type Presence } from './foresight.ts';
+import { earliestAt, foresee, hasPickUp, visitsToMake, type Presence } from './foresight.ts';
+import { metresFrom } from './landmarks.ts';
 import { lastStandstill } from './standstill.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';
 import type { WatchedTrip } from './watched-trip.ts';
@@ -12,11 +12,19 @@ export const LONGEST_WAIT = 16 * MINUTE;
 const SHORTEST_WAIT = 2 * MINUTE;
 /** Long enough to find the wait again while the van drives off and the tap is still to come. */
 const LOOK_BACK = 6 * MINUTE;
+/** A wait's last few fixes may jump or go missing, and its tap may come after the van has left. */
+const DRIVING_OFF = 2.5 * MINUTE;
+/** Metres. Where the kerb is full, a van waits round the corner. */
+const NEARBY = 200;
+/** A van that halts further ahead of its time than this has not reached the stop. */
+const EARLIEST_ARRIVAL = 2 * MINUTE;
 
 export interface Wait {
   visit: WatchedVisit;
-  /** Until then it explains why the van is still, silent or late. */
+  /** Until then it explains why the van stands still. */
   until: number;
+  /** The van is at its next stop, and not merely near a stop, which explains a late child too. */
+  isAtStop: boolean;
 }
 
 /** The van's latest standstill, if its own fixes show it waiting for a child who has yet to board. */
@@ -26,15 +34,22 @@ export function waitAtPickUp(trip: WatchedTrip, progress: readonly Presence[]): 
   const still = pickUps.length > 0 && lastStandstill(trip.path, LOOK_BACK);
   if (!still || still.until - still.from < SHORTEST_WAIT) return null;
 
+  const until = Math.min(still.from + LONGEST_WAIT, still.until + DRIVING_OFF);
   const mayBeNext = (visit: WatchedVisit): boolean =>
     visit.guessed ||
     !toMake.some((other) => other !== progress.at(-1)?.visit && comesBefore(other, visit));
-  const visit = pickUps.find((pickUp) => {
-    const place = trip.landmarks.get(pickUp.key) ?? placeOfTap(trip, progress, pickUp);
-    if (place) return metresBetween(place, still.spot) <= place.radius;
-    return mayBeNext(pickUp) && still.from >= earliestAt(trip, progress, pickUp);
+
+  const waits = pickUps.flatMap((visit): Wait | [] => {
+    const place = trip.landmarks.get(visit.key) ?? placeOfTap(trip, progress, visit);
+    if (place) {
+      const metres = metresFrom(place, still.spot);
+      if (metres > NEARBY) return [];
+      return { visit, until, isAtStop: mayBeNext(visit) && metres <= place.radius };
+    }
+    // Where the stop's place is unknown, only the clock can say that the van has reached it.
+    if (!mayBeNext(visit) || still.from < earliestAt(trip, progress, visit)) return [];
+    const dueThere = foresee(trip, progress, visit) ?? Infinity;
+    return { visit, until, isAtStop: still.from >= dueThere - EARLIEST_ARRIVAL };
   });
-  if (!visit) return null;
-  // A few fixes may jump or go missing, and the tap may come after the van has driven off.
-  return { visit, until: Math.min(still.from + LONGEST_WAIT, still.until + LONGEST_SILENCE) };
+  return waits.find(({ isAtStop }) => isAtStop) ?? waits[0] ?? null;
 }

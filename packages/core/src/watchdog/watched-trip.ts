@@ -1,6 +1,6 @@
 import type { AlertKind, AlertTimes } from '../contract/alerts.ts';
 import type { Place } from '../contract/trips.ts';
-import type { Landmark } from '../forecast/landmarks.ts';
+import type { Landmark } from './landmarks.ts';
 import type { PastTaps } from '../forecast/usual-leg.ts';
 import type { EventType } from '../runs/taps.ts';
 import type { Moment } from '../seoul-time.ts';

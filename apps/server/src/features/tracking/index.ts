@@ -6,7 +6,7 @@ import { paceFor, servePositionReports } from './report-position.ts';
 import { locateAllVans } from './vans.ts';
 
 export type { Forecast } from './forecast.ts';
-export { learnFromPaths } from './learning.ts';
+export { learnLandmarks } from './learning.ts';
 export { loadPastTaps } from './past-taps.ts';
 export { readPath } from './path.ts';
 export { dropUnfoundedForecast, sharedForecast } from './shared-forecast.ts';

@@ -5,9 +5,10 @@ import {
   type LearnedRoute,
   type Course,
 } from '@pickup/core/forecast/learn';
-import { packRoute, unpackRoute, type PackedRoute } from '@pickup/core/forecast/packed-route';
+import { packRoute, unpackRoute } from '@pickup/core/forecast/packed-route';
 import { stopOfTap } from '@pickup/core/forecast/stops';
 import { MINUTE } from '@pickup/core/seoul-time';
+import { landmarksOf, type Landmark } from '@pickup/core/watchdog/landmarks';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/database.ts';
@@ -45,14 +46,6 @@ export async function readCourse(
   return { fixes, taps };
 }
 
-// By the trips learned from, so that what was learned is out of reach once one of their paths is destroyed.
-const learnedRoutes = new LRUCache<string, PackedRoute>({
-  max: 3000,
-  ttl: 5 * MINUTE,
-  updateAgeOnGet: true,
-  ttlAutopurge: true,
-});
-
 /** These routes' latest recorded trips, under whichever timetable they were made. */
 export async function tripsToLearnFrom(
   db: Db,
@@ -69,18 +62,35 @@ export async function tripsToLearnFrom(
   return { tripIds, digest: hash('sha256', tripIds.join()) };
 }
 
-/** What those trips teach. It comes from their encrypted paths, and is never stored. */
+/** Learns one thing from those trips. It comes from their encrypted paths, and is never stored. */
+function learner<Lesson extends object>(learn: (courses: Course[]) => Lesson) {
+  // By the trips learned from, so that a lesson is out of reach once one of their paths is destroyed.
+  const lessons = new LRUCache<string, Lesson>({
+    max: 3000,
+    ttl: 5 * MINUTE,
+    updateAgeOnGet: true,
+    ttlAutopurge: true,
+  });
+  return async (db: Db, services: Pick<Services, 'keyring'>, routeIds: readonly string[]) => {
+    const { tripIds, digest } = await tripsToLearnFrom(db, routeIds);
+    let lesson = lessons.get(digest);
+    if (!lesson) {
+      lesson = learn(await Promise.all(tripIds.map((id) => readCourse(db, services, id))));
+      lessons.set(digest, lesson);
+    }
+    return { lesson, learnedFrom: digest };
+  };
+}
+
+export const learnLandmarks = learner<ReadonlyMap<string, Landmark>>(landmarksOf);
+
+const learnPackedRoute = learner((courses) => packRoute(learnRoute(courses)));
+
 export async function learnFromPaths(
   db: Db,
   services: Pick<Services, 'keyring'>,
   routeIds: readonly string[],
 ): Promise<LearnedRoute & { learnedFrom: string }> {
-  const { tripIds, digest } = await tripsToLearnFrom(db, routeIds);
-  let learned = learnedRoutes.get(digest);
-  if (!learned) {
-    const courses = await Promise.all(tripIds.map((id) => readCourse(db, services, id)));
-    learned = packRoute(learnRoute(courses));
-    learnedRoutes.set(digest, learned);
-  }
-  return { ...unpackRoute(learned), learnedFrom: digest };
+  const { lesson, learnedFrom } = await learnPackedRoute(db, services, routeIds);
+  return { ...unpackRoute(lesson), learnedFrom };
 }

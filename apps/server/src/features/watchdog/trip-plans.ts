@@ -1,5 +1,5 @@
 import { getRunWatch } from '@pickup/core/contract/alerts';
-import { landmarkAt, landmarksOf, type Landmark } from '@pickup/core/forecast/landmarks';
+import { landmarkAt, type Landmark } from '@pickup/core/watchdog/landmarks';
 import { watchedVisits, type WatchedVisit } from '@pickup/core/watchdog/visits';
 import { sql } from 'kysely';
 import { requireRoute } from '../../access/route-reach.ts';
@@ -7,7 +7,7 @@ import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { loadBoardsById } from '../runs/index.ts';
 import { pinnedPositions } from '../timetable/index.ts';
-import { learnFromPaths, loadPastTaps } from '../tracking/index.ts';
+import { learnLandmarks, loadPastTaps } from '../tracking/index.ts';
 import { loadAlertTimes } from './alert-times.ts';
 import type { PathOpener } from './trip-paths.ts';
 import type { TripRecord } from './trip-records.ts';
@@ -46,7 +46,7 @@ export async function loadLandmarks(
 ): Promise<Map<string, Landmark>> {
   try {
     const [learned, visits] = await Promise.all([
-      learnFromPaths(db, services, routeIds),
+      learnLandmarks(db, services, routeIds),
       db
         .selectFrom('visit')
         .select(['id', 'stopId'])
@@ -55,7 +55,7 @@ export async function loadLandmarks(
     ]);
     const stopIds = visits.map(({ stopId }) => stopId);
     const pins = await pinnedPositions(db, services.keyring, stopIds);
-    const landmarks = landmarksOf(learned);
+    const landmarks = new Map(learned.lesson);
     for (const { id, stopId } of visits) {
       const pin = pins.get(stopId);
       if (pin)
