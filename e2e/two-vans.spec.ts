@@ -75,7 +75,7 @@ test('two vans drive three loops, with true head counts, true places and no aler
         crew,
         goingHome(crew.van.stops.flatMap(({ children }) => children)),
         '승차',
-        '차량에',
+        '하원 차량에',
       );
     }
     for (const place of VANS[0]!.stops.keys()) {
@@ -83,7 +83,7 @@ test('two vans drive three loops, with true head counts, true places and no aler
       for (const crew of crews) {
         const { name, children } = crew.van.stops[place]!;
         await tap(crew, goingHome(children), '하차', `${name}에서`);
-        await tap(crew, comingIn(children), '승차', `${name}에서`);
+        await tap(crew, comingIn(children), '승차', `${name}에서 등원 차량에`);
       }
       await sweep(server.services);
     }
@@ -102,10 +102,12 @@ test('two vans drive three loops, with true head counts, true places and no aler
     await sweep(server.services);
   }
 
+  // Siblings share a message.
   const told = () =>
-    server.sent.map(
-      ({ recipient, text, variables }) =>
-        `${recipient.slice(-4)} ${variables.student} ${/\d\d:\d\d (.*)/.exec(text)![1]!}`,
+    server.sent.flatMap(({ recipient, text, variables }) =>
+      variables.student
+        .split(', ')
+        .map((name) => `${recipient.slice(-4)} ${name} ${/\d\d:\d\d (.*)/.exec(text)![1]!}`),
     );
   await expect.poll(() => told().sort()).toEqual(expected.sort());
   expect(await server.db.selectFrom('alert').select('kind').execute()).toEqual([]);

@@ -86,16 +86,16 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await van.passCountdown();
     await van.allArrived(2);
     await expectTold(
-      '1 김민준 학생이 푸른초에서 승차',
+      '1 김민준 학생이 푸른초에서 등원 차량에 승차',
       '1 김민준 학생이 학원에 도착',
-      '2 이서연 학생이 푸른초에서 승차',
+      '2 이서연 학생이 푸른초에서 등원 차량에 승차',
       '2 이서연 학생이 학원에 도착',
     );
     await openRun(phone, FROM);
     await van.board('이서연');
     await van.alight('이서연');
     await expect(van.trip).toContainText('운행 종료');
-    await expectTold('2 이서연 학생이 차량에 승차', '2 이서연 학생이 푸른초에서 하차');
+    await expectTold('2 이서연 학생이 하원 차량에 승차', '2 이서연 학생이 푸른초에서 하차');
   });
 
   await test.step('the board left open is fresh after Seoul’s midnight', async () => {
@@ -121,7 +121,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await van.noShow('박똠');
     await van.allArrived(1);
     await expectTold(
-      '1 김민준 학생이 푸른초에서 승차',
+      '1 김민준 학생이 푸른초에서 등원 차량에 승차',
       '1 김민준 학생이 학원에 도착',
       '4 박똠 학생이 중앙공원에서 타지 않았습니다',
     );
@@ -133,8 +133,8 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await van.board(YOUNGER, OLDER);
     await van.alight(OLDER);
     await expectTold(
-      '1 김민준 학생이 차량에 승차',
-      '3 김민준 학생이 차량에 승차',
+      '1 김민준 학생이 하원 차량에 승차',
+      '3 김민준 학생이 하원 차량에 승차',
       '3 김민준 학생이 중앙공원에서 하차',
     );
     await van.correct(OLDER);
@@ -160,7 +160,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await openRun(otherPhone, TO);
     await boardPage(otherPhone).board('박똠');
     await boardPage(otherPhone).allArrived(1);
-    await expectTold('4 박똠 학생이 중앙공원에서 승차', '4 박똠 학생이 학원에 도착');
+    await expectTold('4 박똠 학생이 중앙공원에서 등원 차량에 승차', '4 박똠 학생이 학원에 도착');
     await boardPage(otherPhone).button('뒤로').click();
     await expect(otherPhone.getByTestId(`run-${TO}`)).toBeVisible();
   });
@@ -170,7 +170,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await expect(otherPhone.getByTestId(`run-${TO}`)).toBeHidden();
     await van.expectStatus(YOUNGER, 'waiting');
     await van.board('이서연');
-    await expectTold('2 이서연 학생이 차량에 승차');
+    await expectTold('2 이서연 학생이 하원 차량에 승차');
 
     await phone.context().setOffline(true);
     await van.tapAlighting('이서연');
