@@ -1,4 +1,4 @@
-// The invented academy that each release stores. It should hold something in every table.
+// The invented academy that each release stores. It should use each feature that stores data.
 import { randomUUID } from 'node:crypto';
 import { addClosure, createVehicle, getAcademy } from '@pickup/core/contract/academy';
 import { signUp } from '@pickup/core/contract/accounts';

@@ -1,6 +1,10 @@
+import { Vehicle } from '@pickup/core/contract/academy';
+import { DayBoards } from '@pickup/core/contract/board';
 import { nextVisit, routeLine } from '@pickup/core/runs/route-line';
 import { describe, expect, test } from 'vitest';
 import saved from '../../test/fixtures/0.1.0/saved.json';
+import second from '../../test/fixtures/0.2.0/saved.json';
+import { LogEntry } from '../log/entry';
 import { FirstSends } from '../log/first-sends';
 import { boardOnDay } from './next-day';
 import { SavedBoard, SavedRuns } from './saved-shapes';
@@ -39,4 +43,14 @@ describe('what release 0.1.0 saved on a phone', () => {
       { phase: 'answered', outcome: { skipped: partlySent!.skipped } },
     ]);
   });
+});
+
+test('what release 0.2.0 saved on a phone opens whole', () => {
+  expect({
+    board: SavedBoard.parse(second.board),
+    runs: SavedRuns.parse(second.runs),
+    tomorrow: DayBoards.parse(second.tomorrow),
+    vehicles: Vehicle.array().parse(second.vehicles),
+    log: LogEntry.array().parse(second.log),
+  }).toMatchObject(second);
 });
