@@ -2,6 +2,17 @@ import { defineConfig } from '@playwright/test';
 import { executablePath } from './support/chromium.ts';
 import { PHONE } from './support/screens.ts';
 
+const DISABLED_FEATURES = [
+  // The address bar's pop-ups cost every new window over a second of CPU, even with no display.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
+  'InitialWebUI,PreloadTopChromeWebUI,WebUIReloadButton',
+  // Chromium reads only the last such list, so this one repeats Playwright's.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,PaintHolding',
+  'HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,AvoidCorsURLLoaderRestartOnRedirect',
+  'ThirdPartyStoragePartitioning,LensOverlay,MediaRouter,AimEnabled',
+  'OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch',
+];
+
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   outputDir: '../test-results',
@@ -26,6 +37,7 @@ export default defineConfig({
     launchOptions: {
       executablePath,
       args: [
+        `--disable-features=${DISABLED_FEATURES.join()}`,
         '--no-proxy-server',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],
