@@ -67,7 +67,7 @@ test('a newcomer sees the whole loop, and it is all there after a restart', asyn
     '010-0000-2001 · TIME 카카오톡 알림톡 [한빛영어] 김민준 학생이 TIME 푸른초 정문에서 하차했습니다.',
     '010-0000-8002 · TIME 문자 (SMS) [한빛영어] 이서연 학생이 TIME 하원 차량에 승차했습니다.',
     '010-0000-8002 · TIME 문자 (SMS) [한빛영어] 이서연 학생이 TIME 푸른초 정문에서 하차했습니다.',
-  ];
+  ].sort();
   await expect.poll(messages).toEqual(expected);
   await expectAccessible(page);
 

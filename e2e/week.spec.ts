@@ -109,7 +109,7 @@ test('an academy’s week, from its Excel file to the last run on Friday', async
     await openRun(phone, TO);
     await office.open('학생');
     await pc.getByRole('searchbox').fill('ㅇㅅㅇ');
-    await office.button('이서연').click();
+    await office.button(/^이서연/).click();
     await office.button('결석').click();
     await office.field('사유 (선택)').fill('감기');
     await office.save();

@@ -11,7 +11,9 @@ test('a server that is killed is missed once, and one that stays or takes leave 
     const leave = watchPeers(
       {
         on: (topic, listener) => void wire.on(topic, listener),
-        send: (topic, words) => void (alive && wire.emit(topic, words)),
+        send(topic, words) {
+          if (alive) wire.emit(topic, words);
+        },
       },
       onLost,
     );

@@ -1,12 +1,12 @@
 import { MINUTE } from '@pickup/core/seoul-time';
-import { anyOf, slowedBy, withHalt, withSwap, type Drive } from './drives.ts';
+import { anyOf, slowedBy, withHalt, withSwap } from './drives.ts';
 import { properScript, type Script, type Setting } from './script.ts';
 
 /** It gives null on a route where it cannot happen. */
 export type Scenario = (setting: Setting) => Script | null;
 
 /** Any run that collects children waits twelve minutes at one of their stops, and no plan says so. */
-function driven(setting: Setting, drive: Drive = setting.drive): Script {
+function driven(setting: Setting, drive = setting.drive): Script {
   const stop = anyOf(setting.route.pickUps, setting.random);
   const waiting = stop ? withHalt(drive, drive.stops[stop]!, 12 * MINUTE) : drive;
   return properScript({ ...setting, drive: waiting });

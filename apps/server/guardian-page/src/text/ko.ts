@@ -132,7 +132,7 @@ export const ko = {
     child: '자녀',
     earlier: '이전 주',
     later: '다음 주',
-    delayed: (minutes: number) => `평소보다 ${minutes}분 늦어집니다`,
+    delayed: (minutes: number): string => `평소보다 ${minutes}분 늦어집니다`,
     otherVan: '평소와 다른 차량',
     untimed: '미정',
     noRides: '차량 이용 없음',

@@ -14,8 +14,8 @@ function runsOf(route: RouteRecord, rides: readonly Ride[], days: readonly Day[]
   const riders = rides.map(({ weekdays, direction, visitId, weekdaysStated }) => ({
     weekdays,
     direction: direction ?? route.direction,
-    visitId: visitId ?? null,
-    stated: weekdaysStated === true,
+    visitId,
+    stated: weekdaysStated,
   }));
   return days.flatMap((day) => {
     const weekday = weekdayOf(day);

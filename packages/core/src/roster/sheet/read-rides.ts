@@ -10,7 +10,6 @@ import type { Leg } from './legs.ts';
 import { readMark } from './marks.ts';
 import { cellAt, columnsFor } from './panels.ts';
 import { ridesOn, varyByDay, wordsOn, type DayRide, type RideRow } from './rides-on-day.ts';
-import { datedParts } from './weekdays-in-text.ts';
 
 function readLeg(row: RideRow, leg: Leg): RideEntry[] {
   const cell = cellAt(row.cells, leg.weekdays[0]);
