@@ -17,8 +17,9 @@ import { addClasses, addVan } from './timetable.ts';
 
 export type Passwords = Record<'director' | 'chaperone', string>;
 
-/** Arrival times need this many earlier trips. */
+/** Stops and their times are learned from this many trips. */
 const PAST_DAYS = 3;
+const POLL_INTERVAL = 10;
 
 async function liveThrough(day: Day, services: Services, pace: Pace): Promise<void> {
   const waiting = services.database.acrossAcademies
@@ -39,7 +40,11 @@ async function liveThrough(day: Day, services: Services, pace: Pace): Promise<vo
     await pace.until(at);
     await driveRun(phone, pace, id);
     // A notice that was still waiting when the clock jumped on would be too late to send.
-    while (await waiting.executeTakeFirst()) await sleep(10);
+    while (await waiting.executeTakeFirst()) {
+      await sleep(POLL_INTERVAL);
+      // Time must pass here too, or a notice would wait for ever behind a retry that is nearly due.
+      await pace.until(pace.now() + POLL_INTERVAL);
+    }
   }
 }
 
