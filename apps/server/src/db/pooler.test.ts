@@ -18,7 +18,7 @@ test.each([
   const server = stack.adopt(await startTestServer({ databaseUrl: url }), (it) => it.close());
   const ours = await addAcademy(server);
   const van = await ours.addVan(['김민준']);
-  await (await addAcademy(server)).addVan(['이서연']);
+  await (await addAcademy(server)).addStudent({ name: '이서연' }, []);
 
   const listed = JSON.stringify(await ours.admin.call(listStudents));
   expect(listed).toMatch('김민준');

@@ -202,19 +202,22 @@ test('the daily cap stops one academy’s notices until midnight, but not its al
   await allBecome(await van.tap('boarding', van.students), 'sent_kakao');
 });
 
-test('a fault of the account is shown until a later message gets through', async () => {
-  send.mockResolvedValueOnce({ result: 'failed', reason: 'balance_empty' });
-  send.mockResolvedValueOnce({ result: 'failed', reason: 'unreachable' });
-  const unpaid = await board();
-  await becomes(unpaid.notice, { status: 'failed' });
-  const unlucky = await board();
-  await becomes(unlucky.notice, { status: 'failed' });
-  expect(await troubleOf(unpaid.admin)).toBe('balance_empty');
-  expect(await troubleOf(unlucky.admin)).toBeUndefined();
+test.for(['balance_empty', 'quota_spent', 'address_refused'])(
+  'the account’s fault %s is shown until a later message gets through',
+  async (reason) => {
+    send.mockResolvedValueOnce({ result: 'failed', reason });
+    send.mockResolvedValueOnce({ result: 'failed', reason: 'unreachable' });
+    const unpaid = await board();
+    await becomes(unpaid.notice, { status: 'failed' });
+    const unlucky = await board();
+    await becomes(unlucky.notice, { status: 'failed' });
+    expect(await troubleOf(unpaid.admin)).toBe(reason);
+    expect(await troubleOf(unlucky.admin)).toBeUndefined();
 
-  await resend(unpaid.admin, unpaid.notice);
-  await expect.poll(() => troubleOf(unpaid.admin)).toBeUndefined();
-});
+    await resend(unpaid.admin, unpaid.notice);
+    await expect.poll(() => troubleOf(unpaid.admin)).toBeUndefined();
+  },
+);
 
 test('an unapproved template is shown, though its SMS arrived, until that template works', async () => {
   send.mockResolvedValueOnce({ result: 'sms', reason: 'template_rejected' });

@@ -32,7 +32,6 @@ function bringGatewayBack() {
     return Promise.resolve({ result: 'kakao' });
   });
   lookup.mockResolvedValue(null);
-  clock.advance(15 * SECOND);
   return (phone: string) =>
     arrived.filter(({ recipient }) => recipient === phone).map(({ variables }) => variables.type);
 }
@@ -91,6 +90,8 @@ describe.for([
     const arrivedAt = bringGatewayBack();
     await van.tap('alighting', van.students);
     await tell('absence_undone');
+    // Other lines move while this one still waits for its retry.
+    await becomes((await board()).notice, { status: 'sent_kakao' });
     await reasonsOf(admin).toEqual(Array(6).fill('sent_kakao'));
     expect(arrivedAt(notice.recipient)).toEqual([
       'correction',
