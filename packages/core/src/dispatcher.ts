@@ -22,6 +22,8 @@ export interface Handover {
   receipt?: string;
   /** `send` was called before, and its answer was lost. */
   repeat?: boolean;
+  /** For a repeat that names only some of the first call's children: their places among those. */
+  parts?: number[];
 }
 
 export interface Attempt {
@@ -41,6 +43,8 @@ export interface Outcome {
   /** Why it failed or, with a text, why KakaoTalk did. People read a `FailReason` in words. */
   reason?: string;
   receipt?: string;
+  /** If the call that the gateway took was a repeat with `parts`, those. */
+  parts?: number[];
 }
 
 /** `failed` means that the message certainly reached nobody. When in doubt, throw. */
@@ -53,6 +57,8 @@ export interface Carrier {
   send(message: OutgoingMessage, handover?: Handover): Promise<Outcome>;
   /** null only when sending it again cannot reach the guardian twice. */
   lookup?(attempt: Attempt): Promise<Outcome | null>;
+  /** It sends a repeat with `parts` under the first call's key, and its outcomes tell which went. */
+  repeatsInPart?: boolean;
 }
 
 /** A gateway. It carries written messages, and perhaps calls. */

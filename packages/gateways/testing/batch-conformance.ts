@@ -26,15 +26,15 @@ export function describeBatches(
       const { dispatcher, conditions, overLimit } = await start({ GATEWAY_RATE: undefined });
       const kinds: Call['kind'][] = [];
       conditions.requestLimit = 100;
-      conditions.fault = ({ kind }) => void kinds.push(kind);
-
       const attempts = await prepareAll(dispatcher, tapOf(50));
+
+      conditions.fault = ({ kind }) => void kinds.push(kind);
       const sent = await sendAll(dispatcher, attempts);
       const outcomes = await Promise.all(
         attempts.map(async (it, index) => dispatcher.lookup?.({ ...it, ...sent[index] })),
       );
       expect(outcomes).toEqual(attempts.map(() => ({ result: 'kakao' })));
-      expect(kinds.filter((kind) => kind !== 'prepare')).toEqual(['send', 'lookup']);
+      expect(kinds).toEqual(['send', 'lookup']);
       expect(overLimit).toEqual([]);
     });
 

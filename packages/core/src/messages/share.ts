@@ -5,7 +5,7 @@ export type Some<Item> = [Item, ...Item[]];
 /** The items that have each key, in the order given. */
 export function groupsOf<Item>(
   items: readonly Item[],
-  keyOf: (item: Item) => unknown,
+  keyOf: (item: Item, place: number) => unknown,
 ): Some<Item>[] {
   return [...Map.groupBy(items, keyOf).values()] as Some<Item>[];
 }
@@ -16,6 +16,9 @@ export interface Shareable extends MessageFacts {
   localId?: string | null;
 }
 
+/** With a link for each, more could pass Kakao's 1,000 characters. */
+export const MOST_TO_SHARE = 6;
+
 /** Groups the messages that one act made for one number, and that differ only in the child. */
 export const groupsThatShare = <Message extends Shareable>(
   messages: readonly Message[],
@@ -24,7 +27,11 @@ export const groupsThatShare = <Message extends Shareable>(
     const { localId, recipient, type, variables } = message;
     if (!localId) return message;
     return JSON.stringify([localId, recipient, type, { ...variables, student: '' }]);
-  });
+  }).flatMap((group) =>
+    group.length > MOST_TO_SHARE
+      ? groupsOf(group, (_, place) => Math.floor(place / MOST_TO_SHARE))
+      : [group],
+  );
 
 /** One wording for such a group. It names every child, and gives each their own link. */
 export function composeShared<Message extends MessageFacts>(

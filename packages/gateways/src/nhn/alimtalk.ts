@@ -1,9 +1,8 @@
-import type { OutgoingMessage } from '@pickup/core/dispatcher';
 import { nationalDigits } from '@pickup/core/phone';
 import * as z from 'zod';
 import { share, type Batch } from '../gather.ts';
 import { gatewayClient, type IsLate } from '../http.ts';
-import { urgencyOf } from '../pacer.ts';
+import { urgencyOf, type Urgency } from '../pacer.ts';
 import { fitsOneSms, toSmsText } from '../sms-text.ts';
 import { templateValues } from '../template-values.ts';
 import {
@@ -15,6 +14,7 @@ import {
   SendResults,
   tagFor,
   talkReason,
+  type Leaving,
   type Search,
   type Ticket,
 } from './protocol.ts';
@@ -50,8 +50,10 @@ export type Submission =
   | { kind: 'ticket used' };
 
 export interface AlimTalk {
-  /** The messages must have one template. */
-  send: (messages: Batch<OutgoingMessage>, ticket: Ticket, isLate: IsLate) => Promise<Submission>;
+  /** The messages must have one template and one ticket. */
+  send: (batch: Batch<Leaving>, isLate: IsLate) => Promise<Submission>;
+  /** Whether NHN answers a search for this ticket. A refusal is an answer too. */
+  answers: (ticket: Ticket, urgency: Urgency) => Promise<boolean>;
   /** Some are missing while the listing lags. */
   list: (search: Search) => Promise<ListedTalk[]>;
   /** Unlike the listing, this tells of the fallback. */
@@ -63,12 +65,13 @@ export function alimTalk(settings: NhnSettings): AlimTalk {
   const http = gatewayClient(NHN_URL, settings, () => ['x-secret-key', NHN_SECRET_KEY]);
   const path = `alimtalk/v2.3/appkeys/${encodeURIComponent(NHN_APP_KEY)}/messages`;
 
-  function recipientOf(message: OutgoingMessage, size: number): object {
+  function recipientOf(leaving: Leaving, size: number): object {
+    const { message } = leaving;
     const text = toSmsText(message.text);
     const short = fitsOneSms(text);
     return {
       recipientNo: nationalDigits(message.recipient),
-      recipientGroupingKey: tagFor(message.reference, size),
+      recipientGroupingKey: tagFor(leaving, size),
       templateParameter: Object.fromEntries(templateValues(message)),
       resendParameter: {
         isResend: true,
@@ -81,15 +84,16 @@ export function alimTalk(settings: NhnSettings): AlimTalk {
   }
 
   return {
-    async send(messages, { key }, isLate) {
+    async send(batch, isLate) {
+      const [{ message: first, ticket }] = batch;
       const json = {
         senderKey: settings.NHN_SENDER_KEY,
-        templateCode: messages[0].template_code,
-        senderGroupingKey: key,
-        recipientList: messages.map((message) => recipientOf(message, messages.length)),
+        templateCode: first.template_code,
+        senderGroupingKey: ticket.key,
+        recipientList: batch.map((leaving) => recipientOf(leaving, batch.length)),
       };
-      const headers = { 'x-nc-api-idempotency-key': key };
-      const { header, message } = await http(urgencyOf(messages[0], 'send'), isLate)
+      const headers = { 'x-nc-api-idempotency-key': ticket.key };
+      const { header, message } = await http(urgencyOf(first, 'send'), isLate)
         .post(path, { json, headers, ...READ_REFUSALS })
         .json(Sent);
 
@@ -100,6 +104,15 @@ export function alimTalk(settings: NhnSettings): AlimTalk {
       if (code === 0) throw new Error('NHN Cloud answered with neither a request id nor a refusal');
       return { kind: 'refused', reason: talkReason(code) };
     },
+
+    answers: (ticket, urgency) =>
+      http(urgency)
+        .get(path, { searchParams: searchParamsFor(ticket), ...READ_REFUSALS })
+        .json(Listing)
+        .then(
+          () => true,
+          () => false,
+        ),
 
     list: share(async (search) => {
       const searchParams = searchParamsFor(search);

@@ -1,22 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { Carrier, Outcome, OutgoingMessage } from '@pickup/core/dispatcher';
 import { MINUTE } from '@pickup/core/seoul-time';
-import { gather, share } from '../gather.ts';
+import { gather } from '../gather.ts';
 import { accepted, SEND_WITHIN, startLeaving, turnedAway, UNAVAILABLE } from '../http.ts';
+import { urgencyOf } from '../pacer.ts';
 import { alimTalk, type Submission } from './alimtalk.ts';
+import { createCaution } from './caution.ts';
 import { lookUp } from './look-up.ts';
-import { findTagged, talkReason, type Ticket } from './protocol.ts';
+import { findTagged, talkReason, type Leaving, type Ticket } from './protocol.ts';
 import { readReceipt, type Receipt } from './receipt.ts';
 import { NhnSettings } from './settings.ts';
 import { texts } from './texts.ts';
 
 /** NHN remembers an idempotency key for ten minutes. The rest is room for the repeat to get there. */
 const SAFE_TO_REPEAT_FOR = 8 * MINUTE;
-
-interface Leaving {
-  message: OutgoingMessage;
-  ticket: Ticket;
-}
 
 /**
  * The messages of one turn and one template share a request, under an idempotency key that is
@@ -29,26 +26,42 @@ export function createDispatcher(
   const settings = NhnSettings.parse(environment);
   const talk = alimTalk(settings);
   const text = texts(settings);
+  const caution = createCaution(now);
 
   const ageOf = ({ issuedAt }: Ticket): number => now().getTime() - issuedAt;
-  const ticketForTemplate = share<string, Ticket>(() =>
-    Promise.resolve({ key: randomUUID(), issuedAt: now().getTime() }),
+  const newTicket = (): Ticket => ({ key: randomUUID(), issuedAt: now().getTime() });
+
+  /** Null if NHN is away. */
+  const ticketFor = gather<OutgoingMessage, Ticket | null>(
+    ({ template_code }) => template_code,
+    async (messages) => {
+      const ticket = newTicket();
+      const isThere =
+        caution.hasJustAnswered() || (await talk.answers(ticket, urgencyOf(messages[0], 'open')));
+      return messages.map(() => (isThere ? ticket : null));
+    },
   );
 
   const sendTalk = gather<Leaving, Submission>(
     ({ ticket }) => ticket.key,
-    async (calls) => {
-      const [{ message, ticket }, ...others] = calls;
-      const messages = [message, ...others.map((it) => it.message)] as const;
-      const submission = await talk.send(messages, ticket, startLeaving(now));
-      return calls.map(() => submission);
+    async (batch) => {
+      const [{ message, ticket }] = batch;
+      try {
+        const submission = await talk.send(batch, startLeaving(now));
+        caution.noteAnswer(message.template_code);
+        return batch.map(() => submission);
+      } catch (error) {
+        if (!turnedAway(error)) caution.noteSilence(message.template_code, ticket);
+        throw error;
+      }
     },
   );
 
-  async function submit({ message, ticket }: Leaving, repeat: boolean): Promise<Outcome> {
+  async function submit(leaving: Leaving, repeat: boolean): Promise<Outcome> {
+    const { message, ticket } = leaving;
     if (ageOf(ticket) > (repeat ? SAFE_TO_REPEAT_FOR : SEND_WITHIN)) return UNAVAILABLE;
     const isLate = startLeaving(now);
-    const asTalk = await sendTalk({ message, ticket });
+    const asTalk = await sendTalk(leaving);
     if (asTalk.kind === 'ticket used') return accepted({ ticket } satisfies Receipt);
     if (asTalk.kind === 'taken') {
       // A recipient refused for any other reason may still get the SMS.
@@ -66,15 +79,20 @@ export function createDispatcher(
   }
 
   return {
-    prepare: async ({ template_code }) =>
-      accepted({ ticket: await ticketForTemplate(template_code) } satisfies Receipt),
+    repeatsInPart: true,
 
-    async send(message, { receipt, repeat = false } = {}) {
+    async prepare(message) {
+      const ticket = caution.admits(message.template_code) && (await ticketFor(message));
+      return ticket ? accepted({ ticket } satisfies Receipt) : UNAVAILABLE;
+    },
+
+    async send(message, { receipt, repeat = false, parts } = {}) {
       const stored = readReceipt(receipt).ticket;
       // Under a new ticket, a repeat would be a second message.
       if (repeat && !stored) return { result: 'accepted' };
-      const ticket = stored ?? (await ticketForTemplate(message.template_code));
-      return submit({ message, ticket }, repeat).catch((error: unknown) => {
+      const ticket = stored ?? (await ticketFor(message));
+      if (!ticket) return UNAVAILABLE;
+      return submit({ message, ticket, parts }, repeat).catch((error: unknown) => {
         if (turnedAway(error)) return UNAVAILABLE;
         throw error;
       });

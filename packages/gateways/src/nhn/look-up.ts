@@ -2,7 +2,7 @@ import type { Attempt, Outcome } from '@pickup/core/dispatcher';
 import { nationalDigits } from '@pickup/core/phone';
 import { UNAVAILABLE } from '../http.ts';
 import type { AlimTalk, ListedTalk, TalkReport } from './alimtalk.ts';
-import { DELIVERED, findTagged, isWhole, talkReason, textReason } from './protocol.ts';
+import { DELIVERED, findTagged, isWhole, partsOf, talkReason, textReason } from './protocol.ts';
 import { readReceipt } from './receipt.ts';
 import type { ListedText, Texts } from './texts.ts';
 
@@ -23,7 +23,7 @@ export async function lookUp(products: Products, attempt: Attempt): Promise<Outc
   const talkSearch = talkId ?? ticket;
   const talks = talkSearch ? await products.talk.list(talkSearch) : [];
   const talk = findTagged(talks, attempt.reference);
-  if (talk) return followTalk(products, talk, attempt);
+  if (talk) return { ...(await followTalk(products, talk, attempt)), parts: partsOf(talk) };
   // The one request that its ticket allows went without it.
   if (ticket && isWhole(talks)) return UNAVAILABLE;
   if (talks.length > 0) return UNDECIDED;

@@ -3,7 +3,16 @@ import { expect, test } from 'vitest';
 import { describeBatches } from '../../testing/batch-conformance.ts';
 import { describeAdapter } from '../../testing/conformance.ts';
 import { simulateNhn } from '../../testing/nhn.ts';
-import { boarding, deliver, ON_KAKAO, prepareAll, SMS_ONLY, tapOf } from '../../testing/worker.ts';
+import {
+  boarding,
+  deliver,
+  ON_KAKAO,
+  prepareAll,
+  sendAll,
+  SMS_ONLY,
+  tapOf,
+} from '../../testing/worker.ts';
+import { NEXT_TRIAL_AFTER } from './caution.ts';
 import { createDispatcher } from './index.ts';
 
 const start = describeAdapter('NHN Cloud', simulateNhn, createDispatcher);
@@ -35,6 +44,33 @@ test('an unlisted attempt may be repeated only while its key is surely remembere
   expect(await lookUp(9 * MINUTE)).toEqual({ result: 'accepted' });
   await dispatcher.send(attempt, { receipt: attempt.receipt, repeat: true });
   expect(ledger).toEqual([]);
+});
+
+test('nothing is offered to a gateway that lets a harmless request time out', async () => {
+  const { dispatcher, conditions } = await start({ GATEWAY_TIMEOUT_MS: '100' });
+  const kinds: string[] = [];
+  conditions.fault = ({ kind }) => {
+    kinds.push(kind);
+    return 'stall_before';
+  };
+  expect(await deliver(dispatcher, boarding(ON_KAKAO), 1)).toMatchObject({ result: 'failed' });
+  expect(kinds).not.toContain('send');
+});
+
+test('while sends go unanswered, a single message tries, and its answer lets the rest go', async () => {
+  const { dispatcher, conditions } = await start();
+  const admitted = async () => (await prepareAll(dispatcher, tapOf(3))).filter((it) => it.receipt);
+  conditions.fault = ({ kind }) => (kind === 'send' ? 'error_before' : undefined);
+  await sendAll(dispatcher, await admitted());
+  await sendAll(dispatcher, await admitted());
+  expect(await admitted()).toEqual([]);
+
+  conditions.now = () => Date.now() + NEXT_TRIAL_AFTER;
+  conditions.fault = () => undefined;
+  const trial = await admitted();
+  expect(trial).toHaveLength(1);
+  await sendAll(dispatcher, trial);
+  expect(await admitted()).toHaveLength(3);
 });
 
 test('a plain text, which has no idempotency key, is found and not repeated', async () => {

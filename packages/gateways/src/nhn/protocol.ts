@@ -1,3 +1,4 @@
+import type { OutgoingMessage } from '@pickup/core/dispatcher';
 import { HOUR, MINUTE, seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import * as z from 'zod';
 import { LARGEST_BATCH } from '../gather.ts';
@@ -50,8 +51,19 @@ export interface Ticket {
   issuedAt: number;
 }
 
+/** A message on its way. A repeat has `parts` if it no longer names every child. */
+export interface Leaving {
+  message: OutgoingMessage;
+  ticket: Ticket;
+  parts?: number[];
+}
+
 /** A recipient grouping key. It tells the request's size, by which a listing is known to be whole. */
-export const tagFor = (reference: string, size: number): string => `${size}:${reference}`;
+export const tagFor = ({ message, parts }: Leaving, size: number): string =>
+  `${size}:${message.reference}${parts ? `:${parts.join()}` : ''}`;
+
+/** A plain text's has the reference alone. */
+const TAG = /^(?:(?<size>\d+):)?(?<reference>.*?)(?::(?<parts>[\d,]+))?$/;
 
 /** What both products list of a message. */
 export const Listed = z.object({
@@ -65,11 +77,19 @@ interface Tagged {
   recipientGroupingKey?: string | null;
 }
 
+const readTag = ({ recipientGroupingKey }: Tagged): Partial<Record<string, string>> =>
+  TAG.exec(recipientGroupingKey ?? '')?.groups ?? {};
+
 export const findTagged = <Row extends Tagged>(rows: Row[], reference: string): Row | undefined =>
-  rows.find((row) => row.recipientGroupingKey?.replace(/^\d+:/, '') === reference);
+  rows.find(
+    (row) => row.recipientGroupingKey?.includes(reference) && readTag(row).reference === reference,
+  );
+
+export const partsOf = (row: Tagged): number[] | undefined =>
+  readTag(row).parts?.split(',').map(Number);
 
 export const isWhole = (rows: Tagged[]): boolean =>
-  rows.some((row) => row.recipientGroupingKey?.startsWith(tagFor('', rows.length)));
+  rows.some((row) => row.recipientGroupingKey?.startsWith(`${rows.length}:`));
 
 /** A request's id or, when its answer was lost, its ticket. */
 export type Search = string | Ticket;

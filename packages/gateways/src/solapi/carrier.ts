@@ -54,6 +54,9 @@ export function groupCarrier(sender: Sender, now: () => Date): Required<Carrier>
   const send = gather(({ receipt }) => receipt.groupId, sendAll);
 
   return {
+    // A group of unknown fate is deleted, and never repeated.
+    repeatsInPart: false,
+
     prepare,
 
     async send(message, { receipt: stored } = {}) {

@@ -17,6 +17,7 @@ const Answer = z
     result: z.enum(['kakao', 'sms', 'lms', 'call', 'call_answered', 'push', 'failed', 'accepted']),
     reason: storable(200).optional(),
     receipt: storable(2000).optional(),
+    parts: z.array(z.int()).optional(),
   })
   .nullish();
 

@@ -1,11 +1,11 @@
 import type { Outcome } from '@pickup/core/dispatcher';
 import { isTrouble } from '@pickup/core/messages/fail-reasons';
-import { millisOf, MINUTE } from '@pickup/core/seoul-time';
+import { millisOf } from '@pickup/core/seoul-time';
 import type { Services } from '../../../services.ts';
 import { askGateway } from './ask-gateway.ts';
 import { carrierOf } from './carriers.ts';
 import type { Claim } from './claims.ts';
-import { outgoing, referenceOf, type Envelope } from './envelope.ts';
+import { outgoing, partsOf, referenceOf, type Envelope } from './envelope.ts';
 import { HEAD_START } from './line.ts';
 import { objectionTo } from './objections.ts';
 import { advance, awaitGateway, awaitReport, putBack, unconfirmed } from './progress.ts';
@@ -16,8 +16,7 @@ import type { Progress } from './progress.ts';
 /** Undefined is silence. */
 type Answer = Outcome | null | undefined;
 
-/** No request is under way for this long, and no listing lags so far. */
-export const NO_TRACE_FOR = 2 * MINUTE;
+const NEVER_ARRIVED: Outcome = { result: 'failed', reason: 'gateway_unavailable' };
 
 /** It messages nobody, so no answer is a certain failure. */
 export async function prepare(services: Services, envelope: Envelope): Promise<Outcome> {
@@ -25,7 +24,7 @@ export async function prepare(services: Services, envelope: Envelope): Promise<O
   const outcome = await askGateway(services.log, () =>
     carrier.prepare?.(outgoing(services, envelope)),
   );
-  return outcome ?? { result: 'failed', reason: 'gateway_unavailable' };
+  return outcome ?? NEVER_ARRIVED;
 }
 
 /** Where a message stands when `send` was not called after all. */
@@ -46,7 +45,11 @@ export async function send(services: Services, envelope: Envelope): Promise<Answ
   const stalled = now().getTime() - millisOf(claim.calledAt ?? 0) > HEAD_START / 3;
   if (stalled) return 'not called';
 
-  const handover = { receipt: claim.receipt ?? undefined, repeat: claim.mayHaveLeft || undefined };
+  const handover = {
+    receipt: claim.receipt ?? undefined,
+    repeat: claim.mayHaveLeft || undefined,
+    parts: partsOf(envelope),
+  };
   return askGateway(log, () => carrier.send(outgoing(services, envelope), handover));
 }
 
@@ -62,10 +65,21 @@ export function afterSend(
   return carrierOf(services, claim).lookup ? inDoubt(claim, now) : unconfirmed(claim);
 }
 
+/** Of all the calls under one reference the gateway takes one, which may not have named this child. */
+function afterCallTaken(claim: Claim, outcome: Outcome, now: Date): Progress {
+  const { parts } = outcome;
+  if (!parts || !claim.sharedBy) return advance(claim, outcome, now);
+  const named = claim.sharedBy.filter((_, place) => parts.includes(place));
+  if (!named.includes(claim.id)) return advance(claim, NEVER_ARRIVED, now);
+  const progress = advance(claim, outcome, now);
+  // Not before the end, since its reference is made from those who first shared it.
+  return progress.state === 'sent' ? { ...progress, sharedBy: named } : progress;
+}
+
 function afterRepeat(claim: Claim, outcome: Answer, now: Date): Progress {
   // The gateway has just answered a look-up, so it may be this message alone that hangs.
   if (!outcome) return { ...awaitGateway(claim, 'gateway_unavailable', now), holdsLine: false };
-  if (outcome.result !== 'failed') return advance(claim, outcome, now);
+  if (outcome.result !== 'failed') return afterCallTaken(claim, outcome, now);
   // That this call was refused says nothing of the one whose answer was lost.
   return isTrouble(outcome.reason)
     ? awaitGateway(claim, outcome.reason, now)
@@ -92,7 +106,7 @@ export function afterLookUp(
 ): Progress | 'repeat' {
   // Only a final report can show that a message which was held back had arrived after all.
   const isNoNews = found?.result === 'accepted' && claim.failReason === 'superseded';
-  if (found && !isNoNews) return advance(claim, found, now);
+  if (found && !isNoNews) return afterCallTaken(claim, found, now);
 
   const objection = objectionTo(services, claim);
   const unknown = awaitReport(claim, now);
@@ -103,14 +117,4 @@ export function afterLookUp(
   if (found === null) return 'repeat';
   const gatewayIsAway = carrierOf(services, claim).lookup && !claim.accepted;
   return gatewayIsAway ? awaitGateway(claim, 'gateway_unavailable', now) : unknown;
-}
-
-/**
- * For a claim whose envelope must not be repeated, since a sibling's part is no longer true. Once
- * the gateway has long shown no trace of it, it never arrived, and the claim makes a new attempt.
- */
-export function notRepeatable(claim: Claim, now: Date): Progress {
-  const neverArrived = millisOf(now) - millisOf(claim.calledAt ?? now) >= NO_TRACE_FOR;
-  if (!neverArrived) return awaitReport(claim, now);
-  return { ...putBack(claim), attempt: claim.attempt + 1 };
 }

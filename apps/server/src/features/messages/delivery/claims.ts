@@ -109,12 +109,16 @@ export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promis
 
 /**
  * The last step before calls that can reach a phone: stores each receipt, whose envelope it shares,
- * and that it is leaving. Gives the claims that may still go, as they now stand.
+ * and that it is leaving. Gives the ids of the claims that may still go.
  */
-export async function noteLeaving(db: Db, claims: readonly Claim[], now: Date): Promise<Claim[]> {
-  if (claims.length === 0) return [];
+export async function noteLeaving(
+  db: Db,
+  claims: readonly Claim[],
+  calledAt: string,
+): Promise<Set<string>> {
+  if (claims.length === 0) return new Set();
   const ids = claims.map(({ id }) => id);
-  const calledAt = now.toISOString();
+  const now = new Date(calledAt);
   const { rows } = await sql<{ id: string }>`
     with leaving as materialized (
       select id, claim.receipt, "sharedBy"
@@ -128,8 +132,5 @@ export async function noteLeaving(db: Db, claims: readonly Claim[], now: Date): 
       holds_line = false, receipt = leaving.receipt, shared_by = "sharedBy"
     from leaving where message.id = leaving.id and message.id = any(${ids})
     returning message.id`.execute(db);
-  const noted = new Set(rows.map(({ id }) => id));
-  return claims
-    .filter(({ id }) => noted.has(id))
-    .map((claim) => ({ ...claim, leftAt: claim.leftAt ?? calledAt, calledAt }));
+  return new Set(rows.map(({ id }) => id));
 }

@@ -33,6 +33,10 @@ export const envelopesOf = (claims: readonly Claim[]): Envelope[] => groupsOf(cl
 export const isWhole = (envelope: Envelope): boolean =>
   envelope.length === (envelope[0].sharedBy?.length ?? 1);
 
+/** Where these claims stand among all who first shared their envelope, unless they are all here. */
+export const partsOf = (envelope: Envelope): number[] | undefined =>
+  isWhole(envelope) ? undefined : envelope.map(({ id, sharedBy }) => sharedBy?.indexOf(id) ?? 0);
+
 export function outgoing(services: Services, envelope: Envelope): OutgoingMessage {
   return {
     ...composeShared(envelope, (claim) => secretOf(services, claim)),

@@ -1,18 +1,10 @@
 import type { Services } from '../../../services.ts';
-import {
-  afterLookUp,
-  afterSend,
-  lookUp,
-  notCalled,
-  notRepeatable,
-  prepare,
-  send,
-} from './calls.ts';
+import { afterLookUp, afterSend, lookUp, notCalled, prepare, send } from './calls.ts';
 import { carrierOf } from './carriers.ts';
 import { noteLeaving, type Claim } from './claims.ts';
 import { envelopesOf, isWhole, packEnvelopes, withEach, type Envelope } from './envelope.ts';
 import { objectionTo } from './objections.ts';
-import { advance, giveUp, type Progress } from './progress.ts';
+import { advance, awaitReport, giveUp, type Progress } from './progress.ts';
 
 /** Ends a claim's turn. */
 export type Settle = (claim: Claim, progress: Progress) => void;
@@ -112,12 +104,16 @@ async function followUp(services: Services, claims: Claim[], settle: Settle): Pr
         if (progress === 'repeat') stillWanted.push(claim);
         else settle(claim, progress);
       }
-      if (isWhole(envelope) && stillWanted.length === envelope.length) return envelope;
-      for (const claim of stillWanted) settle(claim, notRepeatable(claim, now));
-      return null;
+      return stillWanted;
     }),
   );
-  const repeats = lookedUp.filter((envelope) => envelope !== null);
+  const now = services.now();
+  const repeats: Envelope[] = [];
+  for (const envelope of envelopesOf(lookedUp.flat())) {
+    // Part of an envelope never goes under a new key: the whole may have arrived, and be listed late.
+    if (isWhole(envelope) || carrierOf(services, envelope[0]).repeatsInPart) repeats.push(envelope);
+    else for (const claim of envelope) settle(claim, awaitReport(claim, now));
+  }
   await sendAll(services, await clearToLeave(services, repeats, settle), settle);
 }
 
@@ -128,15 +124,20 @@ async function clearToLeave(
   settle: Settle,
 ): Promise<Envelope[]> {
   const { database, log, now } = services;
-  const claims = envelopes.flat();
-  const noted = await noteLeaving(database.acrossAcademies, claims, now()).catch((err: unknown) => {
-    log.error({ err }, 'messages could not be noted as leaving');
-    return [];
-  });
-  const leaving = envelopesOf(noted).filter(isWhole);
-  const leavingIds = new Set(leaving.flat().map(({ id }) => id));
-  for (const claim of claims) {
-    if (!leavingIds.has(claim.id)) settle(claim, notCalled(claim, now()));
+  const calledAt = now().toISOString();
+  const noted = await noteLeaving(database.acrossAcademies, envelopes.flat(), calledAt).catch(
+    (err: unknown) => {
+      log.error({ err }, 'messages could not be noted as leaving');
+      return new Set<string>();
+    },
+  );
+  const leaving: Envelope[] = [];
+  for (const envelope of envelopes) {
+    if (envelope.every(({ id }) => noted.has(id))) {
+      leaving.push(withEach(envelope, { leftAt: envelope[0].leftAt ?? calledAt, calledAt }));
+    } else {
+      for (const claim of envelope) settle(claim, notCalled(claim, new Date(calledAt)));
+    }
   }
   return leaving;
 }
