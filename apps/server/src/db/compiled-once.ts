@@ -4,7 +4,7 @@ import type { Db } from './database.ts';
 /** A value, or the place for one in a statement that is compiled once. */
 export type Given<Value> = Value | Expression<Value>;
 
-type Places<Input> = { [Name in keyof Input]: RawBuilder<Input[Name]> };
+export type Places<Input> = { [Name in keyof Input]: RawBuilder<Input[Name]> };
 
 /** Stands among a compiled statement's parameters, and reads its value from each call's input. */
 class Place {

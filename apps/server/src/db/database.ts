@@ -112,7 +112,7 @@ async function transact<Result>(
     // The work follows without waiting for the answer. Should this fail, the work runs in an aborted
     // transaction or with the session's confined role and no academy, and either way finds nothing.
     const opening = lease.query(
-      `${BEGIN[isolation]}; ${pool.localParameters};
+      `${BEGIN[isolation]}; set local role ${ACADEMY_ROLE};
        set local app.academy_id = ${pg.escapeLiteral(academyId)}`,
       PROMPT_ANSWER,
     );

@@ -1,11 +1,16 @@
 import { found } from '@pickup/core/api-error';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from './database.ts';
 
-export type Selects = Record<string, RawBuilder<object>>;
+export type Selects = Record<string, Expression<object>>;
 
 export type RowsOf<Named extends Selects> = {
-  [Name in keyof Named]: Named[Name] extends RawBuilder<infer Row> ? Row[] : never;
+  [Name in keyof Named]: Named[Name] extends Expression<infer Row> ? Row[] : never;
+};
+
+/** The selects that give these rows. */
+export type SelectsOf<Rows> = {
+  [Name in keyof Rows]: Rows[Name] extends readonly (infer Row)[] ? Expression<Row> : never;
 };
 
 /** Several selects as one statement: they see one moment, and cost this process far less. */

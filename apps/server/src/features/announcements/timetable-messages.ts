@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import type { MessageDraft } from '../messages/index.ts';
-import { loadListedChildren, type Act } from '../runs/index.ts';
+import { loadChildren, loadListedIds, type Act } from '../runs/index.ts';
 import { loadCalendar, routesOn } from '../timetable/index.ts';
 import { draftsOf, type ChildNews } from './mailing.ts';
 
@@ -31,8 +31,9 @@ export async function timetableDrafts(act: Act, fromDay: Day): Promise<MessageDr
   if (fromDay < today) throw new ApiError('day_passed');
   const routes = await routesOn(db, caller, today, await loadCalendar(db, fromDay));
   const routesById = new Map(routes.map((route) => [route.id, route]));
+  const listedIds = await loadListedIds(db, [...routesById.keys()], fromDay);
   const [{ children }, lastTold] = await Promise.all([
-    loadListedChildren(db, [...routesById.keys()], fromDay),
+    loadChildren(db, listedIds, fromDay),
     loadLastTold(db),
   ]);
 

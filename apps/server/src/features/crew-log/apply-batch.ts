@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { inOrder } from '../../db/in-order.ts';
 import { childrenNamed, lockOwnRuns, resumeLapsedTrip, type Act } from '../runs/index.ts';
 import { applyDeed, type Effect } from './apply-deed.ts';
-import { findOutcomes, keepOutcomes, lockLog, readLogState, type KeptOutcome } from './outcomes.ts';
+import { keepOutcomes, lockLog, readLog, type KeptOutcome } from './outcomes.ts';
 import { receiptFor } from './receipt.ts';
 import { idMeant, referencesIn, studentIdsIn, type Earlier } from './references.ts';
 
@@ -57,10 +57,9 @@ export async function applyBatch(
   entries: readonly Entry[],
 ): Promise<Receipt> {
   const keys = entries.flatMap(({ localId, deed }) => [localId, ...referencesIn(deed)]);
-  const [, { isAbandoned, latestAt }, kept] = await inOrder(
+  const [, { isAbandoned, latestAt, outcomes: kept }] = await inOrder(
     () => lockLog(act),
-    () => readLogState(act, act.batchId),
-    () => findOutcomes(act, keys),
+    () => readLog(act, act.batchId, keys),
   );
   if (isAbandoned) throw new ApiError('batch_abandoned');
   const outcomes = new Map(kept.map((outcome) => [outcome.localId, outcome]));

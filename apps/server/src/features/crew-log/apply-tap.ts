@@ -2,7 +2,7 @@ import { ApiError, type ErrorCode } from '@pickup/core/api-error';
 import type { DeedOf } from '@pickup/core/contract/crew-log';
 import type { SendResult } from '@pickup/core/contract/sends';
 import { seoulDay } from '@pickup/core/seoul-time';
-import { carry, commitSend, studentIdsInSight, type Act } from '../runs/index.ts';
+import { carry, commitSend, loadListedIds, type Act } from '../runs/index.ts';
 
 const ignoring =
   (code: ErrorCode) =>
@@ -12,7 +12,7 @@ const ignoring =
 
 /** They were on the run when they boarded, so they are carried as if their name had been typed. */
 async function carryUnlisted(act: Act, { routeId, children }: DeedOf<'tap'>): Promise<void> {
-  const listed = await studentIdsInSight(act.db, [routeId], seoulDay(act.now));
+  const listed = await loadListedIds(act.db, [routeId], seoulDay(act.now));
   for (const child of children.filter(({ studentId }) => !listed.includes(studentId))) {
     await carry(act, routeId, child).catch(ignoring('unknown_name'));
   }

@@ -5,7 +5,7 @@ import { takingTurns } from '../../db/turns.ts';
 import type { Feature } from '../../http/feature.ts';
 import { perform } from '../runs/index.ts';
 import { applyBatch } from './apply-batch.ts';
-import { abandon, findOutcomes, lockLog } from './outcomes.ts';
+import { abandon, lockLog, readLog } from './outcomes.ts';
 import { receiptFor } from './receipt.ts';
 
 /** As many as one person may send singly. */
@@ -27,10 +27,10 @@ export const crewLog: Feature = (api, services) => {
   api.serve(abandonBatch, (call) =>
     inTurn(call.caller.id, () =>
       perform(services, call, async (act) => {
-        const [, , outcomes] = await inOrder(
+        const [, , { outcomes }] = await inOrder(
           () => lockLog(act),
           () => abandon(act, call.params.id),
-          () => findOutcomes(act, call.body.localIds),
+          () => readLog(act, call.params.id, call.body.localIds),
         );
         return receiptFor(act, outcomes, []);
       }),

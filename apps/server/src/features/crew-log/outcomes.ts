@@ -1,8 +1,12 @@
 // What the server remembers of each person's log.
+import { found } from '@pickup/core/api-error';
 import type { Outcome } from '@pickup/core/contract/crew-log';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
+import type { Staff } from '../../access/caller.ts';
 import { withinReach } from '../../access/route-reach.ts';
+import { compiledOnce } from '../../db/compiled-once.ts';
+import { selectTogether } from '../../db/read-together.ts';
 import type { Act } from '../runs/index.ts';
 
 export type KeptOutcome = Outcome & { routeId: string | null };
@@ -26,37 +30,42 @@ interface LogState {
   latestAt: string | null;
 }
 
-export function readLogState({ db, caller, now }: Act, batchId: string): Promise<LogState> {
-  return db
-    .selectNoFrom([
-      sql<boolean>`exists (
-        select from abandoned_batch where created_by = ${caller.id} and id = ${batchId})`.as(
-        'isAbandoned',
-      ),
-      sql<string | null>`(
-        select max(occurred_at) from log_entry
-        where created_by = ${caller.id} and occurred_at <= ${now})`.as('latestAt'),
-    ])
-    .executeTakeFirstOrThrow();
-}
+type Question = Pick<Staff, 'id' | 'role'> & {
+  batchId: string;
+  localIds: readonly string[];
+  now: Date;
+  today: Day;
+};
 
-/** A tap may also have come through `POST /sends`, under the same key. */
-export async function findOutcomes(
-  { db, caller, now }: Act,
+const readKept = compiledOnce<Question, { states: LogState[]; outcomes: KeptOutcome[] }>(
+  (_, { id, role, batchId, localIds, now, today }) =>
+    selectTogether({
+      states: sql<LogState>`
+        select
+          exists (select from abandoned_batch where created_by = ${id} and id = ${batchId}) as is_abandoned,
+          (select max(occurred_at) from log_entry where created_by = ${id} and occurred_at <= ${now}) as latest_at`,
+      // A tap may also have come through `POST /sends`, under the same key.
+      outcomes: sql<KeptOutcome>`
+        with logged as (
+          select local_id, route_id, refusal, skipped, made_id from log_entry
+          where created_by = ${id} and local_id = any(${localIds}))
+        select * from logged
+        union all
+        select local_id, route_id, null, skipped, null from send
+        where local_id = any(${localIds}) and local_id not in (select local_id from logged)
+          and (select ${withinReach({ id, role }, today)} from route where id = send.route_id)`,
+    }),
+);
+
+/** How the caller's log stands, and what became of these entries if they have come before. */
+export async function readLog(
+  { db, caller: { id, role }, now }: Act,
+  batchId: string,
   localIds: readonly string[],
-): Promise<KeptOutcome[]> {
-  const { rows } = await sql<KeptOutcome>`
-    with logged as (
-      select local_id, route_id, refusal, skipped, made_id from log_entry
-      where created_by = ${caller.id} and local_id = any(${localIds}))
-    select * from logged
-    union all
-    select local_id, route_id, null, skipped, null from send
-    where local_id = any(${localIds}) and local_id not in (select local_id from logged)
-      and (select ${withinReach(caller, seoulDay(now))} from route where id = send.route_id)`.execute(
-    db,
-  );
-  return rows;
+): Promise<LogState & { outcomes: KeptOutcome[] }> {
+  const [kept] = await readKept(db, { id, role, batchId, localIds, now, today: seoulDay(now) });
+  const { states, outcomes } = found(kept);
+  return { ...found(states[0]), outcomes };
 }
 
 export async function keepOutcomes(

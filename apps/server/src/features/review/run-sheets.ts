@@ -7,7 +7,7 @@ import type { Staff } from '../../access/caller.ts';
 import { recordAudit } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
-import { loadBoards } from '../runs/index.ts';
+import { loadBoardsById } from '../runs/index.ts';
 import { loadCalendar, loadFleet, routesOn } from '../timetable/index.ts';
 import { runSheetsPage, type RunSheets } from './run-sheet-page.ts';
 
@@ -23,7 +23,8 @@ async function loadRunSheets(
     db.selectFrom('academy').select(['name', 'phone']).executeTakeFirstOrThrow(),
     db.selectFrom('appUser').select(['id', 'name']).orderBy('name').execute(),
   ]);
-  const boards = await loadBoards(db, await routesOn(db, caller, today, calendar), day, now);
+  const routeIds = (await routesOn(db, caller, today, calendar)).map(({ id }) => id);
+  const boards = await loadBoardsById(db, routeIds, day, now);
   const runs = boards
     .map((board) => {
       const chaperoneIds = chaperonesOf(board, fleet);

@@ -7,7 +7,7 @@ import { ridesOn } from '@pickup/core/timetable/carry/rides';
 import { sql, type RawBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
-import { routesOfDay, studentIdsInSight } from '../runs/index.ts';
+import { loadListedIds, routesOfDay } from '../runs/index.ts';
 import { inTimetableOf, loadCalendar, routesOn, selectRides } from '../timetable/index.ts';
 
 type Owned<Part> = Part & { studentId: string };
@@ -78,7 +78,7 @@ export async function loadStudents(
     return (await loadShown(db, day, only)).filter(({ deleted }) => !deleted);
 
   const routes = await routesOfDay(db, caller, await loadCalendar(db, today));
-  const inSight = await studentIdsInSight(
+  const inSight = await loadListedIds(
     db,
     routes.map((route) => route.id),
     today,

@@ -4,32 +4,24 @@ import {
   getBoardsAhead,
   listRouteStudents,
   listRuns,
+  type Board,
   type CrewBoard,
   type DayBoards,
 } from '@pickup/core/contract/board';
 import { runOf } from '@pickup/core/runs/board';
 import { addDays, type Day } from '@pickup/core/seoul-time';
-import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
-import { routesInReach, withinReach, withinSight } from '../../access/route-reach.ts';
-import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api, Context } from '../../http/api.ts';
 import { loadCalendar } from '../timetable/index.ts';
-import { loadBoards, loadBoardsById, routesOfDay } from './load-boards.ts';
+import { loadBoardsById } from './load-boards.ts';
+import { routesInSight, routesOfDay, type RouteInSight } from './routes-of-day.ts';
 
-const dutyOf = (inReach: boolean): CrewBoard['duty'] => (inReach ? 'chaperone' : 'driver');
-
-const readSight = compiledOnce<
-  Staff & { routeIds: readonly string[]; day: Day },
-  { id: string; inReach: boolean }
->((db, { id, role, routeIds, day }) =>
-  db
-    .selectFrom('route')
-    .select(['id', withinReach({ id, role }, day).as('inReach')])
-    .where(sql<boolean>`id = any(${routeIds})`)
-    .where(withinSight({ id, role }, day)),
-);
+const withDuties = (boards: readonly Board[], inSight: readonly RouteInSight[]): CrewBoard[] =>
+  boards.flatMap((board) => {
+    const duty = inSight.find(({ id }) => id === board.route.id)?.duty;
+    return duty ? { ...board, duty } : [];
+  });
 
 /** The runs of those of these routes that the caller may read, in one round trip. */
 export async function loadCrewBoards(
@@ -40,31 +32,18 @@ export async function loadCrewBoards(
   now: Date,
 ): Promise<CrewBoard[]> {
   const [inSight, boards] = await Promise.all([
-    readSight(db, { ...caller, routeIds, day }),
+    routesInSight(db, caller, day, routeIds),
     loadBoardsById(db, routeIds, day, now),
   ]);
-  return boards.flatMap((board) => {
-    const seen = inSight.find(({ id }) => id === board.route.id);
-    return seen ? { ...board, duty: dutyOf(seen.inReach) } : [];
-  });
+  return withDuties(boards, inSight);
 }
 
 async function loadDay(db: Db, caller: Staff, day: Day, now: Date): Promise<DayBoards> {
   const calendar = await loadCalendar(db, day);
   const routes = await routesOfDay(db, caller, calendar);
   const routeIds = routes.map(({ id }) => id);
-  const [boards, inReach] = await Promise.all([
-    loadBoards(db, routes, day, now),
-    routesInReach(db, caller, day, routeIds),
-  ]);
-  return {
-    day,
-    closed: calendar.closed,
-    boards: boards.map((board) => ({
-      ...board,
-      duty: dutyOf(inReach.some(({ id }) => id === board.route.id)),
-    })),
-  };
+  const boards = await loadBoardsById(db, routeIds, day, now);
+  return { day, closed: calendar.closed, boards: withDuties(boards, routes) };
 }
 
 async function openBoard(context: Context<typeof getBoard>): Promise<CrewBoard> {

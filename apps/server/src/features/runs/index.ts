@@ -13,9 +13,11 @@ export { loadChildsDays, loadRidesToday, type ChildsDays, type RideToday } from 
 export { moveToClass } from './class-change.ts';
 export { selectEvents } from './events.ts';
 export { record as recordRunException, undo as undoRunException } from './exceptions.ts';
-export { loadBoards, loadBoardsById, routesOfDay, studentIdsInSight } from './load-boards.ts';
-export { listedOn, loadListedChildren } from './load-children.ts';
+export { listedOn, loadListedIds } from './listed.ts';
+export { loadBoardsById } from './load-boards.ts';
+export { loadChildren } from './load-children.ts';
 export { lockChild, lockOwnRuns } from './locks.ts';
+export { routesOfDay } from './routes-of-day.ts';
 export { commitSend } from './taps/commit-send.ts';
 export { withdraw } from './taps/withdraw.ts';
 export { tellGuardians } from './tell-guardians.ts';

@@ -7,7 +7,7 @@ import { departureOn } from '@pickup/core/timetable/times';
 import { sql, type RawBuilder } from 'kysely';
 import { compiledOnce, type Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
-import { selectTogether } from '../../db/read-together.ts';
+import { selectTogether, type SelectsOf } from '../../db/read-together.ts';
 import {
   calendarOf,
   calendarSelects,
@@ -19,29 +19,8 @@ import {
 
 type Owned<Part> = Part & { studentId: string };
 
-/** The ids of the children whom these routes' boards may list on a day. */
-export const listedOn = (
-  routeIds: Given<readonly string[]>,
-  day: Given<Day>,
-): RawBuilder<string[]> => sql`array(
-  select student_id from ride where route_id = any(${routeIds}) and ${notEndedBy(day)}
-  union
-  select student_id from day_exception
-  where route_id = any(${routeIds}) and kind = 'other_ride' and to_day = ${day}
-  union
-  select student_id from standing_event where route_id = any(${routeIds}) and day = ${day}
-  union
-  select student_id from trip_student
-  where route_id = any(${routeIds}) and left_at is null
-    and trip_id = any(array(select id from trip where ended_at is null)))`;
-
-function byStudent<Row extends { studentId: string }>(rows: Row[]): (id: string) => Row[] {
-  const groups = Map.groupBy(rows, ({ studentId }) => studentId);
-  return (id) => groups.get(id) ?? [];
-}
-
-interface ChildRows extends CalendarRows {
-  students: Omit<Student, 'guardians' | 'rides'>[];
+export interface ChildRows extends CalendarRows {
+  students: Omit<Student, 'guardians' | 'rides' | 'deleted'>[];
   guardians: Owned<Guardian>[];
   rides: Owned<ChildFacts['rides'][number]>[];
   exceptions: DayException[];
@@ -49,59 +28,63 @@ interface ChildRows extends CalendarRows {
   onTrips: Owned<ChildFacts['onTrips'][number]>[];
 }
 
-function selectChildRows(
-  ids: RawBuilder<readonly string[]>,
-  day: Given<Day>,
-): RawBuilder<ChildRows> {
-  const theirs = sql`student_id = any((select ids from chosen)::uuid[])`;
-  const selects = {
-    ...calendarSelects(day),
-    students: sql<ChildRows['students'][number]>`
-      select id, academy_id, name, name_initials, grade, note, handover_to, false as deleted
-      from student where id = any((select ids from chosen)::uuid[]) and deleted_at is null
-      order by name, id`,
-    guardians: sql<ChildRows['guardians'][number]>`
-      select student_id, id, name, phone, muted_types, link_consent_at is not null as link_consent
-      from guardian where ${theirs} and removed_at is null order by position`,
-    rides: selectRides(sql`${theirs} and ${notEndedBy(day)}`),
-    exceptions: selectExceptions(day, theirs),
-    events: sql<ChildRows['events'][number]>`
-      select student_id, id, type, route_id, day, run_day, occurred_at, direction, visit_id,
-        stop_name, place,
-        (select name from route where id = route_id) as route_name,
-        (select departure_time from route where id = route_id),
-        (select weekday_times from route where id = route_id),
-        (select created_at from withdrawal where event_id = event.id) as withdrawn_at
-      from (
-        select * from event where ${theirs} and day >= ${day}
-        union all
-        select * from event where day < ${day} and id = any(array(
-          select boarding_id from trip_student where ${theirs} and status = 'aboard'))
-      ) event
-      order by seq`,
-    onTrips: sql<ChildRows['onTrips'][number]>`
-      select student_id, route_id, boarding_id, status = 'aboard' as aboard
-      from trip_student
-      where ${theirs} and trip_id = any(array(select id from trip where ended_at is null))
-      order by left_at desc nulls first`,
-  };
-  return selectTogether(selects, sql`with chosen as (select ${ids}::uuid[] as ids)`);
-}
+const chosenIds = sql`(select ids from chosen)::uuid[]`;
+const theirs = sql`student_id = any(${chosenIds})`;
 
-const readById = compiledOnce<{ ids: readonly string[]; day: Day }, ChildRows>((_, { ids, day }) =>
-  selectChildRows(ids, day),
-);
-const readListed = compiledOnce<{ routeIds: readonly string[]; day: Day }, ChildRows>(
-  (_, { routeIds, day }) => selectChildRows(listedOn(routeIds, day), day),
-);
+/** The clause that tells `childSelects` which children are meant. */
+export const withChildren = (ids: RawBuilder<readonly string[]>): RawBuilder<unknown> => sql`
+  with chosen as (select ${ids}::uuid[] as ids),
+  on_trip as (
+    select * from trip_student
+    where trip_id = any(array(select id from trip where ended_at is null)) and ${theirs})`;
+
+/** For `selectTogether`; `childrenIn` takes their rows. */
+export const childSelects = (
+  day: Given<Day>,
+  whichRides: RawBuilder<unknown> = theirs,
+): SelectsOf<ChildRows> => ({
+  ...calendarSelects(day),
+  students: sql`
+    select id, academy_id, name, name_initials, grade, note, handover_to
+    from student where id = any(${chosenIds}) and deleted_at is null
+    order by name, id`,
+  guardians: sql`
+    select student_id, id, name, phone, muted_types, link_consent_at is not null as link_consent
+    from guardian where ${theirs} and removed_at is null order by position`,
+  rides: selectRides(sql`${whichRides} and ${notEndedBy(day)}`),
+  exceptions: selectExceptions(day, theirs),
+  events: sql`
+    select student_id, id, type, route_id, day, run_day, occurred_at, direction, visit_id,
+      stop_name, place, route.*,
+      (select created_at from withdrawal where event_id = event.id) as withdrawn_at
+    from (
+      select * from event where ${theirs} and day >= ${day}
+      union all
+      select * from event where day < ${day} and id = any(array(
+        select boarding_id from on_trip
+        where status = 'aboard' and boarded_at < ${day}::timestamp at time zone 'Asia/Seoul'))
+    ) event, lateral (
+      select name as route_name, departure_time, weekday_times from route
+      where route.id = route_id limit 1
+    ) route
+    order by seq`,
+  onTrips: sql`
+    select student_id, route_id, boarding_id, status = 'aboard' as aboard
+    from on_trip order by left_at desc nulls first`,
+});
 
 /** The inputs of `boardOf` for one day, with the children in the order of their names. */
-interface DayChildren {
+export interface DayChildren {
   calendar: CalendarDay;
   children: ChildFacts[];
 }
 
-function childrenIn(rows: ChildRows, day: Day): DayChildren {
+function byStudent<Row extends { studentId: string }>(rows: Row[]): (id: string) => Row[] {
+  const groups = Map.groupBy(rows, ({ studentId }) => studentId);
+  return (id) => groups.get(id) ?? [];
+}
+
+export function childrenIn(rows: ChildRows, day: Day): DayChildren {
   const guardiansOf = byStudent(rows.guardians);
   const ridesOf = byStudent(rows.rides);
   const exceptionsOf = byStudent(rows.exceptions);
@@ -112,27 +95,24 @@ function childrenIn(rows: ChildRows, day: Day): DayChildren {
     })),
   );
   const tripsOf = byStudent(rows.onTrips);
-  const children = rows.students.map((student) => ({
-    ...student,
-    guardians: guardiansOf(student.id),
-    rides: ridesOf(student.id),
-    exceptions: exceptionsOf(student.id),
-    events: eventsOf(student.id),
-    onTrips: tripsOf(student.id),
-  }));
+  const children = rows.students.map((student) =>
+    Object.assign(student, {
+      deleted: false,
+      guardians: guardiansOf(student.id),
+      rides: ridesOf(student.id),
+      exceptions: exceptionsOf(student.id),
+      events: eventsOf(student.id),
+      onTrips: tripsOf(student.id),
+    }),
+  );
   return { calendar: calendarOf(day, rows), children };
 }
 
-export async function loadChildren(db: Db, ids: readonly string[], day: Day): Promise<DayChildren> {
-  const [rows] = await readById(db, { ids, day });
-  return childrenIn(found(rows), day);
-}
+const readChildren = compiledOnce<{ ids: readonly string[]; day: Day }, ChildRows>(
+  (_, { ids, day }) => selectTogether(childSelects(day), withChildren(ids)),
+);
 
-export async function loadListedChildren(
-  db: Db,
-  routeIds: readonly string[],
-  day: Day,
-): Promise<DayChildren> {
-  const [rows] = await readListed(db, { routeIds, day });
+export async function loadChildren(db: Db, ids: readonly string[], day: Day): Promise<DayChildren> {
+  const [rows] = await readChildren(db, { ids, day });
   return childrenIn(found(rows), day);
 }

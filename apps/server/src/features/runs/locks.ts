@@ -1,8 +1,9 @@
 import { found } from '@pickup/core/api-error';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Staff } from '../../access/caller.ts';
 import { withinReach } from '../../access/route-reach.ts';
-import { compiledOnce } from '../../db/compiled-once.ts';
+import { compiledOnce, type Given } from '../../db/compiled-once.ts';
 import { afterCommit, type Db } from '../../db/database.ts';
 import { inOrder } from '../../db/in-order.ts';
 import type { Act } from './act.ts';
@@ -15,12 +16,26 @@ interface Scope {
   vehicleIds?: readonly string[];
 }
 
-type ScopeOfDay = Required<Scope> & { today: Day };
-type Shown = { routeId: string };
+type Locker = Omit<Act, 'caller'>;
+type Locked = { academyId: string };
 
-// Locking a van or a child also lists the other routes whose boards show them.
-const lockVans = compiledOnce<ScopeOfDay, Shown>(
-  (_, { routeIds, vehicleIds, today }) => sql<Shown>`
+/** Locks all of the routes if one of them meets the condition, and otherwise none. */
+const lockRoutesIf = (
+  routeIds: Given<readonly string[]>,
+  mayLock: Expression<boolean>,
+): RawBuilder<Locked> => sql`
+  select academy_id from route
+  where id = any(${routeIds}) and exists (select from route where id = any(${routeIds}) and ${mayLock})
+  order by id for no key update`;
+
+const lockOwnRoutes = compiledOnce<
+  Pick<Staff, 'id' | 'role'> & { routeIds: readonly string[]; today: Day },
+  Locked
+>((_, { id, role, routeIds, today }) => lockRoutesIf(routeIds, withinReach({ id, role }, today)));
+
+/** Gives the routes whose boards show one of them. A `union all` runs its parts in order. */
+const lockVansThenChildren = compiledOnce<Required<Scope> & { today: Day }, { routeId: string }>(
+  (_, { routeIds, vehicleIds, studentIds, today }) => sql`
     with van as materialized (
       select vehicle_id, pg_advisory_xact_lock(hashtextextended(current_academy() || ' ' || vehicle_id, 0))
       from (${vehiclesOf(routeIds, today)} union select unnest(${vehicleIds}::uuid[]) order by 1) vans
@@ -29,18 +44,16 @@ const lockVans = compiledOnce<ScopeOfDay, Shown>(
       select id from route
       where vehicle_id = van.vehicle_id and deleted_at is null
         and timetable_id = any(array(select timetable_id from route where id = any(${routeIds})))
-      union
+      union all
       select route_id from run_exception where day = ${today} and vehicle_id = van.vehicle_id
-    )) as route_id from van`,
-);
-const lockChildren = compiledOnce<ScopeOfDay, Shown>(
-  (_, { studentIds, today }) => sql<Shown>`
+    )) as route_id from van
+    union all
     select unnest(array(
       select route_id from ride where student_id = child.id
-      union
+      union all
       select route_id from day_exception
       where student_id = child.id and to_day = ${today} and kind = 'other_ride'
-    )) as route_id
+    ))
     from (select id from student where id = any(${studentIds}) order by id for no key update) child`,
 );
 
@@ -50,40 +63,42 @@ const lockChildren = compiledOnce<ScopeOfDay, Shown>(
  * taken by id, so that two vans cannot deadlock. After the commit, every board that shows one of
  * them hears of the change.
  */
-export async function lockRuns(
-  { db, services, now, batchId, holdsLocks }: Omit<Act, 'caller'>,
+async function lockInOrder(
+  { db, services, now, batchId, holdsLocks }: Locker,
   { routeIds, studentIds = [], vehicleIds = [] }: Scope,
-  mayLock = sql<boolean>`true`,
+  lockRoutes: () => Promise<Locked[]>,
 ): Promise<void> {
-  const allowed = sql`select from route where id = any(${routeIds}) and ${mayLock}`;
   if (holdsLocks) {
-    found((await allowed.execute(db)).rows[0]);
+    // Only the right to the routes remains to be checked.
+    found((await lockRoutes())[0]);
     return;
   }
 
-  const scope = { routeIds, studentIds, vehicleIds, today: seoulDay(now) };
-  const routes = sql<{ academyId: string }>`
-    select academy_id from route
-    where id = any(${routeIds}) and exists (${allowed})
-    order by id for no key update`;
-
-  const [locked, ...others] = await inOrder(
-    () => routes.execute(db),
-    () => lockVans(db, scope),
-    () => lockChildren(db, scope),
+  const [locked, showing] = await inOrder(lockRoutes, () =>
+    lockVansThenChildren(db, { routeIds, studentIds, vehicleIds, today: seoulDay(now) }),
   );
-  const { academyId } = found(locked.rows[0]);
-  const otherIds = others.flat().map(({ routeId }) => routeId);
-  const changed = new Set([...routeIds, ...otherIds]);
+  const { academyId } = found(locked[0]);
+  const changed = new Set([...routeIds, ...showing.map(({ routeId }) => routeId)]);
   afterCommit(db, () => {
     for (const routeId of changed)
       services.changes.announce({ academyId, routeId, kind: 'run', batchId });
   });
 }
 
-/** The same for a member of staff, who must have one of the routes within reach. */
-export const lockOwnRuns = (act: Act, scope: Scope): Promise<void> =>
-  lockRuns(act, scope, withinReach(act.caller, seoulDay(act.now)));
+/** Locks runs, provided that one of their routes meets the condition. */
+export function lockRuns(locker: Locker, scope: Scope, mayLock = sql<boolean>`true`): Promise<void> {
+  return lockInOrder(locker, scope, async () => {
+    const { rows } = await lockRoutesIf(scope.routeIds, mayLock).execute(locker.db);
+    return rows;
+  });
+}
+
+/** Locks runs for a member of staff, who must have one of the routes within reach. */
+export function lockOwnRuns(act: Act, scope: Scope): Promise<void> {
+  const { id, role } = act.caller;
+  const asked = { id, role, routeIds: scope.routeIds, today: seoulDay(act.now) };
+  return lockInOrder(act, scope, () => lockOwnRoutes(act.db, asked));
+}
 
 /** For a change to one child's day that touches no trip. */
 export async function lockChild(db: Db, id: string): Promise<void> {

@@ -1,5 +1,4 @@
-import { ApiError, found } from '@pickup/core/api-error';
-import type { Route } from '@pickup/core/contract/roster-entities';
+import { ApiError } from '@pickup/core/api-error';
 import type { Send, SendResult } from '@pickup/core/contract/sends';
 import { routesListing } from '@pickup/core/runs/board';
 import { knownPlaceOf } from '@pickup/core/runs/place';
@@ -8,35 +7,25 @@ import { getsOff, isNewer, judgeTap, MAX_TAP_AGE } from '@pickup/core/runs/taps'
 import { hasLapsed, isLeftOpen } from '@pickup/core/runs/trip-rules';
 import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import { planRun } from '@pickup/core/timetable/plan';
-import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { compiledOnce } from '../../../db/compiled-once.ts';
 import { inOrder } from '../../../db/in-order.ts';
 import { queueMessages } from '../../messages/index.ts';
-import { selectRoutes } from '../../timetable/index.ts';
 import type { Act } from '../act.ts';
 import { insertEvents } from '../events.ts';
 import { loadChildren } from '../load-children.ts';
 import { lockOwnRuns } from '../locks.ts';
 import { putAboard, takeOff } from '../trips/aboard.ts';
-import { loadVanTrips } from '../trips/select-trips.ts';
 import { setOut } from '../trips/set-out.ts';
 import { endTripIfOver } from '../trips/trip-life.ts';
 import { noticesOf } from './notices.ts';
-import { answerRepeat, findSend, keepSend } from './send-record.ts';
+import { answerRepeat, keepSend } from './send-record.ts';
+import { loadTapFacts } from './tap-facts.ts';
 
 interface Commit extends Send {
   reason?: string;
   /** A child who is not on the run is skipped. Otherwise the whole tap is refused. */
   skipsUnlisted?: boolean;
 }
-
-const readRoute = compiledOnce<{ routeId: string }, Route & { academyName: string }>(
-  (db, { routeId }) =>
-    selectRoutes(db)
-      .select(sql<string>`(select name from academy)`.as('academyName'))
-      .where('id', '=', routeId),
-);
 
 /** One tap, in two round trips: lock and read, then write its trip, events and notices. */
 export async function commitSend(act: Act, send: Commit): Promise<SendResult> {
@@ -46,13 +35,11 @@ export async function commitSend(act: Act, send: Commit): Promise<SendResult> {
   const at = new Date(now.getTime() - Math.min(send.ageMs, MAX_TAP_AGE));
   const day = seoulDay(at);
 
-  const [, first, route, trips, ofTapDay] = await inOrder(
+  const [, facts] = await inOrder(
     () => lockOwnRuns(act, { routeIds, studentIds }),
-    () => findSend(db, localId),
-    () => readRoute(db, { routeId }).then(([row]) => found(row)),
-    () => loadVanTrips(db, routeIds, day),
-    () => loadChildren(db, studentIds, day),
+    () => loadTapFacts(db, send, day),
   );
+  const { first, route, trips, academyName } = facts;
   if (first) return answerRepeat(db, first, send);
   if (send.ageMs > MAX_TAP_AGE) throw new ApiError('tap_too_old');
 
@@ -65,7 +52,7 @@ export async function commitSend(act: Act, send: Commit): Promise<SendResult> {
   // A trip that runs past midnight is still making yesterday's run.
   const runDay = trip && trip.day < day ? trip.day : day;
   const { calendar, children } =
-    runDay === day ? ofTapDay : await loadChildren(db, studentIds, runDay);
+    runDay === day ? facts : await loadChildren(db, studentIds, runDay);
   const listed = children.filter((child) => routesListing(child).has(routeId));
   const unlistedIds = studentIds.filter((id) => !listed.some((child) => child.id === id));
   if (unlistedIds.length > 0 && !send.skipsUnlisted) throw new ApiError('not_found');
@@ -96,7 +83,7 @@ export async function commitSend(act: Act, send: Commit): Promise<SendResult> {
   const tripId = start?.tripId ?? (type === 'walking_departure' ? null : (trip?.id ?? null));
   const occasion = { routeId, tripId, day, runDay, occurredAt: at };
   const overtaken = listed.filter((child) => hasSetOutSince(child, tap, judgedAt));
-  const told = { ...occasion, run, type, localId, overtaken, academyName: route.academyName };
+  const told = { ...occasion, run, type, localId, overtaken, academyName };
   const leavingIds = getsOff(type) ? accepted.map(({ id }) => id) : [];
   const [, , , , , notices] = await inOrder(
     () => keepSend(db, { ...send, skipped, eventIds }, now),

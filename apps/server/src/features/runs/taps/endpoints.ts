@@ -4,7 +4,7 @@ import { requireRoute } from '../../../access/route-reach.ts';
 import type { Feature } from '../../../http/feature.ts';
 import { perform } from '../act.ts';
 import { commitSend } from './commit-send.ts';
-import { findSend, resultOf } from './send-record.ts';
+import { resultOf, selectSend } from './send-record.ts';
 import { withdraw } from './withdraw.ts';
 
 export const serveTaps: Feature = (api, services) => {
@@ -19,7 +19,8 @@ export const serveTaps: Feature = (api, services) => {
 
   api.serve(getSend, ({ params, caller, today, inAcademy }) =>
     inAcademy(async (db) => {
-      const send = found(await findSend(db, params.id));
+      const { rows } = await selectSend(params.id).execute(db);
+      const send = found(rows[0]);
       await requireRoute(db, caller, today, send.routeId);
       return resultOf(db, send);
     }),

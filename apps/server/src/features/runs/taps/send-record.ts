@@ -2,7 +2,8 @@ import { ApiError } from '@pickup/core/api-error';
 import type { Skip } from '@pickup/core/runs/taps';
 import type { Notice } from '@pickup/core/contract/notice';
 import type { Send, SendResult } from '@pickup/core/contract/sends';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { Given } from '../../../db/compiled-once.ts';
 import type { Db } from '../../../db/database.ts';
 import { noticesOfEvents } from '../../messages/index.ts';
 
@@ -12,12 +13,9 @@ export interface SendRecord extends Omit<Send, 'ageMs' | 'receivedBy'> {
   skipped: Skip[];
 }
 
-export async function findSend(db: Db, localId: string): Promise<SendRecord | undefined> {
-  const { rows } = await sql<SendRecord>`
-    select local_id, route_id, type, student_ids, event_ids, skipped
-    from send where local_id = ${localId}`.execute(db);
-  return rows[0];
-}
+export const selectSend = (localId: Given<string>): RawBuilder<SendRecord> => sql`
+  select local_id, route_id, type, student_ids, event_ids, skipped
+  from send where local_id = ${localId}`;
 
 export async function keepSend(db: Db, send: SendRecord, now: Date): Promise<void> {
   const { numAffectedRows } = await sql`

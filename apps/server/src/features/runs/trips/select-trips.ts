@@ -3,7 +3,7 @@ import type { Trip } from '@pickup/core/contract/trips';
 import type { TripFacts } from '@pickup/core/runs/trip-rules';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { compiledOnce, type Given } from '../../../db/compiled-once.ts';
+import type { Given } from '../../../db/compiled-once.ts';
 import type { Db } from '../../../db/database.ts';
 import type { Tables } from '../../../db/tables.ts';
 
@@ -91,23 +91,32 @@ export const vehiclesOf = (
   select (select vehicle_id from trip where id = trip_id) from trip_run
   where route_id = any(${routeIds}) and joined_at >= ${day}::timestamp at time zone 'Asia/Seoul'`;
 
-const readVanTrips = compiledOnce<
-  { routeIds: readonly string[]; day: Day; endedSince: Date | null },
-  TripFacts
->((db, { routeIds, day, endedSince }) =>
-  selectTripFacts(db)
-    .where(sql<boolean>`(ended_at is null or ended_at >= ${endedSince})`)
+/** The trips of these routes and of their vans: those under way, and any that ended since a moment. */
+export function selectVanTrips(
+  db: Db,
+  routeIds: Given<readonly string[]>,
+  day: Given<Day>,
+  endedSince?: Given<Date>,
+): SelectQueryBuilder<Tables, 'trip', TripFacts> {
+  const endedLately = endedSince ? sql`ended_at >= ${endedSince}` : sql`false`;
+  return selectTripFacts(db)
+    .where(sql<boolean>`(ended_at is null or ${endedLately})`)
     .where(
       sql<boolean>`(vehicle_id = any(array(${vehiclesOf(routeIds, day)})) or ${carriesAnyOf(routeIds)})`,
-    ),
-);
-
-/** The trips of these routes and of their vans: those under way, and any that ended since a moment. */
-export function loadVanTrips(
-  db: Db,
-  routeIds: readonly string[],
-  day: Day,
-  endedSince: Date | null = null,
-): Promise<TripFacts[]> {
-  return readVanTrips(db, { routeIds, day, endedSince });
+    );
 }
+
+const iso = (instant: string): string => new Date(instant).toISOString();
+
+/** For a trip that came as JSON, where PostgreSQL spells instants otherwise than the API does. */
+export const withIsoInstants = (trip: TripFacts): TripFacts => ({
+  ...trip,
+  startedAt: iso(trip.startedAt),
+  lastTapAt: iso(trip.lastTapAt),
+  departedAt: trip.departedAt && iso(trip.departedAt),
+  returnedAt: trip.returnedAt && iso(trip.returnedAt),
+  endedAt: trip.endedAt && iso(trip.endedAt),
+  lastPointAt: trip.lastPointAt && iso(trip.lastPointAt),
+  beltsConfirmedAt: trip.beltsConfirmedAt && iso(trip.beltsConfirmedAt),
+  emptyConfirmedAt: trip.emptyConfirmedAt && iso(trip.emptyConfirmedAt),
+});

@@ -12,7 +12,7 @@ import { inOrder } from '../../../db/in-order.ts';
 import type { Act } from '../act.ts';
 import { loadBoardsById } from '../load-boards.ts';
 import { lockOwnRuns } from '../locks.ts';
-import { loadVanTrips, requireTrip } from './select-trips.ts';
+import { requireTrip, selectVanTrips } from './select-trips.ts';
 import { endTrip, insertTrip, joinTrip } from './trip-life.ts';
 
 interface FirstStep {
@@ -57,7 +57,7 @@ export async function depart(act: Act, { localId, routeId, ageMs }: Departure): 
     () => lockOwnRuns(act, { routeIds: [routeId] }),
     () => db.selectFrom('departure').selectAll().where('localId', '=', localId).executeTakeFirst(),
     () => loadBoardsById(db, [routeId], day, at),
-    () => loadVanTrips(db, [routeId], day),
+    () => selectVanTrips(db, [routeId], day).execute(),
   );
   if (first && first.routeId !== routeId) throw new ApiError('local_id_reused');
   if (first) return requireTrip(db, first.tripId);
