@@ -11,12 +11,20 @@ export const DAY = 24 * HOUR;
 // Korea has kept UTC+9 all year since 1988, so no time zone database is needed.
 const SEOUL_OFFSET = 9 * HOUR;
 
-export const millisOf = (moment: Moment): number => new Date(moment).getTime();
+export const millisOf = (moment: Moment): number =>
+  typeof moment === 'string' ? Date.parse(moment) : Math.trunc(moment.valueOf());
 
 const wallClock = (moment: Moment): string =>
   new Date(millisOf(moment) + SEOUL_OFFSET).toISOString();
 
-export const seoulDay = (moment: Moment): Day => wallClock(moment).slice(0, 10);
+// Nearly every moment that a server is asked about is today's, and spelling a day is slow.
+let lastSpelled = { number: NaN, day: '' };
+
+export function seoulDay(moment: Moment): Day {
+  const number = Math.floor((millisOf(moment) + SEOUL_OFFSET) / DAY);
+  if (number !== lastSpelled.number) lastSpelled = { number, day: wallClock(moment).slice(0, 10) };
+  return lastSpelled.day;
+}
 
 /** The time of day in Seoul, as `HH:MM`. */
 export const seoulTime = (moment: Moment): string => wallClock(moment).slice(11, 16);

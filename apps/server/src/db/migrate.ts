@@ -24,6 +24,7 @@ import incidents from './migrations/020-incidents.ts';
 import families from './migrations/021-families.ts';
 import announcements from './migrations/022-announcements.ts';
 import positions from './migrations/023-positions.ts';
+import lostRights from './migrations/027-lost-rights.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
 import { LONG_WORK } from './time-limits.ts';
@@ -60,6 +61,7 @@ const MIGRATIONS = {
   '021-families': script(families),
   '022-announcements': script(announcements),
   '023-positions': script(positions),
+  '027-lost-rights': script(lostRights),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

@@ -7,6 +7,8 @@ export interface Change extends Pick<RouteChange, 'kind' | 'delivered'> {
   academyId: string;
   /** Absent when anything in the academy may have changed, people's rights included. */
   routeId?: string;
+  /** Only a sign-in or a role has ended. The database says so itself, with the commit. */
+  rightsOnly?: boolean;
   /** Only the van's path has grown. */
   positionOnly?: boolean;
   path?: PathGrowth;

@@ -49,7 +49,7 @@ export async function viewToday(services: Services, family: Family): Promise<Fam
     { board, rider, ride, events }: RideToday,
   ): Promise<TodaysRide> {
     const known = { ...ride, studentId, events };
-    const van = await sightVan(db, services, studentId, watchOf(board, rider, now));
+    const van = await sightVan(db, services, studentId, watchOf(board, rider, now), [board]);
     if (typeof van === 'string') return { ...known, van: null, unseen: van };
     const viewing = { through: family.signInId, guardianId, subjectId: found(board.trip).id };
     await logViewing(db, { ...viewing, detail: 'position' }, now);

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { found } from '@pickup/core/api-error';
+import type { Board, Rider } from '@pickup/core/contract/board';
 import type { SeenVan } from '@pickup/core/contract/family';
 import { HEARTBEAT_INTERVAL, RECHECK_INTERVAL } from '@pickup/core/contract/live';
 import { stopsAway, watchOf } from '@pickup/core/families/watch';
@@ -8,7 +10,7 @@ import type { EventStream } from '../../http/event-streams.ts';
 import type { Change } from '../../live/changes.ts';
 import type { Services } from '../../services.ts';
 import { vanIn } from './sight-van.ts';
-import { readTrip, readTripAfter, type TripReading } from './trip-readings.ts';
+import { readTripAfter, readTripOnRoutes, type TripReading } from './trip-readings.ts';
 import type { VanWatcher } from './van-watchers.ts';
 import { isLogged, logViewing } from './viewings.ts';
 
@@ -29,39 +31,47 @@ export function followVan(
   const { tripId } = watch;
   const viewing = { through, guardianId, subjectId: tripId, detail: 'position' } as const;
   let reading: TripReading;
+  let ride: { board: Board; rider: Rider; wasTapped: boolean; stopsAway: number | null };
   /** It changes in turn with the rest, so no position is judged by a reading from before a tap. */
   let reported = positions.latestOf(tripId);
-  let lastSent = '';
+  let lastSent: SeenVan | undefined;
 
-  async function tell(): Promise<void> {
-    const board = found(reading.runs.boards.find(({ route }) => route.id === routeId));
+  function adopt(next: TripReading): void {
+    const board = found(next.boards.find(({ route }) => route.id === routeId));
     const rider = found(board.students.find(({ id }) => id === studentId));
-    const allowed = watchOf(board, rider, now());
     const wasTapped =
       millisOf(rider.statusEvent?.occurredAt ?? 0) !== millisOf(watcher.statusSince ?? 0);
-    if (wasTapped || typeof allowed === 'string' || allowed.tripId !== tripId) {
+    reading = next;
+    ride = { board, rider, wasTapped, stopsAway: stopsAway(board, rider) };
+  }
+
+  async function tell(): Promise<void> {
+    const allowed = watchOf(ride.board, ride.rider, now());
+    if (ride.wasTapped || typeof allowed === 'string' || allowed.tripId !== tripId) {
       stream.end();
       return;
     }
 
     const van = vanIn(reading, reported, studentId, watch);
     if (typeof van === 'string') return;
-    const seen: SeenVan = { ...van, stopsAway: stopsAway(board, rider) };
-    const text = JSON.stringify(seen);
-    if (text === lastSent) return;
+    const seen: SeenVan = { ...van, stopsAway: ride.stopsAway };
+    if (seen.recordedAt === lastSent?.recordedAt && isDeepStrictEqual(seen, lastSent)) return;
     if (!isLogged(viewing, now())) {
       await database.withAcademy(academyId, (db) => logViewing(db, viewing, now()));
     }
-    lastSent = text;
+    lastSent = seen;
     stream.send(seen);
   }
 
   async function begin(): Promise<void> {
     await readmit();
-    reading = await database.withAcademy(
-      academyId,
-      (db) => readTrip(db, services, tripId),
-      'snapshot',
+    const trip = { id: tripId, routeIds: [routeId] };
+    adopt(
+      await database.withAcademy(
+        academyId,
+        (db) => readTripOnRoutes(db, services, trip),
+        'snapshot',
+      ),
     );
     stream.beat();
     await tell();
@@ -74,15 +84,19 @@ export function followVan(
 
   async function catchUp(change: Change): Promise<void> {
     if (!change.routeId) await readmit();
-    else if (change.kind === 'delivery' || !reading.trip.routeIds.includes(change.routeId)) return;
-    reading = await readTripAfter(services, change, reading);
+    else if (!reading.trip.routeIds.includes(change.routeId)) return;
+    adopt(await readTripAfter(services, change, reading));
     await tell();
   }
 
   stream.enqueue(begin);
   stream.every(HEARTBEAT_INTERVAL, tell);
   stream.every(RECHECK_INTERVAL, readmit);
-  stream.onEnd(changes.subscribe(academyId, (change) => stream.enqueue(() => catchUp(change))));
+  stream.onEnd(
+    changes.subscribe(academyId, (change) => {
+      if (!change.rightsOnly && change.kind !== 'delivery') stream.enqueue(() => catchUp(change));
+    }),
+  );
   stream.onEnd(
     positions.subscribe(academyId, (movedId, fix) => {
       if (movedId === tripId) stream.enqueue(() => moveTo(fix));

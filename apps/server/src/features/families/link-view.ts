@@ -20,12 +20,12 @@ export async function viewLink(
   const { messageId, guardianId, studentId } = link;
   const now = services.now();
   const around = surroundings(services);
-  const [boarding, approach, { days }] = await Promise.all([
+  const [boarding, approach, { days, boards }] = await Promise.all([
     loadBoarding(db, link),
     loadWishes(db, guardianId),
-    loadChildsDays(db, studentId, now),
+    loadChildsDays(db, studentId, now, ABSENCE_DAYS),
   ]);
-  const van = await sightVan(db, services, studentId, watchOfBoarding(boarding, now));
+  const van = await sightVan(db, services, studentId, watchOfBoarding(boarding, now), boards);
 
   const detail = typeof van === 'string' ? '' : 'position';
   await logViewing(
@@ -38,7 +38,7 @@ export async function viewLink(
     ...around,
     van,
     approach,
-    days: rideDays(days.slice(0, ABSENCE_DAYS)),
+    days: rideDays(days),
     academy: { name: link.academyName, phone: link.academyPhone },
     student: link.studentName,
     ride: describeBoarding(boarding, link),

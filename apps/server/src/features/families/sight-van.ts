@@ -1,3 +1,4 @@
+import type { Board } from '@pickup/core/contract/board';
 import type { LinkView, Unseen, VanPosition } from '@pickup/core/contract/link-view';
 import type { Watch } from '@pickup/core/families/watch';
 import type { Fix } from '@pickup/core/geo';
@@ -36,10 +37,11 @@ export async function sightVan(
   services: Services,
   studentId: string,
   watch: Watch | Unseen,
+  boards: readonly Board[],
 ): Promise<VanPosition | Unseen> {
   if (typeof watch === 'string') return watch;
   await dropUnfoundedForecast(db, watch.tripId);
-  const reading = await readTrip(db, services, watch.tripId);
+  const reading = await readTrip(db, services, watch.tripId, boards);
   return vanIn(reading, services.positions.latestOf(watch.tripId), studentId, watch);
 }
 

@@ -1,7 +1,7 @@
 import { APPROACH, minutesToAnnounce } from '@pickup/core/forecast/approach';
 import type { Leg } from '@pickup/core/contract/guardian-link';
 import type { Day } from '@pickup/core/seoul-time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../messages/index.ts';
@@ -23,6 +23,19 @@ interface Van {
   lastPointAt: string;
 }
 
+interface Request {
+  guardianId: string;
+  studentId: string;
+  recipient: string;
+  leg: Leg;
+}
+
+const selectRequests = (studentIds: RawBuilder<string[]>): RawBuilder<Request> => sql`
+  select guardian.id as guardian_id, student_id, phone as recipient, leg
+  from guardian, unnest(${wantedLegs}) as leg
+  where student_id = any(${studentIds})
+  order by guardian_id`;
+
 /** The vans with a new fix, where anyone has asked. Each fix goes to one server alone. */
 async function claimMovedVans(db: Db): Promise<Van[]> {
   const { rows } = await sql<Van>`
@@ -39,19 +52,16 @@ async function claimMovedVans(db: Db): Promise<Van[]> {
         where approach_look.last_point_at < excluded.last_point_at
       returning academy_id, route_id
     )
-    select claimed.academy_id, academy.name as academy_name, trip.id as trip_id, day,
-      point_count, trip.last_point_at,
-      array(select route_id from trip_run where trip_id = trip.id) as route_ids from claimed
+    select trip.academy_id, academy.name as academy_name, trip.id as trip_id, day,
+      point_count, trip.last_point_at, route_ids
+    from claimed
     join academy on academy.id = claimed.academy_id
-    join trip on trip.route_id = claimed.route_id and ended_at is null`.execute(db);
+    join trip on trip.route_id = claimed.route_id and ended_at is null,
+    lateral (select array_agg(route_id) as route_ids from trip_run where trip_id = trip.id) runs
+    where exists (${selectRequests(listedOn(sql`route_ids`, sql`trip.day`, sql`trip.academy_id`))})`.execute(
+    db,
+  );
   return rows;
-}
-
-interface Request {
-  guardianId: string;
-  studentId: string;
-  recipient: string;
-  leg: Leg;
 }
 
 /** Notes that a guardian is told on this occasion, a day or a trip. False if they already were. */
@@ -71,24 +81,17 @@ async function isFirstTelling(
 async function tellApproachOf(db: Db, services: Services, van: Van): Promise<void> {
   const { academyId, academyName, routeIds, day, tripId } = van;
   const now = services.now();
-  const { rows: requests } = await sql<Request>`
-    select id as guardian_id, student_id, phone as recipient, unnest(${wantedLegs}) as leg
-    from guardian where student_id = any(${listedOn(routeIds, day)})
-    order by guardian_id`.execute(db);
-  if (requests.length === 0) return;
-
-  const boards = await loadBoardsById(db, routeIds, day, now);
+  const [{ rows: requests }, boards] = await Promise.all([
+    selectRequests(listedOn(routeIds, day)).execute(db),
+    loadBoardsById(db, routeIds, day, now),
+  ]);
+  const trip = { ...van, id: tripId };
+  const { underWay, nextStops } = await sharedForecast(db, services, trip, boards);
+  // Nobody knows how much longer a van will stand at the academy.
+  if (!underWay) return;
   const riders = boards.flatMap(({ route, students }) =>
     students.map((rider) => ({ ...rider, routeId: route.id })),
   );
-  const { underWay, nextStops } = await sharedForecast(
-    db,
-    services,
-    { ...van, id: tripId },
-    riders,
-  );
-  // Nobody knows how much longer a van will stand at the academy.
-  if (!underWay) return;
   // With one id, siblings at one stop share a message.
   const localId = newId();
   const drafts: MessageDraft[] = [];

@@ -1,35 +1,53 @@
-import { found } from '@pickup/core/api-error';
 import type { Board } from '@pickup/core/contract/board';
-import { RECHECK_INTERVAL } from '@pickup/core/contract/live';
+import { RECHECK_INTERVAL, type PathGrowth } from '@pickup/core/contract/live';
 import type { Trip } from '@pickup/core/contract/trips';
 import { seoulDay } from '@pickup/core/seoul-time';
 import type { Db } from '../../db/database.ts';
 import type { Change } from '../../live/changes.ts';
 import type { Services } from '../../services.ts';
-import { loadBoardsById, selectTrips } from '../runs/index.ts';
+import { boardsOfTrips, loadBoardsById, requireTrip } from '../runs/index.ts';
 import { sharedForecast, type Forecast } from '../tracking/index.ts';
 
 /** All that is needed to show a trip's van to any of its guardians. */
 export interface TripReading {
   trip: Trip;
-  runs: { boards: Board[]; readAt: number };
+  boards: Board[];
+  boardsReadAt: number;
   forecast: Forecast;
 }
 
+/** What the `loaded` boards already tell is not read again. */
 export async function readTrip(
   db: Db,
   services: Services,
   tripId: string,
-  known?: TripReading['runs'],
+  loaded: readonly Board[],
 ): Promise<TripReading> {
   const now = services.now();
-  const trip = found(await selectTrips(db).where('id', '=', tripId).executeTakeFirst());
-  const runs = known ?? {
-    boards: await loadBoardsById(db, trip.routeIds, seoulDay(now), now),
-    readAt: now.getTime(),
-  };
-  const riders = runs.boards.flatMap(({ students }) => students);
-  return { trip, runs, forecast: await sharedForecast(db, services, trip, riders) };
+  const trip =
+    loaded.find((board) => board.trip?.id === tripId)?.trip ?? (await requireTrip(db, tripId));
+  const boards = await boardsOfTrips(db, [trip], loaded, now);
+  const forecast = await sharedForecast(db, services, trip, boards);
+  return { trip, boards, boardsReadAt: now.getTime(), forecast };
+}
+
+export async function readTripOnRoutes(
+  db: Db,
+  services: Services,
+  { id, routeIds }: Pick<Trip, 'id' | 'routeIds'>,
+): Promise<TripReading> {
+  const now = services.now();
+  return readTrip(db, services, id, await loadBoardsById(db, routeIds, seoulDay(now), now));
+}
+
+async function withLongerPath(
+  db: Db,
+  services: Services,
+  reading: TripReading,
+  { pointCount, lastPointAt }: PathGrowth,
+): Promise<TripReading> {
+  const trip = { ...reading.trip, recorded: true, pointCount, lastPointAt };
+  return { ...reading, trip, forecast: await sharedForecast(db, services, trip, reading.boards) };
 }
 
 const readingsAfter = new WeakMap<Change, Map<string, Promise<TripReading>>>();
@@ -38,11 +56,14 @@ const readingsAfter = new WeakMap<Change, Map<string, Promise<TripReading>>>();
 export function readTripAfter(
   services: Services,
   change: Change,
-  { trip, runs }: TripReading,
+  last: TripReading,
 ): Promise<TripReading> {
-  const runsHold = change.positionOnly && services.now().getTime() - runs.readAt < RECHECK_INTERVAL;
+  const { trip, boardsReadAt } = last;
+  const boardsHold = services.now().getTime() - boardsReadAt < RECHECK_INTERVAL;
   const read = (db: Db): Promise<TripReading> =>
-    readTrip(db, services, trip.id, runsHold ? runs : undefined);
+    boardsHold && change.path?.tripId === trip.id
+      ? withLongerPath(db, services, last, change.path)
+      : readTripOnRoutes(db, services, trip);
 
   const byTrip = readingsAfter.get(change) ?? new Map<string, Promise<TripReading>>();
   const reading =

@@ -27,7 +27,9 @@ export function followChanges(
     routeIds = reach;
   }
 
-  function pass({ routeId, positionOnly, kind, delivered, path, batchId }: Change): void {
+  function pass(change: Change): void {
+    const { routeId, positionOnly, kind, delivered, path, batchId } = change;
+    if (change.rightsOnly) return;
     if (!routeId) {
       for (const id of routeIds) send({ routeId: id, scope: 'academy' });
     } else if (routeIds.has(routeId)) {
@@ -35,11 +37,16 @@ export function followChanges(
     }
   }
 
+  /** A crew's routes also depend on their runs' vans and trips. */
+  function mayAlterRights({ routeId, positionOnly, kind }: Change): boolean {
+    if (!routeId) return true;
+    return role !== 'admin' && routeIds.has(routeId) && !positionOnly && kind !== 'delivery';
+  }
+
   /** One check serves all the changes that were heard before it began. */
   async function passHeard(): Promise<void> {
     const waiting = heard.splice(0);
-    if (!waiting.some(({ routeId }) => !routeId || routeIds.has(routeId))) return;
-    await checkRights();
+    if (waiting.some(mayAlterRights)) await checkRights();
     waiting.forEach(pass);
   }
 

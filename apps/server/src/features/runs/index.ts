@@ -14,7 +14,7 @@ export { moveToClass } from './class-change.ts';
 export { selectEvents } from './events.ts';
 export { record as recordRunException, undo as undoRunException } from './exceptions.ts';
 export { listedOn, loadListedIds } from './listed.ts';
-export { loadBoardsById } from './load-boards.ts';
+export { boardsOfTrips, loadBoardsById } from './load-boards.ts';
 export { loadChildren } from './load-children.ts';
 export { lockChild, lockOwnRuns } from './locks.ts';
 export { routesOfDay } from './routes-of-day.ts';
@@ -25,7 +25,7 @@ export { moveToVan } from './trips/change-van.ts';
 export { checkBelts, checkEmptyVan, uncheckedTripIds } from './trips/checks.ts';
 export { closeTrip } from './trips/close-trip.ts';
 export { startEndingIdleTrips } from './trips/idle-trips.ts';
-export { isOnRecord, selectTripFacts, selectTrips } from './trips/select-trips.ts';
+export { isOnRecord, requireTrip, selectTripFacts, selectTrips } from './trips/select-trips.ts';
 export { depart } from './trips/set-out.ts';
 export { endTripIfOver, endTripOfRunIfOver, resumeLapsedTrip } from './trips/trip-life.ts';
 

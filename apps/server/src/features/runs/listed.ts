@@ -17,9 +17,7 @@ export const listedOn = (
   where it.academy_id = ${academyId} and it.route_id = any(${routeIds})
     and kind = 'other_ride' and to_day = ${day}
   union
-  select student_id from unnest(${routeIds}::uuid[]) as run (route_id), lateral (
-    select student_id from standing_event it where it.route_id = run.route_id and it.day = ${day}
-    offset 0) tapped
+  select student_id from standing_event it where it.route_id = any(${routeIds}) and it.day = ${day}
   union
   select student_id from trip_student it
   where it.route_id = any(${routeIds}) and left_at is null and it.trip_id = any(array(

@@ -1,10 +1,11 @@
 import { found } from '@pickup/core/api-error';
 import type { Board } from '@pickup/core/contract/board';
+import type { Trip } from '@pickup/core/contract/trips';
 import { getOrAdd } from '@pickup/core/get-or-add';
 import { boardOf, routesListing } from '@pickup/core/runs/board';
 import type { ChildFacts } from '@pickup/core/runs/rider';
 import { EMPTY_CHECK_WINDOW } from '@pickup/core/runs/trip-rules';
-import { millisOf, seoulMoment, type Day } from '@pickup/core/seoul-time';
+import { millisOf, seoulDay, seoulMoment, type Day } from '@pickup/core/seoul-time';
 import { planRun } from '@pickup/core/timetable/plan';
 import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
@@ -40,4 +41,17 @@ export async function loadBoardsById(
   return routes.map((route) =>
     boardOf(planRun(route, calendar), childrenOn.get(route.id) ?? [], trips, now),
   );
+}
+
+/** Today's boards of the routes that these trips carry. Those already `loaded` are not read again. */
+export async function boardsOfTrips(
+  db: Db,
+  trips: readonly Pick<Trip, 'routeIds'>[],
+  loaded: readonly Board[],
+  now: Date,
+): Promise<Board[]> {
+  const routeIds = trips.flatMap((trip) => trip.routeIds);
+  const atHand = loaded.filter(({ route }) => routeIds.includes(route.id));
+  const missingIds = routeIds.filter((id) => !atHand.some(({ route }) => route.id === id));
+  return [...atHand, ...(await loadBoardsById(db, missingIds, seoulDay(now), now))];
 }

@@ -86,7 +86,11 @@ async function lockInOrder(
 }
 
 /** Locks runs, provided that one of their routes meets the condition. */
-export function lockRuns(locker: Locker, scope: Scope, mayLock = sql<boolean>`true`): Promise<void> {
+export function lockRuns(
+  locker: Locker,
+  scope: Scope,
+  mayLock = sql<boolean>`true`,
+): Promise<void> {
   return lockInOrder(locker, scope, async () => {
     const { rows } = await lockRoutesIf(scope.routeIds, mayLock).execute(locker.db);
     return rows;

@@ -31,7 +31,10 @@ export const routesInSight = (
 ): Promise<RouteInSight[]> => readAmong(db, { id, role, day, routeIds });
 
 const readOfDay = compiledOnce<Asker & { timetableId: string | undefined }, RouteInSight>(
-  (_, input) => sql`${selectInSight(input)} and (timetable_id = ${input.timetableId} or id = any(array(
+  (
+    _,
+    input,
+  ) => sql`${selectInSight(input)} and (timetable_id = ${input.timetableId} or id = any(array(
     select route_id from trip_run where trip_id = any(array(select id from trip where ended_at is null)))))`,
 );
 

@@ -7,7 +7,7 @@ import { addAcademy } from '../../../test/academy.ts';
 import { comingIn } from '../../../test/loops.ts';
 import { NEXT_MONDAY } from '../../../test/planning.ts';
 import { startTestServer } from '../../../test/server.ts';
-import { learnFromPaths } from '../tracking/learning.ts';
+import { learnFromPaths, loadPastTrips } from '../tracking/learning.ts';
 import { bearOutOrders } from './habits.ts';
 
 const server = await startTestServer();
@@ -48,8 +48,8 @@ test('three runs bear out a guessed order and give times, which a copy of the ro
 
   expect(await timesOf(route)).toEqual(['15:05', '15:09']);
   expect(await timesOf(copy)).toEqual(['16:05', '16:09']);
-  const learned = await services.database.withAcademy(academyId, (db) =>
-    learnFromPaths(db, services, [copy.id]),
+  const learned = await services.database.withAcademy(academyId, async (db) =>
+    learnFromPaths(db, services, await loadPastTrips(db, { routeIds: [copy.id] })),
   );
   expect(learned.trips).toHaveLength(3);
 

@@ -6,6 +6,7 @@ import { counterpartFinder, type CounterpartFinder } from '@pickup/core/timetabl
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
+import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 
@@ -67,7 +68,9 @@ export const routesOn = (
   loadRoutes(db, sql`${inTimetableOf(calendar)} and ${withinSight(caller, today)}`);
 
 /** Selects the ids of these routes and of their counterparts in every timetable, deleted or not. */
-export const withCounterparts = (routeIds: readonly string[]): RawBuilder<{ id: string }> => sql`
+export const withCounterparts = (
+  routeIds: Given<readonly string[]>,
+): RawBuilder<{ id: string }> => sql`
   select id from route
   where lineage_id = any(array(select lineage_id from route where id = any(${routeIds})))`;
 

@@ -1,17 +1,19 @@
+import { found } from '@pickup/core/api-error';
 import { estimateByTimetable } from '@pickup/core/forecast/by-timetable';
 import { predictArrivals } from '@pickup/core/forecast/predict';
 import { stopsAhead } from '@pickup/core/forecast/stops';
 import { setOutAt } from '@pickup/core/forecast/track';
 import type { ArrivalEstimate } from '@pickup/core/contract/arrival-estimate';
-import type { Rider } from '@pickup/core/contract/board';
+import type { Board } from '@pickup/core/contract/board';
 import type { Trip } from '@pickup/core/contract/trips';
 import { offsetBy, type Fix, type Position } from '@pickup/core/geo';
 import { endOfPath } from '@pickup/core/latest-position';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
+import { selectTogether } from '../../db/read-together.ts';
 import type { Services } from '../../services.ts';
-import { loadBoardsById } from '../runs/index.ts';
-import { learnFromPaths, readCourse } from './learning.ts';
+import { courseIn, courseSelects, type CourseRows } from './course.ts';
+import { digestOf, learnFromPaths, selectPastTrips, type PastTrip } from './learning.ts';
 
 export interface NextStop {
   estimate: ArrivalEstimate;
@@ -28,17 +30,25 @@ export interface Forecast {
   nextStops: Map<string, NextStop>;
 }
 
+const readBasis = compiledOnce<
+  Pick<Trip, 'id' | 'routeIds'>,
+  CourseRows & { pastTrips: PastTrip[] }
+>((_, { id, routeIds }) =>
+  selectTogether({ ...courseSelects(id), pastTrips: selectPastTrips(routeIds) }),
+);
+
 /** The one source of the times on the link, on Today and behind the approach message. */
 export async function forecast(
   db: Db,
   services: Services,
   trip: Pick<Trip, 'id' | 'routeIds'>,
-  riders: readonly Rider[],
+  boards: readonly Board[],
 ): Promise<Forecast> {
-  const [learned, course] = await Promise.all([
-    learnFromPaths(db, services, trip.routeIds),
-    readCourse(db, services, trip.id),
-  ]);
+  const [answer] = await readBasis(db, trip);
+  const rows = found(answer);
+  const course = courseIn(rows, services);
+  const learned = await learnFromPaths(db, services, rows.pastTrips);
+  const riders = boards.flatMap(({ students }) => students);
   const now = services.now();
   const plans = riders.map((child) => ({ child, stops: stopsAhead(child) }));
   const ahead = new Set(plans.flatMap(({ stops }) => stops));
@@ -47,7 +57,7 @@ export async function forecast(
   const isUnlearned = (stop: string | null): boolean =>
     stop !== null && estimates.get(stop)?.state === 'learning';
   if (riders.some(({ visitId }) => isUnlearned(visitId))) {
-    for (const run of await loadBoardsById(db, trip.routeIds, seoulDay(now), now)) {
+    for (const run of boards) {
       for (const [visitId, estimate] of estimateByTimetable(run, course, now)) {
         if (isUnlearned(visitId)) estimates.set(visitId, estimate);
       }
@@ -72,7 +82,7 @@ export async function forecast(
   }
   const underWay = setOutAt(course.fixes) !== null;
   return {
-    learnedFrom: learned.learnedFrom,
+    learnedFrom: digestOf(rows.pastTrips),
     lastFix: endOfPath(course.fixes),
     underWay,
     nextStops,

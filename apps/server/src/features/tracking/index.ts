@@ -8,7 +8,7 @@ import { locateAllVans } from './vans.ts';
 export type { Forecast } from './forecast.ts';
 export { learnLandmarks } from './learning.ts';
 export { loadPastTaps } from './past-taps.ts';
-export { readPath } from './path.ts';
+export { readPath } from './read-path.ts';
 export { dropUnfoundedForecast, sharedForecast } from './shared-forecast.ts';
 export { locateVans } from './vans.ts';
 

@@ -1,29 +1,14 @@
 import { found } from '@pickup/core/api-error';
-import type { Point, TripState } from '@pickup/core/contract/trips';
+import type { TripState } from '@pickup/core/contract/trips';
 import type { Fix } from '@pickup/core/geo';
 import { endOfPath } from '@pickup/core/latest-position';
 import { MAX_RECORDING, plausiblePoints, type TimedPoint, type Upload } from '@pickup/core/points';
 import { sql, type RawBuilder } from 'kysely';
-import { openPosition, sealPosition } from '../../crypto/position-cipher.ts';
+import { sealPosition } from '../../crypto/position-cipher.ts';
 import { batched } from '../../db/batched.ts';
-import type { Db } from '../../db/database.ts';
 import { hasCode, LOCK_NOT_AVAILABLE } from '../../db/unavailable.ts';
 import type { StaffContext } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
-
-export async function readPath(
-  db: Db,
-  { keyring }: Pick<Services, 'keyring'>,
-  tripId: string,
-): Promise<Point[]> {
-  const rows = await db
-    .selectFrom('locationPoint')
-    .select(['academyId', 'tripId', 'recordedAt', 'keyId', 'iv', 'cipher'])
-    .where('tripId', '=', tripId)
-    .orderBy('recordedAt')
-    .execute();
-  return rows.map((row) => ({ recordedAt: row.recordedAt, ...openPosition(keyring, row) }));
-}
 
 function latestAmong(points: readonly TimedPoint[], now: Date): Fix | undefined {
   const fixes = points.map(({ lat, lng, accuracy, time }) => ({

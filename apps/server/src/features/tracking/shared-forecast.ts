@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Rider } from '@pickup/core/contract/board';
+import type { Board } from '@pickup/core/contract/board';
 import type { Trip } from '@pickup/core/contract/trips';
 import { stopsAhead } from '@pickup/core/forecast/stops';
 import { LONGEST_SILENCE } from '@pickup/core/geo';
@@ -8,7 +8,7 @@ import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { forecast, type Forecast } from './forecast.ts';
-import { tripsToLearnFrom } from './learning.ts';
+import { digestOf, loadPastTrips } from './learning.ts';
 
 interface Made {
   forecast: Forecast;
@@ -26,16 +26,17 @@ export async function sharedForecast(
   db: Db,
   services: Services,
   trip: Pick<Trip, 'id' | 'routeIds' | 'pointCount' | 'lastPointAt'>,
-  riders: readonly Rider[],
+  boards: readonly Board[],
 ): Promise<Forecast> {
   const at = millisOf(services.now());
   const silent = at - millisOf(trip.lastPointAt ?? 0) > LONGEST_SILENCE;
+  const riders = boards.flatMap(({ students }) => students);
   const ahead = riders.map((rider) => [rider.id, ...stopsAhead(rider)].join()).sort();
   const basis = hash('sha256', JSON.stringify([trip.pointCount, trip.lastPointAt, silent, ahead]));
   const known = latestOfTrip.get(trip.id);
   if (known?.basis === basis && at - known.at < LONGEST_USE) return known.forecast;
 
-  const made = await forecast(db, services, trip, riders);
+  const made = await forecast(db, services, trip, boards);
   latestOfTrip.set(trip.id, { forecast: made, basis, routeIds: trip.routeIds, at });
   return made;
 }
@@ -44,6 +45,6 @@ export async function sharedForecast(
 export async function dropUnfoundedForecast(db: Db, tripId: string): Promise<void> {
   const known = latestOfTrip.get(tripId);
   if (!known) return;
-  const { digest } = await tripsToLearnFrom(db, known.routeIds);
+  const digest = digestOf(await loadPastTrips(db, known));
   if (digest !== known.forecast.learnedFrom) latestOfTrip.delete(tripId);
 }

@@ -3,12 +3,11 @@ import type { Van } from '@pickup/core/contract/today';
 import type { Trip } from '@pickup/core/contract/trips';
 import { latestPosition } from '@pickup/core/latest-position';
 import { agedPoint } from '@pickup/core/points';
-import { seoulDay } from '@pickup/core/seoul-time';
 import type { Staff } from '../../access/caller.ts';
 import { recordLocationViews } from '../../audit/location-views.ts';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
-import { loadBoardsById, selectTrips } from '../runs/index.ts';
+import { boardsOfTrips, selectTrips } from '../runs/index.ts';
 import { sharedForecast } from './shared-forecast.ts';
 
 /** The vans of these trips. Boards that are already `loaded` are not read again. */
@@ -20,19 +19,12 @@ export async function locateVans(
   loaded: readonly Board[] = [],
 ): Promise<Van[]> {
   const now = services.now();
-  const missingIds = trips
-    .flatMap(({ routeIds }) => routeIds)
-    .filter((id) => !loaded.some(({ route }) => route.id === id));
-  const missing =
-    missingIds.length > 0 ? await loadBoardsById(db, missingIds, seoulDay(now), now) : [];
-  const boards = [...loaded, ...missing];
+  const boards = await boardsOfTrips(db, trips, loaded, now);
 
   async function locate(trip: Trip): Promise<Van> {
     const { id: tripId, routeId, routeIds, routeName } = trip;
-    const riders = boards.flatMap(({ route, students }) =>
-      routeIds.includes(route.id) ? students : [],
-    );
-    const { lastFix, nextStops } = await sharedForecast(db, services, trip, riders);
+    const own = boards.filter(({ route }) => routeIds.includes(route.id));
+    const { lastFix, nextStops } = await sharedForecast(db, services, trip, own);
     const fix = latestPosition(lastFix, services.positions.latestOf(tripId));
     const position = fix ? agedPoint(fix, services.now()) : null;
     const estimates = Array.from(nextStops, ([studentId, { estimate }]) => ({
