@@ -65,4 +65,6 @@ export interface Carrier {
 export interface MessageDispatcher extends Carrier {
   /** Rings the recipient and speaks the `text`. Without it, alerts repeat messages instead. */
   voice?: Carrier;
+  /** The milliseconds between batches that its request rate can keep up. */
+  batchInterval?: number;
 }

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { LARGEST_BATCH, share } from '../gather.ts';
 import { gatewayClient, type IsLate } from '../http.ts';
 import type { Urgency } from '../pacer.ts';
+import { lookUpInterval } from './rhythm.ts';
 import type { SolapiSettings } from './settings.ts';
 
 const Group = z.object({
@@ -55,9 +56,6 @@ export interface SolapiApi {
   report: (messageId: string) => Promise<Report | undefined>;
 }
 
-/** SOLAPI allows few reads, so the look-ups of one moment share a request. */
-const GATHER_LOOKUPS_FOR = 20;
-
 export function solapiApi(settings: SolapiSettings, now: () => Date): SolapiApi {
   const { SOLAPI_URL, SOLAPI_API_KEY, SOLAPI_API_SECRET } = settings;
   const http = gatewayClient(SOLAPI_URL, settings, () => {
@@ -94,7 +92,7 @@ export function solapiApi(settings: SolapiSettings, now: () => Date): SolapiApi 
   const reports = new DataLoader(listReports, {
     cache: false,
     maxBatchSize: 100,
-    batchScheduleFn: (list) => setTimeout(list, GATHER_LOOKUPS_FOR),
+    batchScheduleFn: (list) => setTimeout(list, lookUpInterval(settings)),
   });
 
   return {

@@ -2,6 +2,7 @@ import type { MessageDispatcher } from '@pickup/core/dispatcher';
 import { solapiApi } from './api.ts';
 import { groupCarrier } from './carrier.ts';
 import { asCall, asTalkOrText } from './drafts.ts';
+import { groupInterval } from './rhythm.ts';
 import { SolapiSettings } from './settings.ts';
 
 /** Throws a ZodError for faulty settings. */
@@ -15,5 +16,6 @@ export function createDispatcher(
   return {
     ...groupCarrier({ api, from, draft: (message) => asTalkOrText(settings, message) }, now),
     voice: groupCarrier({ api, from, draft: asCall }, now),
+    batchInterval: groupInterval(settings),
   };
 }

@@ -5,6 +5,7 @@ import type { MessageFacts } from '@pickup/core/messages/compose';
 import { seoulDay } from '@pickup/core/seoul-time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { compiledOnce } from '../../db/compiled-once.ts';
 import { afterCommit, type Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
@@ -32,6 +33,61 @@ export interface MessageDraft extends MessageFacts {
   sessionId?: string | null;
 }
 
+const insertMessages = compiledOnce<{ messages: string; now: string }, unknown>(
+  (_, { messages, now }) => sql`
+    insert into message (id, academy_id, type, route_id, trip_id, event_id, local_id, student_id,
+      guardian_id, alert_id, created_by, incident_id, medium, session_id, recipient, variables,
+      state, day, occurred_at, created_at, updated_at, due_at)
+    select *, ${now}, ${now}, case status when 'queued' then ${sql.lit(AT_ONCE)}::timestamptz end
+    from json_to_recordset(${messages}) as draft (
+      id uuid, "academyId" uuid, type text, "routeId" uuid, "tripId" uuid, "eventId" uuid,
+      "localId" uuid, "studentId" uuid, "guardianId" uuid, "alertId" uuid, "createdBy" uuid,
+      "incidentId" uuid, medium text, "sessionId" uuid,
+      recipient text, variables jsonb, status text, day date, "occurredAt" timestamptz)`,
+);
+
+const noticeOf = (draft: MessageDraft, now: string): Notice => ({
+  id: newId(),
+  academyId: draft.academyId,
+  routeId: draft.routeId ?? null,
+  tripId: draft.tripId ?? null,
+  eventId: draft.eventId ?? null,
+  localId: draft.localId ?? null,
+  studentId: draft.studentId ?? null,
+  studentName: draft.variables.student,
+  recipient: draft.recipient,
+  type: draft.type,
+  status: draft.muted ? 'muted' : 'queued',
+  failReason: null,
+  withdrawn: false,
+  occurredAt: draft.occurredAt.toISOString(),
+  createdBy: draft.createdBy ?? null,
+  createdAt: now,
+  updatedAt: now,
+});
+
+const rowOf = (draft: MessageDraft, { id, status, occurredAt }: Notice): object => ({
+  id,
+  academyId: draft.academyId,
+  type: draft.type,
+  routeId: draft.routeId,
+  tripId: draft.tripId,
+  eventId: draft.eventId,
+  localId: draft.localId,
+  studentId: draft.studentId,
+  guardianId: draft.guardianId,
+  alertId: draft.alertId,
+  createdBy: draft.createdBy,
+  incidentId: draft.incidentId,
+  medium: draft.medium ?? 'text',
+  sessionId: draft.sessionId,
+  recipient: draft.recipient,
+  variables: draft.variables,
+  status,
+  day: seoulDay(draft.occurredAt),
+  occurredAt,
+});
+
 /** Queues messages in the order given, in the caller's transaction and in one round trip. */
 export async function queueMessages(
   db: Db,
@@ -39,52 +95,12 @@ export async function queueMessages(
   drafts: readonly MessageDraft[],
 ): Promise<Notice[]> {
   if (drafts.length === 0) return [];
-  const now = services.now();
-  const createdAt = now.toISOString();
-  const rows = drafts.map((draft) => ({
-    id: newId(),
-    academyId: draft.academyId,
-    type: draft.type,
-    routeId: draft.routeId ?? null,
-    tripId: draft.tripId ?? null,
-    eventId: draft.eventId ?? null,
-    localId: draft.localId ?? null,
-    studentId: draft.studentId ?? null,
-    guardianId: draft.guardianId ?? null,
-    alertId: draft.alertId ?? null,
-    createdBy: draft.createdBy ?? null,
-    incidentId: draft.incidentId ?? null,
-    medium: draft.medium ?? 'text',
-    sessionId: draft.sessionId ?? null,
-    recipient: draft.recipient,
-    variables: draft.variables,
-    status: draft.muted ? ('muted' as const) : ('queued' as const),
-    day: seoulDay(draft.occurredAt),
-    occurredAt: draft.occurredAt.toISOString(),
-  }));
-
-  await sql`
-    insert into message (id, academy_id, type, route_id, trip_id, event_id, local_id, student_id,
-      guardian_id, alert_id, created_by, incident_id, medium, session_id, recipient, variables,
-      state, day, occurred_at, created_at, updated_at, due_at)
-    select *, ${createdAt}, ${createdAt},
-      case status when 'queued' then ${AT_ONCE}::timestamptz end
-    from json_to_recordset(${JSON.stringify(rows)}) as draft (
-      id uuid, "academyId" uuid, type text, "routeId" uuid, "tripId" uuid, "eventId" uuid,
-      "localId" uuid, "studentId" uuid, "guardianId" uuid, "alertId" uuid, "createdBy" uuid,
-      "incidentId" uuid, medium text, "sessionId" uuid,
-      recipient text, variables jsonb, status text, day date, "occurredAt" timestamptz)`.execute(
-    db,
-  );
+  const now = services.now().toISOString();
+  const queued = drafts.map((draft) => ({ draft, notice: noticeOf(draft, now) }));
+  const rows = queued.map(({ draft, notice }) => rowOf(draft, notice));
+  await insertMessages(db, { messages: JSON.stringify(rows), now });
   wakeDelivery(db, services);
-  return rows.map((row) => ({
-    ...row,
-    studentName: row.variables.student,
-    failReason: null,
-    withdrawn: false,
-    createdAt,
-    updatedAt: createdAt,
-  }));
+  return queued.map(({ notice }) => notice);
 }
 
 /**

@@ -108,7 +108,7 @@ export function afterLookUp(
   const isNoNews = found?.result === 'accepted' && claim.failReason === 'superseded';
   if (found && !isNoNews) return afterCallTaken(claim, found, now);
 
-  const objection = objectionTo(services, claim);
+  const objection = objectionTo(claim, now);
   const unknown = awaitReport(claim, now);
   if (objection === 'superseded' && !claim.accepted) {
     return { ...unknown, state: 'failed', failReason: objection };

@@ -2,14 +2,13 @@ import type { Medium } from '@pickup/core/contract/ladder';
 import type { PushAddress } from '@pickup/core/contract/push';
 import type { MessageFacts } from '@pickup/core/messages/compose';
 import type { Perishable } from '@pickup/core/messages/too-late';
-import { seoulDay } from '@pickup/core/seoul-time';
+import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import { carriesLink } from '../../../access/guardian-link.ts';
+import { compiledOnce } from '../../../db/compiled-once.ts';
 import type { Db } from '../../../db/database.ts';
 import { mustWait, overtakers } from './line.ts';
 import { after, LEASE, type Progress } from './progress.ts';
-
-// Each join to `message` also lists its ids, or a plan made while the table was empty would scan it.
 
 /** A message in one worker's hands, until its lease runs out or its `turn` moves on. */
 export interface Claim extends Progress, MessageFacts, Perishable {
@@ -30,14 +29,15 @@ export interface Claim extends Progress, MessageFacts, Perishable {
   recipientRemoved: boolean;
   carriesLink: boolean;
   overtakers: MessageFacts[];
-  /** Its place among the academy's attempts today; 0 if an earlier turn counted it. */
-  nthToday: number;
+  /** This turn counted it, and the academy had made all of the day's attempts. */
+  beyondCap: boolean;
 }
 
 export interface ClaimTerms {
   now: Date;
   /** For any other medium, the claim itself notes that the message is leaving. */
   mediaToPrepare: Medium[];
+  dailyCap: number;
 }
 
 const ownAlertIsOpen = sql`(select cleared_at is null from alert
@@ -62,75 +62,64 @@ const pushAddress = sql`case when medium = 'push' then (
   select address from push_address join app_user on app_user.id = user_id
   where session_id = claimed.session_id and app_user.academy_id = claimed.academy_id) end`;
 
-/**
- * Leases those of these messages that are still due, and that no other worker is taking.
- * Waiting for the gateway or the account uses up none of the daily cap.
- */
-export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promise<Claim[]> {
-  const { now, mediaToPrepare } = terms;
-  const { rows } = await sql<Claim>`
+const recipientRemoved = sql`coalesce((
+  select removed_at is not null or deleted_at is not null or phone <> recipient
+  from guardian join student on student.id = guardian.student_id
+  where guardian.id = guardian_id), false)`;
+
+type ClaimInput = ClaimTerms & { ids: string[]; today: Day; leasedUntil: string };
+
+const lease = compiledOnce<ClaimInput, { claims: string }>(
+  (_, { ids, now, today, leasedUntil, mediaToPrepare, dailyCap }) => sql`
     with chosen as materialized (
-      select id, left_at is not null as may_have_left,
+      select ctid as place, left_at is not null as may_have_left,
         left_at is null and medium <> all(${mediaToPrepare}) as leaving,
         left_at is null and (trouble is null or state = 'queued') as counts
       from message
       where id = any(${ids}) and due_at <= ${now} and (left_at is not null or not ${mustWait(now)})
       for no key update skip locked
     ), claimed as (
-      update message set turn = turn + 1, due_at = ${after(now, LEASE)},
+      update message set turn = turn + 1, due_at = ${leasedUntil},
         left_at = case when leaving then ${now} else left_at end,
         called_at = case when leaving then ${now} else called_at end,
         holds_line = not (leaving or accepted or withdrawn)
-      from chosen where message.id = chosen.id and message.id = any(${ids})
+      from chosen where message.ctid = chosen.place
       returning message.*, may_have_left, counts, type = 'staff_alert' as to_staff,
         ${carriesLink} as carries_link, ${overtakers} as overtakers
     ), counted as (
       insert into message_tally as tally (academy_id, day, to_staff, attempts)
-      select academy_id, ${seoulDay(now)}::date, to_staff, count(*) from claimed
+      select academy_id, ${today}::date, to_staff, count(*) from claimed
       where counts group by academy_id, to_staff order by academy_id, to_staff
       on conflict (academy_id, day, to_staff)
         do update set attempts = tally.attempts + excluded.attempts
-      returning academy_id, to_staff, true as counts, attempts
+      returning academy_id, to_staff, greatest(attempts - ${dailyCap}::bigint, 0) as excess
+    ), beyond_cap as (
+      select id from counted, lateral (
+        select id from claimed
+        where counts and (academy_id, to_staff) = (counted.academy_id, counted.to_staff)
+        order by seq desc limit excess) latest
+      where excess > 0
     )
-    select id, turn, academy_id, route_id, type, recipient, variables, occurred_at, withdrawn,
-      resent_at, state, channel, fail_reason, trouble, due_at, attempt, retried, left_at, called_at,
-      accepted, holds_line, receipt, shared_by, event_id, local_id, may_have_left, carries_link, overtakers,
-      incident_id, medium, ${pushAddress} as push_address, ${alertIsOpen} as alert_is_open,
-      coalesce((
-        select removed_at is not null or deleted_at is not null or phone <> recipient
-        from guardian join student on student.id = guardian.student_id
-        where guardian.id = guardian_id), false) as recipient_removed,
-      coalesce(attempts + 1 - row_number() over (
-        partition by academy_id, to_staff, counts order by seq desc), 0) as nth_today
-    from claimed left join counted using (academy_id, to_staff, counts)
-    order by to_staff desc, seq`.execute(db);
-  return rows;
-}
+    -- As one text, which costs this process a fraction of so many columns.
+    select coalesce(json_agg(claim), '[]')::text as claims from (
+      select id, turn, type, medium, recipient, variables, withdrawn, overtakers,
+        state, channel, trouble, attempt, retried, accepted, receipt,
+        academy_id as "academyId", route_id as "routeId", event_id as "eventId",
+        local_id as "localId", incident_id as "incidentId", occurred_at as "occurredAt",
+        resent_at as "resentAt", fail_reason as "failReason", due_at as "dueAt",
+        left_at as "leftAt", called_at as "calledAt", holds_line as "holdsLine",
+        shared_by as "sharedBy", may_have_left as "mayHaveLeft", carries_link as "carriesLink",
+        ${pushAddress} as "pushAddress", ${alertIsOpen} as "alertIsOpen",
+        ${recipientRemoved} as "recipientRemoved", id in (table beyond_cap) as "beyondCap"
+      from claimed order by to_staff desc, seq) claim`,
+);
 
 /**
- * The last step before calls that can reach a phone: stores each receipt, whose envelope it shares,
- * and that it is leaving. Gives the ids of the claims that may still go.
+ * Leases those of these messages that are still due, and that no other worker is taking.
+ * Waiting for the gateway or the account uses up none of the daily cap.
  */
-export async function noteLeaving(
-  db: Db,
-  claims: readonly Claim[],
-  calledAt: string,
-): Promise<Set<string>> {
-  if (claims.length === 0) return new Set();
-  const ids = claims.map(({ id }) => id);
-  const now = new Date(calledAt);
-  const { rows } = await sql<{ id: string }>`
-    with leaving as materialized (
-      select id, claim.receipt, "sharedBy"
-      from json_to_recordset(${JSON.stringify(claims, ['id', 'turn', 'receipt', 'sharedBy'])})
-        as claim (id uuid, turn int, receipt text, "sharedBy" uuid[])
-      join message using (id, turn)
-      where message.id = any(${ids}) and not withdrawn and not ${mustWait(now)}
-      for no key update of message skip locked
-    )
-    update message set left_at = coalesce(left_at, ${calledAt}), called_at = ${calledAt},
-      holds_line = false, receipt = leaving.receipt, shared_by = "sharedBy"
-    from leaving where message.id = leaving.id and message.id = any(${ids})
-    returning message.id`.execute(db);
-  return new Set(rows.map(({ id }) => id));
+export async function claimDue(db: Db, ids: string[], terms: ClaimTerms): Promise<Claim[]> {
+  const today = seoulDay(terms.now);
+  const [leased] = await lease(db, { ...terms, ids, today, leasedUntil: after(terms.now, LEASE) });
+  return JSON.parse(leased?.claims ?? '[]') as Claim[];
 }

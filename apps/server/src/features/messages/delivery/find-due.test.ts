@@ -29,7 +29,7 @@ test('alerts are claimed first, even with no room, and then academies take turns
     const claim = async (hasRoom: boolean) => {
       const now = server.clock.now();
       const ids = await findDue(db, { limit: 3, forMessages: hasRoom, forReports: hasRoom }, now);
-      const claims = await claimDue(db, ids, { now, mediaToPrepare: [] });
+      const claims = await claimDue(db, ids, { now, mediaToPrepare: [], dailyCap: 10 });
       return claims.map(({ variables }) => variables.student);
     };
     expect(await claim(true)).toEqual(['alert', 'busy 1', 'quiet']);

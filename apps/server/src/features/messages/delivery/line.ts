@@ -1,7 +1,6 @@
 import type { MessageFacts } from '@pickup/core/messages/compose';
 import { SECOND } from '@pickup/core/seoul-time';
-import { sql, type RawBuilder } from 'kysely';
-import { after } from './progress.ts';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 // The messages about one child to one number form a line, and leave in the order of their `seq`.
 
@@ -10,12 +9,15 @@ export const HEAD_START = 10 * SECOND;
 /** A message that is about to be tried again keeps its place, so that the next cannot race it. */
 const ABOUT_TO = SECOND;
 
+const after = (moment: Expression<Date>, millis: number): RawBuilder<Date> =>
+  sql`${moment}::timestamptz + interval ${sql.lit(`${millis} ms`)}`;
+
 /** Whether the row `earlier` stands before the row `message` in its line. */
 export const isAhead = sql<boolean>`(earlier.unfinished and earlier.seq < message.seq
   and earlier.student_id = message.student_id and earlier.recipient = message.recipient)`;
 
 /** Whether the row `message` must wait for one ahead of it. `offset 0` keeps it one index probe. */
-export const mustWait = (now: Date): RawBuilder<boolean> => sql`exists (
+export const mustWait = (now: Expression<Date>): RawBuilder<boolean> => sql`exists (
   select from message earlier
   where ${isAhead} and (earlier.holds_line
     or earlier.called_at between ${after(now, -HEAD_START)} and ${after(now, HEAD_START)}

@@ -20,24 +20,23 @@ export const LONGEST_PAUSE = {
   lateReport: HOUR,
 };
 
-export const PROGRESS_COLUMNS = [
-  'state',
-  'channel',
-  'failReason',
-  'trouble',
-  'dueAt',
-  'attempt',
-  'retried',
-  'leftAt',
-  'calledAt',
-  'accepted',
-  'holdsLine',
-  'receipt',
-  'sharedBy',
-] as const;
-
 /** How far a message's delivery has come. */
-export type Progress = Pick<Selectable<Tables['message']>, (typeof PROGRESS_COLUMNS)[number]>;
+export type Progress = Pick<
+  Selectable<Tables['message']>,
+  | 'state'
+  | 'channel'
+  | 'failReason'
+  | 'trouble'
+  | 'dueAt'
+  | 'attempt'
+  | 'retried'
+  | 'leftAt'
+  | 'calledAt'
+  | 'accepted'
+  | 'holdsLine'
+  | 'receipt'
+  | 'sharedBy'
+>;
 
 export const after = (moment: Date, delay: number): string =>
   new Date(moment.getTime() + delay).toISOString();

@@ -1,8 +1,9 @@
 import type { Services } from '../../../services.ts';
 import { afterLookUp, afterSend, lookUp, notCalled, prepare, send } from './calls.ts';
 import { carrierOf } from './carriers.ts';
-import { noteLeaving, type Claim } from './claims.ts';
+import type { Claim } from './claims.ts';
 import { envelopesOf, isWhole, packEnvelopes, withEach, type Envelope } from './envelope.ts';
+import { noteLeaving } from './note-leaving.ts';
 import { objectionTo } from './objections.ts';
 import { advance, awaitReport, giveUp, type Progress } from './progress.ts';
 
@@ -48,9 +49,10 @@ async function readyToLeave(
   claims: Claim[],
   settle: Settle,
 ): Promise<Envelope[]> {
+  const now = services.now();
   const wanted: Claim[] = [];
   for (const claim of claims) {
-    const objection = objectionTo(services, claim);
+    const objection = objectionTo(claim, now);
     if (objection) settle(claim, giveUp(claim, objection));
     else wanted.push(claim);
   }
@@ -123,9 +125,10 @@ async function clearToLeave(
   envelopes: Envelope[],
   settle: Settle,
 ): Promise<Envelope[]> {
-  const { database, log, now } = services;
-  const calledAt = now().toISOString();
-  const noted = await noteLeaving(database.acrossAcademies, envelopes.flat(), calledAt).catch(
+  const { database, log } = services;
+  const now = services.now();
+  const calledAt = now.toISOString();
+  const noted = await noteLeaving(database.acrossAcademies, envelopes.flat(), now).catch(
     (err: unknown) => {
       log.error({ err }, 'messages could not be noted as leaving');
       return new Set<string>();
@@ -136,7 +139,7 @@ async function clearToLeave(
     if (envelope.every(({ id }) => noted.has(id))) {
       leaving.push(withEach(envelope, { leftAt: envelope[0].leftAt ?? calledAt, calledAt }));
     } else {
-      for (const claim of envelope) settle(claim, notCalled(claim, new Date(calledAt)));
+      for (const claim of envelope) settle(claim, notCalled(claim, now));
     }
   }
   return leaving;

@@ -127,12 +127,20 @@ test('a worker that has lost its lease can no longer write', async () => {
   const { notice } = await board();
   await becomes(notice, { receipt: 'R1' });
   const soon = new Date(clock.now().getTime() + MINUTE);
-  const [stalled] = await claimDue(db, [notice.id], { now: soon, mediaToPrepare: [] });
+  const [stalled] = await claimDue(db, [notice.id], {
+    now: soon,
+    mediaToPrepare: [],
+    dailyCap: 10,
+  });
 
   lookup.mockResolvedValue({ result: 'kakao' });
   clock.advance(MINUTE + LEASE);
   await becomes(notice, { status: 'sent_kakao' });
-  await recordProgress(db, [{ ...stalled!, state: 'failed' }], clock.now());
+  await recordProgress(
+    db,
+    [{ claim: stalled!, progress: { ...stalled!, state: 'failed' } }],
+    clock.now(),
+  );
   expect(await stored(notice)).toMatchObject({ id: stalled!.id, status: 'sent_kakao' });
 });
 

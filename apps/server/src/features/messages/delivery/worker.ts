@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextLoopTurn, setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@pickup/core/seoul-time';
 import type { Services } from '../../../services.ts';
 import { repeating, type Worker } from '../../../workers.ts';
@@ -8,7 +8,9 @@ import { showHeldUp, undoClockStep } from './upkeep.ts';
 /** How soon it finds retries, look-ups and what another server left behind. */
 const POLL_INTERVAL = 250;
 /** Lets the messages of a rush gather, so that they share statements and requests. */
-const PAUSE_BETWEEN_ROUNDS = 20;
+const BATCH_INTERVAL = 60;
+/** Lets the gateway's answers gather likewise, after a round that sent nothing new. */
+const ROUND_INTERVAL = 20;
 const SHUTDOWN_GRACE = 5 * SECOND;
 
 async function tendQueue({ database, changes, now }: Services): Promise<void> {
@@ -20,18 +22,23 @@ async function tendQueue({ database, changes, now }: Services): Promise<void> {
 
 /** Delivers messages. The `message` table is the queue, and any number of servers may work it. */
 export const startDelivery: Worker = async (services) => {
-  const { log, outbox, vitals } = services;
+  const { dispatcher, log, outbox, vitals } = services;
   let stopping = false;
   let work: PromiseWithResolvers<void> = Promise.withResolvers();
   const wake = (): void => work.resolve();
   const hand = createHand(services, wake);
+  const batchInterval = Math.max(BATCH_INTERVAL, dispatcher.batchInterval ?? 0);
 
   async function round(): Promise<void> {
+    const begunAt = performance.now();
+    const { anyIsNew, moreIsDue } = await hand.takeMore();
+    // What is answered at once is stored in this round.
+    await nextLoopTurn();
     await hand.record();
-    const moreIsDue = await hand.takeMore();
     vitals.beat('delivery');
+    const nextAt = begunAt + (anyIsNew ? batchInterval : ROUND_INTERVAL);
     if (moreIsDue) wake();
-    else await sleep(PAUSE_BETWEEN_ROUNDS);
+    else await sleep(Math.max(0, nextAt - performance.now()));
   }
 
   async function keepWorking(): Promise<void> {
