@@ -12,11 +12,10 @@ export const HeaderEnd = createContext<ReactNode>(null);
 
 const MAX_WIDTHS = { form: 480, page: 760, full: 1400 };
 
-/** A longer title, such as a route's name, is set smaller on a phone to keep to one line. */
-const SHORT_TITLE = 12;
-
 interface ScreenProps {
   title: string;
+  /** Sets the title smaller on a phone, to keep a route's name to one line. */
+  smallTitle?: boolean;
   /** Shows Back, which leads here when the screen was opened directly. */
   back?: Href;
   actions?: ReactNode;
@@ -35,6 +34,7 @@ export const useGutter = (): number => (useIsWide() ? 32 : 16);
 export function Screen(props: ScreenProps): ReactNode {
   const {
     title,
+    smallTitle,
     back,
     actions,
     footer,
@@ -46,7 +46,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const t = useText(commonText);
   const colors = useColors();
   const gutter = useGutter();
-  const hasRoom = useIsWide() || title.length <= SHORT_TITLE;
+  const hasRoom = useIsWide() || !smallTitle;
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.ground }]}>

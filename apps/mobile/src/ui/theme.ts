@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -39,7 +40,10 @@ const dark: Colors = {
   dangerSoft: '#431715',
 };
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+/** The root asks the system once, where each text and icon would listen afresh at every render. */
+export const IsDark = createContext(false);
+
+export const useColors = (): Colors => (use(IsDark) ? dark : light);
 
 type Inks = Record<Color, TextStyle>;
 

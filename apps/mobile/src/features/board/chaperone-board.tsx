@@ -9,7 +9,7 @@ import { useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { CardList, type CardListHandle } from './cards/card-list';
-import type { BoardControls } from './controls';
+import { useSteadyControls } from './controls';
 import { Countdowns } from './dock/countdowns';
 import { NextAction } from './dock/next-action';
 import { Tray, useNamedInDock } from './dock/tray';
@@ -62,7 +62,7 @@ export const ChaperoneBoard = memo(function ChaperoneBoard(props: ChaperoneBoard
     else taps.send(type, cards, receivedBy);
   }
 
-  const controls: BoardControls = {
+  const controls = useSteadyControls({
     tap,
     tick: ticks.toggle,
     open: setSheet,
@@ -71,7 +71,7 @@ export const ChaperoneBoard = memo(function ChaperoneBoard(props: ChaperoneBoard
       else tap(type, cards);
     },
     show: (studentId) => list.current?.show(studentId),
-  };
+  });
   const tripHeader = <TripHeader view={view} onPress={() => controls.show()} />;
   const headerButtons = (
     <View style={{ flexDirection: 'row' }}>
@@ -86,7 +86,7 @@ export const ChaperoneBoard = memo(function ChaperoneBoard(props: ChaperoneBoard
   );
 
   return (
-    <Screen title={route.name} back="/home" scroll={false} actions={headerButtons}>
+    <Screen title={route.name} smallTitle back="/home" scroll={false} actions={headerButtons}>
       {!cramped && <View style={{ paddingHorizontal: 12 }}>{tripHeader}</View>}
       <CardList
         ref={list}

@@ -73,6 +73,7 @@ export function DriverBoard({ board, staleSince }: DriverBoardProps): ReactNode 
   return (
     <Screen
       title={board.route.name}
+      smallTitle
       back="/home"
       footer={next ? navigate : <FollowingRunButton board={board} />}
     >

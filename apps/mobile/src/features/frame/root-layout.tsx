@@ -4,14 +4,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { queryClient, useAnswer } from '@/api/queries';
 import { Alarm } from '@/features/alerts';
 import { firstScreenOf, keepUser, loadSession, UserContext, useSession } from '@/session';
 import { restoreLanguage } from '@/text';
 import { Failed, Loading } from '@/ui/states';
-import { useColors } from '@/ui/theme';
+import { IsDark, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { TrialStrip } from './trial-strip';
 
@@ -52,8 +52,26 @@ function Screens({ user }: { user?: User }): ReactNode {
   );
 }
 
-export function RootLayout(): ReactNode {
+function Ground({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.ground }}>
+      <SafeAreaView style={{ flex: 1, justifyContent: 'center' }}>{children}</SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The whole window, in the system's light or dark. */
+function Window({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <IsDark value={useColorScheme() === 'dark'}>
+      <StatusBar style="auto" />
+      <Ground>{children}</Ground>
+    </IsDark>
+  );
+}
+
+export function RootLayout(): ReactNode {
   const { session } = useSession();
   const [fault, setFault] = useState<Error>();
   useEffect(() => void restoreLanguage().then(loadSession).catch(setFault), []);
@@ -61,23 +79,19 @@ export function RootLayout(): ReactNode {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <StatusBar style="auto" />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.ground }}>
-        <SafeAreaView style={{ flex: 1 }}>
-          <TrialStrip />
-          {session === undefined ? <Loading /> : <Screens user={session?.user} />}
-          <ToastHost />
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+      <Window>
+        <TrialStrip />
+        {session === undefined ? <Loading /> : <Screens user={session?.user} />}
+        <ToastHost />
+      </Window>
     </QueryClientProvider>
   );
 }
 
 export function Crashed({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const colors = useColors();
   return (
-    <SafeAreaView style={{ flex: 1, justifyContent: 'center', backgroundColor: colors.ground }}>
+    <Window>
       <Failed error={error} onRetry={retry} />
-    </SafeAreaView>
+    </Window>
   );
 }

@@ -84,7 +84,7 @@ export function TripScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useAnswer(getTrip, { params: { id } });
   return (
-    <Screen title={query.data?.routeName ?? t.title} back="/admin/trips" width="full">
+    <Screen title={query.data?.routeName ?? t.title} smallTitle back="/admin/trips" width="full">
       <Loaded query={query}>{(trip) => <Detail trip={trip} />}</Loaded>
     </Screen>
   );

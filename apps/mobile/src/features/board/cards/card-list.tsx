@@ -1,7 +1,6 @@
-import { nameSearch } from '@pickup/core/search';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { SECOND } from '@pickup/core/seoul-time';
 import {
-  useDeferredValue,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -10,7 +9,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useText } from '@/text';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/search-field';
@@ -18,11 +17,13 @@ import { Empty } from '@/ui/states';
 import { useColors } from '@/ui/theme';
 import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
-import { groupsOf, rowsOf, type ListRow } from '../model/groups';
+import { groupCards, rowsOf, type ListRow } from '../model/groups';
 import { boardText } from '../text';
 import type { RunView } from '../use-run-view';
 import { GroupHeading } from './group-heading';
-import { CARD_HEIGHT, StudentCard } from './student-card';
+import { RowList, type RowListHandle } from './row-list';
+import { StudentCard } from './student-card';
+import { useCardSearch } from './use-card-search';
 import { useListScroll } from './use-list-scroll';
 
 export interface CardListHandle {
@@ -58,27 +59,26 @@ export function CardList({
   const t = useText(boardText);
   const colors = useColors();
   const [typed, setTyped] = useState('');
-  // While a name is being typed only the cards in sight are drawn; the rest wait for a scroll.
-  const [scrolledAt, setScrolledAt] = useState('');
-  const wasSearching = useDeferredValue(typed !== '');
-  const typing = typed === '' ? wasSearching : typed !== scrolledAt;
-  const [room, setRoom] = useState(useWindowDimensions().height);
+  const [typing, setTyping] = useState(false);
+  useEffect(() => {
+    const pause = setTimeout(() => setTyping(false), SECOND);
+    return () => clearTimeout(pause);
+  }, [typed]);
 
-  const search = useMemo(() => nameSearch(cards), [cards]);
-  const groups = useMemo(() => groupsOf(board, cards, line), [board, cards, line]);
+  const groups = useMemo(() => groupCards(board, cards, line), [board, cards, line]);
+  const search = useCardSearch(groups);
   const allRows = useMemo(() => rowsOf(groups), [groups]);
-  const found = useMemo(
-    () => (typed ? rowsOf(groups, new Set(search(typed))) : allRows),
+  const rows = useMemo(
+    () => (typed ? rowsOf(groups, search(typed)) : allRows),
     [allRows, groups, search, typed],
   );
-  // One more than fits, so that the list can be scrolled.
-  const rows = typing ? found.slice(0, Math.floor(room / CARD_HEIGHT) + 1) : found;
 
-  const list = useRef<FlashListRef<ListRow>>(null);
+  const list = useRef<RowListHandle>(null);
   const isNext = (row: ListRow): boolean => visitKeyOf(row) === next?.key;
   const scroll = useListScroll(list, rows, isNext, keepInSight);
   function show(studentId?: string): void {
     setTyped('');
+    setTyping(false);
     Keyboard.dismiss();
     scroll.show(studentId);
   }
@@ -89,7 +89,7 @@ export function CardList({
     },
   }));
 
-  function renderRow({ item: row, index }: { item: ListRow; index: number }): ReactElement {
+  function renderRow(row: ListRow, index: number): ReactElement {
     const { card, group } = row;
     if (card) {
       const onLine = isNext(row) ? 'next' : 'visit';
@@ -113,12 +113,26 @@ export function CardList({
     ) : (
       <Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />
     );
-  const carry = (
-    <Button
-      kind={found.length === 0 ? 'secondary' : 'plain'}
-      icon="plus"
-      label={t.carry}
-      onPress={() => controls.open({ kind: 'carry', name: typed })}
+  const footer = (
+    <View>
+      {rows.length === 0 && empty}
+      <Button
+        kind={rows.length === 0 ? 'secondary' : 'plain'}
+        icon="plus"
+        label={t.carry}
+        style={styles.carry}
+        onPress={() => controls.open({ kind: 'carry', name: typed })}
+      />
+    </View>
+  );
+  const anyCard = typed ? cards[0] : undefined;
+  const spare = anyCard && (
+    <StudentCard
+      spare
+      card={anyCard}
+      at={anyCard.direction ? 'visit' : 'none'}
+      ticked={false}
+      controls={controls}
     />
   );
   return (
@@ -130,35 +144,20 @@ export function CardList({
         style={styles.search}
         onChange={(text) => {
           setTyped(text);
-          setRoom(scroll.frameHeight() || room);
-          if (list.current?.getAbsoluteLastScrollOffset())
-            list.current.scrollToTop({ animated: false });
+          setTyping(text !== typed || typing);
+          list.current?.scrollToTop();
         }}
       />
-      <View
-        testID="list"
-        style={styles.list}
-        onLayout={(event) => {
-          scroll.onLayout(event);
-          if (typed) setRoom(scroll.frameHeight() || room);
-        }}
-      >
-        <FlashList
+      <View testID="list" style={styles.list} onLayout={scroll.onLayout}>
+        <RowList
           ref={list}
-          data={rows}
-          keyExtractor={({ key }) => key}
-          getItemType={({ card }) => (card ? 'card' : 'heading')}
-          renderItem={renderRow}
-          maintainVisibleContentPosition={{ disabled: true }}
-          drawDistance={typing ? 0 : 250}
+          rows={rows}
+          renderRow={renderRow}
+          spare={spare}
+          typing={typing}
+          header={header}
+          footer={footer}
           onLoad={() => scroll.show(keepInSight[0])}
-          onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledAt(typed)}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={header}
-          ListEmptyComponent={empty}
-          ListFooterComponent={rows.length === found.length ? carry : null}
-          ListFooterComponentStyle={styles.carry}
         />
       </View>
     </View>
@@ -169,7 +168,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1, borderBottomWidth: 1 },
   search: { marginHorizontal: 12, marginTop: 4, marginBottom: 2 },
   list: { flex: 1 },
-  carry: { paddingTop: 12, alignItems: 'center' },
-  // With room to spare at its end, the list stays put when a banner below it goes.
-  content: { paddingHorizontal: 12, paddingBottom: 200 },
+  carry: { marginTop: 12, alignSelf: 'center' },
 });

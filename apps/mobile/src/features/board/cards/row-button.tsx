@@ -4,14 +4,14 @@ import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { RADIUS, TARGET, useColors, type Color } from '@/ui/theme';
 
-const LOOKS = {
+export type RowButtonLook = 'loud' | 'ready' | 'outlined' | 'quiet';
+
+export const ROW_BUTTON_LOOKS: Record<RowButtonLook, { ink: Color; fill?: Color; edge?: Color }> = {
   loud: { ink: 'ground', fill: 'aboard', edge: 'aboard' },
   ready: { ink: 'aboard', edge: 'aboard' },
   outlined: { ink: 'ink', fill: 'ground', edge: 'outline' },
   quiet: { ink: 'inkSoft' },
-} as const;
-
-export type RowButtonLook = keyof typeof LOOKS;
+};
 
 interface RowButtonProps {
   label: string;
@@ -24,7 +24,7 @@ interface RowButtonProps {
 /** Drawn smaller than it can be pressed, so that those of neighbouring rows stand apart. */
 export function RowButton({ label, look, ...props }: RowButtonProps): ReactNode {
   const colors = useColors();
-  const { ink, fill, edge }: { ink: Color; fill?: Color; edge?: Color } = LOOKS[look];
+  const { ink, fill, edge } = ROW_BUTTON_LOOKS[look];
   const face = {
     backgroundColor: fill && colors[fill],
     borderColor: edge ? colors[edge] : 'transparent',

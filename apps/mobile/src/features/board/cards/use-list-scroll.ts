@@ -1,23 +1,13 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { ListRow } from '../model/groups';
-
-type List = FlashListRef<ListRow>;
+import type { RowListHandle } from './row-list';
 
 interface ListScroll {
   /** Brings a child's card into sight once the list has it, or else the next visit. */
   show: (studentId?: string) => void;
   /** For the list's frame. */
   onLayout: (event: LayoutChangeEvent) => void;
-  frameHeight: () => number;
-}
-
-/** A row's edges, measured from the top of what is in sight. */
-function edgesOf(list: List, index: number): { top: number; bottom: number } {
-  const { y, height } = list.getLayout(index) ?? { y: Infinity, height: 0 };
-  const top = y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  return { top, bottom: top + height };
 }
 
 /**
@@ -25,7 +15,7 @@ function edgesOf(list: List, index: number): { top: number; bottom: number } {
  * banner has come up over the card of the child it is about.
  */
 export function useListScroll(
-  listRef: RefObject<List | null>,
+  listRef: RefObject<RowListHandle | null>,
   rows: readonly ListRow[],
   isNext: (row: ListRow) => boolean,
   keepInSight: readonly string[],
@@ -42,9 +32,9 @@ export function useListScroll(
     if (first < 0 && wanted.studentId) return;
     shown.current = wanted;
     if (first < 0) return;
-    const { bottom } = edgesOf(list, rows.findLastIndex(isWanted));
-    if (edgesOf(list, first).top >= 0 && bottom <= list.getWindowSize().height) return;
-    void list.scrollToIndex({ index: first, viewPosition: 0.25, animated: false });
+    const { bottom } = list.edgesOf(rows.findLastIndex(isWanted));
+    if (list.edgesOf(first).top >= 0 && bottom <= list.height()) return;
+    list.scrollToRow(first);
   });
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -54,16 +44,13 @@ export function useListScroll(
     // A screen that another has covered has no height.
     if (!list || layout.height === 0 || layout.height >= heightBefore) return;
     const covered = rows
-      .flatMap(({ key }, index) => (keepInSight.includes(key) ? edgesOf(list, index) : []))
+      .flatMap(({ key }, index) => (keepInSight.includes(key) ? list.edgesOf(index) : []))
       .find(({ top, bottom }) => top < heightBefore && bottom > layout.height);
-    if (!covered) return;
-    const offset = list.getAbsoluteLastScrollOffset() + covered.bottom - layout.height;
-    list.scrollToOffset({ offset: Math.ceil(offset), animated: false });
+    if (covered) list.scrollBy(Math.ceil(covered.bottom - layout.height));
   }
 
   return {
     onLayout,
-    frameHeight: () => frameHeight.current,
     show: (studentId) => setWanted({ studentId }),
   };
 }

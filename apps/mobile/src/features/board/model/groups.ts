@@ -18,7 +18,7 @@ export interface VisitGroup {
 export type Group = VisitGroup | { kind: 'plain' | 'notToday'; key: string; cards: Card[] };
 
 /** A child is at two visits but has one card, at their own stop. The academy's groups have none. */
-export function groupsOf(
+export function groupCards(
   { visits }: Pick<Board, 'visits'>,
   cards: readonly Card[],
   line: readonly LineVisit<Card>[],
@@ -46,14 +46,22 @@ export interface ListRow {
   key: string;
   group: Group;
   card?: Card;
+  /** How many of its kind, headings or cards, come before it. */
+  ordinal: number;
 }
 
 /** With `found`, only those cards and their headings. */
-export function rowsOf(groups: readonly Group[], found?: ReadonlySet<Card>): ListRow[] {
-  return groups.flatMap((group, index) => {
-    const cards = found ? group.cards.filter((card) => found.has(card)) : group.cards;
-    const rows = cards.map((card) => ({ key: card.id, group, card }));
-    const isHeadless = (found && cards.length === 0) || (group.kind === 'plain' && index === 0);
-    return isHeadless ? rows : [{ key: group.key, group }, ...rows];
-  });
+export function rowsOf(groups: readonly Group[], found?: ReadonlyMap<Group, Card[]>): ListRow[] {
+  const rows: ListRow[] = [];
+  let headings = 0;
+  for (const [index, group] of groups.entries()) {
+    const cards = found ? found.get(group) : group.cards;
+    if (!cards) continue;
+    const isHeadless = group.kind === 'plain' && index === 0;
+    if (!isHeadless) rows.push({ key: group.key, group, ordinal: headings++ });
+    for (const card of cards) {
+      rows.push({ key: card.id, group, card, ordinal: rows.length - headings });
+    }
+  }
+  return rows;
 }

@@ -8,7 +8,7 @@ import { layOver } from '@/log/lay-over';
 import { aBoard, aRider, aTap, NOW } from '../../../../test/boards';
 import { cardsOf } from './cards';
 import { followingRun } from './following-run';
-import { groupsOf, rowsOf } from './groups';
+import { groupCards, rowsOf } from './groups';
 import { hintOf } from './hints';
 import { nextStep, visitDue } from './steps';
 import { stopsToDrive } from './stops-to-drive';
@@ -23,7 +23,7 @@ function viewOf(confirmed: Board, ...entries: LogEntry[]) {
   return {
     board,
     cards,
-    groups: groupsOf(board, cards, line),
+    groups: groupCards(board, cards, line),
     step: nextStep(visitDue(board, line)),
   };
 }
@@ -92,7 +92,11 @@ describe('a loop', () => {
 
   test('a search keeps only the headings of those it finds', () => {
     const { cards, groups } = viewOf(loop);
-    const keys = rowsOf(groups, new Set(cards.slice(0, 1))).map(({ key }) => key);
+    const first = cards.slice(0, 1);
+    const holding = groups.filter((group) => group.cards.some((card) => first.includes(card)));
+    const keys = rowsOf(groups, new Map(holding.map((group) => [group, first]))).map(
+      ({ key }) => key,
+    );
     expect(keys).toEqual(['공원1/gettingOn', 'comes']);
   });
 
