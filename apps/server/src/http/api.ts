@@ -96,6 +96,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
       config: { access, frequent },
       schema: schemaOf(endpoint),
       bodyLimit: endpoint.upload?.maxBytes,
+      compress: endpoint.response && !frequent ? {} : false,
       // Before the body is read, so that a stranger costs little and learns nothing.
       async onRequest(request) {
         if (access === 'anyone') return limitAddress(request.ip);

@@ -40,6 +40,18 @@ test('an empty body or filter counts as one that was left out', async () => {
   expect(await statusOf('POST', '/auth/logout')).toBe(204);
 });
 
+test('a large answer is compressed, and a small one is not', async () => {
+  const children = Array.from({ length: 15 }, (_, index) => ({ name: `학생${index}` }));
+  const { chaperone, route } = await (await addAcademy(server)).addVan(children);
+  const headers = { authorization: `Bearer ${await chaperone.token()}`, 'accept-encoding': 'br' };
+  const get = (path: string) => fetch(`${server.url}/api/v1${path}`, { headers });
+
+  const board = await get(`/routes/${route.id}/board`);
+  expect(board.headers.get('content-encoding')).toBe('br');
+  expect(await board.json()).toHaveProperty('students.length', 15);
+  expect((await get('/me')).headers.get('content-encoding')).toBeNull();
+});
+
 test('metrics go only to the holder of their token, and name no id', async () => {
   const van = await startDriving(await addAcademy(server), server.clock);
   const scrape = (token: string) =>

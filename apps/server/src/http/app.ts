@@ -2,6 +2,7 @@ import { ApiError } from '@pickup/core/api-error';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings.ts';
+import { offerCompression } from './compression.ts';
 import { drainOnClose } from './drain.ts';
 import { answerError } from './errors.ts';
 import { securityHeaders } from './security-headers.ts';
@@ -27,6 +28,7 @@ export async function createApp(
   });
   app.addHook('onRequest', securityHeaders(settings));
   drainOnClose(app);
+  await offerCompression(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(shapeAnswers);
   app.setErrorHandler(answerError);
