@@ -151,13 +151,21 @@ const ABOUT_SHEET: ProblemCode[] = [
 export const isAboutSheet = ({ code }: { code: ProblemCode }): boolean =>
   ABOUT_SHEET.includes(code);
 
+/** As long as the longest text that a cell may give. */
+const LONGEST_QUOTE = 100;
+
 /** Why one row, or part of it, is not imported. */
 export class Fault extends Error {
   readonly code: ProblemCode;
   readonly value: string;
 
-  constructor(code: ProblemCode, value = '') {
+  constructor(code: ProblemCode, cell = '') {
+    const value = cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE).toWellFormed()}…` : cell;
+    // Every row may have one, and a stack trace would keep that row's cells in memory.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(value ? `“${value}”: ${PROBLEMS[code].en}` : PROBLEMS[code].en);
+    Error.stackTraceLimit = stackTraceLimit;
     this.code = code;
     this.value = value;
   }

@@ -22,19 +22,19 @@ import { importRoster } from './import-roster.ts';
 import { undoableImports, undoRosterImport } from './undo-import.ts';
 
 const FILES_PER_MINUTE = 300;
-// Each holds a database connection for long, and sends need the others.
-const FILES_AT_ONCE = 2;
 
 export const rosterFiles: Feature = (api, { settings }) => {
   const limitAcademy = limitPerMinute(FILES_PER_MINUTE * settings.RATE_LIMIT_FACTOR);
-  const queue = pLimit(FILES_AT_ONCE);
+  // One of each at a time: a file takes much memory, and holds a database connection for long.
+  const queues = { imports: pLimit(1), exports: pLimit(1) };
 
   async function inTurn<Result>(
+    queue: keyof typeof queues,
     { caller }: StaffContext,
     work: () => Promise<Result>,
   ): Promise<Result> {
     await limitAcademy(caller.academyId);
-    return queue(work);
+    return queues[queue](work);
   }
 
   /** Every export is written to the access log, under the words that also name its file. */
@@ -44,7 +44,7 @@ export const rosterFiles: Feature = (api, { settings }) => {
     load: Work<Sheet[]>,
   ): Promise<Buffer> {
     const { caller, now, reply, inAcademy } = context;
-    return inTurn(context, async () => {
+    return inTurn('exports', context, async () => {
       const sheets = await inAcademy(async (db) => {
         await recordAudit(db, {
           action: 'exported',
@@ -58,19 +58,19 @@ export const rosterFiles: Feature = (api, { settings }) => {
     });
   }
 
-  api.serve(importStudents, (context) => inTurn(context, () => importRoster(context)));
+  api.serve(importStudents, (context) => inTurn('imports', context, () => importRoster(context)));
 
   api.serve(listImports, ({ now, inAcademy }) => inAcademy((db) => undoableImports(db, now)));
 
   api.serve(undoImport, (context) => {
     const { params, caller, now, inAcademy } = context;
-    return inTurn(context, () =>
+    return inTurn('imports', context, () =>
       inAcademy((db) => undoRosterImport(db, params.id, { actor: caller, at: now })),
     );
   });
 
   api.serve(getRosterTemplate, (context) =>
-    inTurn(context, () =>
+    inTurn('exports', context, () =>
       downloadWorkbook(context.reply, 'roster-template', templateSheets(context.query.language)),
     ),
   );
