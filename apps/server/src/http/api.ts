@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import {
   API_PREFIX,
   ErrorBody,
@@ -45,7 +46,8 @@ interface ContextFor {
 export type Context<E extends Endpoint> = ParsedInput<E> &
   ContextFor[E['access']] & { now: Date; today: Day; request: FastifyRequest; reply: FastifyReply };
 
-type Result<E extends Endpoint> = E extends { response: object } ? Answer<E> : unknown;
+/** A stream is an answer that its handler has shaped and written itself. */
+type Result<E extends Endpoint> = E extends { response: object } ? Answer<E> | Readable : unknown;
 type Handler<E extends Endpoint> = (context: Context<E>) => Result<E> | Promise<Result<E>>;
 
 export interface Api {

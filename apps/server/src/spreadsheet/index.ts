@@ -5,6 +5,7 @@ import type { TextSheet } from '@pickup/core/roster/sheet/lay-out';
 import type { FastifyReply } from 'fastify';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
+import { freeMemory } from './free-memory.ts';
 import type { Reading } from './read-workbook.ts';
 import type { Sheet } from './write-workbook.ts';
 
@@ -38,11 +39,13 @@ const inTurn = pLimit(1);
 const MAX_READING_MILLIS = 20_000;
 
 export function readWorkbook(bytes: Uint8Array): Promise<TextSheet[]> {
+  const isLarge = bytes.length > MEGABYTE;
   return inTurn(async () => {
+    if (isLarge) await freeMemory();
     try {
       return await readOnThread(bytes);
     } finally {
-      if (bytes.length > MEGABYTE) await replaceReader();
+      if (isLarge) await replaceReader();
     }
   });
 }

@@ -160,7 +160,8 @@ export class Fault extends Error {
   readonly value: string;
 
   constructor(code: ProblemCode, cell = '') {
-    const value = cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE).toWellFormed()}…` : cell;
+    const value =
+      cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE).toWellFormed()}…` : cell;
     // Every row may have one, and a stack trace would keep that row's cells in memory.
     const { stackTraceLimit } = Error;
     Error.stackTraceLimit = 0;

@@ -1,8 +1,10 @@
+import { Readable } from 'node:stream';
 import {
   exportNotices,
   exportStudents,
   exportTrips,
   getRosterTemplate,
+  ImportResult,
   importStudents,
   listImports,
   undoImport,
@@ -19,6 +21,7 @@ import { loadCalendar, routesOn } from '../../timetable/index.ts';
 import { loadStudents } from '../load-students.ts';
 import { noticeSheets, tripSheets } from './history-sheets.ts';
 import { importRoster } from './import-roster.ts';
+import { jsonPieces } from './json-pieces.ts';
 import { undoableImports, undoRosterImport } from './undo-import.ts';
 
 const FILES_PER_MINUTE = 300;
@@ -58,7 +61,13 @@ export const rosterFiles: Feature = (api, { settings }) => {
     });
   }
 
-  api.serve(importStudents, (context) => inTurn('imports', context, () => importRoster(context)));
+  api.serve(importStudents, async (context) => {
+    const answer = await inTurn('imports', context, async () =>
+      jsonPieces(ImportResult.shape, await importRoster(context)),
+    );
+    context.reply.type('application/json; charset=utf-8');
+    return Readable.from(answer);
+  });
 
   api.serve(listImports, ({ now, inAcademy }) => inAcademy((db) => undoableImports(db, now)));
 
