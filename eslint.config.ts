@@ -16,7 +16,10 @@ const entriesOf = (folder: string, but: string[] = []): string[] =>
     .filter((name) => !but.includes(name))
     .map((name) => `${folder}/${name}`);
 
-/** Features meet only at `index.ts`, and supporting folders never import a feature. */
+/**
+ * Features meet only at `index.ts`, or at `admin.ts` for what a chaperone's browser need not load.
+ * Supporting folders never import a feature.
+ */
 function layersOf(source: string, composers: string[]): Zone[] {
   const features = entriesOf(`${source}/features`, ['index.ts']);
   return [
@@ -24,7 +27,7 @@ function layersOf(source: string, composers: string[]): Zone[] {
     ...features.map((feature) => ({
       target: features.filter((other) => other !== feature),
       from: feature,
-      except: ['./index.ts'],
+      except: ['./index.ts', './admin.ts'],
     })),
   ];
 }

@@ -25,8 +25,15 @@ export function useInFront(): boolean {
   return inFront;
 }
 
-/** Keeps every screen current while the app is in front. Mount it once. */
-export function useLiveUpdates(): void {
+/**
+ * Keeps every screen current while the app is in front. Mount it once.
+ * Returns whether the stream has opened, or failed to, at least once.
+ */
+export function useLiveUpdates(): boolean {
   const inFront = useInFront();
-  useEffect(() => (inFront ? stayCurrent(parts) : undefined), [inFront]);
+  const [hasTried, setHasTried] = useState(false);
+  useEffect(() => {
+    if (inFront) return stayCurrent({ ...parts, onTried: () => setHasTried(true) });
+  }, [inFront]);
+  return hasTried;
 }

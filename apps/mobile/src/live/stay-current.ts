@@ -10,10 +10,12 @@ export interface LiveParts {
   refresh: (staleness: Staleness) => void;
   /** Somebody has begun to watch one of the academy's vans. */
   onWatched?: () => void;
+  /** The stream has opened, or has failed to. */
+  onTried?: () => void;
 }
 
 /** Follows the server's stream, and polls whenever that is down. Returns the way to stop. */
-export function stayCurrent({ open, refresh, onWatched }: LiveParts): () => void {
+export function stayCurrent({ open, refresh, onWatched, onTried }: LiveParts): () => void {
   let pace = 0;
   let poll: ReturnType<typeof setInterval> | undefined;
 
@@ -30,12 +32,16 @@ export function stayCurrent({ open, refresh, onWatched }: LiveParts): () => void
     onUp() {
       refresh({ scope: 'academy' });
       pollEvery(REFETCH_INTERVAL);
+      onTried?.();
     },
     onEvent({ event, data }) {
       if (event === WATCHED_EVENT) onWatched?.();
       else refresh(RouteChange.parse(JSON.parse(data)));
     },
-    onDown: () => pollEvery(POLL_INTERVAL),
+    onDown() {
+      pollEvery(POLL_INTERVAL);
+      onTried?.();
+    },
   });
   return () => {
     stop();

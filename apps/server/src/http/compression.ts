@@ -2,8 +2,8 @@ import { constants } from 'node:zlib';
 import { fastifyCompress } from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 
-/** A smaller answer fits in a connection's first flight of packets, so it would arrive no sooner. */
-const LEAST_BYTES = 14_000;
+/** Most answers are smaller, and would save no more than a packet or two. */
+const LEAST_BYTES = 4000;
 /** Up to here it costs less than handing the work to another thread. */
 const MOST_BYTES_AT_ONCE = 256_000;
 
@@ -14,7 +14,7 @@ export async function offerCompression(app: FastifyInstance): Promise<void> {
     encodings: ['br', 'gzip'],
     threshold: LEAST_BYTES,
     syncThreshold: MOST_BYTES_AT_ONCE,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 1 },
   });
 }

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 import { DaySpan } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, line } from './fields.ts';
+import { ById, Day, Id, line, StopName } from './fields.ts';
 import { DayException, Direction } from './roster-entities.ts';
-import { StopName } from './students.ts';
 
 const Note = line(100);
 

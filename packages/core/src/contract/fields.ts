@@ -48,3 +48,6 @@ export const idList = (most: number): z.ZodType<string[], string> =>
     .string()
     .transform((ids) => ids.split(',').filter(Boolean))
     .pipe(z.array(Id).max(most));
+
+/** Empty where the academy does not keep stops. */
+export const StopName = line(50);

@@ -3,7 +3,7 @@ import { MUTABLE_TYPES } from '../runs/taps.ts';
 import { EVERY_DAY, inWeekOrder, shareADay } from '../timetable/weekdays.ts';
 import { OnDay } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
-import { ById, Day, Id, line, Name, TypedMobile, Weekday } from './fields.ts';
+import { ById, Day, Id, line, Name, StopName, TypedMobile, Weekday } from './fields.ts';
 import { Direction, Student } from './roster-entities.ts';
 import { Version } from './version.ts';
 
@@ -12,8 +12,6 @@ export const MAX_RIDES = 50;
 export const MAX_CONSENTS_AT_ONCE = 5000;
 
 export const Grade = line(30);
-/** Empty where the academy does not keep stops. */
-export const StopName = line(50);
 
 const GuardianInput = z.object({
   name: Name,

@@ -2,7 +2,7 @@ export { AcademyScreen } from '@/features/academy';
 export { AccessLogScreen } from '@/features/access-log';
 export { FamiliesScreen } from '@/features/families';
 export { ImportScreen } from '@/features/import';
-export { AcademyLogScreen } from '@/features/notices';
+export { AcademyLogScreen } from '@/features/notices/admin';
 export { RoutesScreen } from '@/features/routes';
 export { SafetyScreen } from '@/features/safety';
 export { StaffScreen } from '@/features/staff';

@@ -1,4 +1,3 @@
 export { AnnounceButton, AnnounceSheet } from './announce-sheet';
 export { AnnouncedChanges } from './announced-changes';
 export { announcementText } from './text';
-export { TellTimetableButton } from './timetable-sheet';

@@ -1,4 +1,3 @@
-export { ClassChangeButton } from './class-change-button';
 export { ExceptionList } from './exception-list';
 export { ExceptionSheet } from './exception-sheet';
 export { EXCEPTION_ICONS, exceptionsText, useExceptionText } from './text';

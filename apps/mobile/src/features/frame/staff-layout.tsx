@@ -7,7 +7,8 @@ import { aheadQuery } from '@/offline';
 
 /** Around every screen of a user who is linked to an academy. */
 export function StaffLayout(): ReactNode {
-  useLiveUpdates();
-  useQuery(aheadQuery);
+  const hasTriedStream = useLiveUpdates();
+  // Whatever is fetched before the stream opens is fetched again, and this is by far the largest.
+  useQuery({ ...aheadQuery, enabled: hasTriedStream });
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -13,7 +13,7 @@ import { frameText } from './text';
 export function TrialStrip(): ReactNode {
   const t = useText(frameText);
   const colors = useColors();
-  const viewer = useAnswer(getSite).data?.messageViewerUrl;
+  const viewer = useAnswer(getSite, undefined, { staleTime: 'static' }).data?.messageViewerUrl;
   if (!viewer) return null;
   return (
     <View role="banner" style={{ backgroundColor: colors.ink }}>

@@ -1,6 +1,3 @@
-export { AcademyLogScreen } from './academy-log-screen';
-export { FailedNotices } from './failed-notices';
-export { GatewayBanner } from './gateway-banner';
 export { failureText, NoticeStatus } from './notice-status';
 export { RouteLogScreen } from './route-log-screen';
 export { useRouteNotices } from './use-route-notices';

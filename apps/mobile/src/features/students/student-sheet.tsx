@@ -4,12 +4,12 @@ import type { Versioned } from '@pickup/core/contract/version';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
-  ClassChangeButton,
   EXCEPTION_ICONS,
   ExceptionList,
   ExceptionSheet,
   exceptionsText,
 } from '@/features/exceptions';
+import { ClassChangeButton } from '@/features/exceptions/admin';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';

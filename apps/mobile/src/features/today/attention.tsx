@@ -1,14 +1,10 @@
 import { listAlerts } from '@pickup/core/contract/alerts';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
-import {
-  NotificationInvitation,
-  RepeatedSightings,
-  RouteAlerts,
-  WatchdogBanner,
-} from '@/features/alerts';
+import { NotificationInvitation, RouteAlerts } from '@/features/alerts';
+import { RepeatedSightings, WatchdogBanner } from '@/features/alerts/admin';
 import { WaitingRequests } from '@/features/families';
-import { FailedNotices, GatewayBanner } from '@/features/notices';
+import { FailedNotices, GatewayBanner } from '@/features/notices/admin';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Column } from '@/ui/layout';

@@ -1,6 +1,5 @@
-import { Name } from '../../contract/fields.ts';
+import { Name, StopName } from '../../contract/fields.ts';
 import { Direction } from '../../contract/roster-entities.ts';
-import { StopName } from '../../contract/students.ts';
 import { EVERY_DAY, inWeekOrder } from '../../timetable/weekdays.ts';
 import { attempt, Fault } from '../problems.ts';
 import { readText, readWeekdays, saysNo, saysNoVan } from './cells.ts';

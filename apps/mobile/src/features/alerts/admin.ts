@@ -1,0 +1,2 @@
+export { AlertTimesForm } from './alert-times-form';
+export { RepeatedSightings, WatchdogBanner } from './watch-banners';

@@ -1,0 +1,1 @@
+export { TellTimetableButton } from './timetable-sheet';

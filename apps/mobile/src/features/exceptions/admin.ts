@@ -1,0 +1,1 @@
+export { ClassChangeButton } from './class-change-button';

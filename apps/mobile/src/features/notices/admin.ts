@@ -1,0 +1,3 @@
+export { AcademyLogScreen } from './academy-log-screen';
+export { FailedNotices } from './failed-notices';
+export { GatewayBanner } from './gateway-banner';

@@ -1,0 +1,1 @@
+export { default, isHTTPError, isTimeoutError } from 'ky';

@@ -1,0 +1,1 @@
+export { Virtualizer, type VirtualizerHandle } from 'virtua';

@@ -1,0 +1,1 @@
+export { assign, setup, transition } from 'xstate';

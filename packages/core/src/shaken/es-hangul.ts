@@ -1,0 +1,1 @@
+export { disassemble, getChoseong } from 'es-hangul';
