@@ -1,4 +1,4 @@
-import { disassemble, getChoseong } from 'es-hangul';
+import { disassemble, getChoseong } from './shaken/es-hangul.ts';
 
 // A 천지인 keyboard shows these dots while a vowel is half typed.
 const IGNORED = /[\s\u318d\u119e\u11a2]/g;

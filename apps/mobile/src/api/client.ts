@@ -10,9 +10,9 @@ import {
   type Endpoint,
 } from '@pickup/core/contract/endpoint';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
-import ky, { isHTTPError, isTimeoutError } from 'ky';
 import { SERVER_URL } from '@/platform/server-address';
 import { changeSession, keepUser, loadSession } from '@/session';
+import ky, { isHTTPError, isTimeoutError } from '@/shaken/ky';
 import { ConnectionError } from './connection-error';
 import { noteContact } from './contact';
 

@@ -1,4 +1,6 @@
 import type { Answer, CallArguments, CallInput, Endpoint } from '@pickup/core/contract/endpoint';
+import { onFrontChange } from '@/platform/app-state';
+import { onForget } from '@/session';
 import {
   focusManager,
   QueryClient,
@@ -7,9 +9,7 @@ import {
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
-} from '@tanstack/react-query';
-import { onFrontChange } from '@/platform/app-state';
-import { onForget } from '@/session';
+} from '@/shaken/react-query';
 import { call } from './client';
 
 // A phone often reports that it is offline when it is not, so every request is tried.

@@ -1,4 +1,4 @@
-import type { QueryClient, QueryFilters, QueryKey, QueryState } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters, QueryKey, QueryState } from '@/shaken/react-query';
 
 /**
  * Returns the way to fetch answers again. A request on its way may have been answered before the

@@ -1,4 +1,4 @@
-import { setup, transition } from 'xstate';
+import { setup, transition } from '@/shaken/xstate';
 import type { LogEntry } from './entry';
 
 /**

@@ -1,7 +1,7 @@
 // The taps that release 0.1.0 left on a phone.
 import { isErrorCode } from '@pickup/core/api-error';
 import { NOTICE_TYPES, SKIP_REASONS } from '@pickup/core/runs/taps';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 import type { LogEntry } from './entry';
 
 const FirstSend = z.object({

@@ -1,8 +1,8 @@
 import { refusalIn } from '@pickup/core/contract/endpoint';
-import ky from 'ky';
 import { withToken } from '@/api/client';
 import { ConnectionError } from '@/api/connection-error';
 import { SERVER_URL } from '@/platform/server-address';
+import ky from '@/shaken/ky';
 
 const dataUrlOf = (blob: Blob): Promise<string> =>
   new Promise((resolve, reject) => {

@@ -6,8 +6,8 @@ import { Trip } from '@pickup/core/contract/trips';
 import { placeOf } from '@pickup/core/runs/place';
 import { isAboard } from '@pickup/core/runs/standing';
 import { isActive } from '@pickup/core/runs/trip-rules';
+import * as z from '@pickup/core/shaken/zod';
 import { expectationOf } from '@pickup/core/timetable/plan';
-import * as z from 'zod';
 import { usualRun } from './next-day';
 
 const FirstRoute = Route.pick({

@@ -2,7 +2,7 @@
 // TanStack Query's persisters keep only queries, and most boards come without one of their own.
 import { Vehicle } from '@pickup/core/contract/academy';
 import { DayBoards } from '@pickup/core/contract/board';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 import { academyStore } from '@/session';
 import { hasExpired, NO_COPIES, withBoards, type Copies, type Copy } from './copies';
 import { SavedBoard, SavedRuns } from './saved-shapes';

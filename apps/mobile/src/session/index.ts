@@ -1,8 +1,8 @@
 import { SignedIn } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
+import * as z from '@pickup/core/shaken/zod';
 import pLimit from 'p-limit';
 import { createContext, use } from 'react';
-import * as z from 'zod';
 import { create } from 'zustand';
 import { deviceStore, storeUnder, type EncryptedStore } from '@/platform/encrypted-store';
 import { discardSharedFiles } from '@/platform/files';

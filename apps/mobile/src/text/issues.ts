@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as z from '@pickup/core/shaken/zod';
 import { defineText, textNow } from './language';
 
 const text = defineText({

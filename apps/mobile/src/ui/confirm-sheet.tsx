@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useMutation } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import { ErrorBanner } from './banner';
 import { Button } from './button';

@@ -1,5 +1,5 @@
 import { TimeOfDay } from '@pickup/core/contract/fields';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 
 /** A number pad has no colon, so 930 and 9:30 are both 09:30. */
 const withColon = (typed: string): string =>

@@ -1,7 +1,7 @@
 import { ApiError } from '@pickup/core/api-error';
+import type * as z from '@pickup/core/shaken/zod';
 import { useState } from 'react';
 import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import type * as z from 'zod';
 import { queryClient } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { mergeEdits } from './merge-edits';

@@ -1,5 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ApiError, type ErrorCode } from '@pickup/core/api-error';
+import type * as z from '@pickup/core/shaken/zod';
 import { useRef, useState } from 'react';
 import {
   useForm as useHookForm,
@@ -9,7 +10,6 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import type * as z from 'zod';
 import { errorText, issueText } from '@/text';
 
 export interface Submission {

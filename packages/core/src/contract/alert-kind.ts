@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 
 /** The gravest first. */
 export const AlertKind = z.enum([

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { AlertKind } from './alert-kind.ts';
 import { Duty } from './board.ts';
 import { endpoint } from './endpoint.ts';

@@ -1,6 +1,6 @@
-import * as z from 'zod';
 import { ERRORS, type ErrorCode } from '../api-error.ts';
 import { DAY } from '../seoul-time.ts';
+import * as z from '../shaken/zod.ts';
 import { Sighting } from './alerts.ts';
 import { Carrying, CrewBoard, Namesake } from './board.ts';
 import { endpoint } from './endpoint.ts';

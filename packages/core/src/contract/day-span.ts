@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { DAY, millisOf } from '../seoul-time.ts';
+import * as z from '../shaken/zod.ts';
 import { Day, filter } from './fields.ts';
 
 export const MAX_SPAN_DAYS = 366;

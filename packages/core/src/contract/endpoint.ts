@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { ApiError, isErrorCode } from '../api-error.ts';
+import * as z from '../shaken/zod.ts';
 
 export const API_PREFIX = '/api/v1';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { DaySpan } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, line, StopName } from './fields.ts';

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { EVENT_TYPES, MUTABLE_TYPES } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { Standing } from './board.ts';
 import { DaySpan } from './day-span.ts';
 import { endpoint } from './endpoint.ts';

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { parseMobile } from '../phone.ts';
+import * as z from '../shaken/zod.ts';
 
 export const Id = z.guid().toLowerCase();
 export const ById = z.object({ id: Id });

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { MUTABLE_TYPES } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day } from './fields.ts';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { FamilySignIn } from './family-sign-in.ts';
 import { Choices } from './family.ts';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { AlertTimes } from './alerts.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, Instant, Name, TypedMobile } from './fields.ts';

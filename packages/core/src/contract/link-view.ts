@@ -1,6 +1,6 @@
-import * as z from 'zod';
 import type { EventType } from '../runs/taps.ts';
 import type { Day } from '../seoul-time.ts';
+import * as z from '../shaken/zod.ts';
 import { ArrivalEstimate } from './arrival-estimate.ts';
 import { Instant } from './fields.ts';
 import type { ApproachWish } from './guardian-link.ts';

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { NOTICE_TYPES } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { Id, Instant } from './fields.ts';
 
 export const MessageType = z.enum([

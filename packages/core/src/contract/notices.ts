@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { TROUBLES } from '../messages/fail-reasons.ts';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, filter, Id, Instant } from './fields.ts';
 import { MessageType, Notice, NoticeStatus } from './notice.ts';

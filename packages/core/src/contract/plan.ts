@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { Day, filter, Id, TimeOfDay } from './fields.ts';
 import { Direction, Route, Visit } from './roster-entities.ts';

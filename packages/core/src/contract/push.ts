@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 
 /** The push services of Chrome and Samsung Internet, Safari, Firefox and Edge. */

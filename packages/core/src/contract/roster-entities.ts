@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { MUTABLE_TYPES } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { Day, Id, Instant, TimeOfDay, Weekday } from './fields.ts';
 
 export const Direction = z.enum(['to_academy', 'from_academy']);

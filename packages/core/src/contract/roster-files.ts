@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { PROBLEM_CODES } from '../roster/problems.ts';
+import * as z from '../shaken/zod.ts';
 import { DaySpan } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Instant } from './fields.ts';

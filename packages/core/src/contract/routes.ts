@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { OnDay } from './day-span.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Name, TimeOfDay } from './fields.ts';

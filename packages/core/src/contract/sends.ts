@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { MAX_TAP_AGE, NOTICE_TYPES, SKIP_REASONS } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, line, Name } from './fields.ts';
 import { Notice } from './notice.ts';

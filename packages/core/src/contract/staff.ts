@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { ById } from './fields.ts';
 import { LINK_CODE_LENGTH, Role, typedCode, User } from './user.ts';

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { MUTABLE_TYPES } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { EVERY_DAY, inWeekOrder, shareADay } from '../timetable/weekdays.ts';
 import { OnDay } from './day-span.ts';
 import { endpoint } from './endpoint.ts';

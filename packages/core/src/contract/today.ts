@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { ArrivalEstimate } from './arrival-estimate.ts';
 import { Standing, VanState } from './board.ts';
 import { endpoint } from './endpoint.ts';

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { EVENT_TYPES } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { AlertKind } from './alert-kind.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, filter, Id, Instant } from './fields.ts';

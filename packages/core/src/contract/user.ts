@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { Id, Instant, line } from './fields.ts';
 
 export const Role = z.enum(['chaperone', 'admin']);

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 
 export const Version = z.string().max(64).meta({
   description:

@@ -1,7 +1,7 @@
 import { exportNotices, exportStudents, exportTrips } from '@pickup/core/contract/roster-files';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { download } from '@/api/download';
+import { useMutation } from '@/shaken/react-query';
 import { useLanguage, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

@@ -7,8 +7,8 @@ import {
   type Vehicle,
 } from '@pickup/core/contract/academy';
 import { listStaff } from '@pickup/core/contract/staff';
+import * as z from '@pickup/core/shaken/zod';
 import type { ReactNode } from 'react';
-import * as z from 'zod';
 import { call } from '@/api/client';
 import { change, useAnswer } from '@/api/queries';
 import { useText } from '@/text';

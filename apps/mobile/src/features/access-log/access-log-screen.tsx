@@ -1,10 +1,10 @@
 import { AuditAction, getAccessLog, type AccessLogEntry } from '@pickup/core/contract/audit';
 import { seoulDay, seoulTime } from '@pickup/core/seoul-time';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { call } from '@/api/client';
 import { keyOf } from '@/api/queries';
+import { useInfiniteQuery } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';

@@ -1,6 +1,6 @@
 import { RESET_CODE_MINUTES } from '@pickup/core/contract/accounts';
 import { MINUTE } from '@pickup/core/seoul-time';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 import { deviceStore } from '@/platform/encrypted-store';
 
 // A phone often reloads the app while its owner reads the mail, so the device remembers.

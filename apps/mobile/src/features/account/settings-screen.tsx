@@ -1,6 +1,5 @@
 import { exportMyData } from '@pickup/core/contract/privacy';
 import { formatMobile } from '@pickup/core/phone';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { download } from '@/api/download';
 import { NotificationSettings } from '@/features/alerts';
 import { LocationSettings } from '@/features/location';
 import { firstScreenOf, useUser } from '@/session';
+import { useMutation } from '@/shaken/react-query';
 import { chooseLanguage, commonText, LANGUAGE_NAMES, useLanguage, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

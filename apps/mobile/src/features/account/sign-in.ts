@@ -1,5 +1,5 @@
 import { logIn, logOut, type SignedIn } from '@pickup/core/contract/accounts';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 import { call } from '@/api/client';
 import { deviceStore } from '@/platform/encrypted-store';
 import { keepSession } from '@/session';

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { createElement, type ReactNode } from 'react';
+import { useQuery } from '@/shaken/react-query';
 import { Loaded } from '@/ui/states';
 import type * as Twin from './admin-screen';
 

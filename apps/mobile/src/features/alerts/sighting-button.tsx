@@ -1,7 +1,7 @@
 import type { Alert } from '@pickup/core/contract/alerts';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { perform } from '@/log/perform';
+import { useMutation } from '@/shaken/react-query';
 import { errorText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';

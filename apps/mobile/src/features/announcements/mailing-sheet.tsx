@@ -4,11 +4,11 @@ import {
   type Announcement,
   type Mailing,
 } from '@pickup/core/contract/announcements';
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { change, useAnswer } from '@/api/queries';
 import { newId } from '@/platform/ids';
+import { useMutation, type UseQueryResult } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

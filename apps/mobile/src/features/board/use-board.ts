@@ -2,7 +2,6 @@ import type { CrewBoard } from '@pickup/core/contract/board';
 import { routeOf } from '@pickup/core/contract/crew-log';
 import { catchUpRuns } from '@pickup/core/runs/foresee/catch-up';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
-import { useQuery } from '@tanstack/react-query';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import type { StoreApi } from 'zustand';
 import { logState } from '@/log';
@@ -11,6 +10,7 @@ import { layOver } from '@/log/lay-over';
 import { boardQuery, copies, runsQuery, type CopyQuery } from '@/offline';
 import { boardsOn, isOfRoute, runsOn, type Copies, type Copy, type Runs } from '@/offline/copies';
 import { useUser } from '@/session';
+import { useQuery } from '@/shaken/react-query';
 import { useNow } from '@/ui/use-now';
 
 interface Known {

@@ -7,10 +7,10 @@ import {
 import type { Student } from '@pickup/core/contract/roster-entities';
 import { listTimetables } from '@pickup/core/contract/timetables';
 import type { Day } from '@pickup/core/seoul-time';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { change, useAnswer } from '@/api/queries';
+import { useMutation } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button, type ButtonProps } from '@/ui/button';

@@ -1,7 +1,7 @@
 import { NewAbsence, NewNote } from '@pickup/core/contract/exceptions';
+import * as z from '@pickup/core/shaken/zod';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import * as z from 'zod';
 import { useUser } from '@/session';
 import { useText } from '@/text';
 import { Choice } from '@/ui/choice';

@@ -1,6 +1,5 @@
 import { getMe } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { queryClient, useAnswer } from '@/api/queries';
 import { Alarm } from '@/features/alerts';
 import { firstScreenOf, keepUser, loadSession, UserContext, useSession } from '@/session';
+import { QueryClientProvider } from '@/shaken/react-query';
 import { restoreLanguage } from '@/text';
 import { Failed, Loading } from '@/ui/states';
 import { IsDark, useColors } from '@/ui/theme';

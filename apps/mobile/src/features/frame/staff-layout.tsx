@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLiveUpdates } from '@/live';
 import '@/log/start';
 import { aheadQuery } from '@/offline';
+import { useQuery } from '@/shaken/react-query';
 
 /** Around every screen of a user who is linked to an academy. */
 export function StaffLayout(): ReactNode {

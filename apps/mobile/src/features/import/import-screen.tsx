@@ -1,12 +1,12 @@
 import { ApiError } from '@pickup/core/api-error';
 import { getRosterTemplate, importStudents } from '@pickup/core/contract/roster-files';
-import { useMutation } from '@tanstack/react-query';
 import { router, usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { download } from '@/api/download';
 import { pickFile, type NamedFile } from '@/platform/files';
 import { onForget } from '@/session';
+import { useMutation } from '@/shaken/react-query';
 import { useLanguage, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

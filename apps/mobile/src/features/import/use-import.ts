@@ -6,17 +6,17 @@ import {
   type Side,
 } from '@pickup/core/contract/roster-files';
 import type { Day } from '@pickup/core/seoul-time';
+import { useId, useState } from 'react';
+import { call } from '@/api/client';
+import { change } from '@/api/queries';
+import type { NamedFile } from '@/platform/files';
 import {
   keepPreviousData,
   useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
-} from '@tanstack/react-query';
-import { useId, useState } from 'react';
-import { call } from '@/api/client';
-import { change } from '@/api/queries';
-import type { NamedFile } from '@/platform/files';
+} from '@/shaken/react-query';
 
 export type Question = ImportResult['questions'][number] & { answer?: string };
 

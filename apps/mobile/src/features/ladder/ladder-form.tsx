@@ -5,8 +5,8 @@ import {
   type SavedLadder,
 } from '@pickup/core/contract/ladder';
 import { formatMobile } from '@pickup/core/phone';
+import * as z from '@pickup/core/shaken/zod';
 import { useState, type ReactNode } from 'react';
-import * as z from 'zod';
 import { call } from '@/api/client';
 import { change, useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';

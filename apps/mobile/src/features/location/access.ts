@@ -1,9 +1,9 @@
 import { SECOND } from '@pickup/core/seoul-time';
-import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '@/api/queries';
 import { deviceLocation } from '@/platform/location';
 import type { LocationAccess, Permission } from '@/platform/location-types';
 import { recorder } from '@/recording';
+import { queryOptions, useQuery } from '@/shaken/react-query';
 
 const canRecord = ({ foreground, switchedOn }: LocationAccess): boolean =>
   foreground === 'granted' && switchedOn;

@@ -1,10 +1,10 @@
 import { setLocationConsent } from '@pickup/core/contract/accounts';
 import type { LocationConsent } from '@pickup/core/contract/user';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { call } from '@/api/client';
 import { perform } from '@/log/perform';
 import { currentUser, keepUser } from '@/session';
+import { useMutation, type UseMutationResult } from '@/shaken/react-query';
 import { useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

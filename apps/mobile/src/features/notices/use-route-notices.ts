@@ -1,7 +1,7 @@
 import type { Notice } from '@pickup/core/contract/notice';
 import { listNotices } from '@pickup/core/contract/notices';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useAnswer } from '@/api/queries';
+import type { UseQueryResult } from '@/shaken/react-query';
 
 /** Today's notices on a route, the oldest first. */
 export const useRouteNotices = (routeId: string): UseQueryResult<Notice[]> =>

@@ -1,7 +1,7 @@
 import { updateRoute } from '@pickup/core/contract/routes';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { changeEach } from '@/api/change-each';
+import { useMutation } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

@@ -1,8 +1,8 @@
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { updateRoute } from '@pickup/core/contract/routes';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { changeEach } from '@/api/change-each';
+import { useMutation } from '@/shaken/react-query';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

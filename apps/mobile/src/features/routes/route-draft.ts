@@ -1,9 +1,9 @@
 import { Day, Name, Weekday } from '@pickup/core/contract/fields';
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { NewRoute } from '@pickup/core/contract/routes';
+import * as z from '@pickup/core/shaken/zod';
 import { addMinutes, minutesOf } from '@pickup/core/timetable/times';
 import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
-import * as z from 'zod';
 import { TypedTime } from '@/ui/typed-time';
 import type { Form } from '@/ui/use-form';
 

@@ -7,12 +7,12 @@ import {
 } from '@pickup/core/contract/safety';
 import { addQuarters, partsOf, quarterOf } from '@pickup/core/quarter';
 import { HOUR, seoulDay } from '@pickup/core/seoul-time';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { download, print } from '@/api/download';
 import { useAnswer } from '@/api/queries';
 import { tripText } from '@/features/trips';
+import { useMutation } from '@/shaken/react-query';
 import { useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

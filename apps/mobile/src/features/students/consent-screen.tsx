@@ -1,9 +1,9 @@
 import type { Guardian, Student } from '@pickup/core/contract/roster-entities';
 import { listStudents, MAX_CONSENTS_AT_ONCE, setLinkConsent } from '@pickup/core/contract/students';
 import type { Versioned } from '@pickup/core/contract/version';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { change, useAnswer } from '@/api/queries';
+import { useMutation } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';

@@ -1,9 +1,9 @@
 import { restoreStudent } from '@pickup/core/contract/restoration';
 import type { Student } from '@pickup/core/contract/roster-entities';
 import { listDeletedStudents } from '@pickup/core/contract/students';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { change, useAnswer } from '@/api/queries';
+import { useMutation } from '@/shaken/react-query';
 import { useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

@@ -2,7 +2,7 @@ import { Name } from '@pickup/core/contract/fields';
 import type { Guardian, Ride, Student } from '@pickup/core/contract/roster-entities';
 import { StudentInput } from '@pickup/core/contract/students';
 import { formatMobile, parseMobile } from '@pickup/core/phone';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 
 interface GuardianDraft extends Pick<Guardian, 'name' | 'phone'> {
   /** null leaves a new guardian to the academy's default. */

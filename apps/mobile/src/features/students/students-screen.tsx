@@ -1,9 +1,9 @@
 import { listExceptions } from '@pickup/core/contract/exceptions';
 import { listStudents } from '@pickup/core/contract/students';
-import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
+import { keepPreviousData } from '@/shaken/react-query';
 import { useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';

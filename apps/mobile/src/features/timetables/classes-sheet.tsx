@@ -6,9 +6,9 @@ import {
   type Class,
   type ListedTimetable,
 } from '@pickup/core/contract/timetables';
+import * as z from '@pickup/core/shaken/zod';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import * as z from 'zod';
 import { change } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button, IconButton } from '@/ui/button';

@@ -1,10 +1,10 @@
 import { getWeek, printRunSheets, type Week } from '@pickup/core/contract/week';
 import { addDays, type Day } from '@pickup/core/seoul-time';
 import { mondayOf } from '@pickup/core/timetable/week-days';
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { print } from '@/api/download';
 import { useAnswer } from '@/api/queries';
+import { keepPreviousData, useMutation } from '@/shaken/react-query';
 import { commonText, useLanguage, useText } from '@/text';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';

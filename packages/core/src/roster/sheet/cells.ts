@@ -1,6 +1,6 @@
-import type * as z from 'zod';
 import { MUTABLE_TYPES, type MutableType } from '../../runs/taps.ts';
 import { parseMobile } from '../../phone.ts';
+import type * as z from '../../shaken/zod.ts';
 import { Fault } from '../problems.ts';
 import { parseWeekdays } from '../../timetable/weekdays.ts';
 

@@ -1,8 +1,8 @@
 import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { openNotificationSettings } from '@/platform/notifications';
 import { academyStore } from '@/session';
+import { useQuery } from '@/shaken/react-query';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';

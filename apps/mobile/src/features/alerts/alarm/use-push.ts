@@ -1,6 +1,5 @@
 import { getPushKey, setPushAddress } from '@pickup/core/contract/push';
 import { HOUR } from '@pickup/core/seoul-time';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { call } from '@/api/client';
 import {
   askForNotifications,
@@ -9,6 +8,7 @@ import {
   type NotificationAccess,
 } from '@/platform/notifications';
 import { onForget } from '@/session';
+import { useQuery, type UseQueryResult } from '@/shaken/react-query';
 
 /** Services replace an address now and then, so it is given again at this pace. */
 const RENEW_AFTER = 12 * HOUR;

@@ -1,7 +1,7 @@
 // A browser takes far longer to make a card than to put another child's name on one. So an element
 // belongs to a place in the list, and a search changes only who is in it.
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Virtualizer, type VirtualizerHandle } from 'virtua';
+import { Virtualizer, type VirtualizerHandle } from '@/shaken/virtua';
 import type { RowListProps } from './row-list';
 import { CARD_HEIGHT, DRAWN_AHEAD, END_ROOM, LIST_GUTTER, SHOWN_AT } from './sizes';
 

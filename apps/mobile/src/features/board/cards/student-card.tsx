@@ -1,5 +1,5 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
+import { replaceEqualDeep } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import type { ChipProps } from '@/ui/chip';
 import { STANDING_LOOKS } from '@/ui/status-looks';

@@ -1,7 +1,7 @@
 import type { VanState } from '@pickup/core/contract/board';
 import type { Trip } from '@pickup/core/contract/trips';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useMutation } from '@/shaken/react-query';
 import { useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStartGate } from '@/features/location';
+import { useMutation } from '@/shaken/react-query';
 import { useText } from '@/text';
 import type { ButtonProps } from '@/ui/button';
 import { toast } from '@/ui/toast';

@@ -1,6 +1,6 @@
 import { Name } from '@pickup/core/contract/fields';
+import * as z from '@pickup/core/shaken/zod';
 import { useState, type ReactNode } from 'react';
-import * as z from 'zod';
 import { CallSheet } from '@/features/calls';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';

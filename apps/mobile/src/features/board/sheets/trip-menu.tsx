@@ -1,10 +1,10 @@
 import { seoulTime } from '@pickup/core/seoul-time';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { announcementText } from '@/features/announcements';
 import { useStartGate } from '@/features/location';
+import { useMutation } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Row } from '@/ui/row';

@@ -1,6 +1,6 @@
 import { Pin } from '@pickup/core/contract/stops';
 import type { Position } from '@pickup/core/geo';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 
 /** Five decimals are about a metre. */
 export const pinText = (pin: Position | null): string =>
