@@ -7,6 +7,7 @@ import type { Keyring } from './crypto/keyring.ts';
 import { FOR_WORKERS, openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { FEATURES, WORKERS } from './features/index.ts';
+import { boardLoader } from './features/runs/index.ts';
 import { createApi } from './http/api.ts';
 import { createApp } from './http/app.ts';
 import { requireDeclaredAccess, type DeclaredAccess } from './http/declared-access.ts';
@@ -16,6 +17,7 @@ import { serveWebApp } from './http/web-app.ts';
 import { openBus } from './live/bus.ts';
 import { changesOn } from './live/changes.ts';
 import { positionsOn } from './live/positions.ts';
+import { recentBoardsOn } from './live/recent-boards.ts';
 import { watchersOn } from './live/watchers.ts';
 import { packageFile } from './package-file.ts';
 import type { Services } from './services.ts';
@@ -63,6 +65,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   });
   const app = started.adopt(await createApp(settings, log), (it) => it.close());
 
+  const now = parts.now ?? ((): Date => new Date());
   const services: Services = {
     settings,
     log,
@@ -71,12 +74,13 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     changes,
     positions: positionsOn(bus, keyring),
     watchers,
+    recentBoards: recentBoardsOn(changes, now, boardLoader(database)),
     keyring,
     dispatcher,
     pusher: parts.pusher ?? null,
     vitals: createVitals(),
     publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
-    now: parts.now ?? (() => new Date()),
+    now,
     metrics: new Registry(),
     messageViewerUrl: parts.messageViewerUrl ?? null,
   };

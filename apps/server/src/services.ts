@@ -7,6 +7,7 @@ import type { Keyring } from './crypto/keyring.ts';
 import type { Database } from './db/database.ts';
 import type { Changes } from './live/changes.ts';
 import type { Positions } from './live/positions.ts';
+import type { RecentBoards } from './live/recent-boards.ts';
 import type { Watchers } from './live/watchers.ts';
 import type { Settings } from './settings.ts';
 import type { Vitals } from './vitals.ts';
@@ -27,6 +28,7 @@ export interface Services {
   changes: Changes;
   positions: Positions;
   watchers: Watchers;
+  recentBoards: RecentBoards;
   keyring: Keyring;
   dispatcher: MessageDispatcher;
   pusher: Pusher | null;

@@ -7,8 +7,9 @@ import {
   type TodayRuns,
   type Van,
 } from '@pickup/core/contract/today';
-import { routesInMotion, withRuns, withVans } from '@pickup/core/live/amend';
+import { outdatesRun, routesInMotion, withRuns, withVans } from '@pickup/core/live/amend';
 import { gathering } from '@pickup/core/live/gather';
+import type { Staleness } from '@pickup/core/live/outdated';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '@/api/client';
@@ -18,7 +19,7 @@ import { answerAmender } from './refresh-answers';
 const amendAnswer = answerAmender(queryClient);
 
 /** Fetches only the runs that have changed, with their vans, and lays them over Today. */
-export const refreshRunsOfToday = gathering((routeIds) => {
+const refreshRunsOfToday = gathering((routeIds) => {
   let asking: Promise<TodayRuns> | undefined;
   const fetchRuns = (): Promise<TodayRuns> =>
     (asking ??= call(getTodayRuns, { query: { routeIds: routeIds.join() } }));
@@ -27,6 +28,12 @@ export const refreshRunsOfToday = gathering((routeIds) => {
     amendAnswer<Van[]>(keyOf(listVans), async (vans) => withVans(vans, await fetchRuns())),
   ]);
 });
+
+export function refreshToday(change: Staleness): void {
+  const shown = queryClient.getQueryState<Today>(keyOf(getToday));
+  const today = shown?.fetchStatus === 'idle' ? shown.data : undefined;
+  if (change.routeId && outdatesRun(today, change)) refreshRunsOfToday([change.routeId]);
+}
 
 function refreshRunsInMotion(): void {
   const today = queryClient.getQueryData<Today>(keyOf(getToday));

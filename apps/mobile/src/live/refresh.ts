@@ -8,7 +8,7 @@ import { isEcho } from '@/api/echoes';
 import { keyOf, queryClient } from '@/api/queries';
 import { hearGrowth } from './path-growth';
 import { answerRefresher } from './refresh-answers';
-import { refreshRunsOfToday } from './refresh-today';
+import { refreshToday } from './refresh-today';
 
 const refreshAnswers = answerRefresher(queryClient);
 
@@ -27,10 +27,10 @@ function showDelivery(routeId: string, delivered: Delivered): void {
 
 /** Shows what a change itself tells, and fetches whatever else it has outdated. */
 export function refresh(heard: Staleness): void {
-  const { routeId, kind, delivered, path, batchId } = heard;
+  const { routeId, delivered, path, batchId } = heard;
   if (path) hearGrowth(path);
   if (routeId && delivered) showDelivery(routeId, delivered);
-  if (routeId && kind === 'run') refreshRunsOfToday([routeId]);
+  refreshToday(heard);
   const change = { ...heard, isOwn: isEcho(batchId) };
   refreshAnswers({ predicate: (query) => isOutdated(heldBy(query), change) });
 }

@@ -42,11 +42,13 @@ export const ACADEMY_ROLE = 'pickup_academy';
 /** The most connections that each way of querying may hold. */
 export interface PoolSizes {
   withAcademy: number;
+  /** Those of `withAcademy` that may be reading a snapshot. */
+  snapshots: number;
   acrossAcademies: number;
 }
 
-export const FOR_REQUESTS: PoolSizes = { withAcademy: 14, acrossAcademies: 8 };
-export const FOR_WORKERS: PoolSizes = { withAcademy: 4, acrossAcademies: 6 };
+export const FOR_REQUESTS: PoolSizes = { withAcademy: 14, snapshots: 5, acrossAcademies: 8 };
+export const FOR_WORKERS: PoolSizes = { withAcademy: 4, snapshots: 4, acrossAcademies: 6 };
 
 export function openDatabase(url: string, log: Logger, sizes = FOR_REQUESTS): Database {
   const confined = openPool(url, {
@@ -64,9 +66,14 @@ export function openDatabase(url: string, log: Logger, sizes = FOR_REQUESTS): Da
   const patient = openPool(url, { size: 1, limits: LONG_WORK, log });
   // However much of one academy's work is stuck, half of the pool is left to the others.
   const inTurn = takingTurns(Math.ceil(sizes.withAcademy / 2));
+  // Screens read in snapshots. However many of them wait, none of them keeps a tap waiting.
+  const inReadersTurn = takingTurns(sizes.snapshots);
   return {
-    withAcademy: (academyId, work, isolation) =>
-      inTurn(academyId, () => transact(confined, academyId, work, isolation)),
+    withAcademy(academyId, work, isolation) {
+      const run = (): ReturnType<typeof work> =>
+        inTurn(academyId, () => transact(confined, academyId, work, isolation));
+      return isolation === 'snapshot' ? inReadersTurn('', run) : run();
+    },
     acrossAcademies: kyselyOver(owner.lease),
     forLongWork: kyselyOver(patient.lease),
     async close() {

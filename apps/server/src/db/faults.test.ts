@@ -157,6 +157,18 @@ test.concurrent(
   },
 );
 
+test.concurrent('a tap does not wait behind its academy’s screens', async ({ expect }) => {
+  await using stack = new AsyncDisposableStack();
+  const { server, academy, van } = await serve(stack);
+  const released = Promise.withResolvers<undefined>();
+  const reading = Array.from(MORE_THAN_THE_POOL, () =>
+    server.services.database.withAcademy(academy.id, () => released.promise, 'snapshot'),
+  );
+
+  const tapping = van.tap('boarding', van.students).finally(() => released.resolve(undefined));
+  await Promise.all([expect(tapping).resolves.toHaveLength(1), ...reading]);
+});
+
 test.concurrent('the workers go on while requests hold every connection', async ({ expect }) => {
   await using stack = new AsyncDisposableStack();
   const { server } = await serve(stack, await freshDatabase());

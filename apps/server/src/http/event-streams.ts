@@ -33,7 +33,9 @@ function eventStream(reply: FastifyReply): EventStream {
 
   function write(text: string): void {
     if (body.writableLength > MAX_UNREAD_BYTES) body.destroy();
-    if (body.writable) body.write(text);
+    if (!body.writable) return;
+    body.write(text);
+    heartbeat.refresh();
   }
 
   function fail(err: unknown): void {
@@ -63,7 +65,8 @@ function eventStream(reply: FastifyReply): EventStream {
 
   finished(reply.raw, () => body.destroy());
   body.once('close', () => held.dispose());
-  stream.every(HEARTBEAT_INTERVAL, stream.beat);
+  // Any event shows as well as a beat that the stream is alive.
+  const heartbeat = held.use(setInterval(() => stream.enqueue(stream.beat), HEARTBEAT_INTERVAL));
   // Without this header, nginx holds events back until its buffer is full.
   reply.type('text/event-stream').header('x-accel-buffering', 'no');
   return stream;

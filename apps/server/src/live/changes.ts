@@ -3,7 +3,7 @@ import type { PathGrowth, RouteChange } from '@pickup/core/contract/live';
 import type { Bus } from './bus.ts';
 import { watchPeers } from './peers.ts';
 
-export interface Change extends Pick<RouteChange, 'kind' | 'delivered'> {
+export interface Change extends Pick<RouteChange, 'kind' | 'indirect' | 'delivered'> {
   academyId: string;
   /** Absent when anything in the academy may have changed, people's rights included. */
   routeId?: string;
@@ -22,6 +22,8 @@ export interface Changes {
   announce: (change: Change) => void;
   /** Returns the way to stop listening. */
   subscribe: (academyId: string, listener: (change: Change) => void) => () => void;
+  /** Tells of every change before any subscriber hears it, and of this process's own at once too. */
+  onAny: (listener: (change: Change) => void) => void;
   close: () => void;
 }
 
@@ -31,7 +33,13 @@ export interface Changes {
  */
 export function changesOn(bus: Bus): Changes {
   const academies = new EventEmitter<Record<string, [Change]>>().setMaxListeners(0);
-  const deliver = (change: Change): void => void academies.emit(change.academyId, change);
+  const all = new EventEmitter<{ change: [Change] }>();
+
+  function deliver(change: Change): void {
+    all.emit('change', change);
+    academies.emit(change.academyId, change);
+  }
+
   bus.on('change', (words) => deliver(JSON.parse(words.join(' ')) as Change));
   const doubtAll = (): void =>
     academies.eventNames().forEach((academyId) => deliver({ academyId }));
@@ -41,7 +49,11 @@ export function changesOn(bus: Bus): Changes {
 
   return {
     close,
-    announce: (change) => bus.send('change', [JSON.stringify(change)]),
+    announce(change) {
+      all.emit('change', change);
+      bus.send('change', [JSON.stringify(change)]);
+    },
+    onAny: (listener) => void all.on('change', listener),
     subscribe(academyId, listener) {
       academies.on(academyId, listener);
       return () => void academies.off(academyId, listener);

@@ -4,7 +4,7 @@ import { afterFix, type Whereabouts } from '@pickup/core/latest-position';
 import { millisOf, MINUTE } from '@pickup/core/seoul-time';
 import { LRUCache } from 'lru-cache';
 import type { Keyring } from '../crypto/keyring.ts';
-import { openPosition, sealPosition, type PointOwner } from '../crypto/position-cipher.ts';
+import type { PointOwner } from '../crypto/position-cipher.ts';
 import type { Bus } from './bus.ts';
 
 /** Each van's latest position, which every server process holds in memory and none stores. */
@@ -16,38 +16,47 @@ export interface Positions {
   subscribe: (academyId: string, listener: (tripId: string, fix: Fix) => void) => () => void;
 }
 
+type Report = [academyId: string, tripId: string, fix: Fix];
+
 /** After this, the end of the path says where a silent van was last seen. */
 const KEPT_FOR = 30 * MINUTE;
+/** Sealed, so many fit one line of the bus. */
+const REPORTS_PER_LINE = 25;
+const SEALED_FOR = 'positions';
 
 export function positionsOn(bus: Bus, keyring: Keyring): Positions {
   const academies = new EventEmitter<Record<string, [string, Fix]>>().setMaxListeners(0);
   const trips = new LRUCache<string, Whereabouts>({ ttl: KEPT_FOR, ttlAutopurge: true });
+  const unsent: Report[] = [];
 
-  bus.on('position', ([academyId = '', tripId = '', time, keyId = '', iv = '', cipher = '']) => {
-    const recordedAt = Number(time);
-    let fix = trips.get(tripId)?.believed;
-    if (!fix || millisOf(fix.recordedAt) < recordedAt) {
-      const bytes = { iv: Buffer.from(iv, 'base64'), cipher: Buffer.from(cipher, 'base64') };
-      fix = { recordedAt, ...openPosition(keyring, { academyId, tripId, keyId, ...bytes }) };
-      trips.set(tripId, { believed: fix });
+  /** Those of one turn are sealed together, which costs little more than sealing one. */
+  function sendUnsent(): void {
+    while (unsent.length > 0) {
+      const plain = Buffer.from(JSON.stringify(unsent.splice(0, REPORTS_PER_LINE)));
+      const { keyId, iv, cipher } = keyring.seal(plain, SEALED_FOR);
+      bus.send('position', [keyId, iv.toString('base64'), cipher.toString('base64')]);
     }
-    if (millisOf(fix.recordedAt) === recordedAt) academies.emit(academyId, tripId, fix);
+  }
+
+  function hear([academyId, tripId, fix]: Report): void {
+    const lead = millisOf(fix.recordedAt) - millisOf(trips.get(tripId)?.believed.recordedAt ?? 0);
+    if (lead > 0) trips.set(tripId, { believed: fix });
+    if (lead >= 0) academies.emit(academyId, tripId, fix);
+  }
+
+  bus.on('position', ([keyId = '', iv = '', cipher = '']) => {
+    const sealed = { keyId, iv: Buffer.from(iv, 'base64'), cipher: Buffer.from(cipher, 'base64') };
+    const reports = JSON.parse(keyring.open(sealed, SEALED_FOR).toString()) as Report[];
+    reports.forEach(hear);
   });
 
   return {
-    report(owner, fix) {
-      const whereabouts = afterFix(trips.get(owner.tripId), fix);
-      trips.set(owner.tripId, whereabouts);
+    report({ academyId, tripId }, fix) {
+      const whereabouts = afterFix(trips.get(tripId), fix);
+      trips.set(tripId, whereabouts);
       if (whereabouts.believed !== fix) return;
-      const { keyId, iv, cipher } = sealPosition(keyring, owner, fix);
-      bus.send('position', [
-        owner.academyId,
-        owner.tripId,
-        String(millisOf(fix.recordedAt)),
-        keyId,
-        iv.toString('base64'),
-        cipher.toString('base64'),
-      ]);
+      if (unsent.length === 0) process.nextTick(sendUnsent);
+      unsent.push([academyId, tripId, fix]);
     },
     latestOf: (tripId) => trips.get(tripId)?.believed,
     subscribe(academyId, listener) {

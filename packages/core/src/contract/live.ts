@@ -20,6 +20,8 @@ export const RouteChange = z.object({
   scope: z.enum(['position', 'route', 'academy']),
   /** With `route`: its children or its van changed, or a notice arrived. If absent, anything on it may have. */
   kind: z.enum(['run', 'delivery']).optional(),
+  /** With `run`: it was done on another route, which shares this one's van or one of its children. */
+  indirect: z.literal(true).optional(),
   /** With `delivery`: the notice. */
   delivered: Delivered.optional(),
   /** The batch of a phone's log that made the change. */
@@ -29,7 +31,7 @@ export const RouteChange = z.object({
 });
 export type RouteChange = z.infer<typeof RouteChange>;
 
-/** A comment line comes this often, so that either end can tell a dead stream from a quiet one. */
+/** A comment line ends any silence this long, so that either end can tell a dead stream from a quiet one. */
 export const HEARTBEAT_INTERVAL = 15 * SECOND;
 /** How often a stream that shows positions checks its reader's right, should word of its loss go astray. */
 export const RECHECK_INTERVAL = MINUTE;

@@ -1,5 +1,6 @@
 // Answers brought up to date without being fetched whole.
-import { TODAY_INTERVAL, type Delivered } from '../contract/live.ts';
+import type { Standing } from '../contract/board.ts';
+import { TODAY_INTERVAL, type Delivered, type RouteChange } from '../contract/live.ts';
 import type { Notice } from '../contract/notice.ts';
 import type { Today, TodayRun, TodayRuns, Van } from '../contract/today.ts';
 import { millisOf, seoulTime } from '../seoul-time.ts';
@@ -9,14 +10,45 @@ export const withDelivery = (notices: readonly Notice[], delivered: Delivered): 
     notice.id === delivered.id ? { ...notice, status: delivered.status, failReason: null } : notice,
   );
 
+const isOnRoad = ({ trip }: TodayRun): boolean => trip?.state === 'active';
+
+const isDue = ({ departureTime, seats }: TodayRun, { asOf }: Today): boolean =>
+  (!departureTime || departureTime <= seoulTime(asOf)) &&
+  seats.some(({ standing }) => standing === 'waiting');
+
 /** The routes whose runs the clock alone can soon change: those on the road, and those that should be. */
-export function routesInMotion({ asOf, runs }: Today): string[] {
-  const isDue = ({ departureTime, seats }: TodayRun): boolean =>
-    (!departureTime || departureTime <= seoulTime(asOf)) &&
-    seats.some(({ standing }) => standing === 'waiting');
-  return runs
-    .filter((run) => run.trip?.state === 'active' || isDue(run))
-    .map(({ route }) => route.id);
+export const routesInMotion = (today: Today): string[] =>
+  today.runs.filter((run) => isOnRoad(run) || isDue(run, today)).map(({ route }) => route.id);
+
+const UNEXPLAINED: readonly Standing[] = ['missed', 'no_show', 'did_not_ride'];
+
+/** Whether Today could show this run otherwise after a tap on another that shares its van or a child. */
+function hangsOnOthers(run: TodayRun, today: Today): boolean {
+  if (isOnRoad(run) || isDue(run, today) || run.van.uncheckedTrip) return true;
+  if (run.seats.some(({ standing }) => UNEXPLAINED.includes(standing))) return true;
+
+  // Its time has not come, but a child may ride another van in its place, or a later run before it.
+  const awaited = new Set(
+    run.seats
+      .filter(({ standing }) => standing === 'waiting' || standing === 'moved')
+      .map((it) => it.studentId),
+  );
+  return today.runs.some(({ trip, departureTime, seats }) => {
+    const isMadeEarly = trip !== null && (departureTime ?? '24:00') > (run.departureTime ?? '');
+    return seats.some(
+      ({ studentId, carriedBy }) => awaited.has(studentId) && (isMadeEarly || carriedBy),
+    );
+  });
+}
+
+/** Whether Today has to fetch the run that a change names. Most of a van's other loops need not be. */
+export function outdatesRun(
+  today: Today | undefined,
+  { routeId, kind, indirect }: Partial<RouteChange>,
+): boolean {
+  if (kind !== 'run') return false;
+  const run = today?.runs.find(({ route }) => route.id === routeId);
+  return !indirect || !today || !run || hangsOnOthers(run, today);
 }
 
 /** undefined if more may have changed than these runs can tell, such as the day or the list of vans. */

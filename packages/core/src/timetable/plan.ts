@@ -2,7 +2,7 @@ import type { Attendance, RunPlan } from '../contract/plan.ts';
 import type { DayException, Direction, Ride, Route } from '../contract/roster-entities.ts';
 import { weekdayOf } from '../seoul-time.ts';
 import { covers, timetableOn, type CalendarDay } from './calendar.ts';
-import { addMinutes, departureOn, minutesOf, shiftVisits } from './times.ts';
+import { addMinutes, delayVisits, departureOn, minutesOf, shiftVisits } from './times.ts';
 import { findVisit } from './visits.ts';
 
 /** A child's usual week, and how some days differ. */
@@ -36,8 +36,8 @@ export function planRun(route: Route, calendar: CalendarDay): RunPlan {
   // A departure after midnight would be taken for one early on this day.
   const longestDelay = minutesOf('23:59') - minutesOf(usualDeparture ?? '00:00');
   const delayMinutes = exception?.delayMinutes ?? 0;
-  const delayed = (time: string | null): string | null =>
-    time && addMinutes(time, Math.min(delayMinutes, longestDelay));
+  const delay = Math.min(delayMinutes, longestDelay);
+  const usualVisits = shiftVisits(route.visits, route.departureTime, usualDeparture);
   return {
     route,
     day,
@@ -46,11 +46,8 @@ export function planRun(route: Route, calendar: CalendarDay): RunPlan {
     cancelled,
     delayMinutes,
     vehicleId: exception?.vehicleId ?? route.vehicleId,
-    departureTime: delayed(usualDeparture),
-    visits: shiftVisits(route.visits, route.departureTime, usualDeparture).map((visit) => ({
-      ...visit,
-      plannedTime: delayed(visit.plannedTime),
-    })),
+    departureTime: usualDeparture && addMinutes(usualDeparture, delay),
+    visits: delayVisits(usualVisits, delay),
   };
 }
 

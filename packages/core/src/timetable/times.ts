@@ -39,6 +39,14 @@ export const departureOn = (
 ): string | null =>
   route.weekdayTimes.find((it) => it.weekday === weekday)?.departureTime ?? route.departureTime;
 
+export function delayVisits(visits: readonly Visit[], minutes: number): Visit[] {
+  if (minutes === 0) return [...visits];
+  return visits.map((visit) => ({
+    ...visit,
+    plannedTime: visit.plannedTime && addMinutes(visit.plannedTime, minutes),
+  }));
+}
+
 /** Visits keep their distance from the departure when it moves. */
 export function shiftVisits(
   visits: readonly Visit[],
@@ -47,9 +55,5 @@ export function shiftVisits(
 ): Visit[] {
   const shift =
     fromDeparture && toDeparture ? minutesOf(toDeparture) - minutesOf(fromDeparture) : 0;
-  if (shift === 0) return [...visits];
-  return visits.map((visit) => ({
-    ...visit,
-    plannedTime: visit.plannedTime && addMinutes(visit.plannedTime, shift),
-  }));
+  return delayVisits(visits, shift);
 }

@@ -1,5 +1,6 @@
 import type { ApproachWish } from '@pickup/core/contract/guardian-link';
 import type { LinkView } from '@pickup/core/contract/link-view';
+import { REFETCH_INTERVAL } from '@pickup/core/contract/live';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { TEST_LINK_TOKEN } from '@pickup/core/test-link';
 import { html, nothing, type TemplateResult } from 'lit-html';
@@ -23,6 +24,13 @@ import { headline, routeLine, statusChip } from './route-line.ts';
 const familyButton = (): TemplateResult =>
   html`<a class="button" href="/family">${t.ride.familyPage}</a>`;
 
+function lifeOf({ ride }: LinkView): number {
+  // After the ride, a correction can still put the child back aboard.
+  if (ride.end) return MINUTE;
+  // The stream ends at any tap for the child.
+  return isVanFlowing() ? REFETCH_INTERVAL : 10 * SECOND;
+}
+
 /** The page behind a notice's link: one ride of one child. */
 export function ridePage(): () => TemplateResult {
   const token = location.hash.slice(1);
@@ -33,8 +41,7 @@ export function ridePage(): () => TemplateResult {
   const request = requestsTo('/ride', token);
   const link: Followed<LinkView> = follow<LinkView>({
     load: () => request('GET', link.view ? '/view?refresh' : '/view'),
-    // After the ride, a correction can still put the child back aboard.
-    lifeOf: ({ ride }) => (ride.end || isVanFlowing() ? MINUTE : 10 * SECOND),
+    lifeOf,
     endsWith: 'not_found',
   });
   const moves: VanSource = {

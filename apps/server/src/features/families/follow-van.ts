@@ -10,7 +10,7 @@ import type { EventStream } from '../../http/event-streams.ts';
 import type { Change } from '../../live/changes.ts';
 import type { Services } from '../../services.ts';
 import { vanIn } from './sight-van.ts';
-import { readTripAfter, readTripOnRoutes, type TripReading } from './trip-readings.ts';
+import { readRecentTrip, readTripAfter, type TripReading } from './trip-readings.ts';
 import type { VanWatcher } from './van-watchers.ts';
 import { isLogged, logViewing } from './viewings.ts';
 
@@ -65,14 +65,7 @@ export function followVan(
 
   async function begin(): Promise<void> {
     await readmit();
-    const trip = { id: tripId, routeIds: [routeId] };
-    adopt(
-      await database.withAcademy(
-        academyId,
-        (db) => readTripOnRoutes(db, services, trip),
-        'snapshot',
-      ),
-    );
+    adopt(await readRecentTrip(services, { id: tripId, academyId, routeIds: [routeId] }));
     stream.beat();
     await tell();
   }
@@ -85,7 +78,7 @@ export function followVan(
   async function catchUp(change: Change): Promise<void> {
     if (!change.routeId) await readmit();
     else if (!reading.trip.routeIds.includes(change.routeId)) return;
-    adopt(await readTripAfter(services, change, reading));
+    adopt(await readTripAfter(services, change, reading.trip));
     await tell();
   }
 

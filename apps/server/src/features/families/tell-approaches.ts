@@ -3,6 +3,7 @@ import type { Leg } from '@pickup/core/contract/guardian-link';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
+import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
@@ -30,11 +31,24 @@ interface Request {
   leg: Leg;
 }
 
-const selectRequests = (studentIds: RawBuilder<string[]>): RawBuilder<Request> => sql`
+type Trip = { [Field in 'academyId' | 'tripId' | 'routeIds' | 'day']: Given<Van[Field]> };
+
+/** Those who have asked, and have yet to be told on this trip. */
+const selectRequests = ({ academyId, tripId, routeIds, day }: Trip): RawBuilder<Request> => sql`
   select guardian.id as guardian_id, student_id, phone as recipient, leg
   from guardian, unnest(${wantedLegs}) as leg
-  where student_id = any(${studentIds})
+  where student_id = any(${listedOn(routeIds, day, academyId)}) and not exists (
+    select from approach_told told
+    where told.guardian_id = guardian.id and told.route_id = any(${routeIds})
+      and told.ride = case leg when 'pick_up' then ${day}::text else ${tripId}::text end)
   order by guardian_id`;
+
+const CLAIMED_TRIP: Trip = {
+  academyId: sql`trip.academy_id`,
+  tripId: sql`trip.id`,
+  routeIds: sql`route_ids`,
+  day: sql`trip.day`,
+};
 
 /** The vans with a new fix, where anyone has asked. Each fix goes to one server alone. */
 async function claimMovedVans(db: Db): Promise<Van[]> {
@@ -58,9 +72,7 @@ async function claimMovedVans(db: Db): Promise<Van[]> {
     join academy on academy.id = claimed.academy_id
     join trip on trip.route_id = claimed.route_id and ended_at is null,
     lateral (select array_agg(route_id) as route_ids from trip_run where trip_id = trip.id) runs
-    where exists (${selectRequests(listedOn(sql`route_ids`, sql`trip.day`, sql`trip.academy_id`))})`.execute(
-    db,
-  );
+    where exists (${selectRequests(CLAIMED_TRIP)})`.execute(db);
   return rows;
 }
 
@@ -82,7 +94,7 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
   const { academyId, academyName, routeIds, day, tripId } = van;
   const now = services.now();
   const [{ rows: requests }, boards] = await Promise.all([
-    selectRequests(listedOn(routeIds, day)).execute(db),
+    selectRequests(van).execute(db),
     loadBoardsById(db, routeIds, day, now),
   ]);
   const trip = { ...van, id: tripId };

@@ -28,12 +28,20 @@ export function followChanges(
   }
 
   function pass(change: Change): void {
-    const { routeId, positionOnly, kind, delivered, path, batchId } = change;
+    const { routeId, positionOnly, kind, indirect, delivered, path, batchId } = change;
     if (change.rightsOnly) return;
     if (!routeId) {
       for (const id of routeIds) send({ routeId: id, scope: 'academy' });
     } else if (routeIds.has(routeId)) {
-      send({ routeId, scope: positionOnly ? 'position' : 'route', kind, delivered, path, batchId });
+      send({
+        routeId,
+        scope: positionOnly ? 'position' : 'route',
+        kind,
+        indirect,
+        delivered,
+        path,
+        batchId,
+      });
     }
   }
 

@@ -3,7 +3,7 @@ import type { VanMove } from '@pickup/core/contract/positions';
 import type { Fix } from '@pickup/core/geo';
 import { agedPoint } from '@pickup/core/points';
 import type { Staff } from '../../access/caller.ts';
-import { ONE_VIEWING, recordLocationViews } from '../../audit/location-views.ts';
+import { isViewLogged, recordLocationViews } from '../../audit/location-views.ts';
 import type { EventStream } from '../../http/event-streams.ts';
 import { EVERY_VAN } from '../../live/watchers.ts';
 import type { Services } from '../../services.ts';
@@ -18,7 +18,6 @@ export function followVans(
   pickedTripIds: readonly string[],
 ): void {
   const { academyId } = viewer;
-  const loggedAt = new Map<string, number>();
 
   async function checkRights(): Promise<void> {
     const rights = await readRights(viewer.sessionId);
@@ -26,10 +25,10 @@ export function followVans(
   }
 
   async function pass(tripId: string, fix: Fix): Promise<void> {
-    const at = now();
-    if (at.getTime() - (loggedAt.get(tripId) ?? 0) > ONE_VIEWING) {
-      await database.withAcademy(academyId, (db) => recordLocationViews(db, viewer, [tripId], at));
-      loggedAt.set(tripId, at.getTime());
+    if (!isViewLogged(viewer, tripId, now())) {
+      await database.withAcademy(academyId, (db) =>
+        recordLocationViews(db, viewer, [tripId], now()),
+      );
     }
     stream.send({ tripId, position: agedPoint(fix, now()) } satisfies VanMove);
   }

@@ -68,9 +68,14 @@ test('what happens to a child on one van reaches their other boards', async () =
   const child = await academy.addStudent({ name: '김민준' }, [van.route.id, homeward.route.id]);
   const { heard } = await listen(homeward.chaperone);
   const hasHeard = (times: number) =>
-    expect
-      .poll(heard)
-      .toEqual(Array(times).fill({ routeId: homeward.route.id, scope: 'route', kind: 'run' }));
+    expect.poll(heard).toEqual(
+      Array(times).fill({
+        routeId: homeward.route.id,
+        scope: 'route',
+        kind: 'run',
+        indirect: true,
+      }),
+    );
 
   const [mistake] = await van.tap('boarding', [child]);
   await hasHeard(1);

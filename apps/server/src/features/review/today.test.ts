@@ -1,12 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { carryChild } from '@pickup/core/contract/board';
 import { createException } from '@pickup/core/contract/exceptions';
 import { updateRoute } from '@pickup/core/contract/routes';
-import { getStudentDay, getToday, getTodayRuns, listVans } from '@pickup/core/contract/today';
-import { uploadPoints } from '@pickup/core/contract/trips';
-import { withRuns, withVans } from '@pickup/core/live/amend';
+import { withdrawEvent } from '@pickup/core/contract/sends';
+import {
+  getStudentDay,
+  getToday,
+  getTodayRuns,
+  listVans,
+  type Today,
+} from '@pickup/core/contract/today';
+import { startTrip, uploadPoints } from '@pickup/core/contract/trips';
+import { outdatesRun, withRuns, withVans } from '@pickup/core/live/amend';
 import { DAY, MINUTE, SECOND, seoulDay } from '@pickup/core/seoul-time';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
+import { addVehicle, goingHome } from '../../../test/loops.ts';
 import { MONDAY_AFTERNOON } from '../../../test/server.ts';
 import { startWatchedServer } from '../../../test/watched-server.ts';
 
@@ -207,4 +217,42 @@ test('the runs that a tap announces, laid over Today and its vans, give what fet
     expect(withRuns(today, runs)).toEqual(await call(getToday));
     expect(withVans(vans, runs)).toEqual(await call(listVans));
   }
+});
+
+test('Today leaves a later loop unfetched, unless the tap changes how its children stand', async () => {
+  const academy = await addAcademy(server);
+  const { call } = academy.admin;
+  const { addLoop } = await addVehicle(academy);
+  const loopAt = (departureTime: string, names: string[]) =>
+    addLoop(
+      names.map((name) => goingHome(name, '공원')),
+      { name: departureTime, departureTime },
+    );
+  const first = await loopAt('14:00', ['김민준']);
+  const second = await loopAt('20:00', ['이서연']);
+  const third = await loopAt('21:00', []);
+  const onBoth = await academy.addStudent({ name: '박서준' }, [second.route.id, third.route.id]);
+  const secondIn = ({ runs }: Today) => runs.find(({ route }) => route.id === second.route.id)!;
+
+  /** Whether the second loop is fetched after the tap, and whether its children's standing changed. */
+  async function effectOf(tap: () => Promise<unknown>) {
+    const before = await call(getToday);
+    await tap();
+    return [
+      outdatesRun(before, { routeId: second.route.id, kind: 'run', indirect: true }),
+      !isDeepStrictEqual(secondIn(before).seats, secondIn(await call(getToday)).seats),
+    ];
+  }
+
+  expect(await effectOf(() => first.tap('boarding', first.students))).toEqual([false, false]);
+  await first.chaperone.call(carryChild, { params: first.route, body: { name: '이서연' } });
+  const [carried] = await first.tap('boarding', second.students);
+  const withdraw = () => call(withdrawEvent, { params: { id: carried!.eventId! } });
+  expect(await effectOf(withdraw)).toEqual([true, true]);
+
+  await db.deleteFrom('dayException').where('academyId', '=', academy.id).execute();
+  await third.chaperone.call(startTrip, {
+    body: { localId: randomUUID(), routeId: third.route.id },
+  });
+  expect(await effectOf(() => third.tap('boarding', [onBoth]))).toEqual([true, true]);
 });

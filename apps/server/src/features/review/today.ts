@@ -18,7 +18,7 @@ import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
-import type { Api } from '../../http/api.ts';
+import type { Api, Context } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { noticesOfEvents } from '../messages/index.ts';
 import { loadBoardsById, routesOfDay, selectEvents } from '../runs/index.ts';
@@ -84,18 +84,15 @@ async function loadToday(db: Db, caller: Staff, now: Date): Promise<Today> {
 }
 
 async function loadRuns(
-  db: Db,
   services: Services,
-  caller: Staff,
-  routeIds: readonly string[],
+  { query: { routeIds }, caller, now, today, inAcademy }: Context<typeof getTodayRuns>,
 ): Promise<TodayRuns> {
-  const now = services.now();
-  const day = seoulDay(now);
-  const boards = await loadBoardsById(db, routeIds, day, now);
+  const boards = await services.recentBoards(caller.academyId, routeIds);
   if (boards.length < new Set(routeIds).size) throw new ApiError('not_found');
-  const trips = new Set(boards.flatMap(({ trip }) => (trip && isActive(trip) ? trip : [])));
-  const vans = await locateVans(db, services, caller, [...trips], boards);
-  return { day, asOf: now.toISOString(), runs: runsOf(boards, now), vans };
+  const onRoad = boards.flatMap(({ trip }) => (trip && isActive(trip) ? trip : []));
+  const trips = [...new Map(onRoad.map((trip) => [trip.id, trip])).values()];
+  const vans = await inAcademy((db) => locateVans(db, services, caller, trips, boards), 'snapshot');
+  return { day: today, asOf: now.toISOString(), runs: runsOf(boards, now), vans };
 }
 
 async function loadStudentDay(db: Db, id: string, day: Day): Promise<StudentDay> {
@@ -137,9 +134,7 @@ export function serveToday(api: Api, services: Services): void {
     inAcademy((db) => loadToday(db, caller, now), 'snapshot'),
   );
 
-  api.serve(getTodayRuns, ({ query, caller, inAcademy }) =>
-    inAcademy((db) => loadRuns(db, services, caller, query.routeIds), 'snapshot'),
-  );
+  api.serve(getTodayRuns, (context) => loadRuns(services, context));
 
   api.serve(getStudentDay, ({ params, today: day, inAcademy }) =>
     inAcademy((db) => loadStudentDay(db, params.id, day)),

@@ -1,5 +1,5 @@
 import type { Day } from '@pickup/core/seoul-time';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { notEndedBy } from '../timetable/index.ts';
@@ -8,7 +8,7 @@ import { notEndedBy } from '../timetable/index.ts';
 export const listedOn = (
   routeIds: Given<readonly string[]>,
   day: Given<Day>,
-  academyId: Expression<string> = sql`current_academy()`,
+  academyId: Given<string> = sql`current_academy()`,
 ): RawBuilder<string[]> => sql`array(
   select student_id from ride
   where ride.academy_id = ${academyId} and ride.route_id = any(${routeIds}) and ${notEndedBy(day)}

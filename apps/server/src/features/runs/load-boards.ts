@@ -8,8 +8,9 @@ import { EMPTY_CHECK_WINDOW } from '@pickup/core/runs/trip-rules';
 import { millisOf, seoulDay, seoulMoment, type Day } from '@pickup/core/seoul-time';
 import { planRun } from '@pickup/core/timetable/plan';
 import { compiledOnce } from '../../db/compiled-once.ts';
-import type { Db } from '../../db/database.ts';
+import type { Database, Db } from '../../db/database.ts';
 import { selectTogether } from '../../db/read-together.ts';
+import type { LoadBoards } from '../../live/recent-boards.ts';
 import { listedOn } from './listed.ts';
 import { withChildren } from './load-children.ts';
 import { runFactsIn, runSelects, type RunRows } from './run-facts.ts';
@@ -55,3 +56,9 @@ export async function boardsOfTrips(
   const missingIds = routeIds.filter((id) => !atHand.some(({ route }) => route.id === id));
   return [...atHand, ...(await loadBoardsById(db, missingIds, seoulDay(now), now))];
 }
+
+/** Loads today's boards in a transaction of its own. */
+export const boardLoader =
+  ({ withAcademy }: Database): LoadBoards =>
+  (academyId, routeIds, now) =>
+    withAcademy(academyId, (db) => loadBoardsById(db, routeIds, seoulDay(now), now), 'snapshot');

@@ -80,8 +80,10 @@ async function lockInOrder(
   const { academyId } = found(locked[0]);
   const changed = new Set([...routeIds, ...showing.map(({ routeId }) => routeId)]);
   afterCommit(db, () => {
-    for (const routeId of changed)
-      services.changes.announce({ academyId, routeId, kind: 'run', batchId });
+    for (const routeId of changed) {
+      const indirect = routeIds.includes(routeId) ? undefined : true;
+      services.changes.announce({ academyId, routeId, kind: 'run', indirect, batchId });
+    }
   });
 }
 

@@ -1,44 +1,54 @@
 import type { Vehicle } from '@pickup/core/contract/academy';
 import type { DaySpan } from '@pickup/core/contract/day-span';
 import type { DayException, Ride } from '@pickup/core/contract/roster-entities';
+import { getOrAdd } from '@pickup/core/get-or-add';
 import type { Crews } from '@pickup/core/timetable/crew';
 import type { Schedules } from '@pickup/core/timetable/expected-riders';
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
 
-interface LikeRides extends Omit<Ride, 'visitId'> {
-  studentIds: string[];
-  /** In the same order. */
-  visitIds: (string | null)[];
+/** Each of the last three lists one value for each ride, with spaces between. */
+interface LikeRides extends Omit<Ride, 'visitId' | 'weekdays'> {
+  studentIds: string;
+  visitIds: string;
+  /** Such as `{1,3,5}`. */
+  weeks: string;
 }
 
 /**
- * Thousands of rows are slow to read, so rides that differ only in child and visit come as one.
- * A run knows its visits' names, so none is looked up.
+ * Thousands of rows are slow to read, so rides that differ only in child, visit and weekdays come
+ * as one. A run knows its visits' names, so none is looked up.
  */
 async function loadRides(db: Db, whichRoutes: Expression<boolean>): Promise<Schedules['rides']> {
   const shared = sql`route_id, stop_name, direction, weekdays_stated, from_day, to_day`;
   const { rows } = await sql<LikeRides>`
     select alike.* from (select id from route where ${whichRoutes}) as chosen, lateral (
-      select ${shared}, to_json(weekdays) as weekdays,
-        to_json(array_agg(student_id)) as student_ids, to_json(array_agg(visit_id)) as visit_ids
+      select ${shared}, string_agg(student_id::text, ' ') as student_ids,
+        string_agg(coalesce(visit_id::text, ''), ' ') as visit_ids,
+        string_agg(weekdays::text, ' ') as weeks
       from ride where route_id = chosen.id
-      group by ride.weekdays, ${shared}
+      group by ${shared}
     ) as alike`.execute(db);
-  return rows.flatMap((row) =>
-    row.studentIds.map((studentId, index) => ({
+
+  const parsedWeeks = new Map<string, number[]>();
+  const weekdaysIn = (week: string): number[] =>
+    getOrAdd(parsedWeeks, week, () => Array.from(week.match(/\d/g) ?? [], Number));
+  return rows.flatMap((row) => {
+    const visitIds = row.visitIds.split(' ');
+    const weeks = row.weeks.split(' ');
+    return row.studentIds.split(' ').map((studentId, index) => ({
       studentId,
-      visitId: row.visitIds[index] ?? null,
+      visitId: (visitIds[index] ?? '') || null,
+      weekdays: weekdaysIn(weeks[index] ?? ''),
       routeId: row.routeId,
       stopName: row.stopName,
       direction: row.direction,
-      weekdays: row.weekdays,
       weekdaysStated: row.weekdaysStated,
       fromDay: row.fromDay,
       toDay: row.toDay,
-    })),
-  );
+    }));
+  });
 }
 
 /** The rides on the routes that meet a condition, and the exceptions of these days. */

@@ -69,8 +69,9 @@ test('positions reach their own academy through another server, sealed, and stra
   await expect.poll(own.heard).toMatchObject(moves);
   await expect.poll(stranger.heard).toMatchObject([{ tripId: foreign.tripId }]);
   expect(await van.shown(other)).toMatchObject(north(20));
-  await expect.poll(() => notified).toContain(van.tripId);
-  expect(notified).not.toMatch(/37\.51|127\.05/);
+  await expect.poll(() => notified).toContain('position ');
+  const decoded = notified.split(/\s/).map((word) => Buffer.from(word, 'base64').toString());
+  expect([notified, ...decoded].join()).not.toMatch(/37\.51|127\.05/);
 });
 
 test('a position is stored nowhere, but its collection is logged once', async () => {

@@ -1,0 +1,67 @@
+import type { Board } from '@pickup/core/contract/board';
+import { MINUTE } from '@pickup/core/seoul-time';
+import { expect, test } from 'vitest';
+import type { Change } from './changes.ts';
+import { recentBoardsOn } from './recent-boards.ts';
+
+/** Each board's `delayMinutes` says which reading it came from. */
+function setUp(state = 'active') {
+  let time = Date.parse('2027-03-08T06:00Z');
+  let readings = 0;
+  let listener: (change: Change) => void;
+  const read = recentBoardsOn(
+    { onAny: (it) => (listener = it) },
+    () => new Date(time),
+    (academyId, [id]) => {
+      const board = {
+        route: { id },
+        delayMinutes: ++readings,
+        trip: { id: 'trip', state, pointCount: 1 },
+        van: { activeTrips: [] },
+        students: [],
+      };
+      return Promise.resolve(academyId === 'ours' ? [board as unknown as Board] : []);
+    },
+  );
+  return {
+    read,
+    reading: async () => (await read('ours', ['route']))[0]!.delayMinutes,
+    hear: (change: Partial<Change>) => listener({ academyId: 'ours', ...change }),
+    wait: (millis: number) => (time += millis),
+  };
+}
+
+test.each<[string, Partial<Change>, number]>([
+  ['a tap', { routeId: 'route', kind: 'run' }, 2],
+  ['a tap on a run that shares the van', { routeId: 'route', kind: 'run', indirect: true }, 2],
+  ['an administrator’s edit', {}, 2],
+  ['a delivery', { routeId: 'route', kind: 'delivery' }, 1],
+  ['a tap elsewhere', { routeId: 'another', kind: 'run' }, 1],
+  ['another academy’s edit', { academyId: 'theirs' }, 1],
+])('after %s, even one heard during the first reading', async (_, change, expected) => {
+  const { reading, hear } = setUp();
+  const first = reading();
+  hear(change);
+  expect([await first, await reading()]).toEqual([1, expected]);
+});
+
+test('a longer path shows without a reading', async () => {
+  const { read, reading, hear } = setUp();
+  await reading();
+  const path = { tripId: 'trip', pointCount: 2, lastPointAt: '2027-03-08T06:00:00.000Z' };
+  hear({ routeId: 'route', positionOnly: true, path });
+  expect(await read('ours', ['route'])).toMatchObject([
+    { delayMinutes: 1, trip: { pointCount: 2, lastPointAt: path.lastPointAt } },
+  ]);
+});
+
+test('a board is kept for a minute, while its van is out, and for its own academy alone', async () => {
+  const { read, reading, wait } = setUp();
+  await reading();
+  wait(MINUTE);
+  expect(await reading()).toBe(2);
+  expect(await read('theirs', ['route'])).toEqual([]);
+
+  const parked = setUp('ended');
+  expect([await parked.reading(), await parked.reading()]).toEqual([1, 2]);
+});
