@@ -71,7 +71,7 @@ export async function addStage(server: TestServer) {
     return rows.map(({ line }) => line);
   }
 
-  return { academy, chaperone, routes, spare, first, record };
+  return { server, academy, chaperone, routes, spare, first, record };
 }
 
 export type Stage = Awaited<ReturnType<typeof addStage>>;
