@@ -17,6 +17,7 @@ export function usualRun(route: Route, day: Day, closed = false): RunPlan {
 export const plannedBoard = <Kept extends Board>(board: Kept): Kept => ({
   ...board,
   trip: null,
+  earlierTrips: undefined,
   van: { headCount: 0, aboardOtherRuns: 0, activeTrips: [], uncheckedTrip: null },
   students: board.students.map((rider) => untapped(rider, board)),
 });

@@ -46,7 +46,14 @@ export const Rider = Student.extend({
   status: z.enum(STATUSES),
   /** The event behind the status: the one that a correction withdraws. */
   statusEvent: z
-    .object({ id: Id, type: z.enum(EVENT_TYPES), occurredAt: Instant, place: Place.nullable() })
+    .object({
+      id: Id,
+      type: z.enum(EVENT_TYPES),
+      occurredAt: Instant,
+      place: Place.nullable(),
+      /** For a child who is off the van: when they had got on. */
+      boardedAt: Instant.optional(),
+    })
     .nullable(),
   /** Has ridden this run's trip, which is still running. */
   onActiveTrip: z.boolean(),
@@ -73,6 +80,8 @@ export type VanState = z.infer<typeof VanState>;
 export const Board = RunPlan.extend({
   /** The active trip, or else the last one that made this run. */
   trip: Trip.nullable(),
+  /** Only if the run has had others, as before a change of van. The oldest comes first. */
+  earlierTrips: z.array(Trip).optional(),
   van: VanState,
   students: z.array(Rider),
 });

@@ -1,13 +1,14 @@
 import type { Rider } from '../contract/board.ts';
 import { millisOf, type Moment } from '../seoul-time.ts';
 import { placeOf } from './place.ts';
-import { judgeTap, STATUS_AFTER, type Tap } from './taps.ts';
+import { getsOff, judgeTap, STATUS_AFTER, type Tap } from './taps.ts';
 
 function afterTap(rider: Rider, { type, tappedAt, localId = '' }: Tap): Rider {
   const occurredAt = new Date(tappedAt).toISOString();
   const place = placeOf(type, rider);
+  const boardedAt = getsOff(type) ? rider.statusEvent?.occurredAt : undefined;
   // The event goes by the tap's key until the server has it.
-  const statusEvent = { id: localId, type, occurredAt, place };
+  const statusEvent = { id: localId, type, occurredAt, place, boardedAt };
   if (type === 'no_show') {
     return { ...rider, statusEvent, attendance: 'no_show', expectedToday: false };
   }

@@ -31,6 +31,14 @@ export function tripOfRun(
   return own.find(isActive) ?? own.findLast((trip) => trip.day === day);
 }
 
+export function earlierTripsOf(run: RunPlan, trips: readonly TripFacts[]): Board['earlierTrips'] {
+  const latest = tripOfRun(run, trips);
+  const earlier = trips.filter(
+    (trip) => trip !== latest && trip.day === run.day && trip.routeIds.includes(run.route.id),
+  );
+  return earlier.length > 0 ? earlier : undefined;
+}
+
 const madeBy = (van: string, trips: readonly TripFacts[]): TripFacts[] =>
   trips.filter((trip) => vanOf(trip) === van);
 
@@ -90,6 +98,7 @@ export function boardOf(
   return {
     ...run,
     trip: tripOfRun(run, trips) ?? null,
+    earlierTrips: earlierTripsOf(run, trips),
     van: vanStateOf(run, trips, now),
     students: children.map((child) => riderOf(child, run, now)),
   };

@@ -61,6 +61,13 @@ function statusOf(aboard: boolean, event: ChildEvent | undefined): Status {
   return event.type === 'boarding' ? 'alighted' : STATUS_AFTER[event.type];
 }
 
+function statusEventOf(event: ChildEvent, events: ChildEvent[]): Rider['statusEvent'] {
+  const { id, type, routeId, occurredAt, place } = event;
+  if (STATUS_AFTER[type] !== 'alighted') return { id, type, occurredAt, place };
+  const boarding = events.findLast((it) => it.type === 'boarding' && it.routeId === routeId);
+  return { id, type, occurredAt, place, boardedAt: boarding?.occurredAt };
+}
+
 /** A child who was taken off the route after a tap keeps the place in which they were tapped. */
 function withPlaceOf(
   event: ChildEvent | undefined,
@@ -141,9 +148,7 @@ export function riderOf(child: ChildFacts, run: RunPlan, now: Moment): Rider {
     rides: student.rides.filter(isHere),
     expectedToday: expectation.attendance === 'expected',
     status: statusOf(onTrip?.aboard === true, event),
-    statusEvent: event
-      ? { id: event.id, type: event.type, occurredAt: event.occurredAt, place: event.place }
-      : null,
+    statusEvent: event ? statusEventOf(event, events) : null,
     onActiveTrip: onTrip !== undefined,
     aboardElsewhere: onTrips.some((it) => it.aboard && !isHere(it)),
     elsewhere: elsewhereOf(current, run, expectation, event),

@@ -57,6 +57,13 @@ export function tripToJoin(
   );
 }
 
+/** For a withdrawn alighting: the run's latest trip, unless one of its runs is on another by now. */
+export function tripToRejoin(routeId: string, latest: Trip, activeTrips: readonly Trip[]): Trip {
+  const carrying = (id: string): Trip | undefined =>
+    activeTrips.find(({ routeIds }) => routeIds.includes(id));
+  return carrying(routeId) ?? latest.routeIds.map(carrying).find(Boolean) ?? latest;
+}
+
 /** The one rule for a trip's end: its van is empty, and has nobody further on to collect. */
 export function isOver(trip: TripFacts, runs: readonly Board[], now: Moment): boolean {
   if (trip.aboard.length > 0) return false;

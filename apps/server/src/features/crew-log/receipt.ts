@@ -30,5 +30,12 @@ export async function receiptFor(
     loadCrewBoards(db, caller, routeIds, seoulDay(now), now),
     readStartedTrips(db, { routeIds, localIds, callerId: caller.id, now }),
   ]);
+  // Closing a trip accounts for the children of every run on it.
+  const alsoEnded = boards
+    .flatMap(({ trip }) => (trip?.endedAt ? trip.routeIds : []))
+    .filter((id) => !routeIds.includes(id));
+  if (alsoEnded.length > 0) {
+    boards.push(...(await loadCrewBoards(db, caller, [...new Set(alsoEnded)], seoulDay(now), now)));
+  }
   return { outcomes, boards, trips, notices };
 }

@@ -60,7 +60,15 @@ export function foresee<Kept extends Board>(
   by: User,
 ): readonly Kept[] {
   const cleared = otherRunsClosed(boards, done).reduce(foreseeRiders, boards);
-  return changeRun(cleared, onOwnRun(boards, done), (before) =>
-    withTripsAfter(withRidersAfter(before, done), { before, boards: cleared, done, by }),
-  );
+  return changeRun(cleared, onOwnRun(boards, done), (before) => {
+    const after = withRidersAfter(before, done);
+    const allAfter = cleared.map((board) => (board === before ? after : board));
+    return withTripsAfter(after, {
+      before,
+      boards: allAfter,
+      unchanged: boards,
+      done,
+      by,
+    });
+  });
 }

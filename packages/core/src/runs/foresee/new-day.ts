@@ -23,5 +23,5 @@ export function withoutEarlierDays<Kept extends Board>(board: Kept): Kept {
     return isPast && !isAboard(rider) ? untapped(rider, board) : rider;
   });
   if (trip?.day === day || students.some(isAboard)) return { ...board, students };
-  return { ...board, students, trip: null, van: vanOnNewDay(van) };
+  return { ...board, students, trip: null, earlierTrips: undefined, van: vanOnNewDay(van) };
 }

@@ -110,7 +110,8 @@ function afterException(
 function afterCorrection(rider: Rider, board: Board, { type }: DeedOf<'correction'>): Rider {
   if (rider.statusEvent?.type !== type) return rider;
   if (STATUS_AFTER[type] === 'alighted') {
-    const occurredAt = board.trip?.startedAt ?? rider.statusEvent.occurredAt;
+    const { boardedAt, occurredAt: leftAt } = rider.statusEvent;
+    const occurredAt = boardedAt ?? board.trip?.startedAt ?? leftAt;
     const place = placeOf('boarding', rider);
     return {
       ...rider,
@@ -125,7 +126,9 @@ function afterCorrection(rider: Rider, board: Board, { type }: DeedOf<'correctio
 function afterClosure(rider: Rider, board: Board, { madeAt }: Done, reason: string): Rider {
   if (board.trip?.day !== board.day) return untapped(rider, board);
   const type = closingEventOf(reason);
-  const statusEvent = { id: '', type, occurredAt: new Date(madeAt).toISOString(), place: null };
+  const occurredAt = new Date(madeAt).toISOString();
+  const boardedAt = type === 'accounted_for' ? rider.statusEvent?.occurredAt : undefined;
+  const statusEvent = { id: '', type, occurredAt, place: null, boardedAt };
   return { ...rider, status: STATUS_AFTER[type], statusEvent };
 }
 

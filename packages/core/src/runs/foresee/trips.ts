@@ -2,28 +2,35 @@ import type { Board } from '../../contract/board.ts';
 import type { Trip } from '../../contract/trips.ts';
 import type { User } from '../../contract/user.ts';
 import { millisOf, seoulDay } from '../../seoul-time.ts';
-import { setOutOn, tripOfRun, vanStateOf } from '../board.ts';
+import { earlierTripsOf, setOutOn, tripOfRun, vanStateOf } from '../board.ts';
 import { isAboard, isAwaited } from '../standing.ts';
-import { isActive, isOver, tripToJoin, type TripFacts } from '../trip-rules.ts';
+import { isActive, isOver, tripToJoin, tripToRejoin, type TripFacts } from '../trip-rules.ts';
+import { tripsOn, vanOfRun } from './catch-up.ts';
 import type { Done } from './done.ts';
-import { goesBy, hasRidden, runsOn, tripFactsOn } from './trip-facts.ts';
+import { goesBy, hasRidden, runsOn, strangersOn, tripFactsOn } from './trip-facts.ts';
+import { madeRun, withoutUndoneRides } from './undone-rides.ts';
 
 /** An entry, and how things stood before it. */
 interface Step {
   before: Board;
+  /** Every run, with its riders as the entry leaves them and its trips as they were. */
   boards: readonly Board[];
+  unchanged: readonly Board[];
   done: Done;
   by: User;
 }
 
 /** The oldest first. The run's own board has the last word on each. */
-function knownTrips({ before, boards }: Step): TripFacts[] {
-  const ended = [...boards, before]
-    .flatMap(({ trip, van }) => [van.uncheckedTrip ?? [], trip ?? []].flat())
-    .filter((trip) => !isActive(trip));
-  const byId = new Map([...ended, ...before.van.activeTrips].map((trip) => [trip.id, trip]));
-  const trips = [...byId.values()].sort((a, b) => millisOf(a.startedAt) - millisOf(b.startedAt));
-  return tripFactsOn(boards, trips, before.van.headCount);
+function knownTrips({ before, unchanged }: Step): Trip[] {
+  const onOtherVans = unchanged
+    .filter((board) => vanOfRun(board) !== vanOfRun(before))
+    .flatMap(({ van }) => van.activeTrips)
+    .filter(({ routeIds }) => !routeIds.includes(before.route.id));
+  const ended = [...unchanged, before].flatMap(tripsOn).filter((trip) => !isActive(trip));
+  const byId = new Map(
+    [...ended, ...onOtherVans, ...before.van.activeTrips].map((trip) => [trip.id, trip]),
+  );
+  return [...byId.values()].sort((a, b) => millisOf(a.startedAt) - millisOf(b.startedAt));
 }
 
 function newTrip({ before: { route, vehicleId }, done, by }: Step): Trip {
@@ -56,18 +63,29 @@ function newTrip({ before: { route, vehicleId }, done, by }: Step): Trip {
 const amend = (trips: readonly Trip[], name: string | undefined, fields: Partial<Trip>): Trip[] =>
   trips.map((trip) => (goesBy(name)(trip) ? { ...trip, ...fields } : trip));
 
-/** A trip that made no run leaves the record. */
-const end = (trips: readonly Trip[], trip: TripFacts, endedAt: string): Trip[] =>
-  trip.studentCount > 0 || trip.underWay
-    ? amend(trips, trip.id, { state: 'ended', endedAt, studentCount: trip.studentCount })
+function end(trips: readonly Trip[], trip: Trip, endedAt: string, { boards }: Step): Trip[] {
+  const ended: Trip = { ...trip, state: 'ended', endedAt };
+  return madeRun(ended, boards)
+    ? amend(trips, trip.id, ended)
     : trips.filter(({ id }) => id !== trip.id);
+}
+
+const join = (trips: readonly Trip[], { id, routeIds }: Trip, routeId: string): Trip[] =>
+  amend(trips, id, { routeIds: [...new Set([...routeIds, routeId])] });
+
+function putBackAboard(trips: readonly Trip[], { route, trip }: Board): Trip[] {
+  if (!trip) return [...trips];
+  const rejoined = tripToRejoin(route.id, trip, trips.filter(isActive));
+  const reopened = { state: 'active', endedAt: null, emptyConfirmedAt: null } as const;
+  return amend(join(trips, rejoined, route.id), rejoined.id, reopened);
+}
 
 function setOut(trips: TripFacts[], boarding: Board['students'], step: Step): Trip[] {
   const { before, done } = step;
   const { trip, givenUp } = setOutOn(before, trips.filter(isActive), boarding, done.madeAt);
-  const rest = givenUp.reduce<Trip[]>((sofar, it) => end(sofar, it, it.lastTapAt), trips);
+  const rest = givenUp.reduce<Trip[]>((sofar, it) => end(sofar, it, it.lastTapAt, step), trips);
   if (!trip) return [...rest, newTrip(step)];
-  return amend(rest, trip.id, { routeIds: [...new Set([...trip.routeIds, before.route.id])] });
+  return join(rest, trip, before.route.id);
 }
 
 function changeVan(trips: TripFacts[], left: TripFacts, vehicleId: string, step: Step): Trip[] {
@@ -75,17 +93,16 @@ function changeVan(trips: TripFacts[], left: TripFacts, vehicleId: string, step:
   const vanTrips = trips.filter((trip) => trip.vehicleId === vehicleId);
   const joined = tripToJoin(vanTrips, [], step.done.madeAt);
   const { id, routeIds } = joined ?? fresh;
-  return amend(end(joined ? trips : [...trips, fresh], left, fresh.startedAt), id, {
+  return amend(end(joined ? trips : [...trips, fresh], left, fresh.startedAt, step), id, {
     routeIds: [...routeIds, ...left.routeIds],
     continuesTripId: left.id,
   });
 }
 
-function tripsAfter(board: Board, step: Step): Trip[] {
+function tripsAfter(trips: TripFacts[], board: Board, step: Step): Trip[] {
   const { before, done } = step;
   const { deed } = done;
   const at = new Date(done.madeAt).toISOString();
-  const trips = knownTrips(step);
   const boarded = board.students.filter(
     (rider) => isAboard(rider) && !before.students.includes(rider),
   );
@@ -100,9 +117,7 @@ function tripsAfter(board: Board, step: Step): Trip[] {
           : trip,
       );
     case 'correction':
-      return boarded.length > 0
-        ? amend(trips, before.trip?.id, { state: 'active', endedAt: null, emptyConfirmedAt: null })
-        : trips;
+      return boarded.length > 0 ? putBackAboard(trips, before) : trips;
     case 'belts_check':
       return amend(trips, deed.tripId, { beltsConfirmedAt: at });
     case 'empty_van_check':
@@ -118,23 +133,30 @@ function tripsAfter(board: Board, step: Step): Trip[] {
 
 /** Takes a board whose riders already allow for an entry, and brings its trip and van into line. */
 export function withTripsAfter<Kept extends Board>(board: Kept, step: Step): Kept {
+  const { boards } = step;
   const { deed, madeAt } = step.done;
-  const { headCount, aboardOtherRuns } = board.van;
   const run = deed.kind === 'van_change' ? { ...board, vehicleId: deed.vehicleId } : board;
-  const boards = step.boards.map((it) => (it === step.before ? run : it));
+  const strangers = strangersOn(step.unchanged);
+  const known = tripFactsOn(step.unchanged, knownTrips(step), strangers);
+  const standing = withoutUndoneRides(known, { before: step.unchanged, after: boards });
 
-  let trips = tripFactsOn(boards, tripsAfter(run, step), headCount);
+  let trips = tripFactsOn(boards, tripsAfter(standing, run, step), strangers);
   const own = tripOfRun(run, trips.filter(isActive));
   const isClosed = deed.kind === 'closure' && goesBy(deed.tripId)(own);
   if (own && (isClosed || isOver(own, runsOn(own, boards), madeAt))) {
-    trips = tripFactsOn(boards, end(trips, own, new Date(madeAt).toISOString()), headCount);
+    trips = tripFactsOn(boards, end(trips, own, new Date(madeAt).toISOString(), step), strangers);
   }
 
   const trip = tripOfRun(run, trips) ?? null;
+  const van = vanStateOf(run, trips, madeAt);
+  // The board's own count also has any child whose tap has made no trip yet.
+  const { headCount, aboardOtherRuns } =
+    vanOfRun({ ...run, trip }) === vanOfRun(board) ? board.van : van;
   return {
     ...run,
     trip,
-    van: { ...vanStateOf(run, trips, madeAt), headCount, aboardOtherRuns },
+    earlierTrips: earlierTripsOf(run, trips),
+    van: { ...van, headCount, aboardOtherRuns },
     students: run.students.map((rider) => ({
       ...rider,
       onActiveTrip: trip !== null && isActive(trip) && hasRidden(trip, rider),

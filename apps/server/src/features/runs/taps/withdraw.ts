@@ -1,6 +1,6 @@
 import { ApiError, found } from '@pickup/core/api-error';
 import { MAX_TAP_AGE, STATUS_AFTER } from '@pickup/core/runs/taps';
-import type { TripFacts } from '@pickup/core/runs/trip-rules';
+import { tripToRejoin, type TripFacts } from '@pickup/core/runs/trip-rules';
 import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../../db/database.ts';
@@ -10,7 +10,13 @@ import { withdrawNotices } from '../../messages/index.ts';
 import type { Act } from '../act.ts';
 import { lockOwnRuns } from '../locks.ts';
 import { putAboard } from '../trips/aboard.ts';
-import { requireTrip, selectTripFacts } from '../trips/select-trips.ts';
+import {
+  carriesAnyOf,
+  isOnRecord,
+  requireTrip,
+  selectTripFacts,
+  selectTrips,
+} from '../trips/select-trips.ts';
 import { endTripIfOver, forgetBoarding, joinTrip, reopenTrip } from '../trips/trip-life.ts';
 
 type Event = Selectable<Tables['event']>;
@@ -84,7 +90,7 @@ export async function takeBack(
   await withdrawNotices(db, services, eventId, caller.id);
 }
 
-/** The child never left, so their trip reopens, unless one of its runs is on another trip by now. */
+/** The child never left, so they have been in the van of their run's latest trip. */
 async function putBackAboard(
   { db, now }: Act,
   boarding: Event,
@@ -92,9 +98,13 @@ async function putBackAboard(
   activeTrips: readonly TripFacts[],
 ): Promise<void> {
   const left = await requireTrip(db, leftTripId);
-  const carrying = (routeId: string): TripFacts | undefined =>
-    activeTrips.find(({ routeIds }) => routeIds.includes(routeId));
-  const { id } = carrying(boarding.routeId) ?? left.routeIds.map(carrying).find(Boolean) ?? left;
+  const latest = await selectTrips(db)
+    .where('day', '=', left.day)
+    .where(carriesAnyOf([boarding.routeId]))
+    .where(isOnRecord)
+    .orderBy('startedAt', 'desc')
+    .executeTakeFirst();
+  const { id } = tripToRejoin(boarding.routeId, latest ?? left, activeTrips);
   await inOrder(
     () => reopenTrip(db, id),
     () => joinTrip(db, id, [boarding.routeId], now),
