@@ -1,6 +1,7 @@
 import { Point } from '@pickup/core/contract/trips';
 import { MAX_RECORDING, plausiblePoints, POINT_INTERVAL } from '@pickup/core/points';
-import { MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { IDLE_LIMIT } from '@pickup/core/runs/trip-rules';
+import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import * as z from 'zod';
 import type { Fix } from '@/platform/location-types';
 import { Recording, step, wantsFixes, type TripEvent } from './trip-machine';
@@ -13,6 +14,9 @@ export const LONG_SILENCE = 2 * MINUTE;
 const EARLY = 5 * SECOND;
 const LATE = 10 * SECOND;
 
+// The server judges positions, so one bad point cannot make the whole ledger unreadable.
+const KeptPoint = Point.extend({ lat: z.number(), lng: z.number() });
+
 /** All that recording must remember if the app is killed. */
 export const Ledger = z.object({
   consent: z.boolean(),
@@ -20,12 +24,16 @@ export const Ledger = z.object({
   recordings: z.array(Recording),
   queue: z.array(
     z.object({
-      // The server judges positions, so one bad point cannot make the whole ledger unreadable.
-      point: Point.extend({ lat: z.number(), lng: z.number() }),
+      point: KeptPoint,
       /** The `localId` of each recording that has yet to upload it. */
       owedTo: z.array(z.string()),
     }),
   ),
+  /**
+   * Each recording's latest uploads. The server cuts an idle trip's path back to its last tap, so
+   * they are needed again if the crew turns out to have been tapping with no signal.
+   */
+  spares: z.array(z.object({ point: KeptPoint, localId: z.string() })).default([]),
   nextPointAt: z.number(),
   lastPointAt: z.number().nullable(),
   hadSilence: z.boolean(),
@@ -39,6 +47,7 @@ export const EMPTY_LEDGER: Ledger = {
   paused: false,
   recordings: [],
   queue: [],
+  spares: [],
   ...FRESH_SCHEDULE,
 };
 
@@ -47,7 +56,7 @@ export const isRecording = ({ consent, paused, recordings }: Ledger): boolean =>
 
 export function setConsent(ledger: Ledger, consent: boolean): Ledger {
   if (consent === ledger.consent) return ledger;
-  return { ...ledger, ...FRESH_SCHEDULE, consent, paused: false, queue: [] };
+  return { ...ledger, ...FRESH_SCHEDULE, consent, paused: false, queue: [], spares: [] };
 }
 
 export const setPaused = (ledger: Ledger, paused: boolean): Ledger => ({
@@ -90,12 +99,32 @@ export function signal(
   return unchanged ? ledger : tidy({ ...ledger, recordings });
 }
 
-export const expire = (ledger: Ledger, now: number): Ledger =>
-  signal(ledger, ({ tappedAt }) => now - tappedAt >= MAX_RECORDING, { type: 'EXPIRE' });
+const isOverdue = ({ tappedAt }: Recording, now: number): boolean =>
+  now - tappedAt >= MAX_RECORDING;
+
+function dropNeedlessSpares(ledger: Ledger, now: number): Ledger {
+  const spares = ledger.spares.filter(({ point, localId }) => {
+    const recording = ledger.recordings.find((each) => each.localId === localId);
+    if (recording?.awaitsLog) return true;
+    return recording?.phase === 'active' && now - millisOf(point.recordedAt) <= IDLE_LIMIT;
+  });
+  return spares.length === ledger.spares.length ? ledger : { ...ledger, spares };
+}
+
+/** An overdue recording always stops, but its points wait for as long as its entries do. */
+export function expire(ledger: Ledger, now: number): Ledger {
+  const stopped = signal(ledger, (each) => isOverdue(each, now), { type: 'END' });
+  const isDone = (each: Recording): boolean => isOverdue(each, now) && !each.awaitsLog;
+  return dropNeedlessSpares(signal(stopped, isDone, { type: 'EXPIRE' }), now);
+}
 
 function toPoint({ timestamp, ...position }: Fix): Point | null {
   return Point.safeParse({ ...position, recordedAt: new Date(timestamp).toJSON() }).data ?? null;
 }
+
+/** Its trip has ended, perhaps only because the server lacks the entries that wait. */
+const mayGoOn = (recording: Recording, now: number): boolean =>
+  recording.phase === 'ended' && recording.awaitsLog === true && !isOverdue(recording, now);
 
 /** Thins fixes to one per interval, since an iPhone reports about every second. */
 export function addFix(ledger: Ledger, fix: Fix, now: number): Ledger {
@@ -106,7 +135,8 @@ export function addFix(ledger: Ledger, fix: Fix, now: number): Ledger {
   if (!point || plausiblePoints({ sentAt: now, points: [point] }, now).length === 0) return ledger;
   // A phone may begin with a fix that it cached long before the tap.
   const owedTo = ledger.recordings
-    .filter((recording) => wantsFixes(recording) && timestamp >= recording.tappedAt - EARLY)
+    .filter((recording) => wantsFixes(recording) || mayGoOn(recording, now))
+    .filter(({ tappedAt }) => timestamp >= tappedAt - EARLY)
     .map(({ localId }) => localId);
   if (owedTo.length === 0) return ledger;
 
@@ -126,5 +156,6 @@ export function markUploaded(ledger: Ledger, { localId }: Recording, points: Poi
     point,
     owedTo: uploaded.has(point) ? owedTo.filter((each) => each !== localId) : owedTo,
   }));
-  return tidy({ ...ledger, queue });
+  const spares = [...ledger.spares, ...points.map((point) => ({ point, localId }))];
+  return tidy({ ...ledger, queue, spares: ledger.consent ? spares : [] });
 }

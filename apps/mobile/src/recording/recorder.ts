@@ -13,6 +13,7 @@ import {
   signal,
   type Ledger,
 } from './ledger';
+import { awaitLog, stopAwaitingLog } from './log-wait';
 import { oneAtATime } from './one-at-a-time';
 import { createReporter, type ReporterPorts } from './reporter';
 import { checkRoute, reportFix, uploadOwed, type TripServer } from './server-sync';
@@ -52,6 +53,8 @@ export interface Recorder {
   tripSeen: (routeId: string, trip: SeenTrip | null) => void;
   /** What entries that are not sent yet make of the route's trip. */
   tripForeseen: (routeId: string, running: boolean) => void;
+  /** Whether any entry waits to be sent. Until none does, no point is given up. */
+  setLogWaiting: (waiting: boolean) => void;
   setConsent: (granted: boolean) => void;
   setPaused: (paused: boolean) => void;
   /** Resolves once the fixes are stored. A slow upload goes on after that. */
@@ -69,6 +72,7 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
   const ledger = durable(EMPTY_LEDGER, shelf);
   const routesInDoubt = new Set<string>();
   let updatesAre: 'on' | 'off' | 'unknown' = 'unknown';
+  let logIs: 'waiting' | 'sent' | 'unknown' = 'unknown';
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   const reporter = createReporter({
@@ -98,6 +102,8 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
     for (const { routeId, tripId } of ledger.get().recordings) {
       if (tripId === null) routesInDoubt.add(routeId);
     }
+    // Here, so that no upload from before the entries arrived is still on its way.
+    if (logIs === 'sent') ledger.update(stopAwaitingLog);
     const routeIds = [...routesInDoubt];
     routesInDoubt.clear();
     await Promise.all(
@@ -140,6 +146,11 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
     tripForeseen(routeId, running) {
       const type = running ? 'RESUME' : 'END';
       change((each) => signal(each, (recording) => recording.routeId === routeId, { type }));
+    },
+    setLogWaiting(waiting) {
+      logIs = waiting ? 'waiting' : 'sent';
+      if (waiting) change(awaitLog);
+      else if (ledger.get().recordings.some(({ awaitsLog }) => awaitsLog)) void sync();
     },
     setConsent: (granted) => change((each) => setConsent(each, granted)),
     setPaused: (paused) => change((each) => setPaused(each, paused)),

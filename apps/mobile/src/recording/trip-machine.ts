@@ -8,6 +8,8 @@ export const Recording = z.object({
   routeId: z.string(),
   tappedAt: z.number(),
   tripId: z.string().nullable(),
+  /** Entries made while it ran still wait, so the server has not had its last word on the trip. */
+  awaitsLog: z.boolean().optional(),
   phase: z.enum(['tapped', 'endedUnsent', 'sent', 'active', 'ended', 'expired', 'dropped']),
 });
 export type Recording = z.infer<typeof Recording>;
