@@ -189,6 +189,15 @@ test('an alert that is answered with no signal asks again, and can be answered a
   await expect(alarm).toContainText('김민준');
   await button(phone, '차 안에 있는 것을 봤어요').click();
   await expect(alarm).toBeHidden();
+
+  await boardPage(phone).tapAlighting('김민준');
+  await boardPage(phone).passCountdown();
+  await expect(boardPage(phone).redRows).toContainText('연결이 없어');
+  await expect(phone.getByTestId('answer-unsent')).toContainText('전화로 알려 주세요');
+  await phone.context().setOffline(false);
+  await expect(phone.getByTestId('answer-unsent')).toContainText('‘다시 보내기’를 누르면');
+  await phone.getByTestId('retry').click();
+  await expect(phone.getByTestId('answer-unsent')).toBeHidden();
 });
 
 test('a director who rides with the van answers from Today', async ({

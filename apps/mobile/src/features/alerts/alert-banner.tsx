@@ -78,7 +78,7 @@ export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
   const t = useText(alarmText);
   const alerts = useAnswer(listAlerts).data ?? [];
   const ownAlarms = useOwnAlarms(alerts);
-  const { entries } = useStore(logState);
+  const { entries, reachable } = useStore(logState);
   const unanswered = alerts.filter((alert) => !isAnsweredHere(alert, entries));
   return (
     <>
@@ -91,7 +91,11 @@ export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
         </AlertBanner>
       ))}
       {unanswered.length < alerts.length && (
-        <Banner testID="answer-unsent" title={t.answerUnsent} message={t.answerUnsentAdvice} />
+        <Banner
+          testID="answer-unsent"
+          title={t.answerUnsent}
+          message={reachable ? t.answerSendable : t.answerUnsentAdvice}
+        />
       )}
       <DrillBanner />
     </>

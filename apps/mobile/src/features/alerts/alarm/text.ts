@@ -12,6 +12,7 @@ export const alarmText = defineText({
     unreachable: '차량과 연락이 닿지 않습니다.',
     answerUnsent: '답이 아직 전송되지 않았습니다',
     answerUnsentAdvice: '학원에는 알림이 계속 갑니다. 전화로 알려 주세요.',
+    answerSendable: '지금 ‘다시 보내기’를 누르면 학원에 전달됩니다.',
     repeating: {
       calls: '답이 없어 전화를 걸고 있습니다.',
       messages: '전화를 걸 수 없어 메시지로 거듭 알리고 있습니다.',
@@ -51,6 +52,7 @@ export const alarmText = defineText({
     unreachable: 'Cannot reach the van.',
     answerUnsent: 'Your answer to the safety alert has not been sent',
     answerUnsentAdvice: 'The academy is still being alerted. Call to tell them.',
+    answerSendable: 'Press Retry now, and the academy will have it.',
     repeating: {
       calls: 'Nobody has answered, so people are being called.',
       messages: 'Calls cannot be placed, so messages are being repeated.',
