@@ -1,6 +1,7 @@
 import { MINUTE } from '@pickup/core/seoul-time';
 import type { Page } from '@playwright/test';
 import { startMailbox } from '../apps/server/test/mailbox.ts';
+import { storedNames } from './support/stored.ts';
 import { test as base, DESKTOP, expect } from './support/test.ts';
 
 const test = base.extend<{ mailbox: Awaited<ReturnType<typeof startMailbox>> }>({
@@ -22,14 +23,6 @@ async function fill(page: Page, fields: Record<string, string>) {
     await page.getByRole('textbox', { name, exact: true }).fill(value);
   }
 }
-
-const storedNames = (page: Page) =>
-  page.evaluate(async () => {
-    const done = <Result>(request: IDBRequest<Result>) =>
-      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const store = await done(indexedDB.open('keyval-store'));
-    return done(store.transaction('keyval').objectStore('keyval').getAllKeys());
-  });
 
 test('an account, from sign-up to deletion', async ({
   page,

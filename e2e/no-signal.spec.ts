@@ -1,7 +1,10 @@
+import { unlinkStaff } from '@pickup/core/contract/staff';
 import { getTrip } from '@pickup/core/contract/trips';
+import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import { DAY, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { boardPage, boardPath } from './support/board-page.ts';
 import { untilInstalled } from './support/service-worker.ts';
+import { damageStored, storedNames } from './support/stored.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
 test.describe('installed', () => {
@@ -70,8 +73,10 @@ test.describe('installed', () => {
     await board.allArrived(2);
     await board.checkEmptyVan();
 
+    await page.evaluate('window.buzzes = 0; navigator.vibrate = () => window.buzzes++; null');
     await context.setOffline(false);
     await expect(board.redRows).toContainText('연결되었습니다');
+    expect(await page.evaluate('window.buzzes')).toBe(1);
     await clock.advance(3 * MINUTE);
     expect((await loop.board()).trip).toBeNull();
     await board.button('다시 보내기 (11건)').click();
@@ -118,6 +123,54 @@ test('unsent taps wait for the next sign-in, when this one is ended from elsewhe
   await signIn(page, van.chaperone);
   await board.button('다시 보내기 (1건)').click();
   await expect.poll(() => server.sent).toHaveLength(1);
+});
+
+test('the crew is told of a tap that cannot be saved, is damaged or expires; unlinking erases it', async ({
+  page,
+  academy,
+  clock,
+  signIn,
+}) => {
+  const van = await academy.addVan(['김민준', '이서연']);
+  const board = boardPage(page);
+  const log = `log/${van.chaperone.id}`;
+  await page.route('**/log-batches/**', (route) => route.abort());
+  await signIn(page, van.chaperone, boardPath(van.route));
+  await board.expectStatus('김민준', 'waiting');
+
+  await page.evaluate('crypto.subtle.encrypt = () => Promise.reject(new Error()); null');
+  await board.tapBoarding('김민준');
+  const unsaved = page.getByText('기록을 휴대폰에 저장하지 못했습니다');
+  await expect(unsaved).toBeVisible();
+  await page.evaluate('delete crypto.subtle.encrypt');
+  await board.tapBoarding('이서연');
+  await expect(unsaved).toBeHidden();
+  await clock.advance(CANCEL_WINDOW);
+  await expect(board.button('다시 보내기 (2건)')).toBeVisible();
+
+  await page.goto('/manifest.json');
+  await damageStored(page, log);
+  await page.goto(boardPath(van.route));
+  await expect(board.redRows).toContainText('기록 1건을 더는 보낼 수 없습니다');
+
+  await board.tapBoarding('김민준', '이서연');
+  await board.passCountdown();
+  await expect(board.redRows).toHaveCount(2);
+  await clock.advance(3 * DAY + MINUTE);
+  await page.reload();
+  await board.expectStatus('김민준', 'waiting');
+  await board.button('어떤 기록인지 보기').click();
+  await expect(board.sheet).toContainText(/3월 8일.* 승차 \(2명\).*읽을 수 없는 기록/);
+  await board.button('확인했어요').click();
+  await expect(board.redRows).toBeHidden();
+
+  await board.tapBoarding('김민준');
+  await board.passCountdown();
+  await expect(board.redRows).toBeVisible();
+  await expect.poll(() => storedNames(page)).toContain(log);
+  await academy.admin.call(unlinkStaff, { params: { id: van.chaperone.id } });
+  await page.reload();
+  await expect.poll(() => storedNames(page)).not.toContain(log);
 });
 
 test('a tap costs its phone one request', async ({ page, academy, signIn }) => {

@@ -12,6 +12,7 @@ import {
 } from '../../../e2e/acceptance/steps';
 import { handset } from './handset';
 import { network } from './network';
+import { notificationCentre } from './notification-centre';
 import { inNewProcess, phone, reportFixes, reportFixIfDue, stage } from './phone-driver';
 
 const onAndroid = Platform.OS === 'android';
@@ -56,6 +57,17 @@ describe('a locked phone', () => {
     await untilPoints(1);
     await phone.pass(5 * MINUTE);
     expect([10, 11]).toContain(await pointCount());
+  });
+
+  test('calls for the press with a notification when the signal returns', async () => {
+    await phone.setAirplaneMode(true);
+    await tapBoarding(phone, MINJUN);
+    await phone.pass(CANCEL_WINDOW);
+    await phone.see('No connection, notice not sent');
+    await phone.lock();
+    await phone.setAirplaneMode(false);
+    await phone.eventually(() => expect(notificationCentre.shown).toEqual(['Notices are waiting']));
+    expect(await van.notices()).toEqual([]);
   });
 
   test('refreshes once when the token expires under a poll and an upload together', async () => {

@@ -7,6 +7,8 @@ export const notificationCentre = {
   channels: new Set<string>(),
   /** The moments at which it will sound. */
   alarms: [] as number[],
+  /** The titles of the ordinary notifications that it has shown. */
+  shown: [] as unknown[],
 };
 
 export const notifications = {
@@ -19,7 +21,8 @@ export const notifications = {
     Promise.resolve({ granted: notificationCentre.allowed, canAskAgain: false }),
   setNotificationChannelAsync: (id: string) => Promise.resolve(notificationCentre.channels.add(id)),
   cancelAllScheduledNotificationsAsync: () => Promise.resolve((notificationCentre.alarms = [])),
-  scheduleNotificationAsync({ trigger }: NotificationRequestInput) {
+  scheduleNotificationAsync({ trigger, content }: NotificationRequestInput) {
+    if (!trigger) notificationCentre.shown.push(content.title);
     // Android shows nothing on a channel that the app has not made.
     const sounds = notificationCentre.channels.has(trigger?.channelId ?? '');
     if (sounds && trigger && 'date' in trigger)

@@ -22,6 +22,7 @@ export interface CrewLog {
   cancel: (localId: string) => void;
   /** For an entry that is not sent, or that the server refused. */
   discard: (localId: string) => void;
+  dismissLosses: () => void;
   /** The one press. */
   sendAll: () => Promise<void>;
   /** Says which child a typed name meant, and sends what was done with them. */
@@ -109,6 +110,7 @@ export function openCrewLog(ports: LogPorts): CrewLog {
       if (entry?.phase === 'unsent' || entry?.phase === 'answered') drop(entry);
       void courier.attend();
     },
+    dismissLosses: journal.dismissLosses,
     sendAll() {
       state.setState({ pressed: true });
       return courier.attend();

@@ -31,6 +31,9 @@ export const isAnswered = ({ phase }: LogEntry): boolean => phase === 'answered'
 
 export const needsAttention = (entry: LogEntry): boolean => !isUnderWay(entry);
 
+/** A tap's type, or the kind of any other deed. */
+export const whatOf = (deed: Deed): string => (deed.kind === 'tap' ? deed.type : deed.kind);
+
 export const tellsGuardians = ({ kind }: Deed): boolean =>
   kind === 'tap' || kind === 'correction' || kind === 'closure';
 

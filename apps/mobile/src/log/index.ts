@@ -8,7 +8,7 @@ import { openCrewLog, type CrewLog } from './crew-log';
 import { isAnswered } from './entry';
 import { EMPTY_LOG, type LogState } from './journal';
 import { ports } from './ports';
-import { forgetExpiredLogs, shelfOf } from './shelf';
+import { expireOtherLogs, shelfOf } from './shelf';
 
 let current: CrewLog | undefined;
 
@@ -45,4 +45,4 @@ whileLinked((user) => {
 onFrontChange((inFront) => void (inFront ? current?.recheck() : current?.commitNow()));
 onContactChange(() => void current?.recheck());
 onPageClose(() => current?.release());
-void Promise.allSettled([forgetExpiredLogs()]);
+void Promise.allSettled([expireOtherLogs()]);

@@ -10,8 +10,10 @@ import { keepAnswered, whileChanging } from '@/offline';
 import { buzz } from '@/platform/haptics';
 import { newId } from '@/platform/ids';
 import { recorder } from '@/recording';
+import { callForPress } from './call-for-press';
 import type { LogPorts } from './crew-log';
 import { isCancellable, isWaiting, mayStartTrip, type LogEntry } from './entry';
+import { tellOfAnswers } from './guide-recorder';
 
 /** A delivery report may have brought a notice sooner, and knows it better. */
 function listNotice(notice: Notice): void {
@@ -25,10 +27,7 @@ function listNotice(notice: Notice): void {
 function onReceipt(receipt: Receipt, answered: readonly LogEntry[]): void {
   keepAnswered(receipt.boards);
   receipt.notices.forEach(listNotice);
-  for (const { localId } of answered.filter(({ deed }) => mayStartTrip(deed))) {
-    const trip = receipt.trips.find(({ startedBy }) => startedBy === localId);
-    recorder.startAnswered(localId, trip ?? null);
-  }
+  tellOfAnswers(recorder, receipt, answered);
   const isPlainTap = (entry: LogEntry): boolean => entry.deed.kind === 'tap' && !isWaiting(entry);
   const saysItAll = answered.every(isPlainTap) && !receipt.outcomes.some(({ refusal }) => refusal);
   if (!saysItAll) void queryClient.invalidateQueries();
@@ -60,5 +59,5 @@ export const ports: Omit<LogPorts, 'shelf'> = {
     buzz('failure');
     trackEvent('send_failed');
   },
-  onReachable: () => buzz('signal'),
+  onReachable: callForPress,
 };

@@ -3,6 +3,7 @@ import { vault } from './vault';
 
 /** JSON values by name. A call rejects while the device's secure store cannot be read. */
 export interface EncryptedStore {
+  /** Undefined if there is none, and null if it is damaged. */
   get: (name: string) => Promise<unknown>;
   set: (name: string, value: unknown) => Promise<void>;
   remove: (name: string) => Promise<void>;

@@ -1,4 +1,5 @@
 import type { PushAddress } from '@pickup/core/contract/push';
+import type { PushWords } from '@pickup/core/pusher';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
@@ -14,6 +15,15 @@ export async function notificationAccess(): Promise<NotificationAccess> {
 /** Call it from a press: Safari ignores any other request. */
 export async function askForNotifications(): Promise<void> {
   await Notifications.requestPermissionsAsync();
+}
+
+/** An ordinary notification, which takes the place of the last. Alarms have their own way. */
+export async function remind(words: PushWords): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: 'reminder',
+    content: { ...words, sound: 'default' },
+    trigger: null,
+  });
 }
 
 /** Null where the app cannot open them. */

@@ -10,6 +10,11 @@ export const askForNotifications: typeof Twin.askForNotifications = async () => 
   await Notification.requestPermission();
 };
 
+export const remind: typeof Twin.remind = async ({ title, body }) => {
+  const worker = await navigator.serviceWorker.getRegistration();
+  await worker?.showNotification(title, { body, tag: 'reminder' });
+};
+
 export const openNotificationSettings: typeof Twin.openNotificationSettings = null;
 
 const bytesOf = (base64url: string): Uint8Array<ArrayBuffer> =>

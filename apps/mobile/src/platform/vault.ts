@@ -4,7 +4,8 @@ import Storage from 'expo-sqlite/kv-store';
 
 /** Bytes by name, sealed with AES-GCM under a key that stays on this device. */
 export interface Vault {
-  read: (name: string) => Promise<Uint8Array | ArrayBuffer | undefined>;
+  /** Undefined if there are none, and null if they are damaged. */
+  read: (name: string) => Promise<Uint8Array | ArrayBuffer | null | undefined>;
   write: (name: string, plain: Uint8Array<ArrayBuffer>) => Promise<void>;
   remove: (name: string) => Promise<void>;
   names: () => Promise<string[]>;
@@ -30,7 +31,12 @@ export const vault: Vault = {
   async read(name) {
     const key = await deviceKey();
     const sealed = await Storage.getItem(name);
-    return sealed ? aesDecryptAsync(AESSealedData.fromCombined(sealed), key) : undefined;
+    if (!sealed) return undefined;
+    try {
+      return await aesDecryptAsync(AESSealedData.fromCombined(sealed), key);
+    } catch {
+      return null;
+    }
   },
   async write(name, plain) {
     const sealed = await aesEncryptAsync(plain, await deviceKey());

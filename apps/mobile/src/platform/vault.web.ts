@@ -22,10 +22,11 @@ const deviceKey = async (): Promise<CryptoKey> => (loaded ??= await loadKey());
 export const vault: Vault = {
   async read(name) {
     const sealed = await get<Sealed>(name);
-    return (
-      sealed &&
-      crypto.subtle.decrypt({ name: 'AES-GCM', iv: sealed.iv }, await deviceKey(), sealed.cipher)
-    );
+    if (!sealed) return undefined;
+    const key = await deviceKey();
+    return crypto.subtle
+      .decrypt({ name: 'AES-GCM', iv: sealed.iv }, key, sealed.cipher)
+      .catch(() => null);
   },
   async write(name, plain) {
     const iv = crypto.getRandomValues(new Uint8Array(12));

@@ -5,6 +5,7 @@ import { logState } from '@/log';
 import { isAnswered, isWaiting } from '@/log/entry';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
+import { LossBanner } from './loss-banner';
 import { RefusedRow, type OnBoard } from './refused-row';
 import { unsentText } from './text';
 import { WaitingBanner } from './waiting-banner';
@@ -23,6 +24,7 @@ export function LogBanners({ onBoard }: { onBoard?: OnBoard }): ReactNode {
       {log.entries.filter(isAnswered).map((entry) => (
         <RefusedRow key={entry.localId} entry={entry} onBoard={onBoard} />
       ))}
+      {log.losses.length > 0 && <LossBanner losses={log.losses} />}
     </>
   );
 }

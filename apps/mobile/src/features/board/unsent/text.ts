@@ -1,7 +1,7 @@
 import { ApiError, type ErrorCode } from '@pickup/core/api-error';
 import type { Deed } from '@pickup/core/contract/crew-log';
 import { seoulDay } from '@pickup/core/seoul-time';
-import type { LogEntry } from '@/log/entry';
+import { whatOf, type LogEntry } from '@/log/entry';
 import { commonText, defineText, errorText, textNow } from '@/text';
 import { momentText } from '@/text/moment';
 
@@ -22,6 +22,16 @@ export const unsentText = defineText({
     discardEffect: '서버에 남지 않고, 보호자에게도 알리지 않습니다.',
     unsaved: '기록을 휴대폰에 저장하지 못했습니다',
     unsavedAdvice: '보내기 전에 앱을 닫으면 사라집니다. 저장 공간을 확인해 주세요.',
+    loss: {
+      title: (count: number) => `기록 ${count}건을 더는 보낼 수 없습니다`,
+      advice: '운행 기록에서 빠졌을 수 있으니 학원에 알려 주세요.',
+      list: '어떤 기록인지 보기',
+      listTitle: '보낼 수 없는 기록',
+      whyExpired: '3일이 지난 기록은 보내지 않으며, 학생 이름은 휴대폰에서 지웠습니다.',
+      children: (count: number) => ` (${count}명)`,
+      unreadable: (count: number) => `손상되어 읽을 수 없는 기록 ${count}건`,
+      dismiss: '확인했어요',
+    },
     leftOut: '다음 학생은 빼고 보냈습니다',
     repeat: '마감했어요, 다시 보내기',
     fixName: '이름 확인',
@@ -66,6 +76,17 @@ export const unsentText = defineText({
     discardEffect: 'It is not recorded, and no guardian is told.',
     unsaved: 'This phone could not save your taps',
     unsavedAdvice: 'Any that are not sent are lost if the app closes. Check the phone’s storage.',
+    loss: {
+      title: (count) => `${count === 1 ? 'One entry' : `${count} entries`} can no longer be sent`,
+      advice: 'Tell the academy, since its records may have a gap.',
+      list: 'See which',
+      listTitle: 'Cannot be sent',
+      whyExpired:
+        'After three days an entry is not sent, and the phone erases its children’s names.',
+      children: (count) => ` (${count})`,
+      unreadable: (count) => `Damaged and unreadable: ${count}`,
+      dismiss: 'Understood',
+    },
     leftOut: 'Sent, but not for these children',
     repeat: 'Closed. Send again',
     fixName: 'Check the name',
@@ -98,13 +119,15 @@ export const unsentText = defineText({
 export const refusalText = (code: ErrorCode): string => errorText(new ApiError(code));
 
 /** Such as `07:45 하차`. */
-export function whatText({ deed, madeAt }: LogEntry): string {
-  const what =
-    deed.kind === 'tap'
-      ? textNow(commonText).event[deed.type]
-      : textNow(unsentText).deed[deed.kind];
-  return `${momentText(new Date(madeAt).toISOString(), seoulDay(Date.now()))} ${what}`;
+export function whenAndWhat(madeAt: number, what: string): string {
+  const words: Partial<Record<string, string>> = {
+    ...textNow(commonText).event,
+    ...(textNow(unsentText).deed satisfies Record<Exclude<Deed['kind'], 'tap'>, string>),
+  };
+  return `${momentText(madeAt, seoulDay(Date.now()))} ${words[what] ?? ''}`;
 }
+
+export const whatText = ({ deed, madeAt }: LogEntry): string => whenAndWhat(madeAt, whatOf(deed));
 
 /** The same, after the children whom it is about. */
 export function entryText(entry: LogEntry): string {
