@@ -2,6 +2,7 @@
 import type { Board, Rider } from '@pickup/core/contract/board';
 import type { Deed } from '@pickup/core/contract/crew-log';
 import { NEVER_BOARDED } from '@pickup/core/contract/sends';
+import { runsOn } from '@pickup/core/runs/foresee/trip-facts';
 import { routeLine } from '@pickup/core/runs/route-line';
 import { isAboard, isAwaited } from '@pickup/core/runs/standing';
 import type { NoticeType } from '@pickup/core/runs/taps';
@@ -14,7 +15,7 @@ export const GUEST = '한시우';
 /** Every id in it is taken from the board that the crew is looking at. */
 export interface Move {
   loop: number;
-  deedOn: (board: Board) => Deed;
+  deedOn: (board: Board, bothLoops: readonly Board[]) => Deed;
 }
 
 const named = ({ students }: Board, name: string) => students.find((it) => it.name === name)!;
@@ -29,6 +30,8 @@ export const tap =
     type,
     children: names.map((name) => ({ name, studentId: named(board, name).id })),
   });
+
+export const depart = ({ route }: Board): Deed => ({ kind: 'departure', routeId: route.id });
 
 export const correct =
   (name: string) =>
@@ -75,15 +78,21 @@ const undoAbsence =
     exceptionId: named(board, name).exceptions.find(({ kind }) => kind === 'absence')!.id,
   });
 
-const close =
-  (reason: string) =>
-  (board: Board): Deed => ({
+export const close =
+  (reason: string): Move['deedOn'] =>
+  (board, bothLoops) => ({
     ...onTrip(board),
     kind: 'closure',
-    children: board.students.filter(isAboard).map(({ id }) => ({ studentId: id, reason })),
+    children: runsOn(board.trip!, bothLoops)
+      .flatMap(({ students }) => students.filter(isAboard))
+      .map(({ id }) => ({ studentId: id, reason })),
   });
 
-const checkEmptyVan = ({ route, van }: Board): Deed => ({
+export const changeVan =
+  (vehicleId: string) =>
+  (board: Board): Deed => ({ ...onTrip(board), kind: 'van_change', vehicleId });
+
+export const checkEmptyVan = ({ route, van }: Board): Deed => ({
   kind: 'empty_van_check',
   routeId: route.id,
   tripId: van.uncheckedTrip!.id,
@@ -91,7 +100,7 @@ const checkEmptyVan = ({ route, van }: Board): Deed => ({
 
 /** Something other than the next step, now and then. */
 function aside(board: Board, dice: Dice, spareId: string): Move['deedOn'] | undefined {
-  const { students, trip, van } = board;
+  const { students, trip } = board;
   const awaited = namesOf(students.filter(isAwaited));
   const absent = namesOf(students.filter(({ attendance }) => attendance === 'absent'));
   const tapped = namesOf(
@@ -109,10 +118,7 @@ function aside(board: Board, dice: Dice, spareId: string): Move['deedOn'] | unde
     return (seen) => ({ ...onTrip(seen), kind: 'belts_check' });
   }
   if (dice.chance(0.06)) return (seen) => ({ ...onTrip(seen), kind: 'sighting' });
-  if (van.activeTrips.length > 1 || van.aboardOtherRuns > 0) return undefined;
-  if (board.vehicleId !== spareId && dice.chance(0.04)) {
-    return (seen) => ({ ...onTrip(seen), kind: 'van_change', vehicleId: spareId });
-  }
+  if (board.vehicleId !== spareId && dice.chance(0.04)) return changeVan(spareId);
   return dice.chance(0.03) ? close(dice.pick(['집에 도착', NEVER_BOARDED.ko])) : undefined;
 }
 
@@ -121,9 +127,7 @@ function onward(board: Board, dice: Dice): Move['deedOn'] | undefined {
   if (board.van.uncheckedTrip) return checkEmptyVan;
   const cards = cardsOf({ board, confirmed: board, entries: [] }, 0);
   const next = visitDue(board, routeLine(board, cards));
-  if (mayDepart(board, next) && dice.chance(0.5)) {
-    return ({ route }) => ({ kind: 'departure', routeId: route.id });
-  }
+  if (mayDepart(board, next) && dice.chance(0.5)) return depart;
   const step = nextStep(next);
   if (!step) return board.trip?.state === 'active' ? close('집에 도착') : undefined;
   const names = namesOf(step.cards);

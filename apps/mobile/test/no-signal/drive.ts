@@ -14,15 +14,15 @@ const PAUSES = [5 * SECOND, 20 * SECOND, MINUTE, 4 * MINUTE];
 const SIGNALS: Signal[] = ['good', 'none', 'none', 'deadSpot', 'repliesLost'];
 
 /** What the crew goes by. */
-const sightOf = ({ students, trip, van }: Board) => ({
+export const sightOf = ({ students, trip, van }: Board) => ({
   children: students.map((it) => `${it.name} ${it.status} ${it.attendance}`).sort(),
   heads: van.headCount,
-  onTrip: trip?.state === 'active',
+  trip: trip?.state,
   beltsDue: trip?.state === 'active' && !trip.beltsConfirmedAt,
   checkOwed: van.uncheckedTrip !== null,
 });
 
-type Script = (Move & { pause: number; sight: ReturnType<typeof sightOf>; words: string })[];
+type Script = (Move & { pause: number; sights: ReturnType<typeof sightOf>[]; story: string })[];
 
 /** Drives an afternoon with no log, and returns what was done and seen. */
 export async function driveOnline(stage: Stage, luck: Dice): Promise<Script> {
@@ -30,17 +30,20 @@ export async function driveOnline(stage: Stage, luck: Dice): Promise<Script> {
   const look = () => Promise.all(routes.map((params) => chaperone.call(getBoard, { params })));
   const granted = luck.chance(0.7);
   const script: Script = [];
+  let story = '';
   let boards: Board[] = await look();
   let move: Move | undefined = { loop: 0, deedOn: () => ({ kind: 'consent', granted }) };
   while (move) {
     const pause = luck.pick(PAUSES);
-    const deed = move.deedOn(boards[move.loop]!);
+    const deed = move.deedOn(boards[move.loop]!, boards);
     server.clock.advance(pause);
-    await doOnline(chaperone.call, deed);
+    story += `${move.loop} ${JSON.stringify(deed, ['kind', 'type', 'children', 'name', 'reason'])}\n`;
+    await doOnline(chaperone.call, deed).catch((cause: unknown) => {
+      throw new Error(`Refused online:\n${story}`, { cause });
+    });
     await endIdleTrips(server.services);
     boards = await look();
-    const words = JSON.stringify(deed, ['kind', 'type', 'children', 'name', 'reason']);
-    script.push({ ...move, pause, sight: sightOf(boards[move.loop]!), words });
+    script.push({ ...move, pause, sights: boards.map(sightOf), story });
     move = nextMove(boards, luck, spare.id);
   }
   return script;
@@ -60,7 +63,7 @@ async function changeSignal(server: TestServer, phone: Phone, signal: Signal) {
 /** Drives it again through the log, and checks after each move that the crew sees the same. */
 export async function driveBadly(server: TestServer, phone: Phone, script: Script, luck: Dice) {
   phone.signal = luck.pick(SIGNALS);
-  for (const [index, { loop, deedOn, pause, sight }] of script.entries()) {
+  for (const { loop, deedOn, pause, sights, story } of script) {
     await phone.untilQuiet();
     server.clock.advance(pause);
     if (luck.chance(0.25)) await changeSignal(server, phone, luck.pick(SIGNALS));
@@ -70,7 +73,8 @@ export async function driveBadly(server: TestServer, phone: Phone, script: Scrip
       phone.log().cancel(phone.entries().at(-1)!.localId);
     }
     const death = luck.chance(0.15) && luck.pick(['counting', 'sending', 'afterwards'] as const);
-    void phone.log().add(deedOn(phone.boards()[loop]!));
+    const boards = phone.boards();
+    void phone.log().add(deedOn(boards[loop]!, boards));
     await new Promise(setImmediate);
     if (death === 'counting') phone.log().close();
     if (death === 'sending') phone.onSend = phone.log().close;
@@ -79,14 +83,7 @@ export async function driveBadly(server: TestServer, phone: Phone, script: Scrip
     phone.onSend = undefined;
     if (death) await phone.restart();
 
-    const story = script
-      .slice(0, index + 1)
-      .map((it) => `${it.loop} ${it.words}`)
-      .join(' ');
-    const seen = sightOf(phone.boards()[loop]!);
-    // Undoing every boarding also voids the old van's trip. The phone still asks for its check.
-    if (/van_change.*(correction|closure)/.test(story)) seen.checkOwed &&= sight.checkOwed;
-    expect(seen, story).toEqual(sight);
+    expect(phone.boards().map(sightOf), story).toEqual(sights);
   }
 
   await phone.untilQuiet();
@@ -95,4 +92,3 @@ export async function driveBadly(server: TestServer, phone: Phone, script: Scrip
   await phone.log().sendAll();
   expect(phone.entries(), 'one press sends it all').toEqual([]);
 }
-

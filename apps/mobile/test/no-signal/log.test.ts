@@ -2,7 +2,7 @@ import { listNotices } from '@pickup/core/contract/notices';
 import { closeTrip } from '@pickup/core/contract/sends';
 import { DAY, MINUTE } from '@pickup/core/seoul-time';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { carry, GUEST, tap, type Move } from './crew';
+import { carry, depart, GUEST, tap, type Move } from './crew';
 import { aPhone, type Signal } from './phone';
 import { addStage, startStillServer } from './stage';
 
@@ -20,7 +20,7 @@ async function setUp(signal: Signal) {
     ...stage,
     phone,
     board,
-    make: (deedOn: Move['deedOn']) => phone.do(deedOn(board())),
+    make: (deedOn: Move['deedOn']) => phone.do(deedOn(board(), phone.boards())),
     phases: () => phone.entries().map(({ phase }) => phase),
     notices: () => stage.chaperone.call(listNotices, { query: {} }),
     regainSignal: () => {
@@ -66,7 +66,7 @@ test('a send whose reply was lost is unknown, and clears with no press', async (
 
 test('what tells no guardian goes by itself', async () => {
   const { first, make, regainSignal } = await setUp('none');
-  await make(({ route }) => ({ kind: 'departure', routeId: route.id }));
+  await make(depart);
   await regainSignal();
   expect((await first.board()).trip).toMatchObject({ state: 'active' });
 });
@@ -77,6 +77,38 @@ test('a store that fails is reported, and stops no notice', async () => {
   await make(tap('boarding', '강도윤'));
   expect(phone.log().state.getState().unsaved).toBe(true);
   expect(await notices()).toHaveLength(1);
+});
+
+test('an entry that expires is reported until that is dismissed, and its child is erased', async () => {
+  const { phone, make } = await setUp('none');
+  const losses = () => phone.log().state.getState().losses;
+  await make(tap('boarding', '강도윤', '김민준'));
+  const madeAt = server.clock.now().getTime();
+  server.clock.advance(3 * DAY + MINUTE);
+  await phone.restart();
+  await phone.restart();
+  expect(losses()).toMatchObject([
+    { expired: { madeAt, what: 'boarding', children: 2, mayHaveGone: false } },
+  ]);
+  expect(phone.stored).not.toContain('강도윤');
+
+  phone.log().dismissLosses();
+  await new Promise(setImmediate);
+  await phone.restart();
+  expect(losses()).toEqual([]);
+});
+
+test('an entry that cannot be read is reported, and the others go', async () => {
+  const { phone, make, notices, regainSignal } = await setUp('none');
+  await make(tap('no_show', '강도윤'));
+  await make(tap('boarding', '김민준'));
+  await new Promise(setImmediate);
+  phone.stored = phone.stored.replace('no_show', 'no_shXw');
+  await phone.restart();
+  await regainSignal();
+  await phone.log().sendAll();
+  expect(phone.log().state.getState().losses).toHaveLength(1);
+  expect(await notices()).toMatchObject([{ studentName: '김민준' }]);
 });
 
 test('a child whose name was mistyped is counted until it is put right, and keeps their time', async () => {

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { getBoardsAhead } from '@pickup/core/contract/board';
 import { abandonBatch, sendBatch, type Deed } from '@pickup/core/contract/crew-log';
 import { ConnectionError } from '../../src/api/connection-error';
-import { openCrewLog } from '../../src/log/crew-log';
-import { LogEntry } from '../../src/log/entry';
+import { openCrewLog, type LogPorts } from '../../src/log/crew-log';
 import { layOver } from '../../src/log/lay-over';
+import { readLog } from '../../src/log/stored-log';
 import { boardsOn, NO_COPIES, withBoards } from '../../src/offline/copies';
+import type { Call } from '../../../server/src/http/client';
 import type { TestUser } from '../../../server/test/academy';
 import type { TestClock } from '../../../server/test/clock';
 
@@ -13,7 +14,11 @@ import type { TestClock } from '../../../server/test/clock';
 export type Signal = 'good' | 'none' | 'deadSpot' | 'repliesLost';
 
 /** The app's own log and copies, over a store and a network that can fail. */
-export function aPhone(user: TestUser, clock: TestClock) {
+export function aPhone(
+  user: TestUser,
+  clock: TestClock,
+  listener?: Pick<LogPorts, 'onMade' | 'onReceipt'>,
+) {
   const now = () => clock.now().getTime();
   let copies = NO_COPIES;
   const requests = new Set<Promise<unknown>>();
@@ -30,14 +35,16 @@ export function aPhone(user: TestUser, clock: TestClock) {
     return answer;
   }
 
+  const call: Call = (...request) => overTheAir(() => user.call(...request));
+
   const launch = () =>
     openCrewLog({
       shelf: {
-        read: () => Promise.resolve(LogEntry.array().parse(JSON.parse(phone.stored))),
-        write: (entries) =>
+        read: () => Promise.resolve(readLog(JSON.parse(phone.stored), now())),
+        write: (log) =>
           phone.storeFails
             ? Promise.reject(new Error('The disk is full'))
-            : Promise.resolve(void (phone.stored = JSON.stringify(entries))),
+            : Promise.resolve(void (phone.stored = JSON.stringify(log))),
       },
       send(id, entries) {
         const request = () => user.call(sendBatch, { params: { id }, body: { entries } });
@@ -56,16 +63,19 @@ export function aPhone(user: TestUser, clock: TestClock) {
       seemsOutOfReach: () => phone.signal === 'none',
       newId: randomUUID,
       now,
-      onReceipt: ({ boards }) => void (copies = withBoards(copies, boards, now())),
+      onReceipt(receipt, answered) {
+        copies = withBoards(copies, receipt.boards, now());
+        listener?.onReceipt(receipt, answered);
+      },
       onReachable: () => void (phone.callsForPress += 1),
-      onMade: () => undefined,
+      onMade: (entry) => listener?.onMade(entry),
       onDropped: () => undefined,
       onFailed: () => undefined,
     });
 
   const phone = {
     signal: 'good' as Signal,
-    stored: '[]',
+    stored: JSON.stringify({ entries: [] }),
     storeFails: false,
     callsForPress: 0,
     onSend: undefined as (() => void) | undefined,
@@ -73,6 +83,7 @@ export function aPhone(user: TestUser, clock: TestClock) {
   let log = launch();
 
   return Object.assign(phone, {
+    call,
     log: () => log,
     entries: () => log.state.getState().entries,
     /** In the order of their routes' names. */

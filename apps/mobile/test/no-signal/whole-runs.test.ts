@@ -29,7 +29,7 @@ async function compareAfternoons(server: TestServer, luck: Dice) {
     await phone.fetchAhead();
     nextAfternoon();
     await driveBadly(server, phone, script, luck).finally(() => phone.log().close());
-    expect(await stage.record()).toEqual(online);
+    expect(await stage.record(), script.at(-1)?.story).toEqual(online);
   }
 }
 
