@@ -99,6 +99,22 @@ test('an empty van’s trip ends when the last child to collect is reported abse
   expect(millisOf(trip!.endedAt!)).toBeGreaterThanOrEqual(millisOf(absence.createdAt));
 });
 
+test('a spare van’s trip ends the same way, though nothing was tapped on it', async () => {
+  const loop = await vehicle.addLoop([comingIn('이서연', '도서관')]);
+  const [boarding] = await loop.tap('boarding', loop.students);
+  await moveToSpare(loop);
+  await loop.chaperone.call(withdrawEvent, { params: { id: boarding!.eventId! } });
+  const { day, trip } = await loop.board();
+  expect(trip).toMatchObject({ state: 'active' });
+
+  const studentId = boarding!.studentId!;
+  await academy.admin.call(createException, {
+    body: { kind: 'absence', studentId, routeId: null, fromDay: day, toDay: day },
+  });
+  await endIdleTrips(services);
+  expect((await loop.board()).trip).toBeNull();
+});
+
 test('withdrawing the only boarding after a change of van leaves no run on either', async () => {
   const loop = await vehicle.addLoop([goingHome('김민준', '공원')]);
   const [boarding] = await loop.tap('boarding', loop.students);

@@ -39,6 +39,7 @@ export async function endIdleTrips(services: Services): Promise<void> {
     .where('endedAt', 'is', null)
     .where(
       sql<boolean>`(started_at <= ${new Date(now.getTime() - IDLE_LIMIT)}
+        or continues_trip_id is not null
         or exists (select from event where trip_id = trip.id))`,
     )
     .where(
