@@ -1,6 +1,6 @@
 import { CANCEL_WINDOW, type NoticeType } from '@pickup/core/runs/taps';
 import { SECOND } from '@pickup/core/seoul-time';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { crewLog, logState } from '@/log';
@@ -57,9 +57,11 @@ export function Countdowns({ children }: CountdownsProps): ReactNode {
     counting.map(({ localId }) => localId),
   );
   if (JSON.stringify(slots) !== JSON.stringify(held)) setHeld(slots);
+  // A countdown is drawn over the list at once, and the list makes room for it a moment later.
+  const room = useDeferredValue(slots.length);
   const heightOf = (count: number): number => (FOOT_HEIGHT + count * SLOT_HEIGHT) * scale;
   return (
-    <View style={[styles.dock, slots.length > 0 && { minHeight: heightOf(slots.length) }]}>
+    <View style={[styles.dock, room > 0 && { minHeight: heightOf(room) }]}>
       {children}
       {slots.map((id, slot) => {
         const tap = counting.find(({ localId }) => localId === id);
