@@ -47,7 +47,7 @@ function spell(text: string): Spelling {
 /** Whether the keys begin the syllables from `start` on, each typed whole or as its initial. */
 function spellsFrom(keys: string, syllables: string[], start: number): boolean {
   const syllable = syllables[start];
-  if (syllable === undefined) return false;
+  if (!syllable?.startsWith(keys.charAt(0))) return false;
   return (
     syllable.startsWith(keys) ||
     [syllable, syllable.charAt(0)].some(

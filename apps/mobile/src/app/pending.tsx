@@ -1,1 +1,3 @@
-export { PendingScreen as default } from '@/features/account';
+import { rareScreen } from '@/features/account';
+
+export default rareScreen('PendingScreen');

@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ApiError, type ErrorCode } from '@pickup/core/api-error';
 import type * as z from '@pickup/core/shaken/zod';
 import { useRef, useState } from 'react';
 import {
+  standardSchemaResolver,
   useForm as useHookForm,
   type DefaultValues,
   type FieldPath,

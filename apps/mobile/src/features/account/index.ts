@@ -1,7 +1,3 @@
-export { DeleteAccountScreen } from './delete-account-screen';
 export { LoginScreen } from './login-screen';
-export { PendingScreen } from './pending-screen';
-export { PrivacyScreen } from './privacy-screen';
-export { ResetPasswordScreen } from './reset-password-screen';
+export { rareScreen } from './rare-screen';
 export { SettingsScreen } from './settings-screen';
-export { SignUpScreen } from './sign-up-screen';

@@ -8,7 +8,7 @@ import { CARD_HEIGHT, DRAWN_AHEAD, END_ROOM, LIST_GUTTER, SHOWN_AT } from './siz
 /** The list would otherwise ignore presses for a moment after every scroll. */
 const CELL = { paddingInline: LIST_GUTTER, pointerEvents: 'auto' } as const;
 /** Unlike `display: none`, this keeps the card's layout for when it is wanted again. */
-const SPARE_CELL = { ...CELL, height: CARD_HEIGHT, contentVisibility: 'hidden' } as const;
+const SPARE_CELL = { ...CELL, contentVisibility: 'hidden' } as const;
 /** Spares make a short list up to this many rows, of which those in sight are kept. */
 const LEAST_ROWS = CSS.supports('content-visibility', 'hidden') ? 20 : 0;
 const FRAME = {
@@ -21,6 +21,7 @@ const FRAME = {
 interface PlaceProps {
   /** Null for a spare. */
   rowKey: string | null;
+  spareHeight: number;
   typing: boolean;
   children: ReactNode;
 }
@@ -29,11 +30,14 @@ interface PlaceProps {
  * Only typing hands a place's elements on to another row. At any other time a finger or the focus
  * may be on them, and must not end up on another child.
  */
-function Place({ rowKey, typing, children }: PlaceProps): ReactNode {
+function Place({ rowKey, spareHeight, typing, children }: PlaceProps): ReactNode {
   const [held, setHeld] = useState({ rowKey, generation: 0 });
   if (held.rowKey !== rowKey) setHeld({ rowKey, generation: held.generation + (typing ? 0 : 1) });
   return (
-    <div key={held.generation} style={rowKey === null ? SPARE_CELL : CELL}>
+    <div
+      key={held.generation}
+      style={rowKey === null ? { ...SPARE_CELL, height: spareHeight } : CELL}
+    >
       {children}
     </div>
   );
@@ -52,6 +56,8 @@ export function RowList({
   const list = useRef<VirtualizerHandle>(null);
   const frame = useRef<HTMLDivElement>(null);
   const loaded = useRef(false);
+  // As tall as the cards, so that filling one seldom moves the rest.
+  const [spareHeight, setSpareHeight] = useState(CARD_HEIGHT);
   const firstRow = header ? 1 : 0;
   useImperativeHandle(ref, () => ({
     edgesOf(index) {
@@ -72,15 +78,17 @@ export function RowList({
   }));
 
   function onResize(): void {
-    if (loaded.current || !list.current?.viewportSize) return;
+    if (!list.current?.viewportSize) return;
+    const firstCard = rows.findIndex(({ card }) => card);
+    if (!spare && firstCard >= 0) setSpareHeight(list.current.getItemSize(firstRow + firstCard));
+    if (!loaded.current) onLoad();
     loaded.current = true;
-    onLoad();
   }
 
   const spares = spare ? Math.max(0, LEAST_ROWS - rows.length) : 0;
   const cardCount = (rows.findLast(({ card }) => card)?.ordinal ?? -1) + 1;
   const place = (key: string, rowKey: string | null, content: ReactNode): ReactElement => (
-    <Place key={key} rowKey={rowKey} typing={typing}>
+    <Place key={key} rowKey={rowKey} spareHeight={spareHeight} typing={typing}>
       {content}
     </Place>
   );
@@ -107,7 +115,7 @@ export function RowList({
         >
           {(_, index) => renderItem(index - firstRow)}
         </Virtualizer>
-        <div style={{ ...CELL, position: 'relative', marginTop: -spares * CARD_HEIGHT }}>
+        <div style={{ ...CELL, position: 'relative', marginTop: -spares * spareHeight }}>
           {footer}
         </div>
       </div>
