@@ -10,10 +10,10 @@ import {
 import { outdatesRun, routesInMotion, withRuns, withVans } from '@pickup/core/live/amend';
 import { gathering } from '@pickup/core/live/gather';
 import type { Staleness } from '@pickup/core/live/outdated';
-import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '@/api/client';
 import { keyOf, queryClient } from '@/api/queries';
+import { focusManager } from '@/shaken/react-query';
 import { answerAmender } from './refresh-answers';
 
 const amendAnswer = answerAmender(queryClient);

@@ -1,5 +1,5 @@
 import { Deed, Outcome } from '@pickup/core/contract/crew-log';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 
 const Done = z.object({ localId: z.string(), deed: Deed, madeAt: z.number() });
 

@@ -1,5 +1,5 @@
 import type { User } from '@pickup/core/contract/user';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 import { academyStore, loadSession, logStore } from '@/session';
 import { FirstSends } from './first-sends';
 import { isAmong, type Shelf } from './journal';

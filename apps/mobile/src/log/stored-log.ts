@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 import { hasExpired } from '@/offline/copies';
 import { LogEntry, whatOf } from './entry';
 

@@ -2,7 +2,7 @@ import { Point } from '@pickup/core/contract/trips';
 import { MAX_RECORDING, plausiblePoints, POINT_INTERVAL } from '@pickup/core/points';
 import { IDLE_LIMIT } from '@pickup/core/runs/trip-rules';
 import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
 import type { Fix } from '@/platform/location-types';
 import { Recording, step, wantsFixes, type TripEvent } from './trip-machine';
 

@@ -1,6 +1,6 @@
 import type { Trip } from '@pickup/core/contract/trips';
-import { assign, setup, transition } from 'xstate';
-import * as z from 'zod';
+import * as z from '@pickup/core/shaken/zod';
+import { assign, setup, transition } from '@/shaken/xstate';
 
 /** A tap, and the trip that it turns out to have started. */
 export const Recording = z.object({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from '@/shaken/react-hook-form';
 import type { FieldProps } from './field';
 import { TextField } from './text-field';
 import type { Form } from './use-form';

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
+import { useController, type FieldPath, type FieldValues } from '@/shaken/react-hook-form';
 import { Field, useFieldBox, type FieldProps } from './field';
 import { TARGET, TYPE, useColors } from './theme';
 import type { Form } from './use-form';

@@ -1,8 +1,13 @@
 import { ApiError } from '@pickup/core/api-error';
 import type * as z from '@pickup/core/shaken/zod';
 import { useState } from 'react';
-import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { queryClient } from '@/api/queries';
+import type {
+  DefaultValues,
+  FieldPath,
+  FieldValues,
+  UseFormReturn,
+} from '@/shaken/react-hook-form';
 import { commonText, useText } from '@/text';
 import { mergeEdits } from './merge-edits';
 import { useForm, type Form } from './use-form';

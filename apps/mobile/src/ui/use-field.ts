@@ -3,7 +3,7 @@ import {
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
-} from 'react-hook-form';
+} from '@/shaken/react-hook-form';
 import type { Form } from './use-form';
 
 interface Bound<Value> {

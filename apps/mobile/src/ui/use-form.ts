@@ -9,7 +9,7 @@ import {
   type FieldValues,
   type Resolver,
   type UseFormReturn,
-} from 'react-hook-form';
+} from '@/shaken/react-hook-form';
 import { errorText, issueText } from '@/text';
 
 export interface Submission {

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { EVENT_TYPES, STATUSES } from '../runs/taps.ts';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Day, Id, Instant, Name, TimeOfDay } from './fields.ts';
 import { Attendance, RunPlan } from './plan.ts';

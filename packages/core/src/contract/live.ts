@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { MINUTE, SECOND } from '../seoul-time.ts';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { Id, Instant } from './fields.ts';
 import { NoticeStatus } from './notice.ts';

@@ -1,7 +1,7 @@
 import { DaySpan } from '@pickup/core/contract/day-span';
 import { addDays, seoulDay } from '@pickup/core/seoul-time';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch } from '@/shaken/react-hook-form';
 import { DaySpanField } from '@/ui/day-span-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { useForm } from '@/ui/use-form';

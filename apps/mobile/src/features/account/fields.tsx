@@ -1,6 +1,6 @@
 import * as z from '@pickup/core/shaken/zod';
 import { useState, type ReactNode } from 'react';
-import type { FieldPath, FieldValues } from 'react-hook-form';
+import type { FieldPath, FieldValues } from '@/shaken/react-hook-form';
 import { useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { FormField } from '@/ui/text-field';

@@ -1,8 +1,8 @@
 import { NewAbsence, NewNote } from '@pickup/core/contract/exceptions';
 import * as z from '@pickup/core/shaken/zod';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useUser } from '@/session';
+import { useWatch } from '@/shaken/react-hook-form';
 import { useText } from '@/text';
 import { Choice } from '@/ui/choice';
 import { DaySpanField } from '@/ui/day-span-field';

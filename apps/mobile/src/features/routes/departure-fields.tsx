@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch } from '@/shaken/react-hook-form';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';

@@ -5,10 +5,10 @@ import {
   transferRides,
 } from '@pickup/core/contract/student-batches';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { change } from '@/api/queries';
 import { exceptionsText } from '@/features/exceptions';
 import { FromDayField } from '@/features/timetables';
+import { useWatch } from '@/shaken/react-hook-form';
 import { useText } from '@/text';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { DaySpanField } from '@/ui/day-span-field';

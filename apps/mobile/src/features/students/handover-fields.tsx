@@ -1,6 +1,6 @@
 import { MAX_GUARDIANS } from '@pickup/core/contract/students';
 import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray } from '@/shaken/react-hook-form';
 import { commonText, useText } from '@/text';
 import { Button, IconButton } from '@/ui/button';
 import { Choice } from '@/ui/choice';

@@ -4,7 +4,7 @@ import { EVERY_DAY } from '@pickup/core/timetable/weekdays';
 import { nameSearch } from '@pickup/core/search';
 import { findVisit } from '@pickup/core/timetable/visits';
 import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray } from '@/shaken/react-hook-form';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';

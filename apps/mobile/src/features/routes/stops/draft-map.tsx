@@ -1,8 +1,8 @@
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { listStops, type Stop } from '@pickup/core/contract/stops';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useAnswer } from '@/api/queries';
+import { useWatch } from '@/shaken/react-hook-form';
 import { useText } from '@/text';
 import { Button } from '@/ui/button';
 import type { RouteFormState, TypedVisit } from '../route-draft';

@@ -1,8 +1,8 @@
 import type { Route } from '@pickup/core/contract/roster-entities';
 import { getRouteHabits } from '@pickup/core/contract/routes';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useAnswer } from '@/api/queries';
+import { useWatch } from '@/shaken/react-hook-form';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';

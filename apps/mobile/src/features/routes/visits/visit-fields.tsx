@@ -1,7 +1,7 @@
 import type { Ride, Route } from '@pickup/core/contract/roster-entities';
 import type { ReactNode } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useFieldArray, useWatch } from '@/shaken/react-hook-form';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
