@@ -8,7 +8,7 @@ import { showHeldUp, undoClockStep } from './upkeep.ts';
 /** How soon it finds retries, look-ups and what another server left behind. */
 const POLL_INTERVAL = 250;
 /** Lets the messages of a rush gather, so that they share statements and requests. */
-const BATCH_INTERVAL = 60;
+const BATCH_INTERVAL = 50;
 /** Lets the gateway's answers gather likewise, after a round that sent nothing new. */
 const ROUND_INTERVAL = 20;
 const SHUTDOWN_GRACE = 5 * SECOND;
