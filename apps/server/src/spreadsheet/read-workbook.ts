@@ -4,7 +4,6 @@ import { FILE_LIMITS, MEGABYTE } from '@pickup/core/contract/spreadsheet';
 import type { TextSheet } from '@pickup/core/roster/sheet/lay-out';
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import { markReader } from './cell-marks.ts';
-import { decodeText } from './decode-text.ts';
 
 /** An error loses its class between threads, so a refusal is returned. */
 export type Reading = { sheets: TextSheet[] } | { refusal: ErrorCode };
@@ -65,15 +64,19 @@ const unmistakable = (text: string): string =>
   /^(?:"|sep=)|<(?:\w+:)?table[\s>]/i.test(text) ? text : `\u00a0${text}`;
 
 /** `parts` are the files inside an xlsx. */
-function open(bytes: Uint8Array): { book: WorkBook; parts?: Unzipped } {
-  const text = decodeText(bytes);
-  if (text !== null) return { book: read(unmistakable(text), { ...OPTIONS, type: 'string' }) };
+async function open(bytes: Uint8Array): Promise<{ book: WorkBook; parts?: Unzipped }> {
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === COMPOUND_FILE) return { book: read(withoutCopying(bytes), OPTIONS) };
-  if (signature !== ZIP) throw new ApiError('file_unreadable');
-  // SheetJS would unpack without limit, so it is handed an archive that needs no unpacking.
-  const parts = unpack(bytes);
-  return { book: read(withoutCopying(zipSync(parts, { level: 0 })), OPTIONS), parts };
+  if (signature === ZIP) {
+    // SheetJS would unpack without limit, so it is handed an archive that needs no unpacking.
+    const parts = unpack(bytes);
+    return { book: read(withoutCopying(zipSync(parts, { level: 0 })), OPTIONS), parts };
+  }
+  // Its tables of encodings take as long to load as a workbook does to read.
+  const { decodeText } = await import('./decode-text.ts');
+  const text = decodeText(bytes);
+  if (text === null) throw new ApiError('file_unreadable');
+  return { book: read(unmistakable(text), { ...OPTIONS, type: 'string' }) };
 }
 
 function textOf(cell: CellObject | undefined): string {
@@ -127,9 +130,9 @@ function linesOf(sheet: WorkSheet, spendCells: Spend, spendCharacters: Spend): s
 }
 
 /** The visible sheets of xlsx, xls, HTML or delimited text, told apart by content. */
-export function readWorkbook(bytes: Uint8Array): Reading {
+export async function readWorkbook(bytes: Uint8Array): Promise<Reading> {
   try {
-    const { book, parts = {} } = open(bytes);
+    const { book, parts = {} } = await open(bytes);
     const { SheetNames, Sheets, Workbook } = book;
     const marksOf = markReader(book, parts);
     const spendCells = spending(FILE_LIMITS.filledCells);

@@ -12,11 +12,20 @@ import {
   type StudentRecord,
 } from './student-record.ts';
 
-const NEW_GUARDIAN = {
+const newGuardian = (
+  { id, mutedTypes }: Pick<GuardianRecord, 'id' | 'mutedTypes'>,
+  { phone, relation, linkConsent }: GuardianEntry,
+  replacesAnother: boolean,
+): GuardianRecord => ({
+  id,
+  name: relation,
+  phone,
+  mutedTypes,
   linkConsent: false,
-  linkConsentWithdrawn: false,
+  // The sheet's 동의 was given for the old number, and will still stand there next time.
+  linkConsentWithdrawn: linkConsent === true && replacesAnother,
   removed: false,
-};
+});
 
 /**
  * The guardians whom the file's columns would list, and do not. A file with only the mother's column
@@ -24,6 +33,7 @@ const NEW_GUARDIAN = {
  */
 function guardiansDropped(student: StudentRecord, phoneCells: PhoneCell[]): GuardianRecord[] {
   const current = currentGuardians(student);
+  if (current.length === 0) return [];
   const isCurrent = (phone: string): boolean => current.some((it) => it.phone === phone);
   const isRemoved = (phone: string): boolean =>
     !isCurrent(phone) && student.guardians.some((it) => it.phone === phone);
@@ -115,22 +125,14 @@ export function mergeGuardians(
 
   for (const { column, guardians: listed } of phoneCells) {
     for (const stated of listed) {
-      const { phone, relation, linkConsent } = stated;
+      const { phone, linkConsent } = stated;
       const matches = [...guardians.values()].filter((guardian) => guardian.phone === phone);
       const known = matches.find(({ removed }) => !removed);
       if (!known && matches.length > 0) {
         remarks.push(new Fault('guardian_removed', formatMobile(phone)));
         continue;
       }
-      // The sheet's 동의 was given for the old number, and will still stand there next time.
-      const linkConsentWithdrawn = linkConsent === true && replacements.includes(phone);
-      const guardian = known ?? {
-        ...NEW_GUARDIAN,
-        ...startGuardian(),
-        name: relation,
-        phone,
-        linkConsentWithdrawn,
-      };
+      const guardian = known ?? newGuardian(startGuardian(), stated, replacements.includes(phone));
       const last = memory.guardians?.find(({ id }) => id === guardian.id);
       const merged = mergeGuardian(guardian, stated, last, referee);
       guardians.set(merged.id, merged);

@@ -8,7 +8,7 @@ import type { RideEntry } from './entry.ts';
 import type { Leg } from './legs.ts';
 import { readMark } from './marks.ts';
 import { cellAt, columnsFor } from './panels.ts';
-import { ridesOn, varyByDay, wordsOn, type DayRide, type RideRow } from './rides-on-day.ts';
+import { ridesOn, varyByDay, wordsOn, type RideRow } from './rides-on-day.ts';
 
 function readLeg(row: RideRow, leg: Leg): RideEntry[] {
   const cell = cellAt(row.cells, leg.weekdays[0]);
@@ -23,7 +23,7 @@ function readLeg(row: RideRow, leg: Leg): RideEntry[] {
   ];
   if (!varyByDay(row, columns)) return ridesOn(row, leg, 1).map((ride) => ({ ...ride, weekdays }));
 
-  const alike = new Map<string, DayRide & { weekdays: number[] }>();
+  const alike = new Map<string, RideEntry>();
   const hasDayColumns = columnsFor(row.panel, 'onDays').length > 0;
   const asked = (hasDayColumns ? stated : weekdays) ?? EVERY_DAY;
   for (const days of Map.groupBy(asked, wordsOn(row, leg)).values()) {

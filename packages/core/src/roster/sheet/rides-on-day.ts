@@ -32,8 +32,6 @@ export interface RideRow extends SheetStyle {
   remarks: Fault[];
 }
 
-export type DayRide = Omit<RideEntry, 'weekdays'>;
-
 /** What a field's columns say for a weekday; null where they speak only of other days. */
 function textOn({ cells, isKnownName }: RideRow, columns: Panel, day: number): string | null {
   if (columns.length === 0) return '';
@@ -105,7 +103,7 @@ function withTime(
   row: RideRow,
   leg: Leg,
   place: Record<'van' | 'stop' | 'time', string>,
-): Omit<DayRide, 'direction' | 'class'> {
+): Pick<RideEntry, 'routeName' | 'stopName' | 'time'> {
   const goesHome = (leg.direction ?? row.heading.direction) === 'from_academy';
   const split = (cell: string): ReturnType<typeof timesIn> =>
     row.isKnownName(cell) || !cell.includes(':')
@@ -141,16 +139,27 @@ export function wordsOn(row: RideRow, leg: Leg): (day: number) => string {
   return (day) => JSON.stringify(varying.map((columns) => textOn(row, columns, day)));
 }
 
-/** The rides that one leg of a row gives on a weekday. A class with no direction gives one each way. */
-export function ridesOn(row: RideRow, leg: Leg, day: number): DayRide[] {
+/**
+ * The rides that one leg of a row gives on a weekday, with their `weekdays` yet to be filled in.
+ * A class with no direction gives one each way.
+ */
+export function ridesOn(row: RideRow, leg: Leg, day: number): RideEntry[] {
   const { heading, remarks } = row;
   const mark = markOn(row, day);
   const place = mark && placeOn(row, leg, day);
   const lesson = mark?.class ?? classOn(row, day);
   if (!place || lesson === undefined || isLeftBlank(row, leg)) return [];
 
-  const ride = { ...withTime(row, leg, place), class: lesson };
-  ride.routeName = mark.van ?? (ride.routeName || heading.van) ?? '';
+  const { routeName, stopName, time } = withTime(row, leg, place);
+  // With every field from the start: a copy that adds one takes many times as long.
+  const ride: RideEntry = {
+    routeName: mark.van ?? (routeName || heading.van) ?? '',
+    stopName,
+    time,
+    class: lesson,
+    direction: null,
+    weekdays: null,
+  };
   if (mark.rest && leg.stop.length === 0) ride.stopName = mark.rest;
   else if (mark.rest) remarks.push(new Fault('bad_mark', mark.rest));
 
@@ -161,8 +170,7 @@ export function ridesOn(row: RideRow, leg: Leg, day: number): DayRide[] {
       ride.routeName = `${heading.van} ${heading.runTime} ${DIRECTION_WORDS[only]}`;
     return allowed?.includes(only) === false ? [] : [{ ...ride, direction: only }];
   }
-  if (directionIn(ride.routeName) ?? !(allowed ?? tellsRun(lesson)))
-    return [{ ...ride, direction: null }];
+  if (directionIn(ride.routeName) ?? !(allowed ?? tellsRun(lesson))) return [ride];
 
   const directions = allowed ?? Direction.options;
   const afterClass = ride.time && lesson?.startTime && ride.time > lesson.startTime;

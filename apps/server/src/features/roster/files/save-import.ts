@@ -1,6 +1,10 @@
 import type { Planned } from '@pickup/core/roster/plan-import';
 import { toStore } from '@pickup/core/roster/stored-memory';
-import { addsStudent, changesAnything } from '@pickup/core/roster/student-record';
+import {
+  addsStudent,
+  changesAnything,
+  type StudentChange,
+} from '@pickup/core/roster/student-record';
 import { studentLog } from '@pickup/core/roster/undo/student-log';
 import { changesTimetable, timetableChange } from '@pickup/core/roster/undo/timetable-change';
 import { sql } from 'kysely';
@@ -20,27 +24,40 @@ interface Destination extends Pick<Revision, 'carriedFrom'> {
 /** Writes what was planned, with what it takes to undo it and to meet the next file. Returns its id. */
 export async function saveImport(
   db: Db,
-  { roster, plan }: Planned,
-  { timetableId, madeTimetable, carriedFrom }: Destination,
+  planned: Planned,
+  destination: Destination,
   author: Author,
 ): Promise<string> {
+  const { roster, plan } = planned;
+  const { timetableId, carriedFrom } = destination;
+  const id = newId();
   const touched = [...plan.listed, ...plan.ended];
   const changes = touched.filter(changesAnything);
-  if (timetableId) {
-    await writeChanges(
-      db,
-      changes,
-      { timetableId, before: roster.timetable, after: plan.timetable, carriedFrom },
-      author,
-    );
-    const memories = touched.map(({ after: { id, memory } }) => ({
-      id,
-      memory: toStore(memory, timetableId, roster.memories.get(id)),
-    }));
-    await saveMemories(db, memories, author.at);
+  const log = (): Promise<void> =>
+    logImport(db, { id, changes, at: author.at }, planned, destination);
+  if (!timetableId) {
+    await log();
+    return id;
   }
 
-  const id = newId();
+  const revision = { timetableId, before: roster.timetable, after: plan.timetable, carriedFrom };
+  await writeChanges(db, changes, revision, author, async () => {
+    const memories = touched.map(({ after }) => ({
+      id: after.id,
+      memory: toStore(after.memory, timetableId, roster.memories.get(after.id)),
+    }));
+    await saveMemories(db, memories, author.at);
+    await log();
+  });
+  return id;
+}
+
+async function logImport(
+  db: Db,
+  { id, changes, at }: { id: string; changes: StudentChange[]; at: Date },
+  { roster, plan }: Planned,
+  { timetableId, madeTimetable }: Destination,
+): Promise<void> {
   const change = timetableChange(roster.timetable, plan.timetable);
   const isIdle = changes.length === 0 && !madeTimetable && !changesTimetable(change);
   const created = changes.filter(addsStudent).length;
@@ -53,7 +70,7 @@ export async function saveImport(
       timetableChange: isIdle ? null : JSON.stringify(change),
       created,
       updated: changes.length - created,
-      createdAt: author.at,
+      createdAt: at,
     })
     .execute();
   await inBatches(db, changes, (batch) => {
@@ -66,5 +83,4 @@ export async function saveImport(
       select ${id}, id, log - 'guardians', log -> 'guardians'
       from json_to_recordset(${JSON.stringify(logs)}) as (id uuid, log jsonb)`.execute(db);
   });
-  return id;
 }

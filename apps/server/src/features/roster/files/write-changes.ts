@@ -70,6 +70,17 @@ async function writeStudentsAndGuardians(
   await recordLinkConsent(db, turningTo(true), true, author);
 }
 
+const writeRides = (
+  db: Db,
+  changes: readonly StudentChange[],
+  revision: Revision,
+  now: Date,
+): Promise<void> =>
+  inBatches(db, changes, (batch) => {
+    const moved = batch.filter(changesRides).map(({ after }) => after);
+    return reviseRides(db, revision, moved, now);
+  });
+
 async function writeDetails(db: Db, changes: readonly StudentChange[]): Promise<void> {
   const changed = changes.flatMap((change) =>
     change.before && changesDetails(change) ? change.after : [],
@@ -86,19 +97,23 @@ async function writeDetails(db: Db, changes: readonly StudentChange[]): Promise<
     where id = any(${ids})`.execute(db);
 }
 
-/** Writes an import or its undoing. What sends would wait for comes last. Hold the roster's lock. */
+/**
+ * Writes an import or its undoing. What sends would wait for comes last. Hold the roster's lock.
+ * `beside` needs only the students. It runs beside the rides, so that PostgreSQL works on the one
+ * while this process prepares the other.
+ */
 export async function writeChanges(
   db: Db,
   changes: readonly StudentChange[],
   revision: Revision | null,
   author: Author,
+  beside?: () => Promise<void>,
 ): Promise<void> {
-  if (revision) await beginRevision(db, revision, author.at);
-  await inBatches(db, changes, async (batch) => {
-    await writeStudentsAndGuardians(db, batch, author);
-    const moved = batch.filter(changesRides).map(({ after }) => after);
-    if (revision) await reviseRides(db, revision, moved, author.at);
-  });
+  await Promise.all([
+    revision && beginRevision(db, revision, author.at),
+    inBatches(db, changes, (batch) => writeStudentsAndGuardians(db, batch, author)),
+  ]);
+  await Promise.all([revision && writeRides(db, changes, revision, author.at), beside?.()]);
   if (revision) await finishRevision(db, revision, author.at);
   await writeDetails(db, changes);
 }
