@@ -16,9 +16,11 @@ export const isCheckout = existsSync(join(ROOT, 'apps/server/src'));
  * Runs one of the project's scripts on a Node that is new enough, with its dependencies installed.
  * @param {string} script its path from the project's root
  * @param {string[]} args
+ * @param {string[]} [options] for Node itself
  */
-export async function launch(script, args) {
-  if (parseInt(process.versions.node) < NODE_MAJOR) return restartOn(findNode());
+export async function launch(script, args, options = []) {
+  if (parseInt(process.versions.node) < NODE_MAJOR) return restartOn(findNode(), options);
+  if (options.some((option) => !process.execArgv.includes(option))) restartWith(options);
 
   process.env.PATH = [dirname(process.execPath), process.env.PATH].join(delimiter);
   // A killed launcher cannot pass its signal on, but its channel closes.
@@ -42,10 +44,22 @@ function findNode() {
   );
 }
 
-/** @param {string} node */
-function restartOn(node) {
+/**
+ * Node takes its options only at its start. The process keeps its id.
+ * @param {string[]} options
+ */
+function restartWith(options) {
+  const { execPath, execArgv, argv } = process;
+  process.execve?.(execPath, [execPath, ...options, ...execArgv, ...argv.slice(1)], process.env);
+}
+
+/**
+ * @param {string} node
+ * @param {string[]} options
+ */
+function restartOn(node, options) {
   const [, entry = '', ...args] = process.argv;
-  const child = fork(entry, args, { execPath: node });
+  const child = fork(entry, args, { execPath: node, execArgv: [...options, ...process.execArgv] });
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
     process.on(signal, () => child.kill(signal));
   }

@@ -1,4 +1,14 @@
 #!/usr/bin/env node
 import { isCheckout, launch } from './launch.js';
 
-await launch(isCheckout ? 'scripts/cli.ts' : 'apps/server/dist/main.js', process.argv.slice(2));
+// Left to itself on a large machine, V8 lets a busy server's heap grow to four times what it holds,
+// and pauses for longer than a tap takes.
+const THRIFTY_HEAP = [
+  '--max-semi-space-size=16',
+  '--heap-growing-percent=30',
+  // A few boards are kept, so V8 would take every board for long-lived.
+  '--no-allocation-site-pretenuring',
+];
+
+const script = isCheckout ? 'scripts/cli.ts' : 'apps/server/dist/main.js';
+await launch(script, process.argv.slice(2), THRIFTY_HEAP);

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -37,5 +37,18 @@ test.each(['SIGTERM', 'SIGKILL'] as const)(
     await once(launcher.stdout, 'data');
     launcher.kill(signal);
     expect(await text(launcher.stderr)).toBe('stopped\n');
+  },
+);
+
+test.each([[[]], [['--import', AS_NODE_20]]])(
+  'the command runs with its heap options (%#)',
+  (old) => {
+    const report = `data:text/javascript,process.on('exit',()=>console.error(process.execArgv.join()))`;
+    const { status, stderr } = spawnSync(
+      process.execPath,
+      [...old, 'launcher/pickup-notifier.js', '--version'],
+      { cwd: ROOT, encoding: 'utf8', env: { ...process.env, NODE_OPTIONS: `--import ${report}` } },
+    );
+    expect([status, stderr]).toEqual([0, expect.stringContaining('--heap-growing-percent')]);
   },
 );

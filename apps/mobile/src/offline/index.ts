@@ -7,6 +7,7 @@ import {
   type CrewBoard,
   type Run,
 } from '@pickup/core/contract/board';
+import { REFETCH_INTERVAL } from '@pickup/core/contract/live';
 import { runOf } from '@pickup/core/runs/board';
 import { MINUTE } from '@pickup/core/seoul-time';
 import { createStore } from 'zustand/vanilla';
@@ -150,5 +151,5 @@ export const aheadQuery = {
     },
   ),
   staleTime: 5 * MINUTE,
-  refetchInterval: 5 * MINUTE,
+  refetchInterval: REFETCH_INTERVAL,
 };

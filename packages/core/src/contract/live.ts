@@ -36,7 +36,7 @@ export const HEARTBEAT_INTERVAL = 15 * SECOND;
 /** How often a stream that shows positions checks its reader's right, should word of its loss go astray. */
 export const RECHECK_INTERVAL = MINUTE;
 /** How often a device with a sound stream fetches again, for what no server announces. */
-export const REFETCH_INTERVAL = 5 * MINUTE;
+export const REFETCH_INTERVAL = 15 * MINUTE;
 /** A run grows late, a child is missed and arrival times move, with no tap to announce it. */
 export const TODAY_INTERVAL = 30 * SECOND;
 /** A watchdog that has stopped announces nothing, so it is asked. */
