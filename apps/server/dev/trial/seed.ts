@@ -82,5 +82,10 @@ export async function seed(site: Site): Promise<Passwords> {
     return { director: password, chaperone: chaperone.password };
   } finally {
     await close();
+    // Retention would take the step from this invented past to the real time for a fault of the clock.
+    await site.database.acrossAcademies
+      .updateTable('retentionClock')
+      .set({ believed: null })
+      .execute();
   }
 }
