@@ -1,4 +1,5 @@
 import type { RunPlan } from '../contract/plan.ts';
+import type { Visit } from '../contract/roster-entities.ts';
 import type { PlanWarning } from '../contract/week.ts';
 import { getOrAdd } from '../get-or-add.ts';
 import type { Day } from '../seoul-time.ts';
@@ -15,8 +16,12 @@ export interface CrewedRun {
 interface KnownRun extends CrewedRun {
   start: number;
   end: number;
-  /** By visit. */
-  times: Map<string | null, number>;
+}
+
+/** The minute of the run's day at which it is known to make a visit. */
+function minuteOf({ departureTime }: RunPlan, visit: Visit | undefined): number | undefined {
+  if (!departureTime || !visit?.plannedTime || !visit.orderStated) return undefined;
+  return minutesOf(departureTime) + minutesAfter(departureTime, visit.plannedTime);
 }
 
 /** What is left of a run without its guesses; nothing if it is not known when, or that, it leaves. */
@@ -26,14 +31,11 @@ function withoutGuesses({ plan, riders: expected, chaperoneIds }: CrewedRun): Kn
   if (departureTime === null || !route.departureStated || riders.length === 0) return [];
 
   const start = minutesOf(departureTime);
-  const used = new Set(riders.map(({ visitId }) => visitId));
-  const times = new Map<string | null, number>();
-  for (const { id, plannedTime, orderStated } of visits) {
-    if (plannedTime && orderStated && used.has(id)) {
-      times.set(id, start + minutesAfter(departureTime, plannedTime));
-    }
-  }
-  return [{ plan, riders, chaperoneIds, start, end: Math.max(start, ...times.values()), times }];
+  const lastMinute = (end: number, visit: Visit): number => {
+    const minute = minuteOf(plan, visit) ?? start;
+    return minute > end && riders.some(({ visitId }) => visitId === visit.id) ? minute : end;
+  };
+  return [{ plan, riders, chaperoneIds, start, end: visits.reduceRight(lastMinute, start) }];
 }
 
 const overlap = (a: KnownRun, b: KnownRun): boolean =>
@@ -56,10 +58,16 @@ function chaperoneClashes(a: KnownRun, b: KnownRun): boolean {
 
 /** One run may let a child off before the other collects them. */
 function childClashes(a: KnownRun, b: KnownRun, studentId: string): boolean {
-  const rides = [a, b].flatMap(({ riders, times }) =>
+  const rides = [a, b].flatMap(({ riders, plan }) =>
     riders
       .filter((rider) => rider.studentId === studentId)
-      .map(({ direction, visitId }) => ({ direction, time: times.get(visitId) })),
+      .map(({ direction, visitId }) => ({
+        direction,
+        time: minuteOf(
+          plan,
+          plan.visits.find(({ id }) => id === visitId),
+        ),
+      })),
   );
   const off = rides.find(({ direction }) => direction === 'from_academy');
   const on = rides.find(({ direction }) => direction === 'to_academy');

@@ -2,9 +2,11 @@ import type { Route, Visit } from '../contract/roster-entities.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
 
-/** `HH:MM` as minutes since midnight. */
+const digitAt = (text: string, index: number): number => text.charCodeAt(index) - '0'.charCodeAt(0);
+
+/** `HH:MM` as minutes since midnight. A week's plan asks this of thousands of visits. */
 export const minutesOf = (time: string): number =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  600 * digitAt(time, 0) + 60 * digitAt(time, 1) + 10 * digitAt(time, 3) + digitAt(time, 4);
 
 export function addMinutes(time: string, minutes: number): string {
   const total =

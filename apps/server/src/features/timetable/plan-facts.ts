@@ -8,12 +8,12 @@ import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
 
-/** Each of the last three lists one value for each ride, with spaces between. */
 interface LikeRides extends Omit<Ride, 'visitId' | 'weekdays'> {
-  studentIds: string;
-  visitIds: string;
-  /** Such as `{1,3,5}`. */
-  weeks: string;
+  studentIds: string[];
+  /** In the same order. */
+  visitIds: (string | null)[];
+  /** Likewise, each ride's weekdays as digits. */
+  weeks: string[];
 }
 
 /**
@@ -24,31 +24,29 @@ async function loadRides(db: Db, whichRoutes: Expression<boolean>): Promise<Sche
   const shared = sql`route_id, stop_name, direction, weekdays_stated, from_day, to_day`;
   const { rows } = await sql<LikeRides>`
     select alike.* from (select id from route where ${whichRoutes}) as chosen, lateral (
-      select ${shared}, string_agg(student_id::text, ' ') as student_ids,
-        string_agg(coalesce(visit_id::text, ''), ' ') as visit_ids,
-        string_agg(weekdays::text, ' ') as weeks
+      select ${shared}, to_json(array_agg(student_id)) as student_ids,
+        to_json(array_agg(visit_id)) as visit_ids,
+        to_json(array_agg(array_to_string(weekdays, ''))) as weeks
       from ride where route_id = chosen.id
       group by ${shared}
     ) as alike`.execute(db);
 
   const parsedWeeks = new Map<string, number[]>();
   const weekdaysIn = (week: string): number[] =>
-    getOrAdd(parsedWeeks, week, () => Array.from(week.match(/\d/g) ?? [], Number));
-  return rows.flatMap((row) => {
-    const visitIds = row.visitIds.split(' ');
-    const weeks = row.weeks.split(' ');
-    return row.studentIds.split(' ').map((studentId, index) => ({
+    getOrAdd(parsedWeeks, week, () => Array.from(week, Number));
+  return rows.flatMap((row) =>
+    row.studentIds.map((studentId, index) => ({
       studentId,
-      visitId: (visitIds[index] ?? '') || null,
-      weekdays: weekdaysIn(weeks[index] ?? ''),
+      visitId: row.visitIds[index] ?? null,
+      weekdays: weekdaysIn(row.weeks[index] ?? ''),
       routeId: row.routeId,
       stopName: row.stopName,
       direction: row.direction,
       weekdaysStated: row.weekdaysStated,
       fromDay: row.fromDay,
       toDay: row.toDay,
-    }));
-  });
+    })),
+  );
 }
 
 /** The rides on the routes that meet a condition, and the exceptions of these days. */
