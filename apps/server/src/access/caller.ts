@@ -20,7 +20,7 @@ export interface Staff extends Caller {
   academyId: string;
 }
 
-type Admit = (
+export type Admit = (
   authorization: string | undefined,
   needed: Exclude<Access, 'anyone' | 'guardian'>,
 ) => Promise<Caller>;

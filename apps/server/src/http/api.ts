@@ -9,7 +9,7 @@ import {
 } from '@pickup/core/contract/endpoint';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
-import { doorkeeper, type Caller, type Staff } from '../access/caller.ts';
+import { doorkeeper, type Admit, type Caller, type Staff } from '../access/caller.ts';
 import { admitFamily, type Family } from '../access/family.ts';
 import { limitPerMinute } from '../access/rate-limit.ts';
 import type { Isolation, Work } from '../db/database.ts';
@@ -89,9 +89,16 @@ export function createApi(app: FastifyInstance, services: Services): Api {
           );
   }
 
+  let lastFrequentCallAt = -Infinity;
+  function admitterFor({ frequent, unhurried }: Endpoint): Admit {
+    const now = performance.now();
+    if (frequent) lastFrequentCallAt = now;
+    const hasCompany = now - lastFrequentCallAt < PAUSE_BETWEEN_FREQUENT_CALLS;
+    return (frequent ?? unhurried) && hasCompany ? admitTogether : admitAtOnce;
+  }
+
   function serve<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
     const { method, access, frequent } = endpoint;
-    const admit = frequent ? admitTogether : admitAtOnce;
     app.route({
       method,
       url: API_PREFIX + endpoint.path,
@@ -106,7 +113,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
           request.family = await admitFamily(services, request.headers.authorization);
           return limitFamily(request.family.phone);
         }
-        request.caller = await admit(request.headers.authorization, access);
+        request.caller = await admitterFor(endpoint)(request.headers.authorization, access);
         await limitUser(request.caller.id);
       },
       async handler(request, reply) {

@@ -4,27 +4,29 @@ import { expect, test } from 'vitest';
 import type { Change } from './changes.ts';
 import { recentBoardsOn } from './recent-boards.ts';
 
-/** Each board's `delayMinutes` says which reading it came from. */
+/** Its `delayMinutes` says which reading it came from. */
+const boardOf = (reading: number, state = 'active') =>
+  ({
+    route: { id: 'route' },
+    day: '2027-03-08',
+    delayMinutes: reading,
+    trip: { id: 'trip', state, pointCount: 1 },
+    van: { activeTrips: [] },
+    students: [],
+  }) as unknown as Board;
+
 function setUp(state = 'active') {
   let time = Date.parse('2027-03-08T06:00Z');
   let readings = 0;
   let listener: (change: Change) => void;
-  const read = recentBoardsOn(
+  const { read, keepFrom } = recentBoardsOn(
     { onAny: (it) => (listener = it) },
     () => new Date(time),
-    (academyId, [id]) => {
-      const board = {
-        route: { id },
-        delayMinutes: ++readings,
-        trip: { id: 'trip', state, pointCount: 1 },
-        van: { activeTrips: [] },
-        students: [],
-      };
-      return Promise.resolve(academyId === 'ours' ? [board as unknown as Board] : []);
-    },
+    (academyId) => Promise.resolve(academyId === 'ours' ? [boardOf(++readings, state)] : []),
   );
   return {
     read,
+    keepFrom,
     reading: async () => (await read('ours', ['route']))[0]!.delayMinutes,
     hear: (change: Partial<Change>) => listener({ academyId: 'ours', ...change }),
     wait: (millis: number) => (time += millis),
@@ -64,4 +66,17 @@ test('a board is kept for a minute, while its van is out, and for its own academ
 
   const parked = setUp('ended');
   expect([await parked.reading(), await parked.reading()]).toEqual([1, 2]);
+});
+
+test.each([
+  ['its own changes', 'batch', 7],
+  ['another’s', 'another', 1],
+])('a batch’s board is kept or read again after %s', async (_, batchId, expected) => {
+  const { keepFrom, reading, hear } = setUp();
+  await keepFrom({ academyId: 'ours', batchId: 'batch' }, () => {
+    hear({ routeId: 'route', kind: 'run', batchId });
+    return Promise.resolve({ boards: [boardOf(7)] });
+  });
+  hear({ routeId: 'route', kind: 'run', batchId: 'batch' });
+  expect(await reading()).toBe(expected);
 });

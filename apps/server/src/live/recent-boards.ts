@@ -5,10 +5,23 @@ import { LRUCache } from 'lru-cache';
 import type { Change, Changes } from './changes.ts';
 
 /**
- * Today's boards of these routes, as of the last change that this process has heard of. They are for
- * showing vans on the road, and nothing is decided by them. Call it outside any transaction.
+ * The runs on the road, as of the last change that this process has heard of, so that all who look
+ * at one share a reading of it. Taps, messages and alerts never go by them.
  */
-export type RecentBoards = (academyId: string, routeIds: readonly string[]) => Promise<Board[]>;
+export interface RecentBoards {
+  /** Today's boards of these routes. Call it outside any transaction. */
+  read: (academyId: string, routeIds: readonly string[]) => Promise<Board[]>;
+  /** Has a batch applied and keeps the boards that it answers with, unless more changed meanwhile. */
+  keepFrom: <Answer extends { boards: Board[] }>(
+    batch: Batch,
+    apply: () => Promise<Answer>,
+  ) => Promise<Answer>;
+}
+
+interface Batch {
+  academyId: string;
+  batchId: string;
+}
 
 export type LoadBoards = (academyId: string, routeIds: string[], now: Date) => Promise<Board[]>;
 
@@ -18,6 +31,8 @@ interface Kept {
   /** Kept from before it is read, so that a change which comes meanwhile removes it. */
   board: Promise<Board | undefined>;
   growth?: PathGrowth;
+  /** The batch whose changes it already shows. */
+  batchId?: string;
 }
 
 /** Half of a board's size, and of no use to an onlooker. */
@@ -35,7 +50,17 @@ function withGrowth(board: Board, growth: PathGrowth | undefined): Board {
   return { ...board, trip: grown, van: { ...board.van, activeTrips } };
 }
 
-/** Today and guardians' streams share one reading of each run on the road. */
+const altersBoards = ({ rightsOnly, positionOnly, kind }: Change): boolean =>
+  !rightsOnly && !positionOnly && kind !== 'delivery';
+
+const outdates = (change: Change, { academyId, batchId }: Kept | Batch): boolean =>
+  change.academyId === academyId && (!batchId || change.batchId !== batchId);
+
+const isFresh = (kept: Kept | undefined, now: Date): boolean =>
+  kept !== undefined &&
+  seoulDay(kept.askedAt) === seoulDay(now) &&
+  Math.abs(millisOf(now) - millisOf(kept.askedAt)) < RECHECK_INTERVAL;
+
 export function recentBoardsOn(
   changes: Pick<Changes, 'onAny'>,
   now: () => Date,
@@ -43,49 +68,69 @@ export function recentBoardsOn(
 ): RecentBoards {
   const byRoute = new LRUCache<string, Kept>({ ttl: RECHECK_INTERVAL, ttlAutopurge: true });
   const keyOf = (academyId: string, routeId: string): string => `${academyId} ${routeId}`;
+  /** The batches being applied, less those that another change has overtaken. */
+  const applying = new Set<Batch>();
 
-  function hear({ academyId, routeId, path, kind, rightsOnly }: Change): void {
-    if (rightsOnly || kind === 'delivery') return;
-    if (!routeId) {
-      const own = [...byRoute.entries()].filter(([, kept]) => kept.academyId === academyId);
-      for (const [key] of own) byRoute.delete(key);
-      return;
+  function forget(change: Change): void {
+    const keys = change.routeId ? [keyOf(change.academyId, change.routeId)] : [...byRoute.keys()];
+    for (const key of keys) {
+      const kept = byRoute.peek(key);
+      if (kept && outdates(change, kept)) byRoute.delete(key);
     }
-    const kept = byRoute.get(keyOf(academyId, routeId));
-    if (!path) byRoute.delete(keyOf(academyId, routeId));
-    else if (kept && path.lastPointAt >= (kept.growth?.lastPointAt ?? '')) kept.growth = path;
+    for (const batch of applying) if (outdates(change, batch)) applying.delete(batch);
   }
-  changes.onAny(hear);
 
-  function keep(key: string, kept: Kept): void {
+  function grow({ academyId, routeId = '', path }: Change): void {
+    const kept = byRoute.peek(keyOf(academyId, routeId));
+    if (kept && path && path.lastPointAt >= (kept.growth?.lastPointAt ?? '')) kept.growth = path;
+  }
+
+  changes.onAny((change) => (altersBoards(change) ? forget(change) : grow(change)));
+
+  function keep(routeId: string, kept: Kept): Kept {
+    const key = keyOf(kept.academyId, routeId);
     const drop = (): unknown => byRoute.peek(key) === kept && byRoute.delete(key);
     byRoute.set(key, kept);
     kept.board.then((board) => board?.trip?.state === 'active' || drop(), drop);
+    return kept;
   }
 
-  return async (academyId, routeIds) => {
-    const askedAt = now();
-    const isFresh = (kept: Kept | undefined): boolean =>
-      kept !== undefined &&
-      seoulDay(kept.askedAt) === seoulDay(askedAt) &&
-      Math.abs(millisOf(askedAt) - millisOf(kept.askedAt)) < RECHECK_INTERVAL;
-
-    const wanted = new Map(routeIds.map((id) => [id, byRoute.get(keyOf(academyId, id))]));
-    const missingIds = [...wanted.keys()].filter((id) => !isFresh(wanted.get(id)));
-    if (missingIds.length > 0) {
-      const loading = load(academyId, missingIds, askedAt).then((it) => it.map(withoutContacts));
+  return {
+    async read(academyId, routeIds) {
+      const askedAt = now();
+      const wanted = new Map(routeIds.map((id) => [id, byRoute.get(keyOf(academyId, id))]));
+      const missingIds = [...wanted.keys()].filter((id) => !isFresh(wanted.get(id), askedAt));
+      let loading: Promise<Board[]> | undefined;
       for (const id of missingIds) {
+        loading ??= load(academyId, missingIds, askedAt).then((it) => it.map(withoutContacts));
         const board = loading.then((boards) => boards.find(({ route }) => route.id === id));
-        const kept = { academyId, askedAt, board };
-        wanted.set(id, kept);
-        keep(keyOf(academyId, id), kept);
+        wanted.set(id, keep(id, { academyId, askedAt, board }));
       }
-    }
 
-    const boards = Array.from(wanted.values(), async (kept) => {
-      const board = await kept?.board;
-      return board ? [withGrowth(board, kept?.growth)] : [];
-    });
-    return (await Promise.all(boards)).flat();
+      const boards = Array.from(wanted.values(), async (kept) => {
+        const board = await kept?.board;
+        return board ? [withGrowth(board, kept?.growth)] : [];
+      });
+      return (await Promise.all(boards)).flat();
+    },
+
+    async keepFrom(batch, apply) {
+      const askedAt = now();
+      applying.add(batch);
+      try {
+        const answer = await apply();
+        for (const board of applying.has(batch) ? answer.boards : []) {
+          if (board.day !== seoulDay(askedAt)) continue;
+          keep(board.route.id, {
+            ...batch,
+            askedAt,
+            board: Promise.resolve(withoutContacts(board)),
+          });
+        }
+        return answer;
+      } finally {
+        applying.delete(batch);
+      }
+    },
   };
 }

@@ -18,6 +18,8 @@ export interface Endpoint {
   summary: string;
   /** Phones call it every second, so calls share their queries and answers carry few headers. */
   frequent?: true;
+  /** Nobody waits for its answer, so it joins the frequent calls' query when one is due. */
+  unhurried?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -100,6 +100,7 @@ export const getTodayRuns = endpoint({
   method: 'GET',
   path: '/today/runs',
   access: 'admin',
+  unhurried: true,
   summary: 'Some of the day’s runs, and where their vans are',
   query: z.object({
     routeIds: idList(MAX_RUNS_ASKED).describe('Their routes’ ids, with commas between'),

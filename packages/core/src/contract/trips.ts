@@ -169,6 +169,7 @@ export const uploadPoints = endpoint({
   method: 'POST',
   path: '/trips/:id/points',
   access: 'staff',
+  unhurried: true,
   summary: 'Add points to a trip that the caller started',
   params: ById,
   body: z.object({

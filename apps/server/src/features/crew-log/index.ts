@@ -1,4 +1,4 @@
-import { abandonBatch, sendBatch } from '@pickup/core/contract/crew-log';
+import { abandonBatch, sendBatch, type Receipt } from '@pickup/core/contract/crew-log';
 import { limitPerMinute } from '../../access/rate-limit.ts';
 import { inOrder } from '../../db/in-order.ts';
 import { takingTurns } from '../../db/turns.ts';
@@ -19,9 +19,10 @@ export const crewLog: Feature = (api, services) => {
   api.serve(sendBatch, async (call) => {
     const { caller, params, body } = call;
     await Promise.all(body.entries.map(() => limitEntries(caller.id)));
-    return inTurn(caller.id, () =>
-      perform(services, call, (act) => applyBatch({ ...act, batchId: params.id }, body.entries)),
-    );
+    const batch = { academyId: caller.academyId, batchId: params.id };
+    const apply = (): Promise<Receipt> =>
+      perform(services, call, (act) => applyBatch({ ...act, batchId: params.id }, body.entries));
+    return inTurn(caller.id, () => services.recentBoards.keepFrom(batch, apply));
   });
 
   api.serve(abandonBatch, (call) =>

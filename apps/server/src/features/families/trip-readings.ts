@@ -34,7 +34,7 @@ export async function readRecentTrip(
   services: Services,
   { id, academyId, routeIds }: KnownTrip,
 ): Promise<TripReading> {
-  const boards = await services.recentBoards(academyId, routeIds);
+  const boards = await services.recentBoards.read(academyId, routeIds);
   return services.database.withAcademy(
     academyId,
     (db) => readTrip(db, services, id, boards),

@@ -87,7 +87,7 @@ async function loadRuns(
   services: Services,
   { query: { routeIds }, caller, now, today, inAcademy }: Context<typeof getTodayRuns>,
 ): Promise<TodayRuns> {
-  const boards = await services.recentBoards(caller.academyId, routeIds);
+  const boards = await services.recentBoards.read(caller.academyId, routeIds);
   if (boards.length < new Set(routeIds).size) throw new ApiError('not_found');
   const onRoad = boards.flatMap(({ trip }) => (trip && isActive(trip) ? trip : []));
   const trips = [...new Map(onRoad.map((trip) => [trip.id, trip])).values()];
