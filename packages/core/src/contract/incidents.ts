@@ -4,7 +4,12 @@ import { ById, Id, Instant } from './fields.ts';
 
 // What every member of staff needs of an incident. What administrators need is in ladder.ts.
 
-export const Acknowledgement = z.object({ userId: Id, name: z.string(), at: Instant });
+export const Acknowledgement = z.object({
+  /** null for a key that was pressed in a call. */
+  userId: Id.nullable(),
+  name: z.string(),
+  at: Instant,
+});
 export type Acknowledgement = z.infer<typeof Acknowledgement>;
 
 /** How far the effort to reach a person has come. All the alerts of one van share it. */

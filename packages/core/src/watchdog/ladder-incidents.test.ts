@@ -24,6 +24,7 @@ const incident = (fields: Partial<OpenIncident> = {}): OpenIncident => ({
   openedAt: 0,
   climbed: 3,
   climbedAt: 3 * MINUTE,
+  firstAcknowledgedAt: null,
   acknowledgedAt: null,
   alertIds: ['first'],
   lastClearedAt: null,

@@ -10,6 +10,7 @@ const FRESH: Climb = {
   openedAt: 0,
   climbed: 0,
   climbedAt: 0,
+  firstAcknowledgedAt: null,
   acknowledgedAt: null,
 };
 
@@ -19,6 +20,7 @@ function climbs(ladder: Ladder, times: LadderTimes, sweep: number, acknowledged:
   const log = [];
   for (let at = 0; at < 5 * HOUR; at += sweep) {
     const earlier = acknowledged.filter((it) => it <= at);
+    climb.firstAcknowledgedAt = earlier.length > 0 ? Math.min(...earlier) : null;
     climb.acknowledgedAt = earlier.length > 0 ? Math.max(...earlier) : null;
     for (const rung of dueRungs(climb, times, at)) {
       log.push({ rung, at });
@@ -67,10 +69,20 @@ test('acknowledgements pause the ladder, and every rung is still climbed once, i
       (ladder, times, sweep, said) => {
         const log = climbs(ladder, times, sweep, said);
         expect(log.map(({ rung }) => rung)).toEqual(LADDERS[ladder]);
-        expect(log.filter(({ at }) => said.some((it) => it <= at && at < it + PAUSE))).toEqual([]);
+        const duringPause = log.filter(({ rung, at }) => {
+          const pausing = rung === 'calls' ? said : [Math.min(...said)];
+          return pausing.some((it) => it <= at && at < it + PAUSE);
+        });
+        expect(duringPause).toEqual([]);
       },
     ),
   );
+});
+
+test('pressing again and again holds back the calls, but not the word to the administrators', () => {
+  const everyMinute = Array.from({ length: 300 }, (_, minute) => (minute + 0.5) * MINUTE);
+  const log = climbs('child', DEFAULTS, 10 * SECOND, everyMinute);
+  expect(log.at(-1)).toEqual({ rung: 'administrators', at: 5.5 * MINUTE });
 });
 
 test('a round of calls always leaves time to answer what went before', async () => {
@@ -93,7 +105,13 @@ test('with no crew, the administrators are told at once', () => {
 
 test('stamps from a clock that was a year ahead hold nothing up', () => {
   const ahead = 365 * DAY;
-  const climb = { ...FRESH, openedAt: ahead, climbedAt: ahead, acknowledgedAt: ahead };
+  const climb = {
+    ...FRESH,
+    openedAt: ahead,
+    climbedAt: ahead,
+    firstAcknowledgedAt: ahead,
+    acknowledgedAt: ahead,
+  };
   expect(dueRungs({ ...climb, climbed: 2 }, DEFAULTS, 0)).toEqual(['administrators']);
   expect(dueRungs({ ...climb, climbed: 3 }, DEFAULTS, 0)).toEqual(['calls']);
 });

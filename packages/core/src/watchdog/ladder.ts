@@ -41,7 +41,8 @@ export interface Climb {
   /** How many rungs have been climbed, and when the last was. */
   climbed: number;
   climbedAt: Moment;
-  /** The latest acknowledgement. */
+  /** The first acknowledgement, and the latest. */
+  firstAcknowledgedAt: Moment | null;
   acknowledgedAt: Moment | null;
 }
 
@@ -67,14 +68,16 @@ function waitFor(rung: Rung, times: LadderTimes): number {
 
 /**
  * The rungs to climb now, in order. All overdue messages go together, but a round of calls always
- * leaves time to answer what went before it. With no crew to answer, nothing waits for one.
+ * leaves time to answer what went before it. With no crew to answer, nothing waits for one. Only the
+ * first acknowledgement holds back a message, so no pressing keeps the administrators unaware.
  */
 export function dueRungs(climb: Climb, times: LadderTimes, now: Moment, hasCrew = true): Rung[] {
-  if (isPausing(climb.acknowledgedAt, now)) return [];
   const ahead: Rung[] = LADDERS[climb.ladder].slice(climb.climbed);
   if (ahead[0] === 'calls') {
+    if (isPausing(climb.acknowledgedAt, now)) return [];
     return timeSince(climb.climbedAt, now) >= times.calls * MINUTE ? ['calls'] : [];
   }
+  if (isPausing(climb.firstAcknowledgedAt, now)) return [];
   const waited = hasCrew ? timeSince(climb.openedAt, now) : Infinity;
   return ahead.filter((rung) => rung !== 'calls' && waited >= waitFor(rung, times));
 }

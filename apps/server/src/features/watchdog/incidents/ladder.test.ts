@@ -77,6 +77,38 @@ test('an acknowledgement shows who is checking, pauses for five minutes, and end
   expect(await admin.call(listAlerts)).toMatchObject([{ incident: { checking: [] } }]);
 });
 
+test('a crew that takes turns to press cannot keep it from the director', async () => {
+  const { admin, chaperone, driver, raise } = await vanWithChildLeft();
+  const alert = await raise();
+  await driver.call(acknowledgeAlert, { params: alert });
+  await pass(4 * MINUTE);
+  await chaperone.call(acknowledgeAlert, { params: alert });
+  await pass(MINUTE);
+  expect(ways(admin)).toEqual(['kakao']);
+});
+
+test('a key pressed in a call acknowledges, even for someone with no account', async () => {
+  const { admin, driver, raise } = await vanWithChildLeft();
+  const emergencyContact = { name: '한이사', phone: nextPhone() };
+  await admin.call(setLadder, { body: { ...(await admin.call(getLadder)), emergencyContact } });
+  const unanswered = dispatcher.voice!;
+  dispatcher.voice = {
+    send: async (call, ...rest) =>
+      call.recipient === emergencyContact.phone
+        ? { result: 'call_answered' }
+        : unanswered.send(call, ...rest),
+  };
+  await raise();
+  for (const minutes of [3, 2, 4]) await pass(minutes * MINUTE);
+  expect(ways(driver)).toEqual(['call']);
+  expect(await admin.call(listAlerts)).toMatchObject([
+    { incident: { checking: [{ name: '한이사', userId: null }] } },
+  ]);
+
+  await pass(MINUTE);
+  expect(ways(driver)).toEqual(['call call']);
+});
+
 test.for([
   ['covers a second child who was missed before it', 30 * SECOND, ''],
   ['does not cover a second child who is missed during it', 0, 'kakao'],

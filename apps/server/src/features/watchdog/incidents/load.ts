@@ -23,11 +23,17 @@ export interface OpenTrouble {
   incidents: IncidentRow[];
 }
 
-/** Those of the row `incident`, the earliest first. */
+/** Those of the row `incident`: presses in the app, and keys pressed in its calls. */
+const acknowledged = sql`(
+  select created_by as user_id, created_by_name as name, created_at as at
+  from acknowledgement where incident_id = incident.id
+  union all
+  select null, coalesce(variables ->> 'to', ''), updated_at
+  from message where incident_id = incident.id and channel = 'call_answered')`;
+
+/** The earliest first. */
 export const acknowledgementsOfIncident = sql<Acknowledgement[]>`(
-  select coalesce(json_agg(it), '[]') from (
-    select created_by as user_id, created_by_name as name, created_at as at
-    from acknowledgement where incident_id = incident.id order by created_at) it)`;
+  select coalesce(json_agg(it order by at), '[]') from ${acknowledged} it)`;
 
 /** The open alerts and incidents of every academy that `db` sees. */
 export const loadOpenTrouble = (db: Db): Promise<OpenTrouble> =>
@@ -41,8 +47,8 @@ export const loadOpenTrouble = (db: Db): Promise<OpenTrouble> =>
     incidents: sql<IncidentRow>`
       select id, academy_id, scope, ladder, alert_ids, told_of, climbed, climbed_at, opened_at,
         times, rungs, ${acknowledgementsOfIncident} as acknowledgements,
-        (select max(created_at) from acknowledgement where incident_id = incident.id)
-          as acknowledged_at,
+        (select min(at) from ${acknowledged} it) as first_acknowledged_at,
+        (select max(at) from ${acknowledged} it) as acknowledged_at,
         (select max(cleared_at) from alert where id = any(alert_ids)) as last_cleared_at
       from incident left join alert_setting using (academy_id) where closed_at is null`,
   });
