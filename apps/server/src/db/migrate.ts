@@ -24,6 +24,7 @@ import incidents from './migrations/020-incidents.ts';
 import families from './migrations/021-families.ts';
 import announcements from './migrations/022-announcements.ts';
 import positions from './migrations/023-positions.ts';
+import academiesLeftBehind from './migrations/026-academies-left-behind.ts';
 import lostRights from './migrations/027-lost-rights.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
@@ -61,6 +62,7 @@ const MIGRATIONS = {
   '021-families': script(families),
   '022-announcements': script(announcements),
   '023-positions': script(positions),
+  '026-academies-left-behind': script(academiesLeftBehind),
   '027-lost-rights': script(lostRights),
 };
 

@@ -5,12 +5,11 @@ import { acknowledgeAlert } from '@pickup/core/contract/incidents';
 import { confirmEmptyVan } from '@pickup/core/contract/safety';
 import { closeTrip } from '@pickup/core/contract/sends';
 import { startTrip, uploadPoints } from '@pickup/core/contract/trips';
-import { applyTap } from '@pickup/core/runs/apply-tap';
 import { isAboard, isAwaited } from '@pickup/core/runs/standing';
 import { MINUTE } from '@pickup/core/seoul-time';
-import { ownAlarmAt } from '@pickup/core/watchdog/own-alarm';
 import { randomFrom } from './drives.ts';
 import type { DrillRun } from './fleet.ts';
+import { ringsByItself } from './own-alarm.ts';
 import type { Outcome } from './report.ts';
 import type { StagedVan } from './van.ts';
 
@@ -40,6 +39,14 @@ export async function crewFor(van: StagedVan, run: DrillRun, start: number) {
   let deeds: Deed[] = [];
   let open: readonly SeenAlert[] = [];
 
+  const taps = script.taps.map(({ at, type, children }) => ({
+    type,
+    studentIds: idsOf(children),
+    tappedAt: start + at,
+  }));
+  const fixes = script.fixes.map(({ at, lat, lng }) => ({ lat, lng, recordedAt: start + at }));
+  if (ringsByItself(board, watch, taps, fixes)) outcome.prompts.add('own_alarm');
+
   function plan(at: number | undefined, send: Deed['send']) {
     if (at !== undefined) deeds = [...deeds, { at, send }].sort((a, b) => a.at - b.at);
   }
@@ -50,13 +57,6 @@ export async function crewFor(van: StagedVan, run: DrillRun, start: number) {
   });
   for (const { at, type, children } of script.taps) {
     const studentIds = idsOf(children);
-    const ringsAt = ownAlarmAt(board, watch) ?? Infinity;
-    if (ringsAt < start + at) outcome.prompts.add('own_alarm');
-    board.students = applyTap(
-      board.students,
-      { type, studentIds, tappedAt: start + at },
-      start + at,
-    );
     plan(at, async (ageMs) => {
       const [notice] = await van.tap(
         type,
@@ -107,9 +107,9 @@ export async function crewFor(van: StagedVan, run: DrillRun, start: number) {
   }
 
   function isOver(time: number) {
-    const { taps, forgotten, until } = script;
+    const { forgotten, until } = script;
     // Later days are judged by what these taps teach, so the server must have all of them.
-    if (taps.some(({ at }) => at > time)) return false;
+    if (script.taps.some(({ at }) => at > time)) return false;
     const allNamed =
       forgotten.length > 0 && forgotten.every(({ child }) => outcome.namedAt.has(child));
     return time > until || (allNamed && outcome.toldAt !== undefined);

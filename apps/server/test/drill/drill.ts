@@ -4,6 +4,8 @@ import type { Pusher } from '@pickup/core/pusher';
 import { addDays, seoulDay, seoulMoment } from '@pickup/core/seoul-time';
 import { SWEEP_INTERVAL } from '@pickup/core/watchdog/deadline';
 import pLimit from 'p-limit';
+import { meetDeadlines, sweep } from '../../src/features/watchdog/sweep.ts';
+import { TICK } from '../../src/features/watchdog/watchdog.ts';
 import { startWatchedServer, type WatchedServer } from '../watched-server.ts';
 import { crewFor, type Crew } from './crew.ts';
 import type { DrillVan } from './fleet.ts';
@@ -48,16 +50,22 @@ async function letAlertsLeave({ db, clock }: WatchedServer) {
   while (await untried.executeTakeFirst()) await sleep(5);
 }
 
+/** When the watchdog's timer would notice a deadline. */
+const nextTick = (time: number) => Math.ceil(time / TICK) * TICK;
+
 async function driveDay(server: WatchedServer, crews: Crew[], reached: Set<string>) {
   const openAlerts = server.db
     .selectFrom('alert')
     .select(['id', 'academyId', 'kind', 'studentIds'])
     .where('clearedAt', 'is', null);
 
+  const start = server.clock.now().getTime();
   let driving = crews;
-  for (let time = 0; driving.length > 0; time += SWEEP_INTERVAL) {
+  for (let time = 0; driving.length > 0;) {
+    server.clock.set(new Date(start + time));
     await few.map(driving, (crew) => crew.playUpTo(time));
-    await server.sweepAfter(0);
+    const sinceSweep = time % SWEEP_INTERVAL;
+    const { nextDueAt } = await (sinceSweep === 0 ? sweep : meetDeadlines)(server.services);
     const alertsOf = Map.groupBy(await openAlerts.execute(), ({ academyId }) => academyId);
     if (alertsOf.size > 0) await letAlertsLeave(server);
     for (const { van, outcome, see } of driving) {
@@ -68,7 +76,7 @@ async function driveDay(server: WatchedServer, crews: Crew[], reached: Set<strin
     const finished = driving.filter((crew) => crew.isOver(time));
     await few.map(finished, (crew) => crew.tidyUp());
     driving = driving.filter((crew) => !finished.includes(crew));
-    server.clock.advance(SWEEP_INTERVAL);
+    time = Math.min(time - sinceSweep + SWEEP_INTERVAL, nextTick(nextDueAt - start));
   }
 }
 

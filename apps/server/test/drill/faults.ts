@@ -1,28 +1,23 @@
-import { metresBetween } from '@pickup/core/geo';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
-import { LONGEST_WAIT } from '@pickup/core/watchdog/waiting';
 import { anyOf, walkedOff, withHalt, type Drive } from './drives.ts';
 import type { Scenario } from './proper-runs.ts';
 import {
   isPlaceLearned,
-  legOf,
   properScript,
   scriptOf,
   tapsOf,
-  type Script,
+  type Forgotten,
   type ScriptedTap,
   type Setting,
 } from './script.ts';
+import { isSamePlace, leftAboard, leftInParkedVan } from './time-allowed.ts';
 
 /** An alert that has not come this long after its time counts as missed. */
 const WATCHED_FOR = 12 * MINUTE;
-/** Metres within which a van is at a stop. */
-const AT_THE_STOP = 100;
 
-const endOf = (forgotten: Script['forgotten']) =>
-  Math.max(...forgotten.map(({ by }) => by)) + WATCHED_FOR;
+const endOf = (forgotten: Forgotten[]) => Math.max(...forgotten.map(({ by }) => by)) + WATCHED_FOR;
 
-function forgetting(setting: Setting, taps: ScriptedTap[], forgotten: Script['forgotten']) {
+function forgetting(setting: Setting, taps: ScriptedTap[], forgotten: Forgotten[]) {
   if (forgotten.length === 0) return null;
   return { ...scriptOf(setting, taps, endOf(forgotten)), forgotten };
 }
@@ -30,25 +25,14 @@ function forgetting(setting: Setting, taps: ScriptedTap[], forgotten: Script['fo
 const withoutGettingOff = (taps: ScriptedTap[], child: number) =>
   taps.filter(({ type, children }) => type === 'boarding' || !children.includes(child));
 
-/** Whoever these taps leave aboard: 5 minutes after they were due off, or 20 after the last tap. */
-function leftAboard(setting: Setting, taps: ScriptedTap[]): Script['forgotten'] {
-  const tapped = taps.flatMap(({ children }) => children);
-  const aboard = tapped.filter((child) => tapped.indexOf(child) === tapped.lastIndexOf(child));
-  return aboard.map((child) => {
-    const last = taps.at(-1)!;
-    const stop = setting.route.dropOffs.includes(child) ? child : setting.drive.stops.length - 1;
-    const leg = legOf(setting, last.stop, stop);
-    return { child, by: last.at + (leg === null ? 20 * MINUTE : leg + 5 * MINUTE) };
-  });
-}
-
 /** Nobody is tapped at the run's last visit, where the van parks. */
 function lastUntapped(setting: Setting, thenPhone: (drive: Drive, parkedAt: number) => Drive) {
   const all = tapsOf(setting);
   const lastStop = Math.max(...all.map(({ stop }) => stop));
   const taps = all.filter(({ stop }) => stop !== lastStop);
-  const drive = thenPhone(setting.drive, setting.drive.stops[lastStop]!);
-  return forgetting({ ...setting, drive }, taps, leftAboard(setting, taps));
+  const parkedAt = setting.drive.stops[lastStop]!;
+  const drive = thenPhone(setting.drive, parkedAt);
+  return forgetting({ ...setting, drive }, taps, leftAboard(setting, taps, parkedAt));
 }
 
 /** The taps stop at any moment between the run's first and its last. */
@@ -58,12 +42,10 @@ function brokenOff(setting: Setting) {
   return { at, taps: all.filter((tap) => tap.at <= at) };
 }
 
-const isAt = ({ stops, positionAt }: Drive, stop: number, time: number) =>
-  metresBetween(positionAt(time), positionAt(stops[stop]!)) <= AT_THE_STOP;
-
 function leavingTime(drive: Drive, stop: number) {
+  const place = drive.positionAt(drive.stops[stop]!);
   for (let time = drive.stops[stop]!; time < drive.stops.at(-1)!; time += SECOND) {
-    if (!isAt(drive, stop, time)) return time;
+    if (!isSamePlace(drive.positionAt(time), place)) return time;
   }
   return Infinity;
 }
@@ -73,7 +55,8 @@ export const FAULTS: Record<string, Scenario> = {
     const child = anyOf(setting.route.pickUps, setting.random);
     if (!child || setting.route.pickUps.length < 2) return null;
     const taps = withoutGettingOff(tapsOf(setting), child);
-    return forgetting(setting, taps, [{ child, by: taps.at(-1)!.at + MINUTE }]);
+    const firstArrival = taps.find(({ type }) => type === 'arrival')!;
+    return forgetting(setting, taps, [{ child, by: firstArrival.at + MINUTE }]);
   },
 
   'carried past, with no positions'(setting) {
@@ -100,23 +83,14 @@ export const FAULTS: Record<string, Scenario> = {
 
   'phone dies anywhere'(setting) {
     const { at, taps } = brokenOff(setting);
-    const script = forgetting(setting, taps, leftAboard(setting, taps));
+    const script = forgetting(setting, taps, leftAboard(setting, taps, at));
     return script && { ...script, fixes: script.fixes.filter((fix) => fix.at <= at) };
   },
 
   'van parks anywhere'(setting) {
     const { at, taps } = brokenOff(setting);
     const drive = withHalt(setting.drive, at, Infinity);
-    const isAtPickUp = setting.route.pickUps
-      .filter((stop) => !taps.some((tap) => tap.stop === stop))
-      .some((stop) => isAt(setting.drive, stop, at));
-    // At a pick-up it is the very wait that must raise nothing, until that has gone on too long.
-    const earliest = isAtPickUp ? at + LONGEST_WAIT + MINUTE : 0;
-    const forgotten = leftAboard(setting, taps).map(({ child, by }) => ({
-      child,
-      by: Math.max(by, earliest),
-    }));
-    return forgetting({ ...setting, drive }, taps, forgotten);
+    return forgetting({ ...setting, drive }, taps, leftInParkedVan(setting, taps, at));
   },
 
   'never collected'(setting) {

@@ -3,7 +3,7 @@ import type { Trace } from '../../src/replay/traces.ts';
 import { anyOf, driveOf, randomFrom, withDetour } from './drives.ts';
 import { FAULTS } from './faults.ts';
 import { HARD_DAYS, inOrder, swapped, type Scenario } from './proper-runs.ts';
-import { legOf, type DrillRoute, type Script, type Setting } from './script.ts';
+import type { DrillRoute, Script, Setting } from './script.ts';
 
 export type Group = 'fault' | 'proper' | 'swapped' | 'apart';
 
@@ -24,13 +24,9 @@ type Choice = [group: Group, name: string, write: Scenario];
 export type Chooser = (setting: Setting) => Choice;
 
 /** Half of all runs are proper, and one in ten of those has two stops swapped. */
-const byChance: Chooser = (setting) => {
-  const { random, route } = setting;
+const byChance: Chooser = ({ random }) => {
   const draw = random();
   if (draw < 0.4) return ['fault', ...anyOf(Object.entries(FAULTS), random)!];
-  const lastStop =
-    Math.max(...route.dropOffs, ...route.pickUps) + (route.pickUps.length > 0 ? 1 : 0);
-  if (legOf(setting, 1, lastStop) === null) return ['apart', 'has no times yet', inOrder];
   if (draw < 0.52) return ['apart', ...anyOf(Object.entries(HARD_DAYS), random)!];
   return random() < 0.1
     ? ['swapped', 'two stops swapped', swapped]

@@ -39,10 +39,26 @@ export function summaryOf(outcomes: readonly Outcome[]) {
   };
 }
 
-function describeFaults(runs: Outcome[]): string {
+/** The same run, judged as if no child's time included a wait at a pick-up. */
+function withNoWait(outcome: Outcome): Outcome {
+  const forgotten = outcome.script.forgotten.map(({ child, by, byWithNoWait = by }) => ({
+    child,
+    by: byWithNoWait,
+  }));
+  return { ...outcome, script: { ...outcome.script, forgotten } };
+}
+
+function describeLate(runs: Outcome[]): string {
   const late = runs.filter(wasLate).map((run) => Math.ceil(lateBy(run) / SECOND));
   const delays = late.length > 0 ? ` (by ${late.sort((a, b) => a - b).join(', ')} s)` : '';
-  return `${runs.filter(wasMissed).length} missed, ${late.length} late${delays}`;
+  return `${late.length} late${delays}`;
+}
+
+function describeFaults(runs: Outcome[]): string {
+  const late = describeLate(runs);
+  const strictly = describeLate(runs.map(withNoWait));
+  const remark = strictly === late ? '' : `; were no wait at a pick-up allowed for, ${strictly}`;
+  return `${runs.filter(wasMissed).length} missed, ${late}${remark}`;
 }
 
 function describeProper(runs: Outcome[]): string {

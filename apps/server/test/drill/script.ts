@@ -1,6 +1,6 @@
 import type { Position } from '@pickup/core/geo';
 import type { NoticeType } from '@pickup/core/runs/taps';
-import { MINUTE } from '@pickup/core/seoul-time';
+import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { fixesOf, type Drive, type Random } from './drives.ts';
 
 /** A route has one child to a stop, so a child is named by their stop's number. */
@@ -16,6 +16,16 @@ export interface ScriptedTap {
   type: NoticeType;
   stop: number;
   children: number[];
+  /** Where the van really was in the minute before. The tap says only that its stop is on it. */
+  road: Position[];
+}
+
+export interface Forgotten {
+  child: number;
+  /** When an alert must have named them. */
+  by: number;
+  /** The same, had their time not included a wait at a pick-up. */
+  byWithNoWait?: number;
 }
 
 /** What a crew and its phone do on one run, in milliseconds since its departure time. */
@@ -26,8 +36,7 @@ export interface Script {
   fixes: (Position & { at: number })[];
   emptyCheckAt?: number;
   noSignal?: { from: number; until: number };
-  /** Each forgotten child, and when an alert must have named them by. */
-  forgotten: { child: number; by: number }[];
+  forgotten: Forgotten[];
   until: number;
 }
 
@@ -41,10 +50,12 @@ export interface Setting {
 }
 
 /** Every tap comes up to a minute late, and children are tapped off at the academy one by one. */
-export function tapsOf({ route: { dropOffs, pickUps }, drive: { stops }, random }: Setting) {
+export function tapsOf({ route: { dropOffs, pickUps }, drive, random }: Setting) {
+  const { stops, positionAt } = drive;
   const tap = (type: NoticeType, stop: number, children: number[]): ScriptedTap => {
     const at = Math.round(stops[stop]! + random() * MINUTE);
-    return { at, type, stop, children };
+    const road = Array.from({ length: 13 }, (_, step) => positionAt(at - step * 5 * SECOND));
+    return { at, type, stop, children, road };
   };
   return [
     ...(dropOffs.length > 0 ? [tap('boarding', 0, dropOffs)] : []),
@@ -78,20 +89,33 @@ export function properScript(setting: Setting, taps = tapsOf(setting)): Script {
 
 const TRIPS_THAT_TEACH = 3;
 
-/** How long the van takes between two stops: usually, or else by the plan; null if neither says. */
-export function legOf({ route: { minutes }, history }: Setting, from: number, to: number) {
-  const legs = history.flatMap(({ taps }) => {
-    const [start, end] = [
-      taps.findLast((it) => it.stop === from),
-      taps.find((it) => it.stop === to),
-    ];
-    return start && end ? Math.abs(end.at - start.at) : [];
-  });
-  if (legs.length >= TRIPS_THAT_TEACH)
-    return legs.sort((a, b) => a - b)[Math.floor(legs.length / 2)]!;
-  return minutes && Math.abs(minutes[to]! - minutes[from]!) * MINUTE;
+/** Once the van is back at the academy, nobody can say where a child who is tapped off got off. */
+function placedTapsOf({ taps }: Script) {
+  const backAt = taps.find(({ type }) => type === 'arrival')?.at ?? Infinity;
+  return taps.filter(({ type, at }) => type !== 'alighting' || at < backAt);
 }
 
-export const isPlaceLearned = ({ history }: Setting, stop: number) =>
-  history.filter(({ taps, fixes }) => fixes.length > 0 && taps.some((tap) => tap.stop === stop))
-    .length >= TRIPS_THAT_TEACH;
+/**
+ * How long the van takes between two stops; null if nothing is planned or learned. A plan holds
+ * until three trips have made the leg, and with no plan one trip is enough.
+ */
+export function legOf({ route: { minutes }, history }: Setting, from: number, to: number) {
+  const legs = history.map(placedTapsOf).flatMap((taps) => {
+    const start = taps.findLast((it) => it.stop === from);
+    const end = taps.find((it) => it.stop === to);
+    return start && end ? Math.abs(end.at - start.at) : [];
+  });
+  if (minutes && legs.length < TRIPS_THAT_TEACH)
+    return Math.abs(minutes[to]! - minutes[from]!) * MINUTE;
+  return legs.sort((a, b) => a - b)[Math.floor(legs.length / 2)] ?? null;
+}
+
+/** The taps at a stop on the earlier trips that were recorded. */
+export const recordedTapsAt = ({ history }: Setting, stop: number) =>
+  history
+    .filter(({ fixes }) => fixes.length > 0)
+    .flatMap(placedTapsOf)
+    .filter((tap) => tap.stop === stop);
+
+export const isPlaceLearned = (setting: Setting, stop: number) =>
+  recordedTapsAt(setting, stop).length >= TRIPS_THAT_TEACH;

@@ -22,16 +22,22 @@ export interface Track {
 /** Metres within which two fixes may be one place, given a receiver's error and a kerb's length. */
 export const SAME_PLACE = 100;
 
+export function spotOf({ lat, lng }: Position, origin: Position): Spot {
+  const metreAway = offsetBy(origin, 1, 1);
+  return {
+    x: (lng - origin.lng) / (metreAway.lng - origin.lng),
+    y: (lat - origin.lat) / (metreAway.lat - origin.lat),
+  };
+}
+
 /** Takes at least one fix, in time order. */
 export function trackOf(path: readonly Fix[], origin: Position): Track {
   const fixes = withoutSpikes(path);
   const startedAt = millisOf(fixes[0]?.recordedAt ?? 0);
-  const metreAway = offsetBy(origin, 1, 1);
-  const numbers = fixes.flatMap(({ recordedAt, lat, lng }) => [
-    (millisOf(recordedAt) - startedAt) / SECOND,
-    (lng - origin.lng) / (metreAway.lng - origin.lng),
-    (lat - origin.lat) / (metreAway.lat - origin.lat),
-  ]);
+  const numbers = fixes.flatMap((fix) => {
+    const { x, y } = spotOf(fix, origin);
+    return [(millisOf(fix.recordedAt) - startedAt) / SECOND, x, y];
+  });
   return { startedAt, length: fixes.length, packed: new Float32Array(numbers) };
 }
 

@@ -1,6 +1,7 @@
 import { millisOf } from '../seoul-time.ts';
-import { firstCauseFor, situationOf, unansweredCauseFor } from './child-aboard.ts';
+import { firstCauseFor, unansweredCauseFor } from './child-aboard.ts';
 import { within, type Cause } from './deadline.ts';
+import { situationOf } from './situation.ts';
 import type { WatchedTrip } from './watched-trip.ts';
 
 function aboardTwoVans({ aboard }: WatchedTrip, now: number): Cause[] {

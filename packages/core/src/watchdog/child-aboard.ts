@@ -1,49 +1,21 @@
 import { isAboardKind, type AboardKind } from '../contract/alert-kind.ts';
 import type { AlertTimes } from '../contract/alerts.ts';
 import { getsOff } from '../runs/taps.ts';
-import { millisOf, MINUTE } from '../seoul-time.ts';
-import { within, type Cause } from './deadline.ts';
-import {
-  earliestDeparture,
-  foresee,
-  progressOf,
-  visitsToMake,
-  type Presence,
-} from './foresight.ts';
+import { millisOf, MINUTE, SECOND } from '../seoul-time.ts';
+import { headStartOf, within, type Cause } from './deadline.ts';
+import { foresee } from './foresight.ts';
 import { passedAt } from './passing.ts';
-import { lastStandstill, type Span } from './standstill.ts';
+import type { Situation } from './situation.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';
-import { waitAtPickUp, type Wait } from './waiting.ts';
+import type { Wait } from './waiting.ts';
 import type { ChildAboard, WatchedTrip } from './watched-trip.ts';
 
-/** What holds for the whole van, worked out once for all of its children. */
-export interface Situation {
-  trip: WatchedTrip;
-  progress: Presence[];
-  quietSince: number;
-  /** When the van is due at its next visit, if that is known. */
-  nextTapDue: number | null;
-  standstill: Span | null;
-  wait: Wait | null;
-}
-
-export function situationOf(trip: WatchedTrip): Situation {
-  const progress = progressOf(trip);
-  const hasLeft = trip.taps.some(({ type }) => getsOff(type));
-  const quietSince = Math.max(millisOf(trip.lastTapAt), hasLeft ? 0 : earliestDeparture(trip));
-  const dueTimes = visitsToMake(trip, progress)
-    .filter(({ key }) => key !== progress.at(-1)?.visit.key)
-    .flatMap((visit) => foresee(trip, progress, visit) ?? []);
-  const hasGoneQuiet = millisOf(trip.path.at(-1)?.recordedAt ?? 0) > quietSince;
-  return {
-    trip,
-    progress,
-    quietSince,
-    nextTapDue: dueTimes.length > 0 ? Math.min(...dueTimes) : null,
-    standstill: hasGoneQuiet ? lastStandstill(trip.path, trip.times.standingStill * MINUTE) : null,
-    wait: hasGoneQuiet ? waitAtPickUp(trip, progress) : null,
-  };
-}
+/** Longer than a red light, or a run of fixes that jump. */
+const LONGEST_PAUSE_IN_A_DRIVE = 170 * SECOND;
+/** While nobody is overdue, a van may take this much longer to get away from a wait. */
+const SLOW_START = 2 * MINUTE;
+/** Between the taps of a class that gets off one by one. */
+const NEXT_CHILD_OFF = 20 * SECOND;
 
 /** Something is amiss `from` a moment, and worth an alert if it lasts for `minutes`. */
 interface Trouble {
@@ -61,24 +33,39 @@ function excuses({ visit }: Wait, ownVisit: WatchedVisit | undefined): boolean {
   return ownVisit !== visit && (visit.guessed || ownVisit.guessed || !comesBefore(ownVisit, visit));
 }
 
+/** It counts from the first of the others, but a class that is still being tapped off may finish. */
+function leftAtAcademy({ taps, aboard, times }: WatchedTrip, boardedAt: number): Trouble {
+  const minutes = times.leftAtAcademy;
+  const arrivals = taps
+    .filter(({ type, place, at }) => getsOff(type) && place === 'academy' && at >= boardedAt)
+    .map(({ at }) => at);
+  const [first = 0, latest = 0] = [arrivals[0], arrivals.at(-1)];
+  const isLongLine = aboard.length > 2 || latest - first > minutes * MINUTE;
+  const excusedUntil = isLongLine ? latest + NEXT_CHILD_OFF : 0;
+  return { kind: 'left_at_academy', minutes, from: first, excusedUntil };
+}
+
+/** Until when a long leg explains a silence: as foreseen for this child, or else as the fixes show. */
+function onLongLegUntil(situation: Situation, isForeseen: boolean): number {
+  const { trip, quietSince, nextTapDue, drivingAt } = situation;
+  if (isForeseen && nextTapDue) return within(trip.times.overdue, nextTapDue);
+  if (!drivingAt) return 0;
+  return Math.min(drivingAt + LONGEST_PAUSE_IN_A_DRIVE, within(2 * trip.times.noTap, quietSince));
+}
+
 function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
-  const { trip, progress, quietSince, nextTapDue, standstill, wait } = situation;
+  const { trip, progress, quietSince, standstill, wait } = situation;
   const { times } = trip;
   const boardedAt = millisOf(child.boardedAt);
   const visit = trip.visits.find(({ gettingOff }) => gettingOff.includes(child.id));
   const ride = progress.filter(({ at }) => at >= boardedAt);
   const waitsUntil = wait && excuses(wait, visit) ? wait.until : 0;
   const heldUpUntil = wait?.isAtStop ? waitsUntil : 0;
-  // A long leg explains a silence only for a child whose own time is known from the last tap.
-  const isForeseen = visit && foresee(trip, progress.slice(-1), visit) !== null;
-  const quietUntil = isForeseen && nextTapDue ? within(times.overdue, nextTapDue) : 0;
-  // From the last of the others, so that a class that is tapped off one by one raises nothing.
-  const arrival = trip.taps.findLast(
-    ({ type, place, at }) => getsOff(type) && place === 'academy' && at >= boardedAt,
-  );
+  const isForeseen = visit !== undefined && foresee(trip, progress.slice(-1), visit) !== null;
+  const quietUntil = onLongLegUntil(situation, isForeseen);
 
   return [
-    { kind: 'left_at_academy', minutes: times.leftAtAcademy, from: arrival?.at },
+    leftAtAcademy(trip, boardedAt),
     {
       kind: 'passed_stop',
       minutes: times.passedStop,
@@ -90,7 +77,7 @@ function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
       minutes: times.standingStill,
       from: standstill && Math.max(standstill.from, quietSince),
       until: standstill?.until,
-      excusedUntil: waitsUntil,
+      excusedUntil: waitsUntil + SLOW_START,
     },
     {
       kind: 'aboard_too_long',
@@ -102,7 +89,7 @@ function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
       kind: 'no_tap',
       minutes: times.noTap,
       from: quietSince,
-      excusedUntil: Math.max(quietUntil, isForeseen ? waitsUntil : heldUpUntil),
+      excusedUntil: Math.max(quietUntil, isForeseen ? waitsUntil : 0),
     },
     { kind: 'aboard_too_long', minutes: times.aboardTooLong, from: boardedAt },
   ];
@@ -118,8 +105,9 @@ export function firstCauseFor(situation: Situation, child: ChildAboard): Cause {
     const { kind, minutes, from, until = Infinity, excusedUntil = 0 } = trouble;
     if (!from) return [];
     const since = Math.max(from, accountedAt(child));
-    const dueAt = Math.max(within(minutes, since), excusedUntil);
-    return dueAt <= until ? { kind, since, dueAt, studentIds: [child.id] } : [];
+    const unexcusedAt = within(minutes, since, headStartOf(kind));
+    const dueAt = Math.max(unexcusedAt, excusedUntil);
+    return dueAt <= until ? { kind, since, dueAt, unexcusedAt, studentIds: [child.id] } : [];
   });
   return causes.reduce((first, cause) => (cause.dueAt < first.dueAt ? cause : first));
 }

@@ -1,7 +1,7 @@
-import { usualLeg } from '../forecast/usual-leg.ts';
 import { DEPARTURE } from '../runs/route-line.ts';
 import { getsOff } from '../runs/taps.ts';
 import { DAY, millisOf, MINUTE, seoulDay, seoulMoment } from '../seoul-time.ts';
+import { legBetween } from './legs.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';
 import type { WatchedTap, WatchedTrip } from './watched-trip.ts';
 
@@ -29,13 +29,6 @@ export function earliestDeparture(
   return next - start <= LONGEST_WAIT_FOR_THE_CLOCK ? Math.max(next, pressed) : pressed;
 }
 
-/** What trips have shown counts for more than what was planned. */
-function legBetween(trip: WatchedTrip, from: WatchedVisit, to: WatchedVisit): number | null {
-  if (from.key === to.key) return 0;
-  const planned = from.plannedAt && to.plannedAt && Math.abs(to.plannedAt - from.plannedAt);
-  return usualLeg(trip.pastTaps, from.key, to.key) ?? planned;
-}
-
 /** When the van is due at a visit, as foreseen at the last of its `progress`; null if not known. */
 export function foresee(
   trip: WatchedTrip,
@@ -44,7 +37,7 @@ export function foresee(
 ): number | null {
   const latest = progress.at(-1)?.at ?? millisOf(trip.startedAt);
   for (const from of [...progress].reverse()) {
-    const leg = legBetween(trip, from.visit, visit);
+    const leg = legBetween(trip.pace, from.visit, visit);
     if (leg !== null) return from.at + leg >= latest ? from.at + leg : null;
   }
   const { plannedAt } = visit;

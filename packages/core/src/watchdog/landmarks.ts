@@ -3,51 +3,66 @@ import { FEWEST_TRIPS } from '../forecast/predict.ts';
 import {
   departureOf,
   distance,
-  headingAt,
   nearestBetween,
-  SAME_PLACE,
   spotAt,
+  spotOf,
   trackOf,
   type Spot,
   type TimedSpot,
   type Track,
 } from '../forecast/track.ts';
-import { metresBetween, offsetBy, type Position } from '../geo.ts';
+import { offsetBy, type Position } from '../geo.ts';
 import { steadyFixes } from './steady-fixes.ts';
+import type { Pass } from './usual-road.ts';
 
 /** Where a stop most likely is. */
 export interface Landmark extends Position {
-  /** The direction, in radians, in which the van comes to it; null if no trip has shown that. */
-  heading: number | null;
-  /** Every place along the road where it may be. */
-  stretch: Position[];
+  /** How the latest few trips came by it. */
+  passes: readonly Pass[];
+  /** Every place along the road where it may be, in metres from here. */
+  stretch: readonly Spot[];
   /** Metres from one of those within which a van that is at the stop may be. */
   radius: number;
   /** A first trip or two may have been driven or tapped wrongly. */
   isSure: boolean;
 }
 
+/** Metres: a school's frontage, and a receiver's error. */
+const PINNED_RADIUS = 100;
+
 /** A place that a person has pinned, or where the van itself was just seen. */
 export const landmarkAt = ({ lat, lng }: Position): Landmark => ({
   lat,
   lng,
-  heading: null,
-  stretch: [{ lat, lng }],
-  radius: 1.2 * SAME_PLACE,
+  passes: [],
+  stretch: [{ x: 0, y: 0 }],
+  radius: PINNED_RADIUS,
   isSure: true,
 });
 
-export const metresFrom = ({ stretch }: Landmark, position: Position): number =>
-  Math.min(...stretch.map((place) => metresBetween(place, position)));
+export function metresFrom(landmark: Landmark, position: Position): number {
+  const spot = spotOf(position, landmark);
+  return Math.min(...landmark.stretch.map((place) => distance(place, spot)));
+}
+
+/** A pin overrules what was learned. Past trips still show the road to it, unless it has moved. */
+export function pinned(pin: Position, learned: Landmark | undefined): Landmark {
+  const isSamePlace = learned && metresFrom(learned, pin) <= PINNED_RADIUS;
+  return { ...landmarkAt(pin), passes: isSamePlace ? learned.passes : [] };
+}
 
 /** Seconds by which a tap may be late. */
 const DELAYS = [0, 10, 20, 30, 40, 50, 60];
 /** Seconds. The more taps there are, the prompter the promptest: this, divided by their number. */
-const PROMPTEST_DELAY = 180;
+const PROMPTEST_DELAY = 300;
 /** Metres, over all trips, by which a place may fit worse than the best and still be the stop. */
-const TOLERANCE = 50;
+const TOLERANCE = 60;
 /** Metres. Fixes scatter, and a line between two of them cuts corners. */
-const LEARNED_RADIUS = 70;
+const LEARNED_RADIUS = 85;
+/** Metres by which an approach that went astray misses any place. */
+const ASTRAY = 150;
+/** Metres between the places of a stretch that are worth keeping. */
+const SPACING = 25;
 
 interface SpotOnTrack extends TimedSpot {
   track: Track;
@@ -64,7 +79,7 @@ function missOf(approach: Approach, spot: Spot): number {
   const misses = approach.map((from, index) =>
     distance(spot, nearestBetween(from, approach[index + 1] ?? from, spot)),
   );
-  return Math.min(SAME_PLACE, ...misses);
+  return Math.min(ASTRAY, ...misses);
 }
 
 /** The part of the road that the approaches share. */
@@ -77,23 +92,25 @@ function sharedStretch(approaches: readonly Approach[]): SpotOnTrack[] {
   return candidates.filter(({ miss }) => miss <= least + TOLERANCE).map(({ spot }) => spot);
 }
 
+/** A server holds every stop of every van on the road, so it keeps few places, in whole metres. */
+function thinnedAround(middle: Spot, stretch: readonly Spot[]): Spot[] {
+  const kept: Spot[] = [];
+  for (const { x, y } of stretch) {
+    const place = { x: Math.round(x - middle.x), y: Math.round(y - middle.y) };
+    if (kept.every((other) => distance(other, place) >= SPACING)) kept.push(place);
+  }
+  return kept;
+}
+
 function middleOf(stretch: readonly SpotOnTrack[]): SpotOnTrack {
   const reach = (spot: Spot): number => Math.max(...stretch.map((it) => distance(spot, it)));
   return stretch.reduce((best, spot) => (reach(spot) < reach(best) ? spot : best));
 }
 
-/** The mean of the directions in which the approaches came nearest to a spot. */
-function usualHeading(approaches: readonly Approach[], spot: Spot): number | null {
-  let [east, north] = [0, 0];
-  for (const approach of approaches) {
-    const { track, t } = approach.reduce((a, b) => (distance(a, spot) < distance(b, spot) ? a : b));
-    const heading = headingAt(track, t);
-    if (heading === null) continue;
-    east += Math.cos(heading);
-    north += Math.sin(heading);
-  }
-  const doMostAgree = Math.hypot(east, north) > approaches.length / 2;
-  return doMostAgree ? Math.atan2(north, east) : null;
+/** The first moment at which an approach was nearest to a spot. */
+function passOf(approach: Approach, spot: Spot, origin: Position): Pass {
+  const { track, t } = approach.reduce((a, b) => (distance(a, spot) < distance(b, spot) ? a : b));
+  return { track, origin, t };
 }
 
 /** A stop is where its past trips all were in the minute before it was tapped. */
@@ -107,7 +124,6 @@ export function landmarksOf(courses: readonly Course[]): Map<string, Landmark> {
     return placeTaps(track, course.taps).map((tap) => ({ ...tap, track }));
   });
 
-  const positionOf = ({ x, y }: Spot): Position => offsetBy(origin, y, x);
   const landmarks = new Map<string, Landmark>();
   for (const [stop, own] of Map.groupBy(taps, (tap) => tap.stop)) {
     const approaches = own.filter(({ seen }) => seen).map(approachTo);
@@ -115,9 +131,9 @@ export function landmarksOf(courses: readonly Course[]): Map<string, Landmark> {
     const stretch = sharedStretch(approaches);
     const middle = middleOf(stretch);
     landmarks.set(stop, {
-      ...positionOf(middle),
-      heading: usualHeading(approaches, middle),
-      stretch: stretch.map(positionOf),
+      ...offsetBy(origin, middle.y, middle.x),
+      passes: approaches.slice(-FEWEST_TRIPS).map((it) => passOf(it, middle, origin)),
+      stretch: thinnedAround(middle, stretch),
       radius: LEARNED_RADIUS,
       isSure: own.length >= FEWEST_TRIPS,
     });

@@ -1,19 +1,26 @@
 import { DEFAULT_ALERT_TIMES, type RunWatch } from '../contract/alerts.ts';
 import type { Board } from '../contract/board.ts';
+import type { Fix } from '../geo.ts';
 import { isAboard } from '../runs/standing.ts';
 import { isActive } from '../runs/trip-rules.ts';
 import { millisOf, type Moment } from '../seoul-time.ts';
-import { firstCauseFor, situationOf, type Situation } from './child-aboard.ts';
-import { HEAD_START } from './deadline.ts';
+import { firstCauseFor } from './child-aboard.ts';
+import { headStartOf } from './deadline.ts';
 import { hasPickUp, visitsToMake } from './foresight.ts';
+import { paceOf } from './legs.ts';
+import { situationOf, type Situation } from './situation.ts';
 import { watchedVisits } from './visits.ts';
 import { LONGEST_WAIT, type Wait } from './waiting.ts';
 import type { WatchedTap, WatchedTrip } from './watched-trip.ts';
+
+/** So many of its own latest points tell a phone whether its van is driving. */
+export const OWN_FIXES = 12;
 
 /** What a phone knows beyond the board: the answer of `getRunWatch`, if it has had one. */
 export interface OwnKnowledge extends Partial<RunWatch> {
   /** When the crew last said that it is with the children. */
   seenAt?: Moment | null;
+  path?: readonly Fix[];
 }
 
 function tripOf(board: Board, known: OwnKnowledge): WatchedTrip {
@@ -41,7 +48,7 @@ function tripOf(board: Board, known: OwnKnowledge): WatchedTrip {
       boardedElsewhereAt: null,
     })),
     visits: watchedVisits(board, classStart),
-    pastTaps,
+    pace: paceOf(pastTaps),
     landmarks: new Map(),
     path: [],
     awaitsEmptyCheck: false,
@@ -58,16 +65,21 @@ function possibleWait({ trip, progress, quietSince, nextTapDue }: Situation): Wa
   return visit ? { visit, until, isAtStop: true } : null;
 }
 
+function ownSituation(trip: WatchedTrip, path: readonly Fix[]): Situation {
+  const byTaps = situationOf(trip);
+  const { drivingAt } = situationOf({ ...trip, path });
+  return { ...byTaps, wait: possibleWait(byTaps), drivingAt };
+}
+
 /**
  * When the crew's phone should ring by itself, by the server's rules as far as they need no
- * position; null while nobody is aboard. Give it the board with the unsent taps applied.
+ * stop's place; null while nobody is aboard. Give it the board with the unsent taps applied.
  */
 export function ownAlarmAt(board: Board, known: OwnKnowledge = {}): number | null {
   const trip = tripOf(board, known);
   if (trip.aboard.length === 0) return null;
-  const seen = situationOf(trip);
-  const situation = { ...seen, wait: possibleWait(seen) };
-  const dueTimes = trip.aboard.map((child) => firstCauseFor(situation, child).dueAt);
+  const situation = ownSituation(trip, known.path ?? []);
+  const causes = trip.aboard.map((child) => firstCauseFor(situation, child));
   // It waits for no sweep, so it leaves the crew the whole of each time.
-  return Math.min(...dueTimes) + HEAD_START;
+  return Math.min(...causes.map(({ kind, dueAt }) => dueAt + headStartOf(kind)));
 }

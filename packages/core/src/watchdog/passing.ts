@@ -1,21 +1,11 @@
-import { opposed } from '../forecast/match.ts';
-import {
-  distance,
-  fixOf,
-  headingAt,
-  secondsInto,
-  seenAt,
-  spotAt,
-  trackOf,
-  type Track,
-} from '../forecast/track.ts';
-import { metresBetween } from '../geo.ts';
+import { distance, fixOf, secondsInto, seenAt, spotAt, trackOf } from '../forecast/track.ts';
+import { metresBetween, timeBetween, type Fix, type Position } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
-import { SECOND } from '../seoul-time.ts';
+import { millisOf, MINUTE, SECOND } from '../seoul-time.ts';
 import { earliestAt, foresee, hasDropOff, visitsToMake, type Presence } from './foresight.ts';
 import type { Landmark } from './landmarks.ts';
-import type { MeasuredFix } from './standstill.ts';
 import { isAccurate, steadyFixes } from './steady-fixes.ts';
+import { cameAndWentAt, isOnUsualRoad } from './usual-road.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';
 import type { WatchedTrip } from './watched-trip.ts';
 import { placeOfTap } from './whereabouts.ts';
@@ -25,21 +15,21 @@ const NEAR = 150;
 /** Metres beyond its nearest point at which the van has left, and from the stop at which it is gone. */
 const LEFT = 50;
 const GONE = 170;
+/** Metres by which a van that is still coming may seem to have been nearer. */
+const JITTER = 60;
 /** Seconds between the points at which a path is tried. */
 const STEP = 5;
+/** By the time that it has left, a van has been drawing away for about this long. */
+const DRAWING_AWAY = 20 * SECOND;
 /** The real stop may lie this far up the road from its landmark. */
-const LANDMARK_LAG = 30 * SECOND;
+const LANDMARK_LAG = 10 * SECOND;
+/** Six minutes' worth. A child who was passed before that is overdue. */
+const FIXES_FOLLOWED = 12;
 
 const HERE = { x: 0, y: 0 };
 
-/** A jump can make the van seem to come from the wrong side, so it must drive on that way too. */
-function isWrongWay(track: Track, t: number, { heading }: Landmark): boolean {
-  const moments = [t, t + POINT_INTERVAL / SECOND];
-  return moments.every((moment) => opposed(headingAt(track, moment), heading));
-}
-
-/** When a path that came by a place after `earliest` left it; null unless it is well away by now. */
-function leftAt(path: readonly MeasuredFix[], place: Landmark, earliest: number): number | null {
+/** When a path came by a place after `earliest`; null unless it is well away by now. */
+function nearestAt(path: readonly Fix[], place: Position, earliest: number): number | null {
   const latest = path.filter(isAccurate).slice(-2);
   const [awayBefore = 0, away = 0] = latest.map((fix) => metresBetween(fix, place));
   const isComingBack = away < awayBefore && away < 2 * GONE;
@@ -53,12 +43,33 @@ function leftAt(path: readonly MeasuredFix[], place: Landmark, earliest: number)
     const metres = distance(spotAt(track, t), HERE);
     if (metres <= NEAR && seenAt(track, t)) near.push({ t, metres });
   }
-  if (near.every(({ t }) => isWrongWay(track, t, place))) return null;
 
   const reach = Math.min(...near.map(({ metres }) => metres)) + LEFT;
   const lastThere = near.findLast(({ metres }) => metres <= reach);
   if (!lastThere || awayBefore <= reach) return null;
-  return track.startedAt + lastThere.t * SECOND;
+  return track.startedAt + lastThere.t * SECOND - DRAWING_AWAY;
+}
+
+/** The latest accurate fixes, about a point's interval apart however often they came. */
+function latestFixes(path: readonly Fix[], since: number): Fix[] {
+  const fixes: Fix[] = [];
+  for (const fix of path.filter(isAccurate)) {
+    const previous = fixes.at(-1);
+    const isDue = !previous || timeBetween(previous, fix) >= (2 / 3) * POINT_INTERVAL;
+    if (isDue && millisOf(fix.recordedAt) >= since) fixes.push(fix);
+  }
+  return fixes.slice(-FIXES_FOLLOWED);
+}
+
+/** By the road that past trips took or, where the van has come another way, by distance alone. */
+function wentByAt(path: readonly Fix[], place: Landmark, earliest: number): number | null {
+  const fixes = latestFixes(path, earliest - MINUTE);
+  const metres = fixes.map((fix) => metresBetween(fix, place));
+  const isStillComing = (metres.at(-1) ?? 0) < Math.min(...metres) + JITTER;
+  if (fixes.length < 3 || isStillComing) return null;
+  return isOnUsualRoad(fixes, place.passes)
+    ? cameAndWentAt(fixes, place.passes)
+    : nearestAt(path, place, earliest);
 }
 
 function byPosition(
@@ -66,16 +77,17 @@ function byPosition(
   progress: readonly Presence[],
   visit: WatchedVisit,
 ): number | null {
-  const place = trip.landmarks.get(visit.key) ?? placeOfTap(trip, progress, visit);
-  if (progress.length === 0 || !place?.isSure) return null;
+  if (progress.length === 0 || trip.path.length === 0) return null;
   // A road may lead past a stop long before that stop's turn.
   const before = visitsToMake(trip, progress).filter((other) => comesBefore(other, visit));
   if (before.some((other) => hasDropOff(trip, other))) return null;
   const due = foresee(trip, progress, visit);
   if (due === null && (visit.guessed || before.length > 0)) return null;
+  const place = trip.landmarks.get(visit.key) ?? placeOfTap(trip, progress, visit);
+  if (!place?.isSure) return null;
 
-  const left = leftAt(trip.path, place, earliestAt(trip, progress, visit));
-  return left && left - LANDMARK_LAG;
+  const wentBy = wentByAt(trip.path, place, earliestAt(trip, progress, visit));
+  return wentBy && Math.round(wentBy) - LANDMARK_LAG;
 }
 
 /** When the van carried on past a stop, by a later stop's tap or by its position; null if it has not. */

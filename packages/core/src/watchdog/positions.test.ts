@@ -6,7 +6,8 @@ import { applyTap } from '../runs/apply-tap.ts';
 import { boardOf } from '../runs/board.ts';
 import { MINUTE, seoulMoment } from '../seoul-time.ts';
 import { causesOfTrip } from './causes.ts';
-import { landmarkAt, type Landmark } from './landmarks.ts';
+import { landmarkAt, landmarksOf, type Landmark } from './landmarks.ts';
+import { NO_PACE } from './legs.ts';
 import { ownAlarmAt } from './own-alarm.ts';
 import { watchedVisits } from './visits.ts';
 import type { WatchedTrip } from './watched-trip.ts';
@@ -50,7 +51,7 @@ function firstAlert(
     taps: [{ studentId: 'from_academy', type: 'boarding', place: 'academy', at: START }],
     aboard: [{ id: 'from_academy', boardedAt: START, seenAt: null, boardedElsewhereAt: null }],
     visits: watchedVisits(loop(dropOff)),
-    pastTaps: [],
+    pace: NO_PACE,
     landmarks: new Map(Object.entries(places)),
     path: [],
     awaitsEmptyCheck: false,
@@ -73,22 +74,39 @@ test('a van that drives past a child’s stop is raised by its position alone', 
   expect(firstAlert('공원0', driving, {})).toBe('aboard_too_long at 8');
 });
 
-test('a stop is not passed on the other side of the road, nor by a fix that jumps', () => {
-  const onTheWayBack = { 공원0: { ...PLACES.공원0, heading: -Math.PI / 2 } };
-  expect(firstAlert('공원0', driving, onTheWayBack)).toBe('aboard_too_long at 8');
-  const jumping = (minute: number) => (minute === 3 ? 900 : haltingAt(500)(minute));
-  expect(firstAlert('공원0', jumping)).toBe('aboard_too_long at 8');
-});
-
 /** The van drives on, but at these minutes its fixes say otherwise. */
 const drivingBut = (jumps: Record<number, number>) => (minute: number) =>
   jumps[minute] ?? driving(minute);
 
-test('a jump on the way to a stop does not put the van on the other side of the road', () => {
-  const northbound = { 공원0: { ...PLACES.공원0, heading: Math.PI / 2 } };
-  const firstSeenAhead = (minute: number) =>
-    minute < 3 ? null : drivingBut({ 3: 1400, 3.5: 1040 })(minute);
-  expect(firstAlert('공원0', firstSeenAhead, northbound)).toBe('passed_stop at 5');
+test('a stop is not passed by a fix that jumps', () => {
+  const jumping = (minute: number) => (minute === 3 ? 900 : haltingAt(500)(minute));
+  expect(firstAlert('공원0', jumping)).toBe('aboard_too_long at 8');
+});
+
+/** What three trips teach that drove like this for a quarter of an hour, and tapped the park then. */
+function taughtBy(northAt: (minute: number) => number, tapMinute: number) {
+  const fixes = Array.from({ length: 30 }, (_, index) => ({
+    ...northBy(northAt(index / 2)),
+    recordedAt: (index / 2) * MINUTE,
+  }));
+  const course = { fixes, taps: [{ stop: '공원0', at: tapMinute * MINUTE }] };
+  return Object.fromEntries(landmarksOf([course, course, course]));
+}
+
+test('the usual road shows a pass even if every fix at the stop jumps, and none if the van stays', () => {
+  const places = taughtBy(driving, 3.5);
+  const jumps = { 2.5: -3000, 3: 6000, 3.5: -3000 };
+  expect(firstAlert('공원0', drivingBut(jumps), places)).toBe('passed_stop at 5');
+  const stays = (minute: number) => ({ 4: 1900, 4.5: 300 })[minute] ?? haltingAt(900)(minute);
+  expect(firstAlert('공원0', stays, places)).toBe('aboard_too_long at 8');
+});
+
+test('a stop is not passed on the other side of the road', () => {
+  const outAndBack = (minute: number) => 1500 - Math.abs(driving(minute) - 1500);
+  const changes = plannedFor([0, 7], '공원0');
+  expect(firstAlert('공원0', outAndBack, taughtBy(outAndBack, 7.5), changes)).toBe(
+    'passed_stop at 9',
+  );
 });
 
 test('a van that circles the block to reach a stop has not passed it', () => {
@@ -100,18 +118,21 @@ test('a van that circles the block to reach a stop has not passed it', () => {
 test('a place that only a trip or two have shown allows a wait, and raises nothing', () => {
   const unsure = { 공원0: { ...PLACES.공원0, isSure: false } };
   expect(firstAlert('공원0', driving, unsure)).toBe('aboard_too_long at 8');
-  expect(firstAlert('학교1', haltingAt(900), unsure)).toBe('standing_still at 19.5');
+  expect(firstAlert('학교1', haltingAt(900), unsure)).toBe('aboard_too_long at 17.5');
 });
 
 test('a van may wait at a pick-up for a quarter of an hour, and nowhere else', () => {
-  expect(firstAlert('학교1', haltingAt(900))).toBe('standing_still at 19.5');
-  expect(firstAlert('학교1', haltingAt(900), {})).toBe('standing_still at 19.5');
+  expect(firstAlert('학교1', haltingAt(900))).toBe('aboard_too_long at 17.5');
+  expect(firstAlert('학교1', haltingAt(900), {})).toBe('aboard_too_long at 17.5');
   expect(firstAlert('학교1', haltingAt(600))).toBe('aboard_too_long at 11');
 });
 
-/** The loop that collects at the park, with each visit planned for these minutes instead. */
-function plannedFor(minutes: number[]): Partial<WatchedTrip> {
-  const visits = watchedVisits(loop('학교1')).map((visit, index) => {
+/** The loop, with each visit planned for these minutes instead. */
+function plannedFor(
+  minutes: number[],
+  dropOff: keyof typeof PLACES = '학교1',
+): Partial<WatchedTrip> {
+  const visits = watchedVisits(loop(dropOff)).map((visit, index) => {
     const minute = minutes[index];
     return { ...visit, plannedAt: minute === undefined ? null : START + minute * MINUTE };
   });
@@ -126,8 +147,8 @@ test('a van may stand near a pick-up, but not once a child aboard is overdue', (
 
 test('a van that halts long before it is due at a stop of unknown place is not there', () => {
   const longLeg = plannedFor([0, 25, 28]);
-  expect(firstAlert('학교1', haltingAt(driving(21)), {}, longLeg)).toBe('aboard_too_long at 33');
-  expect(firstAlert('학교1', haltingAt(driving(24)), {}, longLeg)).toBe('standing_still at 40.5');
+  expect(firstAlert('학교1', haltingAt(driving(20)), {}, longLeg)).toBe('aboard_too_long at 33');
+  expect(firstAlert('학교1', haltingAt(driving(24)), {}, longLeg)).toBe('aboard_too_long at 38.5');
 });
 
 test('a van that stands at a later pick-up, with one still to make before it, keeps no child late', () => {
@@ -139,8 +160,19 @@ test('a van that stands at a later pick-up, with one still to make before it, ke
 });
 
 test('a known long leg explains no silence about a child whose own time is unknown', () => {
-  expect(firstAlert('학교1', driving, {}, plannedFor([0, 25]))).toBe('no_tap at 20');
-  expect(firstAlert('학교1', driving, {}, plannedFor([0, 25, 28]))).toBe('no_tap at 30');
+  const noFixes = () => null;
+  expect(firstAlert('학교1', noFixes, {}, plannedFor([0, 25]))).toBe('no_tap at 20');
+  expect(firstAlert('학교1', noFixes, {}, plannedFor([0, 25, 28]))).toBe('no_tap at 30');
+});
+
+test('driving explains a silence of up to 40 minutes, but not on the last leg, and walking never', () => {
+  const untimed = plannedFor([0]);
+  expect(firstAlert('학교1', haltingAt(driving(16)), {}, untimed)).toBe('no_tap at 20');
+  expect(firstAlert('학교1', haltingAt(driving(25)), {}, untimed)).toBe('no_tap at 27.5');
+  expect(firstAlert('학교1', driving, {}, untimed)).toBe('no_tap at 40');
+  expect(firstAlert('학교1', (minute) => 90 * minute, {}, untimed)).toBe('no_tap at 20');
+  const visits = untimed.visits?.filter(({ key }) => key !== '공원0');
+  expect(firstAlert('학교1', driving, {}, { visits })).toBe('no_tap at 20');
 });
 
 test('a wait outlasts three lost fixes and a tap that is a minute late', () => {
@@ -161,6 +193,20 @@ test('a wait excuses no child who should have got off before it', () => {
 test('the phone sets its own alarm from an unsent boarding, and allows for a wait on the way', () => {
   expect(minuteOf(ownAlarmAt(loop('공원0')))).toBe(8);
   expect(minuteOf(ownAlarmAt(loop('공원0'), { seenAt: START + 8 * MINUTE }))).toBe(13);
-  expect(minuteOf(ownAlarmAt(loop('학교1')))).toBe(19.2);
+  expect(minuteOf(ownAlarmAt(loop('학교1')))).toBe(17.7);
   expect(ownAlarmAt({ ...loop('공원0'), students: [] })).toBeNull();
+});
+
+test('the phone’s own fixes put its alarm off while the van drives a leg of unknown length', () => {
+  const timed = loop('학교1');
+  const board = {
+    ...timed,
+    visits: timed.visits.map((visit) => ({ ...visit, plannedTime: null })),
+  };
+  const path = [21, 21.5, 22].map((minute) => ({
+    ...northBy(driving(minute)),
+    recordedAt: START + minute * MINUTE,
+  }));
+  expect(minuteOf(ownAlarmAt(board))).toBe(20);
+  expect(minuteOf(ownAlarmAt(board, { path }))).toBeCloseTo(24.5, 1);
 });

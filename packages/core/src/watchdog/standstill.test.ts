@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { offsetBy } from '../geo.ts';
+import { offsetBy, type Fix } from '../geo.ts';
 import { MINUTE, SECOND } from '../seoul-time.ts';
-import { lastStandstill, type MeasuredFix } from './standstill.ts';
+import { lastStandstill } from './standstill.ts';
 
 const WAIT = 10 * MINUTE;
 
@@ -19,7 +19,7 @@ const anyPhone = fc.record({
 type Phone = typeof anyPhone extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** A quarter of an hour of a van that is `northAt` so many metres at each second. */
-function pathOf(phone: Phone, northAt: (second: number) => number): MeasuredFix[] {
+function pathOf(phone: Phone, northAt: (second: number) => number): Fix[] {
   return Array.from({ length: 900 / phone.secondsPerFix + 1 }, (_, index) => {
     const second = index * phone.secondsPerFix;
     const { metres, angle } = phone.jumps[index % phone.jumps.length]!;
@@ -30,7 +30,7 @@ function pathOf(phone: Phone, northAt: (second: number) => number): MeasuredFix[
   });
 }
 
-function timeStill(path: MeasuredFix[]): number {
+function timeStill(path: Fix[]): number {
   const standstill = lastStandstill(path, WAIT);
   return standstill ? standstill.until - standstill.from : 0;
 }

@@ -1,11 +1,7 @@
+import { median, quantile } from '../forecast/statistics.ts';
 import { metresBetween, type Fix, type Position } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
 import { millisOf, SECOND } from '../seoul-time.ts';
-
-export interface MeasuredFix extends Fix {
-  /** In metres. */
-  accuracy?: number | null;
-}
 
 export interface Span {
   from: number;
@@ -28,18 +24,13 @@ const WIDEST_SCATTER = 500;
 /** A slowing van is within `WANDER` of its spot for about this long before it stops. */
 const ROLLING_IN = 15 * SECOND;
 
-const quantile = (values: number[], share: number): number =>
-  values.sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
-
-const median = (values: number[]): number => quantile(values, 0.5);
-
 const middleOf = (positions: readonly Position[]): Position => ({
   lat: median(positions.map(({ lat }) => lat)),
   lng: median(positions.map(({ lng }) => lng)),
 });
 
-function samplesOf(path: readonly MeasuredFix[]): Sample[] {
-  const intervals = new Map<number, MeasuredFix[]>();
+function samplesOf(path: readonly Fix[]): Sample[] {
+  const intervals = new Map<number, Fix[]>();
   for (const fix of path) {
     const interval = Math.floor(millisOf(fix.recordedAt) / POINT_INTERVAL);
     const fixes = intervals.get(interval) ?? [];
@@ -72,7 +63,7 @@ function scatterOf(samples: readonly Sample[]): number {
  * Finds the spot where a path spent most of its last `lookBack` milliseconds, and gives the longest
  * span in which the van was there most of the time. The rest of that span is taken for strays.
  */
-export function lastStandstill(path: readonly MeasuredFix[], lookBack: number): Standstill | null {
+export function lastStandstill(path: readonly Fix[], lookBack: number): Standstill | null {
   const samples = samplesOf(path);
   const end = samples.at(-1)?.until ?? 0;
   const latest = samples.filter(({ until }) => end - until <= lookBack);

@@ -1,5 +1,4 @@
-import { metresBetween } from '../geo.ts';
-import type { MeasuredFix } from './standstill.ts';
+import { metresBetween, type Fix } from '../geo.ts';
 
 /** Metres. A fix that admits a greater error cannot tell one stop from the next. */
 const WORST_ACCURACY = 100;
@@ -7,17 +6,17 @@ const WORST_ACCURACY = 100;
 const LONGEST_DETOUR = 350;
 const MOST_JUMPS_IN_A_ROW = 3;
 
-export const isAccurate = ({ accuracy }: MeasuredFix): boolean => (accuracy ?? 0) <= WORST_ACCURACY;
+export const isAccurate = ({ accuracy }: Fix): boolean => (accuracy ?? 0) <= WORST_ACCURACY;
 
 /** The shortest way to a fix, where each fix that is left out counts as the longest detour. */
 interface Way {
-  fix: MeasuredFix;
+  fix: Fix;
   metres: number;
   before?: Way;
 }
 
 /** The fixes that can be believed to the nearest stop. The first and the last may still be jumps. */
-export function steadyFixes(path: readonly MeasuredFix[]): MeasuredFix[] {
+export function steadyFixes(path: readonly Fix[]): Fix[] {
   const ways: Way[] = [];
   for (const fix of path.filter(isAccurate)) {
     const latestFirst = ways.slice(-1 - MOST_JUMPS_IN_A_ROW).reverse();
@@ -28,7 +27,7 @@ export function steadyFixes(path: readonly MeasuredFix[]): MeasuredFix[] {
     ways.push(choices.sort((a, b) => a.metres - b.metres)[0] ?? { fix, metres: 0 });
   }
 
-  const steady: MeasuredFix[] = [];
+  const steady: Fix[] = [];
   for (let way = ways.at(-1); way; way = way.before) steady.push(way.fix);
   return steady.reverse();
 }

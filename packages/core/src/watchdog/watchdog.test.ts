@@ -4,6 +4,7 @@ import { DEFAULT_ALERT_TIMES } from '../contract/alerts.ts';
 import { offsetBy } from '../geo.ts';
 import { DAY, HOUR, MINUTE, seoulMoment } from '../seoul-time.ts';
 import { causesOfTrip } from './causes.ts';
+import { NO_PACE } from './legs.ts';
 import { nextSteps } from './steps.ts';
 import type { WatchedTap, WatchedTrip } from './watched-trip.ts';
 
@@ -19,7 +20,7 @@ const tripWith = (fields: Partial<WatchedTrip>): WatchedTrip => ({
   departedAt: null,
   taps: [],
   visits: [],
-  pastTaps: [],
+  pace: NO_PACE,
   landmarks: new Map(),
   aboard: [{ id: 'a', boardedAt: START, seenAt: null, boardedElsewhereAt: null }],
   path: [],
@@ -145,6 +146,19 @@ test('a child who boards after the others arrived was not left behind', () => {
   expect(stepsAt(tripWith({ aboard, taps: [arrivalAt(at(5))] }), at(12))).toMatchObject([
     { kind: 'left_at_academy', since: at(5), studentIds: ['left'] },
   ]);
+});
+
+const childrenAboard = (count: number) =>
+  Array.from({ length: count }, (_, id) => ({ ...tripWith({}).aboard[0]!, id: String(id) }));
+
+test('a child is missed a minute after the first of the others, unless a long line is getting off', () => {
+  const taps = [0, 0.5, 0.9].map((minute) => arrivalAt(at(minute)));
+  expect(kindsAt(at(0.95), { taps })).toEqual([]);
+  expect(kindsAt(at(1), { taps, aboard: childrenAboard(2) })).toEqual(['left_at_academy']);
+
+  expect(kindsAt(at(1.2), { taps, aboard: childrenAboard(5) })).toEqual([]);
+  expect(kindsAt(at(1.25), { taps, aboard: childrenAboard(5) })).toEqual(['left_at_academy']);
+  expect(kindsAt(at(1.4), { taps: [...taps, arrivalAt(at(1.1))] })).toEqual([]);
 });
 
 test('a missing empty-van check is an alert for as long as it is owed', () => {

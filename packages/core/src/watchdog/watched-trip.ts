@@ -1,10 +1,10 @@
 import type { AlertKind, AlertTimes } from '../contract/alerts.ts';
 import type { Place } from '../contract/trips.ts';
-import type { Landmark } from './landmarks.ts';
-import type { PastTaps } from '../forecast/usual-leg.ts';
+import type { Fix } from '../geo.ts';
 import type { EventType } from '../runs/taps.ts';
 import type { Moment } from '../seoul-time.ts';
-import type { MeasuredFix } from './standstill.ts';
+import type { Landmark } from './landmarks.ts';
+import type { Pace } from './legs.ts';
 import type { WatchedVisit } from './visits.ts';
 
 export interface ChildAboard {
@@ -46,11 +46,11 @@ export interface WatchedTrip {
   aboard: readonly ChildAboard[];
   /** Those of all its runs, each run's in driving order. */
   visits: readonly WatchedVisit[];
-  pastTaps: PastTaps;
+  pace: Pace;
   /** Where visits are, pinned or learned, by their keys. */
   landmarks: ReadonlyMap<string, Landmark>;
   /** The fixes since shortly before the last tap, in time order. */
-  path: readonly MeasuredFix[];
+  path: readonly Fix[];
   /** Its crew owes the empty-van check now. */
   awaitsEmptyCheck: boolean;
   openAlerts: readonly OpenAlert[];

@@ -163,6 +163,17 @@ test('each good sweep calls HEARTBEAT_URL, though the monitor never answers', as
   await expect.poll(() => calls).toEqual(['/ping', '/ping']);
 });
 
+test('the heartbeat stops while one academy’s alerts are behind', async () => {
+  const { server, calls } = await serveMonitored();
+  const warn = vi.spyOn(server.services.log, 'warn').mockReturnValue();
+  await sql`update watchdog_turn set left_behind =
+    jsonb_build_object(gen_random_uuid(), now() - interval '5 min')`.execute(server.db);
+
+  server.services.vitals.beat('watchdog');
+  await expect.poll(() => warn.mock.calls.length > 0 || calls.length > 1).toBe(true);
+  expect(calls).toEqual(['/ping']);
+});
+
 test('the heartbeat stops while the disk is full, though sweeps go on', async () => {
   const { server, calls, bringNextSweep } = await serveMonitored();
   const warn = vi.spyOn(server.services.log, 'warn');

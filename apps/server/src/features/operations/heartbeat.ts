@@ -1,22 +1,24 @@
 import { SECOND } from '@pickup/core/seoul-time';
 import ky from 'ky';
 import type { Worker } from '../../workers.ts';
+import { MAX_WATCHDOG_LAG, watchdogLag } from '../watchdog/index.ts';
 import { statusOf } from './health.ts';
 
 const TIMEOUT = 5 * SECOND;
 
 /**
- * Calls `HEARTBEAT_URL` after each good sweep, unless `/healthz` would fail, so that a monitor
- * notices when the calls stop.
+ * Calls `HEARTBEAT_URL` after each sweep, unless `/healthz` would fail or any academy's alerts are
+ * behind, so that a monitor notices when the calls stop.
  */
 export const startHeartbeat: Worker = (services) => {
-  const { settings, vitals, log } = services;
+  const { database, settings, vitals, log } = services;
   const stopping = new AbortController();
 
   async function call(url: string): Promise<void> {
     const status = await statusOf(services);
-    if (status !== 'ready') {
-      log.warn({ status }, 'no heartbeat was sent');
+    const lagMs = await watchdogLag(database.acrossAcademies).catch(() => Infinity);
+    if (status !== 'ready' || lagMs > MAX_WATCHDOG_LAG) {
+      log.warn({ status, lagMs }, 'no heartbeat was sent');
       return;
     }
     try {

@@ -45,7 +45,7 @@ test('an alert names the children left, follows them as they are tapped, and cle
   const [minjun, seoyeon, seojun] = van.students;
   await van.tap('arrival', [seoyeon]);
 
-  await sweepAfter(40 * SECOND);
+  await sweepAfter(50 * SECOND);
   expect(await kindsOn(van)).toEqual([]);
   await sweepAfter(10 * SECOND);
   expect(await academy.admin.call(listAlerts)).toMatchObject([

@@ -32,8 +32,8 @@ export const watchdog: Feature = (api, services) => {
     inAcademy((db) => repeatedSightings(db, today)),
   );
 
-  api.serve(getWatchdogState, async () => {
-    const lagMs = await watchdogLag(services.database.acrossAcademies);
+  api.serve(getWatchdogState, async ({ caller }) => {
+    const lagMs = await watchdogLag(services.database.acrossAcademies, caller.academyId);
     return { behind: lagMs > MAX_WATCHDOG_LAG, lagMs };
   });
 

@@ -4,9 +4,10 @@ import { afterCommit } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { academiesToTell, tellPeople } from './incidents/climb.ts';
 import { lockWatchdog } from './lock.ts';
-import { runLookout } from './run-lookout.ts';
+import { runLookout, type RunGlance } from './run-lookout.ts';
 import { takeStep } from './take-step.ts';
-import { tripLookout } from './trip-lookout.ts';
+import { tripLookout, type TripLookout } from './trip-lookout.ts';
+import type { TripRecord } from './trip-records.ts';
 import { judgeRuns, type RunKey } from './watched-runs.ts';
 import { judgeTrips } from './watched-trips.ts';
 
@@ -16,44 +17,66 @@ const ACADEMIES_AT_ONCE = 3;
 const LOCK_TIMEOUT = '2s';
 
 interface Lookouts {
-  tripsDue: ReturnType<typeof tripLookout>;
+  trips: TripLookout;
   runsDue: ReturnType<typeof runLookout>;
 }
 
-const lookoutsOf = new WeakMap<Services, Lookouts>();
+const knownLookouts = new WeakMap<Services, Lookouts>();
 
-/**
- * Looks over every academy's vans and runs, then attends to the few that need something.
- * If an academy's alerts cannot be stored, it fails once it has stored all the others'.
- */
-export async function sweep(services: Services): Promise<void> {
-  const lookouts = lookoutsOf.get(services) ?? {
-    tripsDue: tripLookout(services),
+function lookoutsOf(services: Services): Lookouts {
+  const lookouts = knownLookouts.get(services) ?? {
+    trips: tripLookout(services),
     runsDue: runLookout(services),
   };
-  lookoutsOf.set(services, lookouts);
+  knownLookouts.set(services, lookouts);
+  return lookouts;
+}
 
+export interface Round {
+  /** The academies whose alerts could not be stored. All the others' were. */
+  failedIds: string[];
+  /** When the next alert about a trip may fall due. */
+  nextDueAt: number;
+}
+
+/** Looks over every academy's vans and runs, then attends to the few that need something. */
+export async function sweep(services: Services): Promise<Round> {
+  const lookouts = lookoutsOf(services);
   const now = services.now();
   const [trips, runs, toTell] = await Promise.all([
-    lookouts.tripsDue(now),
+    lookouts.trips.lookOverAll(now),
     lookouts.runsDue(now),
     academiesToTell(services.database.acrossAcademies, now),
   ]);
+  return attendToEach(services, trips, runs, toTell);
+}
+
+/** Raises what has fallen due since the last sweep, so that it need not wait for the next. */
+export async function meetDeadlines(services: Services): Promise<Round> {
+  return attendToEach(services, await lookoutsOf(services).trips.lookAtDue(services.now()));
+}
+
+async function attendToEach(
+  services: Services,
+  trips: TripRecord[],
+  runs: RunGlance[] = [],
+  toTell: string[] = [],
+): Promise<Round> {
   const tripsOf = Map.groupBy(trips, ({ academyId }) => academyId);
   const runsOf = Map.groupBy(runs, ({ academyId }) => academyId);
   const academyIds = new Set([...tripsOf.keys(), ...toTell, ...runsOf.keys()]);
-  let failures = 0;
+  const failedIds: string[] = [];
 
   await pLimit(ACADEMIES_AT_ONCE).map(academyIds, async (academyId) => {
     const tripIds = tripsOf.get(academyId)?.map(({ id }) => id) ?? [];
     try {
       await attend(services, academyId, tripIds, runsOf.get(academyId));
     } catch (err) {
-      failures += 1;
+      failedIds.push(academyId);
       services.log.error({ err, academyId }, 'could not update alerts');
     }
   });
-  if (failures > 0) throw new Error(`The alerts of ${failures} academies were not stored`);
+  return { failedIds, nextDueAt: lookoutsOf(services).trips.nextDueAt() };
 }
 
 /**

@@ -1,12 +1,13 @@
 import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { causesOfTrip } from '@pickup/core/watchdog/causes';
+import { nextLookAt } from '@pickup/core/watchdog/deadline';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { uncheckedTripIds } from '../runs/index.ts';
-import { loadPastTaps } from '../tracking/index.ts';
+import { glanceAtTrips, type Glance } from './trip-glances.ts';
 import { extendPaths } from './trip-paths.ts';
-import { loadLandmarks, loadVisits } from './trip-plans.ts';
-import { glanceAtTrips, loadTripRecords, type Glance, type TripRecord } from './trip-records.ts';
+import { loadLandmarks, loadPace, loadVisits } from './trip-plans.ts';
+import { loadTripRecords, type TripRecord } from './trip-records.ts';
 import { stepsFor, unstudied, type TripUnderWatch } from './watched-trips.ts';
 
 /** For the rare edit that no stamp shows, such as a child's ride changed while they are aboard. */
@@ -20,17 +21,24 @@ interface Memory {
   plannedAt?: number;
   knowsPace?: boolean;
   knowsPlaces?: boolean;
-  /** When its first alert falls due. It is dropped whenever anything is learned of the trip. */
+  /** When an alert may first fall due. It is dropped whenever anything is learned of the trip. */
   dueAt?: number;
+}
+
+export interface TripLookout {
+  /** The trips whose alerts should change now. */
+  lookOverAll: (now: Date) => Promise<TripRecord[]>;
+  /** The same between two sweeps, of only those trips whose time has come. */
+  lookAtDue: (now: Date) => Promise<TripRecord[]>;
+  /** When the next one's time comes, as far as is known. */
+  nextDueAt: () => number;
 }
 
 /**
  * Remembers each trip from sweep to sweep, so that only what has changed is read and worked out.
  * It only points out trips: they are judged afresh before any alert changes.
  */
-export function tripLookout(
-  services: Pick<Services, 'database' | 'keyring' | 'log'>,
-): (now: Date) => Promise<TripRecord[]> {
+export function tripLookout(services: Pick<Services, 'database' | 'keyring' | 'log'>): TripLookout {
   const { acrossAcademies, withAcademy } = services.database;
   const memories = new Map<string, Memory>();
 
@@ -51,8 +59,7 @@ export function tripLookout(
     });
   }
 
-  async function catchUp(now: Date): Promise<void> {
-    const glances = await glanceAtTrips(acrossAcademies, now);
+  async function catchUp(glances: Glance[], now: Date): Promise<Memory[]> {
     const idsOf = (wanted: (glance: Glance) => boolean): string[] =>
       glances.filter(wanted).map(({ id }) => id);
     const changedIds = idsOf(({ id, digest }) => memories.get(id)?.glance?.digest !== digest);
@@ -60,29 +67,28 @@ export function tripLookout(
     (await loadTripRecords(acrossAcademies, changedIds)).forEach(remember);
     const unchecked = await uncheckedTripIds(acrossAcademies, endedIds, now);
 
-    const glanceOf = new Map(glances.map((glance) => [glance.id, glance]));
+    const current: Memory[] = [];
     const moved: TripUnderWatch[] = [];
-    for (const [id, memory] of memories) {
+    for (const glance of glances) {
+      const memory = memories.get(glance.id);
+      if (!memory) continue;
       const { trip } = memory;
-      const glance = glanceOf.get(id);
-      if (!glance) {
-        memories.delete(id);
-        continue;
-      }
       const hasMoved = glance.pointCount !== (memory.glance?.pointCount ?? 0) && !glance.hasEnded;
       if (hasMoved) moved.push(trip);
-      if (hasMoved || trip.awaitsEmptyCheck !== unchecked.has(id)) memory.dueAt = undefined;
-      trip.awaitsEmptyCheck = unchecked.has(id);
+      if (hasMoved || trip.awaitsEmptyCheck !== unchecked.has(trip.id)) memory.dueAt = undefined;
+      trip.awaitsEmptyCheck = unchecked.has(trip.id);
       memory.glance = glance;
+      current.push(memory);
     }
     await extendPaths(acrossAcademies, services, moved);
+    return current;
   }
 
   async function readPlan(db: Db, memory: Memory, now: Date): Promise<void> {
     const { trip } = memory;
-    [trip.visits, trip.pastTaps] = await Promise.all([
+    [trip.visits, trip.pace] = await Promise.all([
       loadVisits(db, trip, now),
-      memory.knowsPace ? trip.pastTaps : loadPastTaps(db, trip.routeIds),
+      memory.knowsPace ? trip.pace : loadPace(db, trip),
     ]);
     memory.plannedAt = millisOf(now);
     memory.knowsPace = true;
@@ -94,9 +100,9 @@ export function tripLookout(
   }
 
   /** Plans before places, and the vans that have been silent longest first. */
-  async function study(now: Date): Promise<void> {
+  async function study(current: Memory[], now: Date): Promise<void> {
     const stopAt = performance.now() + STUDY_TIME;
-    const carrying = [...memories.values()].filter(({ trip }) => trip.aboard.length > 0);
+    const carrying = current.filter(({ trip }) => trip.aboard.length > 0);
 
     async function readEach(wanted: Memory[], read: typeof readPlan): Promise<void> {
       wanted.sort((a, b) => millisOf(a.trip.lastTapAt) - millisOf(b.trip.lastTapAt));
@@ -121,21 +127,41 @@ export function tripLookout(
   function needsAttention(memory: Memory, now: Date): boolean {
     const { trip } = memory;
     try {
-      if (trip.openAlerts.length > 0) return stepsFor(trip, now).length > 0;
-      memory.dueAt ??= Math.min(...causesOfTrip(trip, now.getTime()).map(({ dueAt }) => dueAt));
-      return memory.dueAt <= now.getTime();
+      const isQuiet = trip.openAlerts.length === 0;
+      if (isQuiet && (memory.dueAt ?? 0) > now.getTime()) return false;
+      const causes = causesOfTrip(trip, now.getTime());
+      const ahead = causes.filter(({ dueAt }) => dueAt > now.getTime());
+      memory.dueAt = nextLookAt(ahead, now.getTime());
+      return isQuiet ? ahead.length < causes.length : stepsFor(trip, now).length > 0;
     } catch {
       // The sweep judges it again and reports the fault, while the other academies go ahead.
       return true;
     }
   }
 
-  return async (now) => {
-    await catchUp(now);
-    await study(now);
-    const due = [...memories.values()].filter((memory) => needsAttention(memory, now));
+  async function look(glances: Glance[], now: Date): Promise<TripRecord[]> {
+    const current = await catchUp(glances, now);
+    await study(current, now);
+    const due = current.filter((memory) => needsAttention(memory, now));
     // If a fresh look finds nothing to do, it was this memory that was out of date.
-    for (const { trip } of due) memories.delete(trip.id);
+    for (const { trip, dueAt } of due) memories.set(trip.id, { trip: unstudied(trip), dueAt });
     return due.map(({ trip }) => trip);
+  }
+
+  return {
+    async lookOverAll(now) {
+      const glances = await glanceAtTrips(acrossAcademies, now);
+      const watched = new Set(glances.map(({ id }) => id));
+      for (const id of memories.keys()) if (!watched.has(id)) memories.delete(id);
+      return look(glances, now);
+    },
+    async lookAtDue(now) {
+      const due = [...memories.values()].filter(({ dueAt = Infinity }) => dueAt <= now.getTime());
+      for (const memory of due) memory.dueAt = undefined;
+      const ids = due.map(({ trip }) => trip.id);
+      return look(await glanceAtTrips(acrossAcademies, now, ids), now);
+    },
+    nextDueAt: () =>
+      memories.values().reduce((next, { dueAt = Infinity }) => Math.min(next, dueAt), Infinity),
   };
 }

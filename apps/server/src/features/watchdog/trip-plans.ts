@@ -1,5 +1,6 @@
 import { getRunWatch } from '@pickup/core/contract/alerts';
-import { landmarkAt, type Landmark } from '@pickup/core/watchdog/landmarks';
+import { pinned, type Landmark } from '@pickup/core/watchdog/landmarks';
+import { paceOf, type Pace } from '@pickup/core/watchdog/legs';
 import { watchedVisits, type WatchedVisit } from '@pickup/core/watchdog/visits';
 import { sql } from 'kysely';
 import { requireRoute } from '../../access/route-reach.ts';
@@ -35,6 +36,9 @@ export async function loadVisits(
   return boards.flatMap((board) => watchedVisits(board, classStarts.get(board.route.id)));
 }
 
+export const loadPace = async (db: Db, { routeIds }: TripRecord): Promise<Pace> =>
+  paceOf(await loadPastTaps(db, routeIds));
+
 /**
  * Where a trip's stops are pinned, or else were learned to be. Positions that will not open leave
  * the van watched by its taps.
@@ -58,8 +62,7 @@ export async function loadLandmarks(
     const landmarks = new Map(learned.lesson);
     for (const { id, stopId } of visits) {
       const pin = pins.get(stopId);
-      if (pin)
-        landmarks.set(id, { ...landmarkAt(pin), heading: landmarks.get(id)?.heading ?? null });
+      if (pin) landmarks.set(id, pinned(pin, landmarks.get(id)));
     }
     return landmarks;
   } catch (err) {

@@ -1,11 +1,11 @@
 import { RUN_KINDS } from '@pickup/core/contract/alert-kind';
 import type { AlertTimes } from '@pickup/core/contract/alerts';
 import type { WeekdayTime } from '@pickup/core/contract/roster-entities';
-import { EMPTY_CHECK_WINDOW } from '@pickup/core/runs/trip-rules';
 import { weekdayOf, type Day } from '@pickup/core/seoul-time';
 import { departureOn } from '@pickup/core/timetable/times';
 import type { WatchedTrip } from '@pickup/core/watchdog/watched-trip';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { withDefaults } from './alert-times.ts';
 import { planStamp } from './plan-stamp.ts';
@@ -13,7 +13,7 @@ import { planStamp } from './plan-stamp.ts';
 /** What people have recorded of a trip. */
 export interface TripRecord extends Omit<
   WatchedTrip,
-  'visits' | 'pastTaps' | 'landmarks' | 'path' | 'awaitsEmptyCheck'
+  'visits' | 'pace' | 'landmarks' | 'path' | 'awaitsEmptyCheck'
 > {
   id: string;
   academyId: string;
@@ -29,7 +29,8 @@ type Row = Omit<TripRecord, 'times'> & {
   times: Partial<AlertTimes> | null;
 };
 
-const selectRecords = (tripIds: RawBuilder<unknown>): RawBuilder<Row> => sql`
+const readRecords = compiledOnce<{ tripIds: readonly string[] }, Row>(
+  (_, { tripIds }) => sql`
   select trip.id, trip.academy_id, route_id, vehicle_id, day, started_at, departed_at, ended_at,
     runs.*, taps.*,
     (select departure_time from route where id = trip.route_id),
@@ -62,41 +63,15 @@ const selectRecords = (tripIds: RawBuilder<unknown>): RawBuilder<Row> => sql`
         (select created_at from withdrawal where event_id = event.id) as withdrawn_at
       from event where trip_id = trip.id offset 0) tap
   ) taps
-  where trip.id = any(${tripIds})`;
+  where trip.id = any(${tripIds}::uuid[])`,
+);
 
 export async function loadTripRecords(db: Db, tripIds: readonly string[]): Promise<TripRecord[]> {
   if (tripIds.length === 0) return [];
-  const { rows } = await selectRecords(sql`${tripIds}::uuid[]`).execute(db);
+  const rows = await readRecords(db, { tripIds });
   return rows.map((row) => ({
     ...row,
     departureTime: departureOn(row, weekdayOf(row.day)),
     times: withDefaults(row.times),
   }));
-}
-
-export interface Glance {
-  id: string;
-  /** It changes whenever the trip's record does. */
-  digest: string;
-  pointCount: number;
-  hasEnded: boolean;
-}
-
-/** Every trip that has an alert or could be due one. */
-export async function glanceAtTrips(acrossAcademies: Db, now: Date): Promise<Glance[]> {
-  const watched = sql`array(
-    select id from trip where ended_at is null
-    union all select id from trip
-      where empty_confirmed_at is null and ended_at >= ${new Date(now.getTime() - EMPTY_CHECK_WINDOW)}
-        and (
-          select true from trip later
-          where academy_id = trip.academy_id and ended_at > trip.ended_at and vehicle_id = trip.vehicle_id
-            and exists (select from trip_student where trip_id = later.id)
-          limit 1) is null
-    union all select trip_id from alert where cleared_at is null and kind <> all(${RUN_KINDS}))`;
-  const { rows } = await sql<Glance>`
-    select id, md5(record::text) as digest, ended_at is not null as has_ended,
-      (select point_count from trip where id = record.id)
-    from (${selectRecords(watched)}) record`.execute(acrossAcademies);
-  return rows;
 }

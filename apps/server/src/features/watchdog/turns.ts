@@ -18,18 +18,28 @@ export async function claimTurn(acrossAcademies: Db, now: Date): Promise<boolean
   return numUpdatedRows > 0n;
 }
 
-export async function recordGoodSweep(acrossAcademies: Db): Promise<void> {
-  await sql`update watchdog_turn set swept_at = now()`.execute(acrossAcademies);
+/** An academy whose alerts were not stored stays as far behind as the last sweep that stored them. */
+export async function recordSweep(
+  acrossAcademies: Db,
+  failedIds: readonly string[],
+): Promise<void> {
+  await sql`
+    update watchdog_turn set swept_at = now(), left_behind = (
+      select coalesce(jsonb_object_agg(id, coalesce(left_behind -> id, to_jsonb(swept_at))), '{}')
+      from unnest(${failedIds}::text[]) id)`.execute(acrossAcademies);
 }
 
 /**
- * Milliseconds since any server finished a good sweep. The database's clock measures it, so servers
- * need not agree on the time.
+ * Milliseconds since a sweep last stored an academy's alerts, or else every academy's. The
+ * database's clock measures it, so servers need not agree on the time.
  */
-export async function watchdogLag(acrossAcademies: Db): Promise<number> {
+export async function watchdogLag(acrossAcademies: Db, academyId?: string): Promise<number> {
+  const storedAt = sql`least(swept_at, (
+    select min(value::timestamptz) from jsonb_each_text(left_behind)
+    where key = coalesce(${academyId ?? null}, key)))`;
   const turn = await acrossAcademies
     .selectFrom('watchdogTurn')
-    .select(sql<number>`abs(extract(epoch from now() - swept_at))::float8`.as('seconds'))
+    .select(sql<number>`abs(extract(epoch from now() - ${storedAt}))::float8`.as('seconds'))
     .executeTakeFirst();
   return Math.round((turn?.seconds ?? 0) * SECOND);
 }

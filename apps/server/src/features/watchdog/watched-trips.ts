@@ -1,14 +1,14 @@
 import { vanOf } from '@pickup/core/runs/trip-rules';
 import { causesOfTrip } from '@pickup/core/watchdog/causes';
+import { NO_PACE } from '@pickup/core/watchdog/legs';
 import { nextSteps, type Step } from '@pickup/core/watchdog/steps';
 import type { WatchedTrip } from '@pickup/core/watchdog/watched-trip';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { uncheckedTripIds } from '../runs/index.ts';
-import { loadPastTaps } from '../tracking/index.ts';
 import type { Verdict } from './take-step.ts';
 import { extendPaths } from './trip-paths.ts';
-import { loadLandmarks, loadVisits } from './trip-plans.ts';
+import { loadLandmarks, loadPace, loadVisits } from './trip-plans.ts';
 import { loadTripRecords, type TripRecord } from './trip-records.ts';
 
 export type TripUnderWatch = TripRecord & WatchedTrip;
@@ -17,7 +17,7 @@ export type TripUnderWatch = TripRecord & WatchedTrip;
 export const unstudied = (record: TripRecord): TripUnderWatch => ({
   ...record,
   visits: [],
-  pastTaps: [],
+  pace: NO_PACE,
   landmarks: new Map(),
   path: [],
   awaitsEmptyCheck: false,
@@ -39,9 +39,9 @@ export async function judgeTrips(
   const carrying = trips.filter(({ aboard }) => aboard.length > 0);
   await extendPaths(db, services, carrying);
   for (const trip of carrying) {
-    [trip.visits, trip.pastTaps, trip.landmarks] = await Promise.all([
+    [trip.visits, trip.pace, trip.landmarks] = await Promise.all([
       loadVisits(db, trip, now),
-      loadPastTaps(db, trip.routeIds),
+      loadPace(db, trip),
       loadLandmarks(db, services, trip),
     ]);
   }

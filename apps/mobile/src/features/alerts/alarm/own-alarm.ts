@@ -2,8 +2,9 @@
 import { getRunWatch, RunWatch } from '@pickup/core/contract/alerts';
 import type { Board } from '@pickup/core/contract/board';
 import type { Deed } from '@pickup/core/contract/crew-log';
+import type { Point } from '@pickup/core/contract/trips';
 import { HOUR, MINUTE, SECOND, seoulDay } from '@pickup/core/seoul-time';
-import { ownAlarmAt } from '@pickup/core/watchdog/own-alarm';
+import { OWN_FIXES, ownAlarmAt } from '@pickup/core/watchdog/own-alarm';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { call } from '@/api/client';
@@ -14,6 +15,7 @@ import { isCancellable } from '@/log/entry';
 import { boardQuery } from '@/offline';
 import { ringAt } from '@/platform/alarm';
 import { onFrontChange } from '@/platform/app-state';
+import { recorder } from '@/recording';
 import { academyStore, whileLinked } from '@/session';
 import { textNow } from '@/text';
 import { alarmText } from './text';
@@ -68,6 +70,7 @@ function fetchBoards(runs: readonly TimedRun[]): void {
  */
 function keepOwnAlarm(userId: string): () => void {
   let known: Knowledge = {};
+  let path: Point[] = [];
   let scheduled = '';
   let stopped = false;
   let timers: ReturnType<typeof setTimeout>[] = [];
@@ -85,6 +88,13 @@ function keepOwnAlarm(userId: string): () => void {
       const { routeId, name } = stamp;
       if (entry.madeAt > (known[routeId]?.[name] ?? 0)) learn(routeId, { [name]: entry.madeAt });
     }
+  }
+
+  function notePoint(): void {
+    const point = recorder.ledger().queue.at(-1)?.point;
+    if (!point || point.recordedAt <= (path.at(-1)?.recordedAt ?? '')) return;
+    path = [...path, point].slice(-OWN_FIXES);
+    reset();
   }
 
   function isOwn({ route, trip, day }: Board): boolean {
@@ -108,7 +118,7 @@ function keepOwnAlarm(userId: string): () => void {
     noteDeeds();
     const now = Date.now();
     const runs = knownBoards().flatMap((board) => {
-      const dueAt = isOwn(board) ? ownAlarmAt(board, known[board.route.id]) : null;
+      const dueAt = isOwn(board) ? ownAlarmAt(board, { ...known[board.route.id], path }) : null;
       return dueAt === null ? [] : { board, dueAt };
     });
     for (const { board } of runs) void fetchPace(board.route.id);
@@ -137,7 +147,7 @@ function keepOwnAlarm(userId: string): () => void {
   }
 
   void Promise.allSettled([restore()]).then(reset);
-  const stops = [onKnownChange(reset), onFrontChange(reset)];
+  const stops = [onKnownChange(reset), onFrontChange(reset), recorder.subscribe(notePoint)];
   return () => {
     stopped = true;
     stops.forEach((stop) => stop());
