@@ -198,6 +198,8 @@ test('an alert that is answered with no signal asks again, and can be answered a
   await expect(phone.getByTestId('answer-unsent')).toContainText('‘다시 보내기’를 누르면');
   await phone.getByTestId('retry').click();
   await expect(phone.getByTestId('answer-unsent')).toBeHidden();
+  // The server ends it only at its next sweep, so this must not wait for that.
+  expect(await phone.getByTestId('alert-left_at_academy').count()).toBe(0);
 });
 
 test('a director who rides with the van answers from Today', async ({

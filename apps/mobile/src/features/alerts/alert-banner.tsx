@@ -14,12 +14,12 @@ import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { useNow } from '@/ui/use-now';
 import { AcknowledgeButton } from './alarm/acknowledge-button';
-import { isAnsweredHere } from './alarm/answered-here';
 import { isCrewOf } from './alarm/cues';
 import { DrillBanner } from './alarm/drill-banner';
 import { incidentWords } from './alarm/incident-words';
 import { OwnAlarmBanner, useOwnAlarms } from './alarm/own-alarm-banner';
 import { alarmText } from './alarm/text';
+import { useAnswers } from './alarm/use-answers';
 import { CallChaperone } from './call-chaperone';
 import { namesOf } from './names';
 import { SightingButton } from './sighting-button';
@@ -76,10 +76,9 @@ function Answer({ alert, atBoard }: { alert: Alert; atBoard: boolean }): ReactNo
  */
 export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
   const t = useText(alarmText);
-  const alerts = useAnswer(listAlerts).data ?? [];
-  const ownAlarms = useOwnAlarms(alerts);
-  const { entries, reachable } = useStore(logState);
-  const unanswered = alerts.filter((alert) => !isAnsweredHere(alert, entries));
+  const { unanswered, isAnyUnsent } = useAnswers(useAnswer(listAlerts).data ?? []);
+  const ownAlarms = useOwnAlarms(unanswered);
+  const { reachable } = useStore(logState);
   return (
     <>
       {ownAlarms.map((alarm) => (
@@ -90,7 +89,7 @@ export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
           <Answer alert={alert} atBoard={routeId !== undefined} />
         </AlertBanner>
       ))}
-      {unanswered.length < alerts.length && (
+      {isAnyUnsent && (
         <Banner
           testID="answer-unsent"
           title={t.answerUnsent}

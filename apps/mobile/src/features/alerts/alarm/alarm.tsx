@@ -4,9 +4,7 @@ import { SECOND } from '@pickup/core/seoul-time';
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
 import { useAnswer } from '@/api/queries';
-import { logState } from '@/log';
 import { markTab } from '@/platform/alarm';
 import { onFrontChange } from '@/platform/app-state';
 import { useUser } from '@/session';
@@ -14,10 +12,10 @@ import { useText } from '@/text';
 import { namesOf } from '../names';
 import { alertText } from '../text';
 import { AlarmBar } from './alarm-bar';
-import { isAnsweredHere } from './answered-here';
 import { cueOf, insistsOn } from './cues';
 import { useOwnAlarms } from './own-alarm-banner';
 import { alarmText } from './text';
+import { useAnswers } from './use-answers';
 import { usePush } from './use-push';
 import { useSound } from './use-sound';
 
@@ -44,14 +42,14 @@ export function Alarm(): ReactNode {
   const polling = usePollingWhileHidden();
   const { data: alerts = [], isError: isCutOff } = useAnswer(listAlerts, undefined, polling);
   const drill = useAnswer(getOpenDrill, undefined, polling).data?.drill;
-  const ownAlarms = useOwnAlarms(alerts);
-  const { entries } = useStore(logState);
+  const { unanswered } = useAnswers(alerts);
+  const ownAlarms = useOwnAlarms(unanswered);
   usePush();
 
-  const calls = alerts.map((alert) => ({
+  const calls = unanswered.map((alert) => ({
     cue: cueOf(alert),
     title: words.title[alert.kind](namesOf(alert.students, words.andOthers)),
-    insists: insistsOn(alert, user, isCutOff) && !isAnsweredHere(alert, entries),
+    insists: insistsOn(alert, user, isCutOff),
   }));
   for (const { routeId, title } of ownAlarms)
     calls.unshift({ cue: routeId, title, insists: false });

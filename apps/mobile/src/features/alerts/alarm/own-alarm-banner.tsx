@@ -3,13 +3,11 @@ import type { Alert } from '@pickup/core/contract/alerts';
 import { isAboard } from '@pickup/core/runs/standing';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { logState } from '@/log';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { namesOf } from '../names';
 import { SightingButton, type Question } from '../sighting-button';
 import { alertText } from '../text';
-import { isAnsweredHere } from './answered-here';
 import { overdueRuns } from './own-alarm';
 import { alarmText } from './text';
 
@@ -19,13 +17,10 @@ interface OwnAlarm extends Question {
 }
 
 /** Those that have gone off, and that no unanswered alert from the server stands for. */
-export function useOwnAlarms(alerts: readonly Alert[]): OwnAlarm[] {
+export function useOwnAlarms(unanswered: readonly Alert[]): OwnAlarm[] {
   const t = useText(alarmText);
   const { andOthers } = useText(alertText);
-  const { entries } = useStore(logState);
-  const alerted = alerts
-    .filter((alert) => isAboardKind(alert.kind) && !isAnsweredHere(alert, entries))
-    .map(({ routeId }) => routeId);
+  const alerted = unanswered.filter(({ kind }) => isAboardKind(kind)).map(({ routeId }) => routeId);
   return useStore(overdueRuns).runs.flatMap(({ board }) => {
     if (!board.trip || alerted.includes(board.route.id)) return [];
     const students = board.students.filter(isAboard);
