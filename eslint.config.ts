@@ -17,7 +17,7 @@ const entriesOf = (folder: string, but: string[] = []): string[] =>
     .map((name) => `${folder}/${name}`);
 
 /**
- * Features meet only at `index.ts`, or at `admin.ts` for what a chaperone's browser need not load.
+ * Features meet only at `index.ts`, or at `on-demand.ts` for what a browser need not load at first.
  * Supporting folders never import a feature.
  */
 function layersOf(source: string, composers: string[]): Zone[] {
@@ -27,7 +27,7 @@ function layersOf(source: string, composers: string[]): Zone[] {
     ...features.map((feature) => ({
       target: features.filter((other) => other !== feature),
       from: feature,
-      except: ['./index.ts', './admin.ts'],
+      except: ['./index.ts', './on-demand.ts'],
     })),
   ];
 }

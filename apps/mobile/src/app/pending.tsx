@@ -1,3 +1,3 @@
-import { rareScreen } from '@/features/account';
+import { screenOnDemand } from '@/features/on-demand';
 
-export default rareScreen('PendingScreen');
+export default screenOnDemand('PendingScreen');

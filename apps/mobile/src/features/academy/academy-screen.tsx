@@ -1,7 +1,7 @@
 import { getAcademy } from '@pickup/core/contract/academy';
 import type { ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
-import { AlertTimesForm } from '@/features/alerts/admin';
+import { AlertTimesForm } from '@/features/alerts/on-demand';
 import { ApproachSwitch, DefaultNotices } from '@/features/families';
 import { DrillSection, LadderForm } from '@/features/ladder';
 import { useText } from '@/text';

@@ -1,3 +1,2 @@
-export { AdminLayout } from './admin-layout';
 export { Crashed, FirstScreen, RootLayout } from './root-layout';
 export { StaffLayout } from './staff-layout';

@@ -1,3 +1,2 @@
-export { failureText, NoticeStatus } from './notice-status';
-export { RouteLogScreen } from './route-log-screen';
+export { failureText } from './failure-text';
 export { useRouteNotices } from './use-route-notices';

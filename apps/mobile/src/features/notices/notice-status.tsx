@@ -1,15 +1,11 @@
 import type { Notice, NoticeStatus as Status } from '@pickup/core/contract/notice';
-import { explainFailure } from '@pickup/core/messages/fail-reasons';
 import type { ReactNode } from 'react';
-import { currentLanguage, useText } from '@/text';
+import { useText } from '@/text';
 import { Chip, type ChipProps } from '@/ui/chip';
 import { Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { failureText } from './failure-text';
 import { noticeText } from './text';
-
-/** Why a notice failed, in the user's language. */
-export const failureText = ({ failReason }: Pick<Notice, 'failReason'>): string =>
-  explainFailure(failReason, currentLanguage());
 
 const LOOKS: Record<Status, Pick<ChipProps, 'tone' | 'icon'>> = {
   queued: { icon: 'clock' },

@@ -9,7 +9,7 @@ import {
   ExceptionSheet,
   exceptionsText,
 } from '@/features/exceptions';
-import { ClassChangeButton } from '@/features/exceptions/admin';
+import { ClassChangeButton } from '@/features/exceptions/on-demand';
 import { commonText, useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnswer } from '@/api/queries';
-import { TellTimetableButton } from '@/features/announcements/admin';
+import { TellTimetableButton } from '@/features/announcements/on-demand';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
 import { Inline, Section } from '@/ui/layout';

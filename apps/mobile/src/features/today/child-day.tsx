@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { CallSheet } from '@/features/calls';
 import { ExceptionList, ExceptionSheet } from '@/features/exceptions';
-import { ClassChangeButton } from '@/features/exceptions/admin';
+import { ClassChangeButton } from '@/features/exceptions/on-demand';
 import { useText } from '@/text';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';

@@ -5,7 +5,7 @@ import { placeOf } from '@pickup/core/runs/place';
 import { millisOf, seoulMoment, seoulTime } from '@pickup/core/seoul-time';
 import { departureLabel } from '@pickup/core/timetable/times';
 import type { ReactNode } from 'react';
-import { NoticeStatus } from '@/features/notices';
+import { NoticeStatus } from '@/features/notices/on-demand';
 import { eventStop, placeText } from '@/features/trips';
 import { textNow, useText } from '@/text';
 import { Inline } from '@/ui/layout';

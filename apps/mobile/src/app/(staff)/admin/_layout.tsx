@@ -1,1 +1,3 @@
-export { AdminLayout as default } from '@/features/frame';
+import { screenOnDemand } from '@/features/on-demand';
+
+export default screenOnDemand('AdminLayout');

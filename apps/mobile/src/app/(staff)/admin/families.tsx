@@ -1,3 +1,3 @@
-import { adminScreen } from '@/features/admin';
+import { screenOnDemand } from '@/features/on-demand';
 
-export default adminScreen('FamiliesScreen');
+export default screenOnDemand('FamiliesScreen');

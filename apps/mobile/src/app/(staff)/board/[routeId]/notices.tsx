@@ -1,1 +1,3 @@
-export { RouteLogScreen as default } from '@/features/notices';
+import { screenOnDemand } from '@/features/on-demand';
+
+export default screenOnDemand('RouteLogScreen');

@@ -1,1 +1,0 @@
-export { adminScreen } from './admin-screen';

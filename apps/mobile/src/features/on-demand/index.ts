@@ -1,0 +1,1 @@
+export { screenOnDemand } from './screen-on-demand';
