@@ -211,3 +211,34 @@ test('a run home with quick taps, a bad signal and a forgotten child', async ({
     await expect(board.cards).toHaveCount(0);
   });
 });
+
+test('a search on a long board ends at the child, and gives nobody else the focus', async ({
+  page,
+  academy,
+  signIn,
+}) => {
+  // Their remark makes their cards taller than the rest.
+  const namesakes = ['초3', '초5'].map((grade) => ({ name: '강민준', grade }));
+  const others = Array.from({ length: 30 }, (_, index) => ({ name: `김학생${index}` }));
+  const van = await academy.addVan([...namesakes, ...others, { name: '최하은' }]);
+  const board = boardPage(page);
+  await signIn(page, van.chaperone);
+  await page.getByTestId('run-1호차').click();
+  await expect(board.card('강민준 (초3)')).toBeVisible();
+  await board.search.fill('없는 이름');
+  await expect(board.button('명단에 없는 학생 태우기')).toBeInViewport({ ratio: 1 });
+  await board.search.fill('최');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  const found = (await board.card('최하은').boundingBox())!;
+  const footer = (await board.button('명단에 없는 학생 태우기').boundingBox())!;
+  expect(footer.y).toBeGreaterThan(found.y + found.height);
+  await board.board('최하은');
+  await expect(board.card('최하은')).toBeInViewport({ ratio: 1 });
+
+  await board.search.fill('김학생1');
+  await board.board('김학생1');
+  await board.search.fill('김학생1');
+  await page.getByTestId('alight-김학생1').press('Enter');
+  await expect(board.card('강민준 (초3)')).toBeVisible();
+  await expect(page.getByTestId(/^alight-강민준/).first()).not.toBeFocused();
+});

@@ -63,7 +63,7 @@ export function CardList({
   useEffect(() => {
     const pause = setTimeout(() => setTyping(false), SECOND);
     return () => clearTimeout(pause);
-  }, [typed]);
+  }, [typed, typing]);
 
   const groups = useMemo(() => groupCards(board, cards, line), [board, cards, line]);
   const search = useCardSearch(groups);
@@ -144,7 +144,7 @@ export function CardList({
         style={styles.search}
         onChange={(text) => {
           setTyped(text);
-          setTyping(text !== typed || typing);
+          setTyping(true);
           list.current?.scrollToTop();
         }}
       />

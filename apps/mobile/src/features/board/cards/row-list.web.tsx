@@ -1,6 +1,13 @@
 // A browser takes far longer to make a card than to put another child's name on one. So an element
 // belongs to a place in the list, and a search changes only who is in it.
-import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Virtualizer, type VirtualizerHandle } from '@/shaken/virtua';
 import type { RowListProps } from './row-list';
 import { CARD_HEIGHT, DRAWN_AHEAD, END_ROOM, LIST_GUTTER, SHOWN_AT } from './sizes';
@@ -55,6 +62,7 @@ export function RowList({
 }: RowListProps): ReactNode {
   const list = useRef<VirtualizerHandle>(null);
   const frame = useRef<HTMLDivElement>(null);
+  const body = useRef<HTMLDivElement>(null);
   const loaded = useRef(false);
   // As tall as the cards, so that filling one seldom moves the rest.
   const [spareHeight, setSpareHeight] = useState(CARD_HEIGHT);
@@ -77,15 +85,25 @@ export function RowList({
     },
   }));
 
+  const spares = spare ? Math.max(0, LEAST_ROWS - rows.length) : 0;
+
+  /** The footer follows the last true row, and the spares hang down behind it. */
+  function endAboveSpares(): void {
+    if (!body.current || !list.current) return;
+    const end = list.current.getItemOffset(firstRow + rows.length);
+    body.current.style.height = spares > 0 ? `${end}px` : '';
+  }
+  useLayoutEffect(endAboveSpares);
+
   function onResize(): void {
     if (!list.current?.viewportSize) return;
+    endAboveSpares();
     const firstCard = rows.findIndex(({ card }) => card);
     if (!spare && firstCard >= 0) setSpareHeight(list.current.getItemSize(firstRow + firstCard));
     if (!loaded.current) onLoad();
     loaded.current = true;
   }
 
-  const spares = spare ? Math.max(0, LEAST_ROWS - rows.length) : 0;
   const cardCount = (rows.findLast(({ card }) => card)?.ordinal ?? -1) + 1;
   const place = (key: string, rowKey: string | null, content: ReactNode): ReactElement => (
     <Place key={key} rowKey={rowKey} spareHeight={spareHeight} typing={typing}>
@@ -103,21 +121,20 @@ export function RowList({
 
   return (
     <div ref={frame} style={FRAME}>
-      {/* The footer lies over the spares, and the list ends with it. */}
       <div style={{ overflow: 'clip', paddingBottom: END_ROOM }}>
-        <Virtualizer
-          ref={list}
-          scrollRef={frame}
-          data={{ length: firstRow + rows.length + spares }}
-          itemSize={CARD_HEIGHT}
-          bufferSize={typing ? 0 : DRAWN_AHEAD}
-          onResize={onResize}
-        >
-          {(_, index) => renderItem(index - firstRow)}
-        </Virtualizer>
-        <div style={{ ...CELL, position: 'relative', marginTop: -spares * spareHeight }}>
-          {footer}
+        <div ref={body}>
+          <Virtualizer
+            ref={list}
+            scrollRef={frame}
+            data={{ length: firstRow + rows.length + spares }}
+            itemSize={CARD_HEIGHT}
+            bufferSize={typing ? 0 : DRAWN_AHEAD}
+            onResize={onResize}
+          >
+            {(_, index) => renderItem(index - firstRow)}
+          </Virtualizer>
         </div>
+        <div style={{ ...CELL, position: 'relative' }}>{footer}</div>
       </div>
     </div>
   );
