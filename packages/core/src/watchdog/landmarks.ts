@@ -51,6 +51,9 @@ export function pinned(pin: Position, learned: Landmark | undefined): Landmark {
   return { ...landmarkAt(pin), passes: isSamePlace ? learned.passes : [] };
 }
 
+/** More add little, and each must be decrypted whenever a van sets out. */
+export const TRIPS_THAT_PLACE_A_STOP = 8;
+
 /** Seconds by which a tap may be late. */
 const DELAYS = [0, 10, 20, 30, 40, 50, 60];
 /** Seconds. The more taps there are, the prompter the promptest: this, divided by their number. */
@@ -72,14 +75,17 @@ interface SpotOnTrack extends TimedSpot {
 type Approach = SpotOnTrack[];
 
 const approachTo = ({ track, t }: SpotOnTrack): Approach =>
-  DELAYS.map((delay) => ({ ...spotAt(track, t - delay), t: t - delay, track }));
+  DELAYS.map((delay) => {
+    const { x, y } = spotAt(track, t - delay);
+    return { x, y, t: t - delay, track };
+  });
 
 /** How far an approach misses a spot. One that went astray counts for no more than a near miss. */
 function missOf(approach: Approach, spot: Spot): number {
-  const misses = approach.map((from, index) =>
-    distance(spot, nearestBetween(from, approach[index + 1] ?? from, spot)),
-  );
-  return Math.min(ASTRAY, ...misses);
+  return approach.reduce((least, from, index) => {
+    const nearest = nearestBetween(from, approach[index + 1] ?? from, spot);
+    return Math.min(least, distance(spot, nearest));
+  }, ASTRAY);
 }
 
 /** The part of the road that the approaches share. */
@@ -103,8 +109,11 @@ function thinnedAround(middle: Spot, stretch: readonly Spot[]): Spot[] {
 }
 
 function middleOf(stretch: readonly SpotOnTrack[]): SpotOnTrack {
-  const reach = (spot: Spot): number => Math.max(...stretch.map((it) => distance(spot, it)));
-  return stretch.reduce((best, spot) => (reach(spot) < reach(best) ? spot : best));
+  const reaches = stretch.map((spot) => ({
+    spot,
+    reach: stretch.reduce((most, other) => Math.max(most, distance(spot, other)), 0),
+  }));
+  return reaches.reduce((best, next) => (next.reach < best.reach ? next : best)).spot;
 }
 
 /** The first moment at which an approach was nearest to a spot. */

@@ -2,12 +2,16 @@ import { hash } from 'node:crypto';
 import {
   learnRoute,
   TRIPS_TO_LEARN_FROM,
-  type LearnedRoute,
   type Course,
+  type LearnedRoute,
 } from '@pickup/core/forecast/learn';
 import { packRoute, unpackRoute } from '@pickup/core/forecast/packed-route';
 import { MINUTE } from '@pickup/core/seoul-time';
-import { landmarksOf, type Landmark } from '@pickup/core/watchdog/landmarks';
+import {
+  landmarksOf,
+  TRIPS_THAT_PLACE_A_STOP,
+  type Landmark,
+} from '@pickup/core/watchdog/landmarks';
 import { sql, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { compiledOnce, type Given } from '../../db/compiled-once.ts';
@@ -38,42 +42,40 @@ export const loadPastTrips = compiledOnce<{ routeIds: readonly string[] }, PastT
 export const digestOf = (trips: readonly PastTrip[]): string =>
   hash('sha256', trips.map(({ id }) => id).join());
 
-/** Learns one thing from past trips. It comes from their encrypted paths, and is never stored. */
-function learner<Lesson extends object>(learn: (courses: Course[]) => Lesson) {
-  // By the trips learned from, so that a lesson is out of reach once one of their paths is destroyed.
-  const lessons = new LRUCache<string, Lesson>({
-    max: 3000,
-    ttl: 5 * MINUTE,
-    updateAgeOnGet: true,
-    ttlAutopurge: true,
-  });
-  return async (db: Db, services: Pick<Services, 'keyring'>, trips: readonly PastTrip[]) => {
-    const digest = digestOf(trips);
-    let lesson = lessons.get(digest);
-    if (!lesson) {
-      lesson = learn(await Promise.all(trips.map(({ id }) => readCourse(db, services, id))));
-      lessons.set(digest, lesson);
-    }
-    return lesson;
-  };
-}
-
-const landmarksFrom = learner<ReadonlyMap<string, Landmark>>(landmarksOf);
+// What is learned comes from the trips' encrypted paths, and is never stored.
+const readCourses = (
+  db: Db,
+  services: Pick<Services, 'keyring'>,
+  trips: readonly PastTrip[],
+): Promise<Course[]> => Promise.all(trips.map(({ id }) => readCourse(db, services, id)));
 
 export async function learnLandmarks(
   db: Db,
   services: Pick<Services, 'keyring'>,
   routeIds: readonly string[],
-): Promise<{ lesson: ReadonlyMap<string, Landmark> }> {
-  return { lesson: await landmarksFrom(db, services, await loadPastTrips(db, { routeIds })) };
+): Promise<Map<string, Landmark>> {
+  const trips = await loadPastTrips(db, { routeIds });
+  return landmarksOf(await readCourses(db, services, trips.slice(-TRIPS_THAT_PLACE_A_STOP)));
 }
 
-const packedRouteFrom = learner((courses) => packRoute(learnRoute(courses)));
+// By the trips learned from, so that a lesson is out of reach once one of their paths is destroyed.
+const lessons = new LRUCache<string, ReturnType<typeof packRoute>>({
+  max: 3000,
+  ttl: 5 * MINUTE,
+  updateAgeOnGet: true,
+  ttlAutopurge: true,
+});
 
 export async function learnFromPaths(
   db: Db,
   services: Pick<Services, 'keyring'>,
   trips: readonly PastTrip[],
 ): Promise<LearnedRoute> {
-  return unpackRoute(await packedRouteFrom(db, services, trips));
+  const digest = digestOf(trips);
+  let lesson = lessons.get(digest);
+  if (!lesson) {
+    lesson = packRoute(learnRoute(await readCourses(db, services, trips)));
+    lessons.set(digest, lesson);
+  }
+  return unpackRoute(lesson);
 }

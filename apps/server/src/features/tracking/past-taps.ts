@@ -12,16 +12,17 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { withCounterparts } from '../timetable/index.ts';
 
-type Tap = Pick<
-  ChildEvent,
-  'id' | 'type' | 'place' | 'occurredAt' | 'direction' | 'visitId' | 'stopName'
->;
+/** A trip's taps of one kind at one place, with the milliseconds of the first and the last. */
+interface Taps extends Pick<ChildEvent, 'type' | 'place' | 'direction' | 'visitId'> {
+  first: number;
+  last: number;
+}
 
 interface PastTrip
   extends
     Pick<Trip, 'day' | 'startedAt' | 'departedAt'>,
     Pick<Route, 'departureTime' | 'weekdayTimes'> {
-  taps: Tap[];
+  taps: Taps[];
 }
 
 type StopTimes = RunWatch['pastTaps'][number];
@@ -30,12 +31,16 @@ function stopTimesOf(trip: PastTrip): StopTimes {
   const departureTime = departureOn(trip, weekdayOf(trip.day));
   const departure = earliestDeparture({ ...trip, departureTime });
   const times = new Map<string, StopTimes[string]>();
-  for (const tap of trip.taps) {
-    const stop = stopOfTap(tap.type, tap.place, tap);
+  const start = millisOf(trip.startedAt);
+  for (const { type, place, direction, visitId, first, last } of trip.taps) {
+    const stop = stopOfTap(type, place, { id: '', stopName: '', direction, visitId });
     if (!stop) continue;
-    const moment = Math.max(millisOf(tap.occurredAt), stop === DEPARTURE ? departure : 0);
-    const last = moment - millisOf(trip.startedAt);
-    times.set(stop, { first: times.get(stop)?.first ?? last, last });
+    const earliest = stop === DEPARTURE ? departure : 0;
+    const known = times.get(stop);
+    times.set(stop, {
+      first: known?.first ?? Math.max(first, earliest) - start,
+      last: Math.max(known?.last ?? -Infinity, Math.max(last, earliest) - start),
+    });
   }
   return Object.fromEntries(times);
 }
@@ -45,11 +50,13 @@ export async function loadPastTaps(db: Db, routeIds: readonly string[]): Promise
   const { rows } = await sql<PastTrip>`
     select day, started_at, departed_at, departure_time, weekday_times,
       (select coalesce(json_agg(it), '[]') from (
-        select student_id as id, type, place, occurred_at, direction, visit_id, stop_name
+        select type, place, direction, case when place = 'stop' then visit_id end as visit_id,
+          floor(extract(epoch from min(occurred_at)) * 1000) as first,
+          floor(extract(epoch from max(occurred_at)) * 1000) as last
         from standing_event
         where trip_id = trip.id and type in ('boarding', 'alighting', 'arrival')
           and (place = 'academy' or place = 'stop' and visit_id is not null)
-        order by occurred_at) it
+        group by 1, 2, 3, 4 order by first) it
       ) as taps
     from trip join route on route.id = route_id
     where trip.id = any(array(

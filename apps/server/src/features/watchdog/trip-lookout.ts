@@ -4,6 +4,7 @@ import { nextLookAt } from '@pickup/core/watchdog/deadline';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { uncheckedTripIds } from '../runs/index.ts';
+import { pack, type Packed } from './packed.ts';
 import { glanceAtTrips, type Glance } from './trip-glances.ts';
 import { extendPaths } from './trip-paths.ts';
 import { loadLandmarks, loadPace, loadVisits } from './trip-plans.ts';
@@ -15,11 +16,14 @@ const PLAN_KEPT_FOR = 15 * MINUTE;
 /** After a restart every route must be learned again, and alerts must not wait for all of that. */
 const STUDY_TIME = 3 * SECOND;
 
+type Study = Partial<Pick<TripUnderWatch, 'visits' | 'pace' | 'landmarks'>>;
+
 interface Memory {
   trip: TripUnderWatch;
+  /** What has been read of its routes. That is most of its size, and seldom changes. */
+  study?: Packed<Study>;
   glance?: Glance;
   plannedAt?: number;
-  knowsPace?: boolean;
   knowsPlaces?: boolean;
   /** When an alert may first fall due. It is dropped whenever anything is learned of the trip. */
   dueAt?: number;
@@ -45,10 +49,11 @@ export function tripLookout(services: Pick<Services, 'database' | 'keyring' | 'l
   function remember(record: TripRecord): void {
     const memory = memories.get(record.id) ?? { trip: unstudied(record) };
     const known = memory.trip;
-    const isNewcomer = ({ id }: { id: string }): boolean =>
-      !known.aboard.some((child) => child.id === id) &&
-      !known.visits.some(({ gettingOff }) => gettingOff.includes(id));
-    const hasNewcomer = known.visits.length > 0 && record.aboard.some(isNewcomer);
+    const isListed = (id: string): boolean =>
+      memory.study?.().visits?.some(({ gettingOff }) => gettingOff.includes(id)) ?? false;
+    const hasNewcomer = record.aboard.some(
+      ({ id }) => !known.aboard.some((child) => child.id === id) && !isListed(id),
+    );
     const plannedAt =
       hasNewcomer || known.planStamp !== record.planStamp ? undefined : memory.plannedAt;
     memories.set(record.id, {
@@ -85,17 +90,18 @@ export function tripLookout(services: Pick<Services, 'database' | 'keyring' | 'l
   }
 
   async function readPlan(db: Db, memory: Memory, now: Date): Promise<void> {
-    const { trip } = memory;
-    [trip.visits, trip.pace] = await Promise.all([
-      loadVisits(db, trip, now),
-      memory.knowsPace ? trip.pace : loadPace(db, trip),
+    const known = memory.study?.();
+    const [visits, pace] = await Promise.all([
+      loadVisits(db, memory.trip, now),
+      known?.pace ?? loadPace(db, memory.trip),
     ]);
+    memory.study = pack({ ...known, visits, pace });
     memory.plannedAt = millisOf(now);
-    memory.knowsPace = true;
   }
 
   async function readPlaces(db: Db, memory: Memory): Promise<void> {
-    memory.trip.landmarks = await loadLandmarks(db, services, memory.trip);
+    const landmarks = await loadLandmarks(db, services, memory.trip);
+    memory.study = pack({ ...memory.study?.(), landmarks });
     memory.knowsPlaces = true;
   }
 
@@ -118,17 +124,17 @@ export function tripLookout(services: Pick<Services, 'database' | 'keyring' | 'l
 
     const lacksPlan = ({ plannedAt = 0 }: Memory): boolean =>
       Math.abs(millisOf(now) - plannedAt) > PLAN_KEPT_FOR;
-    const lacksPlaces = ({ knowsPlaces, trip }: Memory): boolean =>
-      !knowsPlaces && trip.visits.length > 0 && trip.path.length > 0;
+    const lacksPlaces = ({ knowsPlaces, plannedAt, trip }: Memory): boolean =>
+      !knowsPlaces && plannedAt !== undefined && trip.path.length > 0;
     await readEach(carrying.filter(lacksPlan), readPlan);
     await readEach(carrying.filter(lacksPlaces), readPlaces);
   }
 
   function needsAttention(memory: Memory, now: Date): boolean {
-    const { trip } = memory;
     try {
-      const isQuiet = trip.openAlerts.length === 0;
+      const isQuiet = memory.trip.openAlerts.length === 0;
       if (isQuiet && (memory.dueAt ?? 0) > now.getTime()) return false;
+      const trip = { ...memory.trip, ...memory.study?.() };
       const causes = causesOfTrip(trip, now.getTime());
       const ahead = causes.filter(({ dueAt }) => dueAt > now.getTime());
       memory.dueAt = nextLookAt(ahead, now.getTime());

@@ -49,7 +49,7 @@ export async function loadLandmarks(
   { id: tripId, routeIds }: TripRecord,
 ): Promise<Map<string, Landmark>> {
   try {
-    const [learned, visits] = await Promise.all([
+    const [landmarks, visits] = await Promise.all([
       learnLandmarks(db, services, routeIds),
       db
         .selectFrom('visit')
@@ -59,7 +59,6 @@ export async function loadLandmarks(
     ]);
     const stopIds = visits.map(({ stopId }) => stopId);
     const pins = await pinnedPositions(db, services.keyring, stopIds);
-    const landmarks = new Map(learned.lesson);
     for (const { id, stopId } of visits) {
       const pin = pins.get(stopId);
       if (pin) landmarks.set(id, pinned(pin, landmarks.get(id)));
