@@ -72,6 +72,20 @@ const barePressables = ['react-native', 'react-native-gesture-handler'].map((nam
   message: 'Use @/ui/pressable, which makes a double tap one press.',
 }));
 
+const shakenLibraries = [
+  '@hookform/resolvers/standard-schema',
+  '@tanstack/react-query',
+  'es-hangul',
+  'ky',
+  'react-hook-form',
+  'virtua',
+  'xstate',
+  'zod',
+].map((name) => ({
+  name,
+  message: 'Import it from its file in a shaken folder, or browsers load it twice.',
+}));
+
 export default defineConfig(
   {
     ignores: ['**/dist', '**/.cache', '**/.expo', '**/expo-env.d.ts', 'apps/mobile/{android,ios}'],
@@ -131,6 +145,11 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': ['error', { patterns: deviceModules, paths: barePressables }],
     },
+  },
+  {
+    files: ['apps/mobile/src/**', 'packages/core/src/**'],
+    ignores: ['**/shaken/*', '**/*.test.ts'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: shakenLibraries }] },
   },
   {
     files: ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'],

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { ById, Id, Instant } from './fields.ts';
 

@@ -78,7 +78,7 @@ export function RouteAlerts({ routeId }: { routeId?: string }): ReactNode {
   const t = useText(alarmText);
   const { unanswered, isAnyUnsent } = useAnswers(useAnswer(listAlerts).data ?? []);
   const ownAlarms = useOwnAlarms(unanswered);
-  const { reachable } = useStore(logState);
+  const reachable = useStore(logState, (log) => log.reachable);
   return (
     <>
       {ownAlarms.map((alarm) => (

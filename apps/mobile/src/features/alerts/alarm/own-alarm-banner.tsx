@@ -3,6 +3,7 @@ import type { Alert } from '@pickup/core/contract/alerts';
 import { isAboard } from '@pickup/core/runs/standing';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
 import { namesOf } from '../names';
@@ -21,7 +22,11 @@ export function useOwnAlarms(unanswered: readonly Alert[]): OwnAlarm[] {
   const t = useText(alarmText);
   const { andOthers } = useText(alertText);
   const alerted = unanswered.filter(({ kind }) => isAboardKind(kind)).map(({ routeId }) => routeId);
-  return useStore(overdueRuns).runs.flatMap(({ board }) => {
+  const overdue = useStore(
+    overdueRuns,
+    useShallow(({ runs }) => runs),
+  );
+  return overdue.flatMap(({ board }) => {
     if (!board.trip || alerted.includes(board.route.id)) return [];
     const students = board.students.filter(isAboard);
     const title = t.ownAlarm(namesOf(students, andOthers));
