@@ -10,7 +10,7 @@ import {
   type PlacedTap,
 } from './learn.ts';
 import { matchMoment, type Match } from './match.ts';
-import { meanBetween } from './statistics.ts';
+import { FEWEST_TRIPS, meanBetween } from './statistics.ts';
 import {
   approachesTo,
   clamp,
@@ -23,9 +23,6 @@ import {
   type Spot,
   type Track,
 } from './track.ts';
-
-/** A way is a usual one if this many past trips took it, or all of them where there are fewer. */
-export const FEWEST_TRIPS = 3;
 
 /** The quicker trips, bar the freaks: a guardian had better wait for the van than the van for them. */
 const QUANTILES = [0.1, 0.5] as const;

@@ -1,3 +1,6 @@
+/** A way is a usual one if this many past trips took it, or all of them where there are fewer. */
+export const FEWEST_TRIPS = 3;
+
 export interface Sample {
   value: number;
   weight: number;

@@ -1,5 +1,4 @@
-import { FEWEST_TRIPS } from '../forecast/predict.ts';
-import { median } from '../forecast/statistics.ts';
+import { FEWEST_TRIPS, median } from '../forecast/statistics.ts';
 import type { WatchedVisit } from './visits.ts';
 
 /** For each past trip, when each visit was first and last tapped, in milliseconds from its start. */

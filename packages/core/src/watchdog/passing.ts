@@ -3,7 +3,7 @@ import { metresBetween, timeBetween, type Fix, type Position } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
 import { millisOf, MINUTE, SECOND } from '../seoul-time.ts';
 import { earliestAt, foresee, hasDropOff, visitsToMake, type Presence } from './foresight.ts';
-import type { Landmark } from './landmarks.ts';
+import type { Landmark } from './landmark.ts';
 import { isAccurate, steadyFixes } from './steady-fixes.ts';
 import { cameAndWentAt, isOnUsualRoad } from './usual-road.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';

@@ -2,7 +2,7 @@ import type { Fix } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
 import { millisOf, MINUTE } from '../seoul-time.ts';
 import { earliestAt, foresee, hasPickUp, visitsToMake, type Presence } from './foresight.ts';
-import { metresFrom } from './landmarks.ts';
+import { metresFrom } from './landmark.ts';
 import { lastStandstill, type Span } from './standstill.ts';
 import { steadyFixes } from './steady-fixes.ts';
 import { comesBefore, type WatchedVisit } from './visits.ts';

@@ -3,7 +3,7 @@ import type { Place } from '../contract/trips.ts';
 import type { Fix } from '../geo.ts';
 import type { EventType } from '../runs/taps.ts';
 import type { Moment } from '../seoul-time.ts';
-import type { Landmark } from './landmarks.ts';
+import type { Landmark } from './landmark.ts';
 import type { Pace } from './legs.ts';
 import type { WatchedVisit } from './visits.ts';
 

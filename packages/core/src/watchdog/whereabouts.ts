@@ -1,7 +1,7 @@
 import { POINT_INTERVAL } from '../points.ts';
 import { millisOf } from '../seoul-time.ts';
 import type { Presence } from './foresight.ts';
-import { landmarkAt, type Landmark } from './landmarks.ts';
+import { landmarkAt, type Landmark } from './landmark.ts';
 import { steadyFixes } from './steady-fixes.ts';
 import type { WatchedVisit } from './visits.ts';
 import type { WatchedTrip } from './watched-trip.ts';

@@ -7,11 +7,8 @@ import {
 } from '@pickup/core/forecast/learn';
 import { packRoute, unpackRoute } from '@pickup/core/forecast/packed-route';
 import { MINUTE } from '@pickup/core/seoul-time';
-import {
-  landmarksOf,
-  TRIPS_THAT_PLACE_A_STOP,
-  type Landmark,
-} from '@pickup/core/watchdog/landmarks';
+import type { Landmark } from '@pickup/core/watchdog/landmark';
+import { landmarksOf, TRIPS_THAT_PLACE_A_STOP } from '@pickup/core/watchdog/learn-landmarks';
 import { sql, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { compiledOnce, type Given } from '../../db/compiled-once.ts';

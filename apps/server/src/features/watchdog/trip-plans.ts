@@ -1,5 +1,5 @@
 import { getRunWatch } from '@pickup/core/contract/alerts';
-import { pinned, type Landmark } from '@pickup/core/watchdog/landmarks';
+import { pinned, type Landmark } from '@pickup/core/watchdog/landmark';
 import { paceOf, type Pace } from '@pickup/core/watchdog/legs';
 import { watchedVisits, type WatchedVisit } from '@pickup/core/watchdog/visits';
 import { sql } from 'kysely';

@@ -1,6 +1,7 @@
 import type { Alert } from '@pickup/core/contract/alerts';
 import { SWEEP_INTERVAL } from '@pickup/core/watchdog/deadline';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { createStore } from 'zustand/vanilla';
 import { logState } from '@/log';
 import { isWaiting, type LogEntry } from '@/log/entry';
@@ -28,7 +29,10 @@ interface Answers {
 
 /** Leaves out the alerts that this device knows to be out of date. */
 export function useAnswers(alerts: readonly Alert[]): Answers {
-  const unsent = useStore(logState).entries.filter(isWaiting);
+  const unsent = useStore(
+    logState,
+    useShallow(({ entries }) => entries.filter(isWaiting)),
+  );
   const taken = useStore(justTaken).entries;
   const open = alerts.filter((alert) => !isAnsweredHere(alert, taken));
   const unanswered = open.filter((alert) => !isAnsweredHere(alert, [...taken, ...unsent]));

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import type { Course } from '../forecast/learn.ts';
 import { metresBetween, offsetBy } from '../geo.ts';
 import { SECOND } from '../seoul-time.ts';
-import { landmarksOf, metresFrom, pinned, TRIPS_THAT_PLACE_A_STOP } from './landmarks.ts';
+import { metresFrom, pinned } from './landmark.ts';
+import { landmarksOf, TRIPS_THAT_PLACE_A_STOP } from './learn-landmarks.ts';
 
 const northBy = (metres: number, east = 0) => offsetBy({ lat: 37.5, lng: 127 }, metres, east);
 
