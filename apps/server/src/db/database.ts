@@ -67,12 +67,15 @@ export function openDatabase(url: string, log: Logger, sizes = FOR_REQUESTS): Da
   // However much of one academy's work is stuck, half of the pool is left to the others.
   const inTurn = takingTurns(Math.ceil(sizes.withAcademy / 2));
   // Screens read in snapshots. However many of them wait, none of them keeps a tap waiting.
-  const inReadersTurn = takingTurns(sizes.snapshots);
+  const amongAllReaders = takingTurns(sizes.snapshots);
+  // A reader keeps its place while it awaits its academy's turn, so no academy may have them all.
+  const amongOwnReaders = takingTurns(Math.ceil(sizes.snapshots / 2));
   return {
     withAcademy(academyId, work, isolation) {
       const run = (): ReturnType<typeof work> =>
         inTurn(academyId, () => transact(confined, academyId, work, isolation));
-      return isolation === 'snapshot' ? inReadersTurn('', run) : run();
+      if (isolation !== 'snapshot') return run();
+      return amongOwnReaders(academyId, () => amongAllReaders('', run));
     },
     acrossAcademies: kyselyOver(owner.lease),
     forLongWork: kyselyOver(patient.lease),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { getToday } from '@pickup/core/contract/today';
 import { uploadPoints } from '@pickup/core/contract/trips';
 import { SECOND } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
@@ -11,7 +12,7 @@ import { freshDatabase } from '../../test/postgres.ts';
 import { startTestServer, type TestServer } from '../../test/server.ts';
 import { DUTIES } from '../vitals.ts';
 import { checkDatabase } from './check-database.ts';
-import { FOR_REQUESTS, openDatabase } from './database.ts';
+import { FOR_REQUESTS, openDatabase, type Isolation } from './database.ts';
 import { EVERYDAY, FROZEN_SERVER } from './time-limits.ts';
 
 // These wait for real time limits, so they all run at once.
@@ -168,6 +169,24 @@ test.concurrent('a tap does not wait behind its academy’s screens', async ({ e
   const tapping = van.tap('boarding', van.students).finally(() => released.resolve(undefined));
   await Promise.all([expect(tapping).resolves.toHaveLength(1), ...reading]);
 });
+
+test.concurrent(
+  'screens do not wait behind those of an academy that is stuck',
+  async ({ expect }) => {
+    await using stack = new AsyncDisposableStack();
+    const { server, academy } = await serve(stack);
+    const stuckId = randomUUID();
+    const released = Promise.withResolvers<undefined>();
+    const stick = (isolation?: Isolation) =>
+      Array.from(MORE_THAN_THE_POOL, () =>
+        server.services.database.withAcademy(stuckId, () => released.promise, isolation),
+      );
+    const stuck = [...stick(), ...stick('snapshot')];
+
+    const reading = academy.admin.call(getToday).finally(() => released.resolve(undefined));
+    await Promise.all([expect(reading).resolves.toHaveProperty('runs.length', 1), ...stuck]);
+  },
+);
 
 test.concurrent('the workers go on while requests hold every connection', async ({ expect }) => {
   await using stack = new AsyncDisposableStack();
