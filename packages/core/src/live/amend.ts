@@ -27,18 +27,15 @@ function hangsOnOthers(run: TodayRun, today: Today): boolean {
   if (isOnRoad(run) || isDue(run, today) || run.van.uncheckedTrip) return true;
   if (run.seats.some(({ standing }) => UNEXPLAINED.includes(standing))) return true;
 
-  // Its time has not come, but a child may ride another van in its place, or a later run before it.
+  // Its time has not come, but a child may ride another van in its place.
   const awaited = new Set(
     run.seats
       .filter(({ standing }) => standing === 'waiting' || standing === 'moved')
       .map((it) => it.studentId),
   );
-  return today.runs.some(({ trip, departureTime, seats }) => {
-    const isMadeEarly = trip !== null && (departureTime ?? '24:00') > (run.departureTime ?? '');
-    return seats.some(
-      ({ studentId, carriedBy }) => awaited.has(studentId) && (isMadeEarly || carriedBy),
-    );
-  });
+  return today.runs.some(({ seats }) =>
+    seats.some(({ studentId, carriedBy }) => carriedBy && awaited.has(studentId)),
+  );
 }
 
 /** Whether Today has to fetch the run that a change names. Most of a van's other loops need not be. */
@@ -49,6 +46,20 @@ export function outdatesRun(
   if (kind !== 'run') return false;
   const run = today?.runs.find(({ route }) => route.id === routeId);
   return !indirect || !today || !run || hangsOnOthers(run, today);
+}
+
+const standingOn = (run: TodayRun | undefined, studentId: string): Standing | undefined =>
+  run?.seats.find((seat) => seat.studentId === studentId)?.standing;
+
+/** Today's runs that still await a child who has just been tapped on this later one. */
+function overtakenBy(run: TodayRun, today: Today): TodayRun[] {
+  const shown = today.runs.find(({ route }) => route.id === run.route.id);
+  const tapped = run.seats.filter((it) => it.standing !== standingOn(shown, it.studentId));
+  return today.runs.filter(
+    (other) =>
+      (other.departureTime ?? '24:00') < (run.departureTime ?? '24:00') &&
+      tapped.some(({ studentId }) => standingOn(other, studentId) === 'waiting'),
+  );
 }
 
 /** undefined if more may have changed than these runs can tell, such as the day or the list of vans. */
@@ -65,6 +76,8 @@ export function withRuns(today: Today, { day, asOf, runs }: TodayRuns): Today | 
   if (day !== today.day || !isSoonAfter || !runs.every(fits)) return undefined;
 
   const newer = new Map(runs.map((run) => [run.route.id, run]));
+  const overtaken = runs.flatMap((run) => overtakenBy(run, today));
+  if (overtaken.some(({ route }) => !newer.has(route.id))) return undefined;
   return { ...today, asOf, runs: today.runs.map((run) => newer.get(run.route.id) ?? run) };
 }
 
