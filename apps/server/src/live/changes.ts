@@ -24,6 +24,8 @@ export interface Changes {
   subscribe: (academyId: string, listener: (change: Change) => void) => () => void;
   /** Tells of every change before any subscriber hears it, and of this process's own at once too. */
   onAny: (listener: (change: Change) => void) => void;
+  /** Tells when changes of any academy may have gone unheard. */
+  onGap: (listener: () => void) => void;
   close: () => void;
 }
 
@@ -33,16 +35,19 @@ export interface Changes {
  */
 export function changesOn(bus: Bus): Changes {
   const academies = new EventEmitter<Record<string, [Change]>>().setMaxListeners(0);
-  const all = new EventEmitter<{ change: [Change] }>();
+  const all = new EventEmitter<{ change: [Change]; gap: [] }>();
 
   function deliver(change: Change): void {
     all.emit('change', change);
     academies.emit(change.academyId, change);
   }
 
+  function doubtAll(): void {
+    all.emit('gap');
+    for (const academyId of academies.eventNames()) academies.emit(academyId, { academyId });
+  }
+
   bus.on('change', (words) => deliver(JSON.parse(words.join(' ')) as Change));
-  const doubtAll = (): void =>
-    academies.eventNames().forEach((academyId) => deliver({ academyId }));
   bus.on('reconnect', doubtAll);
   // A server killed just after a commit has announced nothing of it.
   const close = watchPeers(bus, doubtAll);
@@ -54,6 +59,7 @@ export function changesOn(bus: Bus): Changes {
       bus.send('change', [JSON.stringify(change)]);
     },
     onAny: (listener) => void all.on('change', listener),
+    onGap: (listener) => void all.on('gap', listener),
     subscribe(academyId, listener) {
       academies.on(academyId, listener);
       return () => void academies.off(academyId, listener);

@@ -1,13 +1,14 @@
+import { EventEmitter } from 'node:events';
 import type { Board } from '@pickup/core/contract/board';
 import { MINUTE } from '@pickup/core/seoul-time';
-import { expect, test } from 'vitest';
-import type { Change } from './changes.ts';
+import { expect, onTestFinished, test } from 'vitest';
+import { changesOn, type Change } from './changes.ts';
 import { recentBoardsOn } from './recent-boards.ts';
 
 /** Its `delayMinutes` says which reading it came from. */
-const boardOf = (reading: number, state = 'active') =>
+const boardOf = (reading: number, state = 'active', id = 'route') =>
   ({
-    route: { id: 'route' },
+    route: { id },
     day: '2027-03-08',
     delayMinutes: reading,
     trip: { id: 'trip', state, pointCount: 1 },
@@ -18,17 +19,25 @@ const boardOf = (reading: number, state = 'active') =>
 function setUp(state = 'active') {
   let time = Date.parse('2027-03-08T06:00Z');
   let readings = 0;
-  let listener: (change: Change) => void;
+  const bus = new EventEmitter();
+  const changes = changesOn({
+    on: (topic, listener) => void bus.on(topic, listener),
+    send: () => undefined,
+    close: () => Promise.resolve(),
+  });
+  onTestFinished(changes.close);
   const { read, keepFrom } = recentBoardsOn(
-    { onAny: (it) => (listener = it) },
+    changes,
     () => new Date(time),
-    (academyId) => Promise.resolve(academyId === 'ours' ? [boardOf(++readings, state)] : []),
+    (academyId, ids) =>
+      Promise.resolve(academyId === 'ours' ? ids.map((id) => boardOf(++readings, state, id)) : []),
   );
   return {
     read,
     keepFrom,
     reading: async () => (await read('ours', ['route']))[0]!.delayMinutes,
-    hear: (change: Partial<Change>) => listener({ academyId: 'ours', ...change }),
+    hear: (change: Partial<Change>) => changes.announce({ academyId: 'ours', ...change }),
+    reconnect: () => bus.emit('reconnect'),
     wait: (millis: number) => (time += millis),
   };
 }
@@ -47,13 +56,22 @@ test.each<[string, Partial<Change>, number]>([
   expect([await first, await reading()]).toEqual([1, expected]);
 });
 
-test('a longer path shows without a reading', async () => {
-  const { read, reading, hear } = setUp();
+test('no board outlasts a time when changes went unheard, though nobody here follows it', async () => {
+  const { reading, reconnect } = setUp();
   await reading();
+  reconnect();
+  expect(await reading()).toBe(2);
+});
+
+test('a longer path shows without a reading, on every run of its trip', async () => {
+  const { read, hear } = setUp();
+  await read('ours', ['route', 'joined']);
   const path = { tripId: 'trip', pointCount: 2, lastPointAt: '2027-03-08T06:00:00.000Z' };
   hear({ routeId: 'route', positionOnly: true, path });
-  expect(await read('ours', ['route'])).toMatchObject([
-    { delayMinutes: 1, trip: { pointCount: 2, lastPointAt: path.lastPointAt } },
+  const trip = { pointCount: 2, lastPointAt: path.lastPointAt };
+  expect(await read('ours', ['route', 'joined'])).toMatchObject([
+    { delayMinutes: 1, trip },
+    { delayMinutes: 2, trip },
   ]);
 });
 

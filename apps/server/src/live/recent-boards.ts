@@ -30,7 +30,6 @@ interface Kept {
   askedAt: Date;
   /** Kept from before it is read, so that a change which comes meanwhile removes it. */
   board: Promise<Board | undefined>;
-  growth?: PathGrowth;
   /** The batch whose changes it already shows. */
   batchId?: string;
 }
@@ -43,7 +42,7 @@ const withoutContacts = (board: Board): Board => ({
 
 function withGrowth(board: Board, growth: PathGrowth | undefined): Board {
   const { trip } = board;
-  if (!trip || trip.id !== growth?.tripId || growth.pointCount <= trip.pointCount) return board;
+  if (!trip || !growth || growth.pointCount <= trip.pointCount) return board;
   const { pointCount, lastPointAt } = growth;
   const grown = { ...trip, recorded: true, pointCount, lastPointAt };
   const activeTrips = board.van.activeTrips.map((it) => (it.id === trip.id ? grown : it));
@@ -62,11 +61,16 @@ const isFresh = (kept: Kept | undefined, now: Date): boolean =>
   Math.abs(millisOf(now) - millisOf(kept.askedAt)) < RECHECK_INTERVAL;
 
 export function recentBoardsOn(
-  changes: Pick<Changes, 'onAny'>,
+  changes: Pick<Changes, 'onAny' | 'onGap'>,
   now: () => Date,
   load: LoadBoards,
 ): RecentBoards {
   const byRoute = new LRUCache<string, Kept>({ ttl: RECHECK_INTERVAL, ttlAutopurge: true });
+  /** A path's growth names only one of the routes that its trip carries. */
+  const growthOfTrip = new LRUCache<string, PathGrowth>({
+    ttl: RECHECK_INTERVAL,
+    ttlAutopurge: true,
+  });
   const keyOf = (academyId: string, routeId: string): string => `${academyId} ${routeId}`;
   /** The batches being applied, less those that another change has overtaken. */
   const applying = new Set<Batch>();
@@ -80,12 +84,18 @@ export function recentBoardsOn(
     for (const batch of applying) if (outdates(change, batch)) applying.delete(batch);
   }
 
-  function grow({ academyId, routeId = '', path }: Change): void {
-    const kept = byRoute.peek(keyOf(academyId, routeId));
-    if (kept && path && path.lastPointAt >= (kept.growth?.lastPointAt ?? '')) kept.growth = path;
+  function forgetAll(): void {
+    byRoute.clear();
+    applying.clear();
+  }
+
+  function grow({ path }: Change): void {
+    if (!path || path.pointCount <= (growthOfTrip.get(path.tripId)?.pointCount ?? 0)) return;
+    growthOfTrip.set(path.tripId, path);
   }
 
   changes.onAny((change) => (altersBoards(change) ? forget(change) : grow(change)));
+  changes.onGap(forgetAll);
 
   function keep(routeId: string, kept: Kept): Kept {
     const key = keyOf(kept.academyId, routeId);
@@ -109,7 +119,7 @@ export function recentBoardsOn(
 
       const boards = Array.from(wanted.values(), async (kept) => {
         const board = await kept?.board;
-        return board ? [withGrowth(board, kept?.growth)] : [];
+        return board ? [withGrowth(board, growthOfTrip.get(board.trip?.id ?? ''))] : [];
       });
       return (await Promise.all(boards)).flat();
     },
