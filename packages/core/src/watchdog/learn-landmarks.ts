@@ -23,11 +23,11 @@ const DELAYS = [0, 10, 20, 30, 40, 50, 60];
 /** Seconds. The more taps there are, the prompter the promptest: this, divided by their number. */
 const PROMPTEST_DELAY = 300;
 /** Metres, over all trips, by which a place may fit worse than the best and still be the stop. */
-const TOLERANCE = 60;
+const TOLERANCE = 65;
 /** Metres. Fixes scatter, and a line between two of them cuts corners. */
-const LEARNED_RADIUS = 85;
+const LEARNED_RADIUS = 70;
 /** Metres by which an approach that went astray misses any place. */
-const ASTRAY = 150;
+const ASTRAY = 100;
 /** Metres between the places of a stretch that are worth keeping. */
 const SPACING = 25;
 
@@ -52,14 +52,17 @@ function missOf(approach: Approach, spot: Spot): number {
   }, ASTRAY);
 }
 
-/** The part of the road that the approaches share. */
+/** The part of the road that the approaches share, by least squares. */
 function sharedStretch(approaches: readonly Approach[]): SpotOnTrack[] {
   const delays = DELAYS.filter((delay) => delay <= PROMPTEST_DELAY / approaches.length);
   const candidates = approaches
     .flatMap((approach) => approach.slice(0, delays.length))
-    .map((spot) => ({ spot, miss: approaches.reduce((sum, it) => sum + missOf(it, spot), 0) }));
+    .map((spot) => ({
+      spot,
+      miss: approaches.reduce((sum, it) => sum + missOf(it, spot) ** 2, 0),
+    }));
   const least = Math.min(...candidates.map(({ miss }) => miss));
-  return candidates.filter(({ miss }) => miss <= least + TOLERANCE).map(({ spot }) => spot);
+  return candidates.filter(({ miss }) => miss <= least + TOLERANCE ** 2).map(({ spot }) => spot);
 }
 
 /** A server holds every stop of every van on the road, so it keeps few places, in whole metres. */
