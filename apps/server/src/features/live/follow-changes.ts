@@ -6,6 +6,8 @@ import type { Change } from '../../live/changes.ts';
 import type { Services } from '../../services.ts';
 import type { ReadRights } from './rights.ts';
 
+const concernsAll = ({ routeId, rightsOnly }: Change): boolean => !routeId && !rightsOnly;
+
 /** The caller's event stream. It ends as soon as they lose any right that they had. */
 export function followChanges(
   { changes, now }: Services,
@@ -55,7 +57,9 @@ export function followChanges(
   async function passHeard(): Promise<void> {
     const waiting = heard.splice(0);
     if (waiting.some(mayAlterRights)) await checkRights();
-    waiting.forEach(pass);
+    // A mailing brings thousands of these, and each would say the same of every route.
+    const lastForAll = waiting.findLast(concernsAll);
+    waiting.filter((change) => !concernsAll(change) || change === lastForAll).forEach(pass);
   }
 
   function hear(change: Change): void {

@@ -158,6 +158,23 @@ test('a burst larger than one notification arrives whole', async () => {
   expect(heard).toEqual(routeIds);
 });
 
+test('the delivery of a message to every family does not flood the staff’s streams', async () => {
+  const academy = await addAcademy(server);
+  const { route, chaperone } = await academy.addVan();
+  const stream = await listen(chaperone);
+  const academyId = academy.id;
+  for (let family = 0; family < 500; family++) {
+    const delivered = { id: randomUUID(), status: 'sent_kakao' } as const;
+    services.changes.announce({ academyId, kind: 'delivery', delivered });
+  }
+  services.changes.announce({ academyId, routeId: route.id });
+
+  await expect.poll(() => stream.heard().at(-1)?.scope).toBe('route');
+  expect(stream.heard().at(-2)?.scope).toBe('academy');
+  // At most one for each notification, which holds about fifty.
+  expect(stream.heard().length).toBeLessThan(25);
+});
+
 test('one user’s streams are limited, and a closed one frees its place', async () => {
   const { admin } = await addAcademy(server);
   const streams = await Promise.all(Array.from({ length: STREAMS_PER_USER }, () => listen(admin)));
