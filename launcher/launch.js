@@ -49,6 +49,8 @@ function findNode() {
  * @param {string[]} options
  */
 function restartWith(options) {
+  // Windows cannot, and a supervisor such as pm2 would lose its channel to us.
+  if (process.platform === 'win32' || process.channel) return;
   const { execPath, execArgv, argv } = process;
   process.execve?.(execPath, [execPath, ...options, ...execArgv, ...argv.slice(1)], process.env);
 }

@@ -93,8 +93,9 @@ export function createApi(app: FastifyInstance, services: Services): Api {
   function admitterFor({ frequent, unhurried }: Endpoint): Admit {
     const now = performance.now();
     if (frequent) lastFrequentCallAt = now;
+    else if (!unhurried) return admitAtOnce;
     const hasCompany = now - lastFrequentCallAt < PAUSE_BETWEEN_FREQUENT_CALLS;
-    return (frequent ?? unhurried) && hasCompany ? admitTogether : admitAtOnce;
+    return hasCompany ? admitTogether : admitAtOnce;
   }
 
   function serve<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {

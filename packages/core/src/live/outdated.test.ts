@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { listAlerts } from '../contract/alerts.ts';
+import { getDayNews } from '../contract/announcements.ts';
 import { getBoard, listRuns } from '../contract/board.ts';
 import { getGatewayState, getNoticeLog, listNotices } from '../contract/notices.ts';
 import { getToday } from '../contract/today.ts';
@@ -53,4 +54,14 @@ test('a tap may end an alert, and a delivery a failure, also in an answer that i
     'failures',
     'gateway',
   ]);
+});
+
+test('a tap outdates the day’s news only if its own run has some', () => {
+  const delayedBy = (delayMinutes: number) => ({
+    path: getDayNews.path,
+    answer: { runs: [{ routeId: 'here', delayMinutes, cancelled: false }] },
+  });
+  const news = { usual: delayedBy(0), delayed: delayedBy(10) };
+  expect(fetchedAfter({ kind: 'run' }, news)).toEqual(['delayed']);
+  expect(fetchedAfter({}, news)).toEqual(['usual', 'delayed']);
 });

@@ -1,5 +1,6 @@
 // Which of a device's answers a change outdates. The app and the rush-hour benchmark both ask here.
 import { listAlerts, listRepeatedSightings } from '../contract/alerts.ts';
+import { getDayNews } from '../contract/announcements.ts';
 import { getBoard, listRuns } from '../contract/board.ts';
 import type { Answer, Endpoint } from '../contract/endpoint.ts';
 import type { RouteChange } from '../contract/live.ts';
@@ -63,6 +64,13 @@ const RULES = new Map([
   // A run that has changed is fetched by itself, with `getTodayRuns`.
   rule(getToday, isUnexplained),
   rule(listVans, isUnexplained),
+  // A tap can end a run that has news, and with it the news.
+  rule(getDayNews, (change, { answer }) => {
+    const run = answer?.runs.find(({ routeId }) => routeId === change.routeId);
+    const isAsUsual =
+      run?.delayMinutes === 0 && !run.cancelled && run.vehicleId === run.usualVehicleId;
+    return isUnexplained(change) || (changesRun(change) && !change.indirect && !isAsUsual);
+  }),
   rule(getStudentDay, () => true),
   rule(listTrips, changesRun),
   rule(

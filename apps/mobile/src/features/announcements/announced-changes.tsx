@@ -1,5 +1,5 @@
 import { getDayNews, type RunChange } from '@pickup/core/contract/announcements';
-import { MINUTE, type Day } from '@pickup/core/seoul-time';
+import type { Day } from '@pickup/core/seoul-time';
 import { useState, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { useText } from '@/text';
@@ -26,7 +26,7 @@ interface AnnouncedChangesProps {
 /** How a day's runs differ from the timetable, each with the way to take it back. */
 export function AnnouncedChanges({ day, routeId }: AnnouncedChangesProps): ReactNode {
   const t = useText(announcementText);
-  const news = useAnswer(getDayNews, { query: { day } }, { refetchInterval: MINUTE }).data;
+  const news = useAnswer(getDayNews, { query: { day } }).data;
   const [takingBack, setTakingBack] = useState<ChangedRuns>();
   const close = (): void => setTakingBack(undefined);
   const shown = news?.runs.filter((run) => !routeId || run.routeId === routeId) ?? [];

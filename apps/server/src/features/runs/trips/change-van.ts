@@ -2,6 +2,7 @@ import { ApiError } from '@pickup/core/api-error';
 import type { Trip } from '@pickup/core/contract/trips';
 import { isLeftOpen, tripToJoin } from '@pickup/core/runs/trip-rules';
 import { v7 as newId } from 'uuid';
+import { afterCommit } from '../../../db/database.ts';
 import { inOrder } from '../../../db/in-order.ts';
 import { changeVehicleOfRuns, requireVehicle } from '../../timetable/index.ts';
 import type { Act } from '../act.ts';
@@ -16,7 +17,7 @@ export async function moveToVan(
   tripId: string,
   { localId, vehicleId }: { localId: string; vehicleId: string },
 ): Promise<Trip> {
-  const { db, caller, now } = act;
+  const { db, services, caller, now } = act;
   const seen = await requireTrip(db, tripId);
   const [, , activeTrips] = await inOrder(
     () => lockOwnRuns(act, { routeIds: seen.routeIds, vehicleIds: [vehicleId] }),
@@ -47,5 +48,7 @@ export async function moveToVan(
     () => putAboard(db, id, boardingIds),
     () => changeVehicleOfRuns(db, routeIds, day, vehicleId),
   );
+  // The day's news changes too, which a tap's word does not cover.
+  afterCommit(db, () => services.changes.announce({ academyId: caller.academyId, routeId }));
   return requireTrip(db, id);
 }
