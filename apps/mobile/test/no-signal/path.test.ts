@@ -62,7 +62,7 @@ async function setUp() {
     recorder,
     make: (deedOn: Move['deedOn']) => phone.do(deedOn(phone.boards()[0]!, phone.boards())),
     /** Takes two fixes a minute, and hands them over together. */
-    async drive(minutes: number) {
+    drive: async (minutes: number) => {
       const fixes = Array.from({ length: (minutes * MINUTE) / POINT_INTERVAL }, () => {
         clock.advance(POINT_INTERVAL);
         return { timestamp: Date.now(), lat: 37.5, lng: 127, accuracy: 8 };
@@ -71,7 +71,7 @@ async function setUp() {
       await recorder.reconcile();
       await endIdleTrips(server.services);
     },
-    async press() {
+    press: async () => {
       phone.signal = 'good';
       await phone.log().sendAll();
       await recorder.reconcile();

@@ -15,7 +15,9 @@ import { isSamePlace, leftAboard, leftInParkedVan } from './time-allowed.ts';
 /** An alert that has not come this long after its time counts as missed. */
 const WATCHED_FOR = 12 * MINUTE;
 
-const endOf = (forgotten: Forgotten[]) => Math.max(...forgotten.map(({ by }) => by)) + WATCHED_FOR;
+const endOf = (forgotten: Forgotten[]) =>
+  Math.max(...forgotten.flatMap(({ by, looksProperUntil = by }) => [by, looksProperUntil])) +
+  WATCHED_FOR;
 
 function forgetting(setting: Setting, taps: ScriptedTap[], forgotten: Forgotten[]) {
   if (forgotten.length === 0) return null;

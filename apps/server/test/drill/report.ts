@@ -39,11 +39,11 @@ export function summaryOf(outcomes: readonly Outcome[]) {
   };
 }
 
-/** The same run, judged as if no child's time included a wait at a pick-up. */
-function withNoWait(outcome: Outcome): Outcome {
-  const forgotten = outcome.script.forgotten.map(({ child, by, byWithNoWait = by }) => ({
+/** The same run, with each child's time lasting as long as the run looks like a proper one. */
+function whilePlausible(outcome: Outcome): Outcome {
+  const forgotten = outcome.script.forgotten.map(({ child, by, looksProperUntil = 0 }) => ({
     child,
-    by: byWithNoWait,
+    by: Math.max(by, looksProperUntil),
   }));
   return { ...outcome, script: { ...outcome.script, forgotten } };
 }
@@ -56,8 +56,8 @@ function describeLate(runs: Outcome[]): string {
 
 function describeFaults(runs: Outcome[]): string {
   const late = describeLate(runs);
-  const strictly = describeLate(runs.map(withNoWait));
-  const remark = strictly === late ? '' : `; were no wait at a pick-up allowed for, ${strictly}`;
+  const stillLate = describeLate(runs.map(whilePlausible));
+  const remark = stillLate === late ? '' : `; once the run no longer looked proper, ${stillLate}`;
   return `${runs.filter(wasMissed).length} missed, ${late}${remark}`;
 }
 

@@ -24,8 +24,8 @@ export interface Forgotten {
   child: number;
   /** When an alert must have named them. */
   by: number;
-  /** The same, had their time not included a wait at a pick-up. */
-  byWithNoWait?: number;
+  /** Until then a proper run could have sent the same taps and fixes. It excuses nothing. */
+  looksProperUntil?: number;
 }
 
 /** What a crew and its phone do on one run, in milliseconds since its departure time. */

@@ -27,20 +27,17 @@ function dueOff(setting: Setting, taps: ScriptedTap[], child: number) {
   return leg === null ? null : last.at + leg;
 }
 
-/**
- * Five minutes after they were due off, or 20 after the last tap where nothing is planned or learned.
- * Short of the run's last leg, those 20 do not run out while the van is still driving.
- */
+/** Five minutes after they were due off, or 20 after the last tap where nothing is planned or learned. */
 export function leftAboard(setting: Setting, taps: ScriptedTap[], haltedAt: number): Forgotten[] {
   const isLastLeg = nextStopAfter(taps) >= lastStopOf(setting);
   const drivesUntil = isLastLeg ? 0 : haltedAt + HALT_IS_PLAIN;
-  const unforeseen = Math.max(taps.at(-1)!.at + 20 * MINUTE, drivesUntil);
+  const unforeseen = { by: taps.at(-1)!.at + 20 * MINUTE, looksProperUntil: drivesUntil };
 
   const tapped = taps.flatMap(({ children }) => children);
   const aboard = tapped.filter((child) => tapped.indexOf(child) === tapped.lastIndexOf(child));
   return aboard.map((child) => {
     const due = dueOff(setting, taps, child);
-    return { child, by: due === null ? unforeseen : due + 5 * MINUTE };
+    return due === null ? { child, ...unforeseen } : { child, by: due + 5 * MINUTE };
   });
 }
 
@@ -55,7 +52,7 @@ function mayBeStop(setting: Setting, stop: number, place: Position) {
 
 /**
  * A van that parks where its next pick-up may be sends the very taps and fixes of one that waits
- * there. For those who get off after that stop, being due off then includes the wait.
+ * there, as far as those who get off after that stop are concerned.
  */
 export function leftInParkedVan(setting: Setting, taps: ScriptedTap[], parkedAt: number) {
   const { route, drive } = setting;
@@ -64,9 +61,10 @@ export function leftInParkedVan(setting: Setting, taps: ScriptedTap[], parkedAt:
     .filter((stop) => stop <= nextOnTheRoad && !taps.some((tap) => tap.stop === stop))
     .find((stop) => mayBeStop(setting, stop, drive.positionAt(parkedAt)));
 
-  return leftAboard(setting, taps, parkedAt).map(({ child, by }): Forgotten => {
+  return leftAboard(setting, taps, parkedAt).map((forgotten): Forgotten => {
+    const { child, by } = forgotten;
     const isHeldUp = pickUp !== undefined && (route.pickUps.includes(child) || child > pickUp);
-    if (!isHeldUp || dueOff(setting, taps, child) === null) return { child, by };
-    return { child, by: clamp(parkedAt + WAIT_IS_OVER, by, by + PROPER_WAIT), byWithNoWait: by };
+    if (!isHeldUp || dueOff(setting, taps, child) === null) return forgotten;
+    return { child, by, looksProperUntil: clamp(parkedAt + WAIT_IS_OVER, by, by + PROPER_WAIT) };
   });
 }

@@ -23,8 +23,8 @@ const STEP = 5;
 const DRAWING_AWAY = 20 * SECOND;
 /** The real stop may lie this far up the road from its landmark. */
 const LANDMARK_LAG = 10 * SECOND;
-/** Six minutes' worth. A child who was passed before that is overdue. */
-const FIXES_FOLLOWED = 12;
+/** A path is followed from this long before a pass that would be due its alert now. */
+const APPROACH = 4 * MINUTE;
 
 const HERE = { x: 0, y: 0 };
 
@@ -51,19 +51,19 @@ function nearestAt(path: readonly Fix[], place: Position, earliest: number): num
 }
 
 /** The latest accurate fixes, about a point's interval apart however often they came. */
-function latestFixes(path: readonly Fix[], since: number): Fix[] {
+function latestFixes(path: readonly Fix[], since: number, span: number): Fix[] {
   const fixes: Fix[] = [];
   for (const fix of path.filter(isAccurate)) {
     const previous = fixes.at(-1);
     const isDue = !previous || timeBetween(previous, fix) >= (2 / 3) * POINT_INTERVAL;
     if (isDue && millisOf(fix.recordedAt) >= since) fixes.push(fix);
   }
-  return fixes.slice(-FIXES_FOLLOWED);
+  return fixes.slice(-span / POINT_INTERVAL);
 }
 
 /** By the road that past trips took or, where the van has come another way, by distance alone. */
-function wentByAt(path: readonly Fix[], place: Landmark, earliest: number): number | null {
-  const fixes = latestFixes(path, earliest - MINUTE);
+function wentByAt({ path, times }: WatchedTrip, place: Landmark, earliest: number): number | null {
+  const fixes = latestFixes(path, earliest - MINUTE, times.passedStop * MINUTE + APPROACH);
   const metres = fixes.map((fix) => metresBetween(fix, place));
   const isStillComing = (metres.at(-1) ?? 0) < Math.min(...metres) + JITTER;
   if (fixes.length < 3 || isStillComing) return null;
@@ -86,7 +86,7 @@ function byPosition(
   const place = trip.landmarks.get(visit.key) ?? placeOfTap(trip, progress, visit);
   if (!place?.isSure) return null;
 
-  const wentBy = wentByAt(trip.path, place, earliestAt(trip, progress, visit));
+  const wentBy = wentByAt(trip, place, earliestAt(trip, progress, visit));
   return wentBy && Math.round(wentBy) - LANDMARK_LAG;
 }
 

@@ -166,14 +166,44 @@ test('a known long leg explains no silence about a child whose own time is unkno
   expect(firstAlert('학교1', noFixes, {}, plannedFor([0, 25, 28]))).toBe('no_tap at 30');
 });
 
+const aboard = ['from_academy', 'another'].map((id) => ({
+  id,
+  boardedAt: START,
+  seenAt: null,
+  boardedElsewhereAt: null,
+}));
+
+test('driving explains no silence about the last child, though a pick-up is still untapped', () => {
+  expect(firstAlert('학교1', driving, {}, plannedFor([0]))).toBe('no_tap at 20');
+});
+
 test('driving explains a silence of up to 40 minutes, but not on the last leg, and walking never', () => {
-  const untimed = plannedFor([0]);
+  const untimed = { ...plannedFor([0]), aboard };
   expect(firstAlert('학교1', haltingAt(driving(16)), {}, untimed)).toBe('no_tap at 20');
   expect(firstAlert('학교1', haltingAt(driving(25)), {}, untimed)).toBe('no_tap at 27.5');
   expect(firstAlert('학교1', driving, {}, untimed)).toBe('no_tap at 40');
   expect(firstAlert('학교1', (minute) => 90 * minute, {}, untimed)).toBe('no_tap at 20');
   const visits = untimed.visits?.filter(({ key }) => key !== '공원0');
-  expect(firstAlert('학교1', driving, {}, { visits })).toBe('no_tap at 20');
+  expect(firstAlert('학교1', driving, {}, { visits, aboard })).toBe('no_tap at 20');
+});
+
+test('a child who never boarded at the academy does not make the last leg an earlier one', () => {
+  const [departure, park, school] = plannedFor([0]).visits!;
+  const visits = [
+    { ...departure!, awaited: ['absent'] },
+    { ...park!, guessed: true, gettingOff: ['first'], gettingOn: [], awaited: [] },
+    { ...school!, guessed: true },
+  ];
+  const taps = [
+    { studentId: 'from_academy', type: 'boarding', place: 'academy', at: START },
+    { studentId: 'first', type: 'alighting', place: 'stop', at: START },
+  ] as const;
+  expect(firstAlert('학교1', driving, {}, { visits, taps, aboard })).toBe('no_tap at 20');
+});
+
+test('a pass is remembered for as long as the academy allows it', () => {
+  const times = { ...DEFAULT_ALERT_TIMES, passedStop: 8, overdue: 15 };
+  expect(firstAlert('공원0', haltingAt(1300), PLACES, { times })).toBe('passed_stop at 10.5');
 });
 
 test('a wait outlasts three lost fixes and a tap that is a minute late', () => {
@@ -203,6 +233,7 @@ test('the phone’s own fixes put its alarm off while the van drives a leg of un
   const board = {
     ...timed,
     visits: timed.visits.map((visit) => ({ ...visit, plannedTime: null })),
+    students: [...timed.students, { ...timed.students[1]!, id: 'another', direction: null }],
   };
   const path = [21, 21.5, 22].map((minute) => ({
     ...northBy(driving(minute)),

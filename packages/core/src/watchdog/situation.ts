@@ -1,3 +1,4 @@
+import { DEPARTURE } from '../runs/route-line.ts';
 import { getsOff } from '../runs/taps.ts';
 import { millisOf, MINUTE } from '../seoul-time.ts';
 import { lastDrivingAt } from './driving.ts';
@@ -21,7 +22,7 @@ export interface Situation {
   nextTapDue: number | null;
   standstill: Span | null;
   wait: Wait | null;
-  /** When it was last seen driving; null on its last leg, after which a phone may go home by car. */
+  /** When it was last seen driving; null if the run may be over, and the phone going home by car. */
   drivingAt: number | null;
 }
 
@@ -33,6 +34,13 @@ export function situationOf(trip: WatchedTrip): Situation {
   const ahead = visitsToMake(trip, progress).filter(
     ({ key }) => key !== progress.at(-1)?.visit.key,
   );
+  // No van turns back for a child who never boarded at the academy.
+  const isLastLeg = ahead.filter(({ key }) => key !== DEPARTURE).length <= 1;
+  const holdsLastChild = ahead.some(
+    ({ place, gettingOff }) =>
+      place === 'stop' && trip.aboard.every(({ id }) => gettingOff.includes(id)),
+  );
+  const mayBeOver = isLastLeg || holdsLastChild;
   const dueTimes = ahead.flatMap((visit) => foresee(trip, progress, visit) ?? []);
   // Most vans tap again long before their path could matter, and measuring it is the dearest part.
   const quietMinutes = (millisOf(path.at(-1)?.recordedAt ?? 0) - quietSince) / MINUTE;
@@ -44,6 +52,6 @@ export function situationOf(trip: WatchedTrip): Situation {
     nextTapDue: dueTimes.length > 0 ? Math.min(...dueTimes) : null,
     standstill: mayStand ? lastStandstill(path, times.standingStill * MINUTE) : null,
     wait: quietMinutes > 1 ? waitAtPickUp(trip, progress) : null,
-    drivingAt: ahead.length > 1 && quietMinutes > times.noTap / 2 ? lastDrivingAt(path) : null,
+    drivingAt: !mayBeOver && quietMinutes > times.noTap / 2 ? lastDrivingAt(path) : null,
   };
 }

@@ -3,7 +3,7 @@
 import { distance, spotAt, spotOf, type Spot, type Track } from '../forecast/track.ts';
 import type { Fix, Position } from '../geo.ts';
 import { POINT_INTERVAL } from '../points.ts';
-import { millisOf, SECOND } from '../seoul-time.ts';
+import { millisOf } from '../seoul-time.ts';
 
 /** A past trip was at the stop `t` seconds into its track. */
 export interface Pass {

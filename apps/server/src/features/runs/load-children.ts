@@ -39,10 +39,7 @@ export const withChildren = (ids: RawBuilder<readonly string[]>): RawBuilder<unk
     where trip_id = any(array(select id from trip where ended_at is null)) and ${theirs})`;
 
 /** For `selectTogether`; `childrenIn` takes their rows. */
-export const childSelects = (
-  day: Given<Day>,
-  whichRides: RawBuilder<unknown> = theirs,
-): SelectsOf<ChildRows> => ({
+export const childSelects = (day: Given<Day>, whichRides = theirs): SelectsOf<ChildRows> => ({
   ...calendarSelects(day),
   students: sql`
     select id, academy_id, name, name_initials, grade, note, handover_to

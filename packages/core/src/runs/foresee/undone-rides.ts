@@ -1,6 +1,5 @@
 import type { Board, Rider } from '../../contract/board.ts';
 import type { Trip } from '../../contract/trips.ts';
-import { millisOf } from '../../seoul-time.ts';
 import { isAboard } from '../standing.ts';
 import type { TripFacts } from '../trip-rules.ts';
 import { isDuring, runsOn } from './trip-facts.ts';
