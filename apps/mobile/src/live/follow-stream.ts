@@ -1,4 +1,4 @@
-import { HEARTBEAT_INTERVAL } from '@pickup/core/contract/live';
+import { HEARTBEAT_INTERVAL } from '@pickup/core/live/intervals';
 import { SECOND } from '@pickup/core/seoul-time';
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 

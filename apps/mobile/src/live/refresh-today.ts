@@ -1,4 +1,4 @@
-import { TODAY_INTERVAL } from '@pickup/core/contract/live';
+import { TODAY_INTERVAL } from '@pickup/core/live/intervals';
 import {
   getToday,
   getTodayRuns,

@@ -1,4 +1,5 @@
-import { REFETCH_INTERVAL, RouteChange, WATCHED_EVENT } from '@pickup/core/contract/live';
+import { RouteChange, WATCHED_EVENT } from '@pickup/core/contract/live';
+import { REFETCH_INTERVAL } from '@pickup/core/live/intervals';
 import type { Staleness } from '@pickup/core/live/outdated';
 import { SECOND } from '@pickup/core/seoul-time';
 import { followStream, type StreamParts } from './follow-stream';

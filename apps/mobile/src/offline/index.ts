@@ -7,7 +7,7 @@ import {
   type CrewBoard,
   type Run,
 } from '@pickup/core/contract/board';
-import { REFETCH_INTERVAL } from '@pickup/core/contract/live';
+import { REFETCH_INTERVAL } from '@pickup/core/live/intervals';
 import { runOf } from '@pickup/core/runs/board';
 import { MINUTE } from '@pickup/core/seoul-time';
 import { createStore } from 'zustand/vanilla';

@@ -1,6 +1,6 @@
 import { finished, PassThrough, type Readable } from 'node:stream';
 import { ApiError } from '@pickup/core/api-error';
-import { HEARTBEAT_INTERVAL } from '@pickup/core/contract/live';
+import { HEARTBEAT_INTERVAL } from '@pickup/core/live/intervals';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { Gauge } from 'prom-client';
 import type { Services } from '../services.ts';

@@ -1,5 +1,6 @@
 import type { Board } from '@pickup/core/contract/board';
-import { RECHECK_INTERVAL, type PathGrowth } from '@pickup/core/contract/live';
+import type { PathGrowth } from '@pickup/core/contract/live';
+import { RECHECK_INTERVAL } from '@pickup/core/live/intervals';
 import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import { LRUCache } from 'lru-cache';
 import type { Change, Changes } from './changes.ts';

@@ -1,6 +1,7 @@
 // Answers brought up to date without being fetched whole.
 import type { Standing } from '../contract/board.ts';
-import { TODAY_INTERVAL, type Delivered, type RouteChange } from '../contract/live.ts';
+import type { Delivered, RouteChange } from '../contract/live.ts';
+import { TODAY_INTERVAL } from './intervals.ts';
 import type { Notice } from '../contract/notice.ts';
 import type { Today, TodayRun, TodayRuns, Van } from '../contract/today.ts';
 import { millisOf, seoulTime } from '../seoul-time.ts';

@@ -1,5 +1,5 @@
 import { getWatchdogState, listRepeatedSightings } from '@pickup/core/contract/alerts';
-import { WATCHDOG_INTERVAL } from '@pickup/core/contract/live';
+import { WATCHDOG_INTERVAL } from '@pickup/core/live/intervals';
 import { MINUTE, seoulDay } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import type { ApproachWish } from '@pickup/core/contract/guardian-link';
 import type { LinkView } from '@pickup/core/contract/link-view';
-import { REFETCH_INTERVAL } from '@pickup/core/contract/live';
+import { REFETCH_INTERVAL } from '@pickup/core/live/intervals';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { TEST_LINK_TOKEN } from '@pickup/core/test-link';
 import { html, nothing, type TemplateResult } from 'lit-html';

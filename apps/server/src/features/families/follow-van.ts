@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { found } from '@pickup/core/api-error';
 import type { Board, Rider } from '@pickup/core/contract/board';
 import type { SeenVan } from '@pickup/core/contract/family';
-import { HEARTBEAT_INTERVAL, RECHECK_INTERVAL } from '@pickup/core/contract/live';
+import { HEARTBEAT_INTERVAL, RECHECK_INTERVAL } from '@pickup/core/live/intervals';
 import { stopsAway, watchOf } from '@pickup/core/families/watch';
 import type { Fix } from '@pickup/core/geo';
 import { millisOf } from '@pickup/core/seoul-time';

@@ -1,4 +1,5 @@
-import { HEARTBEAT_INTERVAL, type RouteChange } from '@pickup/core/contract/live';
+import type { RouteChange } from '@pickup/core/contract/live';
+import { HEARTBEAT_INTERVAL } from '@pickup/core/live/intervals';
 import { seoulDay } from '@pickup/core/seoul-time';
 import type { Staff } from '../../access/caller.ts';
 import type { EventStream } from '../../http/event-streams.ts';

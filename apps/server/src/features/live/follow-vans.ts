@@ -1,4 +1,4 @@
-import { RECHECK_INTERVAL } from '@pickup/core/contract/live';
+import { RECHECK_INTERVAL } from '@pickup/core/live/intervals';
 import type { VanMove } from '@pickup/core/contract/positions';
 import type { Fix } from '@pickup/core/geo';
 import { agedPoint } from '@pickup/core/points';
