@@ -9,8 +9,8 @@ import { ROOT } from '../project.ts';
  * Bundles the server for the installed package, since Node strips no types under node_modules.
  * Every file lands in one folder, so a `*-worker` is still beside the code that starts it.
  */
-export async function buildServer(): Promise<void> {
-  const outdir = join(ROOT, 'apps/server/dist');
+export async function buildServer(packageFolder = ROOT): Promise<void> {
+  const outdir = join(packageFolder, 'apps/server/dist');
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
