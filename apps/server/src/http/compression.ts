@@ -4,8 +4,8 @@ import type { FastifyInstance } from 'fastify';
 
 /** Most answers are smaller, and would save no more than a packet or two. */
 const LEAST_BYTES = 4000;
-/** Up to here it costs less than handing the work to another thread. */
-const MOST_BYTES_AT_ONCE = 256_000;
+/** Up to here it takes a few milliseconds, which is less than handing it to another thread in pieces. */
+const MOST_BYTES_AT_ONCE = 1_000_000;
 
 /** For the endpoints that ask. JSON repeats itself so much that the quickest levels will do. */
 export async function offerCompression(app: FastifyInstance): Promise<void> {

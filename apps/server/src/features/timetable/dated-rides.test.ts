@@ -118,3 +118,25 @@ test('a new route reaches the next term; its child is listed for the vacation, w
   });
   await expect(enrol('하준', rides, '2027-03-07')).rejects.toMatchObject({ code: 'day_passed' });
 });
+
+test('the plan shows an edit to a ride, a visit or a stop at once, however often it was read', async () => {
+  const { id, moveStop, planOn } = await addPlannedAcademy(server);
+  const { db } = server;
+  expect(await planOn(TODAY)).toEqual(USUAL);
+  await db
+    .updateTable('stop')
+    .set({ name: '정문' })
+    .where('academyId', '=', id)
+    .where('name', '=', '푸른초')
+    .execute();
+  expect(await planOn(TODAY)).toEqual(['민준 정문 14:10', '민준 공원 16:10']);
+  await db
+    .updateTable('visit')
+    .set({ plannedTime: '16:20' })
+    .where('academyId', '=', id)
+    .where('plannedTime', '=', '16:10')
+    .execute();
+  expect(await planOn(TODAY)).toEqual(['민준 정문 14:10', '민준 공원 16:20']);
+  await moveStop('공원', '');
+  expect(await planOn(TODAY)).toEqual(['민준 정문 14:10', '민준']);
+});

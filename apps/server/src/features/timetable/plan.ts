@@ -1,6 +1,7 @@
 import { getPlan, type Plan } from '@pickup/core/contract/plan';
 import { getWeek } from '@pickup/core/contract/week';
 import type { Day } from '@pickup/core/seoul-time';
+import { timetableOn } from '@pickup/core/timetable/calendar';
 import { riderLister } from '@pickup/core/timetable/expected-riders';
 import { planRun } from '@pickup/core/timetable/plan';
 import type { FastifyReply } from 'fastify';
@@ -10,22 +11,29 @@ import { withinSight } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { loadCalendar } from './calendar.ts';
-import { loadSchedules } from './plan-facts.ts';
-import { inTimetableOf, routesOn } from './select-routes.ts';
+import { loadExceptions } from './plan-facts.ts';
+import { inTimetableOf } from './select-routes.ts';
+import { loadTimetableFacts } from './timetable-facts.ts';
 import { loadWeek } from './week.ts';
 
 async function loadPlan(db: Db, caller: Staff, today: Day, day: Day): Promise<Plan> {
   const calendar = await loadCalendar(db, day);
-  const [routes, schedules] = await Promise.all([
-    routesOn(db, caller, today, calendar),
-    loadSchedules(db, sql`${inTimetableOf(calendar)} and ${withinSight(caller, today)}`, {
-      fromDay: day,
-      toDay: day,
-    }),
+  const timetable = timetableOn(calendar.timetables, day);
+  const [{ routes, rides }, exceptions, inSight] = await Promise.all([
+    loadTimetableFacts(db, timetable ? [timetable.id] : []),
+    loadExceptions(db, { fromDay: day, toDay: day }),
+    db
+      .selectFrom('route')
+      .select('id')
+      .where(inTimetableOf(calendar))
+      .where(withinSight(caller, today))
+      .execute(),
   ]);
-  const ridersOf = riderLister(schedules);
+  const idsInSight = new Set(inSight.map(({ id }) => id));
+  const ridersOf = riderLister({ rides, exceptions });
 
   const runs = routes
+    .filter(({ id }) => idsInSight.has(id))
     .map((route) => planRun(route, calendar))
     .filter(({ scheduled }) => scheduled)
     .map((run) => ({

@@ -7,8 +7,8 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
 import { calendarOf, calendarSelects } from './calendar.ts';
-import { loadFleet, loadSchedules } from './plan-facts.ts';
-import { loadRoutes } from './select-routes.ts';
+import { loadExceptions, loadFleet } from './plan-facts.ts';
+import { loadTimetableFacts } from './timetable-facts.ts';
 
 async function withNames(db: Db, warnings: PlanWarning[]): Promise<Week['warnings']> {
   if (warnings.length === 0) return [];
@@ -24,18 +24,15 @@ async function withNames(db: Db, warnings: PlanWarning[]): Promise<Week['warning
 /** The week that holds a day. More than one timetable may be in force in it. */
 export async function loadWeek(db: Db, day: Day): Promise<Week> {
   const span = { fromDay: mondayOf(day), toDay: addDays(mondayOf(day), 6) };
-  const [fleet, calendarRows] = await Promise.all([
+  const [fleet, exceptions, calendarRows] = await Promise.all([
     loadFleet(db, span),
+    loadExceptions(db, span),
     readTogether(db, calendarSelects(span.fromDay, span.toDay)),
   ]);
   const calendars = daysOfWeek(day).map((each) => calendarOf(each, calendarRows));
   const timetableIds = calendars.flatMap((it) => timetableOn(it.timetables, it.day)?.id ?? []);
-  const inForce = sql<boolean>`timetable_id = any(${timetableIds}) and deleted_at is null`;
-  const [schedules, routes] = await Promise.all([
-    loadSchedules(db, inForce, span),
-    loadRoutes(db, inForce),
-  ]);
+  const facts = await loadTimetableFacts(db, timetableIds);
 
-  const week = planWeek({ ...fleet, ...schedules, calendars, routes });
+  const week = planWeek({ ...fleet, ...facts, exceptions, calendars });
   return { ...week, warnings: await withNames(db, week.warnings) };
 }

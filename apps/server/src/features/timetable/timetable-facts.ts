@@ -1,0 +1,96 @@
+import { found } from '@pickup/core/api-error';
+import type { Ride, Route } from '@pickup/core/contract/roster-entities';
+import { getOrAdd } from '@pickup/core/get-or-add';
+import { MINUTE } from '@pickup/core/seoul-time';
+import type { Schedules } from '@pickup/core/timetable/expected-riders';
+import { sql, type Expression } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../db/database.ts';
+import { loadRoutes } from './select-routes.ts';
+
+export interface TimetableFacts extends Pick<Schedules, 'rides'> {
+  routes: readonly Route[];
+}
+
+interface LikeRides extends Omit<Ride, 'visitId' | 'weekdays'> {
+  studentIds: string[];
+  /** In the same order. */
+  visitIds: (string | null)[];
+  /** Likewise, each ride's weekdays as digits. */
+  weeks: string[];
+}
+
+/**
+ * Thousands of rows are slow to read, so rides that differ only in child, visit and weekdays come
+ * as one. A run knows its visits' names, so none is looked up.
+ */
+async function loadRides(db: Db, whichRoutes: Expression<boolean>): Promise<Schedules['rides']> {
+  const shared = sql`route_id, stop_name, direction, weekdays_stated, from_day, to_day`;
+  const { rows } = await sql<LikeRides>`
+    select alike.* from (select id from route where ${whichRoutes}) as chosen, lateral (
+      select ${shared}, to_json(array_agg(student_id)) as student_ids,
+        to_json(array_agg(visit_id)) as visit_ids,
+        to_json(array_agg(array_to_string(weekdays, ''))) as weeks
+      from ride where route_id = chosen.id
+      group by ${shared}
+    ) as alike`.execute(db);
+
+  const parsedWeeks = new Map<string, number[]>();
+  const weekdaysIn = (week: string): number[] =>
+    getOrAdd(parsedWeeks, week, () => Array.from(week, Number));
+  return rows.flatMap((row) =>
+    row.studentIds.map((studentId, index) => ({
+      studentId,
+      visitId: row.visitIds[index] ?? null,
+      weekdays: weekdaysIn(row.weeks[index] ?? ''),
+      routeId: row.routeId,
+      stopName: row.stopName,
+      direction: row.direction,
+      weekdaysStated: row.weekdaysStated,
+      fromDay: row.fromDay,
+      toDay: row.toDay,
+    })),
+  );
+}
+
+/** Every table that `loadRoutes` and `loadRides` read. */
+const SOURCES = ['route', 'visit', 'stop', 'assignment', 'ride'];
+
+/** It differs after any change to the academy's rows, since `xmin` names the writer of each. */
+async function stampOf(db: Db, timetableIds: readonly string[]): Promise<string> {
+  const stamps = SOURCES.map(
+    (table) => sql`(select (count(*), sum(xmin::text::bigint)) from ${sql.table(table)})`,
+  );
+  const { rows } = await sql<{ stamp: string }>`
+    select concat(current_academy(), ${timetableIds}::uuid[], ${sql.join(stamps)}) as stamp`.execute(
+    db,
+  );
+  return found(rows[0]).stamp;
+}
+
+const MOST_ROWS_KEPT = 50_000;
+const byStamp = new LRUCache<string, TimetableFacts>({
+  maxSize: MOST_ROWS_KEPT,
+  sizeCalculation: ({ rides, routes }) =>
+    routes.reduce((rows, { visits }) => rows + 1 + visits.length, 1 + rides.length),
+  ttl: 10 * MINUTE,
+  ttlAutopurge: true,
+});
+
+/**
+ * These timetables' routes and rides. A director goes through many days of one plan, so they are
+ * read again only once they have changed. Call it in a snapshot.
+ */
+export async function loadTimetableFacts(
+  db: Db,
+  timetableIds: readonly string[],
+): Promise<TimetableFacts> {
+  const stamp = await stampOf(db, [...new Set(timetableIds)]);
+  const known = byStamp.get(stamp);
+  if (known) return known;
+
+  const theirs = sql<boolean>`timetable_id = any(${timetableIds}) and deleted_at is null`;
+  const [rides, routes] = await Promise.all([loadRides(db, theirs), loadRoutes(db, theirs)]);
+  byStamp.set(stamp, { rides, routes });
+  return { rides, routes };
+}
