@@ -24,8 +24,8 @@ import incidents from './migrations/020-incidents.ts';
 import families from './migrations/021-families.ts';
 import announcements from './migrations/022-announcements.ts';
 import positions from './migrations/023-positions.ts';
-import academiesLeftBehind from './migrations/026-academies-left-behind.ts';
-import lostRights from './migrations/027-lost-rights.ts';
+import academiesLeftBehind from './migrations/024-academies-left-behind.ts';
+import lostRights from './migrations/025-lost-rights.ts';
 import { openPool } from './pool.ts';
 import { kyselyOver } from './query-builder.ts';
 import { LONG_WORK } from './time-limits.ts';
@@ -62,8 +62,8 @@ const MIGRATIONS = {
   '021-families': script(families),
   '022-announcements': script(announcements),
   '023-positions': script(positions),
-  '026-academies-left-behind': script(academiesLeftBehind),
-  '027-lost-rights': script(lostRights),
+  '024-academies-left-behind': script(academiesLeftBehind),
+  '025-lost-rights': script(lostRights),
 };
 
 /** Safe when servers start together: the migrator works in one transaction, under a lock. */

@@ -2,7 +2,7 @@ import { isRunOver } from '@pickup/core/announcements/run-change';
 import type { DayNews } from '@pickup/core/contract/announcements';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
 import { routesInReach } from '../../access/route-reach.ts';
-import { loadBoardsById, type Act } from '../runs/index.ts';
+import { loadBoards, type Act } from '../runs/index.ts';
 import { loadCalendar, loadVehicles, routesOn } from '../timetable/index.ts';
 
 export async function loadDayNews({ db, caller, now }: Act, day: Day): Promise<DayNews> {
@@ -10,7 +10,7 @@ export async function loadDayNews({ db, caller, now }: Act, day: Day): Promise<D
   const routes = await routesOn(db, caller, today, await loadCalendar(db, day));
   const routeIds = routes.map(({ id }) => id);
   const [boards, inReach, vehicles] = await Promise.all([
-    loadBoardsById(db, routeIds, day, now),
+    loadBoards(db, routeIds, day, now),
     routesInReach(db, caller, today, routeIds),
     loadVehicles(db),
   ]);

@@ -12,7 +12,7 @@ import { v7 as newId } from 'uuid';
 import { routesInReach } from '../../access/route-reach.ts';
 import { afterCommit } from '../../db/database.ts';
 import { inOrder } from '../../db/in-order.ts';
-import { endTripIfOver, loadBoardsById, lockOwnRuns, type Act } from '../runs/index.ts';
+import { endTripIfOver, loadBoards, lockOwnRuns, type Act } from '../runs/index.ts';
 import { changeRuns, loadAnnouncedVans, requireVehicle } from '../timetable/index.ts';
 import { draftsOf, mail, mailingOf, type ChildNews } from './mailing.ts';
 
@@ -41,7 +41,7 @@ async function loadChangedRuns(
   const today = seoulDay(now);
   const [inReach, boards, announcedVans] = await Promise.all([
     routesInReach(db, caller, today, routeIds),
-    loadBoardsById(db, routeIds, day, now),
+    loadBoards(db, routeIds, day, now),
     loadAnnouncedVans(db, day),
   ]);
   if (inReach.length < new Set(routeIds).size) throw new ApiError('not_found');

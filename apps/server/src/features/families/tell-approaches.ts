@@ -7,7 +7,7 @@ import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
-import { listedOn, loadBoardsById } from '../runs/index.ts';
+import { listedOn, loadBoards } from '../runs/index.ts';
 import { wantedLegs } from './approach-wishes.ts';
 import { sharedForecast } from '../tracking/index.ts';
 
@@ -95,7 +95,7 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
   const now = services.now();
   const [{ rows: requests }, boards] = await Promise.all([
     selectRequests(van).execute(db),
-    loadBoardsById(db, routeIds, day, now),
+    loadBoards(db, routeIds, day, now),
   ]);
   const trip = { ...van, id: tripId };
   const { underWay, nextStops } = await sharedForecast(db, services, trip, boards);

@@ -7,7 +7,7 @@ import type { Staff } from '../../access/caller.ts';
 import { recordAudit } from '../../audit/record.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
-import { loadBoardsById } from '../runs/index.ts';
+import { loadBoards } from '../runs/index.ts';
 import { loadCalendar, loadFleet, routesOn } from '../timetable/index.ts';
 import { runSheetsPage, type RunSheets } from './run-sheet-page.ts';
 
@@ -24,7 +24,7 @@ async function loadRunSheets(
     db.selectFrom('appUser').select(['id', 'name']).orderBy('name').execute(),
   ]);
   const routeIds = (await routesOn(db, caller, today, calendar)).map(({ id }) => id);
-  const boards = await loadBoardsById(db, routeIds, day, now);
+  const boards = await loadBoards(db, routeIds, day, now);
   const runs = boards
     .map((board) => {
       const chaperoneIds = chaperonesOf(board, fleet);

@@ -21,7 +21,7 @@ import type { Db } from '../../db/database.ts';
 import type { Api, Context } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { noticesOfEvents } from '../messages/index.ts';
-import { loadBoardsById, routesOfDay, selectEvents } from '../runs/index.ts';
+import { loadBoards, routesOfDay, selectEvents } from '../runs/index.ts';
 import { loadCalendar } from '../timetable/index.ts';
 import { locateVans } from '../tracking/index.ts';
 
@@ -77,7 +77,7 @@ async function loadToday(db: Db, caller: Staff, now: Date): Promise<Today> {
     db.selectFrom('vehicle').select(['id', 'name']).orderBy('name').execute(),
   ]);
   const routeIds = routes.map(({ id }) => id);
-  const runs = runsOf(await loadBoardsById(db, routeIds, day, now), now);
+  const runs = runsOf(await loadBoards(db, routeIds, day, now), now);
   const inUse = new Set(runs.flatMap(({ vehicleId, trip }) => [vehicleId, trip?.vehicleId]));
   const vehicles = allVehicles.filter(({ id }) => inUse.has(id));
   return { day, asOf: now.toISOString(), closed: calendar.closed, vehicles, runs, students };

@@ -14,7 +14,7 @@ import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api, Context } from '../../http/api.ts';
 import { loadCalendar } from '../timetable/index.ts';
-import { loadBoardsById } from './load-boards.ts';
+import { loadBoards } from './load-boards.ts';
 import { routesInSight, routesOfDay, type RouteInSight } from './routes-of-day.ts';
 
 const withDuties = (boards: readonly Board[], inSight: readonly RouteInSight[]): CrewBoard[] =>
@@ -33,7 +33,7 @@ export async function loadCrewBoards(
 ): Promise<CrewBoard[]> {
   const [inSight, boards] = await Promise.all([
     routesInSight(db, caller, day, routeIds),
-    loadBoardsById(db, routeIds, day, now),
+    loadBoards(db, routeIds, day, now),
   ]);
   return withDuties(boards, inSight);
 }
@@ -42,7 +42,7 @@ async function loadDay(db: Db, caller: Staff, day: Day, now: Date): Promise<DayB
   const calendar = await loadCalendar(db, day);
   const routes = await routesOfDay(db, caller, calendar);
   const routeIds = routes.map(({ id }) => id);
-  const boards = await loadBoardsById(db, routeIds, day, now);
+  const boards = await loadBoards(db, routeIds, day, now);
   return { day, closed: calendar.closed, boards: withDuties(boards, routes) };
 }
 

@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { selectTogether, type SelectsOf } from '../../db/read-together.ts';
-import { loadBoardsById } from './load-boards.ts';
+import { loadBoards } from './load-boards.ts';
 import {
   childrenIn,
   childSelects,
@@ -53,7 +53,7 @@ export async function loadRidesToday(
   const today = seoulDay(now);
   const { children } = await loadChildren(db, studentIds, today);
   const routeIds = children.flatMap((child) => [...routesListing(child)]);
-  return ridesOn(await loadBoardsById(db, routeIds, today, now), children, now);
+  return ridesOn(await loadBoards(db, routeIds, today, now), children, now);
 }
 
 interface LaterRows {
@@ -100,7 +100,7 @@ export async function loadChildsDays(
     ...children.flatMap((child) => [...routesListing(child)]),
     ...rows.laterExceptions.flatMap(({ routeId }) => routeId ?? []),
   ];
-  const boards = await loadBoardsById(db, routeIds, today, now);
+  const boards = await loadBoards(db, routeIds, today, now);
   const routes = boards.map(({ route }) => route);
 
   const { closed, timetables } = calendar;

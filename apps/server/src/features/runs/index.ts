@@ -14,7 +14,7 @@ export { moveToClass } from './class-change.ts';
 export { selectEvents } from './events.ts';
 export { record as recordRunException, undo as undoRunException } from './exceptions.ts';
 export { listedOn, loadListedIds } from './listed.ts';
-export { boardLoader, boardsOfTrips, loadBoardsById } from './load-boards.ts';
+export { boardLoader, boardsOfTrips, loadBoards } from './load-boards.ts';
 export { loadChildren } from './load-children.ts';
 export { lockChild, lockOwnRuns } from './locks.ts';
 export { routesOfDay } from './routes-of-day.ts';

@@ -24,7 +24,7 @@ const readRuns = compiledOnce<{ routeIds: readonly string[]; day: Day; endedSinc
 );
 
 /** These routes' runs on a day as they stand, in the order of the day. It checks nobody's right. */
-export async function loadBoardsById(
+export async function loadBoards(
   db: Db,
   routeIds: readonly string[],
   day: Day,
@@ -54,11 +54,11 @@ export async function boardsOfTrips(
   const routeIds = trips.flatMap((trip) => trip.routeIds);
   const atHand = loaded.filter(({ route }) => routeIds.includes(route.id));
   const missingIds = routeIds.filter((id) => !atHand.some(({ route }) => route.id === id));
-  return [...atHand, ...(await loadBoardsById(db, missingIds, seoulDay(now), now))];
+  return [...atHand, ...(await loadBoards(db, missingIds, seoulDay(now), now))];
 }
 
 /** Loads today's boards in a transaction of its own. */
 export const boardLoader =
   ({ withAcademy }: Database): LoadBoards =>
   (academyId, routeIds, now) =>
-    withAcademy(academyId, (db) => loadBoardsById(db, routeIds, seoulDay(now), now), 'snapshot');
+    withAcademy(academyId, (db) => loadBoards(db, routeIds, seoulDay(now), now), 'snapshot');

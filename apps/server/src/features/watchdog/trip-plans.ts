@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { requireRoute } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
-import { loadBoardsById } from '../runs/index.ts';
+import { loadBoards } from '../runs/index.ts';
 import { pinnedPositions } from '../timetable/index.ts';
 import { learnLandmarks, loadPastTaps } from '../tracking/index.ts';
 import { loadAlertTimes } from './alert-times.ts';
@@ -30,7 +30,7 @@ export async function loadVisits(
   now: Date,
 ): Promise<WatchedVisit[]> {
   const [boards, classStarts] = await Promise.all([
-    loadBoardsById(db, routeIds, day, now),
+    loadBoards(db, routeIds, day, now),
     loadClassStarts(db, routeIds),
   ]);
   return boards.flatMap((board) => watchedVisits(board, classStarts.get(board.route.id)));

@@ -4,7 +4,7 @@ import type { Day } from '@pickup/core/seoul-time';
 import { causesOfRun } from '@pickup/core/watchdog/run-causes';
 import { nextSteps } from '@pickup/core/watchdog/steps';
 import type { Db } from '../../db/database.ts';
-import { loadBoardsById } from '../runs/index.ts';
+import { loadBoards } from '../runs/index.ts';
 import { loadAlertTimes } from './alert-times.ts';
 import type { Verdict } from './take-step.ts';
 
@@ -24,7 +24,7 @@ export async function judgeRuns(db: Db, runs: readonly RunKey[], now: Date): Pro
   const loadingBoards = Array.from(
     Map.groupBy(runs, ({ day }) => day),
     ([day, own]) =>
-      loadBoardsById(
+      loadBoards(
         db,
         own.map(({ routeId }) => routeId),
         day,

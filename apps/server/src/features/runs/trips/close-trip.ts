@@ -8,7 +8,7 @@ import { v7 as newId } from 'uuid';
 import { inOrder } from '../../../db/in-order.ts';
 import type { Act } from '../act.ts';
 import { insertEvents, type EventDraft } from '../events.ts';
-import { loadBoardsById } from '../load-boards.ts';
+import { loadBoards } from '../load-boards.ts';
 import { lockOwnRuns } from '../locks.ts';
 import { takeBack } from '../taps/withdraw.ts';
 import { takeOff } from './aboard.ts';
@@ -50,7 +50,7 @@ export async function closeTrip(act: Act, tripId: string, reasons: Reasons): Pro
   );
   if (!isActive(trip)) return trip;
 
-  for (const board of await loadBoardsById(db, trip.routeIds, trip.day, now)) {
+  for (const board of await loadBoards(db, trip.routeIds, trip.day, now)) {
     await accountFor(act, trip, board, reasons);
   }
   await endTrip(db, tripId, now);

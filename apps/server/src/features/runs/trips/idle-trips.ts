@@ -5,7 +5,7 @@ import type { Db } from '../../../db/database.ts';
 import { inOrder } from '../../../db/in-order.ts';
 import type { Services } from '../../../services.ts';
 import { repeating } from '../../../workers.ts';
-import { loadBoardsById } from '../load-boards.ts';
+import { loadBoards } from '../load-boards.ts';
 import { lockRuns } from '../locks.ts';
 import { selectTripFacts } from './select-trips.ts';
 import { endTrip } from './trip-life.ts';
@@ -14,7 +14,7 @@ import { endTrip } from './trip-life.ts';
 async function endOf(db: Db, trip: TripFacts, now: Date): Promise<Date | string | null> {
   // At its last tap, so that the path keeps nothing of where the phone went afterwards.
   if (hasLapsed(trip, now)) return trip.lastTapAt;
-  return isOver(trip, await loadBoardsById(db, trip.routeIds, trip.day, now), now) ? now : null;
+  return isOver(trip, await loadBoards(db, trip.routeIds, trip.day, now), now) ? now : null;
 }
 
 function endIfOver(services: Services, seen: TripFacts): Promise<void> {

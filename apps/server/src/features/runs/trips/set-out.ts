@@ -10,7 +10,7 @@ import { seoulDay } from '@pickup/core/seoul-time';
 import { v7 as newId } from 'uuid';
 import { inOrder } from '../../../db/in-order.ts';
 import type { Act } from '../act.ts';
-import { loadBoardsById } from '../load-boards.ts';
+import { loadBoards } from '../load-boards.ts';
 import { lockOwnRuns } from '../locks.ts';
 import { requireTrip, selectVanTrips } from './select-trips.ts';
 import { endTrip, insertTrip, joinTrip } from './trip-life.ts';
@@ -56,7 +56,7 @@ export async function depart(act: Act, { localId, routeId, ageMs }: Departure): 
   const [, first, [board], trips] = await inOrder(
     () => lockOwnRuns(act, { routeIds: [routeId] }),
     () => db.selectFrom('departure').selectAll().where('localId', '=', localId).executeTakeFirst(),
-    () => loadBoardsById(db, [routeId], day, at),
+    () => loadBoards(db, [routeId], day, at),
     () => selectVanTrips(db, [routeId], day).execute(),
   );
   if (first && first.routeId !== routeId) throw new ApiError('local_id_reused');

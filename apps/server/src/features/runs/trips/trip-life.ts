@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../db/database.ts';
 import { inOrder } from '../../../db/in-order.ts';
 import type { Act } from '../act.ts';
-import { loadBoardsById } from '../load-boards.ts';
+import { loadBoards } from '../load-boards.ts';
 import { removeBoarding } from './aboard.ts';
 import { carriesAnyOf, selectTripFacts, selectTrips } from './select-trips.ts';
 
@@ -89,7 +89,7 @@ export async function endTripIfOver(
 ): Promise<void> {
   const [trip, runs] = await Promise.all([
     selectTripFacts(db).where('id', '=', id).executeTakeFirst(),
-    loadBoardsById(db, routeIds, day, at),
+    loadBoards(db, routeIds, day, at),
   ]);
   if (trip && isOver(trip, runs, at)) await endTrip(db, id, at);
 }
