@@ -5,7 +5,6 @@ import { timetableOn } from '@pickup/core/timetable/calendar';
 import { riderLister } from '@pickup/core/timetable/expected-riders';
 import { planRun } from '@pickup/core/timetable/plan';
 import type { FastifyReply } from 'fastify';
-import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
 import type { Db } from '../../db/database.ts';
