@@ -3,7 +3,8 @@ import type { Standing } from '../contract/board.ts';
 import type { Delivered, RouteChange } from '../contract/live.ts';
 import { TODAY_INTERVAL } from './intervals.ts';
 import type { Notice } from '../contract/notice.ts';
-import type { Today, TodayRun, TodayRuns, Van } from '../contract/today.ts';
+import type { Today, TodayRider, TodayRun, TodayRuns, Van } from '../contract/today.ts';
+import { comesAfter } from '../runs/standing.ts';
 import { millisOf, seoulTime } from '../seoul-time.ts';
 
 export const withDelivery = (notices: readonly Notice[], delivered: Delivered): Notice[] =>
@@ -56,11 +57,14 @@ const standingOn = (run: TodayRun | undefined, studentId: string): Standing | un
 function overtakenBy(run: TodayRun, today: Today): TodayRun[] {
   const shown = today.runs.find(({ route }) => route.id === run.route.id);
   const tapped = run.seats.filter((it) => it.standing !== standingOn(shown, it.studentId));
-  return today.runs.filter(
-    (other) =>
-      (other.departureTime ?? '24:00') < (run.departureTime ?? '24:00') &&
-      tapped.some(({ studentId }) => standingOn(other, studentId) === 'waiting'),
-  );
+  const isOvertaken = (seat: TodayRider, { departureTime }: TodayRun): boolean =>
+    seat.standing === 'waiting' &&
+    tapped.some(
+      ({ studentId, direction }) =>
+        studentId === seat.studentId &&
+        comesAfter({ direction, departureTime: run.departureTime }, { ...seat, departureTime }),
+    );
+  return today.runs.filter((other) => other.seats.some((seat) => isOvertaken(seat, other)));
 }
 
 /** undefined if more may have changed than these runs can tell, such as the day or the list of vans. */

@@ -1,4 +1,4 @@
-import type { Board, Rider, Standing } from '../contract/board.ts';
+import type { Board, Elsewhere, Rider, Standing } from '../contract/board.ts';
 import { HOUR, millisOf, seoulDay, seoulMoment, type Moment } from '../seoul-time.ts';
 
 /** A run that has not begun this long after its time will not be made. */
@@ -15,6 +15,14 @@ export const isAwaited = (rider: Rider): boolean =>
 
 type RunState = Pick<Board, 'route' | 'day' | 'departureTime' | 'visits' | 'trip'>;
 
+type RideOfDay = Pick<Elsewhere, 'departureTime' | 'direction'>;
+
+/** By their times or, where one has none, because a ride home follows the ride there. */
+export function comesAfter(ride: RideOfDay, other: RideOfDay): boolean {
+  if (ride.departureTime && other.departureTime) return ride.departureTime > other.departureTime;
+  return other.direction === 'to_academy' && ride.direction === 'from_academy';
+}
+
 /** Whether the child has already been seen on a run that comes after this one. */
 export function hasGoneOn(
   { direction, elsewhere }: Rider,
@@ -22,8 +30,7 @@ export function hasGoneOn(
 ): boolean {
   if (!elsewhere || elsewhere.type === 'no_show' || elsewhere.type === 'did_not_ride') return false;
   if (seoulDay(elsewhere.occurredAt) < day) return false;
-  if (departureTime && elsewhere.departureTime) return elsewhere.departureTime > departureTime;
-  return direction === 'to_academy' && elsewhere.direction === 'from_academy';
+  return comesAfter(elsewhere, { departureTime, direction });
 }
 
 function firstStatedTime({ route, departureTime, visits }: RunState): string | null {

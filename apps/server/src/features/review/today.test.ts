@@ -270,3 +270,16 @@ test.each(['boarding', 'walking_departure'] as const)(
     expect(seatsIn(withRuns(shown, runs) ?? whole)).toEqual(seatsIn(whole));
   },
 );
+
+test('a pick-up on a route with no time does not make Today fetch everything', async () => {
+  const academy = await addAcademy(server);
+  const { call } = academy.admin;
+  const pickUp = await academy.addVan([], { direction: 'to_academy' });
+  const home = await academy.addVan([], { direction: 'from_academy', departureTime: '20:00' });
+  const child = await academy.addStudent({ name: '박서준' }, [pickUp.route.id, home.route.id]);
+  const shown = await call(getToday);
+
+  await pickUp.tap('boarding', [child]);
+  const runs = await call(getTodayRuns, { query: { routeIds: pickUp.route.id } });
+  expect(withRuns(shown, runs)).toEqual(await call(getToday));
+});
