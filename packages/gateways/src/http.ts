@@ -44,8 +44,9 @@ export function gatewayClient(
   prefix: string,
   limits: { GATEWAY_TIMEOUT_MS: number; GATEWAY_RATE: number },
   credentials: () => [header: string, value: string],
+  shareForLookups?: number,
 ): GatewayClient {
-  const pacer = createPacer(limits.GATEWAY_RATE);
+  const pacer = createPacer(limits.GATEWAY_RATE, shareForLookups);
 
   function shouldRetry({ error }: { error: Error }): false | undefined {
     if (!turnedAway(error)) return false;

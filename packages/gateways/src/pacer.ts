@@ -9,9 +9,6 @@ export type Urgency = keyof typeof PRIORITIES;
 export const urgencyOf = ({ variables }: OutgoingMessage, step: Urgency): Urgency =>
   variables.type === 'staff_alert' ? 'alert' : step;
 
-/** The rest of the rate is kept free, so that a tap need not wait for the next second. */
-const SHARE_FOR_LOOKUPS = 1 / 4;
-
 export class TooBusy extends Error {
   override message = 'The request was not made, because its turn did not come in time';
 }
@@ -26,9 +23,10 @@ export interface Pacer {
 const queueOf = (perSecond: number): PQueue =>
   new PQueue({ interval: SECOND, intervalCap: Math.max(1, Math.floor(perSecond)), strict: true });
 
-export function createPacer(requestsPerSecond: number): Pacer {
+/** What look-ups may not use of the rate is kept free, so that a tap need not wait for the next second. */
+export function createPacer(requestsPerSecond: number, shareForLookups = 1 / 4): Pacer {
   const requests = queueOf(requestsPerSecond);
-  const lookups = queueOf(requestsPerSecond * SHARE_FOR_LOOKUPS);
+  const lookups = queueOf(requestsPerSecond * shareForLookups);
 
   return {
     async turn(urgency, deadline) {

@@ -1,7 +1,7 @@
 import { nationalDigits } from '@pickup/core/phone';
 import * as z from 'zod';
 import { share, type Batch } from '../gather.ts';
-import { gatewayClient, type IsLate } from '../http.ts';
+import type { IsLate } from '../http.ts';
 import { urgencyOf, type Urgency } from '../pacer.ts';
 import { fitsOneSms, toSmsText } from '../sms-text.ts';
 import { templateValues } from '../template-values.ts';
@@ -9,11 +9,13 @@ import {
   Header,
   Listed,
   LMS_TITLE,
+  productClient,
   READ_REFUSALS,
   searchParamsFor,
   SendResults,
   tagFor,
   talkReason,
+  urgencyOfSearch,
   type Leaving,
   type Search,
   type Ticket,
@@ -62,7 +64,7 @@ export interface AlimTalk {
 
 export function alimTalk(settings: NhnSettings): AlimTalk {
   const { NHN_URL, NHN_APP_KEY, NHN_SECRET_KEY } = settings;
-  const http = gatewayClient(NHN_URL, settings, () => ['x-secret-key', NHN_SECRET_KEY]);
+  const http = productClient(NHN_URL, NHN_SECRET_KEY, settings);
   const path = `alimtalk/v2.3/appkeys/${encodeURIComponent(NHN_APP_KEY)}/messages`;
 
   function recipientOf(leaving: Leaving, size: number): object {
@@ -116,7 +118,7 @@ export function alimTalk(settings: NhnSettings): AlimTalk {
 
     list: share(async (search) => {
       const searchParams = searchParamsFor(search);
-      const listing = await http('lookup').get(path, { searchParams }).json(Listing);
+      const listing = await http(urgencyOfSearch(search)).get(path, { searchParams }).json(Listing);
       return listing.messageSearchResultResponse?.messages ?? [];
     }),
 

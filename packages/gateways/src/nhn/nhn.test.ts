@@ -46,6 +46,21 @@ test('an unlisted attempt may be repeated only while its key is surely remembere
   expect(ledger).toEqual([]);
 });
 
+test('an attempt of unknown fate is looked up before reports that wait their turn', async () => {
+  const { dispatcher } = await start({ GATEWAY_RATE: '4' });
+  const attempt = (await prepareAll(dispatcher, tapOf(1)))[0]!;
+  let reported = 0;
+  for (let request = 0; request < 12; request++) {
+    const receipt = JSON.stringify({ talkId: `request${request}` });
+    dispatcher.lookup!({ ...attempt, receipt }).then(
+      () => reported++,
+      () => undefined,
+    );
+  }
+  expect(await dispatcher.lookup!(attempt)).toBeNull();
+  expect(reported).toBeLessThan(12);
+});
+
 test('nothing is offered to a gateway that lets a harmless request time out', async () => {
   const { dispatcher, conditions } = await start({ GATEWAY_TIMEOUT_MS: '100' });
   const kinds: string[] = [];

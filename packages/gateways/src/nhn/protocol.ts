@@ -2,7 +2,16 @@ import type { OutgoingMessage } from '@pickup/core/dispatcher';
 import { HOUR, MINUTE, seoulDay, seoulTime } from '@pickup/core/seoul-time';
 import * as z from 'zod';
 import { LARGEST_BATCH } from '../gather.ts';
+import { gatewayClient, type GatewayClient } from '../http.ts';
+import type { Urgency } from '../pacer.ts';
 import { reasonsOf } from '../reasons.ts';
+import type { NhnSettings } from './settings.ts';
+
+/** Each request that sends needs another to fetch its reports. */
+const SHARE_FOR_LOOKUPS = 1 / 2;
+
+export const productClient = (url: string, secret: string, settings: NhnSettings): GatewayClient =>
+  gatewayClient(url, settings, () => ['x-secret-key', secret], SHARE_FOR_LOOKUPS);
 
 const WRONG_CONTENT_TYPE = -9996;
 const isServerFault = (code: number): boolean =>
@@ -93,6 +102,10 @@ export const isWhole = (rows: Tagged[]): boolean =>
 
 /** A request's id or, when its answer was lost, its ticket. */
 export type Search = string | Ticket;
+
+/** A request whose answer was lost may have reached nobody, so it waits behind no report. */
+export const urgencyOfSearch = (search: Search): Urgency =>
+  typeof search === 'string' ? 'lookup' : 'open';
 
 /** NHN's dates are on Seoul's clocks, and the SMS product wants `seconds` too. */
 export function searchParamsFor(search: Search, seconds = ''): Record<string, string | number> {

@@ -2,17 +2,19 @@ import type { OutgoingMessage } from '@pickup/core/dispatcher';
 import { nationalDigits } from '@pickup/core/phone';
 import * as z from 'zod';
 import { share } from '../gather.ts';
-import { gatewayClient, type IsLate } from '../http.ts';
+import type { IsLate } from '../http.ts';
 import { urgencyOf } from '../pacer.ts';
 import { fitsOneSms, toSmsText } from '../sms-text.ts';
 import {
   Header,
   Listed,
   LMS_TITLE,
+  productClient,
   READ_REFUSALS,
   searchParamsFor,
   SendResults,
   textReason,
+  urgencyOfSearch,
   type Search,
   type Ticket,
 } from './protocol.ts';
@@ -46,13 +48,15 @@ export interface Texts {
 }
 
 export function texts(settings: NhnSettings): Texts {
-  const { NHN_SMS_URL, NHN_SMS_APP_KEY, NHN_SMS_SECRET_KEY: secret } = settings;
-  const http = gatewayClient(NHN_SMS_URL, settings, () => ['x-secret-key', secret]);
+  const { NHN_SMS_URL, NHN_SMS_APP_KEY, NHN_SMS_SECRET_KEY } = settings;
+  const http = productClient(NHN_SMS_URL, NHN_SMS_SECRET_KEY, settings);
   const sender = `sms/v3.0/appKeys/${encodeURIComponent(NHN_SMS_APP_KEY)}/sender`;
 
   async function listOf(channel: ListedText['channel'], search: Search): Promise<ListedText[]> {
     const options = { searchParams: searchParamsFor(search, ':00'), ...READ_REFUSALS };
-    const { data } = await http('lookup').get(`${sender}/${PATHS[channel]}`, options).json(Listing);
+    const { data } = await http(urgencyOfSearch(search))
+      .get(`${sender}/${PATHS[channel]}`, options)
+      .json(Listing);
     return (data ?? []).map((listed) => ({ ...listed, channel }));
   }
 
