@@ -5,14 +5,13 @@ import { TODAY_INTERVAL } from './intervals.ts';
 import type { Notice } from '../contract/notice.ts';
 import type { Today, TodayRider, TodayRun, TodayRuns, Van } from '../contract/today.ts';
 import { comesAfter } from '../runs/standing.ts';
+import { isOnRoad } from '../runs/trip-rules.ts';
 import { millisOf, seoulTime } from '../seoul-time.ts';
 
 export const withDelivery = (notices: readonly Notice[], delivered: Delivered): Notice[] =>
   notices.map((notice) =>
     notice.id === delivered.id ? { ...notice, status: delivered.status, failReason: null } : notice,
   );
-
-const isOnRoad = ({ trip }: TodayRun): boolean => trip?.state === 'active';
 
 const isDue = ({ departureTime, seats }: TodayRun, { asOf }: Today): boolean =>
   (!departureTime || departureTime <= seoulTime(asOf)) &&
@@ -67,6 +66,12 @@ function overtakenBy(run: TodayRun, today: Today): TodayRun[] {
   return today.runs.filter((other) => other.seats.some((seat) => isOvertaken(seat, other)));
 }
 
+/** Today's runs that are back on the road, because the trip that they share with this one has reopened. */
+const reopenedWith = (run: TodayRun, today: Today): TodayRun[] =>
+  isOnRoad(run)
+    ? today.runs.filter((other) => other.trip?.id === run.trip?.id && !isOnRoad(other))
+    : [];
+
 /** undefined if more may have changed than these runs can tell, such as the day or the list of vans. */
 export function withRuns(today: Today, { day, asOf, runs }: TodayRuns): Today | undefined {
   const isListed = (vehicleId?: string | null): boolean =>
@@ -81,8 +86,8 @@ export function withRuns(today: Today, { day, asOf, runs }: TodayRuns): Today | 
   if (day !== today.day || !isSoonAfter || !runs.every(fits)) return undefined;
 
   const newer = new Map(runs.map((run) => [run.route.id, run]));
-  const overtaken = runs.flatMap((run) => overtakenBy(run, today));
-  if (overtaken.some(({ route }) => !newer.has(route.id))) return undefined;
+  const affected = runs.flatMap((run) => [...overtakenBy(run, today), ...reopenedWith(run, today)]);
+  if (affected.some(({ route }) => !newer.has(route.id))) return undefined;
   return { ...today, asOf, runs: today.runs.map((run) => newer.get(run.route.id) ?? run) };
 }
 

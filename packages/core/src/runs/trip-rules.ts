@@ -28,6 +28,9 @@ export const vanOf = (it: { vehicleId: string | null; routeId: string }): string
 
 export const isActive = ({ state }: Pick<Trip, 'state'>): boolean => state === 'active';
 
+export const isOnRoad = ({ trip }: { trip: Pick<Trip, 'state'> | null }): boolean =>
+  trip !== null && isActive(trip);
+
 /** Still open from an earlier day, and not merely running past midnight. */
 export const isLeftOpen = (trip: Pick<Trip, 'state' | 'day' | 'startedAt'>, now: Moment): boolean =>
   isActive(trip) &&

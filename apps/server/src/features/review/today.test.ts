@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { carryChild } from '@pickup/core/contract/board';
 import { createException } from '@pickup/core/contract/exceptions';
 import { updateRoute } from '@pickup/core/contract/routes';
+import { confirmEmptyVan } from '@pickup/core/contract/safety';
 import { withdrawEvent } from '@pickup/core/contract/sends';
 import {
   getStudentDay,
@@ -246,6 +247,30 @@ test('Today leaves a later loop unfetched, unless the tap changes how its childr
   const [carried] = await first.tap('boarding', second.students);
   const withdraw = () => call(withdrawEvent, { params: { id: carried!.eventId! } });
   expect(await effectOf(withdraw)).toEqual([true, true]);
+});
+
+test('a correction that reopens a checked trip puts both of its runs back on the road', async () => {
+  const academy = await addAcademy(server);
+  const { call } = academy.admin;
+  const { addLoop } = await addVehicle(academy);
+  const first = await addLoop([goingHome('김민준', '공원')], { name: '1부' });
+  const second = await addLoop([goingHome('이서연', '공원')], { name: '2부' });
+  await first.tap('boarding', first.students);
+  await second.tap('boarding', second.students);
+  await second.tap('alighting', second.students);
+  const [alighting] = await first.tap('alighting', first.students);
+  await call(confirmEmptyVan, { params: { id: alighting!.tripId! } });
+  const shown = await call(getToday);
+
+  await call(withdrawEvent, { params: { id: alighting!.eventId! } });
+  const routeIds = [first.route.id];
+  const change = { routeId: second.route.id, kind: 'run', indirect: true } as const;
+  if (outdatesRun(shown, change)) routeIds.push(second.route.id);
+  const runs = await call(getTodayRuns, { query: { routeIds: routeIds.join() } });
+  const whole = await call(getToday);
+  const statesIn = (today: Today) => today.runs.map(({ trip }) => trip?.state);
+  expect(statesIn(whole)).toEqual(['active', 'active']);
+  expect(statesIn(withRuns(shown, runs) ?? whole)).toEqual(statesIn(whole));
 });
 
 test.each(['boarding', 'walking_departure'] as const)(

@@ -1,11 +1,9 @@
 import type { Today, TodayRun } from '@pickup/core/contract/today';
-import { isActive, vanOf } from '@pickup/core/runs/trip-rules';
+import { isOnRoad, vanOf } from '@pickup/core/runs/trip-rules';
 import { isUnaccountedFor } from './children';
 
 /** `unmade` was never driven, but has left no child certainly unaccounted for. */
 export type RunState = 'late' | 'active' | 'missed' | 'planned' | 'ended' | 'unmade';
-
-const isOnRoad = ({ trip }: TodayRun): boolean => trip !== null && isActive(trip);
 
 export function stateOf(run: TodayRun): RunState {
   if (run.minutesLate !== null) return 'late';
