@@ -3,7 +3,7 @@ import ky from 'ky';
 import { addAcademy, type TestUser } from '../../apps/server/test/academy.ts';
 import type { TestServer } from '../../apps/server/test/server.ts';
 import { givePassword } from '../support/password.ts';
-import type { Stage } from './stage-client.ts';
+import type { Account, Stage } from './stage-client.ts';
 
 export function stageOn(server: TestServer): Stage {
   const users = new Map<string, TestUser>();
@@ -49,15 +49,16 @@ export function stageOn(server: TestServer): Stage {
       return Promise.resolve(server.clock.now().getTime());
     },
 
-    async ask({ email }, call, json) {
+    async ask<Answer>({ email }: Account, call: string, json?: object) {
       const [method, path] = call.split(' ');
       const headers = { authorization: `Bearer ${await users.get(email)!.token()}` };
-      return ky(server.url + API_PREFIX + path!, {
+      const answer = await ky(server.url + API_PREFIX + path!, {
         method,
         json,
         headers,
         throwHttpErrors: false,
-      }).json();
+      }).text();
+      return JSON.parse(answer || 'null') as Answer;
     },
   };
 }

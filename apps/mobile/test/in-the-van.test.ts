@@ -1,3 +1,4 @@
+import type { User } from '@pickup/core/contract/user';
 import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import { HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { Platform } from 'react-native';
@@ -212,6 +213,29 @@ describe('the stored path', () => {
     expect(await pointsSince(now)).toMatchObject([{ lat: 37.4996, lng: 127.0628 }]);
     expect(await pointCount()).toBe(2);
   });
+});
+
+test('points that wait outlast a sign-in that is ended from elsewhere, for that person alone', async () => {
+  await board(phone, MINJUN);
+  await untilPoints(1);
+  await phone.lock();
+  await phone.setAirplaneMode(true);
+  await phone.pass(MINUTE);
+  const { id } = await stage.ask<User>(van.chaperone, 'GET /me');
+  await stage.ask(van.admin, `DELETE /staff/${id}/sessions`);
+  await phone.setAirplaneMode(false);
+  await phone.unlock();
+  await phone.see({ button: 'Sign in' });
+  await phone.eventually(() => expect(handset.updates).toBeNull());
+
+  network.answered = [];
+  await signIn(phone, van.admin);
+  await phone.pass(SECOND);
+  await jest.requireActual<typeof import('@/session')>('@/session').keepSession(null);
+  expect(network.statusesOf(/points$/)).toEqual([]);
+
+  await signIn(phone, van.chaperone);
+  await untilPoints(3);
 });
 
 describe('consent and permission', () => {

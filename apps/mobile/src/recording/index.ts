@@ -5,6 +5,7 @@ import { call } from '@/api/client';
 import { academyStore } from '@/session';
 import { deviceLocation } from '@/platform/location';
 import { defineText, textNow } from '@/text';
+import type { Shelf } from './durable';
 import { Ledger } from './ledger';
 import { createRecorder } from './recorder';
 
@@ -16,11 +17,13 @@ const notificationText = defineText({
   en: { title: 'Recording the trip', body: 'It stops when every child has alighted.' },
 });
 
+export const shelf: Shelf<Ledger> = {
+  read: async () => Ledger.safeParse(await academyStore.get('recording')).data ?? null,
+  write: (ledger) => academyStore.set('recording', ledger),
+};
+
 export const recorder = createRecorder({
-  shelf: {
-    read: async () => Ledger.safeParse(await academyStore.get('recording')).data ?? null,
-    write: (ledger) => academyStore.set('recording', ledger),
-  },
+  shelf,
   server: {
     latestTrip: async (id) => (await call(getBoard, { params: { id } })).trip,
     upload(id, points) {

@@ -74,6 +74,18 @@ export function addTap(ledger: Ledger, tap: Omit<Recording, 'tripId' | 'phase'>)
   };
 }
 
+/** Takes up what an earlier sign-in left, unless consent has been withdrawn since. */
+export function withEarlier(ledger: Ledger, earlier: Ledger): Ledger {
+  if (!ledger.consent) return ledger;
+  return {
+    ...ledger,
+    paused: ledger.paused || earlier.paused,
+    recordings: [...earlier.recordings, ...ledger.recordings],
+    queue: [...earlier.queue, ...ledger.queue],
+    spares: [...earlier.spares, ...ledger.spares],
+  };
+}
+
 export const pointsOwedTo = ({ queue }: Ledger, { localId }: Recording): Point[] =>
   queue.filter(({ owedTo }) => owedTo.includes(localId)).map(({ point }) => point);
 

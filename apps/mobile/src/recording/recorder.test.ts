@@ -1,6 +1,6 @@
 import { ApiError } from '@pickup/core/api-error';
 import type { Point } from '@pickup/core/contract/trips';
-import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { DAY, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { Ledger } from './ledger';
 import { createRecorder, type Recorder } from './recorder';
@@ -218,6 +218,36 @@ describe('stopping', () => {
       expect(world.updatesOn).toBe(state === 'active');
     },
   );
+});
+
+describe('after a sign-in that was ended from elsewhere', () => {
+  async function signedOutWithTapUnsent() {
+    const phone = setUp();
+    await phone.tap();
+    phone.recorder.setLogWaiting(true);
+    await phone.drive(2);
+    const left = Promise.resolve(phone.world.stored);
+    await phone.recorder.forget();
+    phone.recorder.setLogWaiting(false);
+    return { ...phone, left };
+  }
+
+  test('points go on waiting for their unsent boarding, even overnight', async () => {
+    const { world, recorder, addTrip, left } = await signedOutWithTapUnsent();
+    vi.setSystemTime(Date.now() + DAY);
+    recorder.setConsent(true);
+    await recorder.restore(left);
+    expect(world.updatesOn).toBe(false);
+    recorder.startAnswered('tap-a', addTrip());
+    await settled();
+    expect(world.uploaded).toHaveLength(2);
+  });
+
+  test('nothing comes back once consent has been withdrawn', async () => {
+    const { recorder, left } = await signedOutWithTapUnsent();
+    await recorder.restore(left);
+    expect(recorder.ledger()).toMatchObject({ recordings: [], queue: [] });
+  });
 });
 
 describe('a watched van', () => {

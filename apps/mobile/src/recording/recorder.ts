@@ -11,6 +11,7 @@ import {
   setConsent,
   setPaused,
   signal,
+  withEarlier,
   type Ledger,
 } from './ledger';
 import { awaitLog, stopAwaitingLog } from './log-wait';
@@ -64,6 +65,8 @@ export interface Recorder {
   /** Starts afresh what a kill, a reboot or a system setting may have stopped. */
   reconcile: () => Promise<void>;
   forget: () => Promise<void>;
+  /** Call it at a sign-in, with the reading of what that person's last one left. */
+  restore: (reading: Promise<Ledger | null>) => Promise<void>;
   ledger: () => Ledger;
   subscribe: (listener: () => void) => () => void;
 }
@@ -179,6 +182,15 @@ export function createRecorder({ shelf, server, updates }: RecorderPorts): Recor
       routesInDoubt.clear();
       ledger.update(() => EMPTY_LEDGER);
       return settle();
+    },
+    async restore(reading) {
+      // Their log is still being read, and may hold the entries that these points wait for.
+      logIs = 'unknown';
+      const earlier = await reading.catch(() => null);
+      if (!earlier) return;
+      change((each) => withEarlier(each, earlier));
+      for (const { routeId } of earlier.recordings) routesInDoubt.add(routeId);
+      await sync();
     },
     ledger: ledger.get,
     subscribe: ledger.subscribe,

@@ -45,6 +45,17 @@ export const academyStore: EncryptedStore = {
 
 /** Each person's unsent entries, by their id. They outlast a sign-in that is ended from elsewhere. */
 export const logStore = storeUnder('log/');
+/** Likewise their points that were still to be uploaded. */
+export const pointStore = storeUnder('points/');
+
+const eraseUnsent = ({ id }: User): Promise<unknown> =>
+  Promise.allSettled([logStore.remove(id), pointStore.remove(id)]);
+
+type Rescue = (user: User) => Promise<void>;
+const rescues = new Set<Rescue>();
+
+/** Adds work to do when a sign-in ends, while `academyStore` can still be read. */
+export const beforeSignOut = (rescue: Rescue): void => void rescues.add(rescue);
 
 const forgetters = new Set<() => unknown>([academyStore.clear, discardSharedFiles]);
 
@@ -75,7 +86,7 @@ function publish(session: Session | null): void {
     void Promise.allSettled([...forgetters].map(async (forget) => await forget()));
   }
   useSession.setState({ session });
-  if (user && !user.academyId) void Promise.allSettled([logStore.remove(user.id)]);
+  if (user && !user.academyId) void eraseUnsent(user);
 }
 
 function withUnsentConsent(next: Session | null, current: Session | null): Session | null {
@@ -96,6 +107,9 @@ export function changeSession(next: (current: Session | null) => Session | null)
     const current = useSession.getState().session ?? null;
     const session = withUnsentConsent(next(current), current);
     if (JSON.stringify(session) === JSON.stringify(current)) return;
+    if (current && !session) {
+      await Promise.allSettled([...rescues].map((rescue) => rescue(current.user)));
+    }
     // If the store fails now, the session in memory still serves, and the next refresh is kept.
     await Promise.allSettled([
       session ? deviceStore.set('session', session) : deviceStore.remove('session'),
@@ -107,11 +121,11 @@ export function changeSession(next: (current: Session | null) => Session | null)
 
 otherTabs.onTold(() => void Promise.allSettled([inTurn(() => storedSession().then(publish))]));
 
-/** With null the person leaves by their own choice, and so leaves no unsent entries either. */
+/** With null the person leaves by their own choice, and so leaves nothing unsent behind either. */
 export async function keepSession(session: SignedIn | null): Promise<void> {
   const leaving = session ? null : currentUser();
   await changeSession(() => session);
-  if (leaving) await Promise.allSettled([logStore.remove(leaving.id)]);
+  if (leaving) await eraseUnsent(leaving);
 }
 
 export const holdConsent = (unsentConsent: boolean | undefined): Promise<void> =>
