@@ -1,17 +1,18 @@
 import { MINUTE } from '@pickup/core/seoul-time';
 import { anyOf, slowedBy, withHalt, withSwap } from './drives.ts';
 import { properScript, type Script, type Setting } from './script.ts';
+import { PROPER_WAIT, runsOutDuringWait } from './time-allowed.ts';
 
 /** It gives null on a route where it cannot happen. */
 export type Scenario = (setting: Setting) => Script | null;
 
-export const PROPER_WAIT = 12 * MINUTE;
-
 /** Any run that collects children waits twelve minutes at one of their stops, and no plan says so. */
 function driven(setting: Setting, drive = setting.drive): Script {
   const stop = anyOf(setting.route.pickUps, setting.random);
-  const waiting = stop ? withHalt(drive, drive.stops[stop]!, PROPER_WAIT) : drive;
-  return properScript({ ...setting, drive: waiting });
+  if (!stop) return properScript({ ...setting, drive });
+  const waitsFrom = drive.stops[stop]!;
+  const script = properScript({ ...setting, drive: withHalt(drive, waitsFrom, PROPER_WAIT) });
+  return { ...script, looksParked: runsOutDuringWait(setting, script.taps, waitsFrom) };
 }
 
 export const inOrder: Scenario = (setting) => driven(setting);

@@ -66,7 +66,12 @@ function describeProper(runs: Outcome[]): string {
   const byKind = Map.groupBy(prompted, ({ prompts }) => [...prompts][0]);
   const kinds = Array.from(byKind, ([kind, own]) => `${own.length} ${kind}`).join(', ');
   const escalated = runs.filter(wasEscalated).length;
-  return `${prompted.length} prompted${kinds && ` (${kinds})`}, ${escalated} reached the director`;
+  const lookingParked = runs.filter(({ script }) => script.looksParked).length;
+  return [
+    `${prompted.length} prompted${kinds && ` (${kinds})`}`,
+    `${escalated} reached the director`,
+    `${lookingParked} waited past the time allowed to a van parked there`,
+  ].join(', ');
 }
 
 const HEADINGS: [Group[], string][] = [

@@ -37,6 +37,8 @@ export interface Script {
   emptyCheckAt?: number;
   noSignal?: { from: number; until: number };
   forgotten: Forgotten[];
+  /** A proper run whose taps and fixes are a parked van's, up to the time of that van's alert. */
+  looksParked?: boolean;
   until: number;
 }
 

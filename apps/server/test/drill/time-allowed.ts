@@ -2,8 +2,9 @@
 import { clamp } from '@pickup/core/forecast/track';
 import { metresBetween, type Position } from '@pickup/core/geo';
 import { MINUTE } from '@pickup/core/seoul-time';
-import { PROPER_WAIT } from './proper-runs.ts';
 import { legOf, recordedTapsAt, type Forgotten, type ScriptedTap, type Setting } from './script.ts';
+
+export const PROPER_WAIT = 12 * MINUTE;
 
 /** Metres within which a van is at a place. */
 const AT_THE_PLACE = 100;
@@ -39,6 +40,13 @@ export function leftAboard(setting: Setting, taps: ScriptedTap[], haltedAt: numb
     const due = dueOff(setting, taps, child);
     return due === null ? { child, ...unforeseen } : { child, by: due + 5 * MINUTE };
   });
+}
+
+/** Whether a van that had parked where this one waits would be due its alert before the wait is over. */
+export function runsOutDuringWait(setting: Setting, taps: ScriptedTap[], waitsFrom: number) {
+  const waitsUntil = waitsFrom + PROPER_WAIT;
+  const made = taps.filter(({ at }) => at < waitsUntil);
+  return made.length > 0 && leftAboard(setting, made, waitsFrom).some(({ by }) => by < waitsUntil);
 }
 
 /** Whether a place is a stop, or no earlier trip shows that it is not. */
