@@ -53,7 +53,7 @@ const standingOn = (run: TodayRun | undefined, studentId: string): Standing | un
   run?.seats.find((seat) => seat.studentId === studentId)?.standing;
 
 /** Today's runs that still await a child who has just been tapped on this later one. */
-function overtakenBy(run: TodayRun, today: Today): TodayRun[] {
+function overtakenBy(run: TodayRun, today: Today, occurredAt: string): TodayRun[] {
   const shown = today.runs.find(({ route }) => route.id === run.route.id);
   const tapped = run.seats.filter((it) => it.standing !== standingOn(shown, it.studentId));
   const isOvertaken = (seat: TodayRider, { departureTime }: TodayRun): boolean =>
@@ -61,7 +61,10 @@ function overtakenBy(run: TodayRun, today: Today): TodayRun[] {
     tapped.some(
       ({ studentId, direction }) =>
         studentId === seat.studentId &&
-        comesAfter({ direction, departureTime: run.departureTime }, { ...seat, departureTime }),
+        comesAfter(
+          { direction, departureTime: run.departureTime, occurredAt },
+          { ...seat, day: today.day, departureTime },
+        ),
     );
   return today.runs.filter((other) => other.seats.some((seat) => isOvertaken(seat, other)));
 }
@@ -86,7 +89,10 @@ export function withRuns(today: Today, { day, asOf, runs }: TodayRuns): Today | 
   if (day !== today.day || !isSoonAfter || !runs.every(fits)) return undefined;
 
   const newer = new Map(runs.map((run) => [run.route.id, run]));
-  const affected = runs.flatMap((run) => [...overtakenBy(run, today), ...reopenedWith(run, today)]);
+  const affected = runs.flatMap((run) => [
+    ...overtakenBy(run, today, asOf),
+    ...reopenedWith(run, today),
+  ]);
   if (affected.some(({ route }) => !newer.has(route.id))) return undefined;
   return { ...today, asOf, runs: today.runs.map((run) => newer.get(run.route.id) ?? run) };
 }

@@ -15,12 +15,17 @@ export const isAwaited = (rider: Rider): boolean =>
 
 type RunState = Pick<Board, 'route' | 'day' | 'departureTime' | 'visits' | 'trip'>;
 
-type RideOfDay = Pick<Elsewhere, 'departureTime' | 'direction'>;
+type TappedRide = Pick<Elsewhere, 'departureTime' | 'direction' | 'occurredAt'>;
+type RideOfDay = Pick<Board, 'day' | 'departureTime'> & Pick<Rider, 'direction'>;
 
 /** By their times or, where one has none, because a ride home follows the ride there. */
-export function comesAfter(ride: RideOfDay, other: RideOfDay): boolean {
-  if (ride.departureTime && other.departureTime) return ride.departureTime > other.departureTime;
-  return other.direction === 'to_academy' && ride.direction === 'from_academy';
+export function comesAfter(ride: TappedRide, other: RideOfDay): boolean {
+  const { day, departureTime, direction } = other;
+  if (ride.departureTime && departureTime) return ride.departureTime > departureTime;
+  // A child who goes home before a pick-up's time may well be coming back on it.
+  const wasYetToLeave =
+    departureTime && millisOf(ride.occurredAt) < millisOf(seoulMoment(day, departureTime));
+  return !wasYetToLeave && direction === 'to_academy' && ride.direction === 'from_academy';
 }
 
 /** Whether the child has already been seen on a run that comes after this one. */
@@ -30,7 +35,7 @@ export function hasGoneOn(
 ): boolean {
   if (!elsewhere || elsewhere.type === 'no_show' || elsewhere.type === 'did_not_ride') return false;
   if (seoulDay(elsewhere.occurredAt) < day) return false;
-  return comesAfter(elsewhere, { departureTime, direction });
+  return comesAfter(elsewhere, { day, departureTime, direction });
 }
 
 function firstStatedTime({ route, departureTime, visits }: RunState): string | null {

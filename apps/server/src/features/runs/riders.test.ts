@@ -56,6 +56,21 @@ test('a run that was never made shows as missed once the child has gone on', asy
   expect(await onToday(pickUp)).toMatchObject([{ standing: 'missed' }]);
 });
 
+test.each([
+  ['14:00', 'waiting'],
+  ['15:00', 'missed'],
+])(
+  'after a ride home at %s on a route with no time, the 14:30 pick-up shows %s',
+  async (time, standing) => {
+    const pickUp = await academy.addVan([], { direction: 'to_academy', departureTime: '14:30' });
+    const home = await academy.addVan([], { direction: 'from_academy' });
+    const child = await academy.addStudent({ name: '김민준' }, [pickUp.route.id, home.route.id]);
+    server.clock.set(`2027-03-08T${time}:00+09:00`);
+    await home.tap('boarding', [child]);
+    expect(await onToday(pickUp)).toMatchObject([{ standing }]);
+  },
+);
+
 test('a whole name puts any enrolled child on the run, at their own stop, for that day', async () => {
   const own = await academy.addVan([goingHome('김민준', '푸른초')]);
   const other = await academy.addVan([], { stops: STOPS });
