@@ -1,4 +1,4 @@
-import { finished, PassThrough, type Readable } from 'node:stream';
+import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { ApiError } from '@pickup/core/api-error';
 import { HEARTBEAT_INTERVAL } from '@pickup/core/live/intervals';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -11,8 +11,6 @@ const MAX_UNREAD_BYTES = 512 * 1024;
 
 /** Server-sent events to one reader. */
 export interface EventStream {
-  /** What the endpoint answers with. */
-  body: Readable;
   send: (data: object, name?: string) => void;
   /** Sends a comment line, which shows the reader that the stream is alive. */
   beat: () => void;
@@ -23,29 +21,34 @@ export interface EventStream {
   onEnd: (release: () => void) => void;
 }
 
-/** `readerId` names whoever the limit on open streams applies to. */
+/** Makes a stream of the reply. `readerId` names whoever the limit on open streams applies to. */
 export type OpenStream = (reply: FastifyReply, readerId: string) => EventStream;
 
+/** The reader may have left while its request was being admitted. */
+function onClose(response: ServerResponse, release: () => void): void {
+  if (response.closed) release();
+  else response.once('close', release);
+}
+
 function eventStream(reply: FastifyReply): EventStream {
-  const body = new PassThrough();
+  const response = reply.raw;
   const held = new DisposableStack();
   let queue: Promise<unknown> = Promise.resolve();
 
   function write(text: string): void {
-    if (body.writableLength > MAX_UNREAD_BYTES) body.destroy();
-    if (!body.writable) return;
-    body.write(text);
+    if (response.writableLength > MAX_UNREAD_BYTES) response.destroy();
+    if (held.disposed || response.destroyed) return;
+    response.write(text);
     heartbeat.refresh();
   }
 
   function fail(err: unknown): void {
-    const isFault = body.writable && !(err instanceof ApiError);
+    const isFault = !held.disposed && !(err instanceof ApiError);
     if (isFault) reply.log.warn({ err }, 'could not keep up a live stream');
     stream.end();
   }
 
   const stream: EventStream = {
-    body,
     send: (data, name) =>
       write(`${name ? `event: ${name}\n` : ''}data: ${JSON.stringify(data)}\n\n`),
     beat: () => write(':\n\n'),
@@ -53,27 +56,28 @@ function eventStream(reply: FastifyReply): EventStream {
       queue = queue.then(() => held.disposed || work()).catch(fail);
     },
     every(interval, work) {
-      const timer = setInterval(() => stream.enqueue(work), interval);
+      const timer = setInterval(stream.enqueue, interval, work);
       stream.onEnd(() => clearInterval(timer));
     },
     end() {
-      body.end();
+      response.end();
       held.dispose();
     },
     onEnd: (release) => (held.disposed ? release() : held.defer(release)),
   };
 
-  finished(reply.raw, () => body.destroy());
-  body.once('close', () => held.dispose());
   // Any event shows as well as a beat that the stream is alive.
-  const heartbeat = held.use(setInterval(() => stream.enqueue(stream.beat), HEARTBEAT_INTERVAL));
+  const heartbeat = held.use(setInterval(stream.enqueue, HEARTBEAT_INTERVAL, stream.beat));
+  onClose(response, () => held.dispose());
   // Without this header, nginx holds events back until its buffer is full.
-  reply.type('text/event-stream').header('x-accel-buffering', 'no');
+  reply.type('text/event-stream').header('x-accel-buffering', 'no').hijack();
+  response.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
+  if (reply.request.method === 'HEAD') stream.end();
   return stream;
 }
 
 export function streamOpener(app: FastifyInstance, { metrics, settings }: Services): OpenStream {
-  const streamsOfReader = new Map<string, Set<Readable>>();
+  const streamsOfReader = new Map<string, Set<ServerResponse>>();
   const openStreams = new Gauge({
     name: 'pickup_live_streams',
     help: 'Event streams open on this process',
@@ -81,7 +85,7 @@ export function streamOpener(app: FastifyInstance, { metrics, settings }: Servic
   });
 
   app.addHook('preClose', (done) => {
-    streamsOfReader.forEach((own) => own.forEach((body) => body.destroy()));
+    streamsOfReader.forEach((own) => own.forEach((response) => response.destroy()));
     done();
   });
 
@@ -90,14 +94,13 @@ export function streamOpener(app: FastifyInstance, { metrics, settings }: Servic
     if (own.size >= STREAMS_PER_USER * settings.RATE_LIMIT_FACTOR) {
       throw new ApiError('rate_limited');
     }
-    const stream = eventStream(reply);
-    streamsOfReader.set(readerId, own.add(stream.body));
+    streamsOfReader.set(readerId, own.add(reply.raw));
     openStreams.inc();
-    stream.body.once('close', () => {
-      own.delete(stream.body);
+    onClose(reply.raw, () => {
+      own.delete(reply.raw);
       if (own.size === 0) streamsOfReader.delete(readerId);
       openStreams.dec();
     });
-    return stream;
+    return eventStream(reply);
   };
 }

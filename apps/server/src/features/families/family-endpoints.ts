@@ -99,7 +99,6 @@ export const serveFamilyEndpoints: Feature = (api, services) => {
       const { children } = await admitFamily(services, request.headers.authorization);
       found(children.find(({ guardianId }) => guardianId === child.guardianId));
     });
-    return stream.body;
   });
 
   api.serve(reportAbsence, (call) => {

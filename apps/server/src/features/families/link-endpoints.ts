@@ -54,7 +54,6 @@ export function serveLinkEndpoints({ app, openStream }: Api, services: Services)
     const watcher = found(await watcherByLink(services, link));
     const stream = openStream(reply, link.messageId);
     followVan(services, stream, watcher, () => openLink(services, link.messageId));
-    return stream.body;
   });
 
   app.put<{ Body: AbsenceChange }>(

@@ -15,12 +15,10 @@ export const live: Feature = (api, services) => {
       const tell = (): void => stream.enqueue(() => stream.send({}, WATCHED_EVENT));
       stream.onEnd(services.watchers.subscribe(caller.academyId, tell));
     }
-    return stream.body;
   });
 
   api.serve(streamVans, ({ caller, query, reply }) => {
     const stream = api.openStream(reply, caller.id);
     followVans(services, stream, readRights, caller, query.picked ?? []);
-    return stream.body;
   });
 };
