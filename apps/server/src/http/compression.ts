@@ -7,6 +7,9 @@ const LEAST_BYTES = 4000;
 /** Up to here it takes a few milliseconds, which is less than handing it to another thread in pieces. */
 const MOST_BYTES_AT_ONCE = 1_000_000;
 
+/** zlib sets this much aside for each answer, and only a full garbage collection frees it. */
+const CHUNK_BYTES = 2048;
+
 /** For the endpoints that ask. JSON repeats itself so much that the quickest levels will do. */
 export async function offerCompression(app: FastifyInstance): Promise<void> {
   await app.register(fastifyCompress, {
@@ -14,7 +17,7 @@ export async function offerCompression(app: FastifyInstance): Promise<void> {
     encodings: ['br', 'gzip'],
     threshold: LEAST_BYTES,
     syncThreshold: MOST_BYTES_AT_ONCE,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
-    zlibOptions: { level: 1 },
+    brotliOptions: { chunkSize: CHUNK_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { chunkSize: CHUNK_BYTES, level: 1 },
   });
 }

@@ -5,7 +5,7 @@ import { deflateRawSync, inflateRawSync } from 'node:zlib';
 export type Packed<Value> = () => Value;
 
 /** For values of a few kilobytes, where setting zlib up would cost more than running it. */
-const SMALL = { level: 1, memLevel: 4, windowBits: 13 };
+const SMALL = { level: 1, memLevel: 4, windowBits: 13, chunkSize: 1024 };
 
 /** Holds a value in about a tenth of the memory that its objects would take. */
 export function pack<Value>(value: Value): Packed<Value> {

@@ -1,3 +1,4 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import { millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
 import { causesOfTrip } from '@pickup/core/watchdog/causes';
 import { nextLookAt } from '@pickup/core/watchdog/deadline';
@@ -15,6 +16,9 @@ import { stepsFor, unstudied, type TripUnderWatch } from './watched-trips.ts';
 const PLAN_KEPT_FOR = 15 * MINUTE;
 /** After a restart every route must be learned again, and alerts must not wait for all of that. */
 const STUDY_TIME = 3 * SECOND;
+
+/** A few milliseconds' work, after which taps are served again. */
+const TRIPS_AT_A_TIME = 50;
 
 type Study = Partial<Pick<TripUnderWatch, 'visits' | 'pace' | 'landmarks'>>;
 
@@ -36,6 +40,18 @@ export interface TripLookout {
   lookAtDue: (now: Date) => Promise<TripRecord[]>;
   /** When the next one's time comes, as far as is known. */
   nextDueAt: () => number;
+}
+
+async function aFewAtATime<Trip>(
+  trips: readonly Trip[],
+  sift: (few: Trip[]) => Memory[] | Promise<Memory[]>,
+): Promise<Memory[]> {
+  const kept: Memory[] = [];
+  for (let start = 0; start < trips.length; start += TRIPS_AT_A_TIME) {
+    kept.push(...(await sift(trips.slice(start, start + TRIPS_AT_A_TIME))));
+    await nextLoopTurn();
+  }
+  return kept;
 }
 
 /**
@@ -146,9 +162,9 @@ export function tripLookout(services: Pick<Services, 'database' | 'keyring' | 'l
   }
 
   async function look(glances: Glance[], now: Date): Promise<TripRecord[]> {
-    const current = await catchUp(glances, now);
+    const current = await aFewAtATime(glances, (few) => catchUp(few, now));
     await study(current, now);
-    const due = current.filter((memory) => needsAttention(memory, now));
+    const due = await aFewAtATime(current, (few) => few.filter((it) => needsAttention(it, now)));
     // If a fresh look finds nothing to do, it was this memory that was out of date.
     for (const { trip, dueAt } of due) memories.set(trip.id, { trip: unstudied(trip), dueAt });
     return due.map(({ trip }) => trip);
