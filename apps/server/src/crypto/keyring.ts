@@ -1,4 +1,11 @@
-import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  createSecretKey,
+  randomBytes,
+  type KeyObject,
+} from 'node:crypto';
 import { idOfKey, newestKeyIds, type Secrets } from './secrets.ts';
 
 export interface Sealed {
@@ -21,8 +28,8 @@ const TAG_BYTES = 16;
 /** Seals and signs with the keys in use, and opens with any. */
 export function createKeyring(secrets: Secrets, inUse = newestKeyIds(secrets)): Keyring {
   const all = [...secrets.signing, ...secrets.location];
-  const keys = new Map(all.map((key) => [idOfKey(key), Buffer.from(key, 'base64')]));
-  const keyOf = (id: string): Buffer => {
+  const keys = new Map(all.map((key) => [idOfKey(key), createSecretKey(key, 'base64')]));
+  const keyOf = (id: string): KeyObject => {
     const key = keys.get(id);
     if (!key) throw new Error(`The secrets file lacks the key ${id}`);
     return key;

@@ -2,6 +2,7 @@ import { APPROACH, minutesToAnnounce } from '@pickup/core/forecast/approach';
 import type { Leg } from '@pickup/core/contract/guardian-link';
 import type { Day } from '@pickup/core/seoul-time';
 import { sql, type RawBuilder } from 'kysely';
+import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
@@ -9,7 +10,7 @@ import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
 import { listedOn, loadBoards } from '../runs/index.ts';
 import { wantedLegs } from './approach-wishes.ts';
-import { sharedForecast } from '../tracking/index.ts';
+import { recentForecast, sharedForecast, type Forecast } from '../tracking/index.ts';
 
 /** Few enough to leave most of the pool's connections to requests. */
 const VANS_AT_ONCE = 3;
@@ -22,6 +23,8 @@ interface Van {
   tripId: string;
   pointCount: number;
   lastPointAt: string;
+  /** Those whose guardians have yet to be told. */
+  studentIds: string[];
 }
 
 interface Request {
@@ -67,12 +70,13 @@ async function claimMovedVans(db: Db): Promise<Van[]> {
       returning academy_id, route_id
     )
     select trip.academy_id, academy.name as academy_name, trip.id as trip_id, day,
-      point_count, trip.last_point_at, route_ids
+      point_count, trip.last_point_at, route_ids, student_ids
     from claimed
     join academy on academy.id = claimed.academy_id
     join trip on trip.route_id = claimed.route_id and ended_at is null,
-    lateral (select array_agg(route_id) as route_ids from trip_run where trip_id = trip.id) runs
-    where exists (${selectRequests(CLAIMED_TRIP)})`.execute(db);
+    lateral (select array_agg(route_id) as route_ids from trip_run where trip_id = trip.id) runs,
+    lateral (select array_agg(student_id) as student_ids from (${selectRequests(CLAIMED_TRIP)}) it) asked
+    where student_ids is not null`.execute(db);
   return rows;
 }
 
@@ -90,6 +94,23 @@ async function isFirstTelling(
   return Boolean(numAffectedRows);
 }
 
+function minutesToTell(
+  { underWay, nextStops }: Forecast,
+  studentId: string,
+  now: Date,
+): number | null {
+  const next = nextStops.get(studentId);
+  // Nobody knows how much longer a van will stand at the academy.
+  return underWay && next ? minutesToAnnounce(next.estimate, now) : null;
+}
+
+/** Most fixes bring the van near nobody's stop, which the boards that are at hand can show. */
+async function isNearAnyone(services: Services, van: Van): Promise<boolean> {
+  const boards = await services.recentBoards.read(van.academyId, van.routeIds);
+  const forecast = await recentForecast(services, { ...van, id: van.tripId }, boards);
+  return van.studentIds.some((id) => minutesToTell(forecast, id, services.now()));
+}
+
 async function tellApproachOf(db: Db, services: Services, van: Van): Promise<void> {
   const { academyId, academyName, routeIds, day, tripId } = van;
   const now = services.now();
@@ -97,10 +118,7 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
     selectRequests(van).execute(db),
     loadBoards(db, routeIds, day, now),
   ]);
-  const trip = { ...van, id: tripId };
-  const { underWay, nextStops } = await sharedForecast(db, services, trip, boards);
-  // Nobody knows how much longer a van will stand at the academy.
-  if (!underWay) return;
+  const forecast = await sharedForecast(db, services, { ...van, id: tripId }, boards);
   const riders = boards.flatMap(({ route, students }) =>
     students.map((rider) => ({ ...rider, routeId: route.id })),
   );
@@ -115,8 +133,7 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
         APPROACH[direction].leg === leg &&
         APPROACH[direction].status === status,
     );
-    const next = nextStops.get(guardian.studentId);
-    const minutes = next && minutesToAnnounce(next.estimate, now);
+    const minutes = minutesToTell(forecast, guardian.studentId, now);
     if (!rider || !minutes) continue;
     const { routeId, name, stopName } = rider;
     // A child waits for a route once a day, however many trips it makes meanwhile.
@@ -147,13 +164,13 @@ async function tellApproachOf(db: Db, services: Services, van: Van): Promise<voi
 /** Sends "about 5 minutes away" to each guardian who asked, once for each pick-up or drop-off. */
 export async function tellApproaches(services: Services): Promise<void> {
   const { database, log } = services;
-  const vans = (await claimMovedVans(database.acrossAcademies)).values();
-  async function work(): Promise<void> {
-    for (const van of vans) {
-      await database
-        .withAcademy(van.academyId, (db) => tellApproachOf(db, services, van))
-        .catch((err: unknown) => log.error({ err, tripId: van.tripId }, 'no approach was told'));
+  const vans = await claimMovedVans(database.acrossAcademies);
+  await pLimit(VANS_AT_ONCE).map(vans, async (van) => {
+    try {
+      if (!(await isNearAnyone(services, van))) return;
+      await database.withAcademy(van.academyId, (db) => tellApproachOf(db, services, van));
+    } catch (err) {
+      log.error({ err, tripId: van.tripId }, 'no approach was told');
     }
-  }
-  await Promise.all(Array.from({ length: VANS_AT_ONCE }, work));
+  });
 }

@@ -1,4 +1,5 @@
 import type { Point } from '@pickup/core/contract/trips';
+import type { Fix } from '@pickup/core/geo';
 import { sql } from 'kysely';
 import { openPosition, type PointOwner } from '../../crypto/position-cipher.ts';
 import type { Given } from '../../db/compiled-once.ts';
@@ -8,21 +9,25 @@ import type { Services } from '../../services.ts';
 
 export interface PathRows {
   owners: PointOwner[];
-  points: { recordedAt: string; keyId: string; iv: string; cipher: string }[];
+  points: { recordedAt: number; keyId: string; iv: string; cipher: string }[];
 }
 
 /** For `selectTogether`; `pathIn` takes their rows. */
 export const pathSelects = (tripId: Given<string>): SelectsOf<PathRows> => ({
   owners: sql`select current_academy() as academy_id, ${tripId}::uuid as trip_id`,
   points: sql`
-    select recorded_at, key_id, encode(iv, 'hex') as iv, encode(cipher, 'hex') as cipher
-    from location_point where trip_id = ${tripId} order by recorded_at`,
+    select floor(extract(epoch from recorded_at) * 1000) as recorded_at, key_id,
+      encode(iv, 'hex') as iv, encode(cipher, 'hex') as cipher
+    from location_point where trip_id = ${tripId} order by location_point.recorded_at`,
 });
 
-export function pathIn(rows: PathRows, { keyring }: Pick<Services, 'keyring'>): Point[] {
+export function pathIn(
+  rows: PathRows,
+  { keyring }: Pick<Services, 'keyring'>,
+): (Omit<Point, 'recordedAt'> & Fix)[] {
   return rows.owners.flatMap(({ academyId, tripId }) =>
     rows.points.map(({ recordedAt, keyId, iv, cipher }) => ({
-      recordedAt: new Date(recordedAt).toISOString(),
+      recordedAt,
       ...openPosition(keyring, {
         academyId,
         tripId,
@@ -39,5 +44,6 @@ export async function readPath(
   services: Pick<Services, 'keyring'>,
   tripId: string,
 ): Promise<Point[]> {
-  return pathIn(await readTogether(db, pathSelects(tripId)), services);
+  const path = pathIn(await readTogether(db, pathSelects(tripId)), services);
+  return path.map((fix) => ({ ...fix, recordedAt: new Date(fix.recordedAt).toISOString() }));
 }

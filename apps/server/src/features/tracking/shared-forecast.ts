@@ -21,14 +21,15 @@ interface Made {
 const LONGEST_USE = MINUTE;
 const latestOfTrip = new LRUCache<string, Made>({ ttl: LONGEST_USE, ttlAutopurge: true });
 
-/** One forecast for all who look at a trip, until its path grows or its riders change. */
-export async function sharedForecast(
-  db: Db,
-  services: Services,
-  trip: Pick<Trip, 'id' | 'routeIds' | 'pointCount' | 'lastPointAt'>,
+type ForecastTrip = Pick<Trip, 'id' | 'academyId' | 'routeIds' | 'pointCount' | 'lastPointAt'>;
+
+async function latestOr(
+  makeAnew: () => Promise<Forecast>,
+  trip: ForecastTrip,
   boards: readonly Board[],
+  now: Date,
 ): Promise<Forecast> {
-  const at = millisOf(services.now());
+  const at = millisOf(now);
   const silent = at - millisOf(trip.lastPointAt ?? 0) > LONGEST_SILENCE;
   const riders = boards.flatMap(({ students }) => students);
   const ahead = riders.map((rider) => [rider.id, ...stopsAhead(rider)].join()).sort();
@@ -36,9 +37,29 @@ export async function sharedForecast(
   const known = latestOfTrip.get(trip.id);
   if (known?.basis === basis && at - known.at < LONGEST_USE) return known.forecast;
 
-  const made = await forecast(db, services, trip, boards);
+  const made = await makeAnew();
   latestOfTrip.set(trip.id, { forecast: made, basis, routeIds: trip.routeIds, at });
   return made;
+}
+
+/** One forecast for all who look at a trip, until its path grows or its riders change. */
+export const sharedForecast = (
+  db: Db,
+  services: Services,
+  trip: ForecastTrip,
+  boards: readonly Board[],
+): Promise<Forecast> =>
+  latestOr(() => forecast(db, services, trip, boards), trip, boards, services.now());
+
+/** The same outside any transaction. It opens one only to make a new forecast. */
+export function recentForecast(
+  services: Services,
+  trip: ForecastTrip,
+  boards: readonly Board[],
+): Promise<Forecast> {
+  const makeAnew = (): Promise<Forecast> =>
+    services.database.withAcademy(trip.academyId, (db) => forecast(db, services, trip, boards));
+  return latestOr(makeAnew, trip, boards, services.now());
 }
 
 /** Forgets a trip's forecast at once if a path that it was learned from has been destroyed. */
