@@ -70,7 +70,10 @@ function eventStream(reply: FastifyReply): EventStream {
   const heartbeat = held.use(setInterval(stream.enqueue, HEARTBEAT_INTERVAL, stream.beat));
   onClose(response, () => held.dispose());
   // Without this header, nginx holds events back until its buffer is full.
-  reply.type('text/event-stream').header('x-accel-buffering', 'no').hijack();
+  reply.type('text/event-stream').header('x-accel-buffering', 'no');
+  // The stream ends with its connection, since framing each event as a chunk doubles its cost.
+  reply.header('connection', 'close').hijack();
+  response.removeHeader('transfer-encoding');
   response.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
   if (reply.request.method === 'HEAD') stream.end();
   return stream;

@@ -184,6 +184,13 @@ test('one user’s streams are limited, and a closed one frees its place', async
   await expect.poll(status).toBe(200);
 });
 
+test('asking for a stream’s head alone is answered at once', async () => {
+  const { admin } = await addAcademy(server);
+  const headers = { authorization: `Bearer ${await admin.token()}` };
+  const answer = await fetch(`${other.url}/api/v1/live`, { method: 'HEAD', headers });
+  expect(answer.headers.get('content-type')).toBe('text/event-stream');
+});
+
 test('a server stops although streams are open', async () => {
   const third = await joinServer();
   const stream = await listen((await addAcademy(server)).admin, third);
