@@ -3,6 +3,7 @@ import type { Access } from '@pickup/core/contract/endpoint';
 import type { Role } from '@pickup/core/contract/user';
 import { sql } from 'kysely';
 import { batched } from '../db/batched.ts';
+import { compiledOnce } from '../db/compiled-once.ts';
 import type { Services } from '../services.ts';
 import { accessTokenReader } from './access-token.ts';
 
@@ -25,15 +26,19 @@ export type Admit = (
   needed: Exclude<Access, 'anyone' | 'guardian'>,
 ) => Promise<Caller>;
 
+const readCallers = compiledOnce<{ sessionIds: readonly string[] }, Caller>(
+  (_, { sessionIds }) => sql`
+    select app_user.id, session.id as session_id, name, role, academy_id,
+      location_consent, live_consent
+    from session join app_user on app_user.id = user_id
+    where session.id = any(${sessionIds})`,
+);
+
 /** Gives the person behind an Authorization header, provided that they have the access needed. */
 export function doorkeeper(services: Services, pauseBetweenQueries = 0): Admit {
   const sessionIdIn = accessTokenReader(services);
   const findCaller = batched(async (sessionIds: readonly string[]) => {
-    const { rows } = await sql<Caller>`
-      select app_user.id, session.id as session_id, name, role, academy_id,
-        location_consent, live_consent
-      from session join app_user on app_user.id = user_id
-      where session.id = any(${sessionIds})`.execute(services.database.acrossAcademies);
+    const rows = await readCallers(services.database.acrossAcademies, { sessionIds });
     return sessionIds.map((id) => rows.find(({ sessionId }) => sessionId === id));
   }, pauseBetweenQueries);
 

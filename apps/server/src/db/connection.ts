@@ -28,7 +28,15 @@ export function supervise(client: pg.Client, usualPatience: number): Query {
   let unusedFor = 0;
   let loss: unknown;
 
+  /** Sends the queries of one tick in one system call, rather than each in its own. */
+  function gather(): void {
+    if (stream.writableCorked) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+
   const send: Query = async (query, patience = usualPatience) => {
+    gather();
     if (unanswered.length === 0) silentFor = 0;
     unanswered.push(patience);
     try {

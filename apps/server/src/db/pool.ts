@@ -1,4 +1,3 @@
-import { Socket } from 'node:net';
 import { SECOND } from '@pickup/core/seoul-time';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -11,13 +10,6 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, (day) => day);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
-
-/** Sends the queries of one tick in one system call, rather than each in its own. */
-class GatheringSocket extends Socket {
-  override uncork(): void {
-    process.nextTick(() => super.uncork());
-  }
-}
 
 type Parameters = Record<string, string | number>;
 
@@ -75,7 +67,6 @@ export function openPool(connectionString: string, options: PoolOptions): Pool {
     max: size,
     // Queries issued together travel together: round trips are most of a request's cost.
     pipeline: true,
-    stream: () => new GatheringSocket(),
     connectionTimeoutMillis: CONNECTION_WAIT,
     // A fresh connection must prepare every statement again.
     idleTimeoutMillis: 600_000,

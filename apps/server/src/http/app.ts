@@ -1,12 +1,11 @@
 import { ApiError } from '@pickup/core/api-error';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings.ts';
 import { offerCompression } from './compression.ts';
 import { drainOnClose } from './drain.ts';
 import { answerError } from './errors.ts';
+import { checkInput, shapeAnswers } from './schemas.ts';
 import { securityHeaders } from './security-headers.ts';
-import { shapeAnswers } from './shape-answers.ts';
 import { readCertificate } from './tls.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -29,7 +28,7 @@ export async function createApp(
   app.addHook('onRequest', securityHeaders(settings));
   drainOnClose(app);
   await offerCompression(app);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(checkInput);
   app.setSerializerCompiler(shapeAnswers);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
