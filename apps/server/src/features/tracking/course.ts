@@ -19,8 +19,11 @@ export interface CourseRows extends PathRows {
 }
 
 /** For `selectTogether`; `courseIn` takes their rows. */
-export const courseSelects = (tripId: Given<string>): SelectsOf<CourseRows> => ({
-  ...pathSelects(tripId),
+export const courseSelects = (
+  tripId: Given<string>,
+  after?: Given<number>,
+): SelectsOf<CourseRows> => ({
+  ...pathSelects(tripId, after),
   taps: sql`
     select student_id as id, type, place, occurred_at, direction, visit_id, stop_name
     from standing_event where trip_id = ${tripId} and type in ('boarding', 'alighting', 'arrival')

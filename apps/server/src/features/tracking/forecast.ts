@@ -1,5 +1,6 @@
 import { found } from '@pickup/core/api-error';
 import { estimateByTimetable } from '@pickup/core/forecast/by-timetable';
+import type { Course } from '@pickup/core/forecast/learn';
 import { predictArrivals } from '@pickup/core/forecast/predict';
 import { stopsAhead } from '@pickup/core/forecast/stops';
 import { setOutAt } from '@pickup/core/forecast/track';
@@ -8,6 +9,7 @@ import type { Board } from '@pickup/core/contract/board';
 import type { Trip } from '@pickup/core/contract/trips';
 import { offsetBy, type Fix, type Position } from '@pickup/core/geo';
 import { endOfPath } from '@pickup/core/latest-position';
+import { millisOf } from '@pickup/core/seoul-time';
 import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import { selectTogether } from '../../db/read-together.ts';
@@ -23,6 +25,8 @@ export interface NextStop {
 export interface Forecast {
   /** A digest of the past trips behind it. */
   learnedFrom: string;
+  /** Kept so that the next forecast decrypts only the points that are new. */
+  path: readonly Fix[];
   lastFix: Fix | undefined;
   /** The van has been seen to leave the place where its trip began. */
   underWay: boolean;
@@ -30,24 +34,47 @@ export interface Forecast {
   nextStops: Map<string, NextStop>;
 }
 
-const readBasis = compiledOnce<
-  Pick<Trip, 'id' | 'routeIds'>,
-  CourseRows & { pastTrips: PastTrip[] }
->((_, { id, routeIds }) =>
-  selectTogether({ ...courseSelects(id), pastTrips: selectPastTrips(routeIds) }),
+type Forecastable = Pick<Trip, 'id' | 'routeIds'>;
+
+interface Basis {
+  course: Course;
+  pastTrips: PastTrip[];
+}
+
+const readBasisRows = compiledOnce<
+  Forecastable & { after: number },
+  CourseRows & Pick<Basis, 'pastTrips'>
+>((_, { id, routeIds, after }) =>
+  selectTogether({ ...courseSelects(id, after), pastTrips: selectPastTrips(routeIds) }),
 );
+
+async function readBasis(
+  db: Db,
+  services: Services,
+  { id, routeIds }: Forecastable,
+  knownPath: readonly Fix[],
+): Promise<Basis> {
+  const after = millisOf(knownPath.at(-1)?.recordedAt ?? 0);
+  const rows = found((await readBasisRows(db, { id, routeIds, after }))[0]);
+  const { fixes, taps } = courseIn(rows, services);
+  const course = { fixes: [...knownPath, ...fixes], taps };
+  // A point may have come late, or the path may have been erased.
+  const isWhole = knownPath.length === 0 || course.fixes.length === rows.trips[0]?.pointCount;
+  return isWhole
+    ? { course, pastTrips: rows.pastTrips }
+    : readBasis(db, services, { id, routeIds }, []);
+}
 
 /** The one source of the times on the link, on Today and behind the approach message. */
 export async function forecast(
   db: Db,
   services: Services,
-  trip: Pick<Trip, 'id' | 'routeIds'>,
+  trip: Forecastable,
   boards: readonly Board[],
+  previous?: Forecast,
 ): Promise<Forecast> {
-  const [answer] = await readBasis(db, trip);
-  const rows = found(answer);
-  const course = courseIn(rows, services);
-  const learned = await learnFromPaths(db, services, rows.pastTrips);
+  const { course, pastTrips } = await readBasis(db, services, trip, previous?.path ?? []);
+  const learned = await learnFromPaths(db, services, pastTrips);
   const riders = boards.flatMap(({ students }) => students);
   const now = services.now();
   const plans = riders.map((child) => ({ child, stops: stopsAhead(child) }));
@@ -82,7 +109,8 @@ export async function forecast(
   }
   const underWay = setOutAt(course.fixes) !== null;
   return {
-    learnedFrom: digestOf(rows.pastTrips),
+    learnedFrom: digestOf(pastTrips),
+    path: course.fixes,
     lastFix: endOfPath(course.fixes),
     underWay,
     nextStops,

@@ -10,6 +10,7 @@ import { departureOn } from '@pickup/core/timetable/times';
 import { earliestDeparture } from '@pickup/core/watchdog/foresight';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { inMillis } from '../../db/in-millis.ts';
 import { withCounterparts } from '../timetable/index.ts';
 
 /** A trip's taps of one kind at one place, with the milliseconds of the first and the last. */
@@ -51,8 +52,8 @@ export async function loadPastTaps(db: Db, routeIds: readonly string[]): Promise
     select day, started_at, departed_at, departure_time, weekday_times,
       (select coalesce(json_agg(it), '[]') from (
         select type, place, direction, case when place = 'stop' then visit_id end as visit_id,
-          floor(extract(epoch from min(occurred_at)) * 1000) as first,
-          floor(extract(epoch from max(occurred_at)) * 1000) as last
+          ${inMillis(sql`min(occurred_at)`)} as first,
+          ${inMillis(sql`max(occurred_at)`)} as last
         from standing_event
         where trip_id = trip.id and type in ('boarding', 'alighting', 'arrival')
           and (place = 'academy' or place = 'stop' and visit_id is not null)

@@ -5,6 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
 import { startTestServer } from '../../../test/server.ts';
 import { openPosition } from '../../crypto/position-cipher.ts';
+import { recentForecast } from './shared-forecast.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -40,6 +41,24 @@ test('points A B C, then B A D, are four in time order', async () => {
     pointCount: 4,
     lastPointAt: d.recordedAt,
   });
+});
+
+test('a forecast that builds on the last one still has every point, and none that was erased', async () => {
+  const { van, upload } = await tripBegunTenMinutesAgo();
+  async function pointsInForecast() {
+    const board = await van.board();
+    return (await recentForecast(server.services, board.trip!, [board])).path.length;
+  }
+
+  await upload([point(8), point(6)]);
+  expect(await pointsInForecast()).toBe(2);
+  await upload([point(5)]);
+  expect(await pointsInForecast()).toBe(3);
+  await upload([point(7)]);
+  expect(await pointsInForecast()).toBe(4);
+  await server.db.deleteFrom('locationPoint').execute();
+  await upload([point(4)]);
+  expect(await pointsInForecast()).toBe(1);
 });
 
 test('an upload that crosses the last alighting is counted, and cut at the trip’s end', async () => {

@@ -4,28 +4,36 @@ import { sql } from 'kysely';
 import { openPosition, type PointOwner } from '../../crypto/position-cipher.ts';
 import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
+import { inMillis } from '../../db/in-millis.ts';
 import { readTogether, type SelectsOf } from '../../db/read-together.ts';
 import type { Services } from '../../services.ts';
 
 export interface PathRows {
-  owners: PointOwner[];
+  trips: (PointOwner & { pointCount: number })[];
   points: { recordedAt: number; keyId: string; iv: string; cipher: string }[];
 }
 
-/** For `selectTogether`; `pathIn` takes their rows. */
-export const pathSelects = (tripId: Given<string>): SelectsOf<PathRows> => ({
-  owners: sql`select current_academy() as academy_id, ${tripId}::uuid as trip_id`,
+/** For `selectTogether`; `pathIn` takes their rows. They leave out the points up to `after`. */
+export const pathSelects = (
+  tripId: Given<string>,
+  after: Given<number> = 0,
+): SelectsOf<PathRows> => ({
+  trips: sql`
+    select current_academy() as academy_id, ${tripId}::uuid as trip_id, count(*) as point_count
+    from location_point where trip_id = ${tripId}`,
   points: sql`
-    select floor(extract(epoch from recorded_at) * 1000) as recorded_at, key_id,
+    select ${inMillis(sql`recorded_at`)} as recorded_at, key_id,
       encode(iv, 'hex') as iv, encode(cipher, 'hex') as cipher
-    from location_point where trip_id = ${tripId} order by location_point.recorded_at`,
+    from location_point
+    where trip_id = ${tripId} and ${inMillis(sql`recorded_at`)} > ${after}
+    order by location_point.recorded_at`,
 });
 
 export function pathIn(
   rows: PathRows,
   { keyring }: Pick<Services, 'keyring'>,
 ): (Omit<Point, 'recordedAt'> & Fix)[] {
-  return rows.owners.flatMap(({ academyId, tripId }) =>
+  return rows.trips.flatMap(({ academyId, tripId }) =>
     rows.points.map(({ recordedAt, keyId, iv, cipher }) => ({
       recordedAt,
       ...openPosition(keyring, {

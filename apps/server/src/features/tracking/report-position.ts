@@ -6,13 +6,23 @@ import { sql } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { recordAudit } from '../../audit/record.ts';
 import { batched } from '../../db/batched.ts';
+import { compiledOnce } from '../../db/compiled-once.ts';
+import { inMillis } from '../../db/in-millis.ts';
 import type { Feature } from '../../http/feature.ts';
 import type { Services } from '../../services.ts';
 
-type ReportedTrip = Pick<
+interface ReportedTrip extends Pick<
   Trip,
-  'id' | 'academyId' | 'chaperoneId' | 'state' | 'startedAt' | 'pointCount'
->;
+  'id' | 'academyId' | 'chaperoneId' | 'state' | 'pointCount'
+> {
+  startedAt: number;
+}
+
+const readTrips = compiledOnce<{ ids: readonly string[] }, ReportedTrip>(
+  (_, { ids }) => sql`
+    select id, academy_id, chaperone_id, state, point_count, ${inMillis(sql`started_at`)} as started_at
+    from trip where id = any(${ids})`,
+);
 
 /** However closely a van is watched, its phone keeps the pace that its owner agreed to. */
 export function paceFor({ watchers }: Services, sender: Staff, tripId: string): number {
@@ -23,9 +33,7 @@ export function paceFor({ watchers }: Services, sender: Staff, tripId: string): 
 export const servePositionReports: Feature = (api, services) => {
   const { database, positions } = services;
   const findTrip = batched(async (ids: readonly string[]) => {
-    const { rows } = await sql<ReportedTrip>`
-      select id, academy_id, chaperone_id, state, started_at, point_count
-      from trip where id = any(${ids})`.execute(database.acrossAcademies);
+    const rows = await readTrips(database.acrossAcademies, { ids });
     return ids.map((id) => rows.find((trip) => trip.id === id));
   });
 

@@ -24,7 +24,7 @@ const latestOfTrip = new LRUCache<string, Made>({ ttl: LONGEST_USE, ttlAutopurge
 type ForecastTrip = Pick<Trip, 'id' | 'academyId' | 'routeIds' | 'pointCount' | 'lastPointAt'>;
 
 async function latestOr(
-  makeAnew: () => Promise<Forecast>,
+  makeAnew: (previous?: Forecast) => Promise<Forecast>,
   trip: ForecastTrip,
   boards: readonly Board[],
   now: Date,
@@ -37,7 +37,7 @@ async function latestOr(
   const known = latestOfTrip.get(trip.id);
   if (known?.basis === basis && at - known.at < LONGEST_USE) return known.forecast;
 
-  const made = await makeAnew();
+  const made = await makeAnew(known?.forecast);
   latestOfTrip.set(trip.id, { forecast: made, basis, routeIds: trip.routeIds, at });
   return made;
 }
@@ -49,7 +49,12 @@ export const sharedForecast = (
   trip: ForecastTrip,
   boards: readonly Board[],
 ): Promise<Forecast> =>
-  latestOr(() => forecast(db, services, trip, boards), trip, boards, services.now());
+  latestOr(
+    (previous) => forecast(db, services, trip, boards, previous),
+    trip,
+    boards,
+    services.now(),
+  );
 
 /** The same outside any transaction. It opens one only to make a new forecast. */
 export function recentForecast(
@@ -57,8 +62,10 @@ export function recentForecast(
   trip: ForecastTrip,
   boards: readonly Board[],
 ): Promise<Forecast> {
-  const makeAnew = (): Promise<Forecast> =>
-    services.database.withAcademy(trip.academyId, (db) => forecast(db, services, trip, boards));
+  const makeAnew = (previous?: Forecast): Promise<Forecast> =>
+    services.database.withAcademy(trip.academyId, (db) =>
+      forecast(db, services, trip, boards, previous),
+    );
   return latestOr(makeAnew, trip, boards, services.now());
 }
 

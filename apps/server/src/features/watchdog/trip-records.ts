@@ -7,6 +7,7 @@ import type { WatchedTrip } from '@pickup/core/watchdog/watched-trip';
 import { sql } from 'kysely';
 import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
+import { inMillis } from '../../db/in-millis.ts';
 import { withDefaults } from './alert-times.ts';
 import { planStamp } from './plan-stamp.ts';
 
@@ -37,7 +38,7 @@ const readRecords = compiledOnce<{ tripIds: readonly string[] }, Row>(
     (select weekday_times from route where id = trip.route_id),
     (select times from alert_setting where academy_id = trip.academy_id),
     (select coalesce(json_agg(it), '[]') from (
-      select student_id as id, boarded_at, (
+      select student_id as id, ${inMillis(sql`boarded_at`)} as boarded_at, (
         select min(boarded_at) from trip_student
         where student_id = rider.student_id and status = 'aboard' and trip_id <> trip.id
       ) as boarded_elsewhere_at, (
@@ -56,7 +57,7 @@ const readRecords = compiledOnce<{ tripIds: readonly string[] }, Row>(
   ) runs, lateral (
     select greatest(max(occurred_at), max(withdrawn_at), trip.started_at) as last_tap_at,
       coalesce(json_agg(json_build_object('studentId', student_id, 'type', type, 'place', place,
-          'at', floor(extract(epoch from occurred_at) * 1000)) order by occurred_at, seq)
+          'at', ${inMillis(sql`occurred_at`)}) order by occurred_at, seq)
         filter (where withdrawn_at is null), '[]') as taps
     from (
       select student_id, type, place, occurred_at, seq,
