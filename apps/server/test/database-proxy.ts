@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import pg from 'pg';
 
 /** The same database and user, reached through a port on loopback. */
-export function throughPort(databaseUrl: string, port: number) {
+function throughPort(databaseUrl: string, port: number) {
   const { user = '', password, database } = new pg.Client(databaseUrl);
   const url = new URL(`postgresql://127.0.0.1:${port}/${database}`);
   url.username = user;

@@ -12,7 +12,7 @@ import type { Drawing } from './drawing';
 import { HostedMap } from './hosted-map';
 import { loadTile } from './load-tile';
 
-export type { Drawing, Pin } from './drawing';
+export type { Pin } from './drawing';
 
 const mapText = defineText({
   ko: {

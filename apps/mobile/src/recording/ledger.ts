@@ -6,7 +6,7 @@ import * as z from '@pickup/core/shaken/zod';
 import type { Fix } from '@/platform/location-types';
 import { Recording, step, wantsFixes, type TripEvent } from './trip-machine';
 
-export const MAX_QUEUED_POINTS = 480;
+const MAX_QUEUED_POINTS = 480;
 /** A silence this long means that something keeps the phone from reporting. */
 export const LONG_SILENCE = 2 * MINUTE;
 

@@ -1,5 +1,6 @@
 import { html, type TemplateResult } from 'lit-html';
 
+/** One path each, in the style of the app's own icons. So few do not earn a library. */
 const PATHS = {
   van: 'M7 3h10a2 2 0 0 1 2 2v13H5V5a2 2 0 0 1 2-2zM5 11h14M7 18v3M17 18v3M8.5 14.5h.01M15.5 14.5h.01M2 7v3M22 7v3',
   check: 'M5 12.5l4.5 4.5L19 7.5',

@@ -3,7 +3,7 @@ import { t } from './text/index.ts';
 
 const TIMEOUT = 8 * SECOND;
 
-export class Refused extends Error {
+class Refused extends Error {
   readonly code: string;
 
   constructor(code: string) {

@@ -8,6 +8,7 @@ const FULL_HEAP = 150 * MEGABYTE;
 /**
  * V8 leaves what one large import took uncollected until this thread needs the room, and the next
  * file's reader would take as much again beside it. This frees it, at the price of a short pause.
+ * A worker's `resourceLimits` cannot: the rows are compared here, inside the import's transaction.
  */
 export async function freeMemory(): Promise<void> {
   // Lets the import before this one finish answering.

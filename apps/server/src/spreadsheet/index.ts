@@ -69,7 +69,7 @@ async function readOnThread(bytes: Uint8Array): Promise<TextSheet[]> {
   return reading.sheets;
 }
 
-export async function writeWorkbook(sheets: readonly Sheet[]): Promise<Buffer> {
+async function writeWorkbook(sheets: readonly Sheet[]): Promise<Buffer> {
   return Buffer.from((await writers.run(sheets, { name: 'writeWorkbook' })) as Uint8Array);
 }
 

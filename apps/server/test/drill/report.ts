@@ -15,7 +15,7 @@ export interface Outcome extends DrillRun {
 const ADMINISTRATOR_WITHIN = 3 * MINUTE;
 
 /** By how much a run's slowest alert, or its word to the administrator, passed its time. */
-export function lateBy({ script, namedAt, toldAt = Infinity }: Outcome): number {
+function lateBy({ script, namedAt, toldAt = Infinity }: Outcome): number {
   const alerts = script.forgotten.map(({ child, by }) => (namedAt.get(child) ?? Infinity) - by);
   if (alerts.includes(Infinity)) return Infinity;
   const raisedAt = Math.min(...script.forgotten.map(({ child }) => namedAt.get(child)!));

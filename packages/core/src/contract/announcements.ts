@@ -2,8 +2,8 @@ import * as z from '../shaken/zod.ts';
 import { endpoint } from './endpoint.ts';
 import { Day, filter, Id, TimeOfDay } from './fields.ts';
 
-export const LONGEST_DELAY_MINUTES = 120;
-export const MOST_RUNS_ANNOUNCED = 1000;
+const LONGEST_DELAY_MINUTES = 120;
+const MOST_RUNS_ANNOUNCED = 1000;
 
 /** How runs now differ from their timetable. The usual value takes an earlier announcement back. */
 export const RunChange = z.discriminatedUnion('kind', [

@@ -2,7 +2,7 @@ import { DAY, millisOf } from '../seoul-time.ts';
 import * as z from '../shaken/zod.ts';
 import { Day, filter } from './fields.ts';
 
-export const MAX_SPAN_DAYS = 366;
+const MAX_SPAN_DAYS = 366;
 
 /** For an object with a first and a last day, of which either may be missing. */
 export const daysInOrder = z.refine<{ fromDay?: string | null; toDay?: string | null }>(

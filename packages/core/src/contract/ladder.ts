@@ -5,7 +5,7 @@ import { ById, Id, Instant, Name, TypedMobile } from './fields.ts';
 import { Acknowledgement } from './incidents.ts';
 import { Version } from './version.ts';
 
-export const MAX_RUNG_MINUTES = 10;
+const MAX_RUNG_MINUTES = 10;
 const Minutes = z.int().min(1).max(MAX_RUNG_MINUTES);
 
 export const LadderSettings = z.object({

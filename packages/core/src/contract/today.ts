@@ -88,7 +88,7 @@ export const listVans = endpoint({
   response: z.array(Van),
 });
 
-export const MAX_RUNS_ASKED = 100;
+const MAX_RUNS_ASKED = 100;
 
 export const TodayRuns = Today.pick({ day: true, asOf: true, runs: true }).extend({
   /** Those that are making these runs. */

@@ -119,7 +119,7 @@ export const Reporting = z.object({
 });
 export type Reporting = z.infer<typeof Reporting>;
 
-export const MAX_POINTS_PER_UPLOAD = 1000;
+const MAX_POINTS_PER_UPLOAD = 1000;
 
 export const listTrips = endpoint({
   method: 'GET',

@@ -4,7 +4,7 @@ import type { Leg } from '../contract/guardian-link.ts';
 import type { Direction } from '../contract/roster-entities.ts';
 import { millisOf, MINUTE, type Moment } from '../seoul-time.ts';
 
-export const APPROACH_MINUTES = 5;
+const APPROACH_MINUTES = 5;
 
 /** Which end of a ride is at the child's own stop, and how the child stands until then. */
 export const APPROACH = {

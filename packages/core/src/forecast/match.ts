@@ -13,7 +13,7 @@ const SAME_ROAD = 250;
 /** Where the van was a while ago tells a halt from a drive, and one pass of a road from another. */
 const LOOKS_BACK = [30, 60, 120, 240].map((seconds) => ({ seconds, weight: 10 / seconds }));
 
-export const opposed = (a: number | null, b: number | null): boolean =>
+const opposed = (a: number | null, b: number | null): boolean =>
   a !== null && b !== null && Math.cos(a - b) < -0.5;
 
 /** The moment, from `earliest` on, at which another trip was where this one was at `t`. */

@@ -1,5 +1,5 @@
 /** Why a message failed, in words. A dispatcher may also give a code of its own. */
-export const FAIL_REASONS = {
+const FAIL_REASONS = {
   unconfirmed: {
     en: 'No delivery report came, so it may not have arrived.',
     ko: '전달 결과가 오지 않아 도착했는지 알 수 없습니다.',
@@ -63,8 +63,7 @@ export const FAIL_REASONS = {
 };
 export type FailReason = keyof typeof FAIL_REASONS;
 
-export const isFailReason = (reason: string): reason is FailReason =>
-  Object.hasOwn(FAIL_REASONS, reason);
+const isFailReason = (reason: string): reason is FailReason => Object.hasOwn(FAIL_REASONS, reason);
 
 export function explainFailure(reason: string | null | undefined, language: 'en' | 'ko'): string {
   if (reason && isFailReason(reason)) return FAIL_REASONS[reason][language];

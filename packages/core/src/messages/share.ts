@@ -17,7 +17,7 @@ export interface Shareable extends MessageFacts {
 }
 
 /** With a link for each, more could pass Kakao's 1,000 characters. */
-export const MOST_TO_SHARE = 6;
+const MOST_TO_SHARE = 6;
 
 /** Groups the messages that one act made for one number, and that differ only in the child. */
 export const groupsThatShare = <Message extends Shareable>(

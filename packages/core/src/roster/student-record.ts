@@ -50,7 +50,7 @@ export const currentGuardians = ({ guardians }: StudentRecord): GuardianRecord[]
   guardians.filter(({ removed }) => !removed);
 
 /** All that an import can change of a guardian. */
-export const guardianKey = (guardian: GuardianRecord): string => {
+const guardianKey = (guardian: GuardianRecord): string => {
   const { id, name, mutedTypes, linkConsent, removed } = guardian;
   return [id, name, linkConsent, removed, ...new Set(mutedTypes.toSorted())].join('\n');
 };

@@ -43,7 +43,7 @@ const madeBy = (van: string, trips: readonly TripFacts[]): TripFacts[] =>
   trips.filter((trip) => vanOf(trip) === van);
 
 /** The trips of the van that makes a run. While the run is on the road, that is its trip's van. */
-export function tripsOfVan(run: RunPlan, trips: readonly TripFacts[]): TripFacts[] {
+function tripsOfVan(run: RunPlan, trips: readonly TripFacts[]): TripFacts[] {
   const own = tripOfRun(run, trips);
   const van = vanOf(
     own && isActive(own) ? own : { vehicleId: run.vehicleId, routeId: run.route.id },

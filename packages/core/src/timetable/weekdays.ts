@@ -1,7 +1,7 @@
 /** 1 for Monday to 7 for Sunday. */
 export const EVERY_DAY: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 
-export const WEEKDAY_NAMES = {
+const WEEKDAY_NAMES = {
   ko: ['월', '화', '수', '목', '금', '토', '일'],
   en: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
 };

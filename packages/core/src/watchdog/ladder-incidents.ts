@@ -6,7 +6,7 @@ import { isAtTop, isPausing, timeSince, type Climb, type Ladder } from './ladder
 
 export const DRILL_LENGTH = 10 * MINUTE;
 /** Runs that fall late this soon after a message about others wait for the next. */
-export const BETWEEN_LATE_MESSAGES = 30 * MINUTE;
+const BETWEEN_LATE_MESSAGES = 30 * MINUTE;
 /** Four positions in a row have failed to come. */
 const SILENCE = 2 * MINUTE;
 

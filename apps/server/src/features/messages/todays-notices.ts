@@ -11,7 +11,7 @@ import { LAST_REPORT } from './delivery/progress.ts';
  * A change is stamped before it commits, and by any server's clock, so it can appear after one with
  * a later stamp. Reaching this far behind `since` catches it.
  */
-export const SINCE_OVERLAP = 30 * SECOND;
+const SINCE_OVERLAP = 30 * SECOND;
 /** A notice can still change after its own day, until its last report is due. */
 const DAYS_OF_CHANGE = 1 + Math.ceil(LAST_REPORT / DAY);
 

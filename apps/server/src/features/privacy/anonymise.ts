@@ -5,7 +5,7 @@ import { forgetImportedGuardians, forgetImportedStudents } from '../roster/index
 import { forgetFormerRides, forgetStopsOf } from '../timetable/index.ts';
 
 /** How Korean records write a withheld name. */
-export const NO_NAME = '○○○';
+const NO_NAME = '○○○';
 
 // No academy's query may rewrite an event, so all of this runs across academies and names its own.
 

@@ -10,7 +10,6 @@ export {
   importRecordsOf,
 } from './files/forget.ts';
 export { recordLinkConsent } from './link-consent.ts';
-export { loadStudents } from './load-students.ts';
 export { followNewDefault, muteNotices } from './mute-notices.ts';
 export { removeStudent } from './save-student.ts';
 

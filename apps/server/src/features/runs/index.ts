@@ -25,7 +25,7 @@ export { moveToVan } from './trips/change-van.ts';
 export { checkBelts, checkEmptyVan, uncheckedTripIds } from './trips/checks.ts';
 export { closeTrip } from './trips/close-trip.ts';
 export { startEndingIdleTrips } from './trips/idle-trips.ts';
-export { isOnRecord, requireTrip, selectTripFacts, selectTrips } from './trips/select-trips.ts';
+export { isOnRecord, requireTrip, selectTrips } from './trips/select-trips.ts';
 export { depart } from './trips/set-out.ts';
 export { endTripIfOver, endTripOfRunIfOver, resumeLapsedTrip } from './trips/trip-life.ts';
 
