@@ -40,6 +40,10 @@ const FAIL_REASONS = {
     en: 'The message gateway’s quota is spent.',
     ko: '발송 업체의 발송 한도를 모두 썼습니다.',
   },
+  batch_failed: {
+    en: 'The message gateway sent nothing and gave no reason. Its quota may be spent.',
+    ko: '발송 업체가 사유 없이 발송을 거부했습니다. 발송 한도를 다 썼을 수 있습니다.',
+  },
   bad_credentials: {
     en: 'The message gateway refused this server’s keys.',
     ko: '발송 업체가 서버의 인증 키를 거부했습니다.',
@@ -80,6 +84,7 @@ export const TROUBLES = [
   'daily_cap',
   'balance_empty',
   'quota_spent',
+  'batch_failed',
   'bad_credentials',
   'address_refused',
   'sender_unregistered',

@@ -25,8 +25,8 @@ const listedReason = reasonsOf('SOLAPI', {
 export const reasonFor = (code: string): string =>
   /quota/i.test(code) ? 'quota_spent' : listedReason(code);
 
-/** SOLAPI tells of a spent quota only by failing the whole group. */
-export const GROUP_FAILED: Outcome = { result: 'failed', reason: 'quota_spent' };
+/** SOLAPI gives no reason. A spent quota is one that has been reported. */
+export const GROUP_FAILED: Outcome = { result: 'failed', reason: 'batch_failed' };
 
 /** For an error after which nothing can have been sent. */
 export function failureFrom(error: unknown): Outcome {

@@ -18,7 +18,7 @@ const start = describeAdapter('SOLAPI', simulateSolapi, createDispatcher);
 describeBatches('SOLAPI', start);
 
 test.for([
-  ['quota_spent', 'quota_spent'],
+  ['quota_spent', 'batch_failed'],
   ['other_address', 'address_refused'],
 ] as const)('the account fault %s is a failure, named %s', async ([account, reason]) => {
   const { dispatcher, conditions } = await start();
