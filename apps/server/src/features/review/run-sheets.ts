@@ -2,6 +2,7 @@ import { found } from '@pickup/core/api-error';
 import { printRunSheets } from '@pickup/core/contract/week';
 import type { Day } from '@pickup/core/seoul-time';
 import { chaperonesOf } from '@pickup/core/timetable/crew';
+import { planRun } from '@pickup/core/timetable/plan';
 import { byDeparture } from '@pickup/core/timetable/times';
 import type { Staff } from '../../access/caller.ts';
 import { recordAudit } from '../../audit/record.ts';
@@ -11,11 +12,15 @@ import { loadBoards } from '../runs/index.ts';
 import { loadCalendar, loadFleet, routesOn } from '../timetable/index.ts';
 import { runSheetsPage, type RunSheets } from './run-sheet-page.ts';
 
-/** Every van's sheet, and then one for the routes that have no vehicle. Some may have no run. */
+/**
+ * Every van's sheet, and then one for the routes that have no vehicle. Some may have no run, and
+ * given `vehicleId`, none of the others has.
+ */
 async function loadRunSheets(
   db: Db,
   { caller, now, today }: { caller: Staff; now: Date; today: Day },
   day: Day,
+  vehicleId?: string,
 ): Promise<RunSheets> {
   const [calendar, fleet, academy, staff] = await Promise.all([
     loadCalendar(db, day),
@@ -23,7 +28,9 @@ async function loadRunSheets(
     db.selectFrom('academy').select(['name', 'phone']).executeTakeFirstOrThrow(),
     db.selectFrom('appUser').select(['id', 'name']).orderBy('name').execute(),
   ]);
-  const routeIds = (await routesOn(db, caller, today, calendar)).map(({ id }) => id);
+  const routeIds = (await routesOn(db, caller, today, calendar))
+    .filter((route) => !vehicleId || planRun(route, calendar).vehicleId === vehicleId)
+    .map(({ id }) => id);
   const boards = await loadBoards(db, routeIds, day, now);
   const runs = boards
     .map((board) => {
@@ -48,7 +55,7 @@ export function serveRunSheets(api: Api): void {
     const { query, caller, now, today, inAcademy } = context;
     const day = query.day || today;
     return inAcademy(async (db) => {
-      const sheets = await loadRunSheets(db, context, day);
+      const sheets = await loadRunSheets(db, context, day, query.vehicleId);
       const vans = query.vehicleId
         ? [found(sheets.vans.find(({ vehicle }) => vehicle?.id === query.vehicleId))]
         : sheets.vans.filter(({ runs }) => runs.length > 0);
