@@ -8,6 +8,7 @@ import { recalled } from '@pickup/core/roster/stored-memory';
 import type { Day } from '@pickup/core/seoul-time';
 import { v7 as newId } from 'uuid';
 import type { Db } from '../../../db/database.ts';
+import { sql } from 'kysely';
 import { lockRoster } from '../../../db/roster-lock.ts';
 import type { Context } from '../../../http/api.ts';
 import { readWorkbook } from '../../../spreadsheet/index.ts';
@@ -54,25 +55,26 @@ export async function importRoster(context: Context<typeof importStudents>): Pro
       return { roster, plan: await inSlices(planImport(roster, entries, choices, newId)) };
     }
 
-    // A timetable that is still to be made will start as a copy, so its original shows what would happen.
-    let planned = await planFor(target.id ?? target.originalId);
-    const answer = (importId: string | null): ImportResult => ({
+    const answer = (planned: Planned, importId: string | null): ImportResult => ({
       ...resultOf(planned, layout, target, { isPreview: query.preview, today }),
       sheets: sheets.map(({ name }) => name),
       importId,
     });
-    if (query.preview) return answer(null);
+    // A timetable that is still to be made will start as a copy, so its original shows what would happen.
+    if (query.preview) return answer(await planFor(target.id ?? target.originalId), null);
 
+    await sql`savepoint before_timetable`.execute(db);
+    const candidateId = target.id ?? (await makeTimetable(db, target, today));
+    const planned = await planFor(candidateId);
     const takesNobody = planned.plan.listed.length + planned.plan.ended.length === 0;
-    const timetableId = target.id ?? (takesNobody ? null : await makeTimetable(db, target, today));
-    const isCopy = timetableId !== target.id && target.originalId !== null;
-    if (isCopy) planned = await planFor(timetableId);
+    if (takesNobody) await sql`rollback to savepoint before_timetable`.execute(db);
+    else await saveChosenColumns(db, layout.main, now);
 
-    if (!takesNobody) await saveChosenColumns(db, layout.main, now);
+    const timetableId = takesNobody ? target.id : candidateId;
     const madeTimetable = target.isDated && timetableId !== target.id;
     const carriedFrom = carriedFromOf(target, madeTimetable);
     const where = { timetableId, madeTimetable, carriedFrom };
-    return answer(await saveImport(db, planned, where, { actor: caller, at: now }));
+    return answer(planned, await saveImport(db, planned, where, { actor: caller, at: now }));
   });
 }
 

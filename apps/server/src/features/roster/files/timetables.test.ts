@@ -80,6 +80,16 @@ test('term.csv gives five classes and each van’s loops, and marks what is a gu
   });
 });
 
+test('a dated file that takes nobody leaves no timetable behind', async () => {
+  const { admin, send } = await addImporter(server);
+  const dates = { fromDay: '2027-07-26', toDay: '2027-08-22' };
+
+  const { problems } = await send('이름,연락처\n노하람,모름', dates);
+
+  expect(problems).toHaveLength(1);
+  expect(await admin.call(listTimetables)).toHaveLength(1);
+});
+
 test('vacation.csv holds between its dates, and the term before and after', async () => {
   const director = await addImporter(server);
   const { admin, send, undo } = director;
