@@ -10,7 +10,7 @@ import type { Db } from '../../db/database.ts';
 import { loadTimetables } from './calendar.ts';
 import { forgetMissedEdits, recordMissedEdits } from './missed-edits.ts';
 import { isOfChildren, placeRides, selectRides, writeRides, type ChildRides } from './rides.ts';
-import { selectRoutes } from './select-routes.ts';
+import { selectRoutes, withCounterparts } from './select-routes.ts';
 import { timetableIdOn } from './timetables.ts';
 import { writeVisits, type VisitDraft } from './visits.ts';
 
@@ -56,18 +56,19 @@ export async function changeRides(
   const reachedIds = spellsFrom(timetables, fromDay).map(({ timetable }) => timetable.id);
   const readId = timetableOn(timetables, day)?.id ?? editedId;
   const namedIds = new Set(children.flatMap(({ rides }) => rides.map(({ routeId }) => routeId)));
+  const { rows: stored } = await selectRides(isOfChildren(children)).execute(db);
+  const riddenIds = namedIds.union(new Set(stored.map(({ routeId }) => routeId)));
   const concerned = selectRoutes(db)
     .select('lineageId')
     .where('deletedAt', 'is', null)
+    .where(sql<boolean>`id = any(array(${withCounterparts([...riddenIds])}))`)
     .where(
       sql<boolean>`(timetable_id = any(${[readId, ...reachedIds]}) or id = any(${[...namedIds]}))`,
     );
 
   const wanted = await placeRides(db, await concerned.execute(), children);
-  const [routes, { rows: stored }] = await Promise.all([
-    concerned.execute(),
-    selectRides(isOfChildren(children)).execute(db),
-  ]);
+  // Again, with the visits that placing the rides has added.
+  const routes = await concerned.execute();
   const storedOf = Map.groupBy(stored, ({ studentId }) => studentId);
   const readRouteIds = new Set(routes.flatMap((it) => (it.timetableId === readId ? it.id : [])));
   const edit = rideEditor({ timetables, routes, today, fromDay });
