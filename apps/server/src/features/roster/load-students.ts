@@ -1,4 +1,4 @@
-import type { Student } from '@pickup/core/contract/roster-entities';
+import type { Ride, Student } from '@pickup/core/contract/roster-entities';
 import type { StudentOnDay } from '@pickup/core/contract/students';
 import type { GuardianRecord } from '@pickup/core/roster/student-record';
 import type { Day } from '@pickup/core/seoul-time';
@@ -8,46 +8,83 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import type { Db } from '../../db/database.ts';
 import { loadListedIds, routesOfDay } from '../runs/index.ts';
-import { inTimetableOf, loadCalendar, routesOn, selectRides } from '../timetable/index.ts';
+import {
+  inTimetableOf,
+  loadCalendar,
+  loadRidesByChild,
+  loadRoutes,
+  routesOn,
+} from '../timetable/index.ts';
 
-type Owned<Part> = Part & { studentId: string };
 export type WholeStudent = Omit<StudentOnDay, 'guardians'> & { guardians: GuardianRecord[] };
 
+/** Without `ids`, every student is wanted. */
+const isWanted = (column: string, ids?: readonly string[]): RawBuilder<boolean> =>
+  ids ? sql`${sql.ref(column)} = any(${ids})` : sql`true`;
+
 /**
- * These students, or all, with deleted ones, removed guardians, and their rides as they are on a day.
- * The three tables are joined here, since just after a large import PostgreSQL's statistics would plan a slow join.
+ * These students, or all, with deleted ones and removed guardians. The tables are joined here,
+ * since just after a large import PostgreSQL's statistics would plan a slow join.
  */
+export async function loadWithGuardians(
+  db: Db,
+  ids?: readonly string[],
+): Promise<Omit<WholeStudent, 'rides' | 'ridesChangeOn'>[]> {
+  const [students, guardians] = await Promise.all([
+    sql<Omit<Student, 'guardians' | 'rides'>>`
+      select id, academy_id, name, name_initials, grade, note, handover_to,
+        deleted_at is not null as deleted
+      from student where ${isWanted('id', ids)} and anonymised_at is null
+      order by name, grade, id`.execute(db),
+    sql<GuardianRecord & { studentId: string }>`
+      select student_id, id, name, phone, to_json(muted_types) as muted_types,
+        link_consent_at is not null as link_consent, link_consent_withdrawn,
+        removed_at is not null as removed
+      from guardian where ${isWanted('student_id', ids)} order by position`.execute(db),
+  ]);
+  const guardiansOf = Map.groupBy(guardians.rows, ({ studentId }) => studentId);
+  return students.rows.map((student) => ({
+    ...student,
+    guardians: guardiansOf.get(student.id) ?? [],
+  }));
+}
+
+const DIRECTION_ORDER = [null, 'to_academy', 'from_academy'];
+
+/** Each child's rides in a day's timetable, in the order in which the routes are shown. */
+async function loadRidesInTimetable(
+  db: Db,
+  day: Day,
+  ids?: readonly string[],
+): Promise<Map<string, Ride[]>> {
+  const theirs = isWanted('student_id', ids);
+  const routes = await loadRoutes(
+    db,
+    sql`${inTimetableOf(await loadCalendar(db, day))}
+      and id = any(array(select distinct route_id from ride where ${theirs}))`,
+  );
+  const inOrder = DIRECTION_ORDER.flatMap((way) => routes.filter((it) => it.direction === way));
+  const places = new Map(inOrder.map(({ id }, place) => [id, place]));
+  const placeOf = ({ routeId }: Ride): number => places.get(routeId) ?? 0;
+  const byChild = await loadRidesByChild(db, routes, theirs);
+  for (const own of byChild.values()) own.sort((a, b) => placeOf(a) - placeOf(b));
+  return byChild;
+}
+
+/** As `loadWithGuardians`, with their rides as they are on a day. */
 export async function loadWholeStudents(
   db: Db,
   day: Day,
   ids?: readonly string[],
 ): Promise<WholeStudent[]> {
-  const routeIds = sql`array(
-    select id from route where ${inTimetableOf(await loadCalendar(db, day))}
-    order by direction desc, departure_time, name, id)`;
-  const wanted = (column: string): RawBuilder<unknown> =>
-    ids ? sql`${sql.ref(column)} = any(${ids})` : sql`true`;
-  const [students, guardians, rides] = await Promise.all([
-    sql<Omit<Student, 'guardians' | 'rides'>>`
-      select id, academy_id, name, name_initials, grade, note, handover_to,
-        deleted_at is not null as deleted
-      from student where ${wanted('id')} and anonymised_at is null
-      order by name, grade, id`.execute(db),
-    sql<Owned<GuardianRecord>>`
-      select student_id, id, name, phone, to_json(muted_types) as muted_types,
-        link_consent_at is not null as link_consent, link_consent_withdrawn,
-        removed_at is not null as removed
-      from guardian where ${wanted('student_id')} order by position`.execute(db),
-    selectRides(sql`${wanted('student_id')} and array_position(${routeIds}, route_id) > 0
-      order by array_position(${routeIds}, route_id), ride.weekdays`).execute(db),
+  const [ridesOf, students] = await Promise.all([
+    loadRidesInTimetable(db, day, ids),
+    loadWithGuardians(db, ids),
   ]);
-  const guardiansOf = Map.groupBy(guardians.rows, ({ studentId }) => studentId);
-  const ridesOf = Map.groupBy(rides.rows, ({ studentId }) => studentId);
-  return students.rows.map((student) => {
+  return students.map((student) => {
     const inTimetable = ridesOf.get(student.id) ?? [];
     return {
       ...student,
-      guardians: guardiansOf.get(student.id) ?? [],
       rides: ridesOn(inTimetable, day),
       ridesChangeOn: turningDays(inTimetable, day)[0] ?? null,
     };
@@ -97,5 +134,15 @@ export async function loadStudents(
   }));
 }
 
-export const loadDeletedStudents = async (db: Db, today: Day): Promise<Student[]> =>
-  (await loadShown(db, today)).filter(({ deleted }) => deleted);
+export async function loadDeletedStudents(db: Db, today: Day): Promise<Student[]> {
+  const deleted = await db
+    .selectFrom('student')
+    .select('id')
+    .where('deletedAt', 'is not', null)
+    .execute();
+  return loadShown(
+    db,
+    today,
+    deleted.map(({ id }) => id),
+  );
+}

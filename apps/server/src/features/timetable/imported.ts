@@ -1,4 +1,3 @@
-import type { Ride } from '@pickup/core/contract/roster-entities';
 import {
   byId,
   type ClassRecord,
@@ -8,7 +7,6 @@ import {
   type VisitRecord,
 } from '@pickup/core/roster/routes/records';
 import { seoulDay, type Day } from '@pickup/core/seoul-time';
-import { ridesOn } from '@pickup/core/timetable/carry/rides';
 import { sql, type RawBuilder } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
 import type { Db } from '../../db/database.ts';
@@ -18,7 +16,7 @@ import { loadFollowers, loadTimetables } from './calendar.ts';
 import { carryAdditions, carryEdits, carryRemovals } from './carry-revision.ts';
 import { changeRides } from './change-rides.ts';
 import { markLastDays } from './follow-calendar.ts';
-import { notEndedBy, selectRides, setRides, type ChildRides } from './rides.ts';
+import { notEndedBy, setRides, type ChildRides } from './rides.ts';
 import { removeTimetable } from './timetables.ts';
 import { writeVisits } from './visits.ts';
 
@@ -53,18 +51,6 @@ export function loadTimetableRecord(
       where timetable_id = ${timetableId} and (deleted_at is null or id = any(${deletedRouteIds}))
       order by departure_time, name, id`,
   });
-}
-
-/** Each child's rides on a timetable's routes, as they are on a day. */
-export async function loadRidesIn(
-  db: Db,
-  { routes }: TimetableRecord,
-  day: Day,
-): Promise<Map<string, Ride[]>> {
-  const { rows } = await selectRides(
-    sql`ride.route_id = any(${idsOf(routes)}) order by ride.weekdays, ride.route_id`,
-  ).execute(db);
-  return Map.groupBy(ridesOn(rows, day), ({ studentId }) => studentId);
 }
 
 /** A timetable before and after an import, or its undoing. */

@@ -33,17 +33,23 @@ export { startBearingOutOrders } from './habits.ts';
 export {
   beginRevision,
   finishRevision,
-  loadRidesIn,
   loadTimetableRecord,
   removeUnusedVehicles,
   reviseRides,
   type Revision,
 } from './imported.ts';
+export { loadRidesByChild } from './load-rides.ts';
 export { loadFleet, type FleetVehicle } from './plan-facts.ts';
 export { narrowAbsences, recordAbsences, type AbsenceScope } from './reported-absences.ts';
 export { notEndedBy, selectRides, setRides, withKnownDetails } from './rides.ts';
 export { changeRuns, changeVehicleOfRuns, loadAnnouncedVans } from './run-exceptions.ts';
-export { inTimetableOf, routesOn, selectRoutes, withCounterparts } from './select-routes.ts';
+export {
+  inTimetableOf,
+  loadRoutes,
+  routesOn,
+  selectRoutes,
+  withCounterparts,
+} from './select-routes.ts';
 export { pinnedPositions } from './stop-pins.ts';
 export { forgetStopsOf } from './stops.ts';
 export { copyTimetable, requireRoomAhead, timetableIdOn } from './timetables.ts';

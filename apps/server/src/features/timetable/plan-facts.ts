@@ -5,6 +5,7 @@ import type { Crews } from '@pickup/core/timetable/crew';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { readTogether } from '../../db/read-together.ts';
+import { byName } from './by-name.ts';
 
 /** The exceptions of these days, the oldest first. */
 export async function loadExceptions(db: Db, { fromDay, toDay }: DaySpan): Promise<DayException[]> {
@@ -22,9 +23,6 @@ export interface Fleet extends Crews {
   vehicles: FleetVehicle[];
 }
 
-/** 2호차 comes before 10호차. */
-const byNumber = new Intl.Collator('ko', { numeric: true });
-
 /** Every vehicle, since a past run may name a removed one, and these days' substitutes. */
 export async function loadFleet(db: Db, { fromDay, toDay }: DaySpan): Promise<Fleet> {
   const { vehicles, substitutes } = await readTogether(db, {
@@ -36,5 +34,5 @@ export async function loadFleet(db: Db, { fromDay, toDay }: DaySpan): Promise<Fl
     substitutes: sql<Crews['substitutes'][number]>`
       select route_id, user_id, day from assignment where day between ${fromDay} and ${toDay}`,
   });
-  return { vehicles: vehicles.sort((a, b) => byNumber.compare(a.name, b.name)), substitutes };
+  return { vehicles: vehicles.sort(byName), substitutes };
 }

@@ -18,6 +18,24 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
+test('routes are listed by time and van number, and a child’s rides in before those home', async () => {
+  const { admin, addVan, addStudent } = await addAcademy(server);
+  const vans = [
+    await addVan([], { name: '1호차' }),
+    await addVan([], { name: '10호차', departureTime: '14:00', direction: 'from_academy' }),
+    await addVan([], { name: '2호차', departureTime: '14:00', direction: 'from_academy' }),
+    await addVan([], { name: '3호차', departureTime: '15:00', direction: 'to_academy' }),
+  ];
+  const names = new Map(vans.map(({ route }) => [route.id, route.name]));
+  await addStudent({ name: '김민준' }, [...names.keys()]);
+
+  const routes = await admin.call(listRoutes);
+  const [student] = await admin.call(listStudents);
+
+  expect(routes.map(({ name }) => name).join()).toBe('2호차,10호차,3호차,1호차');
+  expect(student!.rides.map((it) => names.get(it.routeId)).join()).toBe('1호차,3호차,2호차,10호차');
+});
+
 test('a route needs only a name, and a change touches only the fields given', async () => {
   const { admin, addStaff } = await addAcademy(server);
   const chaperone = await addStaff();

@@ -3,12 +3,14 @@ import type { Route, Visit } from '@pickup/core/contract/roster-entities';
 import type { Day } from '@pickup/core/seoul-time';
 import { timetableOn, type CalendarDay } from '@pickup/core/timetable/calendar';
 import { counterpartFinder, type CounterpartFinder } from '@pickup/core/timetable/carry/followers';
+import { byDeparture } from '@pickup/core/timetable/times';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Staff } from '../../access/caller.ts';
 import { withinSight } from '../../access/route-reach.ts';
 import type { Given } from '../../db/compiled-once.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
+import { byName } from './by-name.ts';
 
 const ownVisits = sql`visit where route_id = route.id order by position`;
 // As a join it would go through every stop for each route, until a new academy has statistics.
@@ -51,7 +53,9 @@ export const selectRoutes = (db: Db): SelectQueryBuilder<Tables, 'route', Route>
 /** As `selectRoutes`, for a whole timetable: it spares PostgreSQL reading each visit twice. */
 export async function loadRoutes(db: Db, which: Expression<boolean>): Promise<Route[]> {
   const routes = await selectWithoutStops(db).where(which).execute();
-  return routes.map((route) => ({ ...route, stops: route.visits.map(({ stopName }) => stopName) }));
+  return routes
+    .map((route) => ({ ...route, stops: route.visits.map(({ stopName }) => stopName) }))
+    .sort((a, b) => byDeparture(a, b) || byName(a, b));
 }
 
 /** Whether the row `route` belongs to the timetable that is in force on a day. */

@@ -1,56 +1,15 @@
 import { found } from '@pickup/core/api-error';
-import type { Ride, Route } from '@pickup/core/contract/roster-entities';
-import { getOrAdd } from '@pickup/core/get-or-add';
+import type { Route } from '@pickup/core/contract/roster-entities';
 import { MINUTE } from '@pickup/core/seoul-time';
 import type { Schedules } from '@pickup/core/timetable/expected-riders';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/database.ts';
+import { loadRides } from './load-rides.ts';
 import { loadRoutes } from './select-routes.ts';
 
 export interface TimetableFacts extends Pick<Schedules, 'rides'> {
   routes: readonly Route[];
-}
-
-interface LikeRides extends Omit<Ride, 'visitId' | 'weekdays'> {
-  studentIds: string[];
-  /** In the same order. */
-  visitIds: (string | null)[];
-  /** Likewise, each ride's weekdays as digits. */
-  weeks: string[];
-}
-
-/**
- * Thousands of rows are slow to read, so rides that differ only in child, visit and weekdays come
- * as one. A run knows its visits' names, so none is looked up.
- */
-async function loadRides(db: Db, whichRoutes: Expression<boolean>): Promise<Schedules['rides']> {
-  const shared = sql`route_id, stop_name, direction, weekdays_stated, from_day, to_day`;
-  const { rows } = await sql<LikeRides>`
-    select alike.* from (select id from route where ${whichRoutes}) as chosen, lateral (
-      select ${shared}, to_json(array_agg(student_id)) as student_ids,
-        to_json(array_agg(visit_id)) as visit_ids,
-        to_json(array_agg(array_to_string(weekdays, ''))) as weeks
-      from ride where route_id = chosen.id
-      group by ${shared}
-    ) as alike`.execute(db);
-
-  const parsedWeeks = new Map<string, number[]>();
-  const weekdaysIn = (week: string): number[] =>
-    getOrAdd(parsedWeeks, week, () => Array.from(week, Number));
-  return rows.flatMap((row) =>
-    row.studentIds.map((studentId, index) => ({
-      studentId,
-      visitId: row.visitIds[index] ?? null,
-      weekdays: weekdaysIn(row.weeks[index] ?? ''),
-      routeId: row.routeId,
-      stopName: row.stopName,
-      direction: row.direction,
-      weekdaysStated: row.weekdaysStated,
-      fromDay: row.fromDay,
-      toDay: row.toDay,
-    })),
-  );
 }
 
 /** Every table that `loadRoutes` and `loadRides` read. */

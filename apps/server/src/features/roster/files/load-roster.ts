@@ -2,9 +2,10 @@ import type { Roster } from '@pickup/core/roster/plan-import';
 import type { StoredMemory } from '@pickup/core/roster/stored-memory';
 import type { Memory } from '@pickup/core/roster/student-record';
 import type { Day } from '@pickup/core/seoul-time';
+import { ridesOn } from '@pickup/core/timetable/carry/rides';
 import type { Db } from '../../../db/database.ts';
-import { loadRidesIn, loadTimetableRecord } from '../../timetable/index.ts';
-import { loadWholeStudents } from '../load-students.ts';
+import { loadRidesByChild, loadTimetableRecord } from '../../timetable/index.ts';
+import { loadWithGuardians } from '../load-students.ts';
 import { loadMemories, loadRevivable } from './memory.ts';
 
 /** Every student with their rides in one timetable on a day. `recall` picks what is remembered for that one. */
@@ -15,12 +16,12 @@ export async function loadRoster(
   recall: (stored: StoredMemory) => Memory,
 ): Promise<Roster> {
   const [students, timetable, memories, revivable] = await Promise.all([
-    loadWholeStudents(db, today),
+    loadWithGuardians(db),
     loadTimetableRecord(db, timetableId, today),
     loadMemories(db),
     loadRevivable(db),
   ]);
-  const ridesOf = await loadRidesIn(db, timetable, day);
+  const ridesOf = await loadRidesByChild(db, timetable.routes);
   return {
     timetable,
     memories,
@@ -31,7 +32,7 @@ export async function loadRoster(
         ...student,
         // Nobody chose to remove these, so a file may add their numbers again.
         guardians: student.guardians.filter(({ id }) => !stored.undoneGuardianIds?.includes(id)),
-        rides: ridesOf.get(student.id) ?? [],
+        rides: ridesOn(ridesOf.get(student.id) ?? [], day),
         memory: recall(stored),
       };
     }),
