@@ -3,6 +3,7 @@ import type { Ride, Route, Student } from '@pickup/core/contract/roster-entities
 import type { Substitute } from '@pickup/core/contract/routes';
 import type { User } from '@pickup/core/contract/user';
 import type { Versioned } from '@pickup/core/contract/version';
+import { getOrAdd } from '@pickup/core/get-or-add';
 import { nameSearch } from '@pickup/core/search';
 
 /** A route with all that its line in the list shows. */
@@ -17,14 +18,20 @@ export interface RouteRow extends Versioned<Route> {
 interface Surroundings {
   staff: readonly User[];
   vehicles: readonly Vehicle[];
-  students: readonly Student[];
+  ridesByRoute: ReadonlyMap<string, RouteRow['rides']>;
   substitutes: readonly Substitute[];
 }
 
+export function ridesByRouteOf(students: readonly Student[]): Surroundings['ridesByRoute'] {
+  const byRoute = new Map<string, RouteRow['rides']>();
+  for (const { id: studentId, rides } of students) {
+    for (const ride of rides)
+      getOrAdd(byRoute, ride.routeId, () => []).push({ ...ride, studentId });
+  }
+  return byRoute;
+}
+
 export function rowsOf(routes: readonly Versioned<Route>[], known: Surroundings): RouteRow[] {
-  const rides = known.students.flatMap((it) =>
-    it.rides.map((ride) => ({ ...ride, studentId: it.id })),
-  );
   return routes.map((route) => {
     const vehicle = known.vehicles.find(({ id }) => id === route.vehicleId);
     const crewIds = [...route.chaperoneIds, ...(vehicle?.chaperoneIds ?? [])];
@@ -33,7 +40,7 @@ export function rowsOf(routes: readonly Versioned<Route>[], known: Surroundings)
       vehicleName: vehicle?.name ?? '',
       crewNames: known.staff.flatMap(({ id, name }) => (crewIds.includes(id) ? name : [])),
       substitutes: known.substitutes.filter(({ routeId }) => routeId === route.id),
-      rides: rides.filter(({ routeId }) => routeId === route.id),
+      rides: known.ridesByRoute.get(route.id) ?? [],
     };
   });
 }

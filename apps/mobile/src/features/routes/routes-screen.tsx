@@ -2,7 +2,7 @@ import { getAcademy } from '@pickup/core/contract/academy';
 import { listRoutes, listSubstitutes } from '@pickup/core/contract/routes';
 import { listStaff } from '@pickup/core/contract/staff';
 import { listStudents } from '@pickup/core/contract/students';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnswer } from '@/api/queries';
 import { NextSetupStep } from '@/features/academy';
@@ -26,7 +26,7 @@ import { DeleteSheet } from './delete-sheet';
 import { ManyRoutesForm } from './many-routes-form';
 import { RouteForm } from './route-form';
 import { RouteMenu } from './route-menu';
-import { riderCount, rowsOf, searchRoutes, type RouteRow } from './route-rows';
+import { riderCount, ridesByRouteOf, rowsOf, searchRoutes, type RouteRow } from './route-rows';
 import { RouteTable } from './route-table';
 import { routesText } from './text';
 
@@ -41,7 +41,8 @@ export function RoutesScreen(): ReactNode {
   const wide = useIsWide();
   const onDay = { query: { day: useDayInView().day } };
   const query = useAnswer(listRoutes, onDay, { placeholderData: keepPreviousData });
-  const { data: students = [] } = useAnswer(listStudents, onDay);
+  const { data: students } = useAnswer(listStudents, onDay);
+  const ridesByRoute = useMemo(() => ridesByRouteOf(students ?? []), [students]);
   const { data: staff = [] } = useAnswer(listStaff);
   const { data: substitutes = [] } = useAnswer(listSubstitutes);
   const vehicles = useAnswer(getAcademy).data?.vehicles ?? [];
@@ -49,7 +50,7 @@ export function RoutesScreen(): ReactNode {
   const [sheet, open] = useState<OpenSheet>();
   const close = (): void => open(undefined);
 
-  const routes = rowsOf(query.data ?? [], { staff, vehicles, students, substitutes });
+  const routes = rowsOf(query.data ?? [], { staff, vehicles, ridesByRoute, substitutes });
   const found = searchRoutes(routes, typed);
   const selection = useSelection(routes);
   const { chosen } = selection;

@@ -16,13 +16,15 @@ import { StudentForm } from './student-form';
 import { StudentList } from './student-list';
 import { StudentSheet } from './student-sheet';
 import { studentsText } from './text';
-import { useRosterDay } from './use-roster-day';
+import { useRosterDay, useRosterRoutes } from './use-roster-day';
 
 export function StudentsScreen(): ReactNode {
   const t = useText(studentsText);
   const wide = useIsWide();
   const { day } = useRosterDay();
   const query = useAnswer(listStudents, { query: { day } }, { placeholderData: keepPreviousData });
+  // The table needs them too, and would only ask once the students had come.
+  useRosterRoutes();
   const selection = useSelection(query.data ?? []);
   const { data: exceptions = [] } = useAnswer(listExceptions);
   const [adding, setAdding] = useState(false);

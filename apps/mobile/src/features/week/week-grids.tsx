@@ -2,7 +2,7 @@ import { listTimetables } from '@pickup/core/contract/timetables';
 import type { Week } from '@pickup/core/contract/week';
 import { weekdayOf, type Day } from '@pickup/core/seoul-time';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useAnswer } from '@/api/queries';
 import { commonText, useText } from '@/text';
 import { Button } from '@/ui/button';
@@ -16,6 +16,8 @@ import { VanGrid } from './van-grid';
 import { WarningList } from './warning-list';
 
 const FRIDAY = 5;
+/** They fill a window, so the rest are drawn once these have been painted. */
+const VANS_AT_FIRST = 2;
 
 function Summary({ week: { days } }: { week: Week }): ReactNode {
   const t = useText(weekText);
@@ -47,8 +49,9 @@ interface WeekGridsProps {
   onPrint: (day: Day, vehicleId: string) => void;
 }
 
-export function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
+export const WeekGrids = memo(function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
   const t = useText(weekText);
+  const vansDrawn = useDeferredValue(week.vans.length, VANS_AT_FIRST);
   if (week.vans.length === 0) {
     return (
       <Empty icon="calendar" title={t.none} message={t.noneAdvice}>
@@ -65,7 +68,7 @@ export function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
     <Column gap={16}>
       <WarningList week={week} />
       <Summary week={week} />
-      {week.vans.map((van) => {
+      {week.vans.slice(0, vansDrawn).map((van) => {
         const vehicleId = van.vehicle?.id;
         return (
           <VanGrid
@@ -81,4 +84,4 @@ export function WeekGrids({ week, onPrint }: WeekGridsProps): ReactNode {
       <GridLegend opens vans={week.vans} />
     </Column>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { getWeek, printRunSheets, type Week } from '@pickup/core/contract/week';
 import { addDays, type Day } from '@pickup/core/seoul-time';
 import { mondayOf } from '@pickup/core/timetable/week-days';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { print } from '@/api/download';
 import { useAnswer } from '@/api/queries';
 import { keepPreviousData, useMutation } from '@/shaken/react-query';
@@ -34,6 +34,11 @@ export function WeekScreen(): ReactNode {
     mutationFn: (choice: { day: Day; vehicleId?: string }) =>
       print(printRunSheets, { query: { ...choice, language } }),
   });
+  const { mutate: startPrinting } = printing;
+  const printVan = useCallback(
+    (chosen: Day, vehicleId: string) => startPrinting({ day: chosen, vehicleId }),
+    [startPrinting],
+  );
 
   const printDay = query.data && dayToPrint(query.data, day);
   const printAll = printDay !== undefined && (
@@ -83,12 +88,7 @@ export function WeekScreen(): ReactNode {
       </Inline>
       {day < mondayOf(today) && <Banner tone="neutral" title={t.past} />}
       <Loaded query={query}>
-        {(week) => (
-          <WeekGrids
-            week={week}
-            onPrint={(chosen, vehicleId) => printing.mutate({ day: chosen, vehicleId })}
-          />
-        )}
+        {(week) => <WeekGrids key={week.days[0]?.day} week={week} onPrint={printVan} />}
       </Loaded>
     </Screen>
   );
