@@ -1,6 +1,7 @@
 import type { CallArguments, CallInput, Endpoint } from '@pickup/core/contract/endpoint';
 import { call } from './client';
 import { queryClient } from './queries';
+import { saving } from './saves';
 
 /**
  * Makes several changes in turn, and stops at the first that fails. The screens then show those
@@ -11,7 +12,9 @@ export async function changeEach<E extends Endpoint>(
   inputs: readonly CallInput<E>[],
 ): Promise<void> {
   try {
-    for (const input of inputs) await call(endpoint, ...([input] as CallArguments<E>));
+    await saving(async () => {
+      for (const input of inputs) await call(endpoint, ...([input] as CallArguments<E>));
+    });
   } finally {
     await queryClient.invalidateQueries();
   }

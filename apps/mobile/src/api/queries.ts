@@ -6,11 +6,13 @@ import {
   QueryClient,
   useMutation,
   useQuery,
+  type Query,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@/shaken/react-query';
 import { call } from './client';
+import { saving } from './saves';
 
 // A phone often reports that it is offline when it is not, so every request is tried.
 export const queryClient = new QueryClient({
@@ -43,11 +45,22 @@ export function useAnswer<E extends Endpoint>(
   });
 }
 
-/** Changes something on the server, and resolves once the screens in use show the change. */
-export function change<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<Answer<E>> {
-  return callWith(endpoint, input).then((answer) =>
-    queryClient.invalidateQueries().then(() => answer),
-  );
+/**
+ * Changes something on the server, and resolves once the screens in use show the change. Given
+ * `shownBy`, it waits for those answers alone, and the others follow.
+ */
+export async function change<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  shownBy?: readonly Endpoint[],
+): Promise<Answer<E>> {
+  const answer = await saving(() => callWith(endpoint, input));
+  const showsIt = ({ queryKey }: Query): boolean =>
+    shownBy?.some(({ path }) => path === queryKey[0]) ?? true;
+  const shown = queryClient.invalidateQueries({ predicate: showsIt });
+  void queryClient.invalidateQueries({ predicate: (query) => !showsIt(query) });
+  await shown;
+  return answer;
 }
 
 /** `change`, with its pending and failed states for a button to show. */

@@ -5,6 +5,7 @@ import { withDelivery } from '@pickup/core/live/amend';
 import { isOutdated, type Held, type Staleness } from '@pickup/core/live/outdated';
 import { isEcho } from '@/api/echoes';
 import { keyOf, queryClient } from '@/api/queries';
+import { isSaving, refetchUnlessSaved } from '@/api/saves';
 import type { Query } from '@/shaken/react-query';
 import { hearGrowth } from './path-growth';
 import { answerRefresher } from './refresh-answers';
@@ -28,6 +29,12 @@ function showDelivery(routeId: string, delivered: Delivered): void {
 /** Shows what a change itself tells, and fetches whatever else it has outdated. */
 export function refresh(heard: Staleness): void {
   const { routeId, delivered, path, batchId } = heard;
+  if (heard.scope === 'academy' && isSaving()) {
+    refetchUnlessSaved(() => refreshAnswers({}));
+    // The save would not begin a screen's first fetch again, though it may predate the change.
+    refreshAnswers({ predicate: ({ state }) => state.data === undefined });
+    return;
+  }
   if (path) hearGrowth(path);
   if (routeId && delivered) showDelivery(routeId, delivered);
   refreshToday(heard);

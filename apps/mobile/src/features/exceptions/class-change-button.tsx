@@ -20,6 +20,7 @@ import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Empty, Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { SHOWN_BY } from './shown-by';
 import { exceptionsText } from './text';
 
 interface ClassChangeProps {
@@ -37,7 +38,7 @@ function ClassChangeSheet(props: ClassChangeProps & { onClose: () => void }): Re
   const query = useAnswer(listClassOptions, { params, query: { day } });
   const moving = useMutation({
     mutationFn: ({ id }: ClassOption) =>
-      change(changeClass, { params, body: { day, classId: id } }),
+      change(changeClass, { params, body: { day, classId: id } }, [...SHOWN_BY, listClassOptions]),
     onSuccess(_, { name }) {
       onClose();
       toast(t.movedToClass(student.name, common.day(day), name));

@@ -11,6 +11,7 @@ import { commonText, useText } from '@/text';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
+import { SHOWN_BY } from './shown-by';
 import { EXCEPTION_ICONS, exceptionsText, useExceptionText } from './text';
 
 interface ExceptionListProps {
@@ -19,7 +20,8 @@ interface ExceptionListProps {
   onUndo?: (id: string) => Promise<unknown>;
 }
 
-const remove = (id: string): Promise<unknown> => change(deleteException, { params: { id } });
+const remove = (id: string): Promise<unknown> =>
+  change(deleteException, { params: { id } }, SHOWN_BY);
 
 export function ExceptionList({ exceptions, onUndo = remove }: ExceptionListProps): ReactNode {
   const t = useText(exceptionsText);

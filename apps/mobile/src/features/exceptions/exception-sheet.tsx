@@ -6,6 +6,7 @@ import { change, useAnswer } from '@/api/queries';
 import { useText } from '@/text';
 import type { ExceptionFormProps, FormException } from './form-props';
 import { OtherRideSheet } from './other-ride-sheet';
+import { SHOWN_BY } from './shown-by';
 import { SpanSheet } from './span-sheet';
 import { exceptionsText } from './text';
 
@@ -17,7 +18,8 @@ interface ExceptionSheetProps extends Pick<ExceptionFormProps, 'student' | 'rout
   onSave?: (exception: FormException) => Promise<unknown>;
 }
 
-const create = (body: FormException): Promise<unknown> => change(createException, { body });
+const create = (body: FormException): Promise<unknown> =>
+  change(createException, { body }, SHOWN_BY);
 
 export function ExceptionSheet({
   kind,

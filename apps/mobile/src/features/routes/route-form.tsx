@@ -52,7 +52,7 @@ export function RouteForm({ route, rides, staff, vehicles, onClose }: RouteFormP
     async save({ route: fields, renamedStops, version }) {
       const body = { ...fields, renamedStops, version };
       const saved = await (route
-        ? change(updateRoute, { params: { id: route.id }, body })
+        ? change(updateRoute, { params: { id: route.id }, body }, [listRoutes, listTimetables])
         : addRoute(fields, day));
       toast(fields.fromDay ? t.savedFrom(common.day(fields.fromDay)) : common.saved);
       return saved;
