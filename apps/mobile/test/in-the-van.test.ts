@@ -231,11 +231,17 @@ test('points that wait outlast a sign-in that is ended from elsewhere, for that 
   network.answered = [];
   await signIn(phone, van.admin);
   await phone.pass(SECOND);
-  await jest.requireActual<typeof import('@/session')>('@/session').keepSession(null);
+  const { keepSession, pointStore } = jest.requireActual<typeof import('@/session')>('@/session');
+  await keepSession(null);
   expect(network.statusesOf(/points$/)).toEqual([]);
 
   await signIn(phone, van.chaperone);
   await untilPoints(3);
+
+  // The trip is being recorded again, and their own logout leaves nothing of it.
+  await phone.eventually(() => expect(handset.updates).not.toBeNull());
+  await keepSession(null);
+  expect(await pointStore.names()).toEqual([]);
 });
 
 describe('consent and permission', () => {

@@ -45,6 +45,19 @@ test('a flood of look-ups leaves room for a send at once', async () => {
   expect(sent).toHaveBeenCalled();
 });
 
+test('with half of the rate, look-ups keep up with a rush and delay none of its sends', async () => {
+  const pacer = createPacer(50, 1 / 2);
+  const started = vi.fn();
+  for (let batch = 1; batch <= 200; batch++) {
+    const deadline = performance.now() + 60_000;
+    void pacer.turn('lookup', deadline).then(started);
+    void pacer.turn('send', deadline).then(started);
+    await vi.advanceTimersByTimeAsync(1);
+    expect(started).toHaveBeenCalledTimes(2 * batch);
+    await vi.advanceTimersByTimeAsync(49);
+  }
+});
+
 test('a request whose turn does not come in time is given up', async () => {
   const pacer = createPacer(1);
   pacer.rest(5000);
