@@ -5,7 +5,9 @@ import { isCheckout, launch } from './launch.js';
 // and pauses for longer than a tap takes.
 const THRIFTY_HEAP = [
   '--max-semi-space-size=16',
-  '--heap-growing-percent=30',
+  '--heap-growing-percent=20',
+  // In so small a space, other threads cost more than they save.
+  '--no-parallel-scavenge',
   // A few boards are kept, so V8 would take every board for long-lived.
   '--no-allocation-site-pretenuring',
 ];
