@@ -1,5 +1,6 @@
 import { isAboardKind, type AboardKind } from '../contract/alert-kind.ts';
 import type { AlertTimes } from '../contract/alerts.ts';
+import { getOrAdd } from '../get-or-add.ts';
 import { getsOff } from '../runs/taps.ts';
 import { millisOf, MINUTE, SECOND } from '../seoul-time.ts';
 import { headStartOf, within, type Cause } from './deadline.ts';
@@ -53,11 +54,13 @@ function onLongLegUntil(situation: Situation, isForeseen: boolean): number {
   return Math.min(drivingAt + LONGEST_PAUSE_IN_A_DRIVE, within(2 * trip.times.noTap, quietSince));
 }
 
-function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
+function troublesOf(
+  situation: Situation,
+  visit: WatchedVisit | undefined,
+  boardedAt: number,
+): Trouble[] {
   const { trip, progress, quietSince, standstill, wait } = situation;
   const { times } = trip;
-  const boardedAt = millisOf(child.boardedAt);
-  const visit = trip.visits.find(({ gettingOff }) => gettingOff.includes(child.id));
   const ride = progress.filter(({ at }) => at >= boardedAt);
   const waitsUntil = wait && excuses(wait, visit) ? wait.until : 0;
   const heldUpUntil = wait?.isAtStop ? waitsUntil : 0;
@@ -99,9 +102,8 @@ function troublesOf(situation: Situation, child: ChildAboard): Trouble[] {
 const accountedAt = ({ boardedAt, seenAt }: ChildAboard): number =>
   Math.max(millisOf(boardedAt), millisOf(seenAt ?? boardedAt));
 
-/** The first alert that a child will be due, if nobody accounts for them. */
-export function firstCauseFor(situation: Situation, child: ChildAboard): Cause {
-  const causes = troublesOf(situation, child).flatMap((trouble): Cause | [] => {
+function firstCauseFor(child: ChildAboard, troubles: readonly Trouble[]): Cause {
+  const causes = troubles.flatMap((trouble): Cause | [] => {
     const { kind, minutes, from, until = Infinity, excusedUntil = 0 } = trouble;
     if (!from) return [];
     const since = Math.max(from, accountedAt(child));
@@ -110,6 +112,19 @@ export function firstCauseFor(situation: Situation, child: ChildAboard): Cause {
     return dueAt <= until ? { kind, since, dueAt, unexcusedAt, studentIds: [child.id] } : [];
   });
   return causes.reduce((first, cause) => (cause.dueAt < first.dueAt ? cause : first));
+}
+
+/** The first alert that each child aboard will be due, if nobody accounts for them. */
+export function firstCausesIn(situation: Situation): Cause[] {
+  // Those who got on together and get off together have the same troubles.
+  const troublesOfRide = new Map<string, Trouble[]>();
+  return situation.trip.aboard.map((child) => {
+    const visit = situation.trip.visits.find(({ gettingOff }) => gettingOff.includes(child.id));
+    const boardedAt = millisOf(child.boardedAt);
+    const ride = [boardedAt, visit?.routeId, visit?.key].join();
+    const troubles = getOrAdd(troublesOfRide, ride, () => troublesOf(situation, visit, boardedAt));
+    return firstCauseFor(child, troubles);
+  });
 }
 
 /** For how long a sighting answers each kind. */

@@ -4,7 +4,7 @@ import type { Fix } from '../geo.ts';
 import { isAboard } from '../runs/standing.ts';
 import { isActive } from '../runs/trip-rules.ts';
 import { millisOf, type Moment } from '../seoul-time.ts';
-import { firstCauseFor } from './child-aboard.ts';
+import { firstCausesIn } from './child-aboard.ts';
 import { headStartOf } from './deadline.ts';
 import { hasPickUp, visitsToMake } from './foresight.ts';
 import { paceOf } from './legs.ts';
@@ -65,10 +65,10 @@ function possibleWait({ trip, progress, quietSince, nextTapDue }: Situation): Wa
   return visit ? { visit, until, isAtStop: true } : null;
 }
 
+/** Its own fixes count only for whether the van is driving. */
 function ownSituation(trip: WatchedTrip, path: readonly Fix[]): Situation {
-  const byTaps = situationOf(trip);
-  const { drivingAt } = situationOf({ ...trip, path });
-  return { ...byTaps, wait: possibleWait(byTaps), drivingAt };
+  const situation = situationOf({ ...trip, path });
+  return { ...situation, trip, standstill: null, wait: possibleWait(situation) };
 }
 
 /**
@@ -79,7 +79,7 @@ export function ownAlarmAt(board: Board, known: OwnKnowledge = {}): number | nul
   const trip = tripOf(board, known);
   if (trip.aboard.length === 0) return null;
   const situation = ownSituation(trip, known.path ?? []);
-  const causes = trip.aboard.map((child) => firstCauseFor(situation, child));
+  const causes = firstCausesIn(situation);
   // It waits for no sweep, so it leaves the crew the whole of each time.
   return Math.min(...causes.map(({ kind, dueAt }) => dueAt + headStartOf(kind)));
 }
