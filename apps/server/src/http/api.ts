@@ -21,7 +21,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** A `link`, `map` or `operator` endpoint checks its own secret. */
     access?: Access | 'link' | 'map' | 'operator';
-    frequent?: Endpoint['frequent'];
+    /** Its answer goes without the headers that protect pages. */
+    bare?: boolean;
   }
   interface FastifyRequest {
     caller: Caller | null;
@@ -103,7 +104,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
     app.route({
       method,
       url: API_PREFIX + endpoint.path,
-      config: { access, frequent },
+      config: { access, bare: frequent ?? endpoint.produces === 'text/event-stream' },
       schema: schemaOf(endpoint),
       bodyLimit: endpoint.upload?.maxBytes,
       compress: endpoint.response && !frequent ? {} : false,

@@ -26,8 +26,8 @@ export function securityHeaders(settings: Settings): onRequestHookHandler {
     strictTransportSecurity: overTls && { includeSubDomains: false },
   });
   return (request, reply, done) => {
-    if (request.routeOptions.config.frequent) {
-      // The others protect pages, and would be a third of a watched phone's traffic.
+    if (request.routeOptions.config.bare) {
+      // The others would be a third of a watched phone's traffic, and of an open stream's memory.
       reply.header('x-content-type-options', 'nosniff');
       done();
     } else {

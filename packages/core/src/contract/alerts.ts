@@ -84,6 +84,7 @@ export const getWatchdogState = endpoint({
   method: 'GET',
   path: '/alerts/watchdog',
   access: 'admin',
+  unhurried: true,
   summary: 'Whether alerts are late, and the milliseconds since every van was last looked over',
   response: z.object({ behind: z.boolean(), lagMs: z.number() }),
 });

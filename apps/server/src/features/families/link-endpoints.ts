@@ -49,7 +49,8 @@ export function serveLinkEndpoints({ app, openStream }: Api, services: Services)
     view(linkOf(request), request.query.refresh !== undefined),
   );
 
-  app.get(`${LINK_PATH}/van`, guarded, async (request, reply) => {
+  const streamed = { onRequest, config: { ...guarded.config, bare: true } };
+  app.get(`${LINK_PATH}/van`, streamed, async (request, reply) => {
     const link = linkOf(request);
     const watcher = found(await watcherByLink(services, link));
     const stream = openStream(reply, link.messageId);
