@@ -1,6 +1,6 @@
 /** A map's value for a key, which is made if there is none yet. */
 export function getOrAdd<Key, Value>(
-  map: Map<Key, Value>,
+  map: { get: (key: Key) => Value | undefined; set: (key: Key, value: Value) => unknown },
   key: Key,
   make: () => NoInfer<Value>,
 ): Value {

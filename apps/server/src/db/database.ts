@@ -115,7 +115,8 @@ async function transact<Result>(
       throw error;
     }
   };
-  const db = kyselyOver(() => Promise.resolve({ query, release: () => undefined }));
+  const held = Promise.resolve({ query, release: () => undefined });
+  const db = kyselyOver(() => held);
   const callbacks: (() => void)[] = [];
   awaitingCommit.set(db, callbacks);
   try {

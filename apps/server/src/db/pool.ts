@@ -73,9 +73,9 @@ export function openPool(connectionString: string, options: PoolOptions): Pool {
   });
   pool.on('error', (err) => log?.warn({ err }, 'lost an idle database connection'));
   pool.on('connect', hearErrors);
-  const ready = new WeakMap<pg.PoolClient, Query>();
+  const ready = new WeakMap<pg.PoolClient, Lease>();
 
-  async function setUp(client: pg.PoolClient): Promise<Query> {
+  async function setUp(client: pg.PoolClient): Promise<Lease> {
     // A PostgreSQL that still works reports its own time-out first.
     const query = supervise(client, limits.statement + 2 * SECOND);
     try {
@@ -85,8 +85,9 @@ export function openPool(connectionString: string, options: PoolOptions): Pool {
       client.release(true);
       throw error;
     }
-    ready.set(client, query);
-    return query;
+    const lease: Lease = { query, release: (discard) => client.release(discard) };
+    ready.set(client, lease);
+    return lease;
   }
 
   return {
@@ -94,8 +95,7 @@ export function openPool(connectionString: string, options: PoolOptions): Pool {
       const client = await pool.connect().catch((error: unknown) => {
         throw new DatabaseUnreachable(error);
       });
-      const query = ready.get(client) ?? (await setUp(client));
-      return { query, release: (discard) => client.release(discard) };
+      return ready.get(client) ?? setUp(client);
     },
     close: () => pool.end(),
   };

@@ -1,3 +1,4 @@
+import { getOrAdd } from '@pickup/core/get-or-add';
 import { CamelCasePlugin, Kysely, PostgresDialect, PostgresQueryCompiler } from 'kysely';
 import type {
   PluginTransformQueryArgs,
@@ -54,17 +55,20 @@ class Dialect extends PostgresDialect {
   }
 }
 
+function clientOver({ query, release }: Lease): PostgresPoolClient {
+  const prepared = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    query({ text, values, name: statementName(text, values.length) });
+  // Kysely's type also has a form for cursors, which it uses only when given a cursor class.
+  return { query: prepared as unknown as PostgresPoolClient['query'], release };
+}
+
 /** Kysely over leased connections, with each statement prepared once per connection. */
 export function kyselyOver(lease: () => Promise<Lease>): Kysely<Tables> {
+  // Kysely sets up each client that it has not seen before.
+  const clients = new WeakMap<Lease, PostgresPoolClient>();
   const connect = async (): Promise<PostgresPoolClient> => {
-    const client = await lease();
-    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-      client.query({ text, values, name: statementName(text, values.length) });
-    return {
-      // Kysely's type also has a form for cursors, which it uses only when given a cursor class.
-      query: query as unknown as PostgresPoolClient['query'],
-      release: (discard?: boolean) => client.release(discard),
-    };
+    const leased = await lease();
+    return getOrAdd(clients, leased, () => clientOver(leased));
   };
   const pool = { connect, end: () => Promise.resolve(), options: {} };
   return new Kysely<Tables>({ dialect: new Dialect({ pool }), plugins: [columnNames] });

@@ -50,7 +50,7 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
     onReconnect: () => deliver('reconnect'),
   });
 
-  const waiting = new Set<string>();
+  let waiting = new Set<string>();
   let sending: Promise<void> | null = null;
   let closing = false;
 
@@ -59,11 +59,9 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
     await new Promise(setImmediate);
     while (waiting.size > 0) {
       const lines = [...waiting];
-      waiting.clear();
+      waiting = new Set();
       await channel.notify(payloadsOf(lines)).catch(() => {
-        const again = [...lines, ...waiting].filter(mustArrive);
-        waiting.clear();
-        if (!closing) again.forEach((line) => waiting.add(line));
+        waiting = new Set(closing ? [] : [...lines, ...waiting].filter(mustArrive));
       });
       await sleep(BATCH_INTERVAL);
     }

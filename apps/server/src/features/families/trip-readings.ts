@@ -50,7 +50,6 @@ export function readTripAfter(
   change: Change,
   trip: KnownTrip,
 ): Promise<TripReading> {
-  const byTrip = readingsAfter.get(change) ?? new Map<string, Promise<TripReading>>();
-  readingsAfter.set(change, byTrip);
+  const byTrip = getOrAdd(readingsAfter, change, () => new Map());
   return getOrAdd(byTrip, trip.id, () => readRecentTrip(services, trip));
 }
