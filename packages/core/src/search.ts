@@ -1,3 +1,4 @@
+import { getOrAdd } from './get-or-add.ts';
 import { disassemble, getChoseong } from './shaken/es-hangul.ts';
 
 // A 천지인 keyboard shows these dots while a vowel is half typed.
@@ -27,11 +28,7 @@ interface Spelling {
 /** Names share few syllables, and a board indexes all of its names afresh at every change. */
 function remembering(read: (syllable: string) => string): (syllable: string) => string {
   const known = new Map<string, string>();
-  return (syllable) => {
-    const reading = known.get(syllable) ?? read(syllable);
-    known.set(syllable, reading);
-    return reading;
-  };
+  return (syllable) => getOrAdd(known, syllable, () => read(syllable));
 }
 
 const keysOf = remembering(disassemble);
@@ -88,8 +85,12 @@ export function nameSearch<Person extends { name: string }>(
     if (found.length > 0) return found;
 
     const readings = readingsOf(keys);
-    return find(({ syllables }) =>
-      syllables.some((_, start) => readings.some((each) => spellsFrom(each, syllables, start))),
+    // Every reading has these, and looking for them rules out most names far sooner.
+    const settled = Array.from(keys).slice(0, -1);
+    return find(
+      ({ keystrokes, syllables }) =>
+        settled.every((key) => keystrokes.includes(key)) &&
+        syllables.some((_, start) => readings.some((each) => spellsFrom(each, syllables, start))),
     );
   };
 }

@@ -1,3 +1,4 @@
+import { getOrAdd } from '@pickup/core/get-or-add';
 import { nameSearch } from '@pickup/core/search';
 import { useCallback, useMemo } from 'react';
 import type { Card } from '../model/cards';
@@ -19,9 +20,7 @@ export function useCardSearch(groups: readonly Group[]): (typed: string) => Map<
       const found = new Map<Group, Card[]>();
       for (const { index } of search(typed)) {
         const match = listed[index];
-        if (!match) continue;
-        if (!found.has(match.group)) found.set(match.group, []);
-        found.get(match.group)?.push(match.card);
+        if (match) getOrAdd(found, match.group, () => []).push(match.card);
       }
       return found;
     },
