@@ -8,7 +8,7 @@ const RING = 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0';
  * Strokes on a 24 dp grid, one path for each icon. Lucide would add react-native-svg to the first
  * load and several nodes to every card, and an icon font outweighs all of these many times over.
  */
-const PATHS = {
+export const ICON_PATHS = {
   alert: 'M12 3.5 22 20.5H2zM12 10v4.5M12 17.5v.01',
   back: 'M15 5l-7 7 7 7',
   belt: 'M2 10h6M2 14h6M16 10h6M16 14h6M8 7h8v10H8zM12 12v.01',
@@ -58,7 +58,7 @@ const PATHS = {
   walk: 'M12 4a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0M7 12l1.5-3L13 8l2 4 3 1M12.5 8.5 11 14l3.5 3v4.5M11 14l-3.5 7.5',
 };
 
-export type IconName = keyof typeof PATHS;
+export type IconName = keyof typeof ICON_PATHS;
 
 interface IconProps {
   name: IconName;
@@ -78,7 +78,7 @@ export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: IconP
       style={{ flexShrink: 0 }}
     >
       <Path
-        d={PATHS[name]}
+        d={ICON_PATHS[name]}
         stroke={colors[color]}
         strokeWidth={2}
         strokeLinecap="round"

@@ -1,7 +1,13 @@
 import type { Standing } from '@pickup/core/contract/board';
-import type { ChipProps } from './chip';
+import type { IconName } from './icon';
+import type { Tone } from './theme';
 
-export const STANDING_LOOKS: Record<Standing, Omit<ChipProps, 'label'>> = {
+export interface StatusLook {
+  icon: IconName;
+  tone?: Tone;
+}
+
+export const STANDING_LOOKS: Record<Standing, StatusLook> = {
   waiting: { icon: 'clock' },
   aboard: { icon: 'van', tone: 'aboard' },
   alighted: { icon: 'check', tone: 'done' },

@@ -1,7 +1,6 @@
 /* The measures of card-face.tsx. Colours come from the theme. */
 
 .card {
-  display: flex;
   margin: 0 -12px;
   padding: 0 12px;
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
@@ -9,6 +8,12 @@
   line-height: 21px;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
+}
+
+/* The system's Korean gothic, without trying each Latin font on every name first. */
+.card-name:lang(ko),
+.card-stop:lang(ko) {
+  font-family: sans-serif;
 }
 
 :where(.card) button {
@@ -21,7 +26,7 @@
   padding: 0;
   border: 0;
   border-radius: 8px;
-  background: none;
+  background: center / 24px no-repeat;
   font: inherit;
   text-align: start;
   cursor: pointer;
@@ -32,15 +37,11 @@
   opacity: 0.5;
 }
 
-.card-line {
-  width: 4px;
-  margin: 0 14px 0 8px;
-}
-
-/* The narrowest phones need its room for the buttons. */
-@media (max-width: 349px) {
-  .card-line {
-    display: none;
+/* The route line. The narrowest phones need its room for the buttons. */
+@media (min-width: 350px) {
+  .card-on-line {
+    padding-left: 38px;
+    background: linear-gradient(currentColor, currentColor) 20px / 4px 100% no-repeat;
   }
 }
 
@@ -89,6 +90,7 @@
 }
 
 .card-name {
+  min-width: 0;
   font-size: 21px;
   line-height: 28px;
   font-weight: 700;
@@ -101,9 +103,9 @@
 }
 
 .card-status {
-  display: flex;
-  align-items: center;
-  gap: 3px;
+  display: block;
+  padding-left: 19px;
+  background: left / 16px no-repeat;
 }
 
 .card-unsent {
@@ -114,6 +116,7 @@
 
 .card-stop {
   width: 100%;
+  min-width: 0;
 }
 
 .card-buttons {

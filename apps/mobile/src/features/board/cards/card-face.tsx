@@ -18,7 +18,7 @@ export interface CardButton {
 export interface CardFaceProps {
   name: string;
   nameInk: Color;
-  status: { label: string; icon: IconName | undefined; ink: Color };
+  status: { label: string; icon: IconName; ink: Color };
   unsent: string | undefined;
   stopName: string;
   onLine: boolean;
@@ -65,7 +65,7 @@ export function CardFace(props: CardFaceProps): ReactNode {
             {/* As wide for every status, so that a change never rewraps the card. */}
             <View style={{ width: 84 * fontScale }}>
               <View testID={testIdOf('status')} style={styles.status}>
-                {status.icon && <Icon name={status.icon} color={status.ink} size={16} />}
+                <Icon name={status.icon} color={status.ink} size={16} />
                 <Text variant="label" color={status.ink} style={styles.name}>
                   {status.label}
                 </Text>
@@ -89,12 +89,7 @@ export function CardFace(props: CardFaceProps): ReactNode {
           </View>
         </Pressable>
         <View style={styles.buttons}>
-          <IconButton
-            icon="more"
-            label={more.spoken}
-            testID={testIdOf('more')}
-            onPress={more.onPress}
-          />
+          <IconButton icon="more" label={more.spoken} onPress={more.onPress} />
           <IconButton
             icon="phone"
             kind={call.urgent ? 'danger' : 'plain'}

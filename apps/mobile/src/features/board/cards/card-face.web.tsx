@@ -2,32 +2,39 @@
 // cost several times as much.
 import type { ComponentProps, CSSProperties, ReactNode } from 'react';
 import { Icon } from '@/ui/icon';
+import { iconImage } from '@/ui/icon-image';
 import { raiseShield } from '@/ui/shield';
 import { useColors } from '@/ui/theme';
 import type { CardButton, CardFaceProps } from './card-face';
 import './card-face.css';
 import { ROW_BUTTON_LOOKS } from './row-button';
 
+const pressable = ({ spoken, onPress }: CardButton): ComponentProps<'button'> => ({
+  'aria-label': spoken,
+  onClick({ nativeEvent }) {
+    raiseShield(nativeEvent);
+    onPress();
+  },
+});
+
 export function CardFace(props: CardFaceProps): ReactNode {
   const { status, unsent, stopName, tick, more, call, alight, testIdOf } = props;
   const colors = useColors();
 
-  const button = (
-    part: string,
-    { spoken, onPress }: CardButton,
-  ): ComponentProps<'button'> & { 'data-testid': string | undefined } => ({
-    'aria-label': spoken,
-    'data-testid': testIdOf(part),
-    onClick({ nativeEvent }) {
-      raiseShield(nativeEvent);
-      onPress();
-    },
-  });
-
   const box: CSSProperties = tick.checked
     ? { background: colors.accent, borderColor: colors.ink }
     : { background: colors.ground, borderColor: colors.outline };
-  const urgent: CSSProperties = { background: colors.ground, border: `1px solid ${colors.danger}` };
+  const statusFace: CSSProperties = {
+    color: colors[status.ink],
+    backgroundImage: iconImage(status.icon, colors[status.ink]),
+  };
+  const callFace: CSSProperties = call.urgent
+    ? {
+        backgroundImage: iconImage('phone', colors.danger),
+        backgroundColor: colors.ground,
+        border: `1px solid ${colors.danger}`,
+      }
+    : { backgroundImage: iconImage('phone', colors.ink) };
   const { ink, fill, edge } = ROW_BUTTON_LOOKS[alight.look];
   const alightFace: CSSProperties = {
     color: colors[ink],
@@ -38,18 +45,18 @@ export function CardFace(props: CardFaceProps): ReactNode {
 
   return (
     <div
-      className="card"
+      className={props.onLine ? 'card card-on-line' : 'card'}
       data-testid={testIdOf('card')}
-      style={{ background: tick.checked ? colors.accentSoft : undefined }}
+      style={{ color: colors.ink, backgroundColor: tick.checked ? colors.accentSoft : undefined }}
     >
-      {props.onLine && <div className="card-line" style={{ background: colors.ink }} />}
       <div className="card-body" style={{ borderColor: colors.line }}>
         <button
           role="checkbox"
           className="card-child"
           aria-checked={tick.checked}
           disabled={tick.disabled}
-          {...button('tick', tick)}
+          data-testid={testIdOf('tick')}
+          {...pressable(tick)}
         >
           <span className="card-box" style={box}>
             {tick.checked && <Icon name="check" color="onAccent" size={20} />}
@@ -59,12 +66,7 @@ export function CardFace(props: CardFaceProps): ReactNode {
               {props.name}
             </span>
             <span className="card-standing">
-              <span
-                className="card-status"
-                data-testid={testIdOf('status')}
-                style={{ color: colors[status.ink] }}
-              >
-                {status.icon && <Icon name={status.icon} color={status.ink} size={16} />}
+              <span className="card-status" data-testid={testIdOf('status')} style={statusFace}>
                 {status.label}
               </span>
               {unsent !== undefined && (
@@ -85,13 +87,9 @@ export function CardFace(props: CardFaceProps): ReactNode {
           </span>
         </button>
         <div className="card-buttons">
-          <button {...button('more', more)}>
-            <Icon name="more" />
-          </button>
-          <button style={call.urgent ? urgent : undefined} {...button('call', call)}>
-            <Icon name="phone" color={call.urgent ? 'danger' : 'ink'} />
-          </button>
-          <button {...button('alight', alight)}>
+          <button style={{ backgroundImage: iconImage('more', colors.ink) }} {...pressable(more)} />
+          <button data-testid={testIdOf('call')} style={callFace} {...pressable(call)} />
+          <button data-testid={testIdOf('alight')} {...pressable(alight)}>
             <span className="card-alight" style={alightFace}>
               {alight.label}
             </span>

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { replaceEqualDeep } from '@/shaken/react-query';
 import { commonText, useText } from '@/text';
-import type { ChipProps } from '@/ui/chip';
-import { STANDING_LOOKS } from '@/ui/status-looks';
+import { STANDING_LOOKS, type StatusLook } from '@/ui/status-looks';
 import { TONES } from '@/ui/theme';
 import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
@@ -40,7 +39,7 @@ export const StudentCard = memo(function StudentCard(props: StudentCardProps): R
   const common = useText(commonText);
   const aboard = card.status === 'aboard';
   const words = { ...common.status, ...t.standing };
-  const status: ChipProps = card.sending
+  const status: StatusLook & { label: string } = card.sending
     ? { icon: 'message', tone: 'caution', label: t.sending }
     : { ...STANDING_LOOKS[confirmed], label: words[confirmed] };
   // Where nobody has said that the child rides today, having no tap is no cause for red.
