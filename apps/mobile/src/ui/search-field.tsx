@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { commonText, useText } from '@/text';
 import { IconButton } from './button';
@@ -14,6 +14,30 @@ interface SearchFieldProps {
   testID?: string;
 }
 
+interface FieldEndsProps extends Pick<SearchFieldProps, 'onChange'> {
+  clearable: boolean;
+}
+
+/** The lens and the button that clears the field, which most keystrokes leave as they are. */
+const FieldEnds = memo(function FieldEnds({ clearable, onChange }: FieldEndsProps): ReactNode {
+  const t = useText(commonText);
+  return (
+    <>
+      <View style={styles.icon}>
+        <Icon name="search" color="inkSoft" />
+      </View>
+      {clearable && (
+        <IconButton
+          icon="close"
+          label={t.clearSearch}
+          style={styles.clear}
+          onPress={() => onChange('')}
+        />
+      )}
+    </>
+  );
+});
+
 export function SearchField({
   label,
   value,
@@ -21,7 +45,6 @@ export function SearchField({
   style,
   testID,
 }: SearchFieldProps): ReactNode {
-  const t = useText(commonText);
   const colors = useColors();
   const box = useFieldBox();
   return (
@@ -39,17 +62,7 @@ export function SearchField({
         testID={testID}
         style={[box, styles.input, { color: colors.ink }]}
       />
-      <View style={styles.icon}>
-        <Icon name="search" color="inkSoft" />
-      </View>
-      {value !== '' && (
-        <IconButton
-          icon="close"
-          label={t.clearSearch}
-          style={styles.clear}
-          onPress={() => onChange('')}
-        />
-      )}
+      <FieldEnds clearable={value !== ''} onChange={onChange} />
     </View>
   );
 }

@@ -8,8 +8,9 @@ import { recorder } from '@/recording';
 import { useText } from '@/text';
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
+import { useSteady } from '@/ui/use-steady';
 import { CardList, type CardListHandle } from './cards/card-list';
-import { useSteadyControls } from './controls';
+import type { BoardControls } from './controls';
 import { Countdowns } from './dock/countdowns';
 import { NextAction } from './dock/next-action';
 import { Tray, useNamedInDock } from './dock/tray';
@@ -62,7 +63,7 @@ export const ChaperoneBoard = memo(function ChaperoneBoard(props: ChaperoneBoard
     else taps.send(type, cards, receivedBy);
   }
 
-  const controls = useSteadyControls({
+  const controls = useSteady<BoardControls>({
     tap,
     tick: ticks.toggle,
     open: setSheet,

@@ -11,16 +11,16 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useText } from '@/text';
-import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/search-field';
-import { Empty } from '@/ui/states';
 import { useColors } from '@/ui/theme';
+import { useSteady } from '@/ui/use-steady';
 import type { BoardControls } from '../controls';
 import type { Card } from '../model/cards';
 import { groupCards, rowsOf, type ListRow } from '../model/groups';
 import { boardText } from '../text';
 import type { RunView } from '../use-run-view';
 import { GroupHeading } from './group-heading';
+import { ListFooter } from './list-footer';
 import { RowList, type RowListHandle } from './row-list';
 import { StudentCard } from './student-card';
 import { useCardSearch } from './use-card-search';
@@ -89,6 +89,15 @@ export function CardList({
     },
   }));
 
+  const { onType, onCarry } = useSteady({
+    onType: (text: string) => {
+      setTyped(text);
+      setTyping(true);
+      list.current?.scrollToTop();
+    },
+    onCarry: () => controls.open({ kind: 'carry', name: typed }),
+  });
+
   function renderRow(row: ListRow, index: number): ReactElement {
     const { card, group } = row;
     if (card) {
@@ -107,24 +116,6 @@ export function CardList({
     );
   }
 
-  const empty =
-    cards.length === 0 ? (
-      <Empty icon="people" title={t.noStudents} message={t.noStudentsAdvice} />
-    ) : (
-      <Empty icon="search" title={t.noMatch} message={t.noMatchAdvice} />
-    );
-  const footer = (
-    <View>
-      {rows.length === 0 && empty}
-      <Button
-        kind={rows.length === 0 ? 'secondary' : 'plain'}
-        icon="plus"
-        label={t.carry}
-        style={styles.carry}
-        onPress={() => controls.open({ kind: 'carry', name: typed })}
-      />
-    </View>
-  );
   const anyCard = typed ? cards[0] : undefined;
   const spare = anyCard && (
     <StudentCard
@@ -142,11 +133,7 @@ export function CardList({
         value={typed}
         testID="search"
         style={styles.search}
-        onChange={(text) => {
-          setTyped(text);
-          setTyping(true);
-          list.current?.scrollToTop();
-        }}
+        onChange={onType}
       />
       <View testID="list" style={styles.list} onLayout={scroll.onLayout}>
         <RowList
@@ -156,7 +143,13 @@ export function CardList({
           spare={spare}
           typing={typing}
           header={header}
-          footer={footer}
+          footer={
+            <ListFooter
+              hasStudents={cards.length > 0}
+              hasRows={rows.length > 0}
+              onCarry={onCarry}
+            />
+          }
           onLoad={() => scroll.show(keepInSight[0])}
         />
       </View>
@@ -168,5 +161,4 @@ const styles = StyleSheet.create({
   frame: { flex: 1, borderBottomWidth: 1 },
   search: { marginHorizontal: 12, marginTop: 4, marginBottom: 2 },
   list: { flex: 1 },
-  carry: { marginTop: 12, alignSelf: 'center' },
 });
