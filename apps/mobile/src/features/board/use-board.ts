@@ -2,8 +2,7 @@ import type { CrewBoard } from '@pickup/core/contract/board';
 import { routeOf } from '@pickup/core/contract/crew-log';
 import { catchUpRuns } from '@pickup/core/runs/foresee/catch-up';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
-import { startTransition, useEffect, useMemo, useState } from 'react';
-import type { StoreApi } from 'zustand';
+import { useMemo } from 'react';
 import { logState } from '@/log';
 import type { LogEntry } from '@/log/entry';
 import { layOver } from '@/log/lay-over';
@@ -12,6 +11,7 @@ import { boardsOn, isOfRoute, runsOn, type Copies, type Copy, type Runs } from '
 import { useUser } from '@/session';
 import { useQuery } from '@/shaken/react-query';
 import { useNow } from '@/ui/use-now';
+import { useDeferredStore } from './use-deferred-store';
 
 interface Known {
   kept: Copies;
@@ -21,17 +21,6 @@ interface Known {
   /** The same, with the entries laid over them. */
   boards: readonly CrewBoard[];
   now: number;
-}
-
-/** Follows a store at leisure, so that a tap's countdown waits for no other part of any screen. */
-function useDeferredStore<State>(store: StoreApi<State>): State {
-  const [state, setState] = useState(store.getState);
-  useEffect(() => {
-    const follow = (): void => startTransition(() => setState(store.getState()));
-    follow();
-    return store.subscribe(follow);
-  }, [store]);
-  return state;
 }
 
 export function useKnown(): Known {

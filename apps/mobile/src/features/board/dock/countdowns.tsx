@@ -15,9 +15,16 @@ import { keepSlots } from './slots';
 
 const FOOT_HEIGHT = 80;
 const SLOT_HEIGHT = 60;
+const SLOT_GAP = 4;
+
+interface CountdownProps {
+  tap: LogEntry;
+  type: NoticeType;
+  place: { bottom: number; height: number };
+}
 
 /** Cancel is on the left and above the foot, since every button that sends is right or below. */
-function Countdown({ tap, type }: { tap: LogEntry; type: NoticeType }): ReactNode {
+function Countdown({ tap, type, place }: CountdownProps): ReactNode {
   const t = useText(boardText);
   const common = useText(commonText);
   const colors = useColors();
@@ -25,7 +32,11 @@ function Countdown({ tap, type }: { tap: LogEntry; type: NoticeType }): ReactNod
   const [first = '', ...others] = Object.values(tap.labels);
   const who = others.length > 0 ? t.andOthers(first, others.length) : first;
   return (
-    <View role="status" testID="countdown" style={[styles.bar, { backgroundColor: colors.ink }]}>
+    <View
+      role="status"
+      testID="countdown"
+      style={[styles.bar, place, { backgroundColor: colors.ink }]}
+    >
       <Button
         label={t.cancelSend}
         aria-label={`${t.cancelSend}: ${who} ${common.event[type]}`}
@@ -65,12 +76,10 @@ export function Countdowns({ children }: CountdownsProps): ReactNode {
       {children}
       {slots.map((id, slot) => {
         const tap = counting.find(({ localId }) => localId === id);
-        const place = { bottom: heightOf(slot), height: SLOT_HEIGHT * scale };
+        const place = { bottom: heightOf(slot), height: SLOT_HEIGHT * scale - SLOT_GAP };
         return (
           tap?.deed.kind === 'tap' && (
-            <View key={id} style={[styles.slot, place]}>
-              <Countdown tap={tap} type={tap.deed.type} />
-            </View>
+            <Countdown key={id} tap={tap} type={tap.deed.type} place={place} />
           )
         );
       })}
@@ -80,9 +89,10 @@ export function Countdowns({ children }: CountdownsProps): ReactNode {
 
 const styles = StyleSheet.create({
   dock: { justifyContent: 'flex-end' },
-  slot: { position: 'absolute', left: 12, right: 12, paddingTop: 4 },
   bar: {
-    flex: 1,
+    position: 'absolute',
+    left: 12,
+    right: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

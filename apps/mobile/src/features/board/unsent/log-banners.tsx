@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { logState } from '@/log';
 import { isAnswered, isWaiting } from '@/log/entry';
 import { useText } from '@/text';
 import { Banner } from '@/ui/banner';
+import { useDeferredStore } from '../use-deferred-store';
 import { LossBanner } from './loss-banner';
 import { RefusedRow, type OnBoard } from './refused-row';
 import { unsentText } from './text';
@@ -13,7 +13,7 @@ import { WaitingBanner } from './waiting-banner';
 /** All in the phone's log that needs a person, whichever run it is about. */
 export function LogBanners({ onBoard }: { onBoard?: OnBoard }): ReactNode {
   const t = useText(unsentText);
-  const log = useStore(logState);
+  const log = useDeferredStore(logState);
   if (!useIsFocused()) return null;
   return (
     <>
