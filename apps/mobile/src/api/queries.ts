@@ -1,4 +1,5 @@
 import type { Answer, CallArguments, CallInput, Endpoint } from '@pickup/core/contract/endpoint';
+import { getSite } from '@pickup/core/contract/site';
 import { onFrontChange } from '@/platform/app-state';
 import { onForget } from '@/session';
 import {
@@ -22,7 +23,11 @@ export const queryClient = new QueryClient({
   },
 });
 focusManager.setEventListener(onFrontChange);
-onForget(() => queryClient.clear());
+onForget(() => {
+  queryClient.getMutationCache().clear();
+  // The site's description is the same for everybody.
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== getSite.path });
+});
 
 type InputOf<E extends Endpoint> = keyof CallInput<E> extends never ? undefined : CallInput<E>;
 
