@@ -7,7 +7,7 @@ import type { Change, Changes } from './changes.ts';
 
 /**
  * The runs on the road, as of the last change that this process has heard of, so that all who look
- * at one share a reading of it. Taps, messages and alerts never go by them.
+ * at one share a reading of it. No tap, message or alert is decided by them alone.
  */
 export interface RecentBoards {
   /** Today's boards of these routes. Call it outside any transaction. */

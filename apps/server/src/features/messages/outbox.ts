@@ -66,26 +66,12 @@ const noticeOf = (draft: MessageDraft, now: string): Notice => ({
   updatedAt: now,
 });
 
-const rowOf = (draft: MessageDraft, { id, status, occurredAt }: Notice): object => ({
+const rowOf = (draft: MessageDraft, { id, status }: Notice): object => ({
+  ...draft,
   id,
-  academyId: draft.academyId,
-  type: draft.type,
-  routeId: draft.routeId,
-  tripId: draft.tripId,
-  eventId: draft.eventId,
-  localId: draft.localId,
-  studentId: draft.studentId,
-  guardianId: draft.guardianId,
-  alertId: draft.alertId,
-  createdBy: draft.createdBy,
-  incidentId: draft.incidentId,
-  medium: draft.medium ?? 'text',
-  sessionId: draft.sessionId,
-  recipient: draft.recipient,
-  variables: draft.variables,
   status,
+  medium: draft.medium ?? 'text',
   day: seoulDay(draft.occurredAt),
-  occurredAt,
 });
 
 /** Queues messages in the order given, in the caller's transaction and in one round trip. */
