@@ -19,7 +19,6 @@ export {
   type CalendarRows,
 } from './calendar.ts';
 export { changeRides } from './change-rides.ts';
-export { addRoutes } from './change-route.ts';
 export { dismissFromCrews } from './crews.ts';
 export {
   recordException,
