@@ -12,7 +12,7 @@ export const NhnSettings = z.object({
   NHN_SMS_URL: BaseUrl.default('https://sms.api.nhncloudservice.com'),
   SENDER_NUMBER: SenderNumber,
   GATEWAY_TIMEOUT_MS: Timeout,
-  /** For each product. NHN Cloud publishes no limit. */
-  GATEWAY_RATE: Rate.default(50),
+  /** For each product. NHN Cloud publishes no limit; this fits the taps and reports of 2,500 vans. */
+  GATEWAY_RATE: Rate.default(100),
 });
 export type NhnSettings = z.infer<typeof NhnSettings>;
