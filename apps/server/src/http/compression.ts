@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 /** Most answers are smaller, and would save no more than a packet or two. */
 const LEAST_BYTES = 4000;
 /** Up to here it takes a few milliseconds, which is less than handing it to another thread in pieces. */
-const MOST_BYTES_AT_ONCE = 1_000_000;
+const MOST_BYTES_AT_ONCE = 3_000_000;
 
 /** zlib sets this much aside for each answer, and only a full garbage collection frees it. */
 const CHUNK_BYTES = 2048;
