@@ -40,6 +40,7 @@ test('once its chaperone agrees, a van moves as it is watched', async ({
   /** Drives on until the phone keeps this pace and the viewer's marker has begun to glide. */
   async function expectGlide(viewer: Page, marker: string, wantedPace: number) {
     await expect(viewer.locator('.leaflet-tile-loaded').first()).toBeAttached();
+    await expect(viewer.locator('.leaflet-map-pane')).toHaveCSS('position', 'absolute');
     await viewer.locator(marker).evaluate((element) => {
       element.addEventListener('transitionrun', () => (element.dataset.glided = 'yes'));
     });

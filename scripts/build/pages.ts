@@ -1,4 +1,4 @@
-import { globSync, readFileSync } from 'node:fs';
+import { globSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -6,13 +6,14 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { announce } from '../../launcher/install.js';
 import { ROOT, shellOrThrow } from '../project.ts';
 import { buildServiceWorker } from './service-worker.ts';
+import { inlineStyles } from './styles.ts';
 import { whenStale } from './when-stale.ts';
 
 const SHARED = ['package-lock.json', 'packages/core/src/**', 'scripts/build/pages.ts'];
 const WEB_APP = [
   'apps/mobile/{src,assets,public,metro,service-worker}/**',
   'apps/mobile/*.{ts,mts,js,cjs,json}',
-  'scripts/build/service-worker.ts',
+  'scripts/build/{service-worker,styles}.ts',
 ];
 
 /** Builds what the server sends to browsers: the web app and the guardian's page. */
@@ -20,7 +21,7 @@ export async function buildPages(): Promise<void> {
   await whenStale('apps/mobile/dist', [...SHARED, ...WEB_APP], async () => {
     announce('Building the web app, which takes about a minute');
     await shellOrThrow('cd apps/mobile && expo export --platform web');
-    await inlineStyles(join(ROOT, 'apps/mobile/dist'));
+    inlineStyles(join(ROOT, 'apps/mobile/dist'));
     await buildServiceWorker(join(ROOT, 'apps/mobile/dist'));
     const texts = globSync('apps/mobile/dist/**/*.{js,css,html}', { cwd: ROOT });
     await Promise.all(texts.map((file) => compress(join(ROOT, file))));
@@ -30,17 +31,6 @@ export async function buildPages(): Promise<void> {
   await whenStale(`${page}/dist`, [...SHARED, `${page}/src/**`, `${page}/*.ts`], () =>
     shellOrThrow(`node ${page}/build.ts`),
   );
-}
-
-/** Each sheet is little larger than its request's headers, and the page draws nothing without it. */
-async function inlineStyles(folder: string): Promise<void> {
-  const page = join(folder, 'index.html');
-  const inlined = (await readFile(page, 'utf8'))
-    .replace(/<link rel="preload" href="[^"]+" as="style">/g, '')
-    .replace(/<link rel="stylesheet" href="([^"]+)">/g, (_, path: string) => {
-      return `<style>${readFileSync(join(folder, path), 'utf8')}</style>`;
-    });
-  await writeFile(page, inlined);
 }
 
 /** Once here, so that the server spends nothing on it. */
