@@ -34,16 +34,19 @@ test('after a rest, alerts go first and look-ups last', async () => {
   expect(turns[0]?.at).toBe(700);
 });
 
-test('a flood of look-ups leaves room for a send at once', async () => {
-  const pacer = createPacer(8);
-  const deadline = performance.now() + 60_000;
-  for (let count = 0; count < 50; count++) void pacer.turn('lookup', deadline);
-  await vi.advanceTimersByTimeAsync(10);
-  const sent = vi.fn();
-  void pacer.turn('send', deadline).then(sent);
-  await vi.advanceTimersByTimeAsync(1);
-  expect(sent).toHaveBeenCalled();
-});
+test.each(['lookup', 'recovery'] as const)(
+  'a flood of %s requests leaves room for a new message at once',
+  async (urgency) => {
+    const pacer = createPacer(8);
+    const deadline = performance.now() + 60_000;
+    for (let count = 0; count < 50; count++) void pacer.turn(urgency, deadline);
+    await vi.advanceTimersByTimeAsync(10);
+    const sent = vi.fn();
+    void pacer.turn('open', deadline).then(sent);
+    await vi.advanceTimersByTimeAsync(1);
+    expect(sent).toHaveBeenCalled();
+  },
+);
 
 test('with half of the rate, look-ups keep up with a rush and delay none of its sends', async () => {
   const pacer = createPacer(50, 1 / 2);

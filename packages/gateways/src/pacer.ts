@@ -3,7 +3,7 @@ import { SECOND } from '@pickup/core/seoul-time';
 import PQueue from 'p-queue';
 
 /** What has been begun is finished before more is begun. */
-const PRIORITIES = { lookup: 0, open: 1, fill: 2, send: 3, alert: 4 };
+const PRIORITIES = { lookup: 0, recovery: 1, open: 2, fill: 3, send: 4, alert: 5 };
 export type Urgency = keyof typeof PRIORITIES;
 
 export const urgencyOf = ({ variables }: OutgoingMessage, step: Urgency): Urgency =>
@@ -36,7 +36,7 @@ export function createPacer(requestsPerSecond: number, shareForLookups = 1 / 4):
       const waitIn = (queue: PQueue): Promise<void> =>
         queue.add(() => undefined, { priority: PRIORITIES[urgency], signal: patience.signal });
       try {
-        if (urgency === 'lookup') await waitIn(lookups);
+        if (urgency === 'lookup' || urgency === 'recovery') await waitIn(lookups);
         await waitIn(requests);
       } finally {
         clearTimeout(timer);

@@ -105,7 +105,7 @@ export type Search = string | Ticket;
 
 /** A request whose answer was lost may have reached nobody, so it waits behind no report. */
 export const urgencyOfSearch = (search: Search): Urgency =>
-  typeof search === 'string' ? 'lookup' : 'open';
+  typeof search === 'string' ? 'lookup' : 'recovery';
 
 /** NHN's dates are on Seoul's clocks, and the SMS product wants `seconds` too. */
 export function searchParamsFor(search: Search, seconds = ''): Record<string, string | number> {

@@ -25,7 +25,7 @@ const listedReason = reasonsOf('SOLAPI', {
 export const reasonFor = (code: string): string =>
   /quota/i.test(code) ? 'quota_spent' : listedReason(code);
 
-/** SOLAPI gives no reason. A spent quota is one that has been reported. */
+/** SOLAPI does not say why a group failed. */
 export const GROUP_FAILED: Outcome = { result: 'failed', reason: 'batch_failed' };
 
 /** For an error after which nothing can have been sent. */
