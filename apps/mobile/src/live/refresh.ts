@@ -31,7 +31,7 @@ export function refresh(heard: Staleness): void {
   const { routeId, delivered, path, batchId } = heard;
   if (heard.scope === 'academy' && isSaving()) {
     refetchUnlessSaved(() => refreshAnswers({}));
-    // The save would not begin a screen's first fetch again, though it may predate the change.
+    // A screen that is still loading is not fetched again after the save, so it is done now.
     refreshAnswers({ predicate: ({ state }) => state.data === undefined });
     return;
   }

@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { onContactChange } from '@/api/contact';
 import { onFrontChange } from '@/platform/app-state';
 import { onPageClose } from '@/platform/page-close';
+import { recorder } from '@/recording';
+import { takeBack } from '@/recording/set-aside';
 import { holdConsent, whileLinked } from '@/session';
 import { openCrewLog, type CrewLog } from './crew-log';
 import { isAnswered } from './entry';
@@ -22,17 +24,22 @@ export function crewLog(): CrewLog {
 
 export const commitNow = (): void => void current?.commitNow();
 
-function publish(state: LogState): void {
+function publish(state: LogState): Promise<void> {
   logState.setState(state);
   const consents = state.entries
     .filter((entry) => !isAnswered(entry))
     .flatMap(({ deed }) => (deed.kind === 'consent' ? deed.granted : []));
-  void holdConsent(consents.at(-1));
+  return holdConsent(consents.at(-1));
 }
 
 whileLinked((user) => {
   const log = openCrewLog({ ...ports, shelf: shelfOf(user) });
-  const unsubscribe = log.state.subscribe(publish);
+  let unsubscribe: () => void;
+  const opened = new Promise((resolve) => {
+    unsubscribe = log.state.subscribe((state) => resolve(publish(state)));
+  });
+  // Points that were set aside wait for the log, which may hold the consent to them.
+  void recorder.restore(opened.then(() => takeBack(user)));
   current = log;
   return () => {
     unsubscribe();
