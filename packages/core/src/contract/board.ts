@@ -25,6 +25,8 @@ export const Elsewhere = z.object({
   departureTime: TimeOfDay.nullable(),
   direction: Direction.nullable(),
   occurredAt: Instant,
+  /** When they boarded that run or left on foot; null if they did neither. */
+  setOutAt: Instant.nullable(),
   /** Since their event on this run, they have boarded another or left on foot. */
   overtakes: z.boolean(),
   /** They boarded a run whose crew took them along in place of this one. */

@@ -52,8 +52,8 @@ export function outdatesRun(
 const standingOn = (run: TodayRun | undefined, studentId: string): Standing | undefined =>
   run?.seats.find((seat) => seat.studentId === studentId)?.standing;
 
-/** Today's runs that still await a child who has just been tapped on this later one. */
-function overtakenBy(run: TodayRun, today: Today, occurredAt: string): TodayRun[] {
+/** Today's runs that still await a child who has set out on this later one, by `setOutAt` at the latest. */
+function overtakenBy(run: TodayRun, today: Today, setOutAt: string): TodayRun[] {
   const shown = today.runs.find(({ route }) => route.id === run.route.id);
   const tapped = run.seats.filter((it) => it.standing !== standingOn(shown, it.studentId));
   const isOvertaken = (seat: TodayRider, { departureTime }: TodayRun): boolean =>
@@ -62,7 +62,7 @@ function overtakenBy(run: TodayRun, today: Today, occurredAt: string): TodayRun[
       ({ studentId, direction }) =>
         studentId === seat.studentId &&
         comesAfter(
-          { direction, departureTime: run.departureTime, occurredAt },
+          { direction, departureTime: run.departureTime, setOutAt },
           { ...seat, day: today.day, departureTime },
         ),
     );

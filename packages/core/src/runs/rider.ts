@@ -117,13 +117,25 @@ function elsewhereOf(
   }
   const latest = others.reduce((sofar, event) => (isAfter(event, sofar) ? event : sofar));
   const { type, routeId, routeName, departureTime, direction, occurredAt } = latest;
+  const setOutAt =
+    others.findLast((it) => it.routeId === routeId && setsOut(it))?.occurredAt ?? null;
   const overtakes = others.some((event) => setsOut(event) && here && isAfter(event, here));
   const carried = others.some(
     (event) =>
       event.type === 'boarding' &&
       exceptions.some((it) => it.carried && it.routeId === event.routeId),
   );
-  return { type, routeId, routeName, departureTime, direction, occurredAt, overtakes, carried };
+  return {
+    type,
+    routeId,
+    routeName,
+    departureTime,
+    direction,
+    occurredAt,
+    setOutAt,
+    overtakes,
+    carried,
+  };
 }
 
 /** A child as one run sees them. */

@@ -15,7 +15,7 @@ export const isAwaited = (rider: Rider): boolean =>
 
 type RunState = Pick<Board, 'route' | 'day' | 'departureTime' | 'visits' | 'trip'>;
 
-type TappedRide = Pick<Elsewhere, 'departureTime' | 'direction' | 'occurredAt'>;
+type TappedRide = Pick<Elsewhere, 'departureTime' | 'direction' | 'setOutAt'>;
 type RideOfDay = Pick<Board, 'day' | 'departureTime'> & Pick<Rider, 'direction'>;
 
 /** By their times or, where one has none, because a ride home follows the ride there. */
@@ -24,7 +24,7 @@ export function comesAfter(ride: TappedRide, other: RideOfDay): boolean {
   if (ride.departureTime && departureTime) return ride.departureTime > departureTime;
   // A child who goes home before a pick-up's time may well be coming back on it.
   const wasYetToLeave =
-    departureTime && millisOf(ride.occurredAt) < millisOf(seoulMoment(day, departureTime));
+    departureTime && millisOf(ride.setOutAt ?? 0) < millisOf(seoulMoment(day, departureTime));
   return !wasYetToLeave && direction === 'to_academy' && ride.direction === 'from_academy';
 }
 

@@ -68,6 +68,9 @@ test.each([
     server.clock.set(`2027-03-08T${time}:00+09:00`);
     await home.tap('boarding', [child]);
     expect(await onToday(pickUp)).toMatchObject([{ standing }]);
+    server.clock.set('2027-03-08T15:10:00+09:00');
+    await home.tap('alighting', [child]);
+    expect(await onToday(pickUp)).toMatchObject([{ standing }]);
   },
 );
 
