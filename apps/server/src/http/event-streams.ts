@@ -75,7 +75,6 @@ function eventStream(reply: FastifyReply): EventStream {
   reply.header('connection', 'close').hijack();
   response.removeHeader('transfer-encoding');
   response.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
-  if (reply.request.method === 'HEAD') stream.end();
   return stream;
 }
 
@@ -87,7 +86,9 @@ export function streamOpener(app: FastifyInstance, { metrics, settings }: Servic
     registers: [metrics],
   });
 
+  let isClosing = false;
   app.addHook('preClose', (done) => {
+    isClosing = true;
     streamsOfReader.forEach((own) => own.forEach((response) => response.destroy()));
     done();
   });
@@ -104,6 +105,8 @@ export function streamOpener(app: FastifyInstance, { metrics, settings }: Servic
       if (own.size === 0) streamsOfReader.delete(readerId);
       openStreams.dec();
     });
-    return eventStream(reply);
+    const stream = eventStream(reply);
+    if (isClosing || reply.request.method === 'HEAD') stream.end();
+    return stream;
   };
 }

@@ -27,7 +27,7 @@ export function securityHeaders(settings: Settings): onRequestHookHandler {
   });
   return (request, reply, done) => {
     if (request.routeOptions.config.bare) {
-      // The others would be a third of a watched phone's traffic, and of an open stream's memory.
+      // The other headers would be a third of a watched phone's traffic, and of an open stream's memory.
       reply.header('x-content-type-options', 'nosniff');
       done();
     } else {

@@ -1,5 +1,5 @@
 import { millisOf } from '../seoul-time.ts';
-import { firstCausesIn, unansweredCauseFor } from './child-aboard.ts';
+import { firstCauseIn, unansweredCauseFor } from './child-aboard.ts';
 import { within, type Cause } from './deadline.ts';
 import { situationOf } from './situation.ts';
 import type { WatchedTrip } from './watched-trip.ts';
@@ -21,9 +21,9 @@ function emptyCheckOwed({ endedAt, awaitsEmptyCheck, times }: WatchedTrip): Caus
 
 /** A trip's causes for alarm, due or not. Each child has one for being left aboard, and no more. */
 export function causesOfTrip(trip: WatchedTrip, now: number): Cause[] {
-  const firstCauses = firstCausesIn(situationOf(trip));
-  const leftAboard = trip.aboard.flatMap(
-    (child, index) => unansweredCauseFor(trip, child, now) ?? firstCauses[index] ?? [],
+  const firstCauseFor = firstCauseIn(situationOf(trip));
+  const leftAboard = trip.aboard.map(
+    (child) => unansweredCauseFor(trip, child, now) ?? firstCauseFor(child),
   );
   return [...leftAboard, ...aboardTwoVans(trip, now), ...emptyCheckOwed(trip)];
 }

@@ -114,17 +114,17 @@ function firstCauseFor(child: ChildAboard, troubles: readonly Trouble[]): Cause 
   return causes.reduce((first, cause) => (cause.dueAt < first.dueAt ? cause : first));
 }
 
-/** The first alert that each child aboard will be due, if nobody accounts for them. */
-export function firstCausesIn(situation: Situation): Cause[] {
+/** Gives the first alert that a child will be due, if nobody accounts for them. */
+export function firstCauseIn(situation: Situation): (child: ChildAboard) => Cause {
   // Those who got on together and get off together have the same troubles.
   const troublesOfRide = new Map<string, Trouble[]>();
-  return situation.trip.aboard.map((child) => {
+  return (child) => {
     const visit = situation.trip.visits.find(({ gettingOff }) => gettingOff.includes(child.id));
     const boardedAt = millisOf(child.boardedAt);
     const ride = [boardedAt, visit?.routeId, visit?.key].join();
     const troubles = getOrAdd(troublesOfRide, ride, () => troublesOf(situation, visit, boardedAt));
     return firstCauseFor(child, troubles);
-  });
+  };
 }
 
 /** For how long a sighting answers each kind. */

@@ -4,7 +4,7 @@ import type { Fix } from '../geo.ts';
 import { isAboard } from '../runs/standing.ts';
 import { isActive } from '../runs/trip-rules.ts';
 import { millisOf, type Moment } from '../seoul-time.ts';
-import { firstCausesIn } from './child-aboard.ts';
+import { firstCauseIn } from './child-aboard.ts';
 import { headStartOf } from './deadline.ts';
 import { hasPickUp, visitsToMake } from './foresight.ts';
 import { paceOf } from './legs.ts';
@@ -79,7 +79,7 @@ export function ownAlarmAt(board: Board, known: OwnKnowledge = {}): number | nul
   const trip = tripOf(board, known);
   if (trip.aboard.length === 0) return null;
   const situation = ownSituation(trip, known.path ?? []);
-  const causes = firstCausesIn(situation);
+  const causes = trip.aboard.map(firstCauseIn(situation));
   // It waits for no sweep, so it leaves the crew the whole of each time.
   return Math.min(...causes.map(({ kind, dueAt }) => dueAt + headStartOf(kind)));
 }
