@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { putLinkSettings } from '@pickup/core/contract/guardian-link';
+import { getTodayRuns } from '@pickup/core/contract/today';
 import { startTrip, uploadPoints } from '@pickup/core/contract/trips';
 import { afterAll, expect, test } from 'vitest';
 import { placeOf } from '../../../../../packages/core/test/simulated-trip.ts';
@@ -58,4 +59,53 @@ test('on a route’s first day, its first stop is told once the van has left, si
     student: '이서연',
     van: { estimate: { state: 'expected' } },
   });
+});
+
+/** A van that has set out to collect one child, who rides on Mondays alone. */
+async function setOut(departureTime: string, plannedTime: string) {
+  server.clock.set(`2027-03-08T${departureTime}:00+09:00`);
+  const academy = await addAcademy(server);
+  const body = { approachMessages: true, approachByDefault: true };
+  await academy.admin.call(putLinkSettings, { body });
+  const { addLoop } = await addVehicle(academy);
+  const { route, chaperone, students } = await addLoop([comingIn('김민준', '공원')], {
+    departureTime,
+  });
+  await server.db
+    .updateTable('ride')
+    .set({ weekdays: [1] })
+    .where('routeId', '=', route.id)
+    .execute();
+  const retimeUnannounced = (plannedTime: string) =>
+    server.db.updateTable('visit').set({ plannedTime }).where('routeId', '=', route.id).execute();
+  await retimeUnannounced(plannedTime);
+  const trip = await chaperone.call(startTrip, {
+    body: { localId: randomUUID(), routeId: route.id },
+  });
+
+  /** What the guardian has been told once Today, and then the worker, have seen one more fix. */
+  async function toldAfterFix(time: string, east: number) {
+    server.clock.set(`${time}+09:00`);
+    const sentAt = server.clock.now().toISOString();
+    const points = [{ ...placeOf({ east, north: 0 }), recordedAt: sentAt }];
+    await chaperone.call(uploadPoints, { params: trip, body: { sentAt, points } });
+    await academy.admin.call(getTodayRuns, { query: { routeIds: route.id } });
+    await tellApproaches(server.services);
+    return toldOf(server, students[0]);
+  }
+  return { retimeUnannounced, toldAfterFix };
+}
+
+test('a forecast made for a screen sends nothing once the stop’s time has changed', async () => {
+  const { retimeUnannounced, toldAfterFix } = await setOut('15:00', '15:05');
+  await toldAfterFix('2027-03-08T15:07:30', 0);
+  await retimeUnannounced('15:25');
+  expect(await toldAfterFix('2027-03-08T15:08:00', 400)).toEqual([]);
+});
+
+test('a van that is late past midnight still tells of its approach', async () => {
+  const { toldAfterFix } = await setOut('23:50', '23:59');
+  await toldAfterFix('2027-03-08T23:57:00', 0);
+  expect(await toldAfterFix('2027-03-08T23:58:00', 400)).toEqual([]);
+  expect(await toldAfterFix('2027-03-09T00:03:00', 1200)).toHaveLength(1);
 });

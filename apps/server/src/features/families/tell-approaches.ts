@@ -10,7 +10,7 @@ import { queueMessages, type MessageDraft } from '../messages/index.ts';
 import type { Services } from '../../services.ts';
 import { listedOn, loadBoards } from '../runs/index.ts';
 import { wantedLegs } from './approach-wishes.ts';
-import { recentForecast, sharedForecast, type Forecast } from '../tracking/index.ts';
+import { lastForecastOf, sharedForecast, type Forecast } from '../tracking/index.ts';
 
 /** Few enough to leave most of the pool's connections to requests. */
 const VANS_AT_ONCE = 3;
@@ -104,11 +104,11 @@ function minutesToTell(
   return underWay && next ? minutesToAnnounce(next.estimate, now) : null;
 }
 
-/** Most fixes bring the van near nobody's stop, which the boards that are at hand can show. */
-async function isNearAnyone(services: Services, van: Van): Promise<boolean> {
-  const boards = await services.recentBoards.read(van.academyId, van.routeIds);
-  const forecast = await recentForecast(services, { ...van, id: van.tripId }, boards);
-  return van.studentIds.some((id) => minutesToTell(forecast, id, services.now()));
+/** A watched van has already been forecast from this fix, which spares reading its boards. */
+function isKnownToBeFar({ tripId, pointCount, studentIds }: Van, now: Date): boolean {
+  const forecast = lastForecastOf(tripId);
+  if (forecast?.path.length !== pointCount) return false;
+  return studentIds.every((id) => forecast.nextStops.has(id) && !minutesToTell(forecast, id, now));
 }
 
 async function tellApproachOf(db: Db, services: Services, van: Van): Promise<void> {
@@ -166,11 +166,9 @@ export async function tellApproaches(services: Services): Promise<void> {
   const { database, log } = services;
   const vans = await claimMovedVans(database.acrossAcademies);
   await pLimit(VANS_AT_ONCE).map(vans, async (van) => {
-    try {
-      if (!(await isNearAnyone(services, van))) return;
-      await database.withAcademy(van.academyId, (db) => tellApproachOf(db, services, van));
-    } catch (err) {
-      log.error({ err, tripId: van.tripId }, 'no approach was told');
-    }
+    if (isKnownToBeFar(van, services.now())) return;
+    await database
+      .withAcademy(van.academyId, (db) => tellApproachOf(db, services, van))
+      .catch((err: unknown) => log.error({ err, tripId: van.tripId }, 'no approach was told'));
   });
 }

@@ -9,7 +9,7 @@ export type { Forecast } from './forecast.ts';
 export { learnLandmarks } from './learning.ts';
 export { loadPastTaps } from './past-taps.ts';
 export { readPath } from './read-path.ts';
-export { dropUnfoundedForecast, recentForecast, sharedForecast } from './shared-forecast.ts';
+export { dropUnfoundedForecast, lastForecastOf, sharedForecast } from './shared-forecast.ts';
 export { locateVans } from './vans.ts';
 
 export const tracking: Feature = (api, services) => {

@@ -1,3 +1,4 @@
+import { listVans } from '@pickup/core/contract/today';
 import { getTrip, uploadPoints, type Point } from '@pickup/core/contract/trips';
 import { HOUR, MINUTE } from '@pickup/core/seoul-time';
 import { sql } from 'kysely';
@@ -5,7 +6,7 @@ import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
 import { startTestServer } from '../../../test/server.ts';
 import { openPosition } from '../../crypto/position-cipher.ts';
-import { recentForecast } from './shared-forecast.ts';
+import { lastForecastOf } from './shared-forecast.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -44,10 +45,10 @@ test('points A B C, then B A D, are four in time order', async () => {
 });
 
 test('a forecast that builds on the last one still has every point, and none that was erased', async () => {
-  const { van, upload } = await tripBegunTenMinutesAgo();
+  const { id, upload } = await tripBegunTenMinutesAgo();
   async function pointsInForecast() {
-    const board = await van.board();
-    return (await recentForecast(server.services, board.trip!, [board])).path.length;
+    await academy.admin.call(listVans);
+    return lastForecastOf(id)?.path.length;
   }
 
   await upload([point(8), point(6)]);

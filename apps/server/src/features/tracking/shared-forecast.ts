@@ -21,53 +21,35 @@ interface Made {
 const LONGEST_USE = MINUTE;
 const latestOfTrip = new LRUCache<string, Made>({ ttl: LONGEST_USE, ttlAutopurge: true });
 
-type ForecastTrip = Pick<Trip, 'id' | 'academyId' | 'routeIds' | 'pointCount' | 'lastPointAt'>;
+/** What a forecast takes from a board. */
+const planOf = ({ departureTime, delayMinutes, visits, students }: Board): string[] => [
+  [departureTime, delayMinutes].join(),
+  ...visits.map(({ id, plannedTime, orderStated }) => [id, plannedTime, orderStated].join()),
+  ...students.map((rider) => [rider.id, ...stopsAhead(rider)].join()),
+];
 
-async function latestOr(
-  makeAnew: (previous?: Forecast) => Promise<Forecast>,
-  trip: ForecastTrip,
+/** One forecast for all who look at a trip, until its path grows or its riders or times change. */
+export async function sharedForecast(
+  db: Db,
+  services: Services,
+  trip: Pick<Trip, 'id' | 'routeIds' | 'pointCount' | 'lastPointAt'>,
   boards: readonly Board[],
-  now: Date,
 ): Promise<Forecast> {
-  const at = millisOf(now);
+  const at = millisOf(services.now());
   const silent = at - millisOf(trip.lastPointAt ?? 0) > LONGEST_SILENCE;
-  const riders = boards.flatMap(({ students }) => students);
-  const ahead = riders.map((rider) => [rider.id, ...stopsAhead(rider)].join()).sort();
-  const basis = hash('sha256', JSON.stringify([trip.pointCount, trip.lastPointAt, silent, ahead]));
+  const plan = boards.flatMap(planOf).sort();
+  const basis = hash('sha256', JSON.stringify([trip.pointCount, trip.lastPointAt, silent, plan]));
   const known = latestOfTrip.get(trip.id);
   if (known?.basis === basis && at - known.at < LONGEST_USE) return known.forecast;
 
-  const made = await makeAnew(known?.forecast);
+  const made = await forecast(db, services, trip, boards, known?.forecast);
   latestOfTrip.set(trip.id, { forecast: made, basis, routeIds: trip.routeIds, at });
   return made;
 }
 
-/** One forecast for all who look at a trip, until its path grows or its riders change. */
-export const sharedForecast = (
-  db: Db,
-  services: Services,
-  trip: ForecastTrip,
-  boards: readonly Board[],
-): Promise<Forecast> =>
-  latestOr(
-    (previous) => forecast(db, services, trip, boards, previous),
-    trip,
-    boards,
-    services.now(),
-  );
-
-/** The same outside any transaction. It opens one only to make a new forecast. */
-export function recentForecast(
-  services: Services,
-  trip: ForecastTrip,
-  boards: readonly Board[],
-): Promise<Forecast> {
-  const makeAnew = (previous?: Forecast): Promise<Forecast> =>
-    services.database.withAcademy(trip.academyId, (db) =>
-      forecast(db, services, trip, boards, previous),
-    );
-  return latestOr(makeAnew, trip, boards, services.now());
-}
+/** The last that anybody had made, whatever has changed since. */
+export const lastForecastOf = (tripId: string): Forecast | undefined =>
+  latestOfTrip.get(tripId)?.forecast;
 
 /** Forgets a trip's forecast at once if a path that it was learned from has been destroyed. */
 export async function dropUnfoundedForecast(db: Db, tripId: string): Promise<void> {
