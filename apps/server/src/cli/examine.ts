@@ -12,7 +12,8 @@ import {
   waitingMessages,
 } from '../features/operations/index.ts';
 import { MAX_WATCHDOG_LAG, watchdogLag } from '../features/watchdog/index.ts';
-import { readCertificate, requireEncryptedTraffic } from '../http/tls.ts';
+import { readCertificate } from '../http/certificate.ts';
+import { requireEncryptedTraffic } from '../http/tls.ts';
 import { CHANNEL_CONNECTION } from '../live/channel.ts';
 import { openMailTransport } from '../mail-transport.ts';
 import { reasonOf } from '../operator-error.ts';

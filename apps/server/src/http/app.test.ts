@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { Agent, request } from 'undici';
 import { afterAll, expect, test } from 'vitest';
 import { addAcademy } from '../../test/academy.ts';
+import { writeCertificate } from '../../test/certificate.ts';
 import { emptyDataDir } from '../../test/command.ts';
 import { startDriving } from '../../test/driving.ts';
 import { startTestServer } from '../../test/server.ts';
@@ -67,11 +66,7 @@ test('metrics go only to the holder of their token, and name no id', async () =>
 test('with a certificate the server speaks TLS and asks browsers to keep to it', async () => {
   await using stack = new AsyncDisposableStack();
   const { path } = stack.use(await emptyDataDir());
-  const env = { TLS_CERT_FILE: join(path, 'cert.pem'), TLS_KEY_FILE: join(path, 'key.pem') };
-  const make =
-    'req -x509 -nodes -newkey ec -pkeyopt ec_paramgen_curve:P-256 -subj /CN=test ' +
-    '-addext subjectAltName=IP:127.0.0.1 -out cert.pem -keyout key.pem';
-  execFileSync('openssl', make.split(' '), { cwd: path, stdio: 'pipe' });
+  const env = writeCertificate(path, 'test');
   const secure = await startTestServer({ env });
   stack.defer(secure.close);
 

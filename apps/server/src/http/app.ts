@@ -1,12 +1,12 @@
 import { ApiError } from '@pickup/core/api-error';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings.ts';
+import { followRenewals, readCertificate } from './certificate.ts';
 import { offerCompression } from './compression.ts';
 import { drainOnClose } from './drain.ts';
 import { answerError } from './errors.ts';
 import { checkInput, shapeAnswers } from './schemas.ts';
 import { securityHeaders } from './security-headers.ts';
-import { readCertificate } from './tls.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const MAX_UPLOAD_MILLIS = 120_000;
@@ -16,8 +16,9 @@ export async function createApp(
   settings: Settings,
   log: FastifyBaseLogger,
 ): Promise<FastifyInstance> {
+  const certificate = await readCertificate(settings);
   const app: FastifyInstance = Fastify({
-    https: await readCertificate(settings),
+    https: certificate,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     requestTimeout: MAX_UPLOAD_MILLIS,
     loggerInstance: log,
@@ -25,6 +26,7 @@ export async function createApp(
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: answerError,
   });
+  if (certificate) followRenewals(app, settings, certificate);
   app.addHook('onRequest', securityHeaders(settings));
   drainOnClose(app);
   await offerCompression(app);

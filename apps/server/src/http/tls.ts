@@ -1,7 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { createSecureContext } from 'node:tls';
 import { isLoopback } from '../loopback.ts';
-import { reasonOf } from '../operator-error.ts';
 import { faultySettings, type Settings } from '../settings.ts';
 
 type Environment = Record<string, string | undefined>;
@@ -46,21 +43,4 @@ export function requireEncryptedTraffic(
     faults.push('PUBLIC_URL: must be the https address at which phones reach this server');
   }
   if (faults.length > 0) throw faultySettings(faults);
-}
-
-/** The server's own certificate with its key, or null if it has none. */
-export async function readCertificate({
-  TLS_CERT_FILE,
-  TLS_KEY_FILE,
-}: Settings): Promise<{ cert: Buffer; key: Buffer } | null> {
-  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return null;
-  try {
-    const pair = { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
-    createSecureContext(pair);
-    return pair;
-  } catch (error) {
-    throw faultySettings([
-      `TLS_CERT_FILE and TLS_KEY_FILE: must be a PEM certificate and its key (${reasonOf(error)})`,
-    ]);
-  }
 }
