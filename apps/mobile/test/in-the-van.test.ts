@@ -1,6 +1,8 @@
+import { refreshSession } from '@pickup/core/contract/accounts';
 import type { User } from '@pickup/core/contract/user';
 import { CANCEL_WINDOW } from '@pickup/core/runs/taps';
 import { HOUR, millisOf, MINUTE, SECOND } from '@pickup/core/seoul-time';
+import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   board,
@@ -242,6 +244,46 @@ test('points that wait outlast a sign-in that is ended from elsewhere, for that 
   await phone.eventually(() => expect(handset.updates).not.toBeNull());
   await keepSession(null);
   expect(await pointStore.names()).toEqual([]);
+});
+
+describe('a logout that the server did not hear', () => {
+  const kept = () =>
+    jest.requireActual<typeof import('@/platform/vault')>('@/platform/vault').vault.names();
+
+  /** Returns a check that the server has ended the sign-in, and that the phone keeps nothing of it. */
+  async function logOut() {
+    const { loadSession } = jest.requireActual<typeof import('@/session')>('@/session');
+    const { call } = jest.requireActual<typeof import('@/api/client')>('@/api/client');
+    const { signOut } = jest.requireActual<typeof import('@/features/account/sign-in')>(
+      '@/features/account/sign-in',
+    );
+    const { refreshToken } = (await loadSession())!;
+    await act(signOut);
+    await phone.see({ button: 'Sign in' });
+    await phone.pass(SECOND);
+    expect(await kept()).not.toContain('device/session');
+
+    return async () => {
+      await phone.eventually(async () => expect(await kept()).toEqual(['device/device-token']));
+      const renewal = call(refreshSession, { body: { refreshToken } });
+      await expect(renewal).rejects.toMatchObject({ code: 'unauthenticated' });
+    };
+  }
+
+  test('ends its sign-in as soon as the signal is back', async () => {
+    await phone.setAirplaneMode(true);
+    const expectEnded = await logOut();
+    await phone.setAirplaneMode(false);
+    await expectEnded();
+  });
+
+  test('ends its sign-in when the server is back, of which the phone gets no sign', async () => {
+    network.hold = () => Promise.reject(new Error('Connection refused'));
+    const expectEnded = await logOut();
+    network.hold = null;
+    await phone.pass(30 * SECOND);
+    await expectEnded();
+  });
 });
 
 describe('consent and permission', () => {

@@ -9,6 +9,8 @@ import { discardSharedFiles } from '@/platform/files';
 import { otherTabs } from '@/platform/other-tabs';
 
 const Session = SignedIn.extend({
+  /** A sign-in from release 0.1.0 gains one at its next refresh. */
+  logoutToken: z.string().default(''),
   /** An answer about location that the server has yet to hear. Until then it overrules the server's. */
   unsentConsent: z.boolean().optional(),
 });

@@ -165,6 +165,24 @@ test('7.4.1, 7.4.2, 7.4.5: logout, an administrator and deletion each end access
   await refused('unauthenticated', enter(newPhone.accessToken));
 });
 
+test('7.4.1, 9.2.2: a logout token ends its own sign-in however late, and opens nothing', async () => {
+  const revoke = (logoutToken: string) =>
+    server.call(accounts.revokeSession, { body: { logoutToken } });
+  const phone = await signUp();
+  const otherPhone = await logIn(phone.email);
+  await refused('unauthenticated', enter(phone.logoutToken));
+  await refused('unauthenticated', refresh({ refreshToken: phone.logoutToken }));
+  await refused('unauthenticated', revoke(phone.accessToken));
+
+  server.clock.advance(DAY);
+  const renewed = await refresh(phone);
+  await revoke(phone.logoutToken);
+  await revoke(phone.logoutToken);
+  await refused('unauthenticated', enter(renewed.accessToken));
+  await refused('unauthenticated', refresh(renewed));
+  await refresh(otherPhone);
+});
+
 test('8.2.3, 15.3.3: nobody can give themselves a role or an academy', async () => {
   const claimed = { role: 'admin', academyId: (await addAcademy(server)).id };
   const { call } = await signUp(claimed);

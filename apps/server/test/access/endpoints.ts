@@ -41,6 +41,7 @@ export function endpointsAimedAt(it: Things) {
         'POST /auth/signup': null,
         'POST /auth/login': null,
         'POST /auth/refresh': null,
+        'POST /auth/revoke': null,
         'POST /auth/password-reset': null,
         'POST /auth/password-reset/confirm': null,
         'POST /family/code': null,

@@ -30,6 +30,8 @@ export const SignedIn = z.object({
   refreshToken: z.string(),
   /** Sent with a later login, it keeps strangers' wrong guesses from counting against this device. */
   deviceToken: z.string(),
+  /** It can end this sign-in and do nothing else, so a device may keep it after a logout. */
+  logoutToken: z.string(),
   user: User,
 });
 export type SignedIn = z.infer<typeof SignedIn>;
@@ -71,6 +73,14 @@ export const logOut = endpoint({
   path: '/auth/logout',
   access: 'user',
   summary: 'End this sign-in',
+});
+
+export const revokeSession = endpoint({
+  method: 'POST',
+  path: '/auth/revoke',
+  access: 'anyone',
+  summary: 'End a sign-in whose other tokens the device no longer has. It is safe to repeat',
+  body: z.object({ logoutToken: Token }),
 });
 
 export const requestPasswordReset = endpoint({

@@ -1,8 +1,9 @@
 import { logIn, logOut, type SignedIn } from '@pickup/core/contract/accounts';
 import * as z from '@pickup/core/shaken/zod';
 import { call } from '@/api/client';
+import { logOutLater } from '@/api/unheard-logouts';
 import { deviceStore } from '@/platform/encrypted-store';
-import { keepSession } from '@/session';
+import { keepSession, loadSession } from '@/session';
 
 /** The device token outlives the session: it says nothing about the user, and opens nothing. */
 export async function enter(session: SignedIn): Promise<void> {
@@ -17,8 +18,16 @@ export async function signIn(credentials: { email: string; password: string }): 
   await enter(await call(logIn, { body: { ...credentials, deviceToken } }));
 }
 
-/** With no signal the server's session stays until it idles out, but its tokens are gone. */
+async function endOnServer(): Promise<void> {
+  const session = await loadSession();
+  try {
+    await call(logOut);
+  } catch {
+    if (session?.logoutToken) await logOutLater(session.logoutToken);
+  }
+}
+
 export async function signOut(): Promise<void> {
-  await Promise.allSettled([call(logOut)]);
+  await Promise.allSettled([endOnServer()]);
   await keepSession(null);
 }

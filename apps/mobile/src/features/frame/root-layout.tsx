@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { queryClient, useAnswer } from '@/api/queries';
+import { tellOfLogouts } from '@/api/unheard-logouts';
 import { Alarm } from '@/features/alerts';
 import { firstScreenOf, keepUser, loadSession, UserContext, useSession } from '@/session';
 import { QueryClientProvider } from '@/shaken/react-query';
@@ -75,6 +76,7 @@ export function RootLayout(): ReactNode {
   const { session } = useSession();
   const [fault, setFault] = useState<Error>();
   useEffect(() => void restoreLanguage().then(loadSession).catch(setFault), []);
+  useEffect(tellOfLogouts, []);
   if (fault) throw fault;
 
   return (

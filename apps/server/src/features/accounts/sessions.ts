@@ -12,7 +12,6 @@ import type { Services } from '../../services.ts';
 
 const IDLE_DAYS = 30;
 const ABSOLUTE_DAYS = 180;
-const PURPOSE = 'refresh-token';
 
 /** Sessions run out only at four in the morning, when no van is on the road. */
 export function hasRunOut(now: Date): RawBuilder<boolean> {
@@ -26,22 +25,46 @@ export function hasRunOut(now: Date): RawBuilder<boolean> {
 export const deviceTokenOf = ({ keyring }: Services, { authUid }: User): string =>
   keyedDigest(keyring, 'device-token', authUid);
 
-interface RefreshClaims {
+type Purpose = 'refresh-token' | 'logout-token';
+
+interface Claims {
   sub: string;
   generation: number;
 }
 
-async function tokensFor(services: Services, user: User, claims: RefreshClaims): Promise<SignedIn> {
+const sign = ({ keyring }: Services, purpose: Purpose, claims: Claims): Promise<string> =>
+  new SignJWT({ ...claims })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setAudience(purpose)
+    .sign(keyring.keyFor(purpose));
+
+async function claimsOf({ keyring }: Services, purpose: Purpose, token: string): Promise<Claims> {
+  const expected = { algorithms: ['HS256'], audience: purpose };
+  const { payload } = await jwtVerify<Claims>(token, keyring.keyFor(purpose), expected).catch(
+    () => {
+      throw new ApiError('unauthenticated');
+    },
+  );
+  return payload;
+}
+
+async function tokensFor(services: Services, user: User, claims: Claims): Promise<SignedIn> {
   return {
     user,
     deviceToken: deviceTokenOf(services, user),
     accessToken: await signAccessToken(services, claims.sub),
-    refreshToken: await new SignJWT({ ...claims })
-      .setProtectedHeader({ alg: 'HS256' })
-      .setAudience(PURPOSE)
-      .sign(services.keyring.keyFor(PURPOSE)),
+    refreshToken: await sign(services, 'refresh-token', claims),
+    logoutToken: await sign(services, 'logout-token', claims),
   };
 }
+
+const userOfSession = (db: Db, sessionId: string): Promise<User | undefined> =>
+  db
+    .selectFrom('session')
+    .innerJoin('appUser', 'appUser.id', 'session.userId')
+    .selectAll('appUser')
+    .where('session.id', '=', sessionId)
+    .executeTakeFirst();
 
 export async function startSession(db: Db, services: Services, user: User): Promise<SignedIn> {
   const { id } = await db
@@ -60,24 +83,9 @@ export async function startSession(db: Db, services: Services, user: User): Prom
 export async function renewSession(services: Services, refreshToken: string): Promise<SignedIn> {
   const db = services.database.acrossAcademies;
   const now = services.now();
-  const { payload } = await jwtVerify<RefreshClaims>(
-    refreshToken,
-    services.keyring.keyFor(PURPOSE),
-    {
-      algorithms: ['HS256'],
-      audience: PURPOSE,
-    },
-  ).catch(() => {
-    throw new ApiError('unauthenticated');
-  });
-  const { sub, generation } = payload;
-
-  const user = await db
-    .selectFrom('session')
-    .innerJoin('appUser', 'appUser.id', 'session.userId')
-    .selectAll('appUser')
-    .where('session.id', '=', sub)
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+  const { sub, generation } = await claimsOf(services, 'refresh-token', refreshToken);
+  const user = await userOfSession(db, sub);
+  if (!user) throw new ApiError('unauthenticated');
 
   async function renewAt(time: Date): Promise<boolean> {
     const { numUpdatedRows } = await db
@@ -110,6 +118,13 @@ export async function endSession(
     .execute();
   services.log.info({ userId: user.id }, 'signed out');
   announceAccountChange(services, user);
+}
+
+/** For a logout that was made with no signal. The session may have ended since. */
+export async function endSessionOfToken(services: Services, logoutToken: string): Promise<void> {
+  const { sub } = await claimsOf(services, 'logout-token', logoutToken);
+  const user = await userOfSession(services.database.acrossAcademies, sub);
+  if (user) await endSession(services, user, sub);
 }
 
 /** Has the academy's screens reload, and its live streams check their right to stay open. */

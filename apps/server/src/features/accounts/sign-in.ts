@@ -1,11 +1,23 @@
 import { ApiError } from '@pickup/core/api-error';
-import { logIn, logOut, refreshSession, signUp } from '@pickup/core/contract/accounts';
+import {
+  logIn,
+  logOut,
+  refreshSession,
+  revokeSession,
+  signUp,
+} from '@pickup/core/contract/accounts';
 import { HOUR, MINUTE } from '@pickup/core/seoul-time';
 import { unusedLinkCode } from '../../access/codes.ts';
 import { limitAttempts, limitFailures, type Allowance } from '../../access/throttle.ts';
 import type { Feature } from '../../http/feature.ts';
 import { hashNewPassword, isPassword } from './passwords.ts';
-import { deviceTokenOf, endSession, renewSession, startSession } from './sessions.ts';
+import {
+  deviceTokenOf,
+  endSession,
+  endSessionOfToken,
+  renewSession,
+  startSession,
+} from './sessions.ts';
 
 /**
  * A device that has signed in before has an allowance of its own, which no stranger can use up.
@@ -72,4 +84,6 @@ export const signIn: Feature = (api, services) => {
   api.serve(refreshSession, ({ body }) => renewSession(services, body.refreshToken));
 
   api.serve(logOut, ({ caller }) => endSession(services, caller, caller.sessionId));
+
+  api.serve(revokeSession, ({ body }) => endSessionOfToken(services, body.logoutToken));
 };
