@@ -169,3 +169,29 @@ test('two tabs share one sign-in, and logging out leaves nothing', async ({
   await Promise.all([page.waitForURL('/login'), second.waitForURL('/login')]);
   await expect.poll(() => storedNames(page)).toEqual(['device/device-token', 'vault-key']);
 });
+
+test('a logout that the server did not hear reaches it when the app is next opened', async ({
+  page,
+  context,
+  server,
+  academy,
+  signIn,
+}) => {
+  const { chaperone } = await academy.addVan(['김민준']);
+  await signIn(page, chaperone, '/settings');
+  await see(page, chaperone.email);
+  const sessions = () => server.db.selectFrom('session').select('id').execute();
+  const before = await sessions();
+
+  await page.route('**/api/v1/auth/*', (route) => route.abort());
+  await press(page, '로그아웃');
+  await press(page, '로그아웃');
+  await page.waitForURL('/login');
+  await page.close();
+  expect(await sessions()).toHaveLength(before.length);
+
+  const reopened = await context.newPage();
+  await reopened.goto('/login');
+  await expect.poll(sessions).toHaveLength(before.length - 1);
+  await expect.poll(() => storedNames(reopened)).toEqual(['device/device-token', 'vault-key']);
+});
