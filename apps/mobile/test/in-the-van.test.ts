@@ -308,6 +308,27 @@ describe('consent and permission', () => {
     await untilPoints(1);
   });
 
+  test('points whose consent has yet to be sent outlast an ended sign-in too', async () => {
+    await stage.forgetConsent(van.chaperone);
+    await phone.install();
+    await signIn(phone, van.chaperone);
+    await phone.open(`/board/${van.route.id}`);
+    await phone.see({ id: `tick-${MINJUN}` });
+    await phone.setAirplaneMode(true);
+    await tapFirstBoarding();
+    await phone.tap({ button: 'I agree' });
+    await phone.see({ id: 'countdown' });
+    await phone.pass(CANCEL_WINDOW);
+    const { id } = await stage.ask<User>(van.chaperone, 'GET /me');
+    await stage.ask(van.admin, `DELETE /staff/${id}/sessions`);
+    await phone.setAirplaneMode(false);
+    await phone.see({ button: 'Sign in' });
+
+    await signIn(phone, van.chaperone);
+    const { recorder } = jest.requireActual<typeof import('@/recording')>('@/recording');
+    await phone.eventually(() => expect(recorder.ledger().queue).not.toEqual([]));
+  });
+
   test('a refused permission blocks boarding until it is granted', async () => {
     await inSystemSettings({ foreground: 'undetermined', answer: 'denied' });
     await tapFirstBoarding();
