@@ -20,6 +20,7 @@ import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Empty, Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { classChangeText } from './class-change-text';
 import { SHOWN_BY } from './shown-by';
 import { exceptionsText } from './text';
 
@@ -31,7 +32,8 @@ interface ClassChangeProps {
 
 function ClassChangeSheet(props: ClassChangeProps & { onClose: () => void }): ReactNode {
   const { student, onClose } = props;
-  const t = useText(exceptionsText);
+  const t = useText(classChangeText);
+  const { day: dayLabel } = useText(exceptionsText);
   const common = useText(commonText);
   const [day, setDay] = useState(props.day);
   const params = { id: student.id };
@@ -88,7 +90,7 @@ function ClassChangeSheet(props: ClassChangeProps & { onClose: () => void }): Re
       onClose={onClose}
       footer={moving.error && <ErrorBanner error={moving.error} />}
     >
-      <DayField label={t.day} hint={t.otherClassHint} value={day} onChange={setDay} />
+      <DayField label={dayLabel} hint={t.otherClassHint} value={day} onChange={setDay} />
       <Loaded query={query}>
         {(options) =>
           options.length > 0 ? (
@@ -107,7 +109,7 @@ export function ClassChangeButton({
   style,
   ...props
 }: ClassChangeProps & Pick<ButtonProps, 'style'>): ReactNode {
-  const t = useText(exceptionsText);
+  const t = useText(classChangeText);
   const [open, setOpen] = useState(false);
   const { data: timetables = [] } = useAnswer(listTimetables);
   if (timetables.every(({ classes }) => classes.length === 0)) return null;
