@@ -54,18 +54,19 @@ export function useAnswer<E extends Endpoint>(
  * Changes something on the server, and resolves once the screens in use show the change. Given
  * `shownBy`, it waits for those answers alone, and the others follow.
  */
-export async function change<E extends Endpoint>(
+export function change<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   shownBy?: readonly Endpoint[],
 ): Promise<Answer<E>> {
-  const answer = await saving(() => callWith(endpoint, input));
   const showsIt = ({ queryKey }: Query): boolean =>
     shownBy?.some(({ path }) => path === queryKey[0]) ?? true;
-  const shown = queryClient.invalidateQueries({ predicate: showsIt });
-  void queryClient.invalidateQueries({ predicate: (query) => !showsIt(query) });
-  await shown;
-  return answer;
+  return saving(() => callWith(endpoint, input)).then(async (answer) => {
+    const shown = queryClient.invalidateQueries({ predicate: showsIt });
+    void queryClient.invalidateQueries({ predicate: (query) => !showsIt(query) });
+    await shown;
+    return answer;
+  });
 }
 
 /** `change`, with its pending and failed states for a button to show. */

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 type Handler = (...args: never[]) => void;
 
@@ -10,10 +10,10 @@ export function useSteady<Handlers extends Record<keyof Handlers, Handler>>(
   useLayoutEffect(() => {
     latest.current = handlers;
   });
-  const [steady] = useState(() => {
-    const names = Object.keys(handlers) as (keyof Handlers)[];
-    const relays = names.map((name) => [name, (...args: never[]) => latest.current[name](...args)]);
-    return Object.fromEntries(relays) as Handlers;
-  });
-  return steady;
+  const [names] = useState(() => Object.keys(handlers) as (keyof Handlers)[]);
+  return useMemo(() => {
+    const relays: Partial<Record<keyof Handlers, Handler>> = {};
+    for (const name of names) relays[name] = (...args) => latest.current[name](...args);
+    return relays as Handlers;
+  }, [names]);
 }
