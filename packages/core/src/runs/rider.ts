@@ -140,7 +140,7 @@ function elsewhereOf(
 
 /** A child as one run sees them. */
 export function riderOf(child: ChildFacts, run: RunPlan, now: Moment): Rider {
-  const { events: allEvents, onTrips, ...student } = child;
+  const { events: allEvents, onTrips } = child;
   const isHere = ({ routeId }: { routeId: string }): boolean => routeId === run.route.id;
   const events = allEvents.filter(({ withdrawnAt }) => !withdrawnAt);
   const onTrip = onTrips.find(isHere);
@@ -154,10 +154,25 @@ export function riderOf(child: ChildFacts, run: RunPlan, now: Moment): Rider {
       runDay >= run.day || onTrips.some(({ aboard, boardingId }) => aboard && boardingId === id),
   );
 
+  // Field by field, since spreading them costs more than all the rules above.
   return {
-    ...student,
-    ...expectation,
-    rides: student.rides.filter(isHere),
+    id: child.id,
+    academyId: child.academyId,
+    name: child.name,
+    nameInitials: child.nameInitials,
+    grade: child.grade,
+    note: child.note,
+    handoverTo: child.handoverTo,
+    guardians: child.guardians,
+    rides: child.rides.filter(isHere),
+    deleted: child.deleted,
+    attendance: expectation.attendance,
+    direction: expectation.direction,
+    visitId: expectation.visitId,
+    stopName: expectation.stopName,
+    plannedTime: expectation.plannedTime,
+    stated: expectation.stated,
+    exceptions: expectation.exceptions,
     expectedToday: expectation.attendance === 'expected',
     status: statusOf(onTrip?.aboard === true, event),
     statusEvent: event ? statusEventOf(event, events) : null,

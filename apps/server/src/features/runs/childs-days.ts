@@ -73,7 +73,7 @@ const readFromToday = compiledOnce<{ studentId: string; today: Day }, ChildRows 
     };
     return selectTogether(
       { ...childSelects(today), ...later },
-      withChildren(sql`array[${studentId}]`),
+      withChildren(sql`array[${studentId}]`, today),
     );
   },
 );

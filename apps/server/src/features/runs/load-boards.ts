@@ -19,7 +19,7 @@ const readRuns = compiledOnce<{ routeIds: readonly string[]; day: Day; endedSinc
   (db, { routeIds, day, endedSince }) =>
     selectTogether(
       runSelects(db, routeIds, day, endedSince),
-      withChildren(listedOn(routeIds, day)),
+      withChildren(listedOn(routeIds, day), day),
     ),
 );
 

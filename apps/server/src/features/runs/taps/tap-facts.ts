@@ -26,7 +26,7 @@ const readTapFacts = compiledOnce<
       sends: selectSend(localId),
       academies: db.selectFrom('academy').select('name'),
     },
-    withChildren(studentIds),
+    withChildren(studentIds, day),
   ),
 );
 
