@@ -27,7 +27,5 @@ export const tracking: Feature = (api, services) => {
 
   servePositionReports(api, services);
 
-  api.serve(listVans, ({ caller, inAcademy }) =>
-    inAcademy((db) => locateAllVans(db, services, caller)),
-  );
+  api.serve(listVans, (context) => locateAllVans(services, context));
 };

@@ -6,6 +6,7 @@ import { agedPoint } from '@pickup/core/points';
 import type { Staff } from '../../access/caller.ts';
 import { recordLocationViews } from '../../audit/location-views.ts';
 import type { Db } from '../../db/database.ts';
+import type { StaffContext } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { boardsOfTrips, selectTrips } from '../runs/index.ts';
 import { sharedForecast } from './shared-forecast.ts';
@@ -40,7 +41,14 @@ export async function locateVans(
   return vans;
 }
 
-export async function locateAllVans(db: Db, services: Services, viewer: Staff): Promise<Van[]> {
-  const trips = await selectTrips(db).where('endedAt', 'is', null).orderBy('startedAt').execute();
-  return locateVans(db, services, viewer, trips);
+export async function locateAllVans(
+  services: Services,
+  { caller, inAcademy }: StaffContext,
+): Promise<Van[]> {
+  const trips = await inAcademy((db) =>
+    selectTrips(db).where('endedAt', 'is', null).orderBy('startedAt').execute(),
+  );
+  const routeIds = trips.flatMap((trip) => trip.routeIds);
+  const boards = await services.recentBoards.read(caller.academyId, routeIds);
+  return inAcademy((db) => locateVans(db, services, caller, trips, boards));
 }
