@@ -64,7 +64,10 @@ export const getDayNews = endpoint({
   path: '/announcements',
   access: 'staff',
   summary: 'The caller’s runs on a day, today by default, with what has been announced of each',
-  query: z.object({ day: filter(Day) }),
+  query: z.object({
+    day: filter(Day),
+    changed: z.literal('true').optional().describe('Only the runs to which a change has been made'),
+  }),
   response: DayNews,
 });
 

@@ -67,9 +67,10 @@ const RULES = new Map([
   // A tap can end a run that has news, and with it the news.
   rule(getDayNews, (change, { answer }) => {
     const run = answer?.runs.find(({ routeId }) => routeId === change.routeId);
-    const isAsUsual =
-      run?.delayMinutes === 0 && !run.cancelled && run.vehicleId === run.usualVehicleId;
-    return isUnexplained(change) || (changesRun(change) && !change.indirect && !isAsUsual);
+    const hasNews =
+      run && (run.delayMinutes > 0 || run.cancelled || run.vehicleId !== run.usualVehicleId);
+    const mayHaveNews = !answer || hasNews === true;
+    return isUnexplained(change) || (changesRun(change) && !change.indirect && mayHaveNews);
   }),
   rule(getStudentDay, () => true),
   rule(listTrips, changesRun),

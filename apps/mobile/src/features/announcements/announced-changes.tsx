@@ -26,7 +26,7 @@ interface AnnouncedChangesProps {
 /** How a day's runs differ from the timetable, each with the way to take it back. */
 export function AnnouncedChanges({ day, routeId }: AnnouncedChangesProps): ReactNode {
   const t = useText(announcementText);
-  const news = useAnswer(getDayNews, { query: { day } }).data;
+  const news = useAnswer(getDayNews, { query: { day, changed: 'true' } }).data;
   const [takingBack, setTakingBack] = useState<ChangedRuns>();
   const close = (): void => setTakingBack(undefined);
   const shown = news?.runs.filter((run) => !routeId || run.routeId === routeId) ?? [];

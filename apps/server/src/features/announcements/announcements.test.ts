@@ -108,6 +108,14 @@ test('taking it back tells them so, and a late repeat of the first press changes
   ]);
 });
 
+test('the day’s news can leave out the runs that nobody has changed', async () => {
+  const changedRuns = async () =>
+    (await loop.chaperone.call(getDayNews, { query: { changed: 'true' } })).runs;
+  expect(await changedRuns()).toEqual([]);
+  await tell(delay(10));
+  expect(await changedRuns()).toMatchObject([{ delayMinutes: 10 }]);
+});
+
 test('a cancelled run expects nobody and alarms nobody, until it is on again', async () => {
   await tell(delay(10));
   await tell(cancellation());

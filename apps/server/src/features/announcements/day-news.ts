@@ -1,14 +1,22 @@
 import { isRunOver } from '@pickup/core/announcements/run-change';
-import type { DayNews } from '@pickup/core/contract/announcements';
-import { seoulDay, type Day } from '@pickup/core/seoul-time';
+import type { DayNews, getDayNews } from '@pickup/core/contract/announcements';
+import type { ParsedInput } from '@pickup/core/contract/endpoint';
+import { seoulDay } from '@pickup/core/seoul-time';
 import { routesInReach } from '../../access/route-reach.ts';
 import { loadBoards, type Act } from '../runs/index.ts';
 import { loadCalendar, loadVehicles, routesOn } from '../timetable/index.ts';
 
-export async function loadDayNews({ db, caller, now }: Act, day: Day): Promise<DayNews> {
+export async function loadDayNews(
+  { db, caller, now }: Act,
+  query: ParsedInput<typeof getDayNews>['query'],
+): Promise<DayNews> {
   const today = seoulDay(now);
-  const routes = await routesOn(db, caller, today, await loadCalendar(db, day));
-  const routeIds = routes.map(({ id }) => id);
+  const day = query.day || today;
+  const calendar = await loadCalendar(db, day);
+  const routes = await routesOn(db, caller, today, calendar);
+  const routeIds = routes
+    .map(({ id }) => id)
+    .filter((id) => !query.changed || calendar.runExceptions.some(({ routeId }) => routeId === id));
   const [boards, inReach, vehicles] = await Promise.all([
     loadBoards(db, routeIds, day, now),
     routesInReach(db, caller, today, routeIds),

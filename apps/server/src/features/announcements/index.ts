@@ -15,7 +15,7 @@ import { timetableDrafts } from './timetable-messages.ts';
 
 export const announcements: Feature = (api, services) => {
   api.serve(getDayNews, (context) =>
-    perform(services, context, (act) => loadDayNews(act, context.query.day || context.today)),
+    perform(services, context, (act) => loadDayNews(act, context.query)),
   );
 
   api.serve(previewAnnouncement, (context) =>
