@@ -5,7 +5,6 @@ import { millisOf, seoulDay } from '../../seoul-time.ts';
 import { earlierTripsOf, setOutOn, tripOfRun, vanStateOf } from '../board.ts';
 import { isAboard, isAwaited } from '../standing.ts';
 import { isActive, isOver, tripToJoin, tripToRejoin, type TripFacts } from '../trip-rules.ts';
-import { goesOnAgain } from '../undone-no-show.ts';
 import { tripsOn, vanOfRun } from './catch-up.ts';
 import type { Done } from './done.ts';
 import { goesBy, hasRidden, runsOn, strangersOn, tripFactsOn } from './trip-facts.ts';
@@ -74,20 +73,11 @@ function end(trips: readonly Trip[], trip: Trip, endedAt: string, { boards }: St
 const join = (trips: readonly Trip[], { id, routeIds }: Trip, routeId: string): Trip[] =>
   amend(trips, id, { routeIds: [...new Set([...routeIds, routeId])] });
 
-const REOPENED = { state: 'active', endedAt: null, emptyConfirmedAt: null } as const;
-
 function putBackAboard(trips: readonly Trip[], { route, trip }: Board): Trip[] {
   if (!trip) return [...trips];
   const rejoined = tripToRejoin(route.id, trip, trips.filter(isActive));
-  return amend(join(trips, rejoined, route.id), rejoined.id, REOPENED);
-}
-
-function undoNoShow(trips: Trip[], studentId: string, { before, boards, done }: Step): Trip[] {
-  const trip = trips.find(goesBy(before.trip?.id));
-  const undone = before.students.find(({ id }) => id === studentId)?.statusEvent;
-  if (!trip || undone?.type !== 'no_show') return trips;
-  const facts = { noShowAt: undone.occurredAt, runs: runsOn(trip, boards), trips };
-  return goesOnAgain(trip, facts, done.madeAt) ? amend(trips, trip.id, REOPENED) : trips;
+  const reopened = { state: 'active', endedAt: null, emptyConfirmedAt: null } as const;
+  return amend(join(trips, rejoined, route.id), rejoined.id, reopened);
 }
 
 function setOut(trips: TripFacts[], boarding: Board['students'], step: Step): Trip[] {
@@ -127,7 +117,6 @@ function tripsAfter(trips: TripFacts[], board: Board, step: Step): Trip[] {
           : trip,
       );
     case 'correction':
-      if (deed.type === 'no_show') return undoNoShow(trips, deed.studentId, step);
       return boarded.length > 0 ? putBackAboard(trips, before) : trips;
     case 'belts_check':
       return amend(trips, deed.tripId, { beltsConfirmedAt: at });

@@ -1,7 +1,6 @@
 import { ApiError, found } from '@pickup/core/api-error';
 import { MAX_TAP_AGE, STATUS_AFTER } from '@pickup/core/runs/taps';
-import { IDLE_LIMIT, tripToRejoin, type TripFacts } from '@pickup/core/runs/trip-rules';
-import { goesOnAgain } from '@pickup/core/runs/undone-no-show';
+import { tripToRejoin, type TripFacts } from '@pickup/core/runs/trip-rules';
 import { millisOf, seoulDay } from '@pickup/core/seoul-time';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../../db/database.ts';
@@ -9,7 +8,6 @@ import { inOrder } from '../../../db/in-order.ts';
 import type { Tables } from '../../../db/tables.ts';
 import { withdrawNotices } from '../../messages/index.ts';
 import type { Act } from '../act.ts';
-import { loadBoards } from '../load-boards.ts';
 import { lockOwnRuns } from '../locks.ts';
 import { putAboard } from '../trips/aboard.ts';
 import {
@@ -18,7 +16,6 @@ import {
   requireTrip,
   selectTripFacts,
   selectTrips,
-  selectVanTrips,
 } from '../trips/select-trips.ts';
 import { endTripIfOver, forgetBoarding, joinTrip, reopenTrip } from '../trips/trip-life.ts';
 
@@ -71,8 +68,6 @@ export async function withdraw(act: Act, eventId: string): Promise<void> {
     if (trip) await endTripIfOver(db, trip, now);
   } else if (STATUS_AFTER[event.type] === 'alighted') {
     await putBackAboard(act, found(previous), found(event.tripId), activeTrips);
-  } else if (event.type === 'no_show' && latest?.id === eventId && !trip) {
-    await resumeTripFor(act, event);
   }
 }
 
@@ -115,15 +110,4 @@ async function putBackAboard(
     () => joinTrip(db, id, [boarding.routeId], now),
     () => putAboard(db, id, [boarding.id]),
   );
-}
-
-/** The child is expected again, so a trip that has just ended without them may go on. */
-async function resumeTripFor({ db, now }: Act, noShow: Event): Promise<void> {
-  const { routeId, runDay, occurredAt } = noShow;
-  const endedSince = new Date(now.getTime() - IDLE_LIMIT);
-  const trips = await selectVanTrips(db, [routeId], runDay, endedSince).execute();
-  const trip = trips.findLast(({ routeIds, day }) => routeIds.includes(routeId) && day === runDay);
-  if (!trip) return;
-  const runs = await loadBoards(db, trip.routeIds, runDay, now);
-  if (goesOnAgain(trip, { noShowAt: occurredAt, runs, trips }, now)) await reopenTrip(db, trip.id);
 }

@@ -122,7 +122,7 @@ export async function forgetBoarding(db: Db, boardingId: string): Promise<void> 
     where id = any(${tripIds}) and ended_at is not null and ${madeNoRun}`.execute(db);
 }
 
-/** The trip was not over after all, so its van must be checked again when it is. */
+/** The van was not empty after all, so that confirmation goes too. */
 export async function reopenTrip(db: Db, tripId: string): Promise<void> {
   await db
     .updateTable('trip')
