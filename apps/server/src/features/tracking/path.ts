@@ -6,6 +6,7 @@ import { MAX_RECORDING, plausiblePoints, type TimedPoint, type Upload } from '@p
 import { sql, type RawBuilder } from 'kysely';
 import { sealPosition } from '../../crypto/position-cipher.ts';
 import { batched } from '../../db/batched.ts';
+import { compiledOnce, type Given } from '../../db/compiled-once.ts';
 import { hasCode, LOCK_NOT_AVAILABLE } from '../../db/unavailable.ts';
 import type { StaffContext } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
@@ -29,21 +30,31 @@ interface Extension {
   lastPointAt: string;
 }
 
+interface Batch {
+  uploads: Given<string>;
+  now: Given<Date>;
+}
+
+const storing = ({ uploads, now }: Batch): RawBuilder<Extension> => sql`
+  select *, total as point_count, total_until as last_point_at
+  from store_uploads(${uploads}, ${now}, ${`${MAX_RECORDING} ms`})`;
+
+/** A locked trip would hold up every other academy's upload in the batch. */
+const storeUnlessLocked = compiledOnce<
+  { uploads: string; now: Date },
+  Extension & { place: number }
+>(
+  (_, batch) =>
+    sql`${storing(batch)} where (select set_config('lock_timeout', '100ms', true)) is not null`,
+);
+
 type ExtendPath = (sender: StaffContext, tripId: string, upload: Upload) => Promise<Extension>;
 
 /** Uploads are most of a server's requests, so those that arrive together share a commit. */
 export function pathExtender({ database, keyring, now, positions }: Services): ExtendPath {
-  const maxRecording = `${MAX_RECORDING} ms`;
-  const storing = (uploads: readonly object[]): RawBuilder<Extension> =>
-    sql`select *, total as point_count, total_until as last_point_at
-      from store_uploads(${JSON.stringify(uploads)}, ${now()}, ${maxRecording})`;
-
-  // It gives up quickly on a locked trip, which would hold up every other academy's upload in it.
   const storeTogether = batched(async (uploads: readonly object[]) => {
-    const { rows } = await sql<Extension & { place: number }>`${storing(uploads)}
-      where (select set_config('lock_timeout', '100ms', true)) is not null`.execute(
-      database.acrossAcademies,
-    );
+    const batch = { uploads: JSON.stringify(uploads), now: now() };
+    const rows = await storeUnlessLocked(database.acrossAcademies, batch);
     return uploads.map((_, index) => rows.find(({ place }) => place === index + 1));
   });
 
@@ -52,7 +63,8 @@ export function pathExtender({ database, keyring, now, positions }: Services): E
       return found(await storeTogether(upload));
     } catch (error) {
       if (!hasCode(error, LOCK_NOT_AVAILABLE)) throw error;
-      const { rows } = await inAcademy((db) => storing([upload]).execute(db));
+      const alone = storing({ uploads: JSON.stringify([upload]), now: now() });
+      const { rows } = await inAcademy((db) => alone.execute(db));
       return found(rows[0]);
     }
   }

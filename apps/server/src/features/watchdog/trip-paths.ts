@@ -4,6 +4,7 @@ import type { WatchedTrip } from '@pickup/core/watchdog/watched-trip';
 import { sql, type Selectable } from 'kysely';
 import { openPosition } from '../../crypto/position-cipher.ts';
 import type { Db } from '../../db/database.ts';
+import { inMillis } from '../../db/in-millis.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
 
@@ -38,15 +39,16 @@ export async function extendPaths(
   trips: readonly Followed[],
 ): Promise<void> {
   if (trips.length === 0) return;
-  const knownUntil = trips.map(
-    (trip) => new Date(trip.path.at(-1)?.recordedAt ?? neededFrom(trip)),
+  const knownUntil = trips.map((trip) =>
+    millisOf(trip.path.at(-1)?.recordedAt ?? neededFrom(trip)),
   );
+  // Compared as instants, a plan could go through every van's recent points for each trip.
   const { rows } = await sql<SealedPoint>`
     select point.*
-    from unnest(${trips.map(({ id }) => id)}::uuid[], ${knownUntil}::timestamptz[]) known (id, until),
+    from unnest(${trips.map(({ id }) => id)}::uuid[], ${knownUntil}::bigint[]) known (id, until),
       lateral (
         select * from location_point
-        where trip_id = known.id and recorded_at >= until + interval '1 ms' order by recorded_at) point
+        where trip_id = known.id and ${inMillis(sql`recorded_at`)} > until order by recorded_at) point
   `.execute(db);
 
   const pointsOf = Map.groupBy(rows, ({ tripId }) => tripId);
