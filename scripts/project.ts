@@ -21,6 +21,8 @@ export async function shell(line: string): Promise<Finished> {
       PATH: [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter),
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // The tests start the same programs dozens of times.
+      NODE_COMPILE_CACHE: join(ROOT, 'node_modules/.cache/node'),
     },
   });
   const chunks: Buffer[] = [];

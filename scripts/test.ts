@@ -21,7 +21,8 @@ const CHECKS: (Task & { line: string })[] = [
   {
     name: 'android-ios',
     // Hermes has no compiler for Linux on Arm, and a wrong import fails before it would run.
-    line: 'cd apps/mobile && expo export -p android -p ios --no-bytecode --no-minify --output-dir .cache/phones',
+    // Each further worker warms up a Babel of its own, on cores that are already busy.
+    line: 'cd apps/mobile && expo export -p android -p ios --no-bytecode --no-minify --max-workers 1 --output-dir .cache/phones',
   },
   { name: 'lint', line: 'eslint --max-warnings 0' },
   {

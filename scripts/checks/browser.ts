@@ -10,7 +10,11 @@ const hasKoreanFont = (): boolean =>
 /** The browser tests use the system's Chromium, and need a Korean font to see what would clip. */
 export async function requireBrowser(): Promise<void> {
   if (hasChromium() && hasKoreanFont()) return;
-  const line = installLine({ apt: 'chromium fontconfig fonts-noto-cjk', brew: 'chromium' });
+  const line = installLine({
+    // What Chromium recommends includes printing tools and a network service.
+    apt: '--no-install-recommends chromium fontconfig fonts-liberation fonts-noto-cjk',
+    brew: 'chromium',
+  });
   await offerToRun(line, { unattended: isRoot });
   if (hasChromium() && hasKoreanFont()) return;
   console.error(`The browser tests need Chromium and a Korean font. Type: ${line}`);
