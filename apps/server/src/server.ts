@@ -19,6 +19,7 @@ import { changesOn } from './live/changes.ts';
 import { positionsOn } from './live/positions.ts';
 import { recentBoardsOn } from './live/recent-boards.ts';
 import { watchersOn } from './live/watchers.ts';
+import { watchForOverload } from './overload.ts';
 import { packageFile } from './package-file.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
@@ -34,6 +35,7 @@ export interface ServerParts {
   pusher?: Pusher;
   log: Logger;
   now?: () => Date;
+  isOverloaded?: () => boolean;
   messageViewerUrl?: string;
   moreFeatures?: Feature[];
 }
@@ -79,6 +81,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     dispatcher,
     pusher: parts.pusher ?? null,
     vitals: createVitals(),
+    isOverloaded: parts.isOverloaded ?? started.use(watchForOverload(log)).isOverloaded,
     publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
     now,
     metrics: new Registry(),

@@ -22,6 +22,7 @@ export interface Services {
   log: Logger;
   metrics: Registry;
   vitals: Vitals;
+  isOverloaded: () => boolean;
   database: Database;
   /** Tells this process's delivery worker that messages have been queued. */
   outbox: EventEmitter<{ queued: [] }>;

@@ -34,6 +34,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     keyring: createKeyring(newSecrets()),
     log: pino({ level: 'error' }),
     now: clock.now,
+    // A busy machine must not change what a test sees.
+    isOverloaded: () => false,
     dispatcher,
     ...options,
     databaseUrl,

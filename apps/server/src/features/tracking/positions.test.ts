@@ -6,14 +6,15 @@ import { offsetBy } from '@pickup/core/geo';
 import { MAX_RECORDING } from '@pickup/core/points';
 import { SECOND } from '@pickup/core/seoul-time';
 import pg from 'pg';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { addAcademy } from '../../../test/academy.ts';
 import { rowsOf } from '../../../test/busy-academy.ts';
 import { listen } from '../../../test/listen.ts';
 import { startTestServer } from '../../../test/server.ts';
 import { apiClient } from '../../http/client.ts';
 
-const server = await startTestServer();
+const isOverloaded = vi.fn(() => false);
+const server = await startTestServer({ isOverloaded });
 const { clock, databaseUrl, db, services } = server;
 /** Vans are watched here, and report to the first server. */
 const other = await startTestServer({ clock, databaseUrl, keyring: services.keyring });
@@ -104,6 +105,19 @@ test('the pace follows who is watching, within what the chaperone agreed to', as
   await van.changeChaperone({ liveConsent: null });
   expect(await van.report(30)).toMatchObject({ paceMs: 30_000 });
   expect(await van.shown()).toMatchObject(north(30));
+});
+
+test('an overloaded server asks each van for the next slower pace', async () => {
+  const [picked, onMap, unseen] = [await setOut(), await setOut(), await setOut()];
+  await picked.watch(`picked=${picked.tripId}`, server);
+  await onMap.watch('', server);
+  const paces = () =>
+    Promise.all([picked, onMap, unseen].map(async (van) => (await van.upload(0)).paceMs));
+  await expect.poll(paces).toEqual([1000, 5000, 30_000]);
+
+  isOverloaded.mockReturnValue(true);
+  onTestFinished(() => void isOverloaded.mockReset());
+  expect(await paces()).toEqual([5000, 30_000, 30_000]);
 });
 
 test('only an answer that says so agrees to live positions, and each change is logged', async () => {

@@ -25,9 +25,12 @@ const readTrips = compiledOnce<{ ids: readonly string[] }, ReportedTrip>(
 );
 
 /** However closely a van is watched, its phone keeps the pace that its owner agreed to. */
-export function paceFor({ watchers }: Services, sender: Staff, tripId: string): number {
+export function paceFor(services: Services, sender: Staff, tripId: string): number {
   const agreed = sender.locationConsent && sender.liveConsent;
-  return agreed ? watchers.paceOf(sender.academyId, tripId) : PACES.unseen;
+  const pace = agreed ? services.watchers.paceOf(sender.academyId, tripId) : PACES.unseen;
+  if (!services.isOverloaded()) return pace;
+  // Positions are most of a server's work, and taps and alerts matter more.
+  return pace === PACES.watched ? PACES.onMap : PACES.unseen;
 }
 
 export const servePositionReports: Feature = (api, services) => {
