@@ -58,8 +58,8 @@ async function take(page: Page, name: string) {
   console.log(`docs/images/${name}.png`);
 }
 
-/** Drives a run from its departure time, to its end or until the clock shows `stopAt`. */
-async function drive(who: keyof typeof STAFF, leaves: string, stopAt = '23:59') {
+/** Drives the run that `leaves` then, from `startAt` to its end or until the clock shows `stopAt`. */
+async function drive(who: keyof typeof STAFF, leaves: string, stopAt = '23:59', startAt = leaves) {
   const phone = actAs(trial.services, STAFF[who]);
   const route = (await phone(listRoutes)).find(({ departureTime }) => departureTime === leaves);
   const stopped = Promise.withResolvers<undefined>();
@@ -67,7 +67,7 @@ async function drive(who: keyof typeof STAFF, leaves: string, stopAt = '23:59') 
     if (moment > at(stopAt)) await new Promise(() => stopped.resolve(undefined));
     mock.timers.setTime(moment);
   };
-  await until(at(leaves));
+  await until(at(startAt));
   await Promise.race([driveRun(phone, { now: Date.now, until }, route!.id), stopped.promise]);
 }
 
@@ -94,12 +94,15 @@ for (const name of ['김민준', '이서연']) await board.checkbox(name).check(
 await take(phone, 'board-boarding');
 await phone.close();
 
-await drive('simulator', '15:25', '15:28');
+// A minute late, so that the family's page shows it still on its way.
+await drive('simulator', '15:25', '15:28', '15:26');
 await drive('chaperone', '15:25', '15:28');
 mock.timers.setTime(at('15:28'));
 const onTheRoad = await signIn(PHONE, 'chaperone');
 await onTheRoad.getByTestId(`run-${LOOP}`).click();
 await boardPage(onTheRoad).tapAlighting('박서준');
+// On a slow machine, the picture would outlast the countdown.
+await onTheRoad.clock.pauseAt(Date.now());
 await take(onTheRoad, 'board-trip');
 await boardPage(onTheRoad).cancel('박서준');
 await onTheRoad.close();
