@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { MINUTE, SECOND } from '@pickup/core/seoul-time';
 import type { Logger } from 'pino';
 
